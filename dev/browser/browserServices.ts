@@ -1,0 +1,21 @@
+import * as Clipboard from 'expo-clipboard';
+
+import { showToast } from '@/components/ui';
+import type { Services } from '@/lib/services/types';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+/** Stand-ins for the services that need a phone. */
+export const browserServices: Partial<Services> = {
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+  },
+  shareText: async (text) => {
+    await Clipboard.setStringAsync(text);
+    showToast('Copied. A phone opens the share sheet here.', { tone: 'info' });
+  },
+  showConfirmation: async ({ title, message }) => window.confirm(message ? `${title}\n\n${message}` : title),
+  DateTimePicker: BrowserDateTimePicker,
+};

@@ -1,0 +1,15 @@
+import { TextInput } from 'react-native';
+
+/** Removes the differences between react-native-web and a phone that the app would run into. */
+export function prepareBrowser(): void {
+  // BottomSheetTextInput calls this method on blur, and react-native-web does not define it.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  const style = document.createElement('style');
+  style.textContent = `
+    body { word-break: keep-all; }
+    input, textarea { outline: none; }
+    div:has(+ input[role='switch']) { background-color: white !important; }
+  `;
+  document.head.append(style);
+}

@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { createNativeServices } from '@/lib/services/createNativeServices';
+import type { Services } from '@/lib/services/types';
+
+import { browserServices } from './browser/browserServices';
+import { prepareBrowser } from './browser/prepareBrowser';
+
+const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
+const isBrowser = Platform.OS === 'web';
+
+/** The development API runs on the computer that serves this bundle. */
+function getApiHostname(): string {
+  if (isBrowser) return window.location.hostname;
+  return new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
+}
+
+const services: Services = {
+  ...createNativeServices(`http://${getApiHostname()}:${API_PORT}`),
+  ...(isBrowser ? browserServices : {}),
+};
+
+if (isBrowser) prepareBrowser();
+registerRootComponent(() => <App services={services} />);

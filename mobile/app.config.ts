@@ -1,0 +1,53 @@
+import palette from '@chanjang/core/src/design/palette.json';
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.chanjang.desk';
+
+/** `mobileDirectory` is the path of this directory, relative to the Expo project that uses the config. */
+export function createAppConfig(mobileDirectory: string): ExpoConfig {
+  const imageDirectory = `${mobileDirectory}/assets/images`;
+
+  return {
+    name: 'Chanjang',
+    slug: 'chanjang',
+    scheme: 'chanjang',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    primaryColor: palette.primaryDark,
+    icon: `${imageDirectory}/icon.png`,
+    locales: {
+      en: { ios: { CFBundleDisplayName: 'Chanjang' }, android: { app_name: 'Chanjang' } },
+      ko: { ios: { CFBundleDisplayName: '찬장' }, android: { app_name: '찬장' } },
+    },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: APPLICATION_ID,
+      // A restored backup would copy the device id and its queued mutations to a second phone.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${imageDirectory}/adaptive-icon.png`,
+        monochromeImage: `${imageDirectory}/adaptive-icon.png`,
+        backgroundColor: palette.primary,
+      },
+    },
+    plugins: [
+      'expo-router',
+      'expo-font',
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+      [
+        'expo-splash-screen',
+        { image: `${imageDirectory}/logo.png`, imageWidth: 128, backgroundColor: palette.primary },
+      ],
+      '@react-native-community/datetimepicker',
+    ],
+  };
+}
+
+export default createAppConfig('.');

@@ -1,0 +1,25 @@
+import * as SecureStore from 'expo-secure-store';
+import { fetch } from 'expo/fetch';
+import { Platform, Share } from 'react-native';
+
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { showConfirmation } from './showConfirmation';
+import type { Services } from './types';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    fetch,
+    secureStorage: {
+      getItem: SecureStore.getItemAsync,
+      setItem: SecureStore.setItemAsync,
+      removeItem: SecureStore.deleteItemAsync,
+    },
+    shareText: async (text) => {
+      await Share.share({ message: text });
+    },
+    showConfirmation,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  };
+}

@@ -1,0 +1,43 @@
+import type { FetchLike } from 'eventsource';
+import type { ComponentType } from 'react';
+
+export type SecureStorage = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+};
+
+export type Confirmation = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive?: boolean;
+};
+
+export type DateTimePickerProps = {
+  mode: 'date' | 'time';
+  title: string;
+  /** 'YYYY-MM-DD' in date mode, 'HH:mm' in time mode. `onPick` receives the same format. */
+  value: string;
+  minDate?: string;
+  maxDate?: string;
+  onPick: (value: string) => void;
+  /** Called when the picker has closed, with or without a preceding `onPick`. */
+  onClose: () => void;
+};
+
+/** What the app needs from its environment. The entry point constructs it; components call `useServices`. */
+export type Services = {
+  /** Origin of the server, without a trailing slash. */
+  apiUrl: string;
+  /** A fetch whose response body is a stream, for server-sent events. */
+  fetch: FetchLike;
+  secureStorage: SecureStorage;
+  /** Opens the system share sheet. */
+  shareText: (text: string) => Promise<void>;
+  /** Resolves to false when the dialog is cancelled or dismissed. */
+  showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  /** Opens when it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+};
