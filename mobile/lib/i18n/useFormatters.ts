@@ -1,0 +1,26 @@
+import { formatBusinessDate, formatDateTime, formatTime, formatWon } from '@chanjang/core';
+import { useMemo } from 'react';
+
+import { useLocale } from './useLocale';
+
+export type Formatters = {
+  formatWon: (amount: number) => string;
+  formatBusinessDate: (businessDate: string) => string;
+  formatTime: (timestamp: string) => string;
+  formatDateTime: (timestamp: string) => string;
+};
+
+/** Returns core's formatters bound to the current locale. Dates and times are in Korea time. */
+export function useFormatters(): Formatters {
+  const locale = useLocale();
+
+  return useMemo<Formatters>(
+    () => ({
+      formatWon: (amount) => formatWon(amount, locale),
+      formatBusinessDate: (businessDate) => formatBusinessDate(businessDate, locale),
+      formatTime: (timestamp) => formatTime(timestamp, locale),
+      formatDateTime: (timestamp) => formatDateTime(timestamp, locale),
+    }),
+    [locale],
+  );
+}
