@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LoadingState, Screen } from '@/components/ui';
+
+export default function MoreRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('tab.more')}>
+      <LoadingState />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { addBusinessDays, toBusinessDate } from '@chanjang/core';
+import { clsx } from 'clsx';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useFormatters } from '@/lib/i18n/useFormatters';
+
+import { DatePicker } from './DatePicker';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+type DateSwitcherProps = {
+  /** A business date, 'YYYY-MM-DD'. */
+  value: string;
+  onChange: (businessDate: string) => void;
+  className?: string;
+};
+
+function getRelativeDay(businessDate: string): 'yesterday' | 'today' | 'tomorrow' | null {
+  const today = toBusinessDate(new Date());
+  if (businessDate === today) return 'today';
+  if (businessDate === addBusinessDays(today, -1)) return 'yesterday';
+  if (businessDate === addBusinessDays(today, 1)) return 'tomorrow';
+  return null;
+}
+
+export function DateSwitcher({ value, onChange, className }: DateSwitcherProps): ReactElement {
+  const { t } = useTranslation(['ui', 'common']);
+  const { formatBusinessDate } = useFormatters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const relativeDay = getRelativeDay(value);
+
+  return (
+    <View className={clsx('flex-row items-center rounded-xl bg-background', className)}>
+      <IconButton
+        icon={ChevronLeft}
+        color="textMuted"
+        label={t('date.previous')}
+        onPress={() => onChange(addBusinessDays(value, -1))}
+      />
+      <Pressable
+        role="button"
+        aria-label={t('date.choose')}
+        aria-valuetext={formatBusinessDate(value)}
+        onPress={() => setIsPickerOpen(true)}
+        className="min-h-11 flex-1 flex-row items-center justify-center gap-1.5 active:opacity-50"
+      >
+        <Icon icon={Calendar} size={16} />
+        <Text variant="bodyStrong" className="shrink">
+          {formatBusinessDate(value)}
+        </Text>
+        {relativeDay && (
+          <Text variant="label" color={relativeDay === 'today' ? 'primaryDark' : 'textMuted'}>
+            {t(`common:day.${relativeDay}`)}
+          </Text>
+        )}
+      </Pressable>
+      <IconButton
+        icon={ChevronRight}
+        color="textMuted"
+        label={t('date.next')}
+        onPress={() => onChange(addBusinessDays(value, 1))}
+      />
+      {isPickerOpen && (
+        <DatePicker title={t('date.choose')} value={value} onPick={onChange} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+/** The `ItemSeparatorComponent` of a FlashList of cards. */
+export function ListGap(): ReactElement {
+  return <View className="h-3" />;
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Spinner } from './Spinner';
+
+export function LoadingState(): ReactElement {
+  return (
+    <View className="grow items-center justify-center py-16">
+      <Spinner size="large" />
+    </View>
+  );
+}

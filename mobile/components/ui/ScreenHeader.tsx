@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BackButton } from './BackButton';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+
+export type ScreenHeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  /** IconButtons, small Buttons or a badge, at the right. */
+  actions?: ReactNode;
+  /** Shows a spinner, for cached data that is being refetched. */
+  isBusy?: boolean;
+};
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  actions,
+  isBusy,
+  hasBackButton,
+}: ScreenHeaderProps & { hasBackButton: boolean }): ReactElement {
+  return (
+    <View className="min-h-14 flex-row items-center py-1.5 pr-2">
+      {leading ? (
+        <View className="pl-4 pr-3">{leading}</View>
+      ) : (
+        <View className="min-w-4 pl-1">{hasBackButton && <BackButton />}</View>
+      )}
+      <View className="flex-1 pr-2">
+        <Text role="heading" variant="title" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {isBusy && (
+        <View className="px-2">
+          <Spinner />
+        </View>
+      )}
+      <View className="flex-row items-center gap-1">{actions}</View>
+    </View>
+  );
+}
