@@ -1,0 +1,44 @@
+import type { Store } from '../store/schemas';
+import { LIMITS } from '../validation/limits';
+import { mergeDefined } from '../validation/mergeDefined';
+import { toComparisonKey } from '../validation/normalizeText';
+import { findRegion } from './region';
+import type { CreateCustomerRequest, Customer, UpdateCustomerRequest } from './schemas';
+
+/** Removes repeated aliases and those equal to `name`. Past the limit, the oldest aliases are dropped. */
+export function deduplicateAliases(aliases: string[], name: string): string[] {
+  const aliasesByKey = new Map(aliases.map((alias) => [toComparisonKey(alias), alias]));
+  aliasesByKey.delete(toComparisonKey(name));
+  return [...aliasesByKey.values()].slice(-LIMITS.aliasesPerCustomer);
+}
+
+/** A changed address sets the region when it matches one of `regions` and the request names no region. */
+export function applyCustomerEdit(customer: Customer, request: UpdateCustomerRequest, regions: string[]): Customer {
+  const { addedAlias, ...fields } = request;
+  const region = findRegion(request.address ?? null, regions) ?? customer.region;
+  const editedCustomer = mergeDefined({ ...customer, region }, fields);
+  const aliases = addedAlias ? [...editedCustomer.aliases, addedAlias] : editedCustomer.aliases;
+  return { ...editedCustomer, aliases: deduplicateAliases(aliases, editedCustomer.name) };
+}
+
+export function buildCustomer(
+  request: CreateCustomerRequest & { id: string },
+  store: Pick<Store, 'id' | 'regions'>,
+): Customer {
+  return {
+    id: request.id,
+    storeId: store.id,
+    status: 'active',
+    mergedIntoId: null,
+    name: request.name,
+    phone: request.phone ?? null,
+    aliases: deduplicateAliases(request.aliases ?? [], request.name),
+    region: request.region ?? findRegion(request.address ?? null, store.regions),
+    address: request.address ?? null,
+    note: request.note ?? null,
+    prepaidBalance: 0,
+    orderCount: 0,
+    totalSpent: 0,
+    lastOrderAt: null,
+  };
+}

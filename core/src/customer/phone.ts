@@ -1,0 +1,19 @@
+/** Spaces, dashes, dots, brackets, slashes and invisible formatting characters. */
+const PHONE_SEPARATORS = /[\s\p{Pd}\p{Cf}\u2212.·()/]/gu;
+
+/** Returns domestic digits for a well-formed number. Letters are kept, so that isValidPhone rejects them. */
+export function normalizePhone(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(PHONE_SEPARATORS, '')
+    .replace(/^\+820?/, '0');
+}
+
+export function isValidPhone(phone: string): boolean {
+  return /^\d{9,11}$/.test(phone);
+}
+
+/** Inserts hyphens: 010-1234-5678, 02-123-4567. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^(02|\d{3})(\d{3,4})(\d{4})$/, '$1-$2-$3');
+}

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { PAYMENT_METHODS } from '../order/schemas';
+import {
+  addressSchema,
+  amountSchema,
+  createLineSchema,
+  idSchema,
+  memoSchema,
+  nameSchema,
+  optionalPhoneSchema,
+  signedAmountSchema,
+  timestampSchema,
+  toOptionalText,
+} from '../validation/fields';
+import { LIMITS } from '../validation/limits';
+
+export const customerSchema = z.object({
+  id: z.string(),
+  storeId: z.string(),
+  status: z.enum(['active', 'anonymized', 'deleted', 'merged']),
+  mergedIntoId: z.string().nullable(),
+  name: z.string().describe('Empty unless status is active'),
+  phone: z.string().nullable(),
+  aliases: z.array(z.string()),
+  region: z.string().nullable(),
+  address: z.string().nullable(),
+  note: z.string().nullable(),
+  prepaidBalance: z.int(),
+  orderCount: z.int(),
+  totalSpent: z.int(),
+  lastOrderAt: z.string().nullable(),
+});
+export type Customer = z.infer<typeof customerSchema>;
+
+export const PREPAID_ENTRY_KINDS = ['top_up', 'bonus', 'order', 'refund', 'adjustment', 'import', 'merge'] as const;
+
+export const prepaidEntrySchema = z.object({
+  id: z.string(),
+  customerId: z.string(),
+  kind: z.enum(PREPAID_ENTRY_KINDS),
+  amount: z.int(),
+  method: z.enum(PAYMENT_METHODS).nullable(),
+  orderId: z.string().nullable(),
+  note: z.string().nullable(),
+  createdBy: z.string(),
+  createdAt: z.string(),
+});
+export type PrepaidEntry = z.infer<typeof prepaidEntrySchema>;
+
+export const createCustomerRequestSchema = z.object({
+  id: idSchema.optional(),
+  name: nameSchema,
+  phone: optionalPhoneSchema,
+  aliases: z.array(nameSchema).max(LIMITS.aliasesPerCustomer).optional(),
+  region: toOptionalText(createLineSchema(LIMITS.nameLength)),
+  address: addressSchema,
+  note: memoSchema,
+});
+export type CreateCustomerRequest = z.infer<typeof createCustomerRequestSchema>;
+
+export const updateCustomerRequestSchema = createCustomerRequestSchema
+  .omit({ id: true })
+  .extend({ addedAlias: nameSchema.describe('Appended to the aliases, so two devices do not overwrite each other') })
+  .partial();
+export type UpdateCustomerRequest = z.infer<typeof updateCustomerRequestSchema>;
+
+const prepaidRequestFields = { id: idSchema.optional(), note: memoSchema, createdAt: timestampSchema.optional() };
+
+export const topUpRequestSchema = z.object({
+  ...prepaidRequestFields,
+  kind: z.literal('top_up'),
+  amount: amountSchema.min(1),
+  bonus: amountSchema.optional(),
+  method: z.enum(PAYMENT_METHODS),
+});
+
+export const adjustmentRequestSchema = z.object({
+  ...prepaidRequestFields,
+  kind: z.literal('adjustment'),
+  amount: signedAmountSchema,
+});
+
+export const prepaidEntryRequestSchema = z.discriminatedUnion('kind', [topUpRequestSchema, adjustmentRequestSchema]);
+export type PrepaidEntryRequest = z.infer<typeof prepaidEntryRequestSchema>;
+
+export const customerChangesSchema = z.object({
+  customers: z.array(customerSchema).describe('Changed since the cursor, including those that are no longer active'),
+  cursor: z.string().describe('Position after the last customer; send it with the next request'),
+  hasMore: z.boolean(),
+  lastAppliedSequence: z.int(),
+});
+export type CustomerChanges = z.infer<typeof customerChangesSchema>;

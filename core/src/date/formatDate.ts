@@ -1,0 +1,29 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ko } from 'date-fns/locale/ko';
+import { parseISO } from 'date-fns/parseISO';
+import type { Locale } from '../locale/locale';
+import { toBusinessDate, toTimeOfDay } from './businessDate';
+
+const DATE_FORMATS = {
+  en: { datePattern: 'EEE, MMM d', timePattern: 'h:mm a', options: { locale: enUS } },
+  ko: { datePattern: 'M월 d일 (EEE)', timePattern: 'a h:mm', options: { locale: ko } },
+};
+
+/** date-fns formats in the device's time zone. No zone has a daylight saving gap on this date. */
+const TIME_REFERENCE_DATE = '2001-01-10';
+
+export function formatBusinessDate(businessDate: string, locale: Locale): string {
+  const { datePattern, options } = DATE_FORMATS[locale];
+  return format(parseISO(businessDate), datePattern, options);
+}
+
+/** Formats the time of day in Korea. */
+export function formatTime(timestamp: string, locale: Locale): string {
+  const { timePattern, options } = DATE_FORMATS[locale];
+  return format(parseISO(`${TIME_REFERENCE_DATE}T${toTimeOfDay(timestamp)}`), timePattern, options);
+}
+
+export function formatDateTime(timestamp: string, locale: Locale): string {
+  return `${formatBusinessDate(toBusinessDate(timestamp), locale)} ${formatTime(timestamp, locale)}`;
+}

@@ -1,0 +1,141 @@
+import { formatNumber, formatWon, type LocalizedText } from '../locale/locale';
+import { getReasonText } from '../validation/describeIssue';
+import { LIMITS } from '../validation/limits';
+
+export type StockShortage = { menuItemId: string; name: string; remainingQty: number };
+
+/** The `details` of an error response. Each code sets only the fields that its message or its clients use. */
+export type ErrorDetails = {
+  issues?: { path: string; message: string }[];
+  shortages?: StockShortage[];
+  menuItemId?: string;
+  remainingQty?: number;
+  name?: string;
+  amount?: number;
+  limit?: number;
+};
+
+type ErrorDefinition = { httpStatus: number; getText: (details: ErrorDetails) => LocalizedText };
+
+function defineError(httpStatus: number, text: LocalizedText | ErrorDefinition['getText']): ErrorDefinition {
+  return { httpStatus, getText: typeof text === 'function' ? text : () => text };
+}
+
+export const ERROR_DEFINITIONS = {
+  // Any route
+  invalid_input: defineError(400, ({ issues = [] }) => {
+    const causes = issues.map(({ path, message }) => (path ? `${path}: ${message}` : message)).join('; ');
+    return { en: causes || 'The request is not valid', ko: causes || '입력한 내용을 확인해 주세요' };
+  }),
+  unauthorized: defineError(401, { en: 'Sign in again', ko: '다시 로그인해 주세요' }),
+  owner_required: defineError(403, { en: 'Only the owner can do this', ko: '사장님만 할 수 있어요' }),
+  store_required: defineError(403, {
+    en: 'Create or join a store first',
+    ko: '먼저 가게를 만들거나 가게에 합류해 주세요',
+  }),
+  not_found: defineError(404, { en: 'Not found', ko: '찾을 수 없어요' }),
+  idempotency_key_reused: defineError(409, {
+    en: 'This Idempotency-Key was already used for a different request',
+    ko: '이미 다른 내용으로 처리된 요청이에요',
+  }),
+  too_large: defineError(413, ({ limit = LIMITS.bodyBytes }) => ({
+    en: `The request is larger than ${formatNumber(limit / 1024)} KB`,
+    ko: `${formatNumber(limit / 1024)}KB까지 보낼 수 있어요`,
+  })),
+  rate_limited: defineError(429, {
+    en: 'Too many attempts. Try again later',
+    ko: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요',
+  }),
+  internal_error: defineError(500, { en: 'The server had a problem', ko: '서버에 문제가 생겼어요' }),
+  service_unavailable: defineError(503, {
+    en: 'The service is unavailable. Try again shortly',
+    ko: '지금은 연결할 수 없어요. 잠시 후 다시 시도해 주세요',
+  }),
+
+  // Sign-in and stores
+  invalid_code: defineError(401, { en: 'The code is wrong or has expired', ko: '인증번호가 틀렸거나 만료됐어요' }),
+  mail_failed: defineError(503, {
+    en: 'The e-mail could not be sent. Try again',
+    ko: '메일을 보내지 못했어요. 다시 시도해 주세요',
+  }),
+  already_member: defineError(409, { en: 'You already belong to a store', ko: '이미 소속된 가게가 있어요' }),
+
+  // Menus and sales
+  too_many_items: defineError(400, {
+    en: `A menu can have at most ${LIMITS.itemsPerMenu} items`,
+    ko: `메뉴는 ${LIMITS.itemsPerMenu}개까지 등록할 수 있어요`,
+  }),
+  invalid_sale_period: defineError(400, getReasonText('endBeforeStart')),
+  invalid_sale_price: defineError(400, getReasonText('salePriceAbovePrice')),
+  item_has_orders: defineError(409, ({ name }) => ({
+    en: `${name} has orders and cannot be deleted. Mark it sold out instead`,
+    ko: `${name}: 주문이 있어 삭제할 수 없어요. 대신 품절로 표시해 주세요`,
+  })),
+  menu_day_not_empty: defineError(409, { en: 'That day already has a menu', ko: '그 날짜에는 이미 메뉴가 있어요' }),
+  sale_has_orders: defineError(409, {
+    en: 'The sale has orders, so its fulfilment date cannot change',
+    ko: '주문이 있어 수령일을 바꿀 수 없어요',
+  }),
+
+  // Orders
+  address_required: defineError(400, getReasonText('addressRequired')),
+  lines_required: defineError(400, getReasonText('linesRequired')),
+  too_many_lines: defineError(400, {
+    en: `An order can have at most ${LIMITS.linesPerOrder} lines`,
+    ko: `한 주문에 ${LIMITS.linesPerOrder}가지까지 담을 수 있어요`,
+  }),
+  total_too_large: defineError(400, {
+    en: `An order total can be at most ${formatWon(LIMITS.orderTotal, 'en')}`,
+    ko: `주문 금액은 ${formatWon(LIMITS.orderTotal, 'ko')}까지 가능해요`,
+  }),
+  insufficient_stock: defineError(409, ({ remainingQty }) =>
+    remainingQty
+      ? { en: `Only ${remainingQty} left`, ko: `${remainingQty}개만 남았어요` }
+      : { en: 'Sold out', ko: '품절됐어요' },
+  ),
+  item_not_found: defineError(404, { en: 'An item is no longer on the menu', ko: '메뉴에서 빠진 상품이 있어요' }),
+  order_not_editable: defineError(409, {
+    en: 'A completed or cancelled order cannot be edited',
+    ko: '완료되거나 취소된 주문은 수정할 수 없어요',
+  }),
+  invalid_status_transition: defineError(409, {
+    en: 'The order cannot move to that status from its current one',
+    ko: '지금 주문 상태에서는 그렇게 바꿀 수 없어요',
+  }),
+  refund_exceeds_payments: defineError(409, ({ amount = 0 }) => ({
+    en: `At most ${formatWon(amount, 'en')} can be refunded`,
+    ko: `${formatWon(amount, 'ko')}까지 환불할 수 있어요`,
+  })),
+
+  // Link orders
+  ordering_closed: defineError(409, { en: 'Ordering closed', ko: '주문이 마감됐어요' }),
+  total_changed: defineError(409, ({ amount = 0 }) => ({
+    en: `The total is now ${formatWon(amount, 'en')}. Check it and submit again`,
+    ko: `주문 금액이 ${formatWon(amount, 'ko')}으로 바뀌었어요. 확인 후 다시 주문해 주세요`,
+  })),
+  delivery_unavailable: defineError(409, {
+    en: 'This shop is not delivering now',
+    ko: '지금은 배달 주문을 받지 않아요',
+  }),
+  below_delivery_minimum: defineError(409, ({ amount = 0 }) => ({
+    en: `Delivery needs an order of at least ${formatWon(amount, 'en')}`,
+    ko: `배달은 ${formatWon(amount, 'ko')} 이상부터 가능해요`,
+  })),
+  link_order_limit: defineError(429, {
+    en: `One phone number can place at most ${LIMITS.linkOrdersPerPhone} orders here. Please contact the shop`,
+    ko: `같은 전화번호로는 ${LIMITS.linkOrdersPerPhone}번까지 주문할 수 있어요. 가게로 문의해 주세요`,
+  }),
+
+  // Customers
+  phone_in_use: defineError(409, ({ name }) => ({
+    en: `${name} already has this phone number`,
+    ko: `${name} 고객이 이미 쓰고 있는 전화번호예요`,
+  })),
+  customer_removed: defineError(409, { en: 'This customer was deleted', ko: '삭제된 고객이에요' }),
+  insufficient_balance: defineError(409, ({ amount = 0 }) => ({
+    en: `The prepaid balance is only ${formatWon(amount, 'en')}`,
+    ko: `선불금 잔액이 ${formatWon(amount, 'ko')}뿐이에요`,
+  })),
+};
+
+export type ErrorCode = keyof typeof ERROR_DEFINITIONS;

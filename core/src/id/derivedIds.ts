@@ -1,0 +1,16 @@
+import { v5 as uuidV5 } from 'uuid';
+
+const ID_NAMESPACE = '7c1f6d0e-53b4-4b8e-9a57-2f0c8e6d41a3';
+
+/** Devices and the server derive the same id from the same parts without communicating. */
+function deriveId(...parts: string[]): string {
+  return uuidV5(parts.join('/'), ID_NAMESPACE);
+}
+
+export function deriveMenuDayId(storeId: string, date: string): string {
+  return deriveId(storeId, date);
+}
+
+export function deriveCopiedItemId(targetMenuDayId: string, sourceItemId: string): string {
+  return deriveId(targetMenuDayId, sourceItemId);
+}

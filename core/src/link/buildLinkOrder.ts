@@ -1,0 +1,59 @@
+import type { Customer } from '../customer/schemas';
+import { DomainError } from '../error/domainError';
+import { getOrderingState } from '../menu/schedule';
+import type { Menu } from '../menu/schemas';
+import { assertNoShortages, findStockShortages } from '../menu/stock';
+import { assertValidOrder, buildOrder } from '../order/buildOrder';
+import { omitUnitPrices } from '../order/lines';
+import { calculateStockChanges } from '../order/orderEffects';
+import { CUSTOMER_AUTHOR, type Order } from '../order/schemas';
+import type { Store } from '../store/schemas';
+import { toComparisonKey } from '../validation/normalizeText';
+import type { LinkOrderRequest } from './schemas';
+
+type LinkOrderOptions = {
+  orderId: string;
+  request: LinkOrderRequest;
+  menu: Menu;
+  customer: Customer;
+  store: Store;
+  now: Date;
+};
+
+/** A phone number alone never spends a balance: the name, and the address of a delivery, must match too. */
+function matchesCustomerIdentity(request: LinkOrderRequest, customer: Customer): boolean {
+  const nameKeys = [customer.name, ...customer.aliases].map(toComparisonKey);
+  if (!nameKeys.includes(toComparisonKey(request.name))) return false;
+  if (request.fulfilment === 'pickup') return true;
+  return toComparisonKey(request.address ?? '') === toComparisonKey(customer.address ?? '');
+}
+
+function assertDeliveryAllowed(order: Order, store: Store): void {
+  if (!store.isDeliveryEnabled) throw new DomainError('delivery_unavailable');
+  if (order.subtotal < store.minDeliverySubtotal) {
+    throw new DomainError('below_delivery_minimum', { amount: store.minDeliverySubtotal });
+  }
+}
+
+/** Computes the order for a link submission, or throws the DomainError that refuses it. */
+export function buildLinkOrder({ orderId, request, menu, customer, store, now }: LinkOrderOptions): Order {
+  if (getOrderingState(menu, now) !== 'open') throw new DomainError('ordering_closed');
+
+  const { fulfilment, address, memo } = request;
+  const hasCustomerMismatch = customer.prepaidBalance > 0 && !matchesCustomerIdentity(request, customer);
+  const order = buildOrder({
+    request: { id: orderId, source: 'link', fulfilment, address, memo, lines: omitUnitPrices(request.lines) },
+    menu,
+    customer: hasCustomerMismatch ? { ...customer, prepaidBalance: 0 } : customer,
+    store,
+    authorship: { by: CUSTOMER_AUTHOR, at: now.toISOString() },
+  });
+
+  assertValidOrder(order);
+  assertNoShortages(findStockShortages(menu.items, calculateStockChanges([{ before: null, after: order }])));
+  if (fulfilment === 'delivery') assertDeliveryAllowed(order, store);
+  if (request.expectedTotal !== undefined && request.expectedTotal !== order.total) {
+    throw new DomainError('total_changed', { amount: order.total });
+  }
+  return { ...order, submittedName: request.name, hasCustomerMismatch };
+}

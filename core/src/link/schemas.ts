@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { ORDERING_STATES } from '../menu/schedule';
+import { menuItemSchema } from '../menu/schemas';
+import { createLinesSchema } from '../order/requests';
+import { FULFILMENTS, orderLineSchema } from '../order/schemas';
+import { storeSchema } from '../store/schemas';
+import { withReason } from '../validation/describeIssue';
+import { addressSchema, memoSchema, nameSchema, phoneSchema } from '../validation/fields';
+import { LIMITS } from '../validation/limits';
+
+const linkItemSchema = menuItemSchema
+  .pick({ id: true, name: true, description: true, price: true, salePrice: true })
+  .extend({ remainingQty: z.int().nullable().describe('null means unlimited'), soldOut: z.boolean() });
+export type LinkItem = z.infer<typeof linkItemSchema>;
+
+export const linkMenuSchema = storeSchema
+  .pick({ isDeliveryEnabled: true, defaultDeliveryFee: true, minDeliverySubtotal: true, freeDeliveryThreshold: true })
+  .extend({
+    storeName: z.string(),
+    isOpen: z.boolean(),
+    orderingState: z.enum(ORDERING_STATES),
+    notice: z.string().nullable(),
+    items: z.array(linkItemSchema),
+  });
+/** What anyone who has the link may see. */
+export type LinkMenu = z.infer<typeof linkMenuSchema>;
+
+export const linkOrderRequestSchema = z
+  .object({
+    name: nameSchema,
+    phone: phoneSchema,
+    fulfilment: z.enum(FULFILMENTS),
+    address: addressSchema,
+    memo: memoSchema,
+    expectedTotal: z.int().min(0).optional().describe('The total that the page displayed'),
+    lines: createLinesSchema(1, LIMITS.linkLineQty).refine((lines) => lines.length > 0, withReason('linesRequired')),
+  })
+  .refine(
+    (request) => request.fulfilment === 'pickup' || Boolean(request.address),
+    withReason('addressRequired', 'address'),
+  );
+export type LinkOrderRequest = z.infer<typeof linkOrderRequestSchema>;
+
+export const linkOrderReceiptSchema = z.object({
+  number: z.int(),
+  lines: z.array(orderLineSchema.pick({ nameSnapshot: true, unitPrice: true, qty: true })),
+  deliveryFee: z.int(),
+  total: z.int(),
+});
+/** Has the same fields for known and unknown phone numbers, and reveals no prepaid amount. */
+export type LinkOrderReceipt = z.infer<typeof linkOrderReceiptSchema>;

@@ -1,0 +1,32 @@
+import { addDaysToTimestamp, countDaysBetween } from '../date/businessDate';
+import { deriveCopiedItemId } from '../id/derivedIds';
+import { applyMenuDayChanges } from './editMenu';
+import type { MenuDay } from './schemas';
+
+/** Returns true when `target` has an item that is not a copy of an item of `source`. */
+export function hasItemsFromOtherSource(target: MenuDay, source: MenuDay): boolean {
+  const copiedItemIds = new Set(source.items.map((item) => deriveCopiedItemId(target.id, item.id)));
+  return target.items.some((item) => !copiedItemIds.has(item.id));
+}
+
+/**
+ * Appends the items of `source` that `target` lacks, so repeating a copy changes nothing.
+ * An empty target also becomes a draft with the cutoff of `source`, shifted to its own date.
+ */
+export function copyMenuItems(source: MenuDay, target: MenuDay): MenuDay {
+  const existingItemIds = new Set(target.items.map((item) => item.id));
+  const items = source.items
+    .map(({ id, name, description, price, closingQty }) => ({
+      id: deriveCopiedItemId(target.id, id),
+      name,
+      description,
+      price,
+      closingQty,
+    }))
+    .filter((item) => !existingItemIds.has(item.id));
+  if (target.items.length > 0) return applyMenuDayChanges(target, { items });
+
+  const dayCount = countDaysBetween(source.date, target.date);
+  const cutoffAt = source.cutoffAt === null ? target.cutoffAt : addDaysToTimestamp(source.cutoffAt, dayCount);
+  return applyMenuDayChanges(target, { items, cutoffAt, status: 'draft' });
+}

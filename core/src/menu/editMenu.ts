@@ -1,0 +1,81 @@
+import { DomainError } from '../error/domainError';
+import { deriveMenuDayId } from '../id/derivedIds';
+import { LIMITS } from '../validation/limits';
+import { mergeDefined } from '../validation/mergeDefined';
+import type { CreateSaleRequest, MenuChanges, SaveMenuDayRequest, UpdateSaleRequest, WithItemIds } from './requests';
+import type { Menu, MenuDay, MenuItem, Sale } from './schemas';
+
+const NEW_ITEM_DEFAULTS = {
+  description: null,
+  salePrice: null,
+  closingQty: null,
+  orderedQty: 0,
+  producedQty: 0,
+  soldOut: false,
+  sort: 0,
+};
+
+/** Upserts, deletes and reorders items. Unlisted items remain, and new items are appended in request order. */
+function applyItemChanges(menu: Menu, changes: WithItemIds<MenuChanges>): MenuItem[] {
+  const itemsById = new Map(menu.items.map((item) => [item.id, item]));
+  for (const input of changes.items ?? []) {
+    const { id, name, price } = input;
+    const item: MenuItem = itemsById.get(id) ?? { ...NEW_ITEM_DEFAULTS, id, name, price, menuId: menu.id };
+    itemsById.set(id, mergeDefined(item, input));
+  }
+  for (const itemId of changes.deletedItemIds ?? []) itemsById.delete(itemId);
+
+  const sortedIds = new Set([...(changes.sortedItemIds ?? []), ...itemsById.keys()]);
+  return [...sortedIds]
+    .flatMap((itemId) => itemsById.get(itemId) ?? [])
+    .map((item, index) => (item.sort === index ? item : { ...item, sort: index }));
+}
+
+export function buildEmptyMenuDay(storeId: string, date: string, linkToken: string): MenuDay {
+  const id = deriveMenuDayId(storeId, date);
+  return { kind: 'day', id, storeId, date, linkToken, status: 'draft', cutoffAt: null, notice: null, items: [] };
+}
+
+export function applyMenuDayChanges(menuDay: MenuDay, changes: WithItemIds<SaveMenuDayRequest>): MenuDay {
+  const { status, notice, cutoffAt } = changes;
+  return mergeDefined(menuDay, { status, notice, cutoffAt, items: applyItemChanges(menuDay, changes) });
+}
+
+export function applySaleChanges(sale: Sale, changes: WithItemIds<UpdateSaleRequest>): Sale {
+  const { status, notice, title, startsAt, endsAt, fulfilmentDate } = changes;
+  const items = applyItemChanges(sale, changes);
+  return mergeDefined(sale, { status, notice, title, startsAt, endsAt, fulfilmentDate, items });
+}
+
+export function buildSale(
+  storeId: string,
+  request: WithItemIds<CreateSaleRequest> & { id: string; linkToken: string },
+): Sale {
+  const { id, linkToken, title, startsAt, endsAt } = request;
+  const emptySale: Sale = {
+    kind: 'sale',
+    id,
+    storeId,
+    linkToken,
+    title,
+    startsAt,
+    endsAt,
+    status: 'draft',
+    fulfilmentDate: null,
+    notice: null,
+    items: [],
+  };
+  return applySaleChanges(emptySale, request);
+}
+
+/** Checks the limits that depend on the stored menu as well as on the request. */
+export function assertValidMenu(menu: Menu): void {
+  if (menu.items.length > LIMITS.itemsPerMenu) throw new DomainError('too_many_items');
+  if (menu.items.some((item) => (item.salePrice ?? 0) > item.price)) throw new DomainError('invalid_sale_price');
+  if (menu.kind === 'sale' && menu.endsAt <= menu.startsAt) throw new DomainError('invalid_sale_period');
+}
+
+/** Clamps the result, because deltas from two devices can together leave the valid range. */
+export function addProducedQty(producedQty: number, delta: number): number {
+  return Math.min(LIMITS.stockQty, Math.max(0, producedQty + delta));
+}

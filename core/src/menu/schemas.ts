@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+export const MENU_STATUSES = ['draft', 'open', 'closed'] as const;
+export type MenuStatus = (typeof MENU_STATUSES)[number];
+
+export const menuItemSchema = z.object({
+  id: z.string(),
+  menuId: z.string().describe('Id of the menu day or sale'),
+  name: z.string(),
+  description: z.string().nullable(),
+  price: z.int(),
+  salePrice: z.int().nullable(),
+  closingQty: z.int().nullable().describe('null means unlimited'),
+  orderedQty: z.int().describe('Sum of qty over the lines of non-cancelled orders'),
+  producedQty: z.int(),
+  soldOut: z.boolean().describe('The manual toggle, independent of the remaining stock'),
+  sort: z.int(),
+});
+export type MenuItem = z.infer<typeof menuItemSchema>;
+
+const menuFields = {
+  id: z.string(),
+  storeId: z.string(),
+  status: z.enum(MENU_STATUSES),
+  linkToken: z.string(),
+  notice: z.string().nullable(),
+  items: z.array(menuItemSchema),
+};
+
+export const menuDaySchema = z.object({
+  ...menuFields,
+  kind: z.literal('day'),
+  date: z.string(),
+  cutoffAt: z.string().nullable(),
+});
+export type MenuDay = z.infer<typeof menuDaySchema>;
+
+export const saleSchema = z.object({
+  ...menuFields,
+  kind: z.literal('sale'),
+  title: z.string(),
+  startsAt: z.string(),
+  endsAt: z.string(),
+  fulfilmentDate: z.string().nullable(),
+});
+export type Sale = z.infer<typeof saleSchema>;
+
+/** A list of items behind a link. */
+export type Menu = MenuDay | Sale;
+
+export const menuDayListSchema = z.object({ menuDays: z.array(menuDaySchema), nextCursor: z.string().nullable() });
+export type MenuDayList = z.infer<typeof menuDayListSchema>;
+
+export const dishSchema = menuItemSchema.pick({ name: true, description: true, price: true, closingQty: true });
+/** The values that an item name had on its most recent menu day. */
+export type Dish = z.infer<typeof dishSchema>;

@@ -1,0 +1,84 @@
+import type { Customer } from '../customer/schemas';
+import { DomainError } from '../error/domainError';
+import { getOrderBusinessDate } from '../menu/schedule';
+import type { Menu } from '../menu/schemas';
+import { calculateDeliveryFee, type DeliveryFeePolicy } from '../store/deliveryFee';
+import { LIMITS } from '../validation/limits';
+import { applyLineInputs } from './lines';
+import { calculatePrepaidApplied, calculateSubtotal } from './pricing';
+import type { CreateOrderRequest } from './requests';
+import type { Authorship, Order, OrderSource } from './schemas';
+import { buildStatusEvent } from './status';
+
+export type OrderCustomer = Pick<Customer, 'id' | 'name' | 'phone' | 'region' | 'address' | 'prepaidBalance'>;
+
+export type BuildOrderOptions = {
+  request: Omit<CreateOrderRequest, 'source'> & { id: string; source: OrderSource };
+  menu: Menu;
+  customer: OrderCustomer | null;
+  store: DeliveryFeePolicy;
+  authorship: Authorship;
+};
+
+export function getCustomerFields(
+  customer: OrderCustomer | null,
+): Pick<Order, 'customerId' | 'customerName' | 'customerPhone' | 'customerRegion'> {
+  return {
+    customerId: customer?.id ?? null,
+    customerName: customer?.name ?? null,
+    customerPhone: customer?.phone ?? null,
+    customerRegion: customer?.region ?? null,
+  };
+}
+
+/** Computes a new order. The server adds the number; neither stock nor limits are checked here. */
+export function buildOrder({ request, menu, customer, store, authorship }: BuildOrderOptions): Order {
+  const isDelivery = request.fulfilment === 'delivery';
+  const lines = applyLineInputs({ id: request.id, lines: [] }, request.lines, menu.items);
+  const subtotal = calculateSubtotal(lines);
+  const deliveryFee = isDelivery ? (request.deliveryFee ?? calculateDeliveryFee(store, subtotal)) : 0;
+  const total = subtotal + deliveryFee;
+  const prepaidApplied = calculatePrepaidApplied(customer?.prepaidBalance ?? 0, total, 0);
+  const defaultAddress = isDelivery && customer ? customer.address : null;
+
+  return {
+    id: request.id,
+    storeId: menu.storeId,
+    number: null,
+    temporaryNumber: request.temporaryNumber ?? null,
+    businessDate: getOrderBusinessDate(menu, authorship.at),
+    menuDayId: menu.kind === 'day' ? menu.id : null,
+    saleId: menu.kind === 'sale' ? menu.id : null,
+    ...getCustomerFields(customer),
+    submittedName: null,
+    source: request.source,
+    fulfilment: request.fulfilment,
+    address: request.address ?? defaultAddress,
+    subtotal,
+    deliveryFee,
+    total,
+    prepaidApplied,
+    amountDue: total - prepaidApplied,
+    amountPaid: 0,
+    status: 'new',
+    memo: request.memo ?? null,
+    rawMessage: request.rawMessage ?? null,
+    hasStockConflict: false,
+    hasCustomerMismatch: false,
+    createdBy: authorship.by,
+    createdAt: authorship.at,
+    updatedAt: authorship.at,
+    lines,
+    statusEvents: [buildStatusEvent(request.id, null, 'new', authorship)],
+    payments: [],
+  };
+}
+
+/** Checks the limits that depend on the menu, the customer or the stored order as well as on the request. */
+export function assertValidOrder(order: Order): void {
+  const isAnonymized = order.customerName === '';
+  if (order.lines.length === 0) throw new DomainError('lines_required');
+  if (order.lines.length > LIMITS.linesPerOrder) throw new DomainError('too_many_lines');
+  if (order.total > LIMITS.orderTotal) throw new DomainError('total_too_large');
+  if (order.fulfilment === 'delivery' && !order.address && !isAnonymized) throw new DomainError('address_required');
+}

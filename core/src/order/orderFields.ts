@@ -1,0 +1,25 @@
+import { findRegion } from '../customer/region';
+import { DomainError } from '../error/domainError';
+import type { Order } from './schemas';
+
+export function getOrderMenuId(order: { menuDayId?: string | null; saleId?: string | null }): string {
+  const menuId = order.menuDayId ?? order.saleId;
+  if (!menuId) throw new DomainError('not_found');
+  return menuId;
+}
+
+/** Returns "#12", or the temporary "P-" number of an order that has not been synced. */
+export function formatOrderNumber(order: Pick<Order, 'number' | 'temporaryNumber'>): string {
+  return order.number === null ? (order.temporaryNumber ?? '') : `#${order.number}`;
+}
+
+/** Returns null for an order that has no customer or whose customer was anonymized. */
+export function getOrderCustomerName(order: Pick<Order, 'submittedName' | 'customerName'>): string | null {
+  return order.submittedName || order.customerName || null;
+}
+
+/** The region of the delivery address takes precedence over the region of the customer. */
+export function getOrderRegion(order: Order, regions: string[]): string | null {
+  const addressRegion = order.fulfilment === 'delivery' ? findRegion(order.address, regions) : null;
+  return addressRegion ?? order.customerRegion;
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+export const ORDER_STATUSES = ['new', 'confirmed', 'ready', 'completed', 'cancelled'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const STAFF_ORDER_SOURCES = ['comment', 'text', 'phone', 'instore'] as const;
+export const ORDER_SOURCES = ['link', ...STAFF_ORDER_SOURCES] as const;
+export type OrderSource = (typeof ORDER_SOURCES)[number];
+
+export const FULFILMENTS = ['pickup', 'delivery'] as const;
+export type Fulfilment = (typeof FULFILMENTS)[number];
+
+export const PAYMENT_METHODS = ['cash', 'transfer', 'card', 'other'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+/** The author of a link order, in place of a user id. */
+export const CUSTOMER_AUTHOR = 'customer';
+
+export const orderLineSchema = z.object({
+  id: z.string(),
+  orderId: z.string(),
+  menuItemId: z.string(),
+  nameSnapshot: z.string(),
+  unitPrice: z.int(),
+  qty: z.int(),
+});
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+export const statusEventSchema = z.object({
+  id: z.string(),
+  orderId: z.string(),
+  from: z.enum(ORDER_STATUSES).nullable(),
+  to: z.enum(ORDER_STATUSES),
+  by: z.string(),
+  at: z.string(),
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+export const paymentSchema = z.object({
+  id: z.string(),
+  amount: z.int().describe('Negative for a refund'),
+  method: z.enum(PAYMENT_METHODS),
+  paidAt: z.string(),
+  createdBy: z.string(),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const orderSchema = z.object({
+  id: z.string(),
+  storeId: z.string(),
+  number: z.int().nullable().describe('null only on a device, until the server assigns it'),
+  temporaryNumber: z.string().nullable(),
+  businessDate: z.string(),
+  menuDayId: z.string().nullable(),
+  saleId: z.string().nullable(),
+  customerId: z.string().nullable(),
+  customerName: z.string().nullable().describe('Current name of the customer; empty once anonymized'),
+  customerPhone: z.string().nullable(),
+  customerRegion: z.string().nullable(),
+  submittedName: z.string().nullable().describe('The name typed on the order page'),
+  source: z.enum(ORDER_SOURCES),
+  fulfilment: z.enum(FULFILMENTS),
+  address: z.string().nullable(),
+  subtotal: z.int(),
+  deliveryFee: z.int(),
+  total: z.int(),
+  prepaidApplied: z.int().describe('Keeps its value after cancellation, when it has been returned to the balance'),
+  amountDue: z.int(),
+  amountPaid: z.int().describe('Sum of the payments'),
+  status: z.enum(ORDER_STATUSES),
+  memo: z.string().nullable(),
+  rawMessage: z.string().nullable(),
+  hasStockConflict: z.boolean(),
+  hasCustomerMismatch: z.boolean(),
+  createdBy: z.string(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+  lines: z.array(orderLineSchema),
+  statusEvents: z.array(statusEventSchema),
+  payments: z.array(paymentSchema),
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const orderListSchema = z.object({ orders: z.array(orderSchema), nextCursor: z.string().nullable() });
+export type OrderList = z.infer<typeof orderListSchema>;
+
+/** Who made a change (a user id or CUSTOMER_AUTHOR), and when. */
+export type Authorship = { by: string; at: string };

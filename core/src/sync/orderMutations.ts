@@ -1,0 +1,67 @@
+import { assertValidOrder, buildOrder, type BuildOrderOptions } from '../order/buildOrder';
+import { applyOrderEdit, type OrderEditOptions } from '../order/editOrder';
+import type { LineInput } from '../order/lines';
+import { calculateBalanceChanges, type OrderChange } from '../order/orderEffects';
+import type { CreateOrderRequest } from '../order/requests';
+import type { Order, OrderStatus } from '../order/schemas';
+import { listStatusSteps } from '../order/status';
+import type { BalanceChange, MutationInput, OrderReference } from './mutation';
+
+export function toOrderReference({ id, businessDate, number, temporaryNumber }: OrderReference): OrderReference {
+  return { id, businessDate, number, temporaryNumber };
+}
+
+function listBalanceChanges(change: OrderChange): BalanceChange[] {
+  return [...calculateBalanceChanges([change])].map(([customerId, amount]) => ({ customerId, amount }));
+}
+
+/** Adds the prices that the device shows, which the server honours if the mutation is replayed as saved offline. */
+function addUnitPrices(inputs: LineInput[], order: Order): LineInput[] {
+  const unitPrices = new Map(order.lines.map((line) => [line.menuItemId, line.unitPrice]));
+  return inputs.map((input) => ({ ...input, unitPrice: unitPrices.get(input.menuItemId) }));
+}
+
+/** The menu and customer ids of the request come from `menu` and `customer`. Throws a DomainError past a limit. */
+export function buildCreateOrderMutation(
+  options: BuildOrderOptions & { request: CreateOrderRequest & { temporaryNumber: string } },
+): MutationInput<'createOrder'> {
+  const expectedOrder = buildOrder(options);
+  assertValidOrder(expectedOrder);
+  const { menuDayId, saleId, customerId, address, deliveryFee, createdAt } = expectedOrder;
+  const lines = addUnitPrices(options.request.lines, expectedOrder);
+  return {
+    type: 'createOrder',
+    body: { ...options.request, menuDayId, saleId, customerId, address, deliveryFee, createdAt, lines },
+    expectedOrder,
+    balanceChanges: listBalanceChanges({ before: null, after: expectedOrder }),
+  };
+}
+
+/** options.request lists the changed fields only. Throws a DomainError past a limit. */
+export function buildUpdateOrderMutation(order: Order, options: OrderEditOptions): MutationInput<'updateOrder'> {
+  const { request, customer } = options;
+  const expectedOrder = applyOrderEdit(order, options);
+  assertValidOrder(expectedOrder);
+  return {
+    type: 'updateOrder',
+    order: toOrderReference(order),
+    body: { ...request, lines: request.lines && addUnitPrices(request.lines, expectedOrder) },
+    customer,
+    expectedAmountDue: expectedOrder.amountDue,
+    balanceChanges: listBalanceChanges({ before: order, after: expectedOrder }),
+  };
+}
+
+/** Returns one mutation for each step from order.status to targetStatus. */
+export function buildStatusMutations(
+  order: Order,
+  targetStatus: OrderStatus,
+  at: string,
+): MutationInput<'changeOrderStatus'>[] {
+  return listStatusSteps(order.status, targetStatus).map((status) => ({
+    type: 'changeOrderStatus',
+    order: toOrderReference(order),
+    body: { status, at },
+    balanceChanges: listBalanceChanges({ before: order, after: { ...order, status } }),
+  }));
+}

@@ -1,0 +1,20 @@
+export const SYNC_HEADERS = {
+  idempotencyKey: 'idempotency-key',
+  /** A UUID. On a read it selects lastAppliedSequence; on a write it owns the sequence number. */
+  deviceId: 'x-device-id',
+  sequence: 'x-mutation-sequence',
+  /** "true" when the device has already reported the mutation to the user as saved. */
+  savedOffline: 'x-saved-offline',
+} as const;
+
+export const CHANGE_TOPICS = ['orders', 'menus', 'customers', 'store'] as const;
+export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
+
+/**
+ * Names what to refetch. The data of a server-sent "change" event is an array of these.
+ * 'orders' and 'menus' affect the DaySnapshot of `date`, or of any date when `date` is absent.
+ */
+export type ChangeEvent = { topic: ChangeTopic; date?: string };
+
+/** The server sends a "change" event with an empty array on connection and then at this interval. */
+export const EVENT_HEARTBEAT_INTERVAL_MS = 15_000;

@@ -1,0 +1,74 @@
+import type { z } from 'zod';
+import { formatNumber, type Locale, type LocalizedText } from '../locale/locale';
+
+const REASON_MESSAGES = {
+  required: { en: 'This is required', ko: '꼭 입력해 주세요' },
+  invalid: { en: 'This value is not valid', ko: '올바른 값이 아니에요' },
+  integer: { en: 'Enter a whole number', ko: '소수점 없이 숫자로 입력해 주세요' },
+  email: { en: 'Enter a valid e-mail address', ko: '이메일 주소를 확인해 주세요' },
+  date: { en: 'Enter a valid date', ko: '날짜를 확인해 주세요' },
+  year: { en: 'The year must be from 1900 to 2999', ko: '연도는 1900년부터 2999년까지 입력할 수 있어요' },
+  phone: { en: 'Phone must be 9–11 digits', ko: '전화번호는 숫자 9~11자리로 입력해 주세요' },
+  signInCode: { en: 'Enter the 6-digit code', ko: '인증번호 6자리를 입력해 주세요' },
+  zeroAmount: { en: 'The amount cannot be 0', ko: '0원은 입력할 수 없어요' },
+  addressRequired: { en: 'Delivery requires an address', ko: '배달 주소를 입력해 주세요' },
+  linesRequired: { en: 'Choose at least one item', ko: '메뉴를 하나 이상 담아 주세요' },
+  oneMenuId: { en: 'Send either menuDayId or saleId', ko: '메뉴나 세일 중 하나를 선택해 주세요' },
+  salePriceAbovePrice: {
+    en: 'The sale price cannot exceed the original price',
+    ko: '할인가는 정가보다 높을 수 없어요',
+  },
+  endBeforeStart: { en: 'The end must be after the start', ko: '종료 시간은 시작 시간보다 뒤여야 해요' },
+} satisfies Record<string, LocalizedText>;
+
+export type IssueReason = keyof typeof REASON_MESSAGES;
+type Issue = z.core.$ZodIssue | z.core.$ZodRawIssue;
+
+/** Returns the options of a zod refinement whose failure describeIssue reports as `reason`. */
+export function withReason(
+  reason: IssueReason,
+  fieldName?: string,
+): { params: { reason: IssueReason }; path: string[] } {
+  return { params: { reason }, path: fieldName ? [fieldName] : [] };
+}
+
+export function getReasonText(reason: IssueReason): LocalizedText {
+  return REASON_MESSAGES[reason];
+}
+
+function describeMaximum(origin: string, maximum: number): LocalizedText {
+  const limit = formatNumber(maximum);
+  if (origin === 'string') return { en: `Use at most ${limit} characters`, ko: `${limit}자까지 입력할 수 있어요` };
+  if (origin === 'array') return { en: `Use at most ${limit} entries`, ko: `${limit}개까지 넣을 수 있어요` };
+  return { en: `Must be at most ${limit}`, ko: `${limit} 이하로 입력해 주세요` };
+}
+
+function describeMinimum(origin: string, minimum: number): LocalizedText {
+  if (origin === 'string' || origin === 'array') return REASON_MESSAGES.required;
+  const limit = formatNumber(minimum);
+  return { en: `Must be at least ${limit}`, ko: `${limit} 이상으로 입력해 주세요` };
+}
+
+function getIssueText(issue: Issue): LocalizedText {
+  switch (issue.code) {
+    case 'too_big':
+      return describeMaximum(issue.origin, Number(issue.maximum));
+    case 'too_small':
+      return describeMinimum(issue.origin, Number(issue.minimum));
+    case 'invalid_type':
+      if (issue.input === undefined || issue.input === null) return REASON_MESSAGES.required;
+      return ['int', 'number'].includes(issue.expected) ? REASON_MESSAGES.integer : REASON_MESSAGES.invalid;
+    case 'invalid_format':
+      if (issue.format === 'email') return REASON_MESSAGES.email;
+      return ['date', 'datetime'].includes(issue.format) ? REASON_MESSAGES.date : REASON_MESSAGES.invalid;
+    case 'custom':
+      return getReasonText(issue.params?.reason ?? 'invalid');
+    default:
+      return REASON_MESSAGES.invalid;
+  }
+}
+
+/** Returns the message that forms, customer pages and API errors show for a validation issue. */
+export function describeIssue(issue: Issue, locale: Locale): string {
+  return getIssueText(issue)[locale];
+}
