@@ -1,0 +1,71 @@
+import { LIMITS } from '@chanjang/core';
+import fastifyAccepts from '@fastify/accepts';
+import fastifyCompress from '@fastify/compress';
+import fastifyHelmet from '@fastify/helmet';
+import fastifySse from '@fastify/sse';
+import Fastify, { LogController } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { App } from './app';
+import type { Dependencies } from './dependencies';
+import { registerAccountRoutes, registerSignInRoutes } from './modules/auth/routes';
+import { registerCustomerRoutes } from './modules/customers/routes';
+import { registerDayRoutes } from './modules/days/routes';
+import { registerEventRoutes } from './modules/events/routes';
+import { registerHealthRoutes } from './modules/health/routes';
+import { registerLinkRoutes } from './modules/links/routes';
+import { createLinkService } from './modules/links/linkService';
+import { registerMenuRoutes } from './modules/menus/routes';
+import { registerOrderRoutes } from './modules/orders/routes';
+import { registerStoreRoutes } from './modules/stores/routes';
+import { requireSession } from './plugins/authentication';
+import { registerErrorHandlers } from './plugins/errorHandling';
+import { createLoggerOptions, registerRequestLog } from './plugins/logging';
+import { registerRateLimits } from './plugins/rateLimits';
+import { registerValidation } from './plugins/validation';
+
+/** Only the routes in this scope answer without a session. */
+async function registerPublicScope(app: App): Promise<void> {
+  const linkService = createLinkService(app.dependencies);
+  registerHealthRoutes(app);
+  registerSignInRoutes(app);
+  registerLinkRoutes(app, linkService);
+}
+
+async function registerSessionScope(app: App): Promise<void> {
+  requireSession(app);
+  registerAccountRoutes(app);
+  registerStoreRoutes(app);
+  registerMenuRoutes(app);
+  registerOrderRoutes(app);
+  registerCustomerRoutes(app);
+  registerDayRoutes(app);
+  registerEventRoutes(app);
+}
+
+/** Returns the server without starting it. Plugins and routes load on app.ready() or app.listen(). */
+export function buildServer(dependencies: Dependencies): App {
+  const { config } = dependencies;
+  const app = Fastify({
+    logger: createLoggerOptions(config.logLevel),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustProxy,
+    bodyLimit: LIMITS.bodyBytes,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.decorate('dependencies', dependencies);
+  registerValidation(app);
+  registerErrorHandlers(app);
+  registerRequestLog(app);
+  registerRateLimits(app);
+  app.register(fastifyAccepts);
+  app.register(fastifyHelmet);
+  app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(fastifySse, { heartbeatInterval: 0 });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  app.register(registerPublicScope);
+  app.register(registerSessionScope);
+  return app;
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  AUTH_SECRET: z.string().min(32),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  TRUST_PROXY: z.string().default('loopback'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+});
+
+/** The settings that routes and use cases read. */
+export type ServerConfig = {
+  publicUrl: string;
+  authSecret: string;
+  trustProxy: string;
+  logLevel: string;
+};
+
+export type Config = ServerConfig & {
+  databaseUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  host: string;
+  port: number;
+};
+
+/** Throws an error that names each missing or invalid variable. An empty variable counts as unset. */
+export function loadConfig(environment: NodeJS.ProcessEnv): Config {
+  const setVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const result = environmentSchema.safeParse(setVariables, {
+    error: (issue) => (issue.input === undefined ? 'required but not set' : undefined),
+  });
+  if (!result.success) {
+    const causes = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(`Invalid configuration. ${causes.join('; ')}`);
+  }
+
+  const variables = result.data;
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    publicUrl: new URL(variables.PUBLIC_URL).origin,
+    authSecret: variables.AUTH_SECRET,
+    host: variables.HOST,
+    port: variables.PORT,
+    trustProxy: variables.TRUST_PROXY,
+    logLevel: variables.LOG_LEVEL,
+  };
+}

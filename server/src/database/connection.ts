@@ -1,0 +1,50 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** A stalled process loses its transaction, and with it the store lock, after this time. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+/** The database or one of its transactions. */
+export type Executor = Kysely<Tables>;
+
+/** `pool` serves the work that is not a Kysely query, such as LISTEN. */
+export type Database = Executor & { pool: pg.Pool };
+
+/** Rows have the wire format's types: dates and timestamps are ISO 8601 strings, and bigint sums are numbers. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, TIMESTAMPTZ, INT8, NUMERIC } = pg.types.builtins;
+  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(DATE, String);
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(String(text)).toISOString());
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
+  return parsers;
+}
+
+/** An 'error' event without a listener ends the process. The affected query rejects, and the pool discards the client. */
+function ignoreConnectionError(): void {}
+
+/** Throws a one-line error that names DATABASE_URL when the database is unreachable. */
+export async function connectDatabase(databaseUrl: string): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+
+  const kysely = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  await sql`select 1`.execute(kysely).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot connect to PostgreSQL (${error.message || error.code}). Check DATABASE_URL.`);
+  });
+  return Object.assign(kysely, { pool });
+}

@@ -1,0 +1,29 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './connection';
+import { ACCOUNTS_SQL } from './migrations/001Accounts';
+import { MENUS_SQL } from './migrations/002Menus';
+import { ORDERS_SQL } from './migrations/003Orders';
+import { SYNC_SQL } from './migrations/004Sync';
+
+function toMigration(statements: string): Migration {
+  return {
+    async up(executor) {
+      await sql.raw(statements).execute(executor);
+    },
+  };
+}
+
+/** Applied in name order. A released migration never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001_accounts': toMigration(ACCOUNTS_SQL),
+  '002_menus': toMigration(MENUS_SQL),
+  '003_orders': toMigration(ORDERS_SQL),
+  '004_sync': toMigration(SYNC_SQL),
+};
+
+/** Safe to run from several processes at once: the migrator takes an advisory lock. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,81 @@
+import type {
+  Customer,
+  Member,
+  Menu,
+  MenuItem,
+  Order,
+  OrderLine,
+  Payment,
+  PrepaidEntry,
+  StatusEvent,
+  Store,
+} from '@chanjang/core';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+type WithDefaults<Row, Key extends keyof Row> = Omit<Row, Key> & { [Column in Key]: Generated<Row[Column]> };
+
+/** Preserves insertion order, which timestamps from different devices do not. */
+type InsertionOrder = { sort: GeneratedAlways<number> };
+
+type SignInCodeTable = {
+  email: string;
+  codeHash: string;
+  attemptCount: number;
+  isUsed: boolean;
+  expiresAt: string;
+  requestCount: number;
+  requestWindowEndsAt: string;
+};
+
+/** `revision` increases with each write transaction of the store. */
+type StoreTable = WithDefaults<
+  Store & { revision: number },
+  'locale' | 'isDeliveryEnabled' | 'defaultDeliveryFee' | 'minDeliverySubtotal' | 'revision'
+>;
+
+/** Holds menu days and sales. linkToken is the token to display; `links` has all tokens that resolve. */
+export type MenuTable = Pick<Menu, 'id' | 'storeId' | 'kind' | 'status' | 'linkToken' | 'notice'> & {
+  date: string | null;
+  cutoffAt: string | null;
+  title: string | null;
+  startsAt: string | null;
+  endsAt: string | null;
+  fulfilmentDate: string | null;
+};
+
+type OrderTable = Omit<
+  Order,
+  'number' | 'customerName' | 'customerPhone' | 'customerRegion' | 'lines' | 'statusEvents' | 'payments'
+> & { number: number };
+
+/** `scope` is a store id, or a link token for a public request. */
+type IdempotencyRecordTable = {
+  key: string;
+  scope: string;
+  storeId: string;
+  requestHash: string;
+  entityId: string;
+  createdAt: string;
+};
+
+/** Names are camelCase here and snake_case in PostgreSQL. */
+export type Tables = {
+  users: { id: string; email: string; createdAt: string };
+  signInCodes: SignInCodeTable;
+  sessions: { tokenHash: string; userId: string; lastUsedAt: string };
+  stores: StoreTable;
+  members: Member;
+  menus: MenuTable;
+  /** A deleted item keeps its row, because an offline device may already have sold it. */
+  menuItems: MenuItem & { isDeleted: Generated<boolean> };
+  links: { token: string; storeId: string; menuId: string };
+  /** `revision` is the revision of the store when the row last changed. */
+  customers: Customer & { revision: number };
+  orders: OrderTable;
+  orderLines: Omit<OrderLine, 'id'> & { sort: number };
+  statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;
+  payments: Payment & InsertionOrder & { storeId: string; orderId: string };
+  prepaidEntries: PrepaidEntry & InsertionOrder & { storeId: string };
+  idempotencyRecords: IdempotencyRecordTable;
+  devices: { storeId: string; userId: string; id: string; lastAppliedSequence: number };
+};

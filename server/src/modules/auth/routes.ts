@@ -1,0 +1,57 @@
+import { accountSchema, DomainError, requestCodeRequestSchema, verifyCodeRequestSchema } from '@chanjang/core';
+import { z } from 'zod';
+import type { App } from '../../app';
+import { getSession } from '../../plugins/authentication';
+import { negotiateLocale } from '../../plugins/locale';
+import { RATE_LIMITS } from '../../plugins/rateLimits';
+import { getAccount } from './getAccount';
+import { createSession } from './sessions';
+import { buildSignInMail, issueSignInCode, verifySignInCode } from './signInCodes';
+import { signOut } from './signOut';
+
+export function registerSignInRoutes(app: App): void {
+  const { dependencies } = app;
+
+  app.post('/auth/request-code', {
+    config: { rateLimit: RATE_LIMITS.signInCodeRequest },
+    schema: { body: requestCodeRequestSchema, response: { 200: z.object({}) } },
+    async handler(request) {
+      const { email } = request.body;
+      const mail = buildSignInMail(email, await issueSignInCode(dependencies, email), negotiateLocale(request, 'en'));
+      await dependencies.mailer.send(mail).catch((error: NodeJS.ErrnoException) => {
+        // The message of an SMTP error can quote the recipient's address.
+        request.log.error({ code: error.code }, 'mailer.send failed');
+        throw new DomainError('mail_failed');
+      });
+      return {};
+    },
+  });
+
+  app.post('/auth/verify', {
+    config: { rateLimit: RATE_LIMITS.signInAttempt },
+    schema: { body: verifyCodeRequestSchema, response: { 200: z.object({ token: z.string() }) } },
+    async handler(request) {
+      const userId = await verifySignInCode(dependencies, request.body);
+      return { token: await createSession(dependencies, userId) };
+    },
+  });
+}
+
+export function registerAccountRoutes(app: App): void {
+  const { dependencies } = app;
+
+  app.get('/me', {
+    config: { access: 'user' },
+    schema: { response: { 200: accountSchema } },
+    handler: (request) => getAccount(dependencies, getSession(request)),
+  });
+
+  app.delete('/auth/session', {
+    config: { access: 'user' },
+    schema: { response: { 200: z.object({}) } },
+    async handler(request) {
+      await signOut(dependencies.database, getSession(request));
+      return {};
+    },
+  });
+}

@@ -1,0 +1,49 @@
+import { DomainError, EVENT_HEARTBEAT_INTERVAL_MS, type ChangeEvent } from '@chanjang/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { App } from '../../app';
+import { authenticateRequest, getMember } from '../../plugins/authentication';
+import { startChangeListener, type ChangeListener } from './changeListener';
+
+/** A database error is not proof that the session ended. The listener sends a 'store' event after it reconnects. */
+function hasSessionEnded(request: FastifyRequest): Promise<boolean> {
+  return authenticateRequest(request).then(
+    () => false,
+    (error) => error instanceof DomainError,
+  );
+}
+
+async function streamChanges(listener: ChangeListener, request: FastifyRequest, { sse }: FastifyReply): Promise<void> {
+  async function sendEvents(events: ChangeEvent[]): Promise<void> {
+    if (events.some((event) => event.topic === 'store') && (await hasSessionEnded(request))) sse.close();
+    if (sse.isConnected) await sse.send({ event: 'change', data: events });
+  }
+
+  // EventSource does not report comment lines, so the heartbeat is an event: a client can then detect a dead stream.
+  const heartbeatTimer = setInterval(sendEvents, EVENT_HEARTBEAT_INTERVAL_MS, []);
+  sse.onClose(() => clearInterval(heartbeatTimer));
+  sse.onClose(listener.subscribe(getMember(request).storeId, sendEvents));
+  sse.keepAlive();
+  await sendEvents([]);
+}
+
+export function registerEventRoutes(app: App): void {
+  const listener = startChangeListener(app.dependencies.database.pool, app.log);
+  const openReplies = new Set<FastifyReply>();
+
+  app.addHook('preClose', async () => {
+    for (const reply of openReplies) reply.sse.close();
+    await listener.stop();
+  });
+
+  app.get('/events', {
+    sse: 'only',
+    exposeHeadRoute: false,
+    async handler(request, reply) {
+      // A client that disconnected during authentication emits no further 'close' event.
+      if (reply.raw.destroyed) return;
+      openReplies.add(reply);
+      reply.sse.onClose(() => openReplies.delete(reply));
+      await streamChanges(listener, request, reply);
+    },
+  });
+}

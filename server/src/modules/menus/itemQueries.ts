@@ -1,0 +1,95 @@
+import { DomainError, type Dish, type MenuItem } from '@chanjang/core';
+import type { Executor } from '../../database/connection';
+import { requireRow } from '../../database/rows';
+import { MENU_ITEM_COLUMNS } from './queries';
+
+const DISH_HISTORY_DAY_COUNT = 400;
+
+/** Also returns a deleted item. */
+export async function getMenuItem(executor: Executor, storeId: string, itemId: string): Promise<MenuItem> {
+  const item = await executor
+    .selectFrom('menuItems')
+    .select(MENU_ITEM_COLUMNS)
+    .where('id', '=', itemId)
+    .where('menuId', 'in', executor.selectFrom('menus').select('id').where('storeId', '=', storeId))
+    .executeTakeFirst();
+  return requireRow(item);
+}
+
+/** Throws 'not_found' when an id belongs to an item of another menu. */
+export async function upsertMenuItems(executor: Executor, items: MenuItem[]): Promise<void> {
+  if (items.length === 0) return;
+  const savedRows = await executor
+    .insertInto('menuItems')
+    .values(items)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(({ ref }) => ({
+          name: ref('excluded.name'),
+          description: ref('excluded.description'),
+          price: ref('excluded.price'),
+          salePrice: ref('excluded.salePrice'),
+          closingQty: ref('excluded.closingQty'),
+          soldOut: ref('excluded.soldOut'),
+          sort: ref('excluded.sort'),
+          isDeleted: false,
+        }))
+        .whereRef('menuItems.menuId', '=', 'excluded.menuId'),
+    )
+    .returning('id')
+    .execute();
+  if (savedRows.length < items.length) throw new DomainError('not_found');
+}
+
+export async function updateMenuItemRow(executor: Executor, itemId: string, fields: Partial<MenuItem>): Promise<void> {
+  await executor.updateTable('menuItems').set(fields).where('id', '=', itemId).execute();
+}
+
+export function findItemWithOrders(
+  executor: Executor,
+  itemIds: string[],
+): Promise<Pick<MenuItem, 'id' | 'name'> | undefined> {
+  return executor
+    .selectFrom('menuItems')
+    .select(['id', 'name'])
+    .where('id', 'in', itemIds)
+    .where((eb) => eb.exists(eb.selectFrom('orderLines').select('orderId').whereRef('menuItemId', '=', 'menuItems.id')))
+    .executeTakeFirst();
+}
+
+export async function markItemsDeleted(executor: Executor, itemIds: string[]): Promise<void> {
+  await executor.updateTable('menuItems').set({ isDeleted: true, producedQty: 0 }).where('id', 'in', itemIds).execute();
+}
+
+/** Restores those of itemIds that were deleted from the menu, as sold out. Returns true if there were any. */
+export async function restoreDeletedItems(executor: Executor, menuId: string, itemIds: string[]): Promise<boolean> {
+  if (itemIds.length === 0) return false;
+  const { numUpdatedRows } = await executor
+    .updateTable('menuItems')
+    .set({ isDeleted: false, soldOut: true })
+    .where('menuId', '=', menuId)
+    .where('id', 'in', itemIds)
+    .where('isDeleted', 'is', true)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export function listDishes(executor: Executor, storeId: string): Promise<Dish[]> {
+  const recentMenuDays = executor
+    .selectFrom('menus')
+    .select(['id', 'date'])
+    .where('storeId', '=', storeId)
+    .where('date', 'is not', null)
+    .orderBy('date', 'desc')
+    .limit(DISH_HISTORY_DAY_COUNT);
+  return executor
+    .selectFrom('menuItems')
+    .innerJoin(recentMenuDays.as('menuDays'), 'menuDays.id', 'menuItems.menuId')
+    .distinctOn('name')
+    .select(['name', 'description', 'price', 'closingQty'])
+    .where('isDeleted', 'is', false)
+    .orderBy('name')
+    .orderBy('menuDays.date', 'desc')
+    .execute();
+}

@@ -1,0 +1,104 @@
+import { addBusinessDays, menuItemSchema, toTimestamp, type Menu, type MenuDay, type Sale } from '@chanjang/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Executor } from '../../database/connection';
+import { requireRow } from '../../database/rows';
+import type { MenuTable, Tables } from '../../database/tables';
+
+export const MENU_ITEM_COLUMNS = menuItemSchema.keyof().options;
+
+type MenuRow = MenuTable & Pick<Menu, 'items'>;
+type MenuQuery = SelectQueryBuilder<Tables, 'menus', MenuRow>;
+
+export function selectMenus(executor: Executor, storeId: string): MenuQuery {
+  return executor
+    .selectFrom('menus')
+    .selectAll()
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('menuItems')
+          .select(MENU_ITEM_COLUMNS)
+          .whereRef('menuId', '=', 'menus.id')
+          .where('isDeleted', 'is', false)
+          .orderBy('sort'),
+      ).as('items'),
+    )
+    .where('storeId', '=', storeId);
+}
+
+export function toMenu({ date, cutoffAt, title, startsAt, endsAt, fulfilmentDate, ...fields }: MenuRow): Menu {
+  if (date !== null) return { ...fields, kind: 'day', date, cutoffAt };
+  if (title === null || startsAt === null || endsAt === null) {
+    throw new Error(`menu ${fields.id} has neither a date nor a title, startsAt and endsAt`);
+  }
+  return { ...fields, kind: 'sale', title, startsAt, endsAt, fulfilmentDate };
+}
+
+export async function findMenu(executor: Executor, storeId: string, menuId: string): Promise<Menu | undefined> {
+  const row = await selectMenus(executor, storeId).where('id', '=', menuId).executeTakeFirst();
+  return row && toMenu(row);
+}
+
+export async function getMenu(executor: Executor, storeId: string, menuId: string): Promise<Menu> {
+  return requireRow(await findMenu(executor, storeId, menuId));
+}
+
+export async function findMenuDay(
+  executor: Executor,
+  storeId: string,
+  menuDayId: string,
+): Promise<MenuDay | undefined> {
+  const menu = await findMenu(executor, storeId, menuDayId);
+  return menu?.kind === 'day' ? menu : undefined;
+}
+
+export async function getMenuDay(executor: Executor, storeId: string, menuDayId: string): Promise<MenuDay> {
+  return requireRow(await findMenuDay(executor, storeId, menuDayId));
+}
+
+/** Returns the latest menu days before beforeDate, newest first. */
+export async function listMenuDays(
+  executor: Executor,
+  storeId: string,
+  { beforeDate, limit }: { beforeDate?: string; limit: number },
+): Promise<MenuDay[]> {
+  const rows = await selectMenus(executor, storeId)
+    .where('date', '<', beforeDate ?? 'infinity')
+    .orderBy('date', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(toMenu).filter((menu) => menu.kind === 'day');
+}
+
+/** Returns the sales for which isSaleOnDate holds, and those in includedSaleIds. */
+export async function listSalesOnDate(
+  executor: Executor,
+  storeId: string,
+  date: string,
+  includedSaleIds: string[],
+): Promise<Sale[]> {
+  const rows = await selectMenus(executor, storeId)
+    .where('kind', '=', 'sale')
+    .where((eb) =>
+      eb.or([
+        eb('id', '=', eb.fn.any(eb.val(includedSaleIds))),
+        eb('fulfilmentDate', '=', date),
+        eb.and([
+          eb('fulfilmentDate', 'is', null),
+          eb('endsAt', '>=', toTimestamp(date, '00:00')),
+          eb('startsAt', '<', toTimestamp(addBusinessDays(date, 1), '00:00')),
+        ]),
+      ]),
+    )
+    .orderBy('startsAt')
+    .orderBy('id')
+    .execute();
+  return rows.map(toMenu).filter((menu) => menu.kind === 'sale');
+}
+
+export async function upsertMenuRow(executor: Executor, menu: Menu, isNew: boolean): Promise<void> {
+  const { items, ...row } = menu;
+  if (isNew) await executor.insertInto('menus').values(row).execute();
+  else await executor.updateTable('menus').set(row).where('id', '=', menu.id).execute();
+}

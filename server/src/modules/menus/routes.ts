@@ -1,0 +1,87 @@
+import {
+  businessDateSchema,
+  copyMenuDayRequestSchema,
+  dateParamsSchema,
+  deriveMenuDayId,
+  dishSchema,
+  idParamsSchema,
+  menuDayListSchema,
+  menuDaySchema,
+  menuItemSchema,
+  pageLimitSchema,
+  productionRequestSchema,
+  saveMenuDayRequestSchema,
+  soldOutRequestSchema,
+} from '@chanjang/core';
+import { z } from 'zod';
+import type { App } from '../../app';
+import { toPage } from '../../database/rows';
+import { getMember } from '../../plugins/authentication';
+import { executeMutation } from '../sync/executeMutation';
+import { copyMenuDay } from './copyMenuDay';
+import { getMenuItem, listDishes } from './itemQueries';
+import { getMenuDay, listMenuDays } from './queries';
+import { saveMenuDay } from './saveMenuDay';
+import { addProduction, setSoldOut } from './updateMenuItem';
+
+export function registerMenuRoutes(app: App): void {
+  const { database } = app.dependencies;
+
+  app.get('/menu-days', {
+    schema: {
+      querystring: z.object({
+        limit: pageLimitSchema,
+        cursor: businessDateSchema.optional().describe('Lists earlier dates'),
+      }),
+      response: { 200: menuDayListSchema },
+    },
+    async handler(request) {
+      const { limit, cursor } = request.query;
+      const menuDays = await listMenuDays(database, getMember(request).storeId, {
+        beforeDate: cursor,
+        limit: limit + 1,
+      });
+      const { rows, nextCursor } = toPage(menuDays, limit, (menuDay) => menuDay.date);
+      return { menuDays: rows, nextCursor };
+    },
+  });
+
+  app.get('/menu-days/:date', {
+    schema: { params: dateParamsSchema, response: { 200: menuDaySchema } },
+    handler(request) {
+      const { storeId } = getMember(request);
+      return getMenuDay(database, storeId, deriveMenuDayId(storeId, request.params.date));
+    },
+  });
+
+  app.put('/menu-days/:date', {
+    config: { access: 'owner' },
+    schema: { params: dateParamsSchema, body: saveMenuDayRequestSchema, response: { 200: menuDaySchema } },
+    handler: (request) =>
+      executeMutation(request, (context) => saveMenuDay(context, request.params.date, request.body), getMenuDay),
+  });
+
+  app.post('/menu-days/:id/copy', {
+    config: { access: 'owner' },
+    schema: { params: idParamsSchema, body: copyMenuDayRequestSchema, response: { 200: menuDaySchema } },
+    handler: (request) =>
+      executeMutation(request, (context) => copyMenuDay(context, request.params.id, request.body), getMenuDay),
+  });
+
+  app.patch('/menu-items/:id', {
+    schema: { params: idParamsSchema, body: soldOutRequestSchema, response: { 200: menuItemSchema } },
+    handler: (request) =>
+      executeMutation(request, (context) => setSoldOut(context, request.params.id, request.body.soldOut), getMenuItem),
+  });
+
+  app.post('/menu-items/:id/production', {
+    schema: { params: idParamsSchema, body: productionRequestSchema, response: { 200: menuItemSchema } },
+    handler: (request) =>
+      executeMutation(request, (context) => addProduction(context, request.params.id, request.body.delta), getMenuItem),
+  });
+
+  app.get('/dishes', {
+    schema: { response: { 200: z.object({ dishes: z.array(dishSchema) }) } },
+    handler: async (request) => ({ dishes: await listDishes(database, getMember(request).storeId) }),
+  });
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { assertValidMenu, DomainError, type Menu, type MenuChanges, type WithItemIds } from '@chanjang/core';
+import type { Executor } from '../../database/connection';
+import { addLink } from '../links/queries';
+import type { StoreContext } from '../stores/storeTransaction';
+import { findItemWithOrders, markItemsDeleted, upsertMenuItems } from './itemQueries';
+import { upsertMenuRow } from './queries';
+
+export function assignItemIds<Request extends MenuChanges>(request: Request): WithItemIds<Request> {
+  return { ...request, items: request.items?.map((item) => ({ ...item, id: item.id ?? randomUUID() })) };
+}
+
+/** Returns the date for a change event about `menu`. A sale can appear on several dates. */
+export function getChangeDate(menu: Menu): string | undefined {
+  return menu.kind === 'day' ? menu.date : undefined;
+}
+
+async function deleteItems(executor: Executor, itemIds: string[]): Promise<void> {
+  if (itemIds.length === 0) return;
+  const orderedItem = await findItemWithOrders(executor, itemIds);
+  if (orderedItem) throw new DomainError('item_has_orders', { menuItemId: orderedItem.id, name: orderedItem.name });
+  await markItemsDeleted(executor, itemIds);
+}
+
+/**
+ * Stores the difference between two states of a menu day or sale. `before` is undefined for a new menu.
+ * displayedLinkToken is a token that a device has shown for this menu; it resolves from now on.
+ */
+export async function saveMenu(
+  { transaction, publishChange }: StoreContext,
+  { before, after }: { before: Menu | undefined; after: Menu },
+  displayedLinkToken: string = after.linkToken,
+): Promise<void> {
+  assertValidMenu(after);
+  const previousItems = new Set(before?.items);
+  const itemIds = new Set(after.items.map((item) => item.id));
+  const deletedItemIds = [...previousItems].map((item) => item.id).filter((itemId) => !itemIds.has(itemId));
+  const changedItems = after.items.filter((item) => !previousItems.has(item));
+
+  await upsertMenuRow(transaction, after, before === undefined);
+  await deleteItems(transaction, deletedItemIds);
+  await upsertMenuItems(transaction, changedItems);
+  await addLink(transaction, { token: displayedLinkToken, storeId: after.storeId, menuId: after.id });
+  publishChange({ topic: 'menus', date: getChangeDate(after) });
+}

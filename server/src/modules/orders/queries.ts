@@ -1,0 +1,87 @@
+import type { Order, OrderLine, Payment, StatusEvent } from '@chanjang/core';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Executor } from '../../database/connection';
+import { requireRow } from '../../database/rows';
+import type { Tables } from '../../database/tables';
+
+export type NumberedOrder = Order & { number: number };
+
+/** Inside JSON, PostgreSQL would otherwise write a timestamp in the time zone of the connection. */
+function formatIsoTimestamp(column: string): RawBuilder<string> {
+  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+const LINES = sql<OrderLine[]>`(
+  select json_agg(json_build_object(
+    'id', order_id || ':' || menu_item_id, 'orderId', order_id, 'menuItemId', menu_item_id,
+    'nameSnapshot', name_snapshot, 'unitPrice', unit_price, 'qty', qty
+  ) order by sort) from order_lines where order_id = orders.id
+)`;
+
+const STATUS_EVENTS = sql<StatusEvent[]>`(
+  select json_agg(json_build_object(
+    'id', order_id || ':' || "to", 'orderId', order_id, 'from', "from", 'to', "to",
+    'by', "by", 'at', ${formatIsoTimestamp('at')}
+  ) order by sort) from status_events where order_id = orders.id
+)`;
+
+const PAYMENTS = sql<Payment[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', id, 'amount', amount, 'method', method, 'paidAt', ${formatIsoTimestamp('paidAt')}, 'createdBy', created_by
+  ) order by sort), '[]') from payments where order_id = orders.id
+)`;
+
+/** Selects complete orders in one statement. Add conditions on 'orders.<column>'. */
+export function selectOrders(executor: Executor, storeId: string): SelectQueryBuilder<Tables, 'orders', NumberedOrder> {
+  return executor
+    .selectFrom('orders')
+    .selectAll('orders')
+    .select([
+      sql<string | null>`(select name from customers where id = orders.customer_id)`.as('customerName'),
+      sql<string | null>`(select phone from customers where id = orders.customer_id)`.as('customerPhone'),
+      sql<string | null>`(select region from customers where id = orders.customer_id)`.as('customerRegion'),
+      LINES.as('lines'),
+      STATUS_EVENTS.as('statusEvents'),
+      PAYMENTS.as('payments'),
+    ])
+    .where('orders.storeId', '=', storeId);
+}
+
+export function findOrder(executor: Executor, storeId: string, orderId: string): Promise<NumberedOrder | undefined> {
+  return selectOrders(executor, storeId).where('orders.id', '=', orderId).executeTakeFirst();
+}
+
+export async function getOrder(executor: Executor, storeId: string, orderId: string): Promise<NumberedOrder> {
+  return requireRow(await findOrder(executor, storeId, orderId));
+}
+
+/** Returns orders in number order. A limit of null returns all of them. */
+export function listOrdersOnDate(
+  executor: Executor,
+  storeId: string,
+  { date, afterNumber = 0, limit = null }: { date: string; afterNumber?: number; limit?: number | null },
+): Promise<NumberedOrder[]> {
+  return selectOrders(executor, storeId)
+    .where('orders.businessDate', '=', date)
+    .where('orders.number', '>', afterNumber)
+    .orderBy('orders.number')
+    .limit(limit)
+    .execute();
+}
+
+/** Call under the store lock. A rolled-back order leaves no gap, because there is no separate counter. */
+export async function getNextOrderNumber(
+  transaction: Executor,
+  storeId: string,
+  businessDate: string,
+): Promise<number> {
+  const lastOrder = await transaction
+    .selectFrom('orders')
+    .select('number')
+    .where('storeId', '=', storeId)
+    .where('businessDate', '=', businessDate)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return (lastOrder?.number ?? 0) + 1;
+}

@@ -1,0 +1,77 @@
+import {
+  createOrderRequestSchema,
+  dateParamsSchema,
+  idParamsSchema,
+  orderListSchema,
+  orderSchema,
+  orderStatusRequestSchema,
+  pageLimitSchema,
+  paymentRequestSchema,
+  updateOrderRequestSchema,
+} from '@chanjang/core';
+import { z } from 'zod';
+import type { App } from '../../app';
+import { toPage } from '../../database/rows';
+import { getMember } from '../../plugins/authentication';
+import { executeMutation } from '../sync/executeMutation';
+import { changeOrderStatus } from './changeOrderStatus';
+import { createOrder } from './createOrder';
+import { getOrder, listOrdersOnDate } from './queries';
+import { recordPayment } from './recordPayment';
+import { resolveStockConflict } from './resolveStockConflict';
+import { updateOrder } from './updateOrder';
+
+const orderListQuerySchema = dateParamsSchema.extend({
+  limit: pageLimitSchema,
+  cursor: z.coerce.number().pipe(z.int32()).optional(),
+});
+
+export function registerOrderRoutes(app: App): void {
+  const { database } = app.dependencies;
+  const response = { 200: orderSchema };
+
+  app.get('/orders', {
+    schema: { querystring: orderListQuerySchema, response: { 200: orderListSchema } },
+    async handler(request) {
+      const { date, limit, cursor } = request.query;
+      const { storeId } = getMember(request);
+      const orders = await listOrdersOnDate(database, storeId, { date, afterNumber: cursor, limit: limit + 1 });
+      const { rows, nextCursor } = toPage(orders, limit, (order) => String(order.number));
+      return { orders: rows, nextCursor };
+    },
+  });
+
+  app.get('/orders/:id', {
+    schema: { params: idParamsSchema, response },
+    handler: (request) => getOrder(database, getMember(request).storeId, request.params.id),
+  });
+
+  app.post('/orders', {
+    schema: { body: createOrderRequestSchema, response },
+    handler: (request) => executeMutation(request, (context) => createOrder(context, request.body), getOrder),
+  });
+
+  app.patch('/orders/:id', {
+    schema: { params: idParamsSchema, body: updateOrderRequestSchema, response },
+    handler: (request) =>
+      executeMutation(request, (context) => updateOrder(context, request.params.id, request.body), getOrder),
+  });
+
+  app.patch('/orders/:id/status', {
+    schema: { params: idParamsSchema, body: orderStatusRequestSchema, response },
+    handler: (request) =>
+      executeMutation(request, (context) => changeOrderStatus(context, request.params.id, request.body), getOrder),
+  });
+
+  app.post('/orders/:id/payments', {
+    schema: { params: idParamsSchema, body: paymentRequestSchema, response },
+    handler: (request) =>
+      executeMutation(request, (context) => recordPayment(context, request.params.id, request.body), getOrder),
+  });
+
+  app.delete('/orders/:id/stock-conflict', {
+    schema: { params: idParamsSchema, response },
+    handler: (request) =>
+      executeMutation(request, (context) => resolveStockConflict(context, request.params.id), getOrder),
+  });
+}

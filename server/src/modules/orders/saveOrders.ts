@@ -1,0 +1,81 @@
+import {
+  calculateBalanceChanges,
+  calculateOrderCountChanges,
+  calculateSpendingChanges,
+  calculateStockChanges,
+  type Authorship,
+  type OrderChange,
+} from '@chanjang/core';
+import { addPrepaidEntries, type NewPrepaidEntry } from '../customers/prepaidLedger';
+import { addCustomerStatistics, type StatisticsChange } from '../customers/queries';
+import type { StoreContext } from '../stores/storeTransaction';
+import type { NumberedOrder } from './queries';
+import {
+  addOrderedQty,
+  insertOrderLines,
+  insertOrderRows,
+  insertPayments,
+  insertStatusEvents,
+  replaceOrderLines,
+  updateOrderRow,
+} from './writeQueries';
+
+function listPrepaidEntries(change: OrderChange): NewPrepaidEntry[] {
+  return [...calculateBalanceChanges([change])].map(([customerId, amount]) => ({
+    customerId,
+    amount,
+    kind: amount < 0 ? 'order' : 'refund',
+    orderId: change.after.id,
+  }));
+}
+
+function listStatisticsChanges(changes: OrderChange[]): StatisticsChange[] {
+  const orderCountChanges = calculateOrderCountChanges(changes);
+  const spendingChanges = calculateSpendingChanges(changes);
+  return [...new Set([...orderCountChanges.keys(), ...spendingChanges.keys()])].map((customerId) => ({
+    customerId,
+    orderCount: orderCountChanges.get(customerId) ?? 0,
+    totalSpent: spendingChanges.get(customerId) ?? 0,
+  }));
+}
+
+/** Brings stock, prepaid ledgers and customer statistics into agreement with the stored orders. */
+async function saveOrderEffects(context: StoreContext, changes: OrderChange[], authorship: Authorship): Promise<void> {
+  await addOrderedQty(context.transaction, calculateStockChanges(changes));
+  await addPrepaidEntries(context, changes.flatMap(listPrepaidEntries), authorship);
+  await addCustomerStatistics(context, listStatisticsChanges(changes));
+  for (const { after } of changes) {
+    // The stock of a sale can appear on several dates.
+    context.publishChange({ topic: 'orders', date: after.saleId ? undefined : after.businessDate });
+  }
+}
+
+/** Every new order, from any source, is stored here. The number of statements does not depend on orders.length. */
+export async function saveNewOrders(
+  context: StoreContext,
+  orders: NumberedOrder[],
+  authorship: Authorship,
+): Promise<void> {
+  if (orders.length === 0) return;
+  const { transaction } = context;
+  const statusEvents = orders.flatMap((order) => order.statusEvents);
+  const changes = orders.map((order) => ({ before: null, after: order }));
+  await insertOrderRows(transaction, orders);
+  await insertOrderLines(transaction, orders);
+  await insertStatusEvents(transaction, statusEvents);
+  await saveOrderEffects(context, changes, authorship);
+}
+
+/** Every change to an existing order is stored here. Status events and payments are append-only. */
+export async function saveChangedOrder(
+  context: StoreContext,
+  { before, after }: OrderChange & { before: NumberedOrder },
+  authorship: Authorship,
+): Promise<void> {
+  const { transaction, now } = context;
+  await updateOrderRow(transaction, { ...after, number: before.number, updatedAt: now.toISOString() });
+  if (after.lines !== before.lines) await replaceOrderLines(transaction, after);
+  await insertStatusEvents(transaction, after.statusEvents.slice(before.statusEvents.length));
+  await insertPayments(transaction, after, after.payments.slice(before.payments.length));
+  await saveOrderEffects(context, [{ before, after }], authorship);
+}

@@ -1,0 +1,55 @@
+import type { Order, Payment, StatusEvent } from '@chanjang/core';
+import { sql } from 'kysely';
+import type { Executor } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import type { NumberedOrder } from './queries';
+
+/** The columns of an order that can identify a person. */
+export const ANONYMIZED_ORDER_FIELDS = { submittedName: null, address: null, memo: null, rawMessage: null };
+
+function toOrderRow(order: NumberedOrder): Tables['orders'] {
+  const { customerName, customerPhone, customerRegion, lines, statusEvents, payments, ...row } = order;
+  // A late offline write must not restore the personal data of an anonymized customer.
+  return customerName === '' ? { ...row, ...ANONYMIZED_ORDER_FIELDS } : row;
+}
+
+export async function insertOrderRows(executor: Executor, orders: NumberedOrder[]): Promise<void> {
+  await executor.insertInto('orders').values(orders.map(toOrderRow)).execute();
+}
+
+export async function updateOrderRow(executor: Executor, order: NumberedOrder): Promise<void> {
+  await executor.updateTable('orders').set(toOrderRow(order)).where('id', '=', order.id).execute();
+}
+
+export async function insertOrderLines(executor: Executor, orders: Order[]): Promise<void> {
+  const rows = orders.flatMap((order) => order.lines.map(({ id, ...line }, sort) => ({ ...line, sort })));
+  await executor.insertInto('orderLines').values(rows).execute();
+}
+
+export async function replaceOrderLines(executor: Executor, order: Order): Promise<void> {
+  await executor.deleteFrom('orderLines').where('orderId', '=', order.id).execute();
+  await insertOrderLines(executor, [order]);
+}
+
+export async function insertStatusEvents(executor: Executor, events: StatusEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  await executor
+    .insertInto('statusEvents')
+    .values(events.map(({ id, ...row }) => row))
+    .execute();
+}
+
+export async function insertPayments(executor: Executor, order: Order, payments: Payment[]): Promise<void> {
+  if (payments.length === 0) return;
+  const rows = payments.map((payment) => ({ ...payment, storeId: order.storeId, orderId: order.id }));
+  await executor.insertInto('payments').values(rows).execute();
+}
+
+export async function addOrderedQty(executor: Executor, stockChanges: Map<string, number>): Promise<void> {
+  if (stockChanges.size === 0) return;
+  await sql`
+    update menu_items set ordered_qty = ordered_qty + changes.qty
+    from unnest(${[...stockChanges.keys()]}::uuid[], ${[...stockChanges.values()]}::integer[]) as changes (id, qty)
+    where menu_items.id = changes.id
+  `.execute(executor);
+}

@@ -1,0 +1,25 @@
+import type { FastifyServerOptions } from 'fastify';
+import type { App } from '../app';
+
+/** Errors are logged without their other properties, where pg puts row values. */
+export function createLoggerOptions(level: string): FastifyServerOptions['logger'] {
+  return {
+    level,
+    serializers: {
+      err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
+      req: ({ method }) => ({ method }),
+    },
+  };
+}
+
+/** Logs the route pattern instead of the URL, which can contain a link token or a searched phone number. */
+export function registerRequestLog(app: App): void {
+  app.addHook('onResponse', async (request, reply) => {
+    const { method, routeOptions } = request;
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info(
+      { method, route: routeOptions.url, statusCode: reply.statusCode, durationMs },
+      'request completed',
+    );
+  });
+}
