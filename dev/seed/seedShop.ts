@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import type { Member } from '@chanjang/core';
+import type { Database } from '@chanjang/server/src/database/connection';
+import { upsertUser } from '@chanjang/server/src/modules/auth/queries';
+import { changePrepaidBalance } from '@chanjang/server/src/modules/customers/changePrepaidBalance';
+import { createCustomer } from '@chanjang/server/src/modules/customers/createCustomer';
+import { createStore } from '@chanjang/server/src/modules/stores/createStore';
+import { insertMember } from '@chanjang/server/src/modules/stores/queries';
+import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
+import { CUSTOMERS, OWNER_EMAIL, REGIONS, STAFF_EMAIL } from './sampleData';
+import { runSeedMutation } from './seedMutation';
+
+async function seedStoreData(context: MutationContext): Promise<void> {
+  const { transaction, store, now } = context;
+  await transaction
+    .updateTable('stores')
+    .set({ phone: '0320000000', bankAccount: '농협 000-0000-0000-00 남소담', freeDeliveryThreshold: 30_000 })
+    .where('id', '=', store.id)
+    .execute();
+
+  const userId = await upsertUser(transaction, STAFF_EMAIL, now);
+  await insertMember(transaction, {
+    id: randomUUID(),
+    storeId: store.id,
+    userId,
+    role: 'staff',
+    displayName: '한지수',
+    active: true,
+  });
+
+  for (const [index, customer] of CUSTOMERS.entries()) {
+    const customerId = await createCustomer(context, customer);
+    if (index % 8 !== 0) continue;
+    await changePrepaidBalance(context, customerId, {
+      kind: 'top_up',
+      amount: 200_000,
+      bonus: 10_000,
+      method: 'transfer',
+    });
+  }
+}
+
+/** Returns the owner of the sample shop, and creates the shop with its staff and customers unless it exists. */
+export async function seedShop(database: Database, createdAt: Date): Promise<Member> {
+  const user = { id: await upsertUser(database, OWNER_EMAIL, createdAt), email: OWNER_EMAIL };
+  const ownerQuery = database.selectFrom('members').selectAll().where('userId', '=', user.id);
+  const existingOwner = await ownerQuery.executeTakeFirst();
+  if (existingOwner) return existingOwner;
+
+  await createStore(
+    { database, clock: { now: () => createdAt } },
+    { user, member: null },
+    { name: '소담 반찬', regions: REGIONS, defaultDeliveryFee: 3000, locale: 'ko', displayName: '남소담' },
+    null,
+  );
+  const owner = await ownerQuery.executeTakeFirstOrThrow();
+  await runSeedMutation(database, owner, createdAt, seedStoreData);
+  return owner;
+}
