@@ -3,6 +3,7 @@ import type { Database } from '@chanjang/server/src/database/connection';
 import { findMenuDay, getMenuDay } from '@chanjang/server/src/modules/menus/queries';
 import { seedDay } from './seed/seedDay';
 import { runSeedMutation } from './seed/seedMutation';
+import { seedSale } from './seed/seedSale';
 import { seedShop } from './seed/seedShop';
 
 const HISTORY_DAY_COUNT = 14;
@@ -19,5 +20,6 @@ export async function seedDatabase(database: Database, now: Date): Promise<MenuD
     const lastOrderTime = isToday ? now : new Date(toTimestamp(date, '13:00'));
     await runSeedMutation(database, owner, lastOrderTime, (context) => seedDay(context, date, isToday));
   }
+  await runSeedMutation(database, owner, now, seedSale);
   return getMenuDay(database, owner.storeId, deriveMenuDayId(owner.storeId, today));
 }

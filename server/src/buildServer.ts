@@ -14,21 +14,26 @@ import { registerEventRoutes } from './modules/events/routes';
 import { registerHealthRoutes } from './modules/health/routes';
 import { registerLinkRoutes } from './modules/links/routes';
 import { createLinkService } from './modules/links/linkService';
+import { registerLinkReplacementRoutes } from './modules/links/replacementRoutes';
 import { registerMenuRoutes } from './modules/menus/routes';
 import { registerOrderRoutes } from './modules/orders/routes';
+import { registerSaleRoutes } from './modules/sales/routes';
 import { registerStoreRoutes } from './modules/stores/routes';
 import { requireSession } from './plugins/authentication';
 import { registerErrorHandlers } from './plugins/errorHandling';
 import { createLoggerOptions, registerRequestLog } from './plugins/logging';
-import { registerRateLimits } from './plugins/rateLimits';
+import { RATE_LIMITS, registerRateLimits } from './plugins/rateLimits';
 import { registerValidation } from './plugins/validation';
 
 /** Only the routes in this scope answer without a session. */
 async function registerPublicScope(app: App): Promise<void> {
-  const linkService = createLinkService(app.dependencies);
+  const linkOptions = {
+    linkService: createLinkService(app.dependencies),
+    limitOrderRate: app.rateLimit(RATE_LIMITS.linkOrder),
+  };
   registerHealthRoutes(app);
   registerSignInRoutes(app);
-  registerLinkRoutes(app, linkService);
+  registerLinkRoutes(app, linkOptions);
 }
 
 async function registerSessionScope(app: App): Promise<void> {
@@ -36,6 +41,8 @@ async function registerSessionScope(app: App): Promise<void> {
   registerAccountRoutes(app);
   registerStoreRoutes(app);
   registerMenuRoutes(app);
+  registerSaleRoutes(app);
+  registerLinkReplacementRoutes(app);
   registerOrderRoutes(app);
   registerCustomerRoutes(app);
   registerDayRoutes(app);

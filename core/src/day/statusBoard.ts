@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Menu, MenuItem } from '../menu/schemas';
-import { calculateRemainingQty, isSoldOut } from '../menu/stock';
+import { calculateRemainingQty, calculateSurplusQty, calculateToProduceQty, isSoldOut } from '../menu/stock';
 import { listMenus, type DayMenus } from './daySnapshot';
 
 const statusBoardItemSchema = z.object({
@@ -27,8 +27,8 @@ function toStatusBoardItem(item: MenuItem, menu: Menu): StatusBoardItem {
     orderedQty: item.orderedQty,
     producedQty: item.producedQty,
     remainingQty: calculateRemainingQty(item),
-    toProduceQty: Math.max(0, item.orderedQty - item.producedQty),
-    surplusQty: Math.max(0, item.producedQty - item.orderedQty),
+    toProduceQty: calculateToProduceQty(item),
+    surplusQty: calculateSurplusQty(item),
     soldOut: isSoldOut(item),
   };
 }

@@ -72,6 +72,10 @@ export const ERROR_DEFINITIONS = {
     ko: `${name}: 주문이 있어 삭제할 수 없어요. 대신 품절로 표시해 주세요`,
   })),
   menu_day_not_empty: defineError(409, { en: 'That day already has a menu', ko: '그 날짜에는 이미 메뉴가 있어요' }),
+  no_surplus: defineError(409, {
+    en: 'These leftovers have already been ordered or put on sale',
+    ko: '남은 수량이 이미 주문됐거나 세일 중이에요',
+  }),
   sale_has_orders: defineError(409, {
     en: 'The sale has orders, so its fulfilment date cannot change',
     ko: '주문이 있어 수령일을 바꿀 수 없어요',

@@ -11,6 +11,8 @@ const NEW_ITEM_DEFAULTS = {
   closingQty: null,
   orderedQty: 0,
   producedQty: 0,
+  movedQty: 0,
+  sourceItemId: null,
   soldOut: false,
   sort: 0,
 };

@@ -27,7 +27,11 @@ export const menuItemInputSchema = z.object({
 export const saleItemInputSchema = menuItemInputSchema
   .extend({ salePrice: amountSchema.nullish() })
   .refine((item) => (item.salePrice ?? 0) <= item.price, withReason('salePriceAbovePrice', 'salePrice'));
-export type MenuItemInput = z.infer<typeof saleItemInputSchema>;
+
+const newSaleItemInputSchema = saleItemInputSchema.safeExtend({
+  sourceItemId: idSchema.nullish().describe('Moves up to closingQty portions out of the surplus of this item'),
+});
+export type MenuItemInput = z.infer<typeof newSaleItemInputSchema>;
 
 const itemIdsSchema = z.array(idSchema).max(LIMITS.itemsPerMenu);
 
@@ -59,7 +63,10 @@ const saleFieldsSchema = menuChangesSchema.extend({
   fulfilmentDate: businessDateSchema.nullish(),
 });
 
-export const createSaleRequestSchema = saleFieldsSchema.extend({ id: idSchema.optional() });
+export const createSaleRequestSchema = saleFieldsSchema.extend({
+  id: idSchema.optional(),
+  items: z.array(newSaleItemInputSchema).max(LIMITS.itemsPerMenu).optional(),
+});
 export type CreateSaleRequest = z.infer<typeof createSaleRequestSchema>;
 
 export const updateSaleRequestSchema = saleFieldsSchema.partial();

@@ -13,6 +13,8 @@ export const menuItemSchema = z.object({
   closingQty: z.int().nullable().describe('null means unlimited'),
   orderedQty: z.int().describe('Sum of qty over the lines of non-cancelled orders'),
   producedQty: z.int(),
+  movedQty: z.int().describe('Portions that were moved into clearance sales'),
+  sourceItemId: z.string().nullable().describe('For a clearance item, the item whose surplus it sells'),
   soldOut: z.boolean().describe('The manual toggle, independent of the remaining stock'),
   sort: z.int(),
 });

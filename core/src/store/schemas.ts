@@ -15,6 +15,7 @@ export const storeSchema = z.object({
   name: z.string(),
   regions: z.array(z.string()),
   locale: z.enum(LOCALES),
+  linkToken: z.string().describe('The permanent link, which leads to the menus that are open'),
   phone: z.string().nullable(),
   bankAccount: z.string().nullable(),
   isDeliveryEnabled: z.boolean(),

@@ -22,8 +22,7 @@ export function applyMutations({ menus, orders }: MenusAndOrders, mutations: Mut
   const ordersById = new Map(orders.map((order) => [order.id, order]));
 
   for (const mutation of mutations) {
-    const changedMenu = applyMenuMutation(menusById, mutation);
-    if (changedMenu) menusById.set(changedMenu.id, changedMenu);
+    for (const changedMenu of applyMenuMutation(menusById, mutation)) menusById.set(changedMenu.id, changedMenu);
 
     const change = applyOrderMutation(ordersById, menusById, mutation);
     if (!change) continue;

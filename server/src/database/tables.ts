@@ -68,7 +68,8 @@ export type Tables = {
   menus: MenuTable;
   /** A deleted item keeps its row, because an offline device may already have sold it. */
   menuItems: MenuItem & { isDeleted: Generated<boolean> };
-  links: { token: string; storeId: string; menuId: string };
+  /** menuId is null for a store link. A revoked token keeps its row, so that a late write cannot add it again. */
+  links: { token: string; storeId: string; menuId: string | null; isRevoked: Generated<boolean> };
   /** `revision` is the revision of the store when the row last changed. */
   customers: Customer & { revision: number };
   orders: OrderTable;

@@ -27,6 +27,7 @@ export const ACCOUNTS_SQL = `
     name text not null,
     regions text[] not null,
     locale text not null default 'en',
+    link_token text not null,
     phone text,
     bank_account text,
     is_delivery_enabled boolean not null default true,

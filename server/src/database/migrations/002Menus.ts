@@ -29,16 +29,20 @@ export const MENUS_SQL = `
     closing_qty integer check (closing_qty >= 0),
     ordered_qty integer not null check (ordered_qty >= 0),
     produced_qty integer not null check (produced_qty >= 0),
+    moved_qty integer not null default 0 check (moved_qty >= 0),
+    source_item_id uuid references menu_items deferrable initially deferred,
     sold_out boolean not null,
     sort integer not null,
     is_deleted boolean not null default false
   );
   create index on menu_items (menu_id);
+  create index on menu_items (source_item_id) where source_item_id is not null;
 
   create table links (
     token text primary key,
     store_id uuid not null references stores on delete cascade,
-    menu_id uuid not null references menus on delete cascade
+    menu_id uuid references menus on delete cascade,
+    is_revoked boolean not null default false
   );
   create index on links (menu_id);
   create index on links (store_id);

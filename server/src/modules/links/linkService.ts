@@ -1,5 +1,4 @@
-import type { Menu, Store } from '@chanjang/core';
-import type { Executor } from '../../database/connection';
+import { DomainError, type Menu, type Store } from '@chanjang/core';
 import type { Dependencies } from '../../dependencies';
 import { getMenu } from '../menus/queries';
 import type { NumberedOrder } from '../orders/queries';
@@ -7,23 +6,27 @@ import { getStore } from '../stores/queries';
 import { runStoreTransaction } from '../stores/storeTransaction';
 import { batchByKey } from './batchByKey';
 import { placeLinkOrders, type LinkSubmission } from './placeLinkOrders';
-import { getLink } from './queries';
+import { getLink, listOpenMenuIds, type Link } from './queries';
 
 /** 50 orders of 100 lines stay below PostgreSQL's limit of 65,535 parameters in one statement. */
 const MAX_ORDERS_PER_TRANSACTION = 50;
 
-export type LinkTarget = { store: Store; menu: Menu };
+/** menuId selects one menu behind a store link. The link of a menu day or sale ignores it. */
+export type LinkAddress = { token: string; menuId?: string };
 
-/** Both methods throw 'not_found' for an unknown token. */
+/** `menus` has exactly one element, except for a store link without a menuId, where it has the open menus. */
+export type LinkTarget = { store: Store; menus: Menu[] };
+
+/** Both methods throw 'not_found' for an unknown or replaced token. */
 export type LinkService = {
-  getTarget: (token: string) => Promise<LinkTarget>;
-  placeOrder: (token: string, submission: LinkSubmission) => Promise<NumberedOrder>;
+  getTarget: (address: LinkAddress) => Promise<LinkTarget>;
+  placeOrder: (address: LinkAddress, submission: LinkSubmission) => Promise<NumberedOrder>;
 };
 
-async function getLinkTarget(executor: Executor, token: string): Promise<LinkTarget> {
-  const { storeId, menuId } = await getLink(executor, token);
-  const [store, menu] = await Promise.all([getStore(executor, storeId), getMenu(executor, storeId, menuId)]);
-  return { store, menu };
+/** A store link accepts an order only when it leads to exactly one menu. */
+export function requireSingleMenu<MenuOrId>([menu, ...otherMenus]: MenuOrId[]): MenuOrId {
+  if (menu === undefined || otherMenus.length > 0) throw new DomainError('ordering_closed');
+  return menu;
 }
 
 /**
@@ -31,17 +34,34 @@ async function getLinkTarget(executor: Executor, token: string): Promise<LinkTar
  * concurrent orders share a transaction. Nothing is cached: every result is read after its request arrived.
  */
 export function createLinkService(dependencies: Pick<Dependencies, 'database' | 'clock'>): LinkService {
-  const { database } = dependencies;
+  const { database, clock } = dependencies;
 
-  const readTarget = batchByKey<null, LinkTarget>(async (token, reads) => {
-    const target = await getLinkTarget(database, token);
-    return reads.map(() => target);
+  async function resolveAddress(addressJson: string): Promise<{ link: Link; menuIds: string[] }> {
+    const address: LinkAddress = JSON.parse(addressJson);
+    const link = await getLink(database, address.token);
+    const menuId = link.menuId ?? address.menuId;
+    return { link, menuIds: menuId ? [menuId] : await listOpenMenuIds(database, link.storeId, clock.now()) };
+  }
+
+  const readTarget = batchByKey<null, LinkTarget>(async (addressJson, reads) => {
+    const { link, menuIds } = await resolveAddress(addressJson);
+    const [store, ...menus] = await Promise.all([
+      getStore(database, link.storeId),
+      ...menuIds.map((menuId) => getMenu(database, link.storeId, menuId)),
+    ]);
+    return reads.map(() => ({ store, menus }));
   }, Infinity);
 
-  const placeOrder = batchByKey<LinkSubmission, NumberedOrder>(async (token, submissions) => {
-    const link = await getLink(database, token);
-    return runStoreTransaction(dependencies, link.storeId, (context) => placeLinkOrders(context, link, submissions));
+  const placeOrder = batchByKey<LinkSubmission, NumberedOrder>(async (addressJson, submissions) => {
+    const { link, menuIds } = await resolveAddress(addressJson);
+    const menuLink = { ...link, menuId: requireSingleMenu(menuIds) };
+    return runStoreTransaction(dependencies, link.storeId, (context) =>
+      placeLinkOrders(context, menuLink, submissions),
+    );
   }, MAX_ORDERS_PER_TRANSACTION);
 
-  return { getTarget: (token) => readTarget(token, null), placeOrder };
+  return {
+    getTarget: (address) => readTarget(JSON.stringify(address), null),
+    placeOrder: (address, submission) => placeOrder(JSON.stringify(address), submission),
+  };
 }

@@ -24,7 +24,7 @@ import {
   type IdempotencyKey,
   type IdempotencyRecord,
 } from '../sync/idempotency';
-import { countLinkOrders, type Link } from './queries';
+import { countLinkOrders, type MenuLink } from './queries';
 
 export type LinkSubmission = { request: LinkOrderRequest; idempotencyKey: IdempotencyKey | null };
 
@@ -42,7 +42,7 @@ type Batch = {
 
 async function loadBatch(
   { transaction, store, now }: StoreContext,
-  link: Link,
+  link: MenuLink,
   submissions: LinkSubmission[],
 ): Promise<Batch> {
   const phones = submissions.map(({ request }) => request.phone);
@@ -106,7 +106,7 @@ async function resolveSubmission(
  */
 export async function placeLinkOrders(
   context: StoreContext,
-  link: Link,
+  link: MenuLink,
   submissions: LinkSubmission[],
 ): Promise<(NumberedOrder | DomainError)[]> {
   const batch = await loadBatch(context, link, submissions);

@@ -2,32 +2,34 @@ import { linkMenuSchema, linkOrderReceiptSchema, linkOrderRequestSchema, toLinkM
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../../app';
 import { prepareErrorResponse } from '../../plugins/errorHandling';
-import { RATE_LIMITS } from '../../plugins/rateLimits';
 import { readIdempotencyKey } from '../sync/syncHeaders';
 import { linkParamsSchema, negotiateLinkLocale, readLinkToken } from './linkRequest';
-import type { LinkService } from './linkService';
+import { requireSingleMenu, type LinkService } from './linkService';
+
+/** The JSON route and the order form share both, so they count against one rate limit. */
+export type LinkRouteOptions = { linkService: LinkService; limitOrderRate: ReturnType<App['rateLimit']> };
 
 async function sendLinkError(error: Error, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
   return reply.send(prepareErrorResponse(error, reply, await negotiateLinkLocale(request)));
 }
 
-export function registerLinkRoutes(app: App, linkService: LinkService): void {
+export function registerLinkRoutes(app: App, { linkService, limitOrderRate }: LinkRouteOptions): void {
   app.get('/link/:token', {
     schema: { params: linkParamsSchema, response: { 200: linkMenuSchema } },
     errorHandler: sendLinkError,
     async handler(request) {
-      const { store, menu } = await linkService.getTarget(readLinkToken(request));
-      return toLinkMenu(store, menu, app.dependencies.clock.now());
+      const { store, menus } = await linkService.getTarget({ token: readLinkToken(request) });
+      return toLinkMenu(store, requireSingleMenu(menus), app.dependencies.clock.now());
     },
   });
 
   app.post('/link/:token', {
-    config: { rateLimit: RATE_LIMITS.linkOrder },
+    onRequest: limitOrderRate,
     schema: { params: linkParamsSchema, body: linkOrderRequestSchema, response: { 200: linkOrderReceiptSchema } },
     errorHandler: sendLinkError,
     async handler(request) {
       const submission = { request: request.body, idempotencyKey: readIdempotencyKey(request) };
-      const order = await linkService.placeOrder(readLinkToken(request), submission);
+      const order = await linkService.placeOrder({ token: readLinkToken(request) }, submission);
       // Parsing removes every field that the receipt does not list.
       return linkOrderReceiptSchema.parse(order);
     },

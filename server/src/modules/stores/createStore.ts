@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { DomainError, LIMITS, type CreateStoreRequest, type Store } from '@chanjang/core';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { DomainError, generateLinkToken, LIMITS, type CreateStoreRequest, type Store } from '@chanjang/core';
 import type { Dependencies } from '../../dependencies';
 import type { Session } from '../auth/sessions';
+import { addLink } from '../links/queries';
 import { findRecordedEntityId, insertIdempotencyRecords, type IdempotencyKey } from '../sync/idempotency';
 import { getStore, insertMember, insertStore } from './queries';
 
@@ -25,7 +26,9 @@ export async function createStore(
   const now = clock.now();
   const { id = randomUUID(), displayName = getDefaultDisplayName(user.email), ...fields } = request;
   return database.transaction().execute(async (transaction) => {
-    const store = await insertStore(transaction, { ...fields, id, createdAt: now.toISOString() });
+    const linkToken = generateLinkToken(randomBytes);
+    const store = await insertStore(transaction, { ...fields, id, linkToken, createdAt: now.toISOString() });
+    await addLink(transaction, { token: linkToken, storeId: id, menuId: null });
     const isInserted = await insertMember(transaction, {
       id: randomUUID(),
       storeId: store.id,
