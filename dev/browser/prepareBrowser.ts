@@ -1,9 +1,11 @@
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 /** Removes the differences between react-native-web and a phone that the app would run into. */
 export function prepareBrowser(): void {
   // BottomSheetTextInput calls this method on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // A browser has no back key, and react-native-web logs an error for each listener.
+  Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
 
   const style = document.createElement('style');
   style.textContent = `

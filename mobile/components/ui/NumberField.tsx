@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -9,13 +10,18 @@ export type NumberFieldProps = Omit<TextFieldProps, 'value' | 'onChange' | 'onCh
 };
 
 const IGNORED_CHARACTERS = /[\s,₩원개]|won/gi;
-const DIGITS_ONLY = /^\d{0,12}$/;
+const MAX_DIGIT_COUNT = 12;
 
-/** A non-negative integer with thousands separators. Pasted text such as "1.5" or "2만" leaves the value as it is. */
-export function NumberField({ value, onChange, ...textFieldProps }: NumberFieldProps): ReactElement {
+/** A non-negative integer with thousands separators. Pasted text such as "1.5" or "2만" is refused with a message. */
+export function NumberField({ value, onChange, error, ...textFieldProps }: NumberFieldProps): ReactElement {
+  const { t } = useTranslation('ui');
+  const [isTextRefused, setIsTextRefused] = useState(false);
+
   function handleChangeText(text: string): void {
     const digits = text.normalize('NFKC').replace(IGNORED_CHARACTERS, '');
-    if (DIGITS_ONLY.test(digits)) onChange(digits === '' ? null : Number(digits));
+    const isValid = /^\d*$/.test(digits) && digits.length <= MAX_DIGIT_COUNT;
+    setIsTextRefused(!isValid);
+    if (isValid) onChange(digits === '' ? null : Number(digits));
   }
 
   return (
@@ -24,6 +30,7 @@ export function NumberField({ value, onChange, ...textFieldProps }: NumberFieldP
       returnKeyType="done"
       value={value?.toLocaleString('en-US') ?? ''}
       onChangeText={handleChangeText}
+      error={isTextRefused ? t('digitsOnly', { max: MAX_DIGIT_COUNT }) : error}
       {...textFieldProps}
     />
   );

@@ -25,9 +25,9 @@ export function ScreenHeader({
   hasBackButton,
 }: ScreenHeaderProps & { hasBackButton: boolean }): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center py-1.5 pr-2">
+    <View className="min-h-[60px] flex-row items-center py-2 pr-2">
       {leading ? (
-        <View className="pl-4 pr-3">{leading}</View>
+        <View className="py-1 pl-4 pr-3">{leading}</View>
       ) : (
         <View className="min-w-4 pl-1">{hasBackButton && <BackButton />}</View>
       )}

@@ -49,9 +49,14 @@ export function Sheet({
   const { requestClose, handleDismiss, isClosing } = useSheetDismissal(onClose, isDirty);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      // Otherwise a modal that unmounts before its opening animation starts leaves its content in the portal.
+      modal?.dismiss();
+    };
   }, []);
 
   const renderBackdrop = useCallback(

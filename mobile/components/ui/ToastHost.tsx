@@ -15,7 +15,7 @@ function renderToast(tone: NoticeTone, { text1, text2, onPress }: ToastConfigPar
     <Pressable
       role="status"
       onPress={onPress}
-      className="min-h-12 max-w-[92%] flex-row items-center gap-2.5 rounded-2xl bg-text py-2.5 pl-2.5 pr-4 active:opacity-80"
+      className="min-h-12 w-[94%] flex-row items-center gap-2.5 rounded-2xl bg-text py-2.5 pl-2.5 pr-4 active:opacity-80"
     >
       <IconTile icon={NOTICE_ICONS[tone]} tone={tone} size={30} />
       <View className="shrink">

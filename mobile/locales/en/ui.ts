@@ -1,6 +1,7 @@
 export const ui = {
   loading: 'Loading',
   wonUnit: 'won',
+  digitsOnly: 'Use digits only, {{max}} at most.',
   clearField: 'Clear {{label}}',
   tabWithCount: '{{label}}, {{badgeCount}} new',
   stepper: { decrease: 'Decrease {{label}}', increase: 'Increase {{label}}', value: '{{label}}: {{value}}' },

@@ -4,7 +4,7 @@ export const common: typeof en = {
   appName: '찬장',
   all: '전체',
   none: '없음',
-  optional: '선택',
+  optional: '선택 사항',
   itemCount_one: '{{count}}개',
   itemCount_other: '{{count}}개',
   orderCount_one: '{{count}}건',

@@ -1,0 +1,44 @@
+const path = require('node:path');
+
+/** Packages that publish only ES modules, Flow or JSX, matched by name prefix. */
+const UNCOMPILED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@shopify/flash-list',
+  'expo',
+  'react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    cacheDirectory: '<rootDir>/../node_modules/.cache/jest',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/resetDevice.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/emptyStylesheet.ts',
+      '^@/(.*)$': '<rootDir>/$1',
+      // Node builds: the React Native builds are ES modules, and axios's has no HTTP adapter.
+      '^axios$': require.resolve('axios'),
+      '^uuid$': require.resolve('uuid'),
+      '^lucide-react-native/icons/(.*)$': path.join(
+        path.dirname(require.resolve('lucide-react-native')),
+        'icons/$1.js',
+      ),
+      // The source, as Metro uses it: worklets in the CommonJS build capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      // expo-router/testing-library substitutes this mock, which lacks hooks that the bottom sheet calls.
+      '^react-native-reanimated/mock$': '<rootDir>/test/actualReanimated.js',
+    },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,2 @@
+// Metro compiles global.css. Under jest, class names have no styles.
+export {};
