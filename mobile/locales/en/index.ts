@@ -1,2 +1,9 @@
+export { auth } from './auth';
 export { common } from './common';
+export { menu } from './menu';
+export { orders } from './orders';
+export { share } from './share';
+export { status } from './status';
+export { sync } from './sync';
+export { today } from './today';
 export { ui } from './ui';

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type ContextType, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { SelectedDateContext } from '@/lib/day/SelectedDateContext';
+import { getLocale } from '@/lib/i18n/i18n';
+import { generateId } from '@/lib/id/generateIds';
+import { useServices } from '@/lib/services/ServicesProvider';
+import { systemClock } from '@/lib/sync/clock';
+import { DataLayerContext, MemberSessionContext } from '@/lib/sync/contexts';
+import { createDataLayer } from '@/lib/sync/createDataLayer';
+
+type DataProviderProps = { children: ReactNode };
+
+/** Owns the data layer, so mounting it again is a restart of the app. */
+export function DataProvider({ children }: DataProviderProps): ReactElement {
+  const { apiUrl, fetch, secureStorage } = useServices();
+  const [dataLayer] = useState(() =>
+    createDataLayer({ apiUrl, fetch, secureStorage, storage: AsyncStorage, clock: systemClock, generateId, getLocale }),
+  );
+  const { session, queryClient } = dataLayer;
+
+  useEffect(() => {
+    void session.restore();
+    return () => void session.close();
+  }, [session]);
+
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const dateSelection = useMemo<ContextType<typeof SelectedDateContext>>(
+    () => [selectedDate, setSelectedDate],
+    [selectedDate],
+  );
+
+  // Screens and sheets can render once more after sign-out, so memberSession keeps the last member's state.
+  const sessionState = useStore(session.store);
+  const [memberSession, setMemberSession] = useState(sessionState);
+  if (sessionState.status === 'member' && sessionState !== memberSession) {
+    setMemberSession(sessionState);
+    if (sessionState.syncEngine !== memberSession.syncEngine) setSelectedDate(null);
+  }
+
+  return (
+    <DataLayerContext value={dataLayer}>
+      <QueryClientProvider client={queryClient}>
+        <MemberSessionContext value={memberSession}>
+          <SelectedDateContext value={dateSelection}>{children}</SelectedDateContext>
+        </MemberSessionContext>
+      </QueryClientProvider>
+    </DataLayerContext>
+  );
+}

@@ -1,0 +1,99 @@
+import type { Account, CreateStoreRequest, Member, Store, VerifyCodeRequest } from '@chanjang/core';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { use, useCallback, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ApiError } from '@/lib/api/errors';
+import { useServices } from '@/lib/services/ServicesProvider';
+import { MemberSessionContext, useDataLayer } from '@/lib/sync/contexts';
+import type { SessionState } from '@/store/sessionStore';
+
+import { createStore, requestSignInCode, verifySignInCode } from './api';
+
+type Membership = Account & { member: Member; store: Store; isOwner: boolean };
+
+export function useSessionState(): SessionState {
+  return useStore(useDataLayer().session.store);
+}
+
+/** For screens of the (app) group. It works offline, and keeps its last value during sign-out. */
+export function useMembership(): Membership {
+  const account = use(MemberSessionContext)?.account;
+
+  return useMemo(() => {
+    if (!account?.member || !account.store)
+      throw new Error('useMembership must be called on a screen of the (app) group.');
+    return { ...account, member: account.member, store: account.store, isOwner: account.member.role === 'owner' };
+  }, [account]);
+}
+
+/** Returns the function to await after creating, joining or changing a store. The routes follow the new account. */
+export function useRefreshAccount(): () => Promise<void> {
+  return useDataLayer().session.refreshAccount;
+}
+
+/** Refreshes the account on 'store' events. The session holds the account, so the query itself has no data. */
+export function useLiveAccount(): void {
+  const refreshAccount = useRefreshAccount();
+  useQuery({
+    queryKey: ['account'],
+    queryFn: () => refreshAccount().then(() => null),
+    meta: { topics: ['store'] },
+    notifyOnChangeProps: [],
+  });
+}
+
+export function useRequestCode(): UseMutationResult<void, Error, string> {
+  const { apiClient } = useDataLayer();
+  return useMutation({ mutationFn: (email) => requestSignInCode(apiClient, email) });
+}
+
+export function useSignInWithCode(): UseMutationResult<void, Error, VerifyCodeRequest> {
+  const { apiClient, session } = useDataLayer();
+  // A code is single use, so a retry after a failure of session.signIn reuses the token.
+  const tokenRef = useRef<string>(null);
+
+  return useMutation({
+    mutationFn: async (request) => {
+      tokenRef.current ??= await verifySignInCode(apiClient, request);
+      await session.signIn(tokenRef.current);
+    },
+  });
+}
+
+export function useCreateStore(): UseMutationResult<void, Error, CreateStoreRequest> {
+  const { apiClient, session } = useDataLayer();
+
+  return useMutation({
+    mutationFn: async (request) => {
+      await createStore(apiClient, request).catch((error: unknown) => {
+        // An earlier attempt created the store, and its response was lost.
+        const isRepeat = error instanceof ApiError && error.code === 'already_member';
+        if (!isRepeat) throw error;
+      });
+      await session.refreshAccount();
+    },
+  });
+}
+
+/** Returns a function that signs out, after a confirmation if mutations are pending. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation(['auth', 'common']);
+  const { showConfirmation } = useServices();
+  const { session } = useDataLayer();
+
+  return useCallback(async () => {
+    const pendingCount = session.store.getState().syncEngine?.queue.store.getState().pending.length ?? 0;
+    const isConfirmed =
+      pendingCount === 0 ||
+      (await showConfirmation({
+        title: t('signOut.title', { count: pendingCount }),
+        message: t('signOut.message'),
+        confirmLabel: t('signOut.action'),
+        cancelLabel: t('common:action.cancel'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await session.signOut();
+  }, [session, showConfirmation, t]);
+}

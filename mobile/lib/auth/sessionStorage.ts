@@ -1,0 +1,39 @@
+import type { Account } from '@chanjang/core';
+import { z } from 'zod';
+
+import { DIRECTORY_KEYS } from '@/lib/customer/directoryStorage';
+import { QUERY_CACHE_KEY } from '@/lib/query/openPersistedCache';
+import { parseStoredValue } from '@/lib/storage/keyValueStorage';
+import type { Device } from '@/lib/sync/types';
+
+export const TOKEN_KEY = 'session-token';
+const ACCOUNT_KEY = 'account';
+const FORMAT_VERSION = 1;
+
+const storedAccountSchema = z.object({ version: z.literal(FORMAT_VERSION), account: z.custom<Account>(Boolean) });
+
+export async function readSession({
+  secureStorage,
+  storage,
+}: Device): Promise<{ token: string | null; account?: Account }> {
+  const [token, accountText] = await Promise.all([secureStorage.getItem(TOKEN_KEY), storage.getItem(ACCOUNT_KEY)]);
+  return { token, account: parseStoredValue(accountText, storedAccountSchema)?.account };
+}
+
+/** The previous account is removed first, so that `token` is never restored with another user's account. */
+export async function writeToken({ secureStorage, storage }: Device, token: string): Promise<void> {
+  await storage.multiRemove([ACCOUNT_KEY]);
+  await secureStorage.setItem(TOKEN_KEY, token);
+}
+
+export async function writeAccount({ storage }: Device, account: Account): Promise<void> {
+  await storage.multiSet([[ACCOUNT_KEY, JSON.stringify({ version: FORMAT_VERSION, account })]]);
+}
+
+/** Removes the token and all cached server data. Mutation queues stay. */
+export async function clearSession({ secureStorage, storage }: Device): Promise<void> {
+  await Promise.all([
+    secureStorage.removeItem(TOKEN_KEY),
+    storage.multiRemove([ACCOUNT_KEY, QUERY_CACHE_KEY, ...DIRECTORY_KEYS]),
+  ]);
+}

@@ -1,0 +1,71 @@
+import { addBusinessDays, applyPendingMutations, toBusinessDate, toTimestamp, type DaySnapshot } from '@chanjang/core';
+import { useQuery } from '@tanstack/react-query';
+import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { useApiClient } from '@/lib/api/useApiClient';
+import { useOverlayMutations } from '@/lib/sync/hooks';
+
+import { buildDayQuery } from './dayQuery';
+import { SelectedDateContext } from './SelectedDateContext';
+
+type DayResult = {
+  /** With pending mutations applied. */
+  day: DaySnapshot | undefined;
+  isLoading: boolean;
+  isFetching: boolean;
+  /** The error of the last fetch. `day` still holds cached data, if there is any. */
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+};
+
+export function useDay(date: string): DayResult {
+  const { data, isLoading, isFetching, error, refetch } = useQuery(buildDayQuery(useApiClient(), date));
+  const mutations = useOverlayMutations();
+  const day = useMemo(() => data && applyPendingMutations(data, mutations), [data, mutations]);
+
+  return { day, isLoading, isFetching, error, refetch };
+}
+
+function getToday(): string {
+  return toBusinessDate(new Date());
+}
+
+function subscribeToMidnight(onMidnight: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+
+  function scheduleCheck(): void {
+    const nextMidnight = toTimestamp(addBusinessDays(getToday(), 1), '00:00');
+    timer = setTimeout(checkDate, Date.parse(nextMidnight) - Date.now());
+  }
+
+  function checkDate(): void {
+    clearTimeout(timer);
+    scheduleCheck();
+    onMidnight();
+  }
+
+  scheduleCheck();
+  // Timers do not run while the app is suspended.
+  const subscription = AppState.addEventListener('change', checkDate);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+/** Returns the current business date, which changes at midnight in Korea. */
+export function useToday(): string {
+  return useSyncExternalStore(subscribeToMidnight, getToday);
+}
+
+/** Returns the date that the tabs share. While it is today, it moves on at midnight. */
+export function useSelectedDate(): [date: string, setDate: (date: string) => void] {
+  const today = useToday();
+  const selection = use(SelectedDateContext);
+  if (!selection) throw new Error('useSelectedDate must be called below DataProvider.');
+  const [selectedDate, setSelectedDate] = selection;
+  const setDate = useCallback((date: string) => setSelectedDate(date === getToday() ? null : date), [setSelectedDate]);
+
+  return [selectedDate ?? today, setDate];
+}

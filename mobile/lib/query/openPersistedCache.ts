@@ -1,0 +1,106 @@
+import { toBusinessDate } from '@chanjang/core';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { logStorageError, selectWithinBudget, STORAGE_BUDGET_BYTES } from '@/lib/storage/keyValueStorage';
+import type { Device } from '@/lib/sync/types';
+
+export const QUERY_CACHE_KEY = 'query-cache';
+/** Increase it when cached data of the previous version would break a screen. */
+const FORMAT_VERSION = 1;
+const MAX_AGE_MS = 14 * millisecondsInDay;
+const MIN_EVICTION_AGE_MS = 60_000;
+
+export type StoredQuery = DehydratedState['queries'][number];
+
+type PersistedCacheOptions = {
+  queryClient: QueryClient;
+  /** The cache is restored only for the deviceId that its lastAppliedSequence values refer to. */
+  deviceId: string;
+  onStored: (storedQueries: StoredQuery[]) => void;
+};
+
+/** A query whose last refetch failed is stored with its data and without the error. */
+function omitError(query: StoredQuery): StoredQuery {
+  return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
+}
+
+/** Today has priority, then later dates, then the most recently fetched queries. */
+function selectQueriesToStore(queries: StoredQuery[], now: Date): StoredQuery[] {
+  const today = toBusinessDate(now);
+  function getPriority({ meta }: StoredQuery): number {
+    if (!meta?.date || meta.date < today) return 0;
+    return meta.date === today ? 2 : 1;
+  }
+
+  const candidates = queries
+    .filter(({ state }) => now.getTime() - state.dataUpdatedAt < MAX_AGE_MS)
+    .sort(
+      (first, second) =>
+        getPriority(second) - getPriority(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    );
+  return selectWithinBudget(candidates.map(omitError), STORAGE_BUDGET_BYTES.queryCache);
+}
+
+/** Restores queryClient from storage, then stores its changes. Resolves to the function that stops storing. */
+export async function openPersistedCache(
+  { storage, clock }: Pick<Device, 'storage' | 'clock'>,
+  { queryClient, deviceId, onStored }: PersistedCacheOptions,
+): Promise<() => void> {
+  let isClosed = false;
+  let selectedQueries: StoredQuery[] = [];
+
+  /** The storage budget also bounds memory: a query that is neither stored nor in use is removed. */
+  function evictUnusedQueries(): void {
+    const selectedHashes = new Set(selectedQueries.map(({ queryHash }) => queryHash));
+    queryClient.removeQueries({
+      fetchStatus: 'idle',
+      predicate: (query) =>
+        query.getObserversCount() === 0 &&
+        !selectedHashes.has(query.queryHash) &&
+        clock.now().getTime() - query.state.dataUpdatedAt > MIN_EVICTION_AGE_MS,
+    });
+  }
+
+  function serializeClient(client: PersistedClient): string {
+    selectedQueries = selectQueriesToStore(client.clientState.queries, clock.now());
+    return JSON.stringify({ ...client, clientState: { mutations: [], queries: selectedQueries } });
+  }
+
+  async function writeCache(key: string, text: string): Promise<void> {
+    // Writes are throttled, so one can be due after sign-out has cleared the storage.
+    if (isClosed) return;
+    await storage.multiSet([[key, text]]);
+    if (isClosed) return;
+    onStored(selectedQueries);
+    evictUnusedQueries();
+  }
+
+  const persister = createAsyncStoragePersister({
+    key: QUERY_CACHE_KEY,
+    serialize: serializeClient,
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      setItem: writeCache,
+      removeItem: (key) => storage.multiRemove([key]),
+    },
+  });
+  const persistOptions = { queryClient, persister, buster: `${FORMAT_VERSION}/${deviceId}` };
+
+  await persistQueryClientRestore({ ...persistOptions, maxAge: MAX_AGE_MS }).catch(logStorageError);
+  const unsubscribe = persistQueryClientSubscribe({
+    ...persistOptions,
+    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+  });
+
+  return () => {
+    isClosed = true;
+    unsubscribe();
+  };
+}

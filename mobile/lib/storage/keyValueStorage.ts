@@ -1,0 +1,57 @@
+import type { z } from 'zod';
+
+/** The part of AsyncStorage that the data layer uses. */
+export type KeyValueStorage = {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [key: string, value: string | null])[]>;
+  multiSet: (rows: StorageRow[]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+};
+
+export type StorageRow = [key: string, value: string];
+
+/** Android holds 6 MB in total and about 2 MB in a row. What these budgets leave is for the queues. */
+export const STORAGE_BUDGET_BYTES = { queryCache: 1_250_000, customerDirectory: 3_200_000 };
+
+export class StorageError extends Error {
+  constructor(cause: unknown) {
+    super('A device storage operation failed.', { cause });
+    this.name = 'StorageError';
+  }
+}
+
+export function throwStorageError(cause: unknown): never {
+  throw new StorageError(cause);
+}
+
+/** Handles the failure of an operation that the app can continue without, such as a write to a cache. */
+export function logStorageError(cause: unknown): void {
+  console.warn(new StorageError(cause));
+}
+
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Returns null when `text` is absent, is not JSON or does not match `schema`. */
+export function parseStoredValue<Value>(text: string | null, schema: z.ZodType<Value>): Value | null {
+  try {
+    return text === null ? null : schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+/** Returns the `values`, given in order of priority, that fit in a JSON array of budgetBytes. */
+export function selectWithinBudget<Value>(values: Value[], budgetBytes: number): Value[] {
+  const selectedValues: Value[] = [];
+  let remainingBytes = budgetBytes - '[]'.length;
+  for (const value of values) {
+    const byteCount = countBytes(JSON.stringify(value)) + ','.length;
+    if (byteCount > remainingBytes) continue;
+    remainingBytes -= byteCount;
+    selectedValues.push(value);
+  }
+  return selectedValues;
+}

@@ -1,0 +1,55 @@
+import type { Mutation, MutationInput } from '@chanjang/core';
+import { useCallback, useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { showToast } from '@/components/ui/showToast';
+import { useErrorMessage } from '@/lib/api/useErrorMessage';
+
+import { useDataLayer, useSyncEngine } from './contexts';
+import type { MutationResult } from './types';
+
+/**
+ * For forms, which show a rejection inline: a rejected mutation leaves the queue, with those after it in its array.
+ * An array is stored in one write and resolves to its first rejection, or else to its last result.
+ */
+export function useEnqueueMutation(): (input: MutationInput | MutationInput[]) => Promise<MutationResult> {
+  return useSyncEngine().queue.enqueueMutation;
+}
+
+/** For one-tap actions, which do not wait. A rejection or a storage failure becomes a toast. */
+export function useDispatchMutation(): (input: MutationInput | MutationInput[]) => void {
+  const enqueueMutation = useEnqueueMutation();
+  const getErrorMessage = useErrorMessage();
+  // The ref keeps the returned function stable when the language changes.
+  const getErrorMessageRef = useRef(getErrorMessage);
+  useEffect(() => {
+    getErrorMessageRef.current = getErrorMessage;
+  }, [getErrorMessage]);
+
+  return useCallback(
+    (input) => {
+      void enqueueMutation(input).then((result) => {
+        if (result.status === 'rejected') showToast(getErrorMessageRef.current(result.error), { tone: 'danger' });
+      });
+    },
+    [enqueueMutation],
+  );
+}
+
+/** Returns the mutations that the server has not answered yet, in the order in which they are sent. */
+export function usePendingMutations(): Mutation[] {
+  return useStore(
+    useSyncEngine().queue.store,
+    useShallow((state) => state.pending),
+  );
+}
+
+/** Returns the mutations to show on top of server data, once filtered by selectUnappliedMutations. */
+export function useOverlayMutations(): Mutation[] {
+  return useStore(useSyncEngine().queue.store, (state) => state.overlay);
+}
+
+export function useIsOnline(): boolean {
+  return useStore(useDataLayer().connectionStore, (state) => state.isOnline);
+}

@@ -1,0 +1,17 @@
+import type { Locale } from '@chanjang/core';
+
+import type { Services } from '@/lib/services/types';
+import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+
+import type { Clock } from './clock';
+
+export type MutationResult =
+  { status: 'applied'; response: unknown } | { status: 'pending' } | { status: 'rejected'; error: Error };
+
+/** All that the data layer uses of a device, so that several data layers can run in one process. */
+export type Device = Pick<Services, 'apiUrl' | 'fetch' | 'secureStorage'> & {
+  storage: KeyValueStorage;
+  clock: Clock;
+  generateId: () => string;
+  getLocale: () => Locale;
+};

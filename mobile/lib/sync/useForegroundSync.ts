@@ -1,0 +1,34 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useDataLayer, useSyncEngine } from './contexts';
+
+/** Runs the sync engine while the app is in the foreground, and resumes it when the phone joins a network. */
+export function useForegroundSync(): void {
+  const { connectionStore } = useDataLayer();
+  const syncEngine = useSyncEngine();
+
+  useEffect(() => {
+    function followAppState(): void {
+      if (AppState.currentState === 'background') syncEngine.pause();
+      else syncEngine.resume();
+    }
+
+    followAppState();
+    const appStateSubscription = AppState.addEventListener('change', followAppState);
+
+    let previousType: string | undefined;
+    const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
+      if (isConnected === false) connectionStore.setState({ isOnline: false });
+      else if (previousType !== undefined && type !== previousType) followAppState();
+      previousType = type;
+    });
+
+    return () => {
+      appStateSubscription.remove();
+      unsubscribeFromNetwork();
+      syncEngine.pause();
+    };
+  }, [connectionStore, syncEngine]);
+}

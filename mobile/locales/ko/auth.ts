@@ -1,0 +1,45 @@
+import type { auth as en } from '../en/auth';
+
+export const auth: typeof en = {
+  tagline: '흩어진 주문을 한곳에',
+  email: {
+    title: '로그인',
+    message: '이메일로 인증번호 6자리를 보내 드려요.\n처음이어도 바로 시작할 수 있어요.',
+    label: '이메일',
+    submit: '인증번호 받기',
+  },
+  code: {
+    title: '인증번호 입력',
+    message: '{{email}} 주소로 보냈어요.\n10분 안에 입력해 주세요.',
+    label: '인증번호',
+    submit: '로그인',
+    resend: '다시 받기',
+    resendIn: '{{seconds}}초 후 다시 받기',
+    resent: '인증번호를 다시 보냈어요',
+    changeEmail: '이메일 바꾸기',
+  },
+  store: {
+    title: '가게 만들기',
+    message: '{{email}} 계정으로 로그인했어요.',
+    name: '가게 이름',
+    nameHint: '손님이 보는 주문 페이지에 표시돼요.',
+    submit: '가게 만들기',
+  },
+  regions: {
+    label: '배달 지역',
+    placeholder: '중동, 상동',
+    hint: '배달하는 동네나 아파트 단지를 적어 주세요. 주문과 고객을 지역별로 모아 볼 수 있어요.',
+    add: '지역 추가',
+    remove: '{{region}} 삭제',
+  },
+  signOut: {
+    action: '로그아웃',
+    title_one: '보내지 못한 변경이 {{count}}건 있어요. 로그아웃할까요?',
+    title_other: '보내지 못한 변경이 {{count}}건 있어요. 로그아웃할까요?',
+    message: '변경 내용은 이 휴대폰에 남고, 같은 계정으로 다시 로그인해야 전송돼요.',
+  },
+  restoreError: {
+    title: '저장된 내용을 열지 못했어요',
+    message: '지워진 내용은 없어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
+  },
+};
