@@ -2,9 +2,24 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { stackScreenOptions } from '@/components/shell/stackScreenOptions';
+import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import { ScreenBannerContext } from '@/components/ui';
+import { useLiveAccount } from '@/lib/auth/hooks';
+import { useForegroundSync } from '@/lib/sync/useForegroundSync';
+import { useRejectionToast } from '@/lib/sync/useRejectionToast';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
+const banner = <OfflineBanner />;
+
 export default function AppLayout(): ReactElement {
-  return <Stack screenOptions={stackScreenOptions} />;
+  useForegroundSync();
+  useLiveAccount();
+  useRejectionToast();
+
+  return (
+    <ScreenBannerContext value={banner}>
+      <Stack screenOptions={stackScreenOptions} />
+    </ScreenBannerContext>
+  );
 }

@@ -1,0 +1,1 @@
+export { StoreSetupScreen as default } from '@/components/auth/StoreSetupScreen';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, showToast } from '@/components/ui';
+import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { useRequestCode } from '@/lib/auth/hooks';
+import { useCountdown } from '@/lib/auth/useCountdown';
+
+const RESEND_DELAY_SECONDS = 30;
+
+type ResendCodeButtonProps = { email: string };
+
+export function ResendCodeButton({ email }: ResendCodeButtonProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const getErrorMessage = useErrorMessage();
+  const { mutate: requestCode, isPending } = useRequestCode();
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+
+  function resendCode(): void {
+    requestCode(email, {
+      onSuccess: () => {
+        restartCountdown();
+        showToast(t('code.resent'));
+      },
+      onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    });
+  }
+
+  return (
+    <Button
+      variant="text"
+      size="small"
+      label={remainingSeconds > 0 ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
+      disabled={remainingSeconds > 0}
+      isLoading={isPending}
+      onPress={resendCode}
+    />
+  );
+}

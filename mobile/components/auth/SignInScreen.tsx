@@ -1,0 +1,43 @@
+import { requestCodeRequestSchema } from '@chanjang/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FormTextField, Notice } from '@/components/ui';
+import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { useRequestCode } from '@/lib/auth/hooks';
+import { useZodForm } from '@/lib/form/useZodForm';
+
+import { AuthScreen } from './AuthScreen';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const router = useRouter();
+  const getErrorMessage = useErrorMessage();
+  const { mutate: requestCode, isPending, error } = useRequestCode();
+  const { control, handleSubmit } = useZodForm(requestCodeRequestSchema, { email: '' });
+
+  const submitEmail = handleSubmit(({ email }) => {
+    if (isPending) return;
+    requestCode(email, { onSuccess: () => router.push({ pathname: '/verify-code', params: { email } }) });
+  });
+
+  return (
+    <AuthScreen title={t('email.title')} message={t('email.message')}>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('email.label')}
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => submitEmail()}
+      />
+      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <Button label={t('email.submit')} isLoading={isPending} onPress={submitEmail} />
+    </AuthScreen>
+  );
+}
