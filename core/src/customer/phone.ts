@@ -1,5 +1,5 @@
-/** Spaces, dashes, dots, brackets, slashes and invisible formatting characters. */
-const PHONE_SEPARATORS = /[\s\p{Pd}\p{Cf}\u2212.·()/]/gu;
+/** Spaces, dashes, dots, brackets, slashes, invisible characters, and the Hangul vowel ㅡ typed as a dash. */
+const PHONE_SEPARATORS = /[\s\p{Pd}\p{Cf}\u2212\u1173.·()/]/gu;
 
 /** Returns domestic digits for a well-formed number. Letters are kept, so that isValidPhone rejects them. */
 export function normalizePhone(text: string): string {
