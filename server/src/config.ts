@@ -1,5 +1,14 @@
 import { z } from 'zod';
 
+const proxyAddressSchema = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected an IP address, a CIDR range, loopback, linklocal or uniquelocal',
+);
+
+function splitList(text: string): string[] {
+  return text.split(',').map((entry) => entry.trim());
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -8,7 +17,7 @@ const environmentSchema = z.object({
   AUTH_SECRET: z.string().min(32),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z.string().default('loopback').transform(splitList).pipe(z.array(proxyAddressSchema)),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 
@@ -16,7 +25,7 @@ const environmentSchema = z.object({
 export type ServerConfig = {
   publicUrl: string;
   authSecret: string;
-  trustProxy: string;
+  trustProxy: string[];
   logLevel: string;
 };
 

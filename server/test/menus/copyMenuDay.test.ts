@@ -1,0 +1,69 @@
+import { expect, it } from 'vitest';
+import { createShop, SAVED_OFFLINE } from '../support/testServer';
+
+async function createSource(fields = {}) {
+  const shop = await createShop();
+  const source = await shop.openMenuDay({ date: '2027-03-08', ...fields });
+  const sendCopy = (headers?) =>
+    shop.owner.send('POST', `/menu-days/${source.id}/copy`, { date: '2027-03-10' }, headers);
+  return { shop, source, sendCopy };
+}
+
+it('copies names, prices, order and closingQty', async () => {
+  const items = [
+    { name: 'B', price: 5000, closingQty: 10 },
+    { name: 'A', price: 0, closingQty: null },
+  ];
+  const { sendCopy } = await createSource({ items });
+
+  expect((await sendCopy()).body.items).toMatchObject(items);
+});
+
+it('resets orderedQty, producedQty and soldOut', async () => {
+  const { shop, source, sendCopy } = await createSource();
+  await shop.createOrder(source);
+  await shop.owner.post(`/menu-items/${source.items[0].id}/production`, { delta: 5 });
+  await shop.owner.patch(`/menu-items/${source.items[0].id}`, { soldOut: true });
+
+  expect((await sendCopy()).body.items).toMatchObject([{ orderedQty: 0, producedQty: 0, soldOut: false }]);
+});
+
+it('creates a draft with a new link token', async () => {
+  const { source, sendCopy } = await createSource();
+
+  expect((await sendCopy()).body).toMatchObject({
+    status: 'draft',
+    linkToken: expect.not.stringMatching(source.linkToken),
+  });
+});
+
+it('shifts a cutoff on the previous evening by the same number of days', async () => {
+  const { sendCopy } = await createSource({ cutoffAt: '2027-03-07T20:00:00+09:00' });
+
+  expect((await sendCopy()).body.cutoffAt).toBe('2027-03-09T11:00:00.000Z');
+});
+
+it('changes nothing when the same copy is repeated', async () => {
+  const { shop, sendCopy } = await createSource();
+  const { items } = (await sendCopy()).body;
+  const editedMenuDay = await shop.openMenuDay({ items: [{ id: items[0].id, price: 9000 }] });
+
+  expect((await sendCopy()).body).toEqual(editedMenuDay);
+});
+
+it('refuses a target date that has other items', async () => {
+  const { shop, sendCopy } = await createSource();
+  await shop.openMenuDay({ items: [{ name: 'Kimchi' }] });
+
+  expect(await sendCopy()).toMatchObject({ statusCode: 409, body: { code: 'menu_day_not_empty' } });
+});
+
+it('adds a copy that was saved offline to the items of another device', async () => {
+  const { shop, sendCopy } = await createSource();
+  await shop.openMenuDay({ items: [{ name: 'Kimchi' }] });
+
+  expect((await sendCopy(SAVED_OFFLINE)).body).toMatchObject({
+    status: 'open',
+    items: [{ name: 'Kimchi' }, { name: 'Japchae' }],
+  });
+});

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { createOpenShop } from '../support/openShop';
+
+async function createUnpaidOrder() {
+  const shop = await createOpenShop();
+  const order = await shop.createOrder(shop.menuDay);
+  const sendPayment = (amount, id?) =>
+    shop.owner.send('POST', `/orders/${order.id}/payments`, { id, amount, method: 'cash' });
+  return { shop, order, sendPayment };
+}
+
+it('adds up partial payments', async () => {
+  const { sendPayment } = await createUnpaidOrder();
+  await sendPayment(1000);
+
+  expect((await sendPayment(2000)).body).toMatchObject({
+    amountPaid: 3000,
+    payments: [{ amount: 1000 }, { amount: 2000 }],
+  });
+});
+
+it('records no payment when an order is completed', async () => {
+  const { shop, order } = await createUnpaidOrder();
+
+  for (const status of ['confirmed', 'ready', 'completed']) await shop.changeStatus(order, status);
+
+  expect(await shop.listOrders()).toMatchObject([{ status: 'completed', amountPaid: 0 }]);
+});
+
+it('records a refund on a cancelled order', async () => {
+  const { shop, order, sendPayment } = await createUnpaidOrder();
+  await sendPayment(6000);
+  await shop.changeStatus(order, 'cancelled');
+
+  expect((await sendPayment(-6000)).body.amountPaid).toBe(0);
+});
+
+it('refuses a refund above the amount paid', async () => {
+  const { sendPayment } = await createUnpaidOrder();
+  await sendPayment(1000);
+
+  expect((await sendPayment(-1001)).body.message).toBe('At most 1,000 won can be refunded');
+});
+
+it('records a repeated payment id once', async () => {
+  const { sendPayment } = await createUnpaidOrder();
+  const id = randomUUID();
+  await sendPayment(6000, id);
+
+  expect((await sendPayment(6000, id)).body.amountPaid).toBe(6000);
+});

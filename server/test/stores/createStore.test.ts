@@ -1,0 +1,33 @@
+import { expect, it } from 'vitest';
+import { createShop, signIn } from '../support/testServer';
+
+it('makes the creator of a store its owner', async () => {
+  const { owner } = await createShop({ name: ' 소담 반찬 ' });
+
+  expect(await owner.get('/me')).toMatchObject({
+    member: { role: 'owner' },
+    store: { name: '소담 반찬', locale: 'en' },
+  });
+});
+
+it('creates one store when a user sends two requests at once', async () => {
+  const user = await signIn();
+
+  const responses = await Promise.all(['A', 'B'].map((name) => user.send('POST', '/stores', { name, regions: [] })));
+
+  expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 409]);
+});
+
+it('returns the same store for a repeated Idempotency-Key', async () => {
+  const user = await signIn();
+  const createStore = () => user.post('/stores', { name: 'Sodam', regions: [] }, { 'idempotency-key': 'key-1' });
+  const store = await createStore();
+
+  expect((await createStore()).id).toBe(store.id);
+});
+
+it('answers store_required to a user without a store', async () => {
+  const user = await signIn();
+
+  expect((await user.send('GET', '/days/2027-03-10')).body.code).toBe('store_required');
+});
