@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { toBusinessDate } from '@chanjang/core';
+import { addDaysToTimestamp, toBusinessDate } from '@chanjang/core';
 import { createApiClient } from './apiClient';
 
 export function generateEmail() {
@@ -63,6 +63,20 @@ export async function createShopFixture(transport, storeFields = {}) {
     openMenuDay({ date = today, items = [{}], ...fields } = {}) {
       const completeItems = items.map((item) => ({ name: 'Japchae', price: 6000, ...item }));
       return owner.put(`/menu-days/${date}`, { status: 'open', items: completeItems, ...fields });
+    },
+
+    updateStore: (fields) => owner.patch(`/stores/${store.id}`, fields),
+
+    /** By default, a sale that runs for a day from now, with one unlimited item, Japchae, at 4,200 instead of 6,000 won. */
+    openSale({ items = [{}], ...fields } = {}) {
+      return owner.post('/sales', {
+        title: 'Special',
+        status: 'open',
+        startsAt: store.createdAt,
+        endsAt: addDaysToTimestamp(store.createdAt, 1),
+        items: items.map((item) => ({ name: 'Japchae', price: 6000, salePrice: 4200, ...item })),
+        ...fields,
+      });
     },
 
     async createCustomer({ prepaidBalance = 0, ...fields } = {}) {

@@ -1,8 +1,11 @@
-import { rm } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { build } from 'esbuild';
 import packageJson from '../package.json';
+import { compileWebAssets } from './compileWebAssets';
 
 const OUTPUT_DIRECTORY = 'dist';
+const ASSET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'assets');
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
@@ -17,3 +20,6 @@ await build({
   sourcemap: true,
   external: Object.keys(packageJson.dependencies),
 });
+
+await mkdir(ASSET_DIRECTORY);
+for (const [name, content] of await compileWebAssets()) await writeFile(path.join(ASSET_DIRECTORY, name), content);

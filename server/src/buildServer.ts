@@ -15,8 +15,11 @@ import { registerHealthRoutes } from './modules/health/routes';
 import { registerLinkRoutes } from './modules/links/routes';
 import { createLinkService } from './modules/links/linkService';
 import { registerLinkReplacementRoutes } from './modules/links/replacementRoutes';
+import { registerMemberRoutes } from './modules/members/routes';
 import { registerMenuRoutes } from './modules/menus/routes';
+import { registerNotificationRoutes } from './modules/notifications/routes';
 import { registerOrderRoutes } from './modules/orders/routes';
+import { registerPasskeyRoutes, registerPublicPasskeyRoutes } from './modules/passkeys/routes';
 import { registerSaleRoutes } from './modules/sales/routes';
 import { registerStoreRoutes } from './modules/stores/routes';
 import { requireSession } from './plugins/authentication';
@@ -24,6 +27,7 @@ import { registerErrorHandlers } from './plugins/errorHandling';
 import { createLoggerOptions, registerRequestLog } from './plugins/logging';
 import { RATE_LIMITS, registerRateLimits } from './plugins/rateLimits';
 import { registerValidation } from './plugins/validation';
+import { registerWebRoutes } from './web/routes';
 
 /** Only the routes in this scope answer without a session. */
 async function registerPublicScope(app: App): Promise<void> {
@@ -33,13 +37,18 @@ async function registerPublicScope(app: App): Promise<void> {
   };
   registerHealthRoutes(app);
   registerSignInRoutes(app);
+  registerPublicPasskeyRoutes(app);
   registerLinkRoutes(app, linkOptions);
+  registerWebRoutes(app, linkOptions);
 }
 
 async function registerSessionScope(app: App): Promise<void> {
   requireSession(app);
   registerAccountRoutes(app);
+  registerPasskeyRoutes(app);
   registerStoreRoutes(app);
+  registerMemberRoutes(app);
+  registerNotificationRoutes(app);
   registerMenuRoutes(app);
   registerSaleRoutes(app);
   registerLinkReplacementRoutes(app);

@@ -1,5 +1,7 @@
 import type { ServerConfig } from './config';
 import type { Database } from './database/connection';
+import type { Notifier } from './modules/notifications/notifier';
+import type { WebAssets } from './web/assets';
 
 export type Mail = { to: string; subject: string; text: string };
 
@@ -13,6 +15,10 @@ export const systemClock: Clock = { now: () => new Date() };
 export type Dependencies = {
   database: Database;
   mailer: Mailer;
+  /** null when the server has no notification service. */
+  notifier: Notifier | null;
   clock: Clock;
   config: ServerConfig;
+  /** Called once, when the first customer page is requested. */
+  loadWebAssets: () => Promise<WebAssets>;
 };

@@ -1,21 +1,31 @@
 import { createSmtpMailer } from './adapters/smtpMailer';
+import { createWebhookNotifier } from './adapters/webhookNotifier';
 import { buildServer } from './buildServer';
 import { loadConfig } from './config';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { systemClock } from './dependencies';
+import { startJobWorker } from './modules/jobs/jobWorker';
+import { readWebAssets } from './web/assets';
 
 async function startServer(): Promise<void> {
   const config = loadConfig(process.env);
   const database = await connectDatabase(config.databaseUrl);
   await migrateDatabase(database);
 
-  const mailer = createSmtpMailer(config.smtpUrl, config.mailFrom);
-  const app = buildServer({ database, mailer, clock: systemClock, config });
+  const app = buildServer({
+    database,
+    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    notifier: config.notifierUrl ? createWebhookNotifier(config.notifierUrl) : null,
+    clock: systemClock,
+    config,
+    loadWebAssets: () => readWebAssets(new URL('assets/', import.meta.url)),
+  });
+  const stopJobWorker = startJobWorker(app.dependencies, app.log);
   await app.listen({ host: config.host, port: config.port });
 
   async function stopServer(): Promise<void> {
-    await app.close();
+    await Promise.all([app.close(), stopJobWorker()]);
     await database.destroy();
   }
   process.once('SIGTERM', stopServer);

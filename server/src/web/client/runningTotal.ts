@@ -1,0 +1,37 @@
+import { calculateQuote, formatWon, type Quote } from '@chanjang/core';
+import type { DisplayedMenu } from '../orderForm/displayedMenu';
+import { readTypedQtys } from '../orderForm/fieldNames';
+
+function getDeliveryHint(menu: DisplayedMenu, { subtotal, deliveryFee }: Quote): string {
+  const { locale, minDeliverySubtotal, freeDeliveryThreshold } = menu;
+  if (subtotal < minDeliverySubtotal) {
+    const amount = formatWon(minDeliverySubtotal - subtotal, locale);
+    return { en: `Add ${amount} to order delivery`, ko: `${amount} 더 담으면 배달할 수 있어요` }[locale];
+  }
+  if (deliveryFee === 0) return { en: 'Delivery is free', ko: '배달비 무료' }[locale];
+
+  const fee = formatWon(deliveryFee, locale);
+  const feeHint = { en: `Includes ${fee} delivery`, ko: `배달비 ${fee} 포함` }[locale];
+  if (freeDeliveryThreshold === null) return feeHint;
+  const amount = formatWon(freeDeliveryThreshold - subtotal, locale);
+  return { en: `${feeHint}, free with ${amount} more`, ko: `${feeHint} · ${amount} 더 담으면 무료` }[locale];
+}
+
+function setText(elementId: string, text: string): void {
+  const element = document.getElementById(elementId);
+  // Rewriting the same total would make a screen reader announce it on every keystroke.
+  if (element && element.textContent !== text) element.textContent = text;
+}
+
+export function renderRunningTotal(form: HTMLFormElement, menu: DisplayedMenu): void {
+  const formData = new FormData(form);
+  const isDelivery = formData.get('fulfilment') === 'delivery';
+  const quote = calculateQuote(menu, readTypedQtys([...formData]), isDelivery);
+  const hasItems = quote.totalQty > 0;
+
+  setText('subtotal', formatWon(quote.subtotal, menu.locale));
+  setText('delivery-fee', formatWon(quote.deliveryFee, menu.locale));
+  setText('total', formatWon(quote.total, menu.locale));
+  setText('total-qty', hasItems ? String(quote.totalQty) : '');
+  setText('delivery-hint', hasItems && isDelivery && menu.isDeliveryEnabled ? getDeliveryHint(menu, quote) : '');
+}

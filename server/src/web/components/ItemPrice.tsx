@@ -1,0 +1,24 @@
+/** @jsxRuntime automatic */
+import { calculateDiscountPercent, formatWon, getUnitPrice, type LinkItem } from '@chanjang/core';
+import type { ReactNode } from 'react';
+import { usePage } from '../pageContext';
+
+type ItemPriceProps = { item: LinkItem };
+
+export function ItemPrice({ item }: ItemPriceProps): ReactNode {
+  const { locale, text } = usePage();
+  const unitPrice = getUnitPrice(item);
+  const discountPercent = calculateDiscountPercent(item);
+  return (
+    <>
+      {discountPercent > 0 && <span className="font-bold text-primary-dark">{discountPercent}%</span>}
+      <span>{formatWon(unitPrice, locale)}</span>
+      {unitPrice < item.price && (
+        <s className="text-caption text-text-muted">
+          <span className="sr-only">{text.menu.originalPrice} </span>
+          {formatWon(item.price, locale)}
+        </s>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+/** @jsxRuntime automatic */
+import type { ReactNode } from 'react';
+import type { OrderFormState } from '../orderForm/rejection';
+import { usePage } from '../pageContext';
+import { CallButton } from './CallButton';
+import { Icon } from './Icon';
+
+type SubmitBarProps = Pick<OrderFormState, 'menu' | 'rejection'>;
+
+/** The script fills in the hint, the total and the quantity. */
+export function SubmitBar({ menu, rejection }: SubmitBarProps): ReactNode {
+  const { text } = usePage();
+  const alertTone = rejection?.isRepeatedOrder ? 'bg-info-tint text-info' : 'bg-danger-tint text-danger';
+  return (
+    <div className="sticky bottom-0 mt-auto flex flex-col gap-2 border-t border-border bg-card px-4 pb-[max(0.75rem,env(safe-area-inset-bottom))] pt-3">
+      {rejection && (
+        <p role="alert" className={`flex gap-1.5 rounded-xl p-2.5 text-label font-bold ${alertTone}`}>
+          <Icon name="alert" />
+          {rejection.message}
+        </p>
+      )}
+      {menu.isOpen ? (
+        <>
+          <p id="delivery-hint" className="text-caption font-bold text-primary-dark empty:hidden" />
+          <div className="flex items-center gap-3">
+            <p className="hidden min-w-24 js:block">
+              <label htmlFor="total" className="block text-caption text-text-muted">
+                {text.form.total}
+              </label>
+              <output id="total" className="block whitespace-nowrap text-title font-extrabold" />
+            </p>
+            <button type="submit" className="button button-primary flex-1 px-2 aria-busy:opacity-75">
+              {rejection?.isRepeatedOrder ? text.form.submitRepeat : text.form.submit}
+              <span
+                id="total-qty"
+                aria-hidden
+                className="badge min-w-6 rounded-full bg-card text-primary-dark empty:hidden"
+              />
+            </button>
+          </div>
+        </>
+      ) : (
+        <CallButton phone={menu.storePhone} />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,11 @@
+const QTY_FIELD_PREFIX = 'qty.';
+
+export function getQtyFieldName(itemId: string): string {
+  return QTY_FIELD_PREFIX + itemId;
+}
+
+/** Returns the text of each quantity field by item id. */
+export function readTypedQtys(fields: [name: string, value: unknown][]): Record<string, string> {
+  const qtyFields = fields.filter(([name]) => name.startsWith(QTY_FIELD_PREFIX));
+  return Object.fromEntries(qtyFields.map(([name, value]) => [name.slice(QTY_FIELD_PREFIX.length), String(value)]));
+}

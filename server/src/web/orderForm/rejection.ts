@@ -1,0 +1,122 @@
+import {
+  calculateDeliveryFee,
+  calculateQuote,
+  describeError,
+  formatWon,
+  getUnitPrice,
+  type ErrorResponse,
+  type Locale,
+} from '@chanjang/core';
+import type { MenuView } from '../menuView';
+import { PAGE_TEXTS } from '../text/pageTexts';
+import { restoreMenuView } from './displayedMenu';
+import { getQtyFieldName } from './fieldNames';
+import { listTypedLines, type FormValues, type PostedForm } from './formValues';
+
+/** Messages by form field name. */
+export type FieldErrors = Record<string, string>;
+
+export type Rejection = { message: string; fieldErrors: FieldErrors; isRepeatedOrder: boolean };
+
+export type OrderFormState = { menu: MenuView; values: FormValues; rejection?: Rejection };
+
+type FieldError = [fieldName: string, message: string];
+
+/** Maps the path "lines.<index>.qty" to the quantity field of that line. Any other path is a field name. */
+function getIssueFieldName(path: string, values: FormValues): string {
+  const [root, lineIndex] = path.split('.');
+  const line = root === 'lines' ? listTypedLines(values)[Number(lineIndex)] : undefined;
+  return line ? getQtyFieldName(line.menuItemId) : path;
+}
+
+function listRefusedFields(
+  { code, message, details }: ErrorResponse,
+  values: FormValues,
+  locale: Locale,
+): FieldError[] {
+  switch (code) {
+    case 'invalid_input':
+      return (details.issues ?? []).map((issue) => [getIssueFieldName(issue.path, values), issue.message]);
+    case 'insufficient_stock':
+      return (details.shortages ?? []).map((shortage) => [
+        getQtyFieldName(shortage.menuItemId),
+        describeError({ code, details: shortage }, locale),
+      ]);
+    case 'delivery_unavailable':
+    case 'below_delivery_minimum':
+      return [['fulfilment', message]];
+    default:
+      return [];
+  }
+}
+
+/** The next submission accepts the current menu, so its changes are marked whatever the cause of this rejection. */
+function listChangedFields({ values, displayedMenu }: PostedForm, menu: MenuView, locale: Locale): FieldError[] {
+  const text = PAGE_TEXTS[locale].rejection;
+  const errors: FieldError[] = [];
+  for (const { menuItemId } of listTypedLines(values)) {
+    const displayedItem = displayedMenu.items.find(({ id }) => id === menuItemId);
+    const item = menu.items.find(({ id }) => id === menuItemId);
+    if (!item) {
+      errors.push([getQtyFieldName(menuItemId), text.itemRemoved]);
+    } else if (displayedItem && getUnitPrice(displayedItem) !== getUnitPrice(item)) {
+      errors.push([getQtyFieldName(menuItemId), text.getPriceChanged(formatWon(getUnitPrice(displayedItem), locale))]);
+    }
+  }
+
+  const { subtotal } = calculateQuote(menu, values.typedQtys, true);
+  const hasFeeChanged = calculateDeliveryFee(displayedMenu, subtotal) !== calculateDeliveryFee(menu, subtotal);
+  if (values.fulfilment === 'delivery' && hasFeeChanged) errors.push(['fulfilment', text.feeChanged]);
+  return errors;
+}
+
+function joinFieldErrors(errors: FieldError[]): FieldErrors {
+  const messagesByField = new Map<string, string>();
+  for (const [fieldName, message] of errors) {
+    const earlierMessage = messagesByField.get(fieldName);
+    messagesByField.set(fieldName, earlierMessage ? `${earlierMessage}. ${message}` : message);
+  }
+  return Object.fromEntries(messagesByField);
+}
+
+/** Appends, as sold out, the chosen items that have left the menu, so that their quantities stay visible. */
+function appendRemovedItems(menu: MenuView, { values, displayedMenu }: PostedForm): MenuView {
+  const removedItemIds = new Set(listTypedLines(values).map((line) => line.menuItemId));
+  for (const item of menu.items) removedItemIds.delete(item.id);
+  const removedItems = restoreMenuView(displayedMenu).items.filter((item) => removedItemIds.has(item.id));
+  return { ...menu, items: [...menu.items, ...removedItems.map((item) => ({ ...item, soldOut: true }))] };
+}
+
+function getSummary({ code, message }: ErrorResponse, hasRefusedFields: boolean, locale: Locale): string {
+  const text = PAGE_TEXTS[locale].rejection;
+  if (code === 'idempotency_key_reused') return text.repeatedOrder;
+  return hasRefusedFields ? text.checkFields : message;
+}
+
+/** Falls back to what the page displayed when the current menu is unavailable (null) or no longer public. */
+function selectMenu({ displayedMenu }: PostedForm, currentMenu: MenuView | null): MenuView {
+  if (!currentMenu) return restoreMenuView(displayedMenu);
+  return currentMenu.orderingState === 'draft' ? { ...restoreMenuView(displayedMenu), isOpen: false } : currentMenu;
+}
+
+/** Returns the form as it was typed, with the current menu and the cause of the rejection. */
+export function buildRejectedForm(
+  form: PostedForm,
+  currentMenu: MenuView | null,
+  error: ErrorResponse,
+  locale: Locale,
+): OrderFormState {
+  const { values } = form;
+  const menu = selectMenu(form, currentMenu);
+  const isRepeatedOrder = error.code === 'idempotency_key_reused';
+  const refusedFields = listRefusedFields(error, values, locale);
+  return {
+    menu: appendRemovedItems(menu, form),
+    values: isRepeatedOrder ? { ...values, round: values.formId } : values,
+    rejection: {
+      message: getSummary(error, refusedFields.length > 0, locale),
+      fieldErrors: joinFieldErrors([...refusedFields, ...listChangedFields(form, menu, locale)]),
+      isRepeatedOrder,
+    },
+  };
+}

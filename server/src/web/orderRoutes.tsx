@@ -1,0 +1,84 @@
+/** @jsxRuntime automatic */
+import { DomainError, idSchema } from '@chanjang/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { App } from '../app';
+import { linkParamsSchema, readLinkToken } from '../modules/links/linkRequest';
+import { requireSingleMenu, type LinkAddress, type LinkTarget } from '../modules/links/linkService';
+import type { LinkRouteOptions } from '../modules/links/routes';
+import { prepareErrorResponse } from '../plugins/errorHandling';
+import { negotiateLocale } from '../plugins/locale';
+import { toMenuView } from './menuView';
+import { createFormValues, parsePostedForm, toLinkSubmission } from './orderForm/formValues';
+import { buildRejectedForm } from './orderForm/rejection';
+import { LinkPage } from './pages/LinkPage';
+import { OrderPage } from './pages/OrderPage';
+import { sendPage } from './sendPage';
+import { buildConfirmationPath } from './urls';
+
+/** A parameter that was damaged in copying is ignored. */
+const orderQuerySchema = z.object({
+  menu: idSchema.optional().catch(undefined),
+  round: z.string().max(10).optional().catch(undefined),
+});
+
+function readLinkAddress(request: FastifyRequest): LinkAddress {
+  return { token: readLinkToken(request), menuId: orderQuerySchema.parse(request.query).menu };
+}
+
+export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate }: LinkRouteOptions): void {
+  const { clock } = app.dependencies;
+
+  /** Returns null when the database fails. */
+  function findTarget(address: LinkAddress): Promise<LinkTarget | null> {
+    return linkService.getTarget(address).catch((error: unknown) => {
+      if (error instanceof DomainError) throw error;
+      return null;
+    });
+  }
+
+  /** An unknown link or an unreadable body throws again here, and gets the error page. */
+  async function sendRejectedForm(error: Error, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+    if (request.body === undefined) throw error;
+    const address = readLinkAddress(request);
+    const target = await findTarget(address);
+    const form = parsePostedForm(request.body);
+    const { locale } = form.displayedMenu;
+    const currentMenu = target && toMenuView(target.store, requireSingleMenu(target.menus), clock.now(), locale);
+    const state = buildRejectedForm(form, currentMenu, prepareErrorResponse(error, reply, locale), locale);
+    return sendPage(reply, locale, <OrderPage address={address} {...state} />);
+  }
+
+  app.get('/order/:token', {
+    schema: { params: linkParamsSchema, querystring: orderQuerySchema },
+    async handler(request, reply) {
+      const address = readLinkAddress(request);
+      const { store, menus } = await linkService.getTarget(address);
+      const locale = negotiateLocale(request, store.locale);
+      const menuViews = menus.map((menu) => toMenuView(store, menu, clock.now(), locale));
+      const values = createFormValues(request.query.round);
+      return sendPage(
+        reply,
+        locale,
+        <LinkPage token={address.token} store={store} menus={menuViews} values={values} />,
+      );
+    },
+  });
+
+  app.post('/order/:token', {
+    schema: { params: linkParamsSchema },
+    // Runs after the body has been parsed, so that a 429 keeps what was typed.
+    preHandler: limitOrderRate,
+    errorHandler: sendRejectedForm,
+    async handler(request, reply) {
+      const address = readLinkAddress(request);
+      const order = await linkService.placeOrder(address, toLinkSubmission(parsePostedForm(request.body)));
+      return reply.redirect(buildConfirmationPath(order.id, address.token), 303);
+    },
+  });
+
+  // A link with further path segments is an unknown link, not an unknown API route.
+  app.get('/order/*', () => {
+    throw new DomainError('not_found');
+  });
+}

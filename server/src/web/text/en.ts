@@ -1,0 +1,95 @@
+/** Amounts, dates and times arrive formatted. */
+export const ENGLISH_TEXT = {
+  productName: 'Chanjang',
+  previewDescription: 'Choose your dishes and order. No app or account needed.',
+  callShop: 'Call the shop',
+
+  menu: {
+    getDayTitle: (date: string): string => `Menu for ${date}`,
+    getDeadline: (time: string): string => `Order by ${time}`,
+    getFulfilmentDate: (date: string): string => `Ready on ${date}`,
+    heading: 'Menu',
+    notice: 'From the shop',
+    sale: 'Sale',
+    soldOut: 'Sold out',
+    originalPrice: 'Original price',
+    getRemainingQty: (qty: number): string => `${qty} left`,
+    getQtyLabel: (name: string): string => `Quantity of ${name}`,
+    getIncreaseLabel: (name: string): string => `Add one ${name}`,
+    getDecreaseLabel: (name: string): string => `Remove one ${name}`,
+    choiceTitle: 'What would you like to order?',
+  },
+
+  form: {
+    fulfilmentHeading: 'How to get it',
+    fulfilments: { pickup: 'Pickup', delivery: 'Delivery' },
+    pickupHint: 'At the shop',
+    noFee: 'Free',
+    pickupOnly: 'This shop offers pickup only.',
+    getMinimum: (amount: string): string => `Minimum order for delivery: ${amount}`,
+    getFreeThreshold: (amount: string): string => `Free delivery from ${amount}`,
+    detailsHeading: 'Your details',
+    name: 'Name',
+    phone: 'Phone',
+    address: 'Address',
+    addressPlaceholder: 'Street, building and unit',
+    memo: 'Memo (optional)',
+    memoPlaceholder: 'For example: I’ll come at 6',
+    remember: 'Remember my details on this device',
+    privacyStatement:
+      'The shop collects your name, your phone number and, for delivery, your address. It uses them to prepare your order, contact you and keep your order history. Ask the shop at any time to delete them.',
+    subtotal: 'Items',
+    deliveryFee: 'Delivery fee',
+    total: 'Total',
+    submit: 'Place order',
+    submitRepeat: 'Order it again',
+  },
+
+  rejection: {
+    checkFields: 'Not ordered yet. Check what is marked.',
+    repeatedOrder: 'You have already sent this exact order. Order it again only if you need a second one.',
+    itemRemoved: 'No longer on the menu',
+    feeChanged: 'The delivery fee has changed',
+    getPriceChanged: (amount: string): string => `The price has changed. It was ${amount}`,
+  },
+
+  messages: {
+    draft: { title: 'Not open yet', body: 'The shop is still preparing this menu. Please check back soon.' },
+    closed: { title: 'Ordering closed', body: 'This menu no longer takes orders. Look out for the shop’s next post.' },
+    nothingOpen: { title: 'Nothing to order right now', body: 'The next menu will appear here as soon as it opens.' },
+    notFound: {
+      title: 'This link does not work',
+      body: 'It may be incomplete or may have been replaced. Ask the shop for its current link.',
+    },
+    scheduledTitle: 'Opening soon',
+    getScheduledBody: (time: string): string => `Ordering opens ${time}.`,
+    errorTitle: 'Something went wrong',
+    reload: 'Check again',
+  },
+
+  confirmation: {
+    titles: {
+      new: 'Order received',
+      confirmed: 'The shop has confirmed your order',
+      ready: 'Your order is ready',
+      completed: 'Enjoy your meal',
+      cancelled: 'This order was cancelled',
+    },
+    steps: { new: 'Received', confirmed: 'Confirmed', ready: 'Ready', completed: 'Done' },
+    progress: 'Order status',
+    orderNumber: 'Order number',
+    refresh: 'Refresh status',
+    itemsHeading: 'Your order',
+    memo: 'Memo',
+    paymentHeading: 'Payment',
+    bankAccount: 'Bank transfer',
+    copy: 'Copy',
+    copied: 'Copied',
+    payShop: 'Pay the shop when you receive your order.',
+    prepaidNote: 'If you have a prepaid balance with the shop, it is deducted first.',
+    changeNote: 'To change or cancel this order, contact the shop.',
+    orderMore: 'Order more',
+  },
+};
+
+export type PageText = typeof ENGLISH_TEXT;

@@ -1,0 +1,12 @@
+import type { LinkAddress } from '../modules/links/linkService';
+
+/** `round` distinguishes a deliberate further order from a repeated submission; see toLinkSubmission. */
+export function buildOrderPath({ token, menuId }: LinkAddress, round?: string): string {
+  const query = new URLSearchParams({ ...(menuId && { menu: menuId }), ...(round && { round }) });
+  return query.size === 0 ? `/order/${token}` : `/order/${token}?${query}`;
+}
+
+/** The page links back with the customer's own token, so that it never reveals the replacement of a leaked one. */
+export function buildConfirmationPath(orderId: string, token: string | undefined): string {
+  return token ? `/confirmation/${orderId}?link=${token}` : `/confirmation/${orderId}`;
+}
