@@ -5,6 +5,7 @@ import { migrateDatabase } from '@chanjang/server/src/database/migrate';
 import { buildDevServer } from './api/buildDevServer';
 import { createDatabase, getDevDatabaseUrl } from './database/databases';
 import { createFakeMailer } from './fakeMailer';
+import { createFakeNotifier } from './fakeNotifier';
 import { OWNER_EMAIL, STAFF_EMAIL } from './seed/sampleData';
 import { seedDatabase } from './seedDatabase';
 
@@ -26,7 +27,8 @@ async function startDevServer(): Promise<void> {
   const networkAddress = process.env.HOST ?? getNetworkAddress();
   const publicUrl = `http://${networkAddress}:${PORT}`;
   const mailer = createFakeMailer((mail) => console.log(`Sign-in code for ${mail.to}: ${/\d{6}/.exec(mail.text)}`));
-  await buildDevServer({ database, mailer, config: { publicUrl } }).listen({
+  const notifier = createFakeNotifier(({ chatId, text }) => console.log(`Message to chat ${chatId}: ${text}`));
+  await buildDevServer({ database, mailer, notifier, runsJobs: true, config: { publicUrl } }).listen({
     host: process.env.HOST ?? '0.0.0.0',
     port: PORT,
   });

@@ -1,32 +1,25 @@
-import { randomUUID } from 'node:crypto';
 import type { Member } from '@chanjang/core';
 import type { Database } from '@chanjang/server/src/database/connection';
 import { upsertUser } from '@chanjang/server/src/modules/auth/queries';
 import { changePrepaidBalance } from '@chanjang/server/src/modules/customers/changePrepaidBalance';
 import { createCustomer } from '@chanjang/server/src/modules/customers/createCustomer';
+import { addMember } from '@chanjang/server/src/modules/members/members';
 import { createStore } from '@chanjang/server/src/modules/stores/createStore';
-import { insertMember } from '@chanjang/server/src/modules/stores/queries';
+import { updateStore } from '@chanjang/server/src/modules/stores/updateStore';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
 import { CUSTOMERS, OWNER_EMAIL, REGIONS, STAFF_EMAIL } from './sampleData';
 import { runSeedMutation } from './seedMutation';
 
 async function seedStoreData(context: MutationContext): Promise<void> {
   const { transaction, store, now } = context;
-  await transaction
-    .updateTable('stores')
-    .set({ phone: '0320000000', bankAccount: '농협 000-0000-0000-00 남소담', freeDeliveryThreshold: 30_000 })
-    .where('id', '=', store.id)
-    .execute();
-
-  const userId = await upsertUser(transaction, STAFF_EMAIL, now);
-  await insertMember(transaction, {
-    id: randomUUID(),
-    storeId: store.id,
-    userId,
-    role: 'staff',
-    displayName: '한지수',
-    active: true,
+  await updateStore(context, {
+    phone: '0320000000',
+    bankAccount: '농협 000-0000-0000-00 남소담',
+    freeDeliveryThreshold: 30_000,
   });
+
+  const user = { id: await upsertUser(transaction, STAFF_EMAIL, now), email: STAFF_EMAIL };
+  await addMember(transaction, { storeId: store.id, user, role: 'staff', displayName: '한지수' });
 
   for (const [index, customer] of CUSTOMERS.entries()) {
     const customerId = await createCustomer(context, customer);

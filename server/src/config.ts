@@ -1,9 +1,16 @@
 import { z } from 'zod';
 
+const NOTIFICATION_RETRY_DELAYS_MS = [2000, 5000, 15_000];
+
 const proxyAddressSchema = z.union(
   [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'expected an IP address, a CIDR range, loopback, linklocal or uniquelocal',
 );
+
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'expected a SHA-256 fingerprint as 32 colon-separated hexadecimal bytes');
 
 function splitList(text: string): string[] {
   return text.split(',').map((entry) => entry.trim());
@@ -15,6 +22,13 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().includes('@'),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   AUTH_SECRET: z.string().min(32),
+  NOTIFIER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^\w{10}\.[\w.-]+$/, 'expected <team id>.<bundle id>')
+    .optional(),
+  ANDROID_PACKAGE_NAME: z.string().default('app.chanjang.desk'),
+  ANDROID_CERT_FINGERPRINTS: z.string().transform(splitList).pipe(z.array(fingerprintSchema)).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUST_PROXY: z.string().default('loopback').transform(splitList).pipe(z.array(proxyAddressSchema)),
@@ -27,12 +41,18 @@ export type ServerConfig = {
   authSecret: string;
   trustProxy: string[];
   logLevel: string;
+  /** One entry per retry of a failed notification. */
+  notificationRetryDelaysMs: number[];
+  /** Passkeys are offered on the platforms whose app is named. */
+  iosAppId?: string;
+  androidApp?: { packageName: string; certificateFingerprints: string[] };
 };
 
 export type Config = ServerConfig & {
   databaseUrl: string;
   smtpUrl: string;
   mailFrom: string;
+  notifierUrl?: string;
   host: string;
   port: number;
 };
@@ -59,5 +79,12 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     port: variables.PORT,
     trustProxy: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
+    notifierUrl: variables.NOTIFIER_URL,
+    notificationRetryDelaysMs: NOTIFICATION_RETRY_DELAYS_MS,
+    iosAppId: variables.IOS_APP_ID,
+    androidApp: variables.ANDROID_CERT_FINGERPRINTS && {
+      packageName: variables.ANDROID_PACKAGE_NAME,
+      certificateFingerprints: variables.ANDROID_CERT_FINGERPRINTS,
+    },
   };
 }

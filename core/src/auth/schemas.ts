@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { memberSchema, storeSchema } from '../store/schemas';
 import { withReason } from '../validation/describeIssue';
 import { createLineSchema } from '../validation/fields';
+import { normalizeCode } from '../validation/normalizeText';
 
 const MAX_EMAIL_LENGTH = 254;
 
@@ -9,7 +10,7 @@ const emailSchema = createLineSchema(MAX_EMAIL_LENGTH).toLowerCase().check(z.ema
 
 const signInCodeSchema = z
   .string()
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite(normalizeCode)
   .refine((code) => /^\d{6}$/.test(code), withReason('signInCode'));
 
 export const requestCodeRequestSchema = z.object({ email: emailSchema });
@@ -22,6 +23,8 @@ export const accountSchema = z.object({
   member: memberSchema.nullable(),
   store: storeSchema.nullable(),
   memberNames: z.record(z.string(), z.string()).describe('Display names by user id, removed members included'),
+  hasNotifier: z.boolean().describe('false when the server has no notification service'),
+  notificationAlertCount: z.int(),
   publicUrl: z.string().describe('Origin of order links'),
 });
 export type Account = z.infer<typeof accountSchema>;

@@ -59,6 +59,24 @@ export const ERROR_DEFINITIONS = {
     ko: '메일을 보내지 못했어요. 다시 시도해 주세요',
   }),
   already_member: defineError(409, { en: 'You already belong to a store', ko: '이미 소속된 가게가 있어요' }),
+  invalid_passkey: defineError(400, { en: 'The passkey could not be verified', ko: '패스키를 확인하지 못했어요' }),
+  invalid_invite: defineError(404, {
+    en: 'The invite code is wrong, used or expired',
+    ko: '초대 코드가 틀렸거나 이미 사용됐거나 만료됐어요',
+  }),
+  owner_not_removable: defineError(409, { en: 'The owner cannot be removed', ko: '사장님은 내보낼 수 없어요' }),
+  store_name_mismatch: defineError(400, { en: 'The store name does not match', ko: '가게 이름이 일치하지 않아요' }),
+
+  // Notifications
+  notifier_not_configured: defineError(409, {
+    en: 'This server has no notification service',
+    ko: '이 서버에는 알림 서비스가 설정되어 있지 않아요',
+  }),
+  chat_not_connected: defineError(409, { en: 'Connect a chat first', ko: '먼저 채팅방을 연결해 주세요' }),
+  notification_failed: defineError(409, {
+    en: 'The test message could not be sent. Check the chat ID',
+    ko: '테스트 메시지를 보내지 못했어요. 채팅방 ID를 확인해 주세요',
+  }),
 
   // Menus and sales
   too_many_items: defineError(400, {

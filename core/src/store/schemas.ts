@@ -55,6 +55,11 @@ export type CreateStoreRequest = z.infer<typeof createStoreRequestSchema>;
 export const updateStoreRequestSchema = createStoreRequestSchema
   .omit({ id: true, displayName: true })
   .extend({
+    renamedRegions: z
+      .array(z.object({ from: nameSchema, to: nameSchema }))
+      .max(LIMITS.regionsPerStore)
+      .describe('Sent with regions. The customers of each old name move to the new one'),
+    notifyChatId: toOptionalText(createLineSchema(LIMITS.descriptionLength)),
     phone: optionalPhoneSchema,
     bankAccount: toOptionalText(createLineSchema(LIMITS.descriptionLength)),
     isDeliveryEnabled: z.boolean(),

@@ -10,6 +10,7 @@ const REASON_MESSAGES = {
   year: { en: 'The year must be from 1900 to 2999', ko: '연도는 1900년부터 2999년까지 입력할 수 있어요' },
   phone: { en: 'Phone must be 9–11 digits', ko: '전화번호는 숫자 9~11자리로 입력해 주세요' },
   signInCode: { en: 'Enter the 6-digit code', ko: '인증번호 6자리를 입력해 주세요' },
+  inviteCode: { en: 'Enter the 6-character invite code', ko: '초대 코드 6자리를 입력해 주세요' },
   zeroAmount: { en: 'The amount cannot be 0', ko: '0원은 입력할 수 없어요' },
   addressRequired: { en: 'Delivery requires an address', ko: '배달 주소를 입력해 주세요' },
   linesRequired: { en: 'Choose at least one item', ko: '메뉴를 하나 이상 담아 주세요' },

@@ -61,3 +61,4 @@ export const timestampSchema = z.iso
 export const idParamsSchema = z.object({ id: idSchema });
 export const dateParamsSchema = z.object({ date: businessDateSchema });
 export const pageLimitSchema = z.coerce.number().min(1).max(LIMITS.pageSize).int().default(50);
+export const integerCursorSchema = z.coerce.number().pipe(z.int32().min(0)).default(0);

@@ -14,3 +14,8 @@ export function normalizeSingleLine(text: string): string {
 export function toComparisonKey(text: string): string {
   return text.replace(/\s/g, '').toLowerCase();
 }
+
+/** Normalizes a typed or pasted sign-in or invite code. */
+export function normalizeCode(text: string): string {
+  return normalizeText(text).normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
+}

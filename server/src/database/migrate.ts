@@ -1,3 +1,4 @@
+import { Logger, runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Database } from './connection';
 import { ACCOUNTS_SQL } from './migrations/001Accounts';
@@ -26,4 +27,6 @@ export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
+  // A failure rejects, so the log of the job queue's migrations adds nothing.
+  await runMigrations({ pgPool: database.pool, logger: new Logger(() => () => undefined) });
 }

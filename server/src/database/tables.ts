@@ -1,10 +1,12 @@
 import type {
   Customer,
+  Invite,
   Member,
   Menu,
   MenuItem,
   Order,
   OrderLine,
+  Passkey,
   Payment,
   PrepaidEntry,
   StatusEvent,
@@ -65,6 +67,9 @@ export type Tables = {
   sessions: { tokenHash: string; userId: string; lastUsedAt: string };
   stores: StoreTable;
   members: Member;
+  invites: Invite & { storeId: string; usedBy: string | null };
+  passkeys: Passkey & { userId: string; credentialId: string; publicKey: Uint8Array; signCount: number };
+  passkeyChallenges: { challenge: string; userId: string | null; expiresAt: string };
   menus: MenuTable;
   /** A deleted item keeps its row, because an offline device may already have sold it. */
   menuItems: MenuItem & { isDeleted: Generated<boolean> };
@@ -77,6 +82,7 @@ export type Tables = {
   statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;
   payments: Payment & InsertionOrder & { storeId: string; orderId: string };
   prepaidEntries: PrepaidEntry & InsertionOrder & { storeId: string };
+  notificationAlerts: { orderId: string; storeId: string; failedAt: string };
   idempotencyRecords: IdempotencyRecordTable;
   devices: { storeId: string; userId: string; id: string; lastAppliedSequence: number };
 };

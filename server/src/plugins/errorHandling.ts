@@ -19,7 +19,9 @@ type RequestError = Error & { statusCode?: number };
 function toDomainError(error: RequestError, locale: Locale): DomainError {
   if (error instanceof DomainError) return error;
   if (error instanceof ZodError) {
+    // The first option of a union is its usual form.
     const issues = error.issues
+      .flatMap((issue) => (issue.code === 'invalid_union' ? (issue.errors[0] ?? issue) : issue))
       .slice(0, MAX_REPORTED_ISSUES)
       .map((issue) => ({ path: issue.path.join('.'), message: describeIssue(issue, locale) }));
     return new DomainError('invalid_input', { issues });

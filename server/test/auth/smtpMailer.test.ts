@@ -1,18 +1,16 @@
-import { buildDevServer } from '@chanjang/dev/api/buildDevServer';
 import { createApiClient } from '@chanjang/dev/test/apiClient';
 import { generateEmail } from '@chanjang/dev/test/shopFixture';
 import { expect, it, onTestFinished } from 'vitest';
 import { createSmtpMailer } from '../../src/adapters/smtpMailer';
-import { createInjectTransport } from '../support/injectTransport';
+import { buildServerForTest } from '../support/isolatedServer';
 import { startSmtpServer } from '../support/smtpServer';
 import { database } from '../support/testServer';
 
 it.each(['en', 'ko'])('signs in with the only six-digit number of a mail received over SMTP (%s)', async (language) => {
   const { mails, smtpUrl, stopSmtpServer } = await startSmtpServer();
-  const app = buildDevServer({ database, mailer: createSmtpMailer(smtpUrl, 'chanjang@example.com') });
+  const { transport } = buildServerForTest({ database, mailer: createSmtpMailer(smtpUrl, 'chanjang@example.com') });
   onTestFinished(stopSmtpServer);
-  onTestFinished(() => app.close());
-  const guest = createApiClient(createInjectTransport(app));
+  const guest = createApiClient(transport);
   const email = generateEmail();
 
   await guest.post('/auth/request-code', { email }, { 'accept-language': language });

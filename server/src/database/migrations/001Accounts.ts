@@ -49,4 +49,28 @@ export const ACCOUNTS_SQL = `
     unique (store_id, user_id)
   );
   create unique index members_one_store_per_user on members (user_id) where active;
+
+  create table invites (
+    code text primary key,
+    store_id uuid not null references stores on delete cascade,
+    expires_at timestamptz not null,
+    used_by uuid references users on delete cascade
+  );
+
+  create table passkeys (
+    id uuid primary key,
+    user_id uuid not null references users on delete cascade,
+    name text not null,
+    credential_id text not null unique,
+    public_key bytea not null,
+    sign_count bigint not null,
+    created_at timestamptz not null
+  );
+  create index on passkeys (user_id);
+
+  create table passkey_challenges (
+    challenge text primary key,
+    user_id uuid references users on delete cascade,
+    expires_at timestamptz not null
+  );
 `;

@@ -107,4 +107,11 @@ export const ORDERS_SQL = `
   create index on prepaid_entries (customer_id, sort);
   create index on prepaid_entries (store_id, created_at);
   create index on prepaid_entries (order_id) where order_id is not null;
+
+  create table notification_alerts (
+    order_id uuid primary key references orders on delete cascade,
+    store_id uuid not null references stores on delete cascade,
+    failed_at timestamptz not null
+  );
+  create index on notification_alerts (store_id, failed_at);
 `;

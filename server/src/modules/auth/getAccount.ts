@@ -1,11 +1,24 @@
 import type { Account } from '@chanjang/core';
 import type { Dependencies } from '../../dependencies';
-import { getStore, listMembers } from '../stores/queries';
+import { listMembers } from '../members/queries';
+import { countAlerts } from '../notifications/queries';
+import { getStore } from '../stores/queries';
 import type { Session } from './sessions';
 
-export async function getAccount({ database, config }: Dependencies, { user, member }: Session): Promise<Account> {
-  const store = member ? await getStore(database, member.storeId) : null;
-  const members = member ? await listMembers(database, member.storeId) : [];
-  const memberNames = Object.fromEntries(members.map(({ userId, displayName }) => [userId, displayName]));
-  return { user, member, store, memberNames, publicUrl: config.publicUrl };
+export async function getAccount(
+  { database, config, notifier }: Dependencies,
+  { user, member }: Session,
+): Promise<Account> {
+  const account = { user, member, publicUrl: config.publicUrl, hasNotifier: notifier !== null };
+  if (!member) return { ...account, store: null, memberNames: {}, notificationAlertCount: 0 };
+
+  const isOwner = member.role === 'owner';
+  const store = await getStore(database, member.storeId);
+  const members = await listMembers(database, member.storeId);
+  return {
+    ...account,
+    store: isOwner ? store : { ...store, notifyChatId: null },
+    memberNames: Object.fromEntries(members.map(({ userId, displayName }) => [userId, displayName])),
+    notificationAlertCount: isOwner ? await countAlerts(database, member.storeId) : 0,
+  };
 }

@@ -100,3 +100,13 @@ export async function updateSessionUse(executor: Executor, tokenHash: string, no
 export async function deleteSession(executor: Executor, tokenHash: string): Promise<void> {
   await executor.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
+
+export async function deleteUserSessions(executor: Executor, userIds: string[]): Promise<void> {
+  await executor.deleteFrom('sessions').where('userId', 'in', userIds).execute();
+}
+
+/** Sessions, passkeys and memberships are deleted by cascade. */
+export async function deleteUser(executor: Executor, user: { id: string; email: string }): Promise<void> {
+  await executor.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+  await executor.deleteFrom('users').where('id', '=', user.id).execute();
+}

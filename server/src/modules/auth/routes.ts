@@ -1,9 +1,18 @@
-import { accountSchema, DomainError, requestCodeRequestSchema, verifyCodeRequestSchema } from '@chanjang/core';
+import {
+  accountSchema,
+  deleteAccountRequestSchema,
+  DomainError,
+  requestCodeRequestSchema,
+  verifyCodeRequestSchema,
+  verifyPasskeyRequestSchema,
+} from '@chanjang/core';
 import { z } from 'zod';
 import type { App } from '../../app';
 import { getSession } from '../../plugins/authentication';
 import { negotiateLocale } from '../../plugins/locale';
 import { RATE_LIMITS } from '../../plugins/rateLimits';
+import { verifyPasskey } from '../passkeys/verifyPasskey';
+import { deleteAccount } from './deleteAccount';
 import { getAccount } from './getAccount';
 import { createSession } from './sessions';
 import { buildSignInMail, issueSignInCode, verifySignInCode } from './signInCodes';
@@ -29,9 +38,13 @@ export function registerSignInRoutes(app: App): void {
 
   app.post('/auth/verify', {
     config: { rateLimit: RATE_LIMITS.signInAttempt },
-    schema: { body: verifyCodeRequestSchema, response: { 200: z.object({ token: z.string() }) } },
-    async handler(request) {
-      const userId = await verifySignInCode(dependencies, request.body);
+    schema: {
+      body: z.union([verifyCodeRequestSchema, verifyPasskeyRequestSchema]),
+      response: { 200: z.object({ token: z.string() }) },
+    },
+    async handler({ body }) {
+      const userId =
+        'credential' in body ? await verifyPasskey(dependencies, body) : await verifySignInCode(dependencies, body);
       return { token: await createSession(dependencies, userId) };
     },
   });
@@ -44,6 +57,15 @@ export function registerAccountRoutes(app: App): void {
     config: { access: 'user' },
     schema: { response: { 200: accountSchema } },
     handler: (request) => getAccount(dependencies, getSession(request)),
+  });
+
+  app.delete('/me', {
+    config: { access: 'user' },
+    schema: { querystring: deleteAccountRequestSchema, response: { 200: z.object({}) } },
+    async handler(request) {
+      await deleteAccount(dependencies, getSession(request), request.query.storeName);
+      return {};
+    },
   });
 
   app.delete('/auth/session', {

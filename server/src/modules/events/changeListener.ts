@@ -1,11 +1,10 @@
 import { EventEmitter, once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { CHANGE_TOPICS, type ChangeEvent } from '@chanjang/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
+import { superviseTask } from '../../superviseTask';
 import { CHANGE_CHANNEL, type ChangeNotification } from './notifyChanges';
 
-const RECONNECT_DELAY_MS = 500;
 const ALL_CHANGES: ChangeEvent[] = CHANGE_TOPICS.map((topic) => ({ topic }));
 
 export type ChangeListener = {
@@ -17,10 +16,8 @@ export type ChangeListener = {
 /** Receives the change events of every server process on one connection, and reconnects when it is lost. */
 export function startChangeListener(pool: pg.Pool, log: FastifyBaseLogger): ChangeListener {
   const emitter = new EventEmitter().setMaxListeners(0);
-  const stopController = new AbortController();
-  const { signal } = stopController;
 
-  async function listenUntilDisconnected(): Promise<void> {
+  async function listenUntilDisconnected(signal: AbortSignal): Promise<void> {
     const client = await pool.connect();
     try {
       client.on('notification', ({ payload = '' }) => {
@@ -36,27 +33,11 @@ export function startChangeListener(pool: pg.Pool, log: FastifyBaseLogger): Chan
     }
   }
 
-  async function listenUntilStopped(): Promise<void> {
-    while (!signal.aborted) {
-      try {
-        await listenUntilDisconnected();
-      } catch (error) {
-        if (signal.aborted) return;
-        log.warn({ err: error }, `change listener disconnected; reconnecting in ${RECONNECT_DELAY_MS} ms`);
-        await sleep(RECONNECT_DELAY_MS);
-      }
-    }
-  }
-
-  const listening = listenUntilStopped();
   return {
     subscribe(storeId, onChange) {
       emitter.on(storeId, onChange);
       return () => emitter.off(storeId, onChange);
     },
-    async stop() {
-      stopController.abort();
-      await listening;
-    },
+    stop: superviseTask('change listener', listenUntilDisconnected, log),
   };
 }

@@ -2,6 +2,7 @@ import {
   createOrderRequestSchema,
   dateParamsSchema,
   idParamsSchema,
+  integerCursorSchema,
   orderListSchema,
   orderSchema,
   orderStatusRequestSchema,
@@ -9,7 +10,6 @@ import {
   paymentRequestSchema,
   updateOrderRequestSchema,
 } from '@chanjang/core';
-import { z } from 'zod';
 import type { App } from '../../app';
 import { toPage } from '../../database/rows';
 import { getMember } from '../../plugins/authentication';
@@ -23,7 +23,7 @@ import { updateOrder } from './updateOrder';
 
 const orderListQuerySchema = dateParamsSchema.extend({
   limit: pageLimitSchema,
-  cursor: z.coerce.number().pipe(z.int32()).optional(),
+  cursor: integerCursorSchema,
 });
 
 export function registerOrderRoutes(app: App): void {

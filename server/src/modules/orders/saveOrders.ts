@@ -8,6 +8,7 @@ import {
 } from '@chanjang/core';
 import { addPrepaidEntries, type NewPrepaidEntry } from '../customers/prepaidLedger';
 import { addCustomerStatistics, type StatisticsChange } from '../customers/queries';
+import { enqueueOrderNotifications } from '../notifications/enqueueOrderNotifications';
 import type { StoreContext } from '../stores/storeTransaction';
 import type { NumberedOrder } from './queries';
 import {
@@ -58,12 +59,14 @@ export async function saveNewOrders(
 ): Promise<void> {
   if (orders.length === 0) return;
   const { transaction } = context;
+  const orderIds = orders.map((order) => order.id);
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
   await insertOrderRows(transaction, orders);
   await insertOrderLines(transaction, orders);
   await insertStatusEvents(transaction, statusEvents);
   await saveOrderEffects(context, changes, authorship);
+  await enqueueOrderNotifications(context, orderIds);
 }
 
 /** Every change to an existing order is stored here. Status events and payments are append-only. */

@@ -1,14 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { DomainError, generateLinkToken, LIMITS, type CreateStoreRequest, type Store } from '@chanjang/core';
+import { DomainError, generateLinkToken, type CreateStoreRequest, type Store } from '@chanjang/core';
 import type { Dependencies } from '../../dependencies';
 import type { Session } from '../auth/sessions';
 import { addLink } from '../links/queries';
+import { addMember } from '../members/members';
 import { findRecordedEntityId, insertIdempotencyRecords, type IdempotencyKey } from '../sync/idempotency';
-import { getStore, insertMember, insertStore } from './queries';
-
-export function getDefaultDisplayName(email: string): string {
-  return email.slice(0, Math.min(email.indexOf('@'), LIMITS.nameLength));
-}
+import { getStore, insertStore } from './queries';
 
 /** Creates a store whose owner is the user of `session`. */
 export async function createStore(
@@ -24,20 +21,12 @@ export async function createStore(
   }
 
   const now = clock.now();
-  const { id = randomUUID(), displayName = getDefaultDisplayName(user.email), ...fields } = request;
+  const { id = randomUUID(), displayName, ...fields } = request;
   return database.transaction().execute(async (transaction) => {
     const linkToken = generateLinkToken(randomBytes);
     const store = await insertStore(transaction, { ...fields, id, linkToken, createdAt: now.toISOString() });
     await addLink(transaction, { token: linkToken, storeId: id, menuId: null });
-    const isInserted = await insertMember(transaction, {
-      id: randomUUID(),
-      storeId: store.id,
-      userId: user.id,
-      role: 'owner',
-      displayName,
-      active: true,
-    });
-    if (!isInserted) throw new DomainError('already_member');
+    await addMember(transaction, { storeId: id, user, role: 'owner', displayName });
     if (idempotencyKey) {
       await insertIdempotencyRecords({ transaction, store, now }, store.id, [
         { ...idempotencyKey, entityId: store.id },

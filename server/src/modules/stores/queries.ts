@@ -1,4 +1,4 @@
-import { storeSchema, type Member, type Store } from '@chanjang/core';
+import { storeSchema, type Store } from '@chanjang/core';
 import type { Insertable } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
@@ -27,24 +27,11 @@ export function insertStore(executor: Executor, store: Insertable<Tables['stores
   return executor.insertInto('stores').values(store).returning(STORE_COLUMNS).executeTakeFirstOrThrow();
 }
 
-/** Returns false, inserting nothing, when the user is already a member. */
-export async function insertMember(executor: Executor, member: Member): Promise<boolean> {
-  const row = await executor
-    .insertInto('members')
-    .values(member)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return row !== undefined;
+export async function updateStoreRow(executor: Executor, { id, ...fields }: Store): Promise<void> {
+  await executor.updateTable('stores').set(fields).where('id', '=', id).execute();
 }
 
-/** Includes removed members. */
-export function listMembers(executor: Executor, storeId: string): Promise<Member[]> {
-  return executor
-    .selectFrom('members')
-    .selectAll()
-    .where('storeId', '=', storeId)
-    .orderBy('role')
-    .orderBy('displayName')
-    .execute();
+/** All data of the store is deleted by cascade. */
+export async function deleteStoreRow(executor: Executor, storeId: string): Promise<void> {
+  await executor.deleteFrom('stores').where('id', '=', storeId).execute();
 }

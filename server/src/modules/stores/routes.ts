@@ -1,13 +1,32 @@
-import { createStoreRequestSchema, storeSchema } from '@chanjang/core';
+import {
+  createStoreRequestSchema,
+  DomainError,
+  idParamsSchema,
+  storeSchema,
+  updateStoreRequestSchema,
+} from '@chanjang/core';
 import type { App } from '../../app';
-import { getSession } from '../../plugins/authentication';
+import { getMember, getSession } from '../../plugins/authentication';
+import { executeMutation } from '../sync/executeMutation';
 import { readIdempotencyKey } from '../sync/syncHeaders';
 import { createStore } from './createStore';
+import { getStore } from './queries';
+import { updateStore, verifyNewChat } from './updateStore';
 
 export function registerStoreRoutes(app: App): void {
   app.post('/stores', {
     config: { access: 'user' },
     schema: { body: createStoreRequestSchema, response: { 200: storeSchema } },
     handler: (request) => createStore(app.dependencies, getSession(request), request.body, readIdempotencyKey(request)),
+  });
+
+  app.patch('/stores/:id', {
+    config: { access: 'owner' },
+    schema: { params: idParamsSchema, body: updateStoreRequestSchema, response: { 200: storeSchema } },
+    async handler(request) {
+      if (request.params.id !== getMember(request).storeId) throw new DomainError('not_found');
+      await verifyNewChat(app.dependencies, request.params.id, request.body);
+      return executeMutation(request, (context) => updateStore(context, request.body), getStore);
+    },
   });
 }

@@ -1,5 +1,6 @@
 import type { Authorship, Member } from '@chanjang/core';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Executor } from '../../database/connection';
 import { getMember } from '../../plugins/authentication';
 import { runStoreTransaction, type StoreContext } from '../stores/storeTransaction';
@@ -36,6 +37,13 @@ export function executeMutation<Entity>(
     if (deviceId && sequence) await recordAppliedSequence(transaction, member, deviceId, sequence);
     return readEntity(transaction, store.id, entityId);
   });
+}
+
+export const ID_RESPONSE = { 200: z.object({ id: z.string() }) };
+
+/** The `readEntity` of a mutation that leaves no entity to return. */
+export async function readId(_executor: Executor, _storeId: string, entityId: string): Promise<{ id: string }> {
+  return { id: entityId };
 }
 
 /** A mutation that was saved offline keeps the time that the device showed. */

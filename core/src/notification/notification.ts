@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { formatWon, type Locale } from '../locale/locale';
+import { sumLineQty } from '../order/lines';
+import { formatOrderNumber, getOrderCustomerName } from '../order/orderFields';
+import type { Order } from '../order/schemas';
+
+export const notificationAlertSchema = z.object({
+  orderId: z.string(),
+  businessDate: z.string(),
+  text: z.string().describe('The message that could not be sent'),
+  failedAt: z.string(),
+});
+export type NotificationAlert = z.infer<typeof notificationAlertSchema>;
+
+const TEXTS = {
+  en: {
+    newOrder: 'New order',
+    noCustomer: 'Guest',
+    formatQty: (qty: number) => (qty === 1 ? '1 item' : `${qty} items`),
+    pickup: 'Pickup',
+    delivery: 'Delivery',
+    testMessage: 'New orders will appear in this chat',
+  },
+  ko: {
+    newOrder: '새 주문',
+    noCustomer: '손님',
+    formatQty: (qty: number) => `${qty}개`,
+    pickup: '포장',
+    delivery: '배달',
+    testMessage: '새 주문을 이 채팅방으로 알려 드릴게요',
+  },
+};
+
+/** Returns one line of plain text. Names are stored without line breaks. */
+export function formatOrderNotification(order: Order, locale: Locale): string {
+  const texts = TEXTS[locale];
+  return [
+    `${texts.newOrder} ${formatOrderNumber(order)}`,
+    getOrderCustomerName(order) ?? texts.noCustomer,
+    texts.formatQty(sumLineQty(order.lines)),
+    formatWon(order.total, locale),
+    texts[order.fulfilment],
+  ].join(' · ');
+}
+
+export function formatTestNotification(storeName: string, locale: Locale): string {
+  return `${storeName} · ${TEXTS[locale].testMessage}`;
+}

@@ -1,0 +1,69 @@
+import {
+  idParamsSchema,
+  inviteCodeSchema,
+  inviteSchema,
+  memberSchema,
+  memberWithEmailSchema,
+  redeemInviteRequestSchema,
+  updateProfileRequestSchema,
+} from '@chanjang/core';
+import { z } from 'zod';
+import type { App } from '../../app';
+import { getMember, getSession } from '../../plugins/authentication';
+import { RATE_LIMITS } from '../../plugins/rateLimits';
+import { executeMutation, ID_RESPONSE, readId } from '../sync/executeMutation';
+import { createInvite, redeemInvite, revokeInvite } from './invites';
+import { removeMember, renameMember } from './members';
+import { getInvite, getMemberById, listMembers, listUsableInvites } from './queries';
+
+export function registerMemberRoutes(app: App): void {
+  const { database, clock } = app.dependencies;
+
+  app.get('/members', {
+    config: { access: 'owner' },
+    schema: { response: { 200: z.object({ members: z.array(memberWithEmailSchema) }) } },
+    async handler(request) {
+      const members = await listMembers(database, getMember(request).storeId);
+      return { members: members.filter((member) => member.active) };
+    },
+  });
+
+  app.delete('/members/:id', {
+    config: { access: 'owner' },
+    schema: { params: idParamsSchema, response: { 200: memberSchema } },
+    handler: (request) =>
+      executeMutation(request, (context) => removeMember(context, request.params.id), getMemberById),
+  });
+
+  app.patch('/me', {
+    schema: { body: updateProfileRequestSchema, response: { 200: memberSchema } },
+    handler: (request) =>
+      executeMutation(request, (context) => renameMember(context, request.body.displayName), getMemberById),
+  });
+
+  app.get('/invites', {
+    config: { access: 'owner' },
+    schema: { response: { 200: z.object({ invites: z.array(inviteSchema) }) } },
+    handler: async (request) => ({
+      invites: await listUsableInvites(database, { storeId: getMember(request).storeId }, clock.now()),
+    }),
+  });
+
+  app.post('/invites', {
+    config: { access: 'owner' },
+    schema: { response: { 200: inviteSchema } },
+    handler: (request) => executeMutation(request, createInvite, getInvite),
+  });
+
+  app.delete('/invites/:code', {
+    config: { access: 'owner' },
+    schema: { params: z.object({ code: inviteCodeSchema }), response: ID_RESPONSE },
+    handler: (request) => executeMutation(request, (context) => revokeInvite(context, request.params.code), readId),
+  });
+
+  app.post('/invites/redeem', {
+    config: { access: 'user', rateLimit: RATE_LIMITS.inviteRedemption },
+    schema: { body: redeemInviteRequestSchema, response: { 200: memberSchema } },
+    handler: (request) => redeemInvite(app.dependencies, getSession(request), request.body),
+  });
+}

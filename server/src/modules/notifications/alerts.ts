@@ -1,0 +1,43 @@
+import { DomainError, formatOrderNotification, type NotificationAlert } from '@chanjang/core';
+import type { Executor } from '../../database/connection';
+import { requireRow } from '../../database/rows';
+import { selectOrders } from '../orders/queries';
+import { getStore } from '../stores/queries';
+import type { StoreContext } from '../stores/storeTransaction';
+import { enqueueOrderNotifications } from './enqueueOrderNotifications';
+import { deleteAlert, listAlertRows } from './queries';
+
+/** An alert stores only ids, so its text is built from the current order. */
+export async function listAlerts(
+  executor: Executor,
+  storeId: string,
+  offset: number,
+  limit: number,
+): Promise<NotificationAlert[]> {
+  const rows = await listAlertRows(executor, storeId, offset, limit);
+  if (rows.length === 0) return [];
+  const { locale } = await getStore(executor, storeId);
+  const orderIds = rows.map((row) => row.orderId);
+  const orders = await selectOrders(executor, storeId).where('orders.id', 'in', orderIds).execute();
+  const ordersById = new Map(orders.map((order) => [order.id, order]));
+  return rows.map(({ orderId, failedAt }) => {
+    const order = requireRow(ordersById.get(orderId));
+    return { orderId, failedAt, businessDate: order.businessDate, text: formatOrderNotification(order, locale) };
+  });
+}
+
+export async function dismissAlert(
+  { transaction, store, publishChange }: StoreContext,
+  orderId: string,
+): Promise<string> {
+  await deleteAlert(transaction, store.id, orderId);
+  publishChange({ topic: 'store' });
+  return orderId;
+}
+
+export async function resendAlert(context: StoreContext, orderId: string): Promise<string> {
+  await dismissAlert(context, orderId);
+  if (context.store.notifyChatId === null) throw new DomainError('chat_not_connected');
+  await enqueueOrderNotifications(context, [orderId]);
+  return orderId;
+}

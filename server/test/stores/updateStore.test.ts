@@ -1,0 +1,39 @@
+import { expect, it } from 'vitest';
+import { createShop } from '../support/testServer';
+
+/** Returns the region of a customer after the store, with regions 중동 and 상동, receives `changes`. */
+async function getRegionAfterUpdate(customerFields, changes) {
+  const shop = await createShop();
+  const { id } = await shop.createCustomer(customerFields);
+  await shop.owner.patch(`/stores/${shop.store.id}`, changes);
+  return (await shop.owner.get(`/customers/${id}`)).region;
+}
+
+it('changes only the listed fields', async () => {
+  const { owner, store } = await createShop();
+
+  expect(await owner.patch(`/stores/${store.id}`, { defaultDeliveryFee: 2500 })).toEqual({
+    ...store,
+    defaultDeliveryFee: 2500,
+  });
+});
+
+it('keeps the customers of a renamed region', async () => {
+  const changes = { regions: ['중앙동', '상동'], renamedRegions: [{ from: '중동', to: '중앙동' }] };
+
+  expect(await getRegionAfterUpdate({ address: '중동 1' }, changes)).toBe('중앙동');
+});
+
+it('assigns an added region to a matching customer who has none', async () => {
+  expect(await getRegionAfterUpdate({ address: '심곡동 5' }, { regions: ['중동', '심곡동'] })).toBe('심곡동');
+});
+
+it('does not move a customer who has a region to an added one', async () => {
+  expect(await getRegionAfterUpdate({ address: '심곡동 5', region: '중동' }, { regions: ['중동', '심곡동'] })).toBe(
+    '중동',
+  );
+});
+
+it('clears a removed region from its customers', async () => {
+  expect(await getRegionAfterUpdate({ address: '상동 1' }, { regions: ['중동'] })).toBeNull();
+});
