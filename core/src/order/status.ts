@@ -1,7 +1,10 @@
 import type { Authorship, Order, OrderStatus, StatusEvent } from './schemas';
 
+/** A status that a forward step leads to. */
+export type ForwardStatus = Exclude<OrderStatus, 'new' | 'cancelled'>;
+
 /** The forward step from each status. A status with a forward step can also move to 'cancelled'. */
-const NEXT_STATUS: Record<OrderStatus, OrderStatus | null> = {
+const NEXT_STATUS: Record<OrderStatus, ForwardStatus | null> = {
   new: 'confirmed',
   confirmed: 'ready',
   ready: 'completed',
@@ -9,7 +12,7 @@ const NEXT_STATUS: Record<OrderStatus, OrderStatus | null> = {
   cancelled: null,
 };
 
-export function getNextStatus(status: OrderStatus): OrderStatus | null {
+export function getNextStatus(status: OrderStatus): ForwardStatus | null {
   return NEXT_STATUS[status];
 }
 

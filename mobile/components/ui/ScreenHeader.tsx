@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BackButton } from './BackButton';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { useDelayedFlag } from './useDelayedFlag';
 
 export type ScreenHeaderProps = {
   title: string;
@@ -12,7 +13,7 @@ export type ScreenHeaderProps = {
   leading?: ReactNode;
   /** IconButtons, small Buttons or a badge, at the right. */
   actions?: ReactNode;
-  /** Shows a spinner, for cached data that is being refetched. */
+  /** Shows a spinner after a short delay, for cached data that is being refetched. */
   isBusy?: boolean;
 };
 
@@ -21,9 +22,11 @@ export function ScreenHeader({
   subtitle,
   leading,
   actions,
-  isBusy,
+  isBusy = false,
   hasBackButton,
 }: ScreenHeaderProps & { hasBackButton: boolean }): ReactElement {
+  const hasSpinner = useDelayedFlag(isBusy);
+
   return (
     <View className="min-h-[60px] flex-row items-center py-2 pr-2">
       {leading ? (
@@ -41,7 +44,7 @@ export function ScreenHeader({
           </Text>
         ) : null}
       </View>
-      {isBusy && (
+      {hasSpinner && (
         <View className="px-2">
           <Spinner />
         </View>

@@ -37,7 +37,7 @@ export const common = {
   tab: { today: 'Today', orders: 'Orders', status: 'Status', more: 'More' },
   day: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
   orderStatus: { new: 'New', confirmed: 'Confirmed', ready: 'Ready', completed: 'Completed', cancelled: 'Cancelled' },
-  menuStatus: { draft: 'Draft', open: 'Open', closed: 'Closed' },
+  menuStatus: { draft: 'Draft', scheduled: 'Scheduled', open: 'Open', closed: 'Closed' },
   source: { link: 'Link', comment: 'Comment', text: 'Text', phone: 'Phone', instore: 'In-store' },
   fulfilment: { pickup: 'Pickup', delivery: 'Delivery' },
   paymentMethod: { cash: 'Cash', transfer: 'Transfer', card: 'Card', other: 'Other' },

@@ -39,7 +39,7 @@ export const common: typeof en = {
   tab: { today: '오늘', orders: '주문', status: '현황', more: '더보기' },
   day: { yesterday: '어제', today: '오늘', tomorrow: '내일' },
   orderStatus: { new: '신규', confirmed: '접수', ready: '준비 완료', completed: '완료', cancelled: '취소' },
-  menuStatus: { draft: '작성 중', open: '주문 접수 중', closed: '마감' },
+  menuStatus: { draft: '작성 중', scheduled: '시작 전', open: '주문 접수 중', closed: '마감' },
   source: { link: '링크', comment: '댓글', text: '문자', phone: '전화', instore: '매장' },
   fulfilment: { pickup: '포장', delivery: '배달' },
   paymentMethod: { cash: '현금', transfer: '계좌이체', card: '카드', other: '기타' },

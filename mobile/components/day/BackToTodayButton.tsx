@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui';
+import { useSelectedDate, useToday } from '@/lib/day/hooks';
+
+/** Renders nothing while today is the selected date. */
+export function BackToTodayButton(): ReactElement | null {
+  const { t } = useTranslation('today');
+  const today = useToday();
+  const [date, setDate] = useSelectedDate();
+  if (date === today) return null;
+
+  return <Button label={t('backToToday')} variant="text" size="small" onPress={() => setDate(today)} />;
+}

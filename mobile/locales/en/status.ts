@@ -1,0 +1,20 @@
+export const status = {
+  title: 'Status board',
+  emptyTitle: 'Nothing to make yet',
+  ordered: 'Ordered',
+  produced: 'Produced',
+  toProduce: 'To produce',
+  surplus: 'Surplus {{qty}}',
+  remaining: 'Remaining',
+  noLimit: 'No limit',
+  progress: '{{name}} production progress',
+  stepper: '{{name}} produced',
+  batch: {
+    action: 'Enter batch',
+    summary: 'Ordered {{orderedQty}} · produced {{producedQty}} so far',
+    qty: 'Batch quantity',
+    placeholder: 'For example, 30',
+    add: 'Add',
+    subtract: 'Subtract',
+  },
+};

@@ -1,0 +1,25 @@
+import type { orders as en } from '../en/orders';
+
+export const orders: typeof en = {
+  newOrder: '주문 입력',
+  statusTabs: '주문 상태',
+  unnamedCustomer: '손님',
+  statusAction: {
+    confirmed: '주문 접수',
+    ready: '준비 완료',
+    completed: '완료 처리',
+  },
+  flag: {
+    pending: '전송 대기',
+    stockConflict: '재고 부족',
+  },
+  empty: {
+    title: '아직 주문이 없어요',
+    message: '링크를 공유하면 주문이 여기로 들어와요.',
+  },
+  noMatch: {
+    title: '해당하는 주문이 없어요',
+    message: '이 날의 다른 주문을 확인해 보세요.',
+    showAll: '전체 주문 보기',
+  },
+};

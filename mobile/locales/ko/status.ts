@@ -1,0 +1,22 @@
+import type { status as en } from '../en/status';
+
+export const status: typeof en = {
+  title: '현황판',
+  emptyTitle: '아직 만들 메뉴가 없어요',
+  ordered: '주문',
+  produced: '생산',
+  toProduce: '만들 수량',
+  surplus: '여유분 {{qty}}개',
+  remaining: '남은 수량',
+  noLimit: '제한 없음',
+  progress: '{{name}} 생산 진행률',
+  stepper: '{{name}} 생산 수량',
+  batch: {
+    action: '생산량 입력',
+    summary: '주문 {{orderedQty}}개 · 지금까지 {{producedQty}}개 생산',
+    qty: '이번에 만든 수량',
+    placeholder: '예: 30',
+    add: '더하기',
+    subtract: '빼기',
+  },
+};
