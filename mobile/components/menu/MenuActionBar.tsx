@@ -1,0 +1,41 @@
+import type { Menu, MenuStatus } from '@chanjang/core';
+import { router } from 'expo-router';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui';
+import { buildMenuMutation } from '@/lib/menu/menuMutations';
+import { useDispatchMutation } from '@/lib/sync/hooks';
+
+type MenuActionBarProps = {
+  menu: Menu;
+  /** A business date whose DaySnapshot includes `menu`. */
+  date: string;
+};
+
+/** The owner's bottom bar: Open, and once the menu is open, Close and Share link. */
+export function MenuActionBar({ menu, date }: MenuActionBarProps): ReactElement {
+  const { t } = useTranslation(['menu', 'share']);
+  const dispatchMutation = useDispatchMutation();
+
+  function changeStatus(status: MenuStatus): void {
+    dispatchMutation(buildMenuMutation(menu, { status }));
+  }
+
+  if (menu.status !== 'open') {
+    return <Button label={t('open')} disabled={menu.items.length === 0} onPress={() => changeStatus('open')} />;
+  }
+  return (
+    <View className="flex-row gap-2">
+      <Button label={t('close')} variant="secondary" className="flex-1" onPress={() => changeStatus('closed')} />
+      <Button
+        label={t('share:title')}
+        icon={Share2}
+        className="flex-[2]"
+        onPress={() => router.navigate({ pathname: '/share-link', params: { date, menuId: menu.id } })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { DaySnapshot } from '@chanjang/core';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui';
+import { useEditableMenuDay } from '@/lib/menu/useEditableMenuDay';
+
+import { CopyMenuSheet } from './CopyMenuSheet';
+import { CutoffRow } from './CutoffRow';
+import { MenuItemList } from './MenuItemList';
+import { MenuNoticeRow } from './MenuNoticeRow';
+
+type MenuDayEditorProps = { day: DaySnapshot; onRefresh: () => Promise<unknown> };
+
+export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElement {
+  const { t } = useTranslation('menu');
+  const menuDay = useEditableMenuDay(day);
+  const [isCopying, setIsCopying] = useState(false);
+
+  return (
+    <>
+      <MenuItemList
+        menu={menuDay}
+        header={
+          <ListGroup>
+            <CutoffRow menuDay={menuDay} />
+            <MenuNoticeRow menu={menuDay} />
+          </ListGroup>
+        }
+        emptyStateAction={{ label: t('copy.action'), icon: Copy, onPress: () => setIsCopying(true) }}
+        onRefresh={onRefresh}
+      />
+      {isCopying && <CopyMenuSheet day={day} onClose={() => setIsCopying(false)} />}
+    </>
+  );
+}

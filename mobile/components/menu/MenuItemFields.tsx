@@ -1,0 +1,86 @@
+import { toComparisonKey, type Dish, type MenuItem, type MenuItemInput } from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormMoneyField, FormNumberField, FormTextField } from '@/components/ui';
+import { suggestDishes } from '@/lib/menu/menuItems';
+
+import { DishSuggestions } from './DishSuggestions';
+
+const DISH_FIELDS = ['name', 'price', 'closingQty', 'description'] as const;
+
+type MenuItemFieldsProps = {
+  form: UseFormReturn<MenuItemInput, unknown, MenuItemInput>;
+  hasSalePrice: boolean;
+  /** The menu's items other than the edited one. */
+  otherItems: MenuItem[];
+  /** The candidates for name suggestions. */
+  dishes: Dish[];
+};
+
+export function MenuItemFields({ form, hasSalePrice, otherItems, dishes }: MenuItemFieldsProps): ReactElement {
+  const { t } = useTranslation(['menu', 'common']);
+  const { control, setFocus, setValue } = form;
+  const typedName = useWatch({ control, name: 'name' });
+  const { isSubmitting } = useFormState({ control });
+  // While a new item is being submitted, otherItems already includes it.
+  const isDuplicate =
+    !isSubmitting && otherItems.some((item) => toComparisonKey(item.name) === toComparisonKey(typedName));
+
+  function applyDish(dish: Dish): void {
+    for (const field of DISH_FIELDS) setValue(field, dish[field], { shouldDirty: true, shouldValidate: true });
+  }
+
+  const closingQtyField = (
+    <FormNumberField
+      control={control}
+      name="closingQty"
+      label={t('item.closingQty')}
+      placeholder={t('common:stock.unlimited')}
+    />
+  );
+
+  return (
+    <>
+      <View className="gap-1">
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('item.name')}
+          placeholder={t('item.namePlaceholder')}
+          hint={isDuplicate ? t('duplicate.hint') : undefined}
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('price')}
+        />
+        <DishSuggestions dishes={suggestDishes(dishes, typedName, otherItems)} onSelect={applyDish} />
+      </View>
+      <View className="flex-row gap-3">
+        <FormMoneyField
+          control={control}
+          name="price"
+          label={t(hasSalePrice ? 'item.originalPrice' : 'item.price')}
+          className="flex-1"
+        />
+        <View className="flex-1">
+          {hasSalePrice ? (
+            <FormMoneyField control={control} name="salePrice" label={t('item.salePrice')} />
+          ) : (
+            closingQtyField
+          )}
+        </View>
+      </View>
+      {hasSalePrice && closingQtyField}
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('item.description')}
+        placeholder={t('item.descriptionPlaceholder')}
+        isOptional
+      />
+    </>
+  );
+}

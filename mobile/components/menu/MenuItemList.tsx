@@ -1,0 +1,86 @@
+import type { Menu, MenuItem } from '@chanjang/core';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import Soup from 'lucide-react-native/icons/soup';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState, ListGap, Notice, usePullToRefresh, type Action } from '@/components/ui';
+import { listContentStyle } from '@/constants/layout';
+import { useMembership } from '@/lib/auth/hooks';
+import { findDuplicateItemIds } from '@/lib/menu/menuItems';
+
+import { MenuItemListToolbar } from './MenuItemListToolbar';
+import { MenuItemRow } from './MenuItemRow';
+import { MenuItemSheet } from './MenuItemSheet';
+import { ReorderButtons } from './ReorderButtons';
+import { SoldOutSwitch } from './SoldOutSwitch';
+
+type MenuItemListProps = {
+  menu: Menu;
+  /** Scrolls above the items. */
+  header: ReactNode;
+  /** Offered to the owner under "Add item" while the menu has no items. */
+  emptyStateAction?: Action;
+  onRefresh: () => Promise<unknown>;
+};
+
+/** The items of a menu day or a sale. The owner adds, edits, reorders and deletes; staff only toggle sold out. */
+export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: MenuItemListProps): ReactElement {
+  const { t } = useTranslation('menu');
+  const { isOwner } = useMembership();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedItem, setEditedItem] = useState<MenuItem | null>(null);
+  const [isReordering, setIsReordering] = useState(false);
+  const duplicateItemIds = findDuplicateItemIds(menu.items);
+  const addAction = { label: t('item.add'), icon: Plus, onPress: (): void => setIsAdding(true) };
+
+  return (
+    <>
+      <FlashList
+        {...refreshProps}
+        data={menu.items}
+        keyExtractor={(item) => item.id}
+        contentContainerStyle={listContentStyle}
+        // By default the scroll position follows the first visible row when that row is moved.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={ListGap}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            {header}
+            {duplicateItemIds.size > 0 && <Notice tone="warning" message={t('duplicate.notice')} />}
+            {menu.items.length > 0 && (
+              <MenuItemListToolbar
+                itemCount={menu.items.length}
+                isReordering={isReordering}
+                onReorderingChange={setIsReordering}
+                onAdd={addAction.onPress}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={Soup}
+            title={t('list.emptyTitle')}
+            message={t(isOwner ? 'list.emptyMessage' : 'ownerOnly')}
+            action={isOwner ? addAction : undefined}
+            secondaryAction={isOwner ? emptyStateAction : undefined}
+          />
+        }
+        renderItem={({ item }) => (
+          <MenuItemRow
+            item={item}
+            isDuplicate={duplicateItemIds.has(item.id)}
+            trailing={isReordering ? <ReorderButtons menu={menu} item={item} /> : <SoldOutSwitch item={item} />}
+            onPress={isOwner ? () => setEditedItem(item) : undefined}
+          />
+        )}
+      />
+      {isAdding && <MenuItemSheet menu={menu} onClose={() => setIsAdding(false)} />}
+      {editedItem && <MenuItemSheet menu={menu} item={editedItem} onClose={() => setEditedItem(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { formatNumber, type MenuItem } from '@chanjang/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Badge, Card, Text } from '@/components/ui';
+
+import { ItemPrice } from './ItemPrice';
+import { StockBadge } from './StockBadge';
+
+type MenuItemRowProps = { item: MenuItem; isDuplicate: boolean; trailing: ReactNode; onPress?: () => void };
+
+export function MenuItemRow({ item, isDuplicate, trailing, onPress }: MenuItemRowProps): ReactElement {
+  const { t } = useTranslation(['menu', 'common']);
+
+  return (
+    <Card isPadded={false} className="flex-row items-center pr-4">
+      <Pressable
+        role={onPress ? 'button' : undefined}
+        accessibilityHint={onPress && t('item.edit')}
+        disabled={!onPress}
+        onPress={onPress}
+        className="flex-1 gap-0.5 py-3 pl-4 pr-3 active:opacity-60"
+      >
+        <Text variant="heading">{item.name}</Text>
+        {item.description !== null && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {item.description}
+          </Text>
+        )}
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <ItemPrice item={item} />
+          <Text variant="caption" color="textMuted">
+            {item.closingQty === null
+              ? t('common:stock.unlimited')
+              : t('item.closingQtyValue', { qty: formatNumber(item.closingQty) })}
+          </Text>
+          <StockBadge item={item} />
+          {isDuplicate && <Badge label={t('duplicate.badge')} tone="warning" />}
+        </View>
+      </Pressable>
+      {trailing}
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Dish, MenuDayList } from '@chanjang/core';
+import type { AxiosInstance } from 'axios';
+
+const MENU_DAY_PAGE_SIZE = 10;
+
+export async function fetchMenuDays(client: AxiosInstance, cursor: string | null): Promise<MenuDayList> {
+  const response = await client.get<MenuDayList>('/menu-days', { params: { cursor, limit: MENU_DAY_PAGE_SIZE } });
+  return response.data;
+}
+
+export async function fetchDishes(client: AxiosInstance): Promise<Dish[]> {
+  const response = await client.get<{ dishes: Dish[] }>('/dishes');
+  return response.data.dishes;
+}

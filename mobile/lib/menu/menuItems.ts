@@ -1,0 +1,51 @@
+import { normalizeText, toComparisonKey, type Dish, type MenuItem, type MenuItemInput } from '@chanjang/core';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/** Returns the ids of the items whose name, ignoring spaces and letter case, another item also has. */
+export function findDuplicateItemIds(items: MenuItem[]): Set<string> {
+  const nameKeys = items.map((item) => toComparisonKey(item.name));
+  const duplicateKeys = new Set(nameKeys.filter((key, index) => nameKeys.indexOf(key) !== index));
+  return new Set(items.filter((item) => duplicateKeys.has(toComparisonKey(item.name))).map((item) => item.id));
+}
+
+/** Returns the ids of `items` with itemId moved to targetIndex. */
+export function moveItemId(items: MenuItem[], itemId: string, targetIndex: number): string[] {
+  const otherIds = items.map((item) => item.id).filter((id) => id !== itemId);
+  return [...otherIds.slice(0, targetIndex), itemId, ...otherIds.slice(targetIndex)];
+}
+
+/** Returns the dishes that contain typedName and are not among menuItems, earliest match first. */
+export function suggestDishes(dishes: Dish[], typedName: string, menuItems: MenuItem[]): Dish[] {
+  const typedKey = toComparisonKey(normalizeText(typedName));
+  const menuNameKeys = new Set(menuItems.map((item) => toComparisonKey(item.name)));
+  return dishes
+    .map((dish) => ({ dish, nameKey: toComparisonKey(dish.name) }))
+    .filter(({ nameKey }) => nameKey.includes(typedKey) && !menuNameKeys.has(nameKey))
+    .sort((first, second) => first.nameKey.indexOf(typedKey) - second.nameKey.indexOf(typedKey))
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ dish }) => dish);
+}
+
+/**
+ * Returns the fields in which `values` differs from initialItem, the item as the form opened it.
+ * The API requires name and price; unedited, they come from currentItem, which includes other devices' edits.
+ */
+export function buildItemUpdate(
+  values: MenuItemInput,
+  initialItem: MenuItem,
+  currentItem: MenuItem = initialItem,
+): MenuItemInput & { id: string } {
+  function getChangedValue<Field extends keyof MenuItemInput>(field: Field): MenuItemInput[Field] | undefined {
+    return values[field] === initialItem[field] ? undefined : values[field];
+  }
+
+  return {
+    id: initialItem.id,
+    name: getChangedValue('name') ?? currentItem.name,
+    price: getChangedValue('price') ?? currentItem.price,
+    salePrice: getChangedValue('salePrice'),
+    closingQty: getChangedValue('closingQty'),
+    description: getChangedValue('description'),
+  };
+}
