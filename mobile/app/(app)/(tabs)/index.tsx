@@ -1,13 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { LoadingState, Screen } from '@/components/ui';
-
-export default function TodayRoute(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('tab.today')}>
-      <LoadingState />
-    </Screen>
-  );
-}
+export { TodayScreen as default } from '@/components/today/TodayScreen';

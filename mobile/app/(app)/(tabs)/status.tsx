@@ -1,13 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { LoadingState, Screen } from '@/components/ui';
-
-export default function StatusRoute(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('tab.status')}>
-      <LoadingState />
-    </Screen>
-  );
-}
+export { StatusBoardScreen as default } from '@/components/status/StatusBoardScreen';

@@ -1,0 +1,26 @@
+import { listMenus, type DaySnapshot } from '@chanjang/core';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui';
+import { openNewOrder } from '@/lib/order/navigation';
+
+type NewOrderButtonProps = { day: DaySnapshot };
+
+/** A header action. Renders nothing when `day` has no menu or sale to order from. */
+export function NewOrderButton({ day }: NewOrderButtonProps): ReactElement | null {
+  const { t } = useTranslation('orders');
+  if (listMenus(day).length === 0) return null;
+
+  return (
+    <Button
+      label={t('newOrder')}
+      icon={Plus}
+      variant="tinted"
+      size="small"
+      className="mr-2"
+      onPress={() => openNewOrder(day.date)}
+    />
+  );
+}

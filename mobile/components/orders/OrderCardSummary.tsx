@@ -1,0 +1,80 @@
+import { formatOrderNumber, getOrderCustomerName, toBusinessDate, type Order } from '@chanjang/core';
+import { clsx } from 'clsx';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, StatusBadge, Text } from '@/components/ui';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+
+const PREVIEW_LINE_COUNT = 2;
+
+const FULFILMENT_STYLES = {
+  pickup: { icon: ShoppingBag, color: 'textMuted' },
+  delivery: { icon: Truck, color: 'info' },
+} as const;
+
+type OrderCardSummaryProps = { order: Order };
+
+export function OrderCardSummary({ order }: OrderCardSummaryProps): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const { formatWon, formatTime, formatBusinessDate } = useFormatters();
+  const linePreviews = order.lines.slice(0, PREVIEW_LINE_COUNT).map((line) => `${line.nameSnapshot} ×${line.qty}`);
+  const hiddenLineCount = order.lines.length - linePreviews.length;
+  const createdDate = toBusinessDate(order.createdAt);
+  const createdText =
+    createdDate === order.businessDate ? formatTime(order.createdAt) : formatBusinessDate(createdDate);
+  const fulfilmentStyle = FULFILMENT_STYLES[order.fulfilment];
+  const isCancelled = order.status === 'cancelled';
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-center gap-2">
+        <Text variant="heading" color="primaryDark">
+          {formatOrderNumber(order)}
+        </Text>
+        <Text variant="heading" numberOfLines={1} className="flex-1">
+          {getOrderCustomerName(order) ?? t('unnamedCustomer')}
+        </Text>
+        <StatusBadge status={order.status} />
+      </View>
+      <View className="flex-row items-end gap-1.5">
+        <Text numberOfLines={2} className="shrink">
+          {linePreviews.join(', ')}
+        </Text>
+        {hiddenLineCount > 0 && (
+          <Text variant="bodyStrong" color="textMuted">
+            +{hiddenLineCount}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-1">
+        <Icon {...fulfilmentStyle} size={15} />
+        <Text variant="label" color={fulfilmentStyle.color}>
+          {t(`common:fulfilment.${order.fulfilment}`)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          · {createdText}
+        </Text>
+        <Text
+          variant="heading"
+          color={isCancelled ? 'textMuted' : 'text'}
+          className={clsx('ml-auto', isCancelled && 'line-through')}
+        >
+          {formatWon(order.total)}
+        </Text>
+      </View>
+      {order.memo !== null && (
+        <View className="mt-0.5 flex-row items-center gap-1.5 rounded-lg bg-background px-2.5 py-1.5">
+          <Icon icon={MessageSquareText} size={14} />
+          <Text variant="caption" numberOfLines={1} className="flex-1">
+            {order.memo}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

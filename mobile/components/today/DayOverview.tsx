@@ -1,0 +1,39 @@
+import { listMenus, type DaySnapshot } from '@chanjang/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { CopyMenuSheet } from '@/components/menu/CopyMenuSheet';
+
+import { DayStatsCard } from './DayStatsCard';
+import { MenuStatusCard } from './MenuStatusCard';
+import { NewOrdersSection } from './NewOrdersSection';
+import { NoMenuState } from './NoMenuState';
+import { ShortcutGrid } from './ShortcutGrid';
+
+type DayOverviewProps = { day: DaySnapshot };
+
+export function DayOverview({ day }: DayOverviewProps): ReactElement {
+  const [isCopying, setIsCopying] = useState(false);
+
+  function openMenuEditor(): void {
+    router.navigate({ pathname: '/menu', params: { date: day.date } });
+  }
+
+  return (
+    <>
+      {day.menuDay ? (
+        <MenuStatusCard menuDay={day.menuDay} onPress={openMenuEditor} />
+      ) : (
+        <NoMenuState onCreate={openMenuEditor} onCopy={() => setIsCopying(true)} />
+      )}
+      {listMenus(day).length > 0 && (
+        <>
+          <DayStatsCard orders={day.orders} />
+          <ShortcutGrid date={day.date} />
+          <NewOrdersSection orders={day.orders} />
+        </>
+      )}
+      {isCopying && <CopyMenuSheet day={day} onClose={() => setIsCopying(false)} onCopied={openMenuEditor} />}
+    </>
+  );
+}

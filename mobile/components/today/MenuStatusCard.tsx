@@ -1,0 +1,57 @@
+import { toBusinessDate, type MenuDay } from '@chanjang/core';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { ORDERING_STATE_TONES } from '@/components/menu/OrderingStateBadge';
+import { Card, IconTile, Switch, Text } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import { buildMenuMutation } from '@/lib/menu/menuMutations';
+import { useOrderingState } from '@/lib/menu/useOrderingState';
+import { useDispatchMutation } from '@/lib/sync/hooks';
+
+type MenuStatusCardProps = { menuDay: MenuDay; onPress: () => void };
+
+export function MenuStatusCard({ menuDay, onPress }: MenuStatusCardProps): ReactElement {
+  const { t } = useTranslation(['today', 'common']);
+  const { formatTime, formatDateTime } = useFormatters();
+  const { isOwner } = useMembership();
+  const dispatchMutation = useDispatchMutation();
+  const orderingState = useOrderingState(menuDay);
+  const { status, cutoffAt, date, items } = menuDay;
+
+  function describeOrdering(): string {
+    if (status !== 'open') return t(`ordering.${status}`);
+    if (cutoffAt === null) return t('ordering.noCutoff');
+    const time = toBusinessDate(cutoffAt) === date ? formatTime(cutoffAt) : formatDateTime(cutoffAt);
+    return t(orderingState === 'open' ? 'ordering.beforeCutoff' : 'ordering.afterCutoff', { time });
+  }
+
+  return (
+    <Card isPadded={false} className="flex-row items-center pr-4">
+      <Pressable
+        role="button"
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-3 px-4 py-3.5 active:opacity-60"
+      >
+        <IconTile icon={Store} tone={ORDERING_STATE_TONES[orderingState]} size={44} />
+        <View className="flex-1">
+          <Text variant="heading">{t(`common:menuStatus.${orderingState}`)}</Text>
+          <Text variant="caption" color="textMuted">
+            {describeOrdering()}
+          </Text>
+        </View>
+      </Pressable>
+      {isOwner && (
+        <Switch
+          label={t('ordering.switch')}
+          value={status === 'open'}
+          disabled={status !== 'open' && items.length === 0}
+          onChange={(isOpen) => dispatchMutation(buildMenuMutation(menuDay, { status: isOpen ? 'open' : 'closed' }))}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackToTodayButton } from '@/components/day/BackToTodayButton';
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { DateSwitcher, InitialTile, Screen } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import { useDay, useSelectedDate } from '@/lib/day/hooks';
+
+import { DayOverview } from './DayOverview';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { store, member } = useMembership();
+  const [date, setDate] = useSelectedDate();
+  const { day, isFetching, error, refetch } = useDay(date);
+
+  return (
+    <Screen
+      title={store.name}
+      subtitle={t(`role.${member.role}`)}
+      leading={<InitialTile name={store.name} size={46} />}
+      actions={<BackToTodayButton />}
+      toolbar={<DateSwitcher value={date} onChange={setDate} />}
+      isBusy={isFetching && day !== undefined}
+      onRefresh={refetch}
+    >
+      {day ? <DayOverview day={day} /> : <DayLoadState error={error} onRetry={refetch} />}
+    </Screen>
+  );
+}

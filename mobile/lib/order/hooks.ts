@@ -1,0 +1,31 @@
+import { buildStatusMutations, type Order, type OrderStatus } from '@chanjang/core';
+import { useCallback, useMemo } from 'react';
+
+import { useDay, useSelectedDate } from '@/lib/day/hooks';
+import { useDispatchMutation, usePendingMutations } from '@/lib/sync/hooks';
+
+import { getMutationOrderId } from './orderList';
+
+export type ChangeOrderStatus = (order: Order, status: OrderStatus) => void;
+
+/** The returned function has a stable identity, so memoized cards can receive it. */
+export function useChangeOrderStatus(): ChangeOrderStatus {
+  const dispatchMutation = useDispatchMutation();
+  return useCallback(
+    (order, status) => dispatchMutation(buildStatusMutations(order, status, new Date().toISOString())),
+    [dispatchMutation],
+  );
+}
+
+/** Returns the ids of the orders that have a mutation in the queue. */
+export function usePendingOrderIds(): Set<string> {
+  const mutations = usePendingMutations();
+  return useMemo(() => new Set(mutations.flatMap((mutation) => getMutationOrderId(mutation) ?? [])), [mutations]);
+}
+
+/** Returns the number of orders of the selected date that wait for confirmation. */
+export function useNewOrderCount(): number {
+  const [date] = useSelectedDate();
+  const { day } = useDay(date);
+  return day?.orders.filter((order) => order.status === 'new').length ?? 0;
+}

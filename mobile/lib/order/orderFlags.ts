@@ -1,0 +1,17 @@
+import { calculatePaymentBalance, isFinalStatus, type Order } from '@chanjang/core';
+
+export type OrderFlag = 'paid' | 'unpaid' | 'refundDue' | 'stockConflict' | 'pending';
+
+/** Returns what staff need to know about `order` besides its status. 'paid' matters only until it is handed over. */
+export function listOrderFlags(order: Order, isPending: boolean): OrderFlag[] {
+  const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
+  const flags: OrderFlag[] = [];
+
+  if (amountOutstanding > 0) flags.push('unpaid');
+  else if (refundDue > 0) flags.push('refundDue');
+  else if (!isFinalStatus(order.status)) flags.push('paid');
+
+  if (order.hasStockConflict) flags.push('stockConflict');
+  if (isPending) flags.push('pending');
+  return flags;
+}
