@@ -1,18 +1,45 @@
+import { getErrorId } from '../orderForm/fieldNames';
 import type { DisplayedMenu } from '../orderForm/displayedMenu';
 import { restoreDetails, saveDetails } from './rememberedDetails';
 import { renderRunningTotal } from './runningTotal';
 import { enableStepper } from './stepper';
 
+/** A new customer reaches the fixed submit button before seeing the rest of the form. */
+function hasUnseenDetails(): boolean {
+  const nameInput = document.querySelector<HTMLInputElement>('#name');
+  return nameInput?.value === '' && nameInput.getBoundingClientRect().bottom > window.innerHeight;
+}
+
+function clearFieldError(field: EventTarget | null): void {
+  if (!(field instanceof HTMLInputElement || field instanceof HTMLTextAreaElement)) return;
+  document.getElementById(getErrorId(field.name))?.remove();
+  for (const control of document.getElementsByName(field.name)) {
+    control.removeAttribute('aria-invalid');
+    control.removeAttribute('aria-describedby');
+  }
+}
+
 export function enhanceOrderForm(form: HTMLFormElement): void {
   const menu: DisplayedMenu = JSON.parse(String(new FormData(form).get('displayedMenu')));
   const submitButton = form.querySelector('[type="submit"]');
+  let hasScrolledToDetails = false;
 
   if (!form.dataset.rejected) restoreDetails(form);
   form.querySelectorAll<HTMLElement>('[data-max-qty]').forEach(enableStepper);
   renderRunningTotal(form, menu);
 
-  form.addEventListener('input', () => renderRunningTotal(form, menu));
-  form.addEventListener('submit', () => {
+  form.addEventListener('input', (event) => {
+    clearFieldError(event.target);
+    renderRunningTotal(form, menu);
+  });
+
+  form.addEventListener('submit', (event) => {
+    if (!hasScrolledToDetails && hasUnseenDetails()) {
+      event.preventDefault();
+      hasScrolledToDetails = true;
+      document.getElementById('fulfilment-heading')?.scrollIntoView({ behavior: 'smooth' });
+      return;
+    }
     saveDetails(form);
     submitButton?.setAttribute('aria-busy', 'true');
   });

@@ -11,10 +11,19 @@ function getDeliveryHint(menu: DisplayedMenu, { subtotal, deliveryFee }: Quote):
   if (deliveryFee === 0) return { en: 'Delivery is free', ko: '배달비 무료' }[locale];
 
   const fee = formatWon(deliveryFee, locale);
-  const feeHint = { en: `Includes ${fee} delivery`, ko: `배달비 ${fee} 포함` }[locale];
-  if (freeDeliveryThreshold === null) return feeHint;
+  if (freeDeliveryThreshold === null) return { en: `Includes ${fee} for delivery`, ko: `배달비 ${fee} 포함` }[locale];
   const amount = formatWon(freeDeliveryThreshold - subtotal, locale);
-  return { en: `${feeHint}, free with ${amount} more`, ko: `${feeHint} · ${amount} 더 담으면 무료` }[locale];
+  return { en: `Delivery ${fee} · free with ${amount} more`, ko: `배달비 ${fee} 포함 · ${amount} 더 담으면 무료` }[
+    locale
+  ];
+}
+
+/** Remembered details are far down the page, so the submit bar repeats them. */
+function describeRecipient(formData: FormData): string {
+  const fulfilment = formData.get('fulfilment');
+  const fulfilmentLabel = document.getElementById(`${fulfilment}-label`)?.textContent;
+  const address = fulfilment === 'delivery' && formData.get('address');
+  return [formData.get('name'), fulfilmentLabel, address].filter(Boolean).join(' · ');
 }
 
 function setText(elementId: string, text: string): void {
@@ -33,5 +42,6 @@ export function renderRunningTotal(form: HTMLFormElement, menu: DisplayedMenu): 
   setText('delivery-fee', formatWon(quote.deliveryFee, menu.locale));
   setText('total', formatWon(quote.total, menu.locale));
   setText('total-qty', hasItems ? String(quote.totalQty) : '');
+  setText('recipient', hasItems && formData.get('name') ? describeRecipient(formData) : '');
   setText('delivery-hint', hasItems && isDelivery && menu.isDeliveryEnabled ? getDeliveryHint(menu, quote) : '');
 }

@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 import type { ReactNode } from 'react';
-import { getErrorId, type FormErrors } from './errorAttributes';
+import { getErrorId } from '../orderForm/fieldNames';
+import type { FormErrors } from './errorAttributes';
 import { Icon } from './Icon';
 
 type FieldErrorProps = { fieldName: string; errors: FormErrors };

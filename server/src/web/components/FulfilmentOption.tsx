@@ -19,7 +19,9 @@ export function FulfilmentOption({ fulfilment, hint, isSelected, errors }: Fulfi
         {...(isSelected && getErrorAttributes('fulfilment', errors))}
       />
       <span>
-        <span className="block font-bold">{text.form.fulfilments[fulfilment]}</span>{' '}
+        <span id={`${fulfilment}-label`} className="block font-bold">
+          {text.form.fulfilments[fulfilment]}
+        </span>{' '}
         <span className="block text-caption text-text-muted">{hint}</span>
       </span>
     </label>

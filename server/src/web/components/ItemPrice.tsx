@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-import { calculateDiscountPercent, formatWon, getUnitPrice, type LinkItem } from '@chanjang/core';
+import { formatWon, getUnitPrice, type LinkItem } from '@chanjang/core';
 import type { ReactNode } from 'react';
 import { usePage } from '../pageContext';
 
@@ -8,10 +8,8 @@ type ItemPriceProps = { item: LinkItem };
 export function ItemPrice({ item }: ItemPriceProps): ReactNode {
   const { locale, text } = usePage();
   const unitPrice = getUnitPrice(item);
-  const discountPercent = calculateDiscountPercent(item);
   return (
     <>
-      {discountPercent > 0 && <span className="font-bold text-primary-dark">{discountPercent}%</span>}
       <span>{formatWon(unitPrice, locale)}</span>
       {unitPrice < item.price && (
         <s className="text-caption text-text-muted">

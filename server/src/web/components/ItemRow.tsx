@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-import { parseTypedQty, type LinkItem } from '@chanjang/core';
+import { calculateDiscountPercent, parseTypedQty, type LinkItem } from '@chanjang/core';
 import type { ReactNode } from 'react';
 import { getQtyFieldName } from '../orderForm/fieldNames';
 import type { FormErrors } from './errorAttributes';
@@ -12,11 +12,15 @@ type ItemRowProps = { item: LinkItem; typedQty: string; errors: FormErrors };
 
 export function ItemRow({ item, typedQty, errors }: ItemRowProps): ReactNode {
   const hasStepper = !item.soldOut || parseTypedQty(typedQty) !== 0;
+  const discountPercent = calculateDiscountPercent(item);
   return (
     <li className={`py-3 last:pb-0 ${item.soldOut ? 'text-placeholder' : ''}`}>
       <div className="flex items-center gap-2">
         <div className="min-w-0 flex-1">
-          <h3 className="font-bold">{item.name}</h3>
+          <h3 className="font-bold">
+            {item.name}
+            {discountPercent > 0 && <span className="text-primary-dark"> {discountPercent}%</span>}
+          </h3>
           <p className="mt-0.5 flex flex-wrap items-center gap-x-1.5">
             <ItemPrice item={item} />
             <StockBadge item={item} />

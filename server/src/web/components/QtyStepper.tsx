@@ -34,7 +34,7 @@ export function QtyStepper({ item, typedQty, errors }: QtyStepperProps): ReactNo
         inputMode="numeric"
         placeholder="0"
         aria-label={text.menu.getQtyLabel(item.name)}
-        className="h-11 w-16 rounded-xl bg-[inherit] text-center font-bold placeholder:font-normal placeholder:text-placeholder js:w-9"
+        className="h-11 w-16 rounded-xl bg-[inherit] text-center font-bold placeholder:font-normal placeholder:text-placeholder focus-visible:-outline-offset-2 js:w-9"
         {...getErrorAttributes(fieldName, errors)}
       />
       <button type="button" data-step="1" aria-label={text.menu.getIncreaseLabel(item.name)} className={BUTTON_CLASSES}>

@@ -21,7 +21,7 @@ export function TextField({ name, label, errors, isMultiline = false, ...attribu
       <Control
         id={name}
         name={name}
-        className="block min-h-12 w-full rounded-xl border border-border-strong bg-card px-3 py-2.5 placeholder:text-placeholder aria-[invalid]:border-danger"
+        className="block min-h-12 w-full resize-none rounded-xl border border-border-strong bg-card px-3 py-2.5 placeholder:text-placeholder aria-[invalid]:border-danger"
         {...attributes}
         {...getErrorAttributes(name, errors)}
       />

@@ -4,6 +4,10 @@ export function getQtyFieldName(itemId: string): string {
   return QTY_FIELD_PREFIX + itemId;
 }
 
+export function getErrorId(fieldName: string): string {
+  return `${fieldName}-error`;
+}
+
 /** Returns the text of each quantity field by item id. */
 export function readTypedQtys(fields: [name: string, value: unknown][]): Record<string, string> {
   const qtyFields = fields.filter(([name]) => name.startsWith(QTY_FIELD_PREFIX));

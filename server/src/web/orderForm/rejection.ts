@@ -93,6 +93,14 @@ function getSummary({ code, message }: ErrorResponse, hasRefusedFields: boolean,
   return hasRefusedFields ? text.checkFields : message;
 }
 
+/** Returns null while the total is the displayed one. */
+function describeChangedTotal({ values, displayedMenu }: PostedForm, menu: MenuView, locale: Locale): string | null {
+  const isDelivery = values.fulfilment === 'delivery';
+  const { total } = calculateQuote(menu, values.typedQtys, isDelivery);
+  if (!menu.isOpen || total === calculateQuote(displayedMenu, values.typedQtys, isDelivery).total) return null;
+  return describeError({ code: 'total_changed', details: { amount: total } }, locale);
+}
+
 /** Falls back to what the page displayed when the current menu is unavailable (null) or no longer public. */
 function selectMenu({ displayedMenu }: PostedForm, currentMenu: MenuView | null): MenuView {
   if (!currentMenu) return restoreMenuView(displayedMenu);
@@ -110,11 +118,12 @@ export function buildRejectedForm(
   const menu = selectMenu(form, currentMenu);
   const isRepeatedOrder = error.code === 'idempotency_key_reused';
   const refusedFields = listRefusedFields(error, values, locale);
+  const formMenu = appendRemovedItems(menu, form);
   return {
-    menu: appendRemovedItems(menu, form),
+    menu: formMenu,
     values: isRepeatedOrder ? { ...values, round: values.formId } : values,
     rejection: {
-      message: getSummary(error, refusedFields.length > 0, locale),
+      message: describeChangedTotal(form, formMenu, locale) ?? getSummary(error, refusedFields.length > 0, locale),
       fieldErrors: joinFieldErrors([...refusedFields, ...listChangedFields(form, menu, locale)]),
       isRepeatedOrder,
     },

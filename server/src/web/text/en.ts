@@ -46,7 +46,7 @@ export const ENGLISH_TEXT = {
   },
 
   rejection: {
-    checkFields: 'Not ordered yet. Check what is marked.',
+    checkFields: 'Please check the marked fields',
     repeatedOrder: 'You have already sent this exact order. Order it again only if you need a second one.',
     itemRemoved: 'No longer on the menu',
     feeChanged: 'The delivery fee has changed',

@@ -47,7 +47,7 @@ export const KOREAN_TEXT: PageText = {
   },
 
   rejection: {
-    checkFields: '아직 주문 전이에요. 표시된 곳을 확인해 주세요.',
+    checkFields: '표시된 곳을 고치고 다시 주문해 주세요',
     repeatedOrder: '똑같은 주문을 이미 보내셨어요. 하나 더 필요할 때만 다시 주문해 주세요.',
     itemRemoved: '메뉴에서 빠졌어요',
     feeChanged: '배달비가 바뀌었어요',
@@ -87,7 +87,7 @@ export const KOREAN_TEXT: PageText = {
     copy: '복사',
     copied: '복사됨',
     payShop: '받으실 때 가게에 결제해 주세요.',
-    prepaidNote: '가게에 선불금이 있으면 선불금에서 먼저 차감돼요.',
+    prepaidNote: '가게에 선불금이 있으면 먼저 차감돼요.',
     changeNote: '주문을 바꾸거나 취소하려면 가게로 연락해 주세요.',
     orderMore: '추가로 주문하기',
   },
