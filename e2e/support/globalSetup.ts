@@ -1,0 +1,1 @@
+export { forkTestServer as default } from '../../dev/test/forkTestServer';

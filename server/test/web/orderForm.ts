@@ -1,0 +1,34 @@
+import { guest } from '../support/testServer';
+
+const HTML_ENTITIES = { '&quot;': '"', '&#x27;': "'", '&lt;': '<', '&gt;': '>', '&amp;': '&' };
+
+function decodeAttribute(text) {
+  return text.replace(/&[#\w]+;/g, (entity) => HTML_ENTITIES[entity]);
+}
+
+export function getPage({ linkToken }, headers?) {
+  return guest.send('GET', `/order/${linkToken}`, undefined, headers);
+}
+
+/** Loads the order page and returns a function that posts its form with `qty` of the first item. */
+export async function loadOrderForm(linkOwner) {
+  const { body: html } = await getPage(linkOwner);
+  const action = decodeAttribute(html.match(/action="(.*?)"/)[1]);
+  const qtyFieldName = html.match(/name="(qty\..*?)"/)[1];
+  const hiddenInputs = [...html.matchAll(/<input type="hidden" name="(.*?)" value="(.*?)"/g)];
+  const hiddenFields = Object.fromEntries(hiddenInputs.map(([, name, value]) => [name, decodeAttribute(value)]));
+
+  return function submitForm({ qty = '1', ...fields } = {}, { client = guest, headers = {} } = {}) {
+    const body = new URLSearchParams({
+      ...hiddenFields,
+      [qtyFieldName]: qty,
+      name: 'Kim',
+      phone: '01012345678',
+      ...fields,
+    });
+    return client.send('POST', action, body.toString(), {
+      'content-type': 'application/x-www-form-urlencoded',
+      ...headers,
+    });
+  };
+}
