@@ -14,3 +14,8 @@ export function deriveMenuDayId(storeId: string, date: string): string {
 export function deriveCopiedItemId(targetMenuDayId: string, sourceItemId: string): string {
   return deriveId(targetMenuDayId, sourceItemId);
 }
+
+/** occurrenceIndex distinguishes the messages of one thread that have the same fingerprint. */
+export function deriveMessageKey(menuId: string, fingerprint: string, occurrenceIndex: number): string {
+  return deriveId(menuId, 'message', String(occurrenceIndex), fingerprint);
+}

@@ -1,0 +1,83 @@
+import { normalizePhone } from '../../customer/phone';
+import type { Customer } from '../../customer/schemas';
+import { toComparisonKey } from '../../validation/normalizeText';
+import type { OrderDetails } from '../order/types';
+import { appendToGroup } from '../text/appendToGroup';
+import { PHONE } from '../vocabulary/details';
+
+export type MatchableCustomer = Pick<Customer, 'id' | 'status' | 'name' | 'phone' | 'aliases' | 'prepaidBalance'>;
+
+export type SenderIndex = Record<'byName' | 'byPhone' | 'byPhoneSuffix', Map<string, MatchableCustomer[]>>;
+
+export type SenderMatch =
+  | { kind: 'match'; customerId: string }
+  /** Staff must choose or confirm; there may be only one candidate. */
+  | { kind: 'candidates'; customerIds: string[] }
+  | { kind: 'none' };
+
+/** Four digits on their own, unlike those of "1203호" or "107-1203". */
+const PHONE_SUFFIX = /(?:^|[^\d-]|\D-)(\d{4})(?![\d호동년])/;
+const UNIT_ADDRESS = /\d+동 ?\d+/;
+const MAX_CANDIDATES = 20;
+
+/** Ignores emoji, punctuation and the honorific 님, unless the name has nothing else. */
+function toNameKey(name: string): string {
+  const key = toComparisonKey(name.normalize('NFKC'));
+  return key.replace(/[^가-힣a-z\d一-鿿]/g, '').replace(/님$/, '') || key;
+}
+
+export function buildSenderIndex(customers: MatchableCustomer[]): SenderIndex {
+  const index: SenderIndex = { byName: new Map(), byPhone: new Map(), byPhoneSuffix: new Map() };
+  for (const customer of customers) {
+    if (customer.status !== 'active') continue;
+    for (const name of [customer.name, ...customer.aliases]) appendToGroup(index.byName, toNameKey(name), customer);
+    if (customer.phone === null) continue;
+    appendToGroup(index.byPhone, customer.phone, customer);
+    appendToGroup(index.byPhoneSuffix, customer.phone.slice(-4), customer);
+  }
+  return index;
+}
+
+/** Looks up each word of a nickname such as "도담맘/4172/중동". */
+function findByNameParts(sender: string, index: SenderIndex): MatchableCustomer[] {
+  const parts = sender.match(/[가-힣]{2,}|[a-z]{2,}(?: [a-z]+)*/gi) ?? [];
+  return [...new Set(parts.flatMap((part) => index.byName.get(toNameKey(part)) ?? []))];
+}
+
+function toCandidates(customers: MatchableCustomer[]): SenderMatch {
+  const customerIds = [...new Set(customers.map(({ id }) => id))].slice(0, MAX_CANDIDATES);
+  return customerIds.length > 0 ? { kind: 'candidates', customerIds } : { kind: 'none' };
+}
+
+function toMatch(customers: MatchableCustomer[]): SenderMatch {
+  const [customer] = customers;
+  return customer && customers.length === 1 ? { kind: 'match', customerId: customer.id } : toCandidates(customers);
+}
+
+/** Returns a match only when the name and the phone digits that the message gives do not contradict each other. */
+export function matchSender(
+  message: { sender: string | null },
+  parsedOrder: Pick<OrderDetails, 'phone' | 'phoneSuffix'>,
+  index: SenderIndex,
+): SenderMatch {
+  const sender = (message.sender ?? '').normalize('NFKC');
+  const senderPhone = PHONE.exec(sender)?.[0];
+  const phone = senderPhone ? normalizePhone(senderPhone) : parsedOrder.phone;
+  const suffix = PHONE_SUFFIX.exec(sender.replace(UNIT_ADDRESS, ''))?.[1] ?? parsedOrder.phoneSuffix;
+  const byDigits = (phone ? index.byPhone.get(phone) : index.byPhoneSuffix.get(suffix ?? '')) ?? [];
+  const byWholeName = index.byName.get(toNameKey(sender));
+  const byName = byWholeName ?? findByNameParts(sender, index);
+
+  const byBoth = byDigits.filter((customer) => byName.includes(customer));
+  if (byBoth.length > 0) return toMatch(byBoth);
+  if (byName.length === 0) {
+    // A new customer can share four digits with a known one, and must not spend that customer's balance.
+    return !phone && byDigits.some(({ prepaidBalance }) => prepaidBalance > 0)
+      ? toCandidates(byDigits)
+      : toMatch(byDigits);
+  }
+  // Digits inside a saved alias were confirmed together with it.
+  const hasNewDigits = byWholeName ? parsedOrder.phoneSuffix !== null : Boolean(phone ?? suffix);
+  const isContradicted = hasNewDigits && (byDigits.length > 0 || byName.some((customer) => customer.phone !== null));
+  return isContradicted ? toCandidates([...byName, ...byDigits]) : toMatch(byName);
+}

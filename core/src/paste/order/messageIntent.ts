@@ -1,0 +1,96 @@
+import type { Span } from '../text/patterns';
+import {
+  CHANGE,
+  CONDITION,
+  EARLIER_ORDER,
+  HANDOVER,
+  NEGATION,
+  NOTICE,
+  POLITE_CONDITION,
+  REFERENCE,
+  REQUEST,
+  SELF_CORRECTION,
+} from '../vocabulary/intent';
+import { isQuestion } from './clauses';
+import { isDish, isMenuDish, isQuantity, joinTokens, listNextTokens } from './tokens';
+import type { Clause, Token } from './types';
+
+const MIN_PRICE_LIST_LENGTH = 2;
+
+function findPattern(pattern: RegExp, text: string): Span | undefined {
+  const match = pattern.exec(text);
+  return match ? { start: match.index, end: match.index + match[0].length } : undefined;
+}
+
+function isNoticeClause(clause: Clause): boolean {
+  return NOTICE.test(clause.text) && !isQuestion(clause);
+}
+
+/** Returns true for the shop's own announcement, price list or reply. */
+export function isShopNotice(clauses: Clause[], tokens: Token[]): boolean {
+  const hasCustomerRequest = clauses.some(
+    (clause) =>
+      clause.tokens.some(isDish) &&
+      (REQUEST.test(clause.text) || /[\d개팩나]이?요/.test(clause.text)) &&
+      !isNoticeClause(clause),
+  );
+  if (hasCustomerRequest) return false;
+  const pricedDishes = tokens.filter((token, position) => isDish(token) && tokens[position + 1]?.type === 'amount');
+  return clauses.some(isNoticeClause) || (pricedDishes.length >= MIN_PRICE_LIST_LENGTH && !tokens.some(isQuantity));
+}
+
+/** "잡채는 빼 주세요" withdraws a dish, but in "김밥 2줄 오이 빼 주세요" 오이 is an ingredient. */
+function findWithdrawnToken(tokens: Token[]): Token | undefined {
+  const firstDish = tokens.find(isMenuDish);
+  return tokens.find((token, position) => {
+    if (!isMenuDish(token) && !isQuantity(token)) return false;
+    const followingText = joinTokens(listNextTokens(tokens, position));
+    const isIngredient =
+      isDish(token) && token.match === 'partial' && token !== firstDish && followingText.startsWith('빼');
+    // 빼놓다 and 빼두다 mean to set aside for the customer.
+    return NEGATION.test(followingText) && !isIngredient && !/^빼 ?[놔놓둬두]/.test(followingText);
+  });
+}
+
+/** Finds the new quantity in "아까 잡채 3개로 해 주세요". */
+function findReplacementQuantity(text: string, tokens: Token[]): Token | undefined {
+  const particle = EARLIER_ORDER.test(text) ? /^(?:으?로|만)/ : /^으?로/;
+  return tokens.find(
+    (token, position) =>
+      isQuantity(token) &&
+      particle.test(tokens[position + 1]?.text ?? '') &&
+      tokens[position + 1]?.start === token.end &&
+      !isDish(tokens[position + 1]),
+  );
+}
+
+/** Returns the words that cancel or replace an earlier order. */
+export function findChange(text: string, tokens: Token[]): Span | undefined {
+  return findPattern(CHANGE, text) ?? findWithdrawnToken(tokens) ?? findReplacementQuantity(text, tokens);
+}
+
+function hasOrderCondition({ tokens }: Clause): boolean {
+  const position = tokens.findIndex((token) => token.type === 'word' && CONDITION.test(token.text));
+  if (position === -1) return false;
+  const conditionTokens = tokens.slice(position);
+  if (conditionTokens.some((token) => isMenuDish(token) || isQuantity(token))) return true;
+  const conditionText = joinTokens(conditionTokens);
+  return !POLITE_CONDITION.test(conditionText) && !HANDOVER.test(conditionText);
+}
+
+/** Returns the first clause that makes the order depend on something. */
+export function findCondition(clauses: Clause[]): Span | undefined {
+  return clauses.find(hasOrderCondition);
+}
+
+/** Returns a word between two parts of an order that takes the first back or offers a choice. */
+export function findCorrection(tokens: Token[]): Span | undefined {
+  const orderTokens = tokens.filter((token) => isDish(token) || isQuantity(token));
+  const [start, end] = [orderTokens[0]?.start ?? 0, orderTokens.at(-1)?.start ?? 0];
+  return tokens.find((token) => token.start > start && token.start < end && SELF_CORRECTION.test(token.text));
+}
+
+/** Returns the words that order by pointing at another order: "지난번이랑 똑같이". */
+export function findReference(text: string): Span | undefined {
+  return findPattern(REFERENCE, text);
+}

@@ -1,0 +1,85 @@
+import { LIMITS } from '../../validation/limits';
+import { isDishType, isFoodName, findDishType } from '../vocabulary/food';
+import { CLAUSE_ENDING, CONJUNCTION, isFillerWord, isNonDishNoun, NON_NOUN_ENDING } from '../vocabulary/grammar';
+import { FULFILMENT_WORDS, HANDOVER, MEMO, REQUEST, VAGUE_AMOUNT } from '../vocabulary/intent';
+import { isDish, isQuantity, listNextTokens } from './tokens';
+import type { DishToken, Token } from './types';
+
+function createUnknownDish(first: Token, last: Token = first): DishToken {
+  const text = first === last ? first.text : `${first.text} ${last.text}`;
+  return { type: 'dish', match: 'unknown', items: [], relatedItems: [], text, start: first.start, end: last.end };
+}
+
+/** Returns true for a word that no vocabulary table explains, so it may name a dish. */
+function isUnexplainedWord(token: Token | undefined): boolean {
+  if (token?.type !== 'word' || isFillerWord(token.text) || isNonDishNoun(token.text)) return false;
+  const patterns = [CLAUSE_ENDING, REQUEST, HANDOVER, MEMO, VAGUE_AMOUNT, ...Object.values(FULFILMENT_WORDS)];
+  return patterns.every((pattern) => token.text.search(pattern) === -1);
+}
+
+/** Returns the one dish that two neighbours name together, or null when they are separate dishes. */
+function mergeDishPair(first: DishToken, second: DishToken): DishToken | null {
+  const numberCount = [first, second].filter(({ match }) => match === 'number').length;
+  if (numberCount === 2 || (first.match === 'exact' && second.match === 'exact' && first.end < second.start))
+    return null;
+
+  const secondItems = new Set(second.relatedItems);
+  const items = first.relatedItems.filter((item) => secondItems.has(item));
+  if (items.length > 0) return { ...createUnknownDish(first, second), match: 'exact', items, relatedItems: items };
+  if (numberCount === 1) return { ...createUnknownDish(first, second), items: [...first.items, ...second.items] };
+
+  const isFirstIngredient = first.match === 'unknown' && findDishType(first.text) === null;
+  const isSecondDishType = second.match !== 'exact' && isDishType(second.text);
+  return isFirstIngredient || isSecondDishType || first.end === second.start ? createUnknownDish(first, second) : null;
+}
+
+function mergeNeighbours(previous: Token, token: Token): Token | null {
+  if (!isDish(token)) return null;
+  if (isDish(previous))
+    return previous.end - previous.start > LIMITS.nameLength ? null : mergeDishPair(previous, token);
+  // An unexplained prefix makes another dish: 중국식잡채 is not 잡채.
+  const hasPrefix = previous.end === token.start && token.match !== 'number' && isUnexplainedWord(previous);
+  return hasPrefix ? createUnknownDish(previous, token) : null;
+}
+
+function mergeDishNames(tokens: Token[]): Token[] {
+  const mergedTokens: Token[] = [];
+  for (const token of tokens) {
+    const previous = mergedTokens.at(-1);
+    const mergedToken = previous ? mergeNeighbours(previous, token) : null;
+    if (mergedToken) mergedTokens.pop();
+    mergedTokens.push(mergedToken ?? token);
+  }
+  return mergedTokens;
+}
+
+/** A part of a name that is not a food, such as 궁중 of 궁중떡볶이, abbreviates it only in a list or an order. */
+function isAccidentalMatch(tokens: Token[], position: number): boolean {
+  const token = tokens[position];
+  if (!isDish(token) || token.match !== 'partial' || isFoodName(token.text) || isQuantity(tokens[position - 1]))
+    return false;
+  const [next] = listNextTokens(tokens, position);
+  return next?.type === 'word' && !REQUEST.test(next.text);
+}
+
+/** Returns true when the word at `position` stands where only a dish can: before a quantity or in a list of dishes. */
+function isInDishPosition(tokens: Token[], position: number): boolean {
+  const [previous, token, next] = [tokens[position - 1], tokens[position], tokens[position + 1]];
+  if (!token || !isUnexplainedWord(token)) return false;
+  if (/^[a-z]/.test(token.text)) return isQuantity(previous) && !isDish(tokens[position - 2]);
+  if (NON_NOUN_ENDING.test(token.text)) return false;
+  if (isQuantity(next)) return next.scope !== 'total';
+  if (next && /^(?:주세|추가)/.test(next.text)) return true;
+  if (/.(?:랑|하고)$/.test(token.text)) return isDish(next);
+  const followsList = previous?.type === 'separator' && isDish(tokens[position - 2]);
+  return followsList && (CONJUNCTION.test(previous.text) || next?.type === 'separator');
+}
+
+/** Uses each token's neighbours to decide what is a dish, and joins the words of one dish name. */
+export function refineDishes(tokens: Token[]): Token[] {
+  const mergedTokens = mergeDishNames(tokens);
+  return mergedTokens.map((token, position): Token => {
+    if (isAccidentalMatch(mergedTokens, position)) return { ...token, type: 'word' };
+    return isInDishPosition(mergedTokens, position) ? createUnknownDish(token) : token;
+  });
+}

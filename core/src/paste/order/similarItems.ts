@@ -1,0 +1,49 @@
+import { disassemble } from 'es-hangul';
+import { distance } from 'fastest-levenshtein';
+import { LIMITS } from '../../validation/limits';
+import { foldSyllable } from '../text/hangul';
+import type { MenuIndex } from './menuIndex';
+import type { IndexedItem } from './types';
+
+const MIN_LENGTH_FOR_ONE_TYPO = 4;
+const MIN_LENGTH_FOR_TWO_TYPOS = 10;
+const MAX_SIMILAR_ITEMS = 4;
+
+function getAllowedTypoCount(jamoCount: number): number {
+  if (jamoCount >= MIN_LENGTH_FOR_TWO_TYPOS) return 2;
+  return jamoCount >= MIN_LENGTH_FOR_ONE_TYPO ? 1 : 0;
+}
+
+/** Returns the index keys that are the fewest typos away from `key`. A typo is one jamo or one Latin letter. */
+export function findCorrectedKeys(index: MenuIndex, key: string): string[] {
+  const spellings = [key.charAt(0), key.slice(-1)].flatMap((edge) => index.spellingsByCharacter.get(edge) ?? []);
+  if (spellings.length === 0) return [];
+  const jamo = disassemble(key);
+  let maxTypoCount = getAllowedTypoCount(jamo.length);
+  const correctedKeys = new Set<string>();
+  for (const spelling of spellings) {
+    if (Math.abs(spelling.jamo.length - jamo.length) > maxTypoCount) continue;
+    const typoCount = distance(jamo, spelling.jamo);
+    if (typoCount > maxTypoCount) continue;
+    if (typoCount < maxTypoCount) correctedKeys.clear();
+    maxTypoCount = typoCount;
+    correctedKeys.add(spelling.key);
+  }
+  return [...correctedKeys];
+}
+
+/** Returns the items that share the most pairs of syllables or whole words with `name`. */
+export function findSimilarItems(index: MenuIndex, name: string): IndexedItem[] {
+  const key = Array.from(name.slice(0, LIMITS.nameLength), foldSyllable).join('');
+  const parts = [...key.split(' '), ...Array.from(key, (_character, start) => key.slice(start, start + 2))];
+  const scores = new Map<IndexedItem, number>();
+  for (const part of new Set(parts)) {
+    const items = index.itemsByKey.get(part) ?? [];
+    // A part that few items share, such as an ingredient, says more than a common one, such as 볶음.
+    for (const item of items.slice(0, MAX_SIMILAR_ITEMS)) scores.set(item, (scores.get(item) ?? 0) + 1 / items.length);
+  }
+  return [...scores]
+    .sort(([, leftScore], [, rightScore]) => rightScore - leftScore)
+    .slice(0, MAX_SIMILAR_ITEMS)
+    .map(([item]) => item);
+}

@@ -1,0 +1,104 @@
+import { formatBusinessDate, formatDateTime } from '../../date/formatDate';
+import { formatNumber, formatWon, type Locale } from '../../locale/locale';
+import { getClosingTime } from '../../menu/schedule';
+import type { Menu, MenuItem } from '../../menu/schemas';
+import { calculateAvailableQty, isSoldOut } from '../../menu/stock';
+import { getUnitPrice } from '../../order/pricing';
+import { LINE_MARKERS, LINK_LABELS, PRICE_SEPARATOR } from './postFormat';
+
+export type PostInput = { menu: Menu; storeName: string; url: string; locale: Locale };
+
+const POST_TEXTS = {
+  en: {
+    menu: 'menu',
+    stillAvailable: 'Still available',
+    allSoldOut: 'Everything is sold out. Thank you!',
+    soldOut: 'Sold out',
+    cutoff: 'Order by',
+    fulfilmentDate: 'Pickup and delivery on',
+    formatLimit: (qty: string): string => `limited to ${qty}`,
+    formatRemaining: (qty: string): string => `${qty} left`,
+  },
+  ko: {
+    menu: '메뉴',
+    stillAvailable: '아직 주문할 수 있어요',
+    allSoldOut: '모두 품절되었어요. 감사합니다!',
+    soldOut: '품절',
+    cutoff: '주문 마감',
+    fulfilmentDate: '픽업·배달',
+    formatLimit: (qty: string): string => `${qty}개 한정`,
+    formatRemaining: (qty: string): string => `${qty}개 남음`,
+  },
+};
+
+function markLines(marker: string, text: string | null): string[] {
+  const lines = (text ?? '').split('\n').filter((line) => line.trim() !== '');
+  return lines.map((line) => `${marker} ${line}`);
+}
+
+function formatTitle({ menu, storeName, locale }: PostInput): string {
+  const subject =
+    menu.kind === 'day' ? `${formatBusinessDate(menu.date, locale)} ${POST_TEXTS[locale].menu}` : menu.title;
+  return `${LINE_MARKERS.title} ${storeName} · ${subject}`;
+}
+
+function formatItem(item: MenuItem, itemIndex: number, locale: Locale): string {
+  const unitPrice = getUnitPrice(item);
+  const originalPrice = unitPrice === item.price ? '' : `${formatWon(item.price, locale)} → `;
+  return `${itemIndex + 1}. ${item.name}${PRICE_SEPARATOR}${originalPrice}${formatWon(unitPrice, locale)}`;
+}
+
+function formatFooter({ menu, url, locale }: PostInput): string[] {
+  const texts = POST_TEXTS[locale];
+  const closesAt = getClosingTime(menu);
+  const fulfilmentDate = menu.kind === 'sale' ? menu.fulfilmentDate : null;
+  return [
+    ...markLines(LINE_MARKERS.schedule, closesAt && `${texts.cutoff} ${formatDateTime(closesAt, locale)}`),
+    ...markLines(
+      LINE_MARKERS.schedule,
+      fulfilmentDate && `${texts.fulfilmentDate} ${formatBusinessDate(fulfilmentDate, locale)}`,
+    ),
+    `${LINE_MARKERS.link} ${LINK_LABELS[locale]}: ${url}`,
+  ];
+}
+
+function joinSections(sections: string[][]): string {
+  return sections
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
+}
+
+/** parseMenuPost reads the result back to the same names, selling prices and closing quantities. */
+export function formatMenuPost(input: PostInput): string {
+  const { menu, locale } = input;
+  const texts = POST_TEXTS[locale];
+  const itemLines = menu.items.flatMap((item, itemIndex) => {
+    const limit = item.closingQty === null ? '' : ` (${texts.formatLimit(formatNumber(item.closingQty))})`;
+    const soldOutMark = isSoldOut(item) ? ` [${texts.soldOut}]` : '';
+    return [
+      formatItem(item, itemIndex, locale) + limit + soldOutMark,
+      ...markLines(LINE_MARKERS.description, item.description),
+    ];
+  });
+  return joinSections([
+    [formatTitle(input)],
+    itemLines,
+    markLines(LINE_MARKERS.notice, menu.notice),
+    formatFooter(input),
+  ]);
+}
+
+/** Omits sold-out items. The others keep their numbers from the menu post, so "3번" still means the same item. */
+export function formatAvailabilityPost(input: PostInput): string {
+  const { menu, locale } = input;
+  const texts = POST_TEXTS[locale];
+  const itemLines = menu.items.flatMap((item, itemIndex) => {
+    const availableQty = calculateAvailableQty(item);
+    if (availableQty === 0) return [];
+    const remaining = availableQty === null ? '' : ` (${texts.formatRemaining(formatNumber(availableQty))})`;
+    return formatItem(item, itemIndex, locale) + remaining;
+  });
+  const headline = `${LINE_MARKERS.notice} ${itemLines.length > 0 ? texts.stillAvailable : texts.allSoldOut}`;
+  return joinSections([[formatTitle(input), headline], itemLines, formatFooter(input)]);
+}

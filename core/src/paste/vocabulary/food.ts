@@ -1,0 +1,68 @@
+import { splitWords } from '../text/patterns';
+
+/** The last part of a dish name, which says how it is cooked or served. */
+const DISH_TYPES = new Set(
+  splitWords(`
+    볶음 조림 무침 찌개 찌게 김치 나물 구이 튀김 말이 절임 장아찌 짱아찌 젓갈 생채 냉채 겉절이 전골 볶이 부침 부침개 강정
+    자반 부각 샐러드 도시락 덮밥 김밥 국수 냉면 만두 까스 가스 갈비 불고기 잡채 게장 소박이 두루치기 주물럭 스테이크 세트
+    정식 백반 수육 산적 완자 피클 스프 수프 카레 쌈 국 탕 전 죽 찜 밥 젓 묵 떡
+    soup stew salad rice kimchi pancake noodles dumplings roll bowl box lunchbox curry cake`),
+);
+
+const INGREDIENTS = splitWords(`
+  소고기 쇠고기 한우 돼지 돼지고기 고기 돈육 제육 닭 닭가슴살 오리 훈제 차돌 삼겹 삼겹살 목살 사골 햄 스팸 소시지 소세지
+  비엔나 베이컨 치킨 계란 달걀 메추리알 두부 순두부 유부 어묵 오뎅 맛살 멸치 잔멸치 갈치 꽁치 삼치 참치 고등어 가자미 조기
+  굴비 코다리 동태 명태 황태 북어 생태 대구 연어 장어 임연수 병어 아귀 생선 오징어 낙지 문어 주꾸미 쭈꾸미 새우 건새우 꽃게
+  꼬막 바지락 홍합 전복 골뱅이 굴 명란 창난 해물 진미채 쥐포 미역 미역줄기 다시마 파래 매생이 톳 김 배추 양배추 알배추 봄동
+  얼갈이 열무 총각 알타리 무 갓 파 쪽파 대파 양파 마늘 마늘쫑 마늘종 부추 오이 가지 호박 애호박 단호박 감자 고구마 당근 연근
+  우엉 도라지 더덕 고사리 시금치 콩나물 숙주 미나리 깻잎 고추 꽈리 꽈리고추 버섯 느타리 표고 새송이 팽이 시래기 우거지 냉이
+  달래 쑥 아욱 근대 곤드레 취 유채 상추 브로콜리 토란 도토리 청포 콩 팥 녹두 땅콩 호두 견과 아몬드 들깨 옥수수 매실 야채 채소
+  과일 치즈 된장 간장 고추장 양념 묵은지 비지 현미 잡곡 오곡 모둠 모듬 물 백 동 알 채 장 소
+  beef pork chicken fish tofu egg radish cucumber cabbage spinach potato squid anchovy seafood shrimp tuna`);
+
+/** Dishes whose names do not end in a dish type. */
+const OTHER_DISHES = splitWords(`
+  깍두기 동치미 섞박지 석박지 오이지 단무지 무말랭이 육개장 닭개장 청국장 강된장 쌈장 콩장 새우장 동그랑땡 보쌈 족발 편육 순대
+  닭발 곱창 육회 탕수육 짜장 짬뽕 우동 라면 쫄면 수제비 식혜 수정과 약식 약과 송편 누룽지 함박 파스타 샌드위치 오므라이스
+  japchae bulgogi bibimbap kimbap gimbap tteokbokki mandu galbi`);
+
+const FOOD_WORDS = new Set([...DISH_TYPES, ...INGREDIENTS, ...OTHER_DISHES]);
+const MAX_FOOD_WORD_LENGTH = 10;
+
+/** Everyday words that end like a dish. */
+const NON_DISH_ENDING =
+  /(?:오|이|예|완|안|운|충|직|사|대|그|기|저|근|시|분|일|녁|심|마|금|좀|착|발|감)전$|(?:한|미|중|외|결|약|전|천|체)국$|(?:집|저녁|점심|아침)밥$|설탕$|^[전장소동채알백물갓]$/;
+
+/** Each group lists interchangeable parts of a dish name. */
+export const SYNONYM_GROUPS = splitWords(`
+  계란/달걀 소고기/쇠고기 돼지고기/돼지/돈육 어묵/오뎅 뭇국/무국 북엇국/북어국 순댓국/순대국 만둣국/만두국 배춧국/배추국
+  김칫국/김치국 시래깃국/시래기국/시락국 닭볶음탕/닭도리탕 진미채/오징어채/일미 부추/정구지 겉절이/겉저리 카레/커리
+  샐러드/사라다 소시지/소세지 콩자반/콩장/콩조림 무생채/무우생채/무채 총각김치/알타리김치/알타리 모둠/모듬 아귀/아구
+  깍두기/깍뚝이/깍대기 세트/셋트 수프/스프 조림/졸임 볶음/보끔 떡볶이/떡보끼 코다리/코달이 장아찌/장아치 소불고기/소고기불고기
+  시금치나물/시금치무침 숙주나물/숙주무침 kimbap/gimbap`).map((group) => group.split('/'));
+
+export function isDishType(word: string): boolean {
+  return DISH_TYPES.has(word);
+}
+
+/** Returns the longest dish type that ends `name` and is shorter than it. */
+export function findDishType(name: string): string | null {
+  for (let start = Math.max(1, name.length - MAX_FOOD_WORD_LENGTH); start < name.length; start++) {
+    if (DISH_TYPES.has(name.slice(start))) return name.slice(start);
+  }
+  return null;
+}
+
+/** Returns true when `word` consists only of food words, so it is a correctly spelled dish or ingredient. */
+export function isKnownFood(word: string): boolean {
+  const wordEnds = [0];
+  for (let end = 1; end <= word.length; end++) {
+    if (wordEnds.some((start) => FOOD_WORDS.has(word.slice(start, end)))) wordEnds.push(end);
+  }
+  return word !== '' && wordEnds.at(-1) === word.length;
+}
+
+export function isFoodName(word: string): boolean {
+  if (/^[a-z]/.test(word)) return FOOD_WORDS.has(word);
+  return !NON_DISH_ENDING.test(word) && (findDishType(word) !== null || isKnownFood(word));
+}
