@@ -4,13 +4,14 @@ import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import { ApiError, errorBodySchema, NetworkError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+const UNAVAILABLE_STATUSES = [502, 503, 504];
 
 type ApiClientOptions = {
   apiUrl: string;
   getToken: () => string | null;
   getDeviceId: () => string | null;
   getLocale: () => Locale;
-  /** Called after every request with whether the server answered. */
+  /** Called after every request with whether the server was available. */
   onReachability: (isReachable: boolean) => void;
   /** Called when the server refuses the current token. */
   onUnauthorized: () => void;
@@ -46,7 +47,7 @@ export function createApiClient(options: ApiClientOptions): AxiosInstance {
 
     const errorBody = errorBodySchema.safeParse(data).data;
     if (!errorBody) throwNetworkError(`The response with status ${status} has no error code.`);
-    onReachability(true);
+    onReachability(!UNAVAILABLE_STATUSES.includes(status));
     // A late response to a request of an earlier session must not end the current one.
     if (status === 401 && config.headers.get('authorization') === getAuthorization()) onUnauthorized();
     throw new ApiError(status, errorBody);

@@ -1,5 +1,9 @@
-import type { FetchLike } from 'eventsource';
 import type { ComponentType } from 'react';
+
+type StreamingFetch = (
+  url: string,
+  init: { headers: Record<string, string>; signal: AbortSignal },
+) => Promise<{ status: number; body: ReadableStream<Uint8Array> | null }>;
 
 export type SecureStorage = {
   getItem: (key: string) => Promise<string | null>;
@@ -32,7 +36,7 @@ export type Services = {
   /** Origin of the server, without a trailing slash. */
   apiUrl: string;
   /** A fetch whose response body is a stream, for server-sent events. */
-  fetch: FetchLike;
+  fetch: StreamingFetch;
   secureStorage: SecureStorage;
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<void>;

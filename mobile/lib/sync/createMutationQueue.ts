@@ -159,12 +159,11 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     if (mutations.length === 0) return { status: 'applied', response: undefined };
 
     store.getState().addPending(mutations);
+    // After a failure the retry timer sends the queue, so new mutations do not defeat the backoff.
     if (isClosed || failureCount > 0) return { status: 'pending' };
-    const result: MutationResult | Promise<MutationResult> = isOnline()
-      ? waitForResult(mutations)
-      : { status: 'pending' };
+    const serverResult = isOnline() ? waitForResult(mutations) : null;
     void sendPending();
-    return result;
+    return serverResult ?? { status: 'pending' };
   }
 
   function closeQueue(): void {

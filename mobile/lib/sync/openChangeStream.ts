@@ -1,5 +1,5 @@
 import { EVENT_HEARTBEAT_INTERVAL_MS, type ChangeEvent } from '@chanjang/core';
-import { EventSource } from 'eventsource';
+import { createParser } from 'eventsource-parser';
 
 import { REQUEST_TIMEOUT_MS, toBearerHeader } from '@/lib/api/createApiClient';
 
@@ -12,18 +12,23 @@ type ChangeStreamOptions = {
   token: string;
   /** Called on each connection. Events that occurred before it are not delivered. */
   onConnect: () => void;
+  /** Called when the stream goes down or cannot be opened, and not again until it has connected. */
+  onDisconnect: () => void;
   /** `events` is empty for a heartbeat. */
   onEvents: (events: ChangeEvent[]) => void;
 };
 
-export type ChangeStream = { isConnected: () => boolean; close: () => void };
+type ChangeStream = { isConnected: () => boolean; close: () => void };
 
-/** Receives the store's change events until it is closed. Reconnects after an error or a missed heartbeat. */
+/**
+ * Receives the store's change events until it is closed. Reconnects after an error or a missed heartbeat.
+ * It uses no EventSource, which needs the MessageEvent global that React Native lacks.
+ */
 export function openChangeStream(
   { apiUrl, fetch, clock }: Pick<Device, 'apiUrl' | 'fetch' | 'clock'>,
-  { token, onConnect, onEvents }: ChangeStreamOptions,
+  { token, onConnect, onDisconnect, onEvents }: ChangeStreamOptions,
 ): ChangeStream {
-  let eventSource: EventSource | null = null;
+  let abortController: AbortController | null = null;
   let cancelTimer: CancelTimer | null = null;
   let isConnected = false;
   let failureCount = 0;
@@ -36,11 +41,12 @@ export function openChangeStream(
   function closeConnection(): void {
     isConnected = false;
     cancelTimer?.();
-    eventSource?.close();
+    abortController?.abort();
   }
 
   function handleFailure(): void {
     closeConnection();
+    if (failureCount === 0) onDisconnect();
     failureCount += 1;
     replaceTimer(openConnection, calculateBackoffMs(failureCount));
   }
@@ -53,16 +59,28 @@ export function openChangeStream(
     onEvents(JSON.parse(data));
   }
 
-  function openConnection(): void {
-    replaceTimer(handleFailure, REQUEST_TIMEOUT_MS);
-    eventSource = new EventSource(`${apiUrl}/events`, {
-      fetch: (url, init) =>
-        fetch(String(url), { ...init, headers: { ...init.headers, authorization: toBearerHeader(token) } }),
-    });
-    eventSource.addEventListener('change', handleMessage);
-    eventSource.addEventListener('error', handleFailure);
+  async function readMessages(signal: AbortSignal): Promise<void> {
+    const headers = { accept: 'text/event-stream', authorization: toBearerHeader(token) };
+    const { status, body } = await fetch(`${apiUrl}/events`, { headers, signal });
+    if (status !== 200 || !body) return;
+
+    const parser = createParser({ onEvent: handleMessage });
+    const decoder = new TextDecoder();
+    const reader = body.getReader();
+    for (let chunk = await reader.read(); !chunk.done && !signal.aborted; chunk = await reader.read()) {
+      parser.feed(decoder.decode(chunk.value, { stream: true }));
+    }
   }
 
-  openConnection();
+  async function openConnection(): Promise<void> {
+    abortController = new AbortController();
+    const { signal } = abortController;
+    replaceTimer(handleFailure, REQUEST_TIMEOUT_MS);
+    // An error and the end of the response both mean that the stream is down.
+    await Promise.allSettled([readMessages(signal)]);
+    if (!signal.aborted) handleFailure();
+  }
+
+  void openConnection();
   return { isConnected: () => isConnected, close: closeConnection };
 }

@@ -29,7 +29,7 @@ export type SyncEngine = {
   deviceId: string;
   queue: MutationQueue;
   directory: CustomerDirectory;
-  /** Sends pending mutations, refetches and reconnects. Call it in the foreground and when the network returns. */
+  /** Sends pending mutations and restarts live updates. Call it in the foreground and when the network returns. */
   resume: () => void;
   /** Stops live updates. The queue keeps sending for as long as the app runs. */
   pause: () => void;
@@ -78,7 +78,6 @@ export async function openSyncEngine(device: Device, options: SyncEngineOptions)
 
   function resumeEngine(): void {
     pauseEngine();
-    invalidator.invalidateAll();
     stopFunctions = [
       startLiveUpdates(device, { token, invalidator, connectionStore }),
       directoryObserver.subscribe(() => undefined),

@@ -16,6 +16,8 @@ export function startLiveUpdates(
   const stream = openChangeStream(device, {
     token,
     onConnect: invalidator.invalidateAll,
+    // The refetch reveals at once whether the device is offline or the session has ended.
+    onDisconnect: invalidator.invalidateAll,
     onEvents: (events) => {
       connectionStore.setState({ isOnline: true });
       if (events.length > 0) invalidator.invalidateChanged(events);

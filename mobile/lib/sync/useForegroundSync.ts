@@ -16,7 +16,10 @@ export function useForegroundSync(): void {
     }
 
     followAppState();
-    const appStateSubscription = AppState.addEventListener('change', followAppState);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      // iOS is 'inactive' on its way to the background and under a system sheet.
+      if (appState !== 'inactive') followAppState();
+    });
 
     let previousType: string | undefined;
     const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
