@@ -6,21 +6,34 @@ import type { BalanceChange, Mutation } from './mutation';
 
 export type CustomersById = ReadonlyMap<string, Customer>;
 
+type CustomerIndex = { customersById: Map<string, Customer>; idsByPhone: Map<string, string> };
+
 /** Returns the customer with customerId or, for a merged record, the customer that it was merged into. */
 export function resolveCustomer(customersById: CustomersById, customerId: string): Customer | undefined {
   const customer = customersById.get(customerId);
   return customer?.mergedIntoId ? resolveCustomer(customersById, customer.mergedIntoId) : customer;
 }
 
+function saveCustomer({ customersById, idsByPhone }: CustomerIndex, customer: Customer): void {
+  customersById.set(customer.id, customer);
+  if (customer.phone) idsByPhone.set(customer.phone, customer.id);
+}
+
+function findCustomerByPhone({ customersById, idsByPhone }: CustomerIndex, phone: string): Customer | undefined {
+  const customer = customersById.get(idsByPhone.get(phone) ?? '');
+  // idsByPhone also holds numbers that a pending edit has replaced.
+  return customer?.phone === phone ? customer : undefined;
+}
+
 /** As on the server, a known phone number yields the existing customer, and customer.id resolves to it. */
-function addCustomer(customersById: Map<string, Customer>, customer: Customer): void {
-  if (customersById.has(customer.id)) return;
-  const existingCustomer = customer.phone && [...customersById.values()].find(({ phone }) => phone === customer.phone);
+function addCustomer(index: CustomerIndex, customer: Customer): void {
+  if (index.customersById.has(customer.id)) return;
+  const existingCustomer = customer.phone && findCustomerByPhone(index, customer.phone);
   if (existingCustomer) {
-    customersById.set(existingCustomer.id, combineCustomerProfiles(existingCustomer, customer));
-    customersById.set(customer.id, toMergedRecord(customer, existingCustomer.id));
+    saveCustomer(index, combineCustomerProfiles(existingCustomer, customer));
+    saveCustomer(index, toMergedRecord(customer, existingCustomer.id));
   } else {
-    customersById.set(customer.id, customer);
+    saveCustomer(index, customer);
   }
 }
 
@@ -44,20 +57,20 @@ export function applyCustomerMutations(
 ): CustomersById {
   if (!mutations.some(isCustomerMutation)) return serverCustomers;
 
-  const customersById = new Map(serverCustomers);
+  const index: CustomerIndex = { customersById: new Map(), idsByPhone: new Map() };
+  for (const customer of serverCustomers.values()) saveCustomer(index, customer);
+
   for (const mutation of mutations) {
-    if (mutation.type === 'createCustomer') addCustomer(customersById, buildCustomer(mutation.body, store));
+    if (mutation.type === 'createCustomer') addCustomer(index, buildCustomer(mutation.body, store));
     if (mutation.type === 'updateCustomer') {
-      const customer = resolveCustomer(customersById, mutation.customerId);
-      if (customer?.status === 'active')
-        customersById.set(customer.id, applyCustomerEdit(customer, mutation.body, store.regions));
+      const customer = resolveCustomer(index.customersById, mutation.customerId);
+      if (customer?.status === 'active') saveCustomer(index, applyCustomerEdit(customer, mutation.body, store.regions));
     }
     for (const { customerId, amount } of listBalanceChanges(mutation)) {
-      const customer = resolveCustomer(customersById, customerId);
-      if (!customer) continue;
+      const customer = resolveCustomer(index.customersById, customerId);
       // Another device may have spent the balance. The server then applies only what is left.
-      customersById.set(customer.id, { ...customer, prepaidBalance: Math.max(0, customer.prepaidBalance + amount) });
+      if (customer) saveCustomer(index, { ...customer, prepaidBalance: Math.max(0, customer.prepaidBalance + amount) });
     }
   }
-  return customersById;
+  return index.customersById;
 }
