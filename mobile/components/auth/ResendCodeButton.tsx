@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showToast } from '@/components/ui';
+import { Button, showToast, Text } from '@/components/ui';
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
 import { useRequestCode } from '@/lib/auth/hooks';
 import { useCountdown } from '@/lib/auth/useCountdown';
@@ -26,14 +26,13 @@ export function ResendCodeButton({ email }: ResendCodeButtonProps): ReactElement
     });
   }
 
-  return (
-    <Button
-      variant="text"
-      size="small"
-      label={remainingSeconds > 0 ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
-      disabled={remainingSeconds > 0}
-      isLoading={isPending}
-      onPress={resendCode}
-    />
-  );
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="textMuted" className="px-3.5">
+        {t('code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
+
+  return <Button variant="text" size="small" label={t('code.resend')} isLoading={isPending} onPress={resendCode} />;
 }

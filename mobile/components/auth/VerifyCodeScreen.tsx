@@ -49,7 +49,7 @@ export function VerifyCodeScreen(): ReactElement {
         onSubmitEditing={() => submitCode()}
       />
       <Button label={t('code.submit')} isLoading={isPending} onPress={submitCode} />
-      <View className="flex-row flex-wrap justify-between">
+      <View className="flex-row flex-wrap items-center justify-between">
         <Button
           variant="text"
           size="small"
