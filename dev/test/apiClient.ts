@@ -18,7 +18,7 @@ export function createHttpTransport(baseURL = process.env.TEST_API_URL) {
 }
 
 /** Each request claims a new client address, so tests do not share the rate limit of one. */
-function generateClientAddress() {
+export function generateClientAddress() {
   return `127.${randomInt(1, 255)}.${randomInt(256)}.${randomInt(1, 255)}`;
 }
 

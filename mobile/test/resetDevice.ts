@@ -1,7 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 
 import { usePreferencesStore } from '@/store/preferencesStore';
+
+// The query persister's throttle cannot be cancelled, and its timer must not keep a jest worker running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(async () => {
   jest.mocked(getLocales).mockReturnValue([{ languageCode: 'en' }]);

@@ -1,0 +1,89 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, configure, screen } from '@testing-library/react-native';
+
+import { TOKEN_KEY } from '@/lib/auth/sessionStorage';
+import type { Services } from '@/lib/services/types';
+
+import { createHttpTransport } from '../../dev/test/apiClient';
+import { createShopFixture, readSignInCode, signInUser } from '../../dev/test/shopFixture';
+import { createTestServices } from './createTestServices';
+import { renderRoutes } from './renderRoutes';
+import { fetchStream, startTestNetwork } from './testNetwork';
+
+type RenderAppOptions = {
+  /** An API client, such as `shop.owner`. Without one the app starts signed out. */
+  user?: { token?: string };
+  url?: string;
+  services?: Partial<Services>;
+  isEventStreamBlocked?: boolean;
+};
+
+const openNetworks = [];
+
+jest.setTimeout(180_000);
+configure({ asyncUtilTimeout: 30_000 });
+
+// Responses and change events arrive at any time, as on a phone, so React must not expect act() around updates.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(() => {
+  for (const network of openNetworks.splice(0)) network.close();
+});
+
+/** Creates a new owner and store on the test server. */
+export function createShop(storeFields = {}) {
+  return createShopFixture(createHttpTransport(), storeFields);
+}
+
+/** Returns the API client of a signed-in user: by default a new one, who has no store. */
+export function createUser(email?: string) {
+  return signInUser(createHttpTransport(), email);
+}
+
+export function readCode(email: string) {
+  return readSignInCode(createHttpTransport(), email);
+}
+
+/** Renders the app's routes against the test server, and returns the controls of its phone. */
+export async function renderApp({
+  user,
+  url,
+  services: overrides,
+  isEventStreamBlocked = false,
+}: RenderAppOptions = {}) {
+  const network = await startTestNetwork();
+  openNetworks.push(network);
+  network.faults.isEventStreamBlocked = isEventStreamBlocked;
+
+  const networkListeners = new Set<(state) => void>();
+  const getNetworkState = () =>
+    network.faults.isOffline ? { type: 'none', isConnected: false } : { type: 'wifi', isConnected: true };
+  jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
+    networkListeners.add(listener);
+    listener(getNetworkState());
+    return () => networkListeners.delete(listener);
+  });
+
+  async function setOffline(isOffline: boolean) {
+    network.faults.isOffline = isOffline;
+    if (isOffline) network.dropConnections();
+    await act(async () => networkListeners.forEach((listener) => listener(getNetworkState())));
+  }
+
+  const services = createTestServices({ apiUrl: network.url, fetch: fetchStream, ...overrides });
+  if (user) await services.secureStorage.setItem(TOKEN_KEY, user.token);
+  await renderRoutes({ url, services });
+
+  return {
+    services,
+    goOffline: () => setOffline(true),
+    goOnline: () => setOffline(false),
+    /** Discards all state in memory. Storage and the state of the network stay. */
+    async restart(restartUrl = url) {
+      await screen.unmountAsync();
+      await renderRoutes({ url: restartUrl, services });
+    },
+  };
+}
