@@ -13,9 +13,7 @@ function getDeliveryHint(menu: DisplayedMenu, { subtotal, deliveryFee }: Quote):
   const fee = formatWon(deliveryFee, locale);
   if (freeDeliveryThreshold === null) return { en: `Includes ${fee} for delivery`, ko: `배달비 ${fee} 포함` }[locale];
   const amount = formatWon(freeDeliveryThreshold - subtotal, locale);
-  return { en: `Delivery ${fee} · free with ${amount} more`, ko: `배달비 ${fee} 포함 · ${amount} 더 담으면 무료` }[
-    locale
-  ];
+  return { en: `Add ${amount} for free delivery`, ko: `배달비 ${fee} 포함 · ${amount} 더 담으면 무료` }[locale];
 }
 
 /** Remembered details are far down the page, so the submit bar repeats them. */

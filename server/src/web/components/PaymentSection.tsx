@@ -10,19 +10,17 @@ export function PaymentSection({ bankAccount }: PaymentSectionProps): ReactNode 
     <section className="card space-y-3">
       <h2 className="heading">{text.paymentHeading}</h2>
       {bankAccount ? (
-        <div className="flex items-center gap-3 rounded-xl bg-background p-3">
-          <div className="min-w-0 flex-1">
-            <h3 className="text-caption text-text-muted">{text.bankAccount}</h3>
-            <p id="bank-account" className="select-all font-bold">
-              {bankAccount}
-            </p>
-          </div>
+        <div className="rounded-xl bg-background p-3">
+          <h3 className="text-caption text-text-muted">{text.bankAccount}</h3>
+          <p id="bank-account" className="select-all font-bold">
+            {bankAccount}
+          </p>
           <button
             id="copy-bank-account"
             type="button"
             aria-live="polite"
             data-copied-label={text.copied}
-            className="button button-secondary hidden min-h-11 shrink-0 px-3 text-label js:flex"
+            className="button button-secondary mt-2 hidden min-h-11 w-full text-label js:flex"
           >
             {text.copy}
           </button>

@@ -30,7 +30,7 @@ export function MessagePage({ icon, title, body, store, menuTitle, reloadPath }:
           </div>
           {menuTitle && <p className="font-bold text-primary-dark">{menuTitle}</p>}
           <h1 className="text-balance text-figure font-extrabold">{title}</h1>
-          <p className="text-balance text-text-muted">{body}</p>
+          <p className="whitespace-pre-line text-balance text-text-muted">{body}</p>
         </div>
         {reloadPath && (
           <a href={reloadPath} className="button button-primary">

@@ -87,7 +87,7 @@ export const ENGLISH_TEXT = {
     copied: 'Copied',
     payShop: 'Pay the shop when you receive your order.',
     prepaidNote: 'If you have a prepaid balance with the shop, it is deducted first.',
-    changeNote: 'To change or cancel this order, contact the shop.',
+    changeNote: 'To change or cancel, contact the shop.',
     orderMore: 'Order more',
   },
 };
