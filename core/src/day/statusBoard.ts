@@ -19,7 +19,7 @@ export type StatusBoardItem = z.infer<typeof statusBoardItemSchema>;
 export const statusBoardSchema = z.object({ items: z.array(statusBoardItemSchema) });
 export type StatusBoard = z.infer<typeof statusBoardSchema>;
 
-export function toStatusBoardItem(item: MenuItem, menu: Menu): StatusBoardItem {
+function toStatusBoardItem(item: MenuItem, menu: Menu): StatusBoardItem {
   return {
     menuItemId: item.id,
     name: item.name,

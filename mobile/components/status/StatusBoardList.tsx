@@ -11,13 +11,12 @@ import { listContentStyle } from '@/constants/layout';
 import { BatchSheet } from './BatchSheet';
 import { StatusItemCard } from './StatusItemCard';
 
-type Row =
-  { type: 'saleTitle'; key: string; title: string } | { type: 'item'; key: string; menu: Menu; item: MenuItem };
+type Row = { type: 'saleTitle'; key: string; title: string } | { type: 'item'; key: string; item: MenuItem };
 
 type StatusBoardListProps = { day: DaySnapshot; onRefresh: () => Promise<unknown> };
 
 function buildRows(menu: Menu): Row[] {
-  const itemRows = menu.items.map((item): Row => ({ type: 'item', key: item.id, menu, item }));
+  const itemRows = menu.items.map((item): Row => ({ type: 'item', key: item.id, item }));
   if (menu.kind === 'day' || itemRows.length === 0) return itemRows;
   return [{ type: 'saleTitle', key: menu.id, title: menu.title }, ...itemRows];
 }
@@ -41,7 +40,7 @@ export function StatusBoardList({ day, onRefresh }: StatusBoardListProps): React
           row.type === 'saleTitle' ? (
             <SectionTitle title={row.title} />
           ) : (
-            <StatusItemCard menu={row.menu} item={row.item} onEnterBatch={setBatchItem} />
+            <StatusItemCard item={row.item} onEnterBatch={setBatchItem} />
           )
         }
       />

@@ -1,15 +1,17 @@
-import { formatNumber, type StatusBoardItem } from '@chanjang/core';
+import { calculateRemainingQty, calculateToProduceQty, formatNumber, type MenuItem } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider, Figure } from '@/components/ui';
 
-type StatusFiguresProps = { item: StatusBoardItem };
+type StatusFiguresProps = { item: MenuItem };
 
 export function StatusFigures({ item }: StatusFiguresProps): ReactElement {
   const { t } = useTranslation(['status', 'common']);
-  const { orderedQty, producedQty, remainingQty, toProduceQty } = item;
+  const { orderedQty, producedQty } = item;
+  const toProduceQty = calculateToProduceQty(item);
+  const remainingQty = calculateRemainingQty(item);
   const hasStock = remainingQty === null || remainingQty > 0;
 
   function formatRemainingQty(): string {

@@ -1,4 +1,4 @@
-import { formatNumber, LIMITS, toStatusBoardItem, type Menu, type MenuItem } from '@chanjang/core';
+import { calculateSurplusQty, calculateToProduceQty, formatNumber, LIMITS, type MenuItem } from '@chanjang/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,17 +10,14 @@ import { useDispatchMutation } from '@/lib/sync/hooks';
 
 import { StatusFigures } from './StatusFigures';
 
-type StatusItemCardProps = { menu: Menu; item: MenuItem; onEnterBatch: (item: MenuItem) => void };
+type StatusItemCardProps = { item: MenuItem; onEnterBatch: (item: MenuItem) => void };
 
-export const StatusItemCard = memo(function StatusItemCard({
-  menu,
-  item,
-  onEnterBatch,
-}: StatusItemCardProps): ReactElement {
+export const StatusItemCard = memo(function StatusItemCard({ item, onEnterBatch }: StatusItemCardProps): ReactElement {
   const { t } = useTranslation('status');
   const dispatchMutation = useDispatchMutation();
-  const boardItem = toStatusBoardItem(item, menu);
-  const { name, producedQty, toProduceQty, surplusQty } = boardItem;
+  const { name, producedQty } = item;
+  const toProduceQty = calculateToProduceQty(item);
+  const surplusQty = calculateSurplusQty(item);
 
   return (
     <Card isPadded={false} className="gap-2.5 px-4 pb-3.5 pt-1.5">
@@ -33,7 +30,7 @@ export const StatusItemCard = memo(function StatusItemCard({
         </View>
         <SoldOutSwitch item={item} />
       </View>
-      <StatusFigures item={boardItem} />
+      <StatusFigures item={item} />
       <ProgressBar
         label={t('progress', { name })}
         value={producedQty}
