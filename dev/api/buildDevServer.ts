@@ -51,6 +51,10 @@ export function buildDevServer(options: DevServerOptions): App {
   } = options;
   const app = buildServer({ database, mailer, notifier, clock, config: { ...DEV_CONFIG, ...config }, loadWebAssets });
   app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 600 });
+  // Authentication precedes the CORS hook, and a browser hides a 401 that lacks this header.
+  app.addHook('onError', async (_request, reply) => {
+    reply.header('access-control-allow-origin', '*');
+  });
   app.register(async (scope: App) => registerDevRoutes(scope, { mailer, notifier }));
   if (options.runsJobs) app.addHook('onClose', startJobWorker(app.dependencies, app.log));
   return app;
