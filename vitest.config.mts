@@ -1,24 +1,30 @@
 import { defineConfig } from 'vitest/config';
 
+const PRODUCTION_TESTS = 'server/test/production/*.test.ts';
+
 export default defineConfig({
   test: {
     // Each server test file opens its own connection pool.
     maxWorkers: 2,
+    // A zone far from Korea shows that no result depends on the zone of the device or server.
+    env: { TZ: 'America/Los_Angeles' },
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000 } },
     projects: [
-      // A zone far from Korea shows that no result depends on the zone of the device or server.
+      { extends: true, test: { name: 'core', include: ['core/{src,test}/**/*.test.ts'] } },
       {
-        test: { name: 'core', include: ['core/**/*.test.ts'], env: { TZ: 'America/Los_Angeles' }, testTimeout: 60_000 },
-      },
-      {
+        extends: true,
         test: {
           name: 'server',
-          include: ['server/**/*.test.{ts,tsx}'],
-          env: { TZ: 'America/Los_Angeles' },
+          include: ['server/{src,test}/**/*.test.{ts,tsx}'],
+          exclude: [PRODUCTION_TESTS],
           globalSetup: 'server/test/support/globalSetup.ts',
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 20_000 } },
         },
+      },
+      {
+        extends: true,
+        test: { name: 'production', include: [PRODUCTION_TESTS], globalSetup: 'server/test/production/globalSetup.ts' },
       },
     ],
   },

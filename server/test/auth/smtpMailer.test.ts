@@ -3,7 +3,7 @@ import { generateEmail } from '@chanjang/dev/test/shopFixture';
 import { expect, it, onTestFinished } from 'vitest';
 import { createSmtpMailer } from '../../src/adapters/smtpMailer';
 import { buildServerForTest } from '../support/isolatedServer';
-import { startSmtpServer } from '../support/smtpServer';
+import { startSmtpServer } from '@chanjang/dev/test/smtpServer';
 import { database } from '../support/testServer';
 
 it.each(['en', 'ko'])('signs in with the only six-digit number of a mail received over SMTP (%s)', async (language) => {

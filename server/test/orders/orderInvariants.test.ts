@@ -2,7 +2,7 @@ import { buildOrderRequest } from '@chanjang/dev/test/shopFixture';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createOpenShop } from '../support/openShop';
-import { listInvariantViolations } from '../support/storeInvariants';
+import { listInvariantViolations } from '@chanjang/dev/test/storeInvariants';
 import { database } from '../support/testServer';
 
 /** Each operation resolves to its last response. The server may refuse any of them. */

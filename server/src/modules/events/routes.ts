@@ -29,8 +29,10 @@ async function streamChanges(listener: ChangeListener, request: FastifyRequest, 
 export function registerEventRoutes(app: App): void {
   const listener = startChangeListener(app.dependencies.database.pool, app.log);
   const openReplies = new Set<FastifyReply>();
+  let isClosing = false;
 
   app.addHook('preClose', async () => {
+    isClosing = true;
     for (const reply of openReplies) reply.sse.close();
     await listener.stop();
   });
@@ -39,8 +41,8 @@ export function registerEventRoutes(app: App): void {
     sse: 'only',
     exposeHeadRoute: false,
     async handler(request, reply) {
-      // A client that disconnected during authentication emits no further 'close' event.
-      if (reply.raw.destroyed) return;
+      // Nothing would close a stream whose client left, or whose server began closing, during authentication.
+      if (reply.raw.destroyed || isClosing) return;
       openReplies.add(reply);
       reply.sse.onClose(() => openReplies.delete(reply));
       await streamChanges(listener, request, reply);

@@ -1,0 +1,41 @@
+import { readSignInCode } from '@chanjang/dev/test/shopFixture';
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+import { startShop } from './startShop';
+
+it('serves the order page with its stylesheet', async () => {
+  const { shop, menuDay } = await startShop();
+
+  const [stylesheetPath] = (await shop.guest.get(`/order/${menuDay.linkToken}`)).match(/\/assets\/[^"]+\.css[^"]*/);
+
+  expect((await shop.guest.send('GET', stylesheetPath)).headers['content-type']).toContain('text/css');
+});
+
+it('has no development routes', async () => {
+  const { shop } = await startShop();
+
+  expect((await shop.guest.send('GET', '/dev/chats/1001/messages')).statusCode).toBe(404);
+});
+
+it('logs no code, token, phone number or address, even for a database error', async () => {
+  const { instance, database, shop, menuDay } = await startShop();
+  const customerFields = { phone: '01000007777', fulfilment: 'delivery', address: 'Riverside 902' };
+  const code = await readSignInCode(instance.transport, shop.owner.email);
+
+  await sql`alter table customers add constraint refuse_every_row check (false)`.execute(database);
+  await shop.submitLinkOrder(menuDay, customerFields);
+  await shop.owner.send('GET', `/customers?search=${customerFields.phone}`);
+  instance.child.kill('SIGTERM');
+  await instance.exit;
+
+  const secrets = [
+    code,
+    shop.owner.token,
+    shop.owner.email,
+    menuDay.linkToken,
+    customerFields.phone,
+    customerFields.address,
+  ];
+  expect(instance.log).toContain('refuse_every_row');
+  expect(secrets.filter((secret) => instance.log.replace(/"(time|pid)":\d+/g, '').includes(secret))).toEqual([]);
+});

@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import { expect, it, vi } from 'vitest';
+import { openEventStream } from '../support/eventStream';
+import { sendBlockedWrite, startShop } from './startShop';
+
+async function terminateServerConnections(database) {
+  await sql`
+    select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend' and application_name <> 'test'
+  `.execute(database);
+}
+
+it('answers 503 to a request whose connection is terminated', async () => {
+  const { database, shop, menuDay } = await startShop();
+  const { response, releaseLock } = await sendBlockedWrite(database, () => shop.submitLinkOrder(menuDay));
+
+  await terminateServerConnections(database);
+  await releaseLock();
+
+  expect(await response).toMatchObject({ statusCode: 503, body: { code: 'service_unavailable' } });
+});
+
+it('accepts orders and sends their notifications again without a restart', async () => {
+  const { deployment, database, shop, menuDay } = await startShop();
+
+  await terminateServerConnections(database);
+  await vi.waitFor(() => shop.createOrder(menuDay), 20_000);
+
+  await expect
+    .poll(() => deployment.chatMessages.at(-1).text)
+    .toBe('New order #1 · Guest · 1 item · 6,000 won · Pickup');
+});
+
+it('tells an open event stream to refetch, and then sends it new events', async () => {
+  const { instance, database, shop, menuDay } = await startShop();
+  const stream = await openEventStream(instance.url, shop.owner);
+
+  await terminateServerConnections(database);
+  await expect.poll(() => stream.events).toContainEqual({ topic: 'orders' });
+  await vi.waitFor(() => shop.createOrder(menuDay), 20_000);
+
+  await expect.poll(() => stream.events).toContainEqual({ topic: 'orders', date: shop.today });
+});
