@@ -23,9 +23,11 @@ import { registerPasskeyRoutes, registerPublicPasskeyRoutes } from './modules/pa
 import { registerSaleRoutes } from './modules/sales/routes';
 import { registerStoreRoutes } from './modules/stores/routes';
 import { requireSession } from './plugins/authentication';
-import { registerErrorHandlers } from './plugins/errorHandling';
+import { registerErrorHandlers, sendUrlError } from './plugins/errorHandling';
 import { createLoggerOptions, registerRequestLog } from './plugins/logging';
+import { registerOpenApi, registerOpenApiRoute } from './plugins/openApi';
 import { RATE_LIMITS, registerRateLimits } from './plugins/rateLimits';
+import { closeConnectionsOnShutdown } from './plugins/shutdown';
 import { registerValidation } from './plugins/validation';
 import { registerWebRoutes } from './web/routes';
 
@@ -36,6 +38,7 @@ async function registerPublicScope(app: App): Promise<void> {
     limitOrderRate: app.rateLimit(RATE_LIMITS.linkOrder),
   };
   registerHealthRoutes(app);
+  registerOpenApiRoute(app);
   registerSignInRoutes(app);
   registerPublicPasskeyRoutes(app);
   registerLinkRoutes(app, linkOptions);
@@ -66,6 +69,7 @@ export function buildServer(dependencies: Dependencies): App {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
+    frameworkErrors: sendUrlError,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.decorate('dependencies', dependencies);
@@ -73,6 +77,8 @@ export function buildServer(dependencies: Dependencies): App {
   registerErrorHandlers(app);
   registerRequestLog(app);
   registerRateLimits(app);
+  registerOpenApi(app);
+  closeConnectionsOnShutdown(app);
   app.register(fastifyAccepts);
   app.register(fastifyHelmet);
   app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });

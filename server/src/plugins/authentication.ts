@@ -33,6 +33,9 @@ export function authenticateRequest(request: FastifyRequest): Promise<Session> {
 /** Protects every route in the scope of `app`. The check runs before the body is read. */
 export function requireSession(app: App): void {
   app.decorateRequest('session', null);
+  app.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ session: [route.config?.access ?? 'member'] }] };
+  });
   app.addHook('onRequest', async (request) => {
     request.setDecorator('session', await authenticateRequest(request));
     const { access } = request.routeOptions.config;

@@ -48,6 +48,11 @@ function sendError(error: RequestError, request: FastifyRequest, reply: FastifyR
   return reply.send(prepareErrorResponse(error, reply, negotiateLocale(request, 'en')));
 }
 
+/** Reports a URL that the router cannot read. Such a request has no decorators, so no language is negotiated. */
+export function sendUrlError(error: RequestError, _request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  return reply.send(prepareErrorResponse(error, reply, 'en'));
+}
+
 export function registerErrorHandlers(app: App): void {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new DomainError('not_found'), request, reply));

@@ -1,0 +1,141 @@
+import { stringify } from 'node:querystring';
+import { addBusinessDays, toTimestamp } from '@chanjang/core';
+import { generateEmail, generatePhone } from './shopFixture';
+
+/**
+ * Returns a well-formed request for each API route, by "<method> <route pattern>". `ids` names existing entities.
+ * The access tests, the invalid-input tests and the benchmarks all iterate over these.
+ */
+export function buildRouteExamples(date, ids) {
+  const { storeId, memberId, inviteCode, passkeyId, menuDayId, menuItemId, saleId, saleItemId } = ids;
+  const { customerId, orderId, alertOrderId, linkToken } = ids;
+  const lines = [{ menuItemId, qty: 1, unitPrice: 6000 }];
+  const delivery = { fulfilment: 'delivery', address: '중동 푸른마을 101동 902호', memo: '문 앞에 놓아 주세요' };
+  const orderFields = { ...delivery, customerId, source: 'text', deliveryFee: 3000, rawMessage: '잡채 하나', lines };
+  const item = { name: 'Japchae', description: '300 g', price: 6000, closingQty: 99_999, soldOut: false };
+  const timestamp = toTimestamp(date, '00:00');
+  const saleFields = {
+    title: 'Clearance',
+    startsAt: timestamp,
+    endsAt: toTimestamp(date, '23:59'),
+    fulfilmentDate: date,
+  };
+  const customerFields = {
+    name: 'Kim',
+    phone: generatePhone(),
+    aliases: ['도담맘'],
+    region: '중동',
+    address: '중동 1',
+    note: 'Mild',
+  };
+  const credential = { id: 'AAAA', rawId: 'AAAA', type: 'public-key' };
+
+  const examples = {
+    'GET /health': {},
+    'GET /openapi.json': {},
+    'GET /.well-known/apple-app-site-association': {},
+    'GET /.well-known/assetlinks.json': {},
+    'GET /auth/methods': {},
+    'POST /auth/passkey-options': {},
+    'POST /auth/request-code': { body: { email: generateEmail() } },
+    'POST /auth/verify': { body: { email: generateEmail(), code: '123456' } },
+    'GET /link/:token': { parameter: linkToken },
+    'POST /link/:token': { parameter: linkToken, body: { ...delivery, name: 'Kim', phone: generatePhone(), lines } },
+
+    'GET /me': {},
+    'PATCH /me': { body: { displayName: 'Sodam' } },
+    'DELETE /me': { query: { storeName: 'Another name' } },
+    'DELETE /auth/session': {},
+    'GET /passkeys': {},
+    'POST /passkeys/options': {},
+    'POST /passkeys': {
+      body: {
+        name: 'iPhone',
+        credential: { ...credential, response: { clientDataJSON: 'e30', attestationObject: '' } },
+      },
+    },
+    'DELETE /passkeys/:id': { parameter: passkeyId },
+
+    'POST /stores': {
+      body: { name: 'Sodam', regions: ['중동'], defaultDeliveryFee: 3000, locale: 'ko', displayName: 'Nam' },
+    },
+    'PATCH /stores/:id': {
+      parameter: storeId,
+      body: {
+        name: 'Sodam',
+        regions: ['중동', '상동'],
+        phone: '0320000000',
+        bankAccount: '농협 000',
+        notifyChatId: '1001',
+        freeDeliveryThreshold: 30_000,
+      },
+    },
+    'POST /stores/:id/replace-link': { parameter: storeId },
+    'GET /members': {},
+    'DELETE /members/:id': { parameter: memberId },
+    'GET /invites': {},
+    'POST /invites': { body: {} },
+    'DELETE /invites/:code': { parameter: inviteCode },
+    'POST /invites/redeem': { body: { code: 'ABCDEF', displayName: 'Jisu' } },
+    'POST /notifications/test': {},
+    'GET /notification-alerts': { query: { limit: 50, cursor: 0 } },
+    'POST /notification-alerts/:id/resend': { parameter: alertOrderId },
+    'DELETE /notification-alerts/:id': { parameter: alertOrderId },
+
+    'GET /menu-days': { query: { limit: 14, cursor: date } },
+    'GET /menu-days/:date': { parameter: date },
+    'PUT /menu-days/:date': {
+      parameter: date,
+      body: { status: 'open', cutoffAt: null, notice: 'Pickup from 4', items: [{ ...item, id: menuItemId }] },
+    },
+    'POST /menu-days/:id/copy': { parameter: menuDayId, body: { date: addBusinessDays(date, 1) } },
+    'POST /menu-days/:id/replace-link': { parameter: menuDayId },
+    'PATCH /menu-items/:id': { parameter: menuItemId, body: { soldOut: false } },
+    'POST /menu-items/:id/production': { parameter: menuItemId, body: { delta: 1 } },
+    'GET /dishes': {},
+    'GET /sales': { query: { limit: 50 } },
+    'GET /sales/:id': { parameter: saleId },
+    'POST /sales': { body: { ...saleFields, status: 'open', items: [{ ...item, salePrice: 4000 }] } },
+    'PATCH /sales/:id': {
+      parameter: saleId,
+      body: { ...saleFields, items: [{ ...item, id: saleItemId, salePrice: 4000 }] },
+    },
+    'POST /sales/:id/replace-link': { parameter: saleId },
+
+    'GET /days/:date': { parameter: date },
+    'GET /status-board': { query: { date } },
+    'GET /orders': { query: { date, limit: 50, cursor: 0 } },
+    'GET /orders/:id': { parameter: orderId },
+    'POST /orders': { body: { ...orderFields, menuDayId, temporaryNumber: 'P-7KQ2M', createdAt: timestamp } },
+    'PATCH /orders/:id': { parameter: orderId, body: orderFields },
+    'PATCH /orders/:id/status': { parameter: orderId, body: { status: 'confirmed', at: timestamp } },
+    'POST /orders/:id/payments': { parameter: orderId, body: { amount: 1000, method: 'cash', paidAt: timestamp } },
+    'DELETE /orders/:id/stock-conflict': { parameter: orderId },
+
+    'GET /customer-changes': { query: { limit: 500, cursor: '0.00000000-0000-0000-0000-000000000000' } },
+    'GET /customers/:id': { parameter: customerId },
+    'POST /customers': { body: customerFields },
+    'PATCH /customers/:id': { parameter: customerId, body: customerFields },
+    'POST /customers/:id/prepaid-entries': {
+      parameter: customerId,
+      body: { kind: 'top_up', amount: 10_000, bonus: 500, method: 'cash', note: 'Event', createdAt: timestamp },
+    },
+  };
+  return Object.entries(examples).map(([route, example]) => ({ route, ...example }));
+}
+
+function escapeValue(value) {
+  return encodeURIComponent(String(value).toWellFormed());
+}
+
+/** Sends an example through an API client and resolves to the response. */
+export function sendExample(client, { route, parameter, query, body }, headers?) {
+  const [method, pattern] = route.split(' ');
+  const path = pattern.replace(/:\w+/, () => escapeValue(parameter));
+  return client.send(
+    method,
+    query ? `${path}?${stringify(query, '&', '=', { encodeURIComponent: escapeValue })}` : path,
+    body,
+    headers,
+  );
+}
