@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createShop, renderApp } from '../flow';
+import { pressButton, pressControl } from '../interactions';
+
+it('leaves a cancelled order out of the revenue and the order count', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  await shop.submitLinkOrder(menuDay, { qty: 1 });
+  await shop.submitLinkOrder(menuDay, { qty: 2 });
+  const order = await shop.createOrder(menuDay, { qty: 5, source: 'instore' });
+  await shop.owner.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
+
+  await renderApp({ user: shop.owner });
+
+  expect(await screen.findByText('18,000 won')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Orders 2')).toBeOnTheScreen();
+});
+
+it('copies an earlier menu as a draft', async () => {
+  const shop = await createShop();
+  await shop.openMenuDay({ date: '2025-03-04', items: [{ closingQty: 10 }] });
+  await renderApp({ user: shop.owner });
+
+  await pressButton('Copy from…');
+  await pressButton('Tue, Mar 4');
+  await screen.findByText('Copied 1 item', { includeHiddenElements: true });
+
+  expect(await shop.owner.get(`/menu-days/${shop.today}`)).toMatchObject({
+    status: 'draft',
+    items: [{ name: 'Japchae', price: 6000, closingQty: 10 }],
+  });
+});
+
+it('stops link orders with the switch', async () => {
+  const shop = await createShop();
+  const { linkToken } = await shop.openMenuDay();
+  await renderApp({ user: shop.owner });
+
+  await pressControl('switch', 'Accept link orders');
+
+  await waitFor(async () => expect((await shop.guest.get(`/link/${linkToken}`)).isOpen).toBe(false));
+});
+
+it('shows an open day as closed once its cutoff has passed', async () => {
+  const shop = await createShop();
+  await shop.openMenuDay({ cutoffAt: '2025-03-03T11:00:00.000Z' });
+
+  await renderApp({ user: shop.owner });
+
+  expect(await screen.findByText('Closed')).toBeOnTheScreen();
+});
+
+it('does not offer staff to create a menu', async () => {
+  const shop = await createShop();
+
+  await renderApp({ user: await shop.addStaff() });
+  await screen.findByText('No menu for this day');
+
+  expect(screen.queryByRole('button', { name: /Create|Copy from/ })).not.toBeOnTheScreen();
+});
+
+it('opens the new orders with "See all"', async () => {
+  const shop = await createShop();
+  await shop.submitLinkOrder(await shop.openMenuDay());
+  await renderApp({ user: shop.owner });
+
+  await pressButton('See all');
+
+  expect(await screen.findByRole('radio', { name: 'New 1' })).toBeChecked();
+});

@@ -1,0 +1,15 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+/** Waits until the control is on the screen and enabled, then presses it. */
+export async function pressControl(role: string, name: string | RegExp) {
+  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  fireEvent.press(screen.getByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
