@@ -1,6 +1,6 @@
 import type { Span } from '../text/patterns';
 import { isNonDishNoun } from '../vocabulary/grammar';
-import { PREPARATION, REQUEST, VAGUE_AMOUNT } from '../vocabulary/intent';
+import { HEAD_COUNT, PREPARATION, REQUEST, SMALL_TALK, VAGUE_AMOUNT } from '../vocabulary/intent';
 import { classifyClause } from './clauses';
 import { findPreviousToken, isDish, isQuantity, joinTokens, listNextTokens } from './tokens';
 import type { Clause, DishToken, QuantityToken, VariantToken } from './types';
@@ -39,10 +39,11 @@ function addMention(binding: Binding, state: ClauseState, dish: DishToken, span:
   return mention;
 }
 
-/** Returns true for the food in "당근 빼고" or "no egg", which is an ingredient of an ordered dish. */
-function isIngredientRequest({ tokens }: Clause, position: number, dish: DishToken): boolean {
+/** Returns true for the food in "당근 빼고", "no egg" or small talk, which is not ordered itself. */
+function isIncidentalFood({ tokens }: Clause, position: number, dish: DishToken): boolean {
   if (dish.match === 'exact' || dish.match === 'number') return false;
-  const nextTokens = listNextTokens(tokens, position);
+  const nextTokens = listNextTokens(tokens, position).filter((token) => token.type !== 'separator');
+  if (SMALL_TALK.test(joinTokens(nextTokens)) && !nextTokens.some(isQuantity)) return true;
   if (dish.match !== 'unknown' && nextTokens.some(isQuantity) && !/^빼/.test(joinTokens(nextTokens))) return false;
   return PREPARATION.test(joinTokens(nextTokens)) || /^(?:no|without)$/.test(tokens[position - 1]?.text ?? '');
 }
@@ -72,6 +73,14 @@ function listUncountedMentions(mentions: Mention[]): Mention[] {
   return mentions.slice(start).reverse();
 }
 
+/** "잡채랑 멸치 2개" may mean two of each, and "치즈 떡볶이 1개" may be one dish and not 치즈김밥 and 떡볶이. */
+function mayShareQuantity(uncounted: Mention, counted: Mention): boolean {
+  if (uncounted.clause !== counted.clause) return false;
+  const isSpaceSeparated =
+    counted.clause.text.slice(uncounted.end - counted.clause.start, counted.start - counted.clause.start) === ' ';
+  return counted.quantity?.qty !== 1 || (isSpaceSeparated && uncounted.dish.match === 'partial');
+}
+
 function bindQuantity(binding: Binding, state: ClauseState, quantity: QuantityToken, position: number): void {
   const previous = findPreviousToken(state.clause.tokens, position);
   const next = listNextTokens(state.clause.tokens, position).find((token) => token.type !== 'variant');
@@ -87,26 +96,32 @@ function bindQuantity(binding: Binding, state: ClauseState, quantity: QuantityTo
 
   const [mention, ...earlierMentions] = listUncountedMentions(binding.mentions);
   if (!mention) {
-    binding.unboundQuantities.push(quantity);
+    // The 2 of "2공장" is part of a word.
+    const startsWord =
+      quantity.unit === '' && next?.type === 'word' && next.start === quantity.end && !REQUEST.test(next.text);
+    if (!startsWord) binding.unboundQuantities.push(quantity);
     return;
   }
   mention.quantity = quantity;
   mention.end = quantity.end;
   for (const earlierMention of earlierMentions) {
     if (quantity.scope === 'each') earlierMention.quantity = quantity;
-    else if (quantity.qty !== 1 && earlierMention.clause === mention.clause) earlierMention.isAmountVague = true;
+    else if (mayShareQuantity(earlierMention, mention)) earlierMention.isAmountVague = true;
   }
 }
 
 function bindClause(binding: Binding, state: ClauseState): void {
   state.clause.tokens.forEach((token, position) => {
     if (isDish(token)) {
-      const isIngredient = binding.mentions.length > 0 && isIngredientRequest(state.clause, position, token);
-      if (!isIngredient) addMention(binding, state, token);
+      const canBeIncidental = binding.mentions.length > 0 || token.match === 'unknown';
+      if (!canBeIncidental || !isIncidentalFood(state.clause, position, token)) addMention(binding, state, token);
     } else if (token.type === 'variant') {
       bindVariant(binding, state, token, position);
     } else if (isQuantity(token)) {
-      if (token.scope === 'total' && binding.mentions.at(-1)?.quantity !== null) binding.totals.push(token);
+      // After one dish without a quantity, "총 3개" is that dish's quantity.
+      const isTotal =
+        token.scope === 'total' && (binding.mentions.length > 1 || Boolean(binding.mentions[0]?.quantity));
+      if (isTotal) binding.totals.push(token);
       else bindQuantity(binding, state, token, position);
     }
   });
@@ -115,6 +130,7 @@ function bindClause(binding: Binding, state: ClauseState): void {
 /** Pairs the dishes in the ordering clauses with their sizes and quantities. */
 export function bindQuantities(clauses: Clause[]): Binding {
   const binding: Binding = { mentions: [], unboundQuantities: [], totals: [] };
+  const hasHeadCount = clauses.some((clause) => HEAD_COUNT.test(clause.text));
   const remarkDishes: DishToken[] = [];
   for (const clause of clauses) {
     const intent = classifyClause(clause);
@@ -126,7 +142,7 @@ export function bindQuantities(clauses: Clause[]): Binding {
     const state: ClauseState = {
       clause,
       isIntentUnclear: intent === 'unclear',
-      isAmountVague: VAGUE_AMOUNT.test(clause.text),
+      isAmountVague: hasHeadCount || VAGUE_AMOUNT.test(clause.text),
       leadingQuantity: null,
       leadingVariants: [],
     };

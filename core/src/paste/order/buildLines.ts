@@ -1,5 +1,6 @@
 import { sumLineQty } from '../../order/lines';
 import { LIMITS } from '../../validation/limits';
+import { isDifferentDish } from '../vocabulary/food';
 import type { Binding, Mention } from './bindQuantities';
 import type { MenuIndex } from './menuIndex';
 import { findSimilarItems } from './similarItems';
@@ -41,7 +42,8 @@ function resolveMention(mention: Mention, index: MenuIndex): ParsedLine | OrderI
   const items = selectItems(mention, index);
   const [item] = items;
   if (!item) return createIssue('unclearQty', mention, dish.items, quantity?.qty);
-  if (items.length > 1) return createIssue('ambiguousItem', mention, items, qty);
+  const isOtherDish = dish.match === 'partial' && isDifferentDish(dish.text, item.baseName);
+  if (items.length > 1 || isOtherDish) return createIssue('ambiguousItem', mention, items, qty);
   if (qty === null || isPieceCount(mention, item)) return createIssue('unclearQty', mention, items);
   if (mention.isIntentUnclear) return createIssue('unclearIntent', mention, items, qty);
   return { menuItemId: item.id, qty };

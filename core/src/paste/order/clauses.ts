@@ -1,37 +1,47 @@
 import { CLAUSE_ENDING } from '../vocabulary/grammar';
 import {
+  ADDITION_QUESTION,
   CLAUSE_OPENER,
   INFORMATION_QUESTION,
   LATER_TIME,
   MENU_SUGGESTION,
+  NARRATIVE_ENDING,
   OTHER_TIME,
   PAST_PURCHASE,
   PERMISSION_QUESTION,
+  PRAISE,
   QUESTION,
   REMARK,
   REQUEST,
+  WISH,
 } from '../vocabulary/intent';
 import { findFulfilments } from './fulfilment';
-import { isDish, isFiller, isMenuDish, isQuantity } from './tokens';
+import { isDish, isFiller, isMenuDish, isOrderToken, isQuantity, joinTokens, listNextTokens } from './tokens';
 import type { Clause, Token } from './types';
 
 /** 'remark' is anything that orders nothing: a question, a review or small talk. */
 export type ClauseIntent = 'order' | 'unclear' | 'remark';
 
-function isClauseBoundary(token: Token, next: Token): boolean {
+function isClauseEnd(tokens: Token[], position: number): boolean {
+  const [token, next] = [tokens[position], tokens[position + 1]];
+  if (!token || !next) return true;
   if (next.type === 'terminator') return false;
-  if (token.type === 'terminator') return true;
-  if (next.type === 'word' && CLAUSE_OPENER.test(next.text))
-    return (!isDish(token) && token.type !== 'particle') || token.text.endsWith('요');
-  return (token.type === 'word' || token.type === 'particle') && CLAUSE_ENDING.test(token.text);
+  if (token.type === 'terminator') {
+    // "잡채!! 정말 맛있어요" is one remark, not an order and a remark.
+    const nextTokens = listNextTokens(tokens, position);
+    const isInsideRemark =
+      isDish(tokens[position - 1]) && !nextTokens.some(isOrderToken) && PRAISE.test(joinTokens(nextTokens));
+    return !isInsideRemark;
+  }
+  if ((token.type === 'word' || token.type === 'particle') && CLAUSE_ENDING.test(token.text)) return true;
+  return next.type === 'word' && CLAUSE_OPENER.test(next.text) && !isDish(token) && token.type !== 'particle';
 }
 
 export function splitClauses(text: string, tokens: Token[]): Clause[] {
   const clauses: Clause[] = [];
   let firstPosition = 0;
   tokens.forEach((token, position) => {
-    const next = tokens[position + 1];
-    if (next && !isClauseBoundary(token, next)) return;
+    if (!isClauseEnd(tokens, position)) return;
     const start = tokens[firstPosition]?.start ?? 0;
     const { end } = token;
     clauses.push({ tokens: tokens.slice(firstPosition, position + 1), text: text.slice(start, end), start, end });
@@ -40,11 +50,14 @@ export function splitClauses(text: string, tokens: Token[]): Clause[] {
   return clauses;
 }
 
+/** Returns the Korean word that closes the clause, or '' when a dish or a quantity closes it. */
+function getPredicate(tokens: Token[]): string {
+  const last = tokens.filter((token) => token.type === 'word' || isOrderToken(token)).at(-1);
+  return last?.type === 'word' && /[가-힣]/.test(last.text) ? last.text : '';
+}
+
 export function isQuestion({ text, tokens }: Clause): boolean {
-  const lastWord = tokens.filter((token) => token.type === 'word').at(-1);
-  return (
-    QUESTION.test(text) || (lastWord !== undefined && /[가-힣]/.test(lastWord.text) && QUESTION.test(lastWord.text))
-  );
+  return QUESTION.test(text) || QUESTION.test(getPredicate(tokens));
 }
 
 function classifyQuestion({ text, tokens }: Clause): ClauseIntent {
@@ -53,16 +66,24 @@ function classifyQuestion({ text, tokens }: Clause): ClauseIntent {
     const countedQuantities = tokens.filter((token) => isQuantity(token) && token.qty !== null);
     return countedQuantities.length > 1 && tokens.some(isMenuDish) ? 'unclear' : 'remark';
   }
-  if (!tokens.some(isQuantity)) return REQUEST.test(text) && tokens.some(isMenuDish) ? 'unclear' : 'remark';
+  if (!tokens.some(isQuantity)) {
+    const mayOrder = REQUEST.test(text) || ADDITION_QUESTION.test(text);
+    return mayOrder && tokens.some(isMenuDish) ? 'unclear' : 'remark';
+  }
   if (REQUEST.test(text) || PERMISSION_QUESTION.test(text)) return 'order';
   return tokens.some(isDish) ? 'unclear' : 'remark';
 }
 
 function classifyCountedStatement({ text, tokens }: Clause): ClauseIntent {
   const isOtherTime = OTHER_TIME.test(text);
-  if (PAST_PURCHASE.test(text)) return !isOtherTime && /(?:주문|신청)했[어습]/.test(text) ? 'unclear' : 'remark';
-  if (tokens.some(isMenuDish)) return isOtherTime ? 'unclear' : 'order';
-  return isOtherTime || REMARK.test(text) ? 'remark' : 'order';
+  if (PAST_PURCHASE.test(text)) {
+    // "어제 먹었던 잡채 2개요" and "잡채 2개 주문했어요" may still be orders.
+    const endsWithQuantity = /[가-힣]/.test(text) && getPredicate(tokens) === '';
+    return endsWithQuantity || (!isOtherTime && /(?:주문|신청)했[어습]/.test(text)) ? 'unclear' : 'remark';
+  }
+  const isNarrative = NARRATIVE_ENDING.test(getPredicate(tokens));
+  if (tokens.some(isMenuDish)) return isOtherTime || isNarrative ? 'unclear' : 'order';
+  return (isOtherTime && !tokens.some(isDish)) || isNarrative || REMARK.test(text) ? 'remark' : 'order';
 }
 
 function classifyUncountedStatement({ text, tokens }: Clause): ClauseIntent {
@@ -70,12 +91,14 @@ function classifyUncountedStatement({ text, tokens }: Clause): ClauseIntent {
   const firstDishPosition = tokens.findIndex(isDish);
   const isBareList = tokens.slice(firstDishPosition + 1).every((token) => token.type !== 'word' || isFiller(token));
   if (isBareList || findFulfilments(text).length > 0) return 'order';
-  return REMARK.test(text) || !tokens.some(isMenuDish) ? 'remark' : 'unclear';
+  if (!tokens.some(isMenuDish)) return 'remark';
+  if (WISH.test(text)) return 'unclear';
+  return REMARK.test(text) || CLAUSE_ENDING.test(getPredicate(tokens)) ? 'remark' : 'unclear';
 }
 
 export function classifyClause(clause: Clause): ClauseIntent {
   const { text, tokens } = clause;
-  if (!tokens.some((token) => isDish(token) || isQuantity(token) || token.type === 'variant')) return 'remark';
+  if (!tokens.some((token) => isOrderToken(token) || token.type === 'variant')) return 'remark';
   if (isQuestion(clause)) return classifyQuestion(clause);
   const hasQuantity = tokens.some(isQuantity);
   if (!REQUEST.test(text)) return hasQuantity ? classifyCountedStatement(clause) : classifyUncountedStatement(clause);

@@ -2,8 +2,8 @@ import { disassemble } from 'es-hangul';
 import { appendToGroup } from '../text/appendToGroup';
 import { foldSyllable } from '../text/hangul';
 import { normalizeWithOffsets } from '../text/normalizeWithOffsets';
-import { findDishType, isKnownFood, SYNONYM_GROUPS } from '../vocabulary/food';
-import { isEverydayWord } from '../vocabulary/grammar';
+import { isFoodWord, isKnownFood } from '../vocabulary/food';
+import { addSynonyms, listAbbreviations } from './alternativeNames';
 import type { IndexedItem, NamedItem } from './types';
 import { readVariant } from './variants';
 
@@ -26,7 +26,7 @@ export const NAME_CHARACTER = /[가-힣a-z0-9À-ɏぁ-ヿ一-鿿]/;
 const BRACKETED_TEXT = /\([^()]*\)|\[[^[\]]*\]/g;
 const PACK_SIZE = /^\d+(?:인분|인|개입|개|마리|미|장|구|줄|조각|쪽|포기|팩|모|pcs)$/;
 const ATTACHED_MEASURE = /([가-힣])([\d.]+(?:kg|g|ml|l|인분))/g;
-const MAX_ABBREVIATION_LENGTH = 8;
+const SPICE_LEVEL = /안매운|매운|매콤|얼큰|순한/;
 const MIN_MISSPELLED_PART_LENGTH = 3;
 
 function toKey(name: string): string {
@@ -43,33 +43,6 @@ function toVariantKey(word: string): string | null {
   return PACK_SIZE.test(word) ? word : null;
 }
 
-function listSynonyms(name: string): string[] {
-  const synonyms = SYNONYM_GROUPS.flatMap((group) => {
-    const part = group.find((synonym) => name.includes(synonym));
-    return part ? group.map((synonym) => name.replace(part, synonym)) : [];
-  });
-  return [...new Set([name, ...synonyms])];
-}
-
-/** Returns every run of at most MAX_ABBREVIATION_LENGTH consecutive parts, joined. */
-function listRuns(parts: string[]): string[] {
-  return parts.flatMap((_part, start) =>
-    parts
-      .slice(start, start + MAX_ABBREVIATION_LENGTH)
-      .map((_last, offset) => parts.slice(start, start + offset + 1).join('')),
-  );
-}
-
-/** 김치찌개 gives its substrings and the initials 김찌; 미역국 also gives 국. */
-function listKoreanAbbreviations(name: string): string[] {
-  const substrings = (name.match(/[가-힣]+/g) ?? []).flatMap((word) => listRuns([...word]));
-  const abbreviations = substrings.filter((substring) => substring.length > 1);
-  const dishType = findDishType(name) ?? '';
-  if (/^(?:찌개|볶음|말이)$/.test(dishType)) abbreviations.push(name.charAt(0) + dishType.charAt(0));
-  if (/^[국죽탕]$/.test(dishType)) abbreviations.push(dishType);
-  return abbreviations;
-}
-
 function addSpelling(index: MenuIndex, name: string): void {
   const key = toKey(name);
   const spelling = { key, jamo: disassemble(key) };
@@ -80,17 +53,19 @@ function addSpelling(index: MenuIndex, name: string): void {
 function addItem(index: MenuIndex, { id, name }: NamedItem): void {
   const { text } = normalizeWithOffsets(name);
   const words = splitName(text);
-  const baseWords = splitName(text.replace(BRACKETED_TEXT, ' ')).filter((word) => toVariantKey(word) === null);
+  // A leading option stays in the base name: "진미채" is no closer to "매운 진미채" than to "간장 진미채".
+  const baseWords = splitName(text.replace(BRACKETED_TEXT, ' ')).filter(
+    (word, position) => position === 0 || toVariantKey(word) === null,
+  );
   const fullName = words.join('');
   const baseName = baseWords.join('') || fullName;
-  const item = { id, baseName, variants: words.flatMap((word) => toVariantKey(word) ?? []) };
+  const variantWords = [...words, ...(fullName.match(SPICE_LEVEL) ?? [])];
+  const item = { id, fullName, baseName, variants: variantWords.flatMap((word) => toVariantKey(word) ?? []) };
   index.items.push(item);
 
-  const baseNames = listSynonyms(baseName);
-  const wordRuns = listRuns(words.filter((word) => toVariantKey(word) === null));
-  const abbreviations = [...wordRuns, ...baseNames.flatMap(listKoreanAbbreviations)].filter(
-    (abbreviation) => !isEverydayWord(abbreviation) && !/^\d+$/.test(abbreviation),
-  );
+  const baseNames = addSynonyms([baseName], fullName);
+  const dishWords = words.filter((word) => toVariantKey(word) === null);
+  const abbreviations = addSynonyms(listAbbreviations(baseName, dishWords), fullName);
   appendToGroup(index.itemsByFullName, toKey(fullName), item);
   for (const synonym of baseNames) appendToGroup(index.itemsByBaseName, toKey(synonym), item);
   for (const key of [fullName, ...baseNames, ...abbreviations].map(toKey)) {
@@ -99,7 +74,9 @@ function addItem(index: MenuIndex, { id, name }: NamedItem): void {
   }
 
   const wholeParts = abbreviations.filter(
-    (part) => part.length >= MIN_MISSPELLED_PART_LENGTH && (words.includes(part) || isKnownFood(part)),
+    (part) =>
+      part.length >= MIN_MISSPELLED_PART_LENGTH &&
+      (words.includes(part) || isFoodWord(part) || (baseName.endsWith(part) && isKnownFood(part))),
   );
   for (const spelling of new Set([...baseNames, ...wholeParts])) addSpelling(index, spelling);
 }

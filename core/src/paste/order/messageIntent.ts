@@ -6,13 +6,15 @@ import {
   HANDOVER,
   NEGATION,
   NOTICE,
+  ORDER_CONDITION,
   POLITE_CONDITION,
+  POSSIBLE_NOTICE,
   REFERENCE,
   REQUEST,
   SELF_CORRECTION,
 } from '../vocabulary/intent';
 import { isQuestion } from './clauses';
-import { isDish, isMenuDish, isQuantity, joinTokens, listNextTokens } from './tokens';
+import { isDish, isMenuDish, isOrderToken, isQuantity, joinTokens, listNextTokens } from './tokens';
 import type { Clause, Token } from './types';
 
 const MIN_PRICE_LIST_LENGTH = 2;
@@ -64,9 +66,23 @@ function findReplacementQuantity(text: string, tokens: Token[]): Token | undefin
   );
 }
 
+/** Finds the first dish of "소갈비찜을 돼지갈비찜으로". */
+function findReplacedDish(tokens: Token[]): Token | undefined {
+  return tokens.find((token, position) => {
+    const [sourceParticle, replacement, targetParticle] = tokens.slice(position + 1, position + 4);
+    if (!isDish(token) || !isDish(replacement)) return false;
+    return /^(?:[을를은는]|에서)$/.test(sourceParticle?.text ?? '') && /^으?로$/.test(targetParticle?.text ?? '');
+  });
+}
+
 /** Returns the words that cancel or replace an earlier order. */
 export function findChange(text: string, tokens: Token[]): Span | undefined {
-  return findPattern(CHANGE, text) ?? findWithdrawnToken(tokens) ?? findReplacementQuantity(text, tokens);
+  return (
+    findPattern(CHANGE, text) ??
+    findWithdrawnToken(tokens) ??
+    findReplacedDish(tokens) ??
+    findReplacementQuantity(text, tokens)
+  );
 }
 
 function hasOrderCondition({ tokens }: Clause): boolean {
@@ -75,7 +91,7 @@ function hasOrderCondition({ tokens }: Clause): boolean {
   const conditionTokens = tokens.slice(position);
   if (conditionTokens.some((token) => isMenuDish(token) || isQuantity(token))) return true;
   const conditionText = joinTokens(conditionTokens);
-  return !POLITE_CONDITION.test(conditionText) && !HANDOVER.test(conditionText);
+  return ORDER_CONDITION.test(conditionText) && !POLITE_CONDITION.test(conditionText) && !HANDOVER.test(conditionText);
 }
 
 /** Returns the first clause that makes the order depend on something. */
@@ -85,12 +101,12 @@ export function findCondition(clauses: Clause[]): Span | undefined {
 
 /** Returns a word between two parts of an order that takes the first back or offers a choice. */
 export function findCorrection(tokens: Token[]): Span | undefined {
-  const orderTokens = tokens.filter((token) => isDish(token) || isQuantity(token));
+  const orderTokens = tokens.filter(isOrderToken);
   const [start, end] = [orderTokens[0]?.start ?? 0, orderTokens.at(-1)?.start ?? 0];
   return tokens.find((token) => token.start > start && token.start < end && SELF_CORRECTION.test(token.text));
 }
 
-/** Returns the words that order by pointing at another order: "지난번이랑 똑같이". */
-export function findReference(text: string): Span | undefined {
-  return findPattern(REFERENCE, text);
+/** Returns the words that order by pointing at another order, or that sound like the shop's reply to one. */
+export function findIndirectWording(text: string, hasDishes: boolean): Span | undefined {
+  return findPattern(REFERENCE, text) ?? (hasDishes ? findPattern(POSSIBLE_NOTICE, text) : undefined);
 }

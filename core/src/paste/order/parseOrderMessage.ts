@@ -4,9 +4,9 @@ import { bindQuantities, type Binding } from './bindQuantities';
 import { buildLines } from './buildLines';
 import { isQuestion, splitClauses } from './clauses';
 import { extractDetails } from './extractDetails';
-import { findFulfilments } from './fulfilment';
+import { findFulfilments, findRejectedFulfilment } from './fulfilment';
 import { buildMenuIndex, type MenuIndex } from './menuIndex';
-import { findChange, findCondition, findCorrection, findReference, isShopNotice } from './messageIntent';
+import { findChange, findCondition, findCorrection, findIndirectWording, isShopNotice } from './messageIntent';
 import { refineDishes } from './refineDishes';
 import { tokenizeMessage } from './tokenizeMessage';
 import { createIssue } from './tokens';
@@ -24,13 +24,13 @@ function interpretMessage({ text, tokens, clauses, binding }: Message, index: Me
   const { lines, issues } = buildLines(binding, index);
   const hasDishes = lines.length > 0 || issues.length > 0;
   const condition = hasDishes ? findCondition(clauses) : undefined;
-  const change = findChange(text, tokens);
+  const change = findChange(text, tokens) ?? (hasDishes ? undefined : findRejectedFulfilment(text));
   // "없으면 취소해 주세요" is part of the condition and changes no earlier order.
   if (change && !(condition && change.start >= condition.start)) {
     return { kind: 'change', lines: [], issues: [createIssue('change', change)] };
   }
 
-  const unclearSpan = findCorrection(tokens) ?? findReference(text);
+  const unclearSpan = findCorrection(tokens) ?? findIndirectWording(text, hasDishes);
   if (condition) issues.push(createIssue('conditional', condition));
   if (unclearSpan) issues.push(createIssue('unclearIntent', unclearSpan));
   return { kind: lines.length > 0 || issues.length > 0 ? 'order' : 'other', lines, issues };

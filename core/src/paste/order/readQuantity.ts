@@ -8,16 +8,17 @@ const KOREAN_ONES = splitWords('하나|한나|한|항|일 둘|두|이 셋|세|�
 const KOREAN_TENS = splitWords('열 스물|스무 서른 마흔 쉰');
 const ENGLISH_NUMBERS = splitWords('one two three four five six seven eight nine ten eleven twelve');
 
-const KOREAN_NUMBER = new RegExp(`(${KOREAN_TENS.join('|')})?(${KOREAN_ONES.join('|')})?`, 'y');
+/** 일곱 is tried first because 일 is also a numeral. */
+const KOREAN_NUMBER = new RegExp(`(${KOREAN_TENS.join('|')})?(일곱|${KOREAN_ONES.join('|')})?`, 'y');
 const ENGLISH_NUMBER = new RegExp(`(?:${ENGLISH_NUMBERS.join('|')})\\b`, 'y');
 /** Korean numerals that are a quantity without a unit. */
 const STANDALONE_NUMERAL = /(?:하나|한나|둘|셋|넷|섯|곱|덟|홉|열|스물)$/;
-/** Sino-Korean numerals count only servings: "이인분", but not "이 통". */
+/** Sino-Korean numerals count only with these units: "이인분" and "일개", but not "이 통". */
 const SINO_KOREAN_NUMERAL = /^[일이삼사오]$/;
 
 const UNITS = '개|팩|펙|인분|세트|셋트|봉지|봉다리|그릇|박스|상자|접시|마리|포기|묶음|덩이|덩어리|조각|토막';
 /** Units that are also the first syllable of common words. */
-const SHORT_UNITS = '[통봉병줄판장모단곽캔컵갸게걔계갱]|셋|ㄱㅐ';
+const SHORT_UNITS = '[통봉병줄판장모단알곽캔컵갸게걔계갱]|셋|ㄱㅐ';
 const ENGLISH_UNITS =
   '(?:ea|pcs?|pk|p|x|(?:pack|order|portion|serving|bowl|tub|jar|container|set)s?|box(?:es)?)(?![a-z])';
 const UNIT = new RegExp(` ?(${UNITS}|${ENGLISH_UNITS}|(?:${SHORT_UNITS})${NOUN_END})|([통봉병줄판])`, 'y');
@@ -25,8 +26,9 @@ const UNIT = new RegExp(` ?(${UNITS}|${ENGLISH_UNITS}|(?:${SHORT_UNITS})${NOUN_E
 const UNCLEAR_NUMBER = /\d{1,3} ?[~-] ?\d{1,2}(?![\d번시])|\d[.,/]\d(?= ?[개팩통봉인])/y;
 const UNCLEAR_NUMERAL = /한 ?두|두 ?세|두어|두서너|서너|너댓|네다섯|대여섯|몇|여러|반/y;
 const UNCLEAR_WORD = new RegExp(`(?:절반|반반|반|한 ?근|\\d근)${NOUN_END}|(?:half|few|couple|several|dozen)\\b`, 'y');
-const PREFIX = /(?:(각각?|each)|(총|합계|모두 합쳐|total)|[x×*]) ?/y;
+const PREFIX = /(?:(각각?|each)|(총|합계|합쳐서?|합해서|[이요]렇게|total)|[x×*]) ?/y;
 const EACH_SUFFIX = / ?(?:씩|식(?![가-힣])|식(?=요|주)|each\b|of each\b)/y;
+const LOWER_BOUND_SUFFIX = / ?(?:넘게|이상(?!입|이[에요])|내외|안팎)/y;
 const WORD_END = new RegExp(NOUN_END, 'y');
 
 /** A larger number without a unit is more likely a room number or a weight. */
@@ -70,7 +72,7 @@ function readKoreanCount(text: string, start: number, isItemStart: IsItemStart):
   const [numeral, tens, ones] = matchAt(KOREAN_NUMBER, text, start) ?? [];
   if (!numeral) return null;
   const { unit, end } = readUnit(text, start + numeral.length, isItemStart);
-  if (SINO_KOREAN_NUMERAL.test(numeral) && unit !== '인분') return null;
+  if (SINO_KOREAN_NUMERAL.test(numeral) && unit !== '인분' && unit !== '개') return null;
   if (!unit && !(STANDALONE_NUMERAL.test(numeral) && (matchAt(WORD_END, text, end) || isItemStart(end)))) return null;
   return { qty: 10 * getNumeralValue(KOREAN_TENS, tens) + getNumeralValue(KOREAN_ONES, ones), unit, end };
 }
@@ -94,7 +96,8 @@ export function readQuantity(text: string, start: number, isItemStart: IsItemSta
 
   const eachSuffixEnd = findMatchEnd(EACH_SUFFIX, text, count.end);
   const end = eachSuffixEnd ?? count.end;
-  const itemScope = eachPrefix || eachSuffixEnd !== null ? 'each' : 'single';
-  const scope = totalPrefix ? 'total' : itemScope;
-  return { type: 'quantity', qty: count.qty, unit: count.unit, scope, text: text.slice(start, end), start, end };
+  const undistributedScope = totalPrefix ? 'total' : 'single';
+  const scope = eachPrefix || eachSuffixEnd !== null ? 'each' : undistributedScope;
+  const qty = matchAt(LOWER_BOUND_SUFFIX, text, end) ? null : count.qty;
+  return { type: 'quantity', qty, unit: count.unit, scope, text: text.slice(start, end), start, end };
 }

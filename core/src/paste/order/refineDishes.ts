@@ -1,8 +1,10 @@
 import { LIMITS } from '../../validation/limits';
+import { isSyllable } from '../text/hangul';
 import { isDishType, isFoodName, findDishType } from '../vocabulary/food';
 import { CLAUSE_ENDING, CONJUNCTION, isFillerWord, isNonDishNoun, NON_NOUN_ENDING } from '../vocabulary/grammar';
-import { FULFILMENT_WORDS, HANDOVER, MEMO, REQUEST, VAGUE_AMOUNT } from '../vocabulary/intent';
-import { isDish, isQuantity, listNextTokens } from './tokens';
+import { HANDOVER, MEMO, REQUEST, VAGUE_AMOUNT } from '../vocabulary/intent';
+import { findFulfilments } from './fulfilment';
+import { isDish, isQuantity, joinTokens, listNextTokens } from './tokens';
 import type { DishToken, Token } from './types';
 
 function createUnknownDish(first: Token, last: Token = first): DishToken {
@@ -13,8 +15,8 @@ function createUnknownDish(first: Token, last: Token = first): DishToken {
 /** Returns true for a word that no vocabulary table explains, so it may name a dish. */
 function isUnexplainedWord(token: Token | undefined): boolean {
   if (token?.type !== 'word' || isFillerWord(token.text) || isNonDishNoun(token.text)) return false;
-  const patterns = [CLAUSE_ENDING, REQUEST, HANDOVER, MEMO, VAGUE_AMOUNT, ...Object.values(FULFILMENT_WORDS)];
-  return patterns.every((pattern) => token.text.search(pattern) === -1);
+  const patterns = [CLAUSE_ENDING, REQUEST, HANDOVER, MEMO, VAGUE_AMOUNT];
+  return !patterns.some((pattern) => pattern.test(token.text)) && findFulfilments(token.text).length === 0;
 }
 
 /** Returns the one dish that two neighbours name together, or null when they are separate dishes. */
@@ -28,12 +30,25 @@ function mergeDishPair(first: DishToken, second: DishToken): DishToken | null {
   if (items.length > 0) return { ...createUnknownDish(first, second), match: 'exact', items, relatedItems: items };
   if (numberCount === 1) return { ...createUnknownDish(first, second), items: [...first.items, ...second.items] };
 
-  const isFirstIngredient = first.match === 'unknown' && findDishType(first.text) === null;
+  const hasUnknownPart = first.match === 'unknown' || (first.match === 'partial' && second.match === 'unknown');
+  const isFirstIngredient = hasUnknownPart && findDishType(first.text) === null;
   const isSecondDishType = second.match !== 'exact' && isDishType(second.text);
   return isFirstIngredient || isSecondDishType || first.end === second.start ? createUnknownDish(first, second) : null;
 }
 
+/** Applies a word that chooses among the items of an ambiguous dish: "진미채 간장맛으로", "아기 미역국". */
+function narrowDish(dish: Token, modifier: Token): DishToken | null {
+  if (!isDish(dish) || modifier.type !== 'word' || dish.relatedItems.length < 2) return null;
+  const stem = modifier.text.replace(/(?:맛|용)?(?:으로|로|이요|요)?$/, '');
+  const items = stem.length > 1 ? dish.relatedItems.filter((item) => item.fullName.includes(stem)) : [];
+  if (items.length === 0 || !isSyllable(stem.charAt(0))) return null;
+  const [start, end] = [Math.min(dish.start, modifier.start), Math.max(dish.end, modifier.end)];
+  return { ...dish, items, relatedItems: items, start, end };
+}
+
 function mergeNeighbours(previous: Token, token: Token): Token | null {
+  const narrowedDish = narrowDish(previous, token) ?? narrowDish(token, previous);
+  if (narrowedDish) return narrowedDish;
   if (!isDish(token)) return null;
   if (isDish(previous))
     return previous.end - previous.start > LIMITS.nameLength ? null : mergeDishPair(previous, token);
@@ -58,8 +73,14 @@ function isAccidentalMatch(tokens: Token[], position: number): boolean {
   const token = tokens[position];
   if (!isDish(token) || token.match !== 'partial' || isFoodName(token.text) || isQuantity(tokens[position - 1]))
     return false;
-  const [next] = listNextTokens(tokens, position);
-  return next?.type === 'word' && !REQUEST.test(next.text);
+  const nextTokens = listNextTokens(tokens, position);
+  const [next] = nextTokens;
+  if (token.text === 'a' && isDish(next)) return true;
+  return (
+    next?.type === 'word' &&
+    !REQUEST.test(joinTokens(nextTokens.slice(0, 2))) &&
+    findFulfilments(next.text).length === 0
+  );
 }
 
 /** Returns true when the word at `position` stands where only a dish can: before a quantity or in a list of dishes. */

@@ -24,7 +24,9 @@ export function findCorrectedKeys(index: MenuIndex, key: string): string[] {
   for (const spelling of spellings) {
     if (Math.abs(spelling.jamo.length - jamo.length) > maxTypoCount) continue;
     const typoCount = distance(jamo, spelling.jamo);
-    if (typoCount > maxTypoCount) continue;
+    // Two extra or missing jamo are a whole syllable, which makes another word.
+    const changesSyllableCount = typoCount > 1 && jamo !== key && spelling.key.length !== key.length;
+    if (typoCount > maxTypoCount || changesSyllableCount) continue;
     if (typoCount < maxTypoCount) correctedKeys.clear();
     maxTypoCount = typoCount;
     correctedKeys.add(spelling.key);

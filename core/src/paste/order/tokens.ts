@@ -18,6 +18,10 @@ export function isQuantity(token: Token | undefined): token is QuantityToken {
   return token?.type === 'quantity';
 }
 
+export function isOrderToken(token: Token): boolean {
+  return isDish(token) || isQuantity(token);
+}
+
 export function isFiller(token: Token): boolean {
   return token.type === 'particle' || (token.type === 'word' && isFillerWord(token.text));
 }

@@ -36,6 +36,8 @@ export type ParsedOrder = OrderDetails & {
 
 export type IndexedItem = {
   id: string;
+  /** The name without spaces and symbols. */
+  fullName: string;
   /** The name without spaces, sizes and bracketed text. */
   baseName: string;
   /** Keys of the sizes and options in the name, such as "large", "1000g" or "매운맛". */

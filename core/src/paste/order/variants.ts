@@ -5,7 +5,7 @@ import type { VariantToken } from './types';
 const NUMERAL_START = '(?=하나|한|두|둘|세|셋|네|넷|다섯)';
 
 function createOptionPattern(koreanWords: string, englishWords: string): RegExp {
-  const koreanOption = `(?:${koreanWords})(?: ?(?:사이즈|짜리|[자짜거것걸맛]))?(?:${NOUN_END}|${NUMERAL_START})`;
+  const koreanOption = `(?:${koreanWords})(?: ?(?:사이즈|짜리|[자짜거것걸맛통팩]))?(?:${NOUN_END}|${NUMERAL_START})`;
   return new RegExp(`${koreanOption}|(?:${englishWords})(?![a-z'])`, 'y');
 }
 
@@ -16,7 +16,7 @@ const OPTIONS: [string, RegExp][] = [
   ['small', createOptionPattern('소|작은|스몰', 'small|小')],
   ['regular', createOptionPattern('보통|일반|기본', 'regular')],
   ['mild', createOptionPattern('순한|안 ?매운', 'mild')],
-  ['spicy', createOptionPattern('매운', 'hot')],
+  ['spicy', createOptionPattern('매운|매콤한?|얼큰한?', 'hot')],
 ];
 
 const MEASURE =

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../validation/limits';
 import { normalizeSingleLine, normalizeText } from '../../validation/normalizeText';
-import { GROUP_HEADING, NON_ITEM_NAME, SENTENCE, SIZE_ONLY } from '../vocabulary/post';
-import { hasFoodWord, listItemNames, replaceSize } from './itemNames';
+import { CATEGORY_LABEL, GROUP_HEADING, SENTENCE, SIZE_ONLY } from '../vocabulary/post';
+import { endsWithFoodWord, hasFoodWord, isNonItemLabel, listItemNames, replaceSize } from './itemNames';
 import { hasLineMarker, isOwnPost, parseOwnItemLine, type ParsedMenuItem } from './postFormat';
 import { readPostLine, type PostLine, type PricedLabel } from './readPostLine';
 
@@ -10,7 +10,7 @@ type PostState = {
   /** Names whose price may follow on a later line. */
   unpriced: { names: string[]; closingQty: number | null } | null;
   /** The price of a heading such as "4,000원 반찬", which covers the dishes below it. */
-  group: { price: number; hasItems: boolean } | null;
+  group: { price: number; hasItems: boolean; isAfterBlankLine: boolean } | null;
 };
 
 function addItems(state: PostState, names: string[], price: number, closingQty: number | null): void {
@@ -21,15 +21,17 @@ function applyUnpricedLine(state: PostState, { trailingLabel: label, closingQty 
   if (label === '') {
     const limitedEntry = state.unpriced ?? state.items.at(-1);
     if (closingQty !== null && limitedEntry) limitedEntry.closingQty = closingQty;
-    else if (state.group?.hasItems) state.group = null;
+    else if (state.group?.hasItems) state.group.isAfterBlankLine = true;
     return;
   }
+  // A blank line ends a group unless a dish follows, as in a double-spaced post.
+  if (state.group?.isAfterBlankLine && (!endsWithFoodWord(label) || GROUP_HEADING.test(label))) state.group = null;
   if (SENTENCE.test(label) || GROUP_HEADING.test(label) || label.startsWith('(')) return;
   const names = listItemNames(label);
   if (state.group) {
     addItems(state, names, state.group.price, closingQty);
     state.group.hasItems = true;
-  } else if (!state.unpriced?.names.some(hasFoodWord) || hasFoodWord(label.split(' ').at(-1) ?? '')) {
+  } else if (!state.unpriced?.names.some(hasFoodWord) || endsWithFoodWord(label)) {
     // A line between a dish and its price that does not end in a dish name is a description.
     state.unpriced = { names, closingQty };
   }
@@ -46,14 +48,16 @@ function applyUnnamedPrice(state: PostState, { label, price, closingQty }: Price
   } else if (unpriced && (!isHeading || unpriced.names.filter(hasFoodWord).length > 1)) {
     addItems(state, unpriced.names, price, closingQty ?? unpriced.closingQty);
   } else {
-    state.group = { price, hasItems: false };
+    state.group = { price, hasItems: false, isAfterBlankLine: false };
   }
 }
 
-/** "김치 9,000원" is a heading only above a line without a price. */
+/** "김치 9,000원" and "이유식 4,800원" are headings only above a dish without a price. */
 function isPriceHeading(label: string, nextLine: PostLine | undefined): boolean {
-  if (!GROUP_HEADING.test(label)) return false;
-  return !hasFoodWord(label) || (nextLine?.pricedLabels.length === 0 && hasFoodWord(nextLine.trailingLabel));
+  const nextLabel = nextLine?.pricedLabels.length === 0 ? nextLine.trailingLabel : '';
+  const isAboveDish = endsWithFoodWord(nextLabel) && !SENTENCE.test(nextLabel);
+  if (GROUP_HEADING.test(label)) return !hasFoodWord(label) || isAboveDish;
+  return CATEGORY_LABEL.test(label) && isAboveDish;
 }
 
 function applyPricedLine(
@@ -65,7 +69,7 @@ function applyPricedLine(
   for (const pricedLabel of pricedLabels) {
     const { label, price, closingQty } = pricedLabel;
     // In "배달비 중동 2,000원 상동 3,000원" the second amount is a fee too.
-    isFeeLine ||= NON_ITEM_NAME.test(label);
+    isFeeLine ||= isNonItemLabel(label);
     if (isFeeLine && !hasFoodWord(label)) continue;
     const sizedName = state.unpriced?.names[0] ?? state.items.at(-1)?.name;
     if (SIZE_ONLY.test(label) && sizedName && !GROUP_HEADING.test(label)) {

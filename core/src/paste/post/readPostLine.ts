@@ -1,4 +1,11 @@
-import { LIST_NUMBER, NON_PRICE_NUMBER, NON_PRICE_SUFFIX, STOCK_LIMIT, TRAILING_COUNT } from '../vocabulary/post';
+import {
+  LIST_NUMBER,
+  NON_PRICE_NUMBER,
+  NON_PRICE_SUFFIX,
+  SIZE_LIST,
+  STOCK_LIMIT,
+  TRAILING_COUNT,
+} from '../vocabulary/post';
 import { findPrices } from './findPrices';
 import { cleanLabel } from './itemNames';
 
@@ -13,6 +20,7 @@ export type PostLine = {
   closingQty: number | null;
 };
 
+type LabelWithAmounts = Omit<PricedLabel, 'price'> & { amounts: number[] };
 type StockLimit = { start: number; qty: number };
 
 const NUMBER_SYMBOL = /[①-⑳❶-❿➀-➓]|\d\uFE0F?\u20E3/g;
@@ -35,12 +43,25 @@ function findStockLimits(line: string): StockLimit[] {
   }));
 }
 
+/** Several amounts after one name are the prices of its listed sizes, or else a price and its lower sale price. */
+function resolveAmounts({ label, amounts, closingQty }: LabelWithAmounts): PricedLabel[] {
+  const sizes = SIZE_LIST.exec(label)?.[1]?.split(/[/,] ?/) ?? [];
+  if (sizes.length === amounts.length) {
+    return amounts.map((price, sizeIndex) => ({
+      label: label.replace(SIZE_LIST, `(${sizes[sizeIndex]})`),
+      price,
+      closingQty,
+    }));
+  }
+  return [{ label, price: amounts.reduce((lowest, amount) => Math.min(lowest, amount)), closingQty }];
+}
+
 /** Splits a line at its prices. A stock limit belongs to the nearest name before it. */
 export function readPostLine(originalLine: string): PostLine {
   const normalizedLine = normalizeLine(originalLine);
   const pendingLimits = findStockLimits(normalizedLine).reverse();
   const line = normalizedLine.replace(STOCK_LIMIT, (limit) => ' '.repeat(limit.length));
-  const pricedLabels: PricedLabel[] = [];
+  const pricedLabels: LabelWithAmounts[] = [];
   const assignLimits = (end: number): void => {
     const previous = pricedLabels.at(-1);
     while (previous && (pendingLimits.at(-1)?.start ?? end) < end)
@@ -55,9 +76,8 @@ export function readPostLine(originalLine: string): PostLine {
     assignLimits(labelStart + text.search(/[가-힣a-z]|$/i));
     labelStart = end;
     if (NON_PRICE_SUFFIX.test(line.slice(end, end + ' minimum '.length))) continue;
-    // Of two prices for one name, as in "7,000 → 5,000", the lower is the sale price.
-    if (previous && label === '') previous.price = Math.min(previous.price, amount);
-    else pricedLabels.push({ label, price: amount, closingQty: null });
+    if (previous && label === '') previous.amounts.push(amount);
+    else pricedLabels.push({ label, amounts: [amount], closingQty: null });
   }
   assignLimits(line.length);
 
@@ -66,5 +86,9 @@ export function readPostLine(originalLine: string): PostLine {
   const trailingCount = Number(TRAILING_COUNT.exec(trailingText)?.[1] ?? 0);
   // "7,000원 / 1팩" gives the unit of the price, not a stock of one.
   if (last && trailingCount > 1) last.closingQty ??= trailingCount;
-  return { pricedLabels, trailingLabel: cleanLabel(trailingText), closingQty: pendingLimits[0]?.qty ?? null };
+  return {
+    pricedLabels: pricedLabels.flatMap(resolveAmounts),
+    trailingLabel: cleanLabel(trailingText),
+    closingQty: pendingLimits[0]?.qty ?? null,
+  };
 }

@@ -5,7 +5,7 @@ const DISH_TYPES = new Set(
   splitWords(`
     볶음 조림 무침 찌개 찌게 김치 나물 구이 튀김 말이 절임 장아찌 짱아찌 젓갈 생채 냉채 겉절이 전골 볶이 부침 부침개 강정
     자반 부각 샐러드 도시락 덮밥 김밥 국수 냉면 만두 까스 가스 갈비 불고기 잡채 게장 소박이 두루치기 주물럭 스테이크 세트
-    정식 백반 수육 산적 완자 피클 스프 수프 카레 쌈 국 탕 전 죽 찜 밥 젓 묵 떡
+    볶음밥 정식 백반 수육 산적 완자 피클 스프 수프 카레 쌈 국 탕 전 죽 찜 밥 젓 묵 떡
     soup stew salad rice kimchi pancake noodles dumplings roll bowl box lunchbox curry cake`),
 );
 
@@ -18,6 +18,7 @@ const INGREDIENTS = splitWords(`
   우엉 도라지 더덕 고사리 시금치 콩나물 숙주 미나리 깻잎 고추 꽈리 꽈리고추 버섯 느타리 표고 새송이 팽이 시래기 우거지 냉이
   달래 쑥 아욱 근대 곤드레 취 유채 상추 브로콜리 토란 도토리 청포 콩 팥 녹두 땅콩 호두 견과 아몬드 들깨 옥수수 매실 야채 채소
   과일 치즈 된장 간장 고추장 양념 묵은지 비지 현미 잡곡 오곡 모둠 모듬 물 백 동 알 채 장 소
+  마라 로제 크림 마요 버터 토마토 숯불 직화 바싹 궁중 우렁 다슬기 날치알 우삼겹 등갈비 고구마순 고구마줄기 노각 머위 두릅
   beef pork chicken fish tofu egg radish cucumber cabbage spinach potato squid anchovy seafood shrimp tuna`);
 
 /** Dishes whose names do not end in a dish type. */
@@ -32,14 +33,42 @@ const MAX_FOOD_WORD_LENGTH = 10;
 /** Everyday words that end like a dish. */
 const NON_DISH_ENDING =
   /(?:오|이|예|완|안|운|충|직|사|대|그|기|저|근|시|분|일|녁|심|마|금|좀|착|발|감)전$|(?:한|미|중|외|결|약|전|천|체)국$|(?:집|저녁|점심|아침)밥$|설탕$|^[전장소동채알백물갓]$/;
+const PERSONAL_NAME = /^[김이박최정강조윤장임한오서신권황안송류홍].국$/;
 
 /** Each group lists interchangeable parts of a dish name. */
 export const SYNONYM_GROUPS = splitWords(`
   계란/달걀 소고기/쇠고기 돼지고기/돼지/돈육 어묵/오뎅 뭇국/무국 북엇국/북어국 순댓국/순대국 만둣국/만두국 배춧국/배추국
   김칫국/김치국 시래깃국/시래기국/시락국 닭볶음탕/닭도리탕 진미채/오징어채/일미 부추/정구지 겉절이/겉저리 카레/커리
-  샐러드/사라다 소시지/소세지 콩자반/콩장/콩조림 무생채/무우생채/무채 총각김치/알타리김치/알타리 모둠/모듬 아귀/아구
+  샐러드/사라다 소시지/소세지 콩자반/콩장/콩조림 무생채/무우생채/무채 총각김치/총각무김치/알타리김치/알타리 모둠/모듬 아귀/아구
   깍두기/깍뚝이/깍대기 세트/셋트 수프/스프 조림/졸임 볶음/보끔 떡볶이/떡보끼 코다리/코달이 장아찌/장아치 소불고기/소고기불고기
-  시금치나물/시금치무침 숙주나물/숙주무침 kimbap/gimbap`).map((group) => group.split('/'));
+  시금치나물/시금치무침 숙주나물/숙주무침 나물무침/나물볶음/나물 젓갈/젓 창난/창란 la/엘에이 알장조림/알조림
+  계란장조림/계란조림 감자채/감자 황태채/황태/북어채 무말랭이무침/무말랭이 고들빼기김치/고들빼기 미역줄기볶음/미역줄기/미역줄거리
+  진미채볶음/진미채무침/진미채 오이소박이/오이김치 함박스테이크/함박 녹두빈대떡/녹두전/빈대떡 
+  삼색/3색 오색/5색 동태전/명태전 고구마줄기/고구마순 공깃밥/공기밥 탕수육/탕수 청국장찌개/청국장 kimbap/gimbap`).map(
+  (group) => group.split('/'),
+);
+
+/** Parts of a name that customers leave out. */
+export const MINOR_INGREDIENT =
+  /^(?:무|야채|채소|양념|간장|고추장|된장|소금|감자|양파|버섯|견과|아몬드|호두|마늘|들깨|초|살)$/;
+
+/** Returns true when `part` is a dish of its own and the item is another dish: 김치 in 김치찌개, 떡국 in 떡국떡. */
+export function isDifferentDish(part: string, itemName: string): boolean {
+  const partStart = itemName.lastIndexOf(part);
+  if (partStart === -1 || !/^김치$|.[국탕전죽찜밥젓]$/.test(part)) return false;
+  return !/^(?:갈|도시락|세트|정식|덮밥|백반)?$/.test(itemName.slice(partStart + part.length));
+}
+
+/** An item named only "멸치" or "순두부" is also ordered as 멸치볶음 or 순두부찌개. */
+export function listImpliedNames(name: string): string[] {
+  return INGREDIENTS.includes(name)
+    ? splitWords('볶음 무침 나물 조림 구이 찌개').map((dishType) => name + dishType)
+    : [];
+}
+
+export function isFoodWord(word: string): boolean {
+  return FOOD_WORDS.has(word);
+}
 
 export function isDishType(word: string): boolean {
   return DISH_TYPES.has(word);
@@ -64,5 +93,6 @@ export function isKnownFood(word: string): boolean {
 
 export function isFoodName(word: string): boolean {
   if (/^[a-z]/.test(word)) return FOOD_WORDS.has(word);
-  return !NON_DISH_ENDING.test(word) && (findDishType(word) !== null || isKnownFood(word));
+  if (NON_DISH_ENDING.test(word)) return false;
+  return isKnownFood(word) || (findDishType(word) !== null && !PERSONAL_NAME.test(word));
 }

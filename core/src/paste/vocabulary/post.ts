@@ -19,14 +19,14 @@ const COUNT_UNIT =
 /** Each alternative captures the closing quantity. */
 export const STOCK_LIMIT = new RegExp(
   [
-    `(?:한정 ?수량|한정|선착순|남은 ?수량|잔여|재고|마감 ?수량|수량|limit(?:ed)?(?: to)?|only|max|qty)[ :]{0,3}(\\d{1,3})(?![\\d,.]\\d|\\d|[천만]) ?${COUNT_UNIT}?(?: ?(?:한정|만|left|available))?`,
+    `(?:한정 ?수량|한정|선착순|딱|남은 ?수량|잔여|재고|마감 ?수량|수량|limit(?:ed)?(?: to)?|only|max|qty)[ :]{0,3}(\\d{1,3})(?![\\d,.]\\d|\\d|[천만]) ?${COUNT_UNIT}?(?: ?(?:한정|만|left|available))?`,
     `(?:딱 ?|단 |오늘 |하루 |총 )?(\\d{1,4}) ?(?:${COUNT_UNIT} ?(?:만(?![가-힣])|선착순|마감|준비)|${COUNT_UNIT} ?(?:한정|남음|남았어요|only|left|available))(?: ?(?:판매|수량))?`,
     `(?:^|[ (])(\\d{1,3}) ?(?:한정|only|left|available)`,
   ].join('|'),
   'gi',
 );
 /** After a price, a bare count is the closing quantity: "잡채 7,000원 (20팩)". */
-export const TRAILING_COUNT = /^[ ([/,:-]{0,4}(\d{1,3}) ?(?:개|팩|통|봉|병|세트|그릇)[)\] ]{0,2}$/;
+export const TRAILING_COUNT = /^[ ([/,:|-]{0,4}(\d{1,3})(?: ?(?:개|팩|통|봉|병|세트|그릇)[)\] ]{0,2}|[)\]])$/;
 
 export const LIST_NUMBER =
   /^[^가-힣a-z\d]{0,6}(?:\d{1,3} ?(?:번[.)]?|[)\]]|[.:-](?!\d)|\.(?=\d[가-힣]{2}))|\d{1,2} (?=[가-힣]{2}))/i;
@@ -45,7 +45,7 @@ export const NON_ITEM_NAME = joinPatterns(
 );
 /** Text after an amount that makes it a threshold or a discount. */
 export const NON_PRICE_SUFFIX =
-  /^ ?(?:이상|미만|이하|부터|넘|초과|(?:할인|추가|적립|쿠폰|상품권)(?![가)])|씩 ?할인|off\b|or more|minimum)/i;
+  /^ ?(?:이상|미만|이하|부터|넘|초과|(?:할인|추가|적립|쿠폰|상품권)(?!가| ?\d)|씩 ?할인|off\b|or more|minimum)/i;
 
 /** A heading over dishes, not a dish. */
 export const GROUP_HEADING =
@@ -54,4 +54,12 @@ export const GROUP_HEADING =
 export const SIZE_ONLY =
   /^\(?(?:특?[대중소]자?|특|[大中小SML]|small|medium|large|regular|보통|곱빼기|순한맛|매운맛|반 ?(?:마리|포기|판)|한 ?(?:마리|포기|판)|[\d.]{1,5} ?(?:kg|g|ml|l|키로|인분?|개입?|마리|팩|장|줄|구))\)?$/i;
 
-export const SENTENCE = /(?:[요죠]|니[다당])(?![가-힣])|\b(?:we|is|are|you|thanks?|hello|please)\b/i;
+export const SENTENCE = /(?:(?<!마)요|죠|니[다당])(?![가-힣])|\b(?:we|is|are|you|thanks?|hello|please)\b/i;
+
+/** A heading in the shop's own words: "전류", "유아반찬 (200g)". */
+export const CATEGORY_LABEL = /(?:류|반찬|메뉴|코너|요리|이유식|유아식)(?: ?\([^()]*\))?$/;
+/** A district with a delivery fee, or a mix-and-match offer such as "반찬 3팩". */
+export const FEE_OR_OFFER_LABEL =
+  /^[가-힣]{1,4}\d?(?<!우|봄|[규텐츠케])[동읍]$|(?:^| )(?:반찬|나물|아무거나|골라 ?담기) ?\d[팩개]$/;
+/** Several sizes before as many prices: "잡채 (대/소) 9,000/5,000". */
+export const SIZE_LIST = /\(([대중소](?:[/,] ?[대중소]){1,2})\)$/;
