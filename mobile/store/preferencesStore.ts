@@ -6,7 +6,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 type PreferencesState = {
   /** Null follows the device's language. */
   localeOverride: Locale | null;
+  isOrderSoundEnabled: boolean;
   setLocaleOverride: (localeOverride: Locale | null) => void;
+  setIsOrderSoundEnabled: (isOrderSoundEnabled: boolean) => void;
 };
 
 /** Settings of this device. They outlive a session. `useIsAppReady` loads them. */
@@ -14,7 +16,9 @@ export const usePreferencesStore = create<PreferencesState>()(
   persist(
     (set) => ({
       localeOverride: null,
+      isOrderSoundEnabled: true,
       setLocaleOverride: (localeOverride) => set({ localeOverride }),
+      setIsOrderSoundEnabled: (isOrderSoundEnabled) => set({ isOrderSoundEnabled }),
     }),
     { name: 'preferences', version: 1, storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),
