@@ -33,6 +33,7 @@ export * from './order/orderEffects';
 export * from './order/orderFields';
 export * from './order/payment';
 export * from './order/pricing';
+export * from './order/printed';
 export * from './order/requests';
 export * from './order/schemas';
 export * from './order/status';

@@ -110,6 +110,7 @@ export function buildRouteExamples(date, ids) {
     'PATCH /orders/:id': { parameter: orderId, body: orderFields },
     'PATCH /orders/:id/status': { parameter: orderId, body: { status: 'confirmed', at: timestamp } },
     'POST /orders/:id/payments': { parameter: orderId, body: { amount: 1000, method: 'cash', paidAt: timestamp } },
+    'PUT /orders/:id/printed': { parameter: orderId, body: { printedHash: '0123abcd' } },
     'DELETE /orders/:id/stock-conflict': { parameter: orderId },
 
     'GET /customer-changes': { query: { limit: 500, cursor: '0.00000000-0000-0000-0000-000000000000' } },

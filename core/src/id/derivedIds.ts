@@ -19,3 +19,8 @@ export function deriveCopiedItemId(targetMenuDayId: string, sourceItemId: string
 export function deriveMessageKey(menuId: string, fingerprint: string, occurrenceIndex: number): string {
   return deriveId(menuId, 'message', String(occurrenceIndex), fingerprint);
 }
+
+/** Returns 32 bits as hexadecimal: enough to detect a change of `text`, and too few to hold its content. */
+export function deriveShortHash(text: string): string {
+  return deriveId(text).slice(0, 8);
+}

@@ -65,6 +65,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     rawMessage: request.rawMessage ?? null,
     hasStockConflict: false,
     hasCustomerMismatch: false,
+    printedHash: null,
     createdBy: authorship.by,
     createdAt: authorship.at,
     updatedAt: authorship.at,

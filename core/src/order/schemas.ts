@@ -72,6 +72,7 @@ export const orderSchema = z.object({
   rawMessage: z.string().nullable(),
   hasStockConflict: z.boolean(),
   hasCustomerMismatch: z.boolean(),
+  printedHash: z.string().nullable().describe('Hash of the content of the last printed slip'),
   createdBy: z.string(),
   createdAt: z.string(),
   updatedAt: z.string(),

@@ -30,6 +30,8 @@ function updateOrder(order: Order, mutation: ExistingOrderMutation, menu: Menu |
       return applyPayment(order, { ...mutation.body, createdBy: mutation.userId });
     case 'resolveStockConflict':
       return { ...order, hasStockConflict: false };
+    case 'markPrinted':
+      return { ...order, printedHash: mutation.body.printedHash };
   }
 }
 

@@ -2,6 +2,7 @@ import type { CreateCustomerRequest, PrepaidEntryRequest, UpdateCustomerRequest 
 import type { CreateSaleRequest, SaveMenuDayRequest, UpdateSaleRequest, WithItemIds } from '../menu/requests';
 import type { MenuDay } from '../menu/schemas';
 import type { OrderCustomer } from '../order/buildOrder';
+import type { MarkPrintedRequest } from '../order/printed';
 import type { CreateOrderRequest, OrderStatusRequest, PaymentRequest, UpdateOrderRequest } from '../order/requests';
 import type { Order } from '../order/schemas';
 
@@ -32,6 +33,7 @@ type MutationFields = {
   changeOrderStatus: { order: OrderReference; body: OrderStatusRequest; balanceChanges: BalanceChange[] };
   recordPayment: { order: OrderReference; body: Required<PaymentRequest> };
   resolveStockConflict: { order: OrderReference; body?: undefined };
+  markPrinted: { order: OrderReference; body: MarkPrintedRequest };
   createCustomer: { body: CreateCustomerRequest & { id: string } };
   updateCustomer: { customerId: string; body: UpdateCustomerRequest };
   addPrepaidEntry: { customerId: string; body: PrepaidEntryRequest & { id: string } };

@@ -24,6 +24,8 @@ export function listMutationChanges(mutation: MutationInput): ChangeEvent[] {
     case 'recordPayment':
     case 'resolveStockConflict':
       return listOrderChanges(mutation.order.businessDate);
+    case 'markPrinted':
+      return [{ topic: 'orders', date: mutation.order.businessDate }];
     case 'createCustomer':
     case 'updateCustomer':
     case 'addPrepaidEntry':

@@ -12,6 +12,7 @@ import {
   soldOutRequestSchema,
   updateSaleRequestSchema,
 } from '../menu/requests';
+import { markPrintedRequestSchema } from '../order/printed';
 import {
   createOrderRequestSchema,
   orderStatusRequestSchema,
@@ -51,6 +52,8 @@ export function getMutationRoute(mutation: MutationInput): MutationRoute {
       return { method: 'POST', path: `/orders/${mutation.order.id}/payments`, bodySchema: paymentRequestSchema };
     case 'resolveStockConflict':
       return { method: 'DELETE', path: `/orders/${mutation.order.id}/stock-conflict`, bodySchema: z.undefined() };
+    case 'markPrinted':
+      return { method: 'PUT', path: `/orders/${mutation.order.id}/printed`, bodySchema: markPrintedRequestSchema };
     case 'createCustomer':
       return { method: 'POST', path: '/customers', bodySchema: createCustomerRequestSchema };
     case 'updateCustomer':

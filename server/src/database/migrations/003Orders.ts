@@ -46,6 +46,7 @@ export const ORDERS_SQL = `
     raw_message text,
     has_stock_conflict boolean not null,
     has_customer_mismatch boolean not null,
+    printed_hash text,
     created_by text not null,
     created_at timestamptz not null,
     updated_at timestamptz not null,

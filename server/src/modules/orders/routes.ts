@@ -3,6 +3,7 @@ import {
   dateParamsSchema,
   idParamsSchema,
   integerCursorSchema,
+  markPrintedRequestSchema,
   orderListSchema,
   orderSchema,
   orderStatusRequestSchema,
@@ -16,6 +17,7 @@ import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
 import { changeOrderStatus } from './changeOrderStatus';
 import { createOrder } from './createOrder';
+import { markOrderPrinted } from './markOrderPrinted';
 import { getOrder, listOrdersOnDate } from './queries';
 import { recordPayment } from './recordPayment';
 import { resolveStockConflict } from './resolveStockConflict';
@@ -67,6 +69,12 @@ export function registerOrderRoutes(app: App): void {
     schema: { params: idParamsSchema, body: paymentRequestSchema, response },
     handler: (request) =>
       executeMutation(request, (context) => recordPayment(context, request.params.id, request.body), getOrder),
+  });
+
+  app.put('/orders/:id/printed', {
+    schema: { params: idParamsSchema, body: markPrintedRequestSchema, response },
+    handler: (request) =>
+      executeMutation(request, (context) => markOrderPrinted(context, request.params.id, request.body), getOrder),
   });
 
   app.delete('/orders/:id/stock-conflict', {

@@ -4,8 +4,14 @@ import type { Executor } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import type { NumberedOrder } from './queries';
 
-/** The columns of an order that can identify a person. */
-export const ANONYMIZED_ORDER_FIELDS = { submittedName: null, address: null, memo: null, rawMessage: null };
+/** The columns of an order that can identify a person. printedHash could confirm a guessed address. */
+export const ANONYMIZED_ORDER_FIELDS = {
+  submittedName: null,
+  address: null,
+  memo: null,
+  rawMessage: null,
+  printedHash: null,
+};
 
 function toOrderRow(order: NumberedOrder): Tables['orders'] {
   const { customerName, customerPhone, customerRegion, lines, statusEvents, payments, ...row } = order;
