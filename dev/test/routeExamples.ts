@@ -115,6 +115,7 @@ export function buildRouteExamples(date, ids) {
 
     'GET /customer-changes': { query: { limit: 500, cursor: '0.00000000-0000-0000-0000-000000000000' } },
     'GET /customers/:id': { parameter: customerId },
+    'GET /customers/:id/orders': { parameter: customerId, query: { limit: 50 } },
     'POST /customers': { body: customerFields },
     'PATCH /customers/:id': { parameter: customerId, body: customerFields },
     'POST /customers/:id/prepaid-entries': {

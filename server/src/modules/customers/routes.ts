@@ -4,6 +4,8 @@ import {
   customerSchema,
   DomainError,
   idParamsSchema,
+  idSchema,
+  orderListSchema,
   pageLimitSchema,
   prepaidEntryRequestSchema,
   updateCustomerRequestSchema,
@@ -16,6 +18,7 @@ import { readWithSequence } from '../sync/readWithSequence';
 import { changePrepaidBalance } from './changePrepaidBalance';
 import { createCustomer } from './createCustomer';
 import { customerChangeCursorSchema, listCustomerChanges } from './listCustomerChanges';
+import { listCustomerOrders } from './listCustomerOrders';
 import { getCustomer } from './queries';
 import { updateCustomer } from './updateCustomer';
 
@@ -38,6 +41,16 @@ export function registerCustomerRoutes(app: App): void {
       if (customer.status === 'deleted') throw new DomainError('not_found');
       return customer;
     },
+  });
+
+  app.get('/customers/:id/orders', {
+    schema: {
+      params: idParamsSchema,
+      querystring: z.object({ limit: pageLimitSchema, cursor: idSchema.optional() }),
+      response: { 200: orderListSchema },
+    },
+    handler: (request) =>
+      listCustomerOrders(app.dependencies.database, getMember(request).storeId, request.params.id, request.query),
   });
 
   app.post('/customers', {
