@@ -4,6 +4,7 @@ import { showToast } from '@/components/ui';
 import type { Services } from '@/lib/services/types';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { downloadFile } from './downloadFile';
 
 /** Stand-ins for the services that need a phone. */
 export const browserServices: Partial<Services> = {
@@ -16,6 +17,7 @@ export const browserServices: Partial<Services> = {
     await Clipboard.setStringAsync(text);
     showToast('Copied. A phone opens the share sheet here.', { tone: 'info' });
   },
+  shareFile: downloadFile,
   showConfirmation: async ({ title, message }) => window.confirm(message ? `${title}\n\n${message}` : title),
   DateTimePicker: BrowserDateTimePicker,
 };

@@ -16,6 +16,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     ...createNativeServices('http://api.invalid'),
     secureStorage: createMemorySecureStorage(),
     shareText: jest.fn().mockResolvedValue(undefined),
+    shareFile: jest.fn().mockResolvedValue(undefined),
     showConfirmation: jest.fn().mockResolvedValue(true),
     ...overrides,
   };

@@ -4,6 +4,7 @@ import { Platform, Share } from 'react-native';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
+import { shareFile } from './shareFile';
 import { showConfirmation } from './showConfirmation';
 import type { Services } from './types';
 
@@ -19,6 +20,7 @@ export function createNativeServices(apiUrl: string): Services {
     shareText: async (text) => {
       await Share.share({ message: text });
     },
+    shareFile,
     showConfirmation,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };

@@ -19,6 +19,8 @@ export type Confirmation = {
   isDestructive?: boolean;
 };
 
+export type SharedFile = { name: string; mimeType: string; content: string | Uint8Array<ArrayBuffer> };
+
 export type DateTimePickerProps = {
   mode: 'date' | 'time';
   title: string;
@@ -40,6 +42,8 @@ export type Services = {
   secureStorage: SecureStorage;
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<void>;
+  /** Writes the file and opens the system share sheet with it. */
+  shareFile: (file: SharedFile) => Promise<void>;
   /** Resolves to false when the dialog is cancelled or dismissed. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   /** Opens when it is mounted. */
