@@ -1,7 +1,9 @@
 export { auth } from './auth';
 export { common } from './common';
 export { menu } from './menu';
+export { orderForm } from './orderForm';
 export { orders } from './orders';
+export { prepaid } from './prepaid';
 export { share } from './share';
 export { status } from './status';
 export { sync } from './sync';

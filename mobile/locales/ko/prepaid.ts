@@ -1,0 +1,13 @@
+import type { prepaid as en } from '../en/prepaid';
+
+export const prepaid: typeof en = {
+  topUp: '선불금 충전',
+  summary: '{{name}} · 잔액 {{balance}}',
+  amount: '받은 금액',
+  bonus: '보너스',
+  bonusHint: '받은 금액에 더해 덤으로 적립해요.',
+  method: '결제 수단',
+  newBalance: '충전 후 잔액',
+  submit: '충전하기',
+  saved: '{{amount}}을 충전했어요',
+};
