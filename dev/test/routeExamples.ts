@@ -113,6 +113,10 @@ export function buildRouteExamples(date, ids) {
     'PUT /orders/:id/printed': { parameter: orderId, body: { printedHash: '0123abcd' } },
     'DELETE /orders/:id/stock-conflict': { parameter: orderId },
 
+    'GET /settlement': { query: { from: addBusinessDays(date, -30), to: date } },
+    'GET /unpaid-balances': { query: { limit: 50, cursor: 0 } },
+    'GET /unpaid-orders': { query: { customerId, limit: 50 } },
+
     'GET /customer-changes': { query: { limit: 500, cursor: '0.00000000-0000-0000-0000-000000000000' } },
     'GET /customers/:id': { parameter: customerId },
     'GET /customers/:id/orders': { parameter: customerId, query: { limit: 50 } },

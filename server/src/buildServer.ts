@@ -21,6 +21,7 @@ import { registerNotificationRoutes } from './modules/notifications/routes';
 import { registerOrderRoutes } from './modules/orders/routes';
 import { registerPasskeyRoutes, registerPublicPasskeyRoutes } from './modules/passkeys/routes';
 import { registerSaleRoutes } from './modules/sales/routes';
+import { registerSettlementRoutes } from './modules/settlement/routes';
 import { registerStoreRoutes } from './modules/stores/routes';
 import { requireSession } from './plugins/authentication';
 import { registerErrorHandlers, sendUrlError } from './plugins/errorHandling';
@@ -58,6 +59,7 @@ async function registerSessionScope(app: App): Promise<void> {
   registerOrderRoutes(app);
   registerCustomerRoutes(app);
   registerDayRoutes(app);
+  registerSettlementRoutes(app);
   registerEventRoutes(app);
 }
 

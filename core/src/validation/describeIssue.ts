@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { formatNumber, type Locale, type LocalizedText } from '../locale/locale';
+import { LIMITS } from './limits';
 
 const REASON_MESSAGES = {
   required: { en: 'This is required', ko: '꼭 입력해 주세요' },
@@ -18,6 +19,11 @@ const REASON_MESSAGES = {
   salePriceAbovePrice: {
     en: 'The sale price cannot exceed the original price',
     ko: '할인가는 정가보다 높을 수 없어요',
+  },
+  rangeReversed: { en: 'The last day cannot be before the first', ko: '종료일은 시작일보다 앞설 수 없어요' },
+  rangeTooLong: {
+    en: `Choose at most ${LIMITS.settlementDays} days`,
+    ko: `${LIMITS.settlementDays}일까지 선택할 수 있어요`,
   },
   endBeforeStart: { en: 'The end must be after the start', ko: '종료 시간은 시작 시간보다 뒤여야 해요' },
 } satisfies Record<string, LocalizedText>;

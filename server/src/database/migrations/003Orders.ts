@@ -57,6 +57,7 @@ export const ORDERS_SQL = `
   create index on orders (customer_id, created_at);
   create index on orders (menu_day_id) where menu_day_id is not null;
   create index on orders (sale_id) where sale_id is not null;
+  create index orders_unpaid on orders (store_id, customer_id) where status <> 'cancelled' and amount_due > amount_paid;
 
   create table order_lines (
     order_id uuid not null references orders on delete cascade,

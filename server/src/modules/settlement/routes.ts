@@ -1,0 +1,50 @@
+import {
+  dateRangeSchema,
+  idSchema,
+  integerCursorSchema,
+  pageLimitSchema,
+  settlementSchema,
+  unpaidBalanceListSchema,
+  unpaidOrderListSchema,
+} from '@chanjang/core';
+import { z } from 'zod';
+import type { App } from '../../app';
+import { getMember } from '../../plugins/authentication';
+import { getCustomer } from '../customers/queries';
+import { readWithSequence } from '../sync/readWithSequence';
+import { getSettlement } from './getSettlement';
+import { listUnpaidBalances, listUnpaidOrders } from './unpaidQueries';
+
+export function registerSettlementRoutes(app: App): void {
+  const { database } = app.dependencies;
+
+  app.get('/settlement', {
+    schema: { querystring: dateRangeSchema, response: { 200: settlementSchema } },
+    handler: (request) => getSettlement(database, getMember(request).storeId, request.query),
+  });
+
+  app.get('/unpaid-balances', {
+    schema: {
+      querystring: z.object({ limit: pageLimitSchema, cursor: integerCursorSchema }),
+      response: { 200: unpaidBalanceListSchema },
+    },
+    handler: (request) => listUnpaidBalances(database, getMember(request).storeId, request.query),
+  });
+
+  app.get('/unpaid-orders', {
+    schema: {
+      querystring: z.object({
+        customerId: idSchema.optional().describe('Omit it for the orders that have no customer'),
+        limit: pageLimitSchema,
+        cursor: idSchema.optional(),
+      }),
+      response: { 200: unpaidOrderListSchema },
+    },
+    handler: (request) =>
+      readWithSequence(request, async (executor, storeId) => {
+        const { customerId } = request.query;
+        const customer = customerId ? await getCustomer(executor, storeId, customerId) : null;
+        return listUnpaidOrders(executor, storeId, { ...request.query, customerId: customer?.id ?? null });
+      }),
+  });
+}

@@ -1,0 +1,55 @@
+import type { OrderList, UnpaidBalanceList } from '@chanjang/core';
+import { sql } from 'kysely';
+import type { Executor } from '../../database/connection';
+import { toPage } from '../../database/rows';
+import { selectOrders } from '../orders/queries';
+
+/** The condition of the index orders_unpaid. */
+const IS_UNPAID = sql<boolean>`orders.status <> 'cancelled' and orders.amount_due > orders.amount_paid`;
+
+export async function listUnpaidBalances(
+  executor: Executor,
+  storeId: string,
+  { limit, cursor: offset }: { limit: number; cursor: number },
+): Promise<UnpaidBalanceList> {
+  const rows = await executor
+    .selectFrom('orders')
+    .select(({ fn }) => [
+      'customerId',
+      sql<string | null>`(select name from customers where id = orders.customer_id)`.as('customerName'),
+      fn.countAll<number>().as('orderCount'),
+      fn.min('businessDate').as('oldestDate'),
+      sql<number>`sum(amount_due - amount_paid)`.as('amountOutstanding'),
+      sql<number>`sum(sum(amount_due - amount_paid)) over ()`.as('storeTotal'),
+    ])
+    .where('storeId', '=', storeId)
+    .where(IS_UNPAID)
+    .groupBy('customerId')
+    .orderBy('amountOutstanding', 'desc')
+    .orderBy('customerId')
+    .offset(offset)
+    .limit(limit + 1)
+    .execute();
+  const page = toPage(rows, limit, () => String(offset + limit));
+  return {
+    balances: page.rows.map(({ storeTotal, ...balance }) => balance),
+    amountOutstanding: rows[0]?.storeTotal ?? 0,
+    nextCursor: page.nextCursor,
+  };
+}
+
+/** Pages in id order, so a payment between two requests cannot shift an order off both pages. */
+export async function listUnpaidOrders(
+  executor: Executor,
+  storeId: string,
+  { customerId, limit, cursor }: { customerId: string | null; limit: number; cursor?: string },
+): Promise<OrderList> {
+  const query = selectOrders(executor, storeId)
+    .where(IS_UNPAID)
+    .where('orders.customerId', customerId === null ? 'is' : '=', customerId)
+    .orderBy('orders.id')
+    .limit(limit + 1);
+  const orders = await (cursor ? query.where('orders.id', '>', cursor) : query).execute();
+  const { rows, nextCursor } = toPage(orders, limit, (order) => order.id);
+  return { orders: rows, nextCursor };
+}
