@@ -1,4 +1,4 @@
-import type { Order, OrderLine, Payment, StatusEvent } from '@chanjang/core';
+import type { Order, OrderCounts, OrderLine, Payment, StatusEvent } from '@chanjang/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
@@ -67,6 +67,17 @@ export function listOrdersOnDate(
     .orderBy('orders.number')
     .limit(limit)
     .execute();
+}
+
+export async function countOrdersByDate(executor: Executor, storeId: string, fromDate: string): Promise<OrderCounts> {
+  const rows = await executor
+    .selectFrom('orders')
+    .select(({ fn }) => ['businessDate', fn.max('number').as('orderCount')])
+    .where('storeId', '=', storeId)
+    .where('businessDate', '>=', fromDate)
+    .groupBy('businessDate')
+    .execute();
+  return Object.fromEntries(rows.map((row) => [row.businessDate, row.orderCount]));
 }
 
 /** Call under the store lock. A rolled-back order leaves no gap, because there is no separate counter. */

@@ -1,14 +1,18 @@
 import {
+  addBusinessDays,
   createOrderRequestSchema,
   dateParamsSchema,
   idParamsSchema,
   integerCursorSchema,
   markPrintedRequestSchema,
+  ORDER_COUNT_HISTORY_DAYS,
+  orderCountsSchema,
   orderListSchema,
   orderSchema,
   orderStatusRequestSchema,
   pageLimitSchema,
   paymentRequestSchema,
+  toBusinessDate,
   updateOrderRequestSchema,
 } from '@chanjang/core';
 import type { App } from '../../app';
@@ -18,7 +22,7 @@ import { executeMutation } from '../sync/executeMutation';
 import { changeOrderStatus } from './changeOrderStatus';
 import { createOrder } from './createOrder';
 import { markOrderPrinted } from './markOrderPrinted';
-import { getOrder, listOrdersOnDate } from './queries';
+import { countOrdersByDate, getOrder, listOrdersOnDate } from './queries';
 import { recordPayment } from './recordPayment';
 import { resolveStockConflict } from './resolveStockConflict';
 import { updateOrder } from './updateOrder';
@@ -29,7 +33,7 @@ const orderListQuerySchema = dateParamsSchema.extend({
 });
 
 export function registerOrderRoutes(app: App): void {
-  const { database } = app.dependencies;
+  const { database, clock } = app.dependencies;
   const response = { 200: orderSchema };
 
   app.get('/orders', {
@@ -46,6 +50,14 @@ export function registerOrderRoutes(app: App): void {
   app.get('/orders/:id', {
     schema: { params: idParamsSchema, response },
     handler: (request) => getOrder(database, getMember(request).storeId, request.params.id),
+  });
+
+  app.get('/order-counts', {
+    schema: { response: { 200: orderCountsSchema } },
+    handler(request) {
+      const fromDate = addBusinessDays(toBusinessDate(clock.now()), -ORDER_COUNT_HISTORY_DAYS);
+      return countOrdersByDate(database, getMember(request).storeId, fromDate);
+    },
   });
 
   app.post('/orders', {

@@ -1,0 +1,59 @@
+import { formatBusinessDate } from '../date/formatDate';
+import { formatWon } from '../locale/locale';
+import type { Store } from '../store/schemas';
+import { formatOrderNumber, getOrderCustomerName } from './orderFields';
+import { calculatePaymentBalance } from './payment';
+import type { Order } from './schemas';
+
+const TEXTS = {
+  en: {
+    formatGreeting: (name: string | null) =>
+      name ? `Thank you for your order, ${name}.` : 'Thank you for your order.',
+    pickup: 'Pickup',
+    delivery: 'Delivery',
+    deliveryFee: 'Delivery fee',
+    total: 'Total',
+    prepaid: 'From prepaid balance',
+    paid: 'Paid',
+    outstanding: 'To pay',
+    bankAccount: 'Bank account',
+  },
+  ko: {
+    formatGreeting: (name: string | null) => `${name?.replace(/\s*님$/, '') ?? '고객'}님, 주문 감사합니다.`,
+    pickup: '포장',
+    delivery: '배달',
+    deliveryFee: '배달비',
+    total: '합계',
+    prepaid: '선불금 사용',
+    paid: '결제하신 금액',
+    outstanding: '결제하실 금액',
+    bankAccount: '입금 계좌',
+  },
+};
+
+/** Returns the plain text that staff paste into the customer's chat, in store.locale. */
+export function formatConfirmationMessage(order: Order, store: Pick<Store, 'name' | 'locale' | 'bankAccount'>): string {
+  const { locale, bankAccount } = store;
+  const texts = TEXTS[locale];
+  const { amountOutstanding } = calculatePaymentBalance(order);
+
+  function formatAmountLine(label: string, amount: number): string {
+    return `${label}: ${formatWon(amount, locale)}`;
+  }
+
+  const lines = [
+    `[${store.name}] ${texts.formatGreeting(getOrderCustomerName(order))}`,
+    `${formatOrderNumber(order)} · ${formatBusinessDate(order.businessDate, locale)} · ${texts[order.fulfilment]}`,
+    order.fulfilment === 'delivery' ? order.address : null,
+    '',
+    ...order.lines.map((line) => formatAmountLine(`${line.nameSnapshot} ×${line.qty}`, line.unitPrice * line.qty)),
+    order.deliveryFee > 0 ? formatAmountLine(texts.deliveryFee, order.deliveryFee) : null,
+    '',
+    formatAmountLine(texts.total, order.total),
+    order.prepaidApplied > 0 ? formatAmountLine(texts.prepaid, order.prepaidApplied) : null,
+    order.amountPaid > 0 ? formatAmountLine(texts.paid, order.amountPaid) : null,
+    amountOutstanding === order.total ? null : formatAmountLine(texts.outstanding, amountOutstanding),
+    amountOutstanding > 0 && bankAccount ? `${texts.bankAccount}: ${bankAccount}` : null,
+  ];
+  return lines.filter((line) => line !== null).join('\n');
+}

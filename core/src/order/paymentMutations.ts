@@ -1,0 +1,37 @@
+import type { MutationInput, OrderReference } from '../sync/mutation';
+import { buildStatusMutations, toOrderReference } from '../sync/orderMutations';
+import { LIMITS } from '../validation/limits';
+import { calculatePaymentBalance } from './payment';
+import type { Order, Payment, PaymentMethod } from './schemas';
+
+/** A negative amount is a refund. Returns no mutation for 0, and several for an amount above LIMITS.amount. */
+export function buildPaymentMutations(
+  order: OrderReference,
+  { amount, method, paidAt }: Pick<Payment, 'amount' | 'method' | 'paidAt'>,
+  generateId: () => string,
+): MutationInput<'recordPayment'>[] {
+  const mutations: MutationInput<'recordPayment'>[] = [];
+  for (let remainingAmount = Math.abs(amount); remainingAmount > 0; remainingAmount -= LIMITS.amount) {
+    const partAmount = Math.sign(amount) * Math.min(remainingAmount, LIMITS.amount);
+    mutations.push({
+      type: 'recordPayment',
+      order: toOrderReference(order),
+      body: { id: generateId(), amount: partAmount, method, paidAt },
+    });
+  }
+  return mutations;
+}
+
+/**
+ * Pays the outstanding amount, unless `method` is null, and completes `order`. The payment is first, so that money
+ * received is recorded even if another device has cancelled the order.
+ */
+export function buildCompletionMutations(
+  order: Order,
+  { method, at }: { method: PaymentMethod | null; at: string },
+  generateId: () => string,
+): MutationInput[] {
+  const amount = calculatePaymentBalance(order).amountOutstanding;
+  const payments = method ? buildPaymentMutations(order, { amount, method, paidAt: at }, generateId) : [];
+  return [...payments, ...buildStatusMutations(order, 'completed', at)];
+}
