@@ -1,8 +1,9 @@
 import { isFinalStatus, type Order } from '@chanjang/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Card, useDelayedFlag } from '@/components/ui';
+import { Card, CheckMark, useDelayedFlag } from '@/components/ui';
 import type { ChangeOrderStatus } from '@/lib/order/hooks';
 import { openOrderDetail } from '@/lib/order/navigation';
 import { listOrderFlags } from '@/lib/order/orderFlags';
@@ -16,24 +17,50 @@ type OrderCardProps = {
   /** True while a mutation of the order is in the queue. */
   isPending: boolean;
   onChangeStatus: ChangeOrderStatus;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  /** Called on a long press, and on a press in selection mode. */
+  onToggleSelection?: (orderId: string) => void;
 };
 
-export const OrderCard = memo(function OrderCard({ order, isPending, onChangeStatus }: OrderCardProps): ReactElement {
+/** An order with a pending mutation is a new object after every change to the queue, so it is compared by value. */
+function arePropsEqual(previousProps: OrderCardProps, nextProps: OrderCardProps): boolean {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
+
+export const OrderCard = memo(function OrderCard(props: OrderCardProps): ReactElement {
+  const { order, isPending, onChangeStatus, isSelected, onToggleSelection } = props;
   const hasPendingBadge = useDelayedFlag(isPending);
   const flags = listOrderFlags(order, hasPendingBadge);
-  const hasFooter = flags.length > 0 || !isFinalStatus(order.status);
+  const isSelecting = isSelected !== undefined;
+  const hasFooter = !isSelecting && (flags.length > 0 || !isFinalStatus(order.status));
+  const toggleSelection = onToggleSelection && (() => onToggleSelection(order.id));
 
   return (
-    <Card isPadded={false}>
-      <Pressable role="button" onPress={() => openOrderDetail(order)} className="px-4 py-3.5 active:bg-background">
-        <OrderCardSummary order={order} />
+    <Card isPadded={false} isSelected={isSelected}>
+      <Pressable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        onPress={isSelecting ? toggleSelection : () => openOrderDetail(order)}
+        onLongPress={toggleSelection}
+        className="flex-row gap-3 px-4 py-3.5 active:bg-background"
+      >
+        {isSelecting && <CheckMark isChecked={isSelected} />}
+        <View className="flex-1 gap-2">
+          <OrderCardSummary order={order} />
+          {isSelecting && flags.length > 0 && (
+            <View className="flex-row">
+              <OrderFlagBadges flags={flags} />
+            </View>
+          )}
+        </View>
       </Pressable>
       {hasFooter && (
         <View className="mx-4 flex-row items-center gap-3 border-t border-border py-2.5">
           <OrderFlagBadges flags={flags} />
-          <NextStatusButton order={order} onChangeStatus={onChangeStatus} />
+          <NextStatusButton key={order.id} order={order} onChangeStatus={onChangeStatus} />
         </View>
       )}
     </Card>
   );
-});
+}, arePropsEqual);

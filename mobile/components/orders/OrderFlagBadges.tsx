@@ -18,6 +18,7 @@ export function OrderFlagBadges({ flags }: OrderFlagBadgesProps): ReactElement {
     unpaid: { label: t('common:paymentStatus.unpaid'), tone: 'warning' },
     refundDue: { label: t('common:paymentStatus.refundDue'), tone: 'danger' },
     stockConflict: { label: t('flag.stockConflict'), tone: 'danger', icon: TriangleAlert },
+    customerMismatch: { label: t('flag.customerMismatch'), tone: 'warning', icon: TriangleAlert },
     pending: { label: t('flag.pending'), tone: 'warning', icon: CloudUpload },
   };
 

@@ -1,36 +1,57 @@
 import type { Order } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 import { ListGap, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { usePendingOrderIds, type ChangeOrderStatus } from '@/lib/order/hooks';
+import type { OrderSelection } from '@/lib/order/useOrderSelection';
 
 import { OrderCard } from './OrderCard';
 
 type OrderListProps = {
   orders: Order[];
+  header?: ReactElement;
   emptyState: ReactElement;
+  selection?: OrderSelection;
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: string;
   onChangeStatus: ChangeOrderStatus;
   onRefresh: () => Promise<unknown>;
 };
 
-export function OrderList({ orders, emptyState, onChangeStatus, onRefresh }: OrderListProps): ReactElement {
+export function OrderList(props: OrderListProps): ReactElement {
+  const { orders, header, emptyState, selection, scrollResetKey, onChangeStatus, onRefresh } = props;
   const pendingOrderIds = usePendingOrderIds();
   const refreshProps = usePullToRefresh(onRefresh);
+  const listRef = useRef<FlashListRef<Order>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <FlashList
       {...refreshProps}
+      ref={listRef}
       data={orders}
       keyExtractor={(order) => order.id}
       contentContainerStyle={listContentStyle}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       // By default a new first order is inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={ListGap}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       renderItem={({ item: order }) => (
-        <OrderCard order={order} isPending={pendingOrderIds.has(order.id)} onChangeStatus={onChangeStatus} />
+        <OrderCard
+          order={order}
+          isPending={pendingOrderIds.has(order.id)}
+          isSelected={selection?.selectedIds?.has(order.id)}
+          onChangeStatus={onChangeStatus}
+          onToggleSelection={selection?.toggleOrder}
+        />
       )}
     />
   );

@@ -1,50 +1,106 @@
-import type { ReactElement } from 'react';
+import { EMPTY_ORDER_FILTERS, filterOrders } from '@chanjang/core';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { DayLoadState } from '@/components/day/DayLoadState';
-import { DateSwitcher, Screen } from '@/components/ui';
+import { Button, DateSwitcher, Screen, SearchField } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
 import { useChangeOrderStatus } from '@/lib/order/hooks';
 import { listOrdersByStatus } from '@/lib/order/orderList';
+import { useOrderSelection } from '@/lib/order/useOrderSelection';
 import { useStatusFilter } from '@/lib/order/useStatusFilter';
 
 import { NewOrderButton } from './NewOrderButton';
 import { NoOrdersState } from './NoOrdersState';
+import { OrderFilterRow } from './OrderFilterRow';
 import { OrderList } from './OrderList';
 import { OrderStatusTabs } from './OrderStatusTabs';
+import { SelectionBar } from './SelectionBar';
 
 export function OrdersScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['orders', 'common']);
+  const { regions } = useMembership().store;
   const [date, setDate] = useSelectedDate();
   const [statusFilter, setStatusFilter] = useStatusFilter();
+  const [filters, setFilters] = useState(EMPTY_ORDER_FILTERS);
   const { day, isFetching, error, refetch } = useDay(date);
   const changeOrderStatus = useChangeOrderStatus();
 
+  const matchingOrders = useMemo(() => day && filterOrders(day.orders, filters, regions), [day, filters, regions]);
+  const listedOrders = useMemo(
+    () => listOrdersByStatus(matchingOrders ?? [], statusFilter),
+    [matchingOrders, statusFilter],
+  );
+  const selection = useOrderSelection(listedOrders);
+  const isSelecting = selection.selectedIds !== null;
+
+  function clearFilters(): void {
+    setFilters(EMPTY_ORDER_FILTERS);
+    setStatusFilter('all');
+  }
+
   return (
     <Screen
-      title={t('tab.orders')}
+      title={isSelecting ? t('selection.title', { count: selection.selectedOrders.length }) : t('common:tab.orders')}
       isScrollable={false}
       isBusy={isFetching && day !== undefined}
       actions={
-        <>
-          <BackToTodayButton />
-          {day && <NewOrderButton day={day} />}
-        </>
+        isSelecting ? (
+          <Button
+            label={t('common:action.close')}
+            accessibilityLabel={t('selection.end')}
+            variant="text"
+            size="small"
+            onPress={selection.endSelection}
+          />
+        ) : (
+          <>
+            <BackToTodayButton />
+            {day && <NewOrderButton day={day} />}
+          </>
+        )
       }
       toolbar={
         <>
-          <DateSwitcher value={date} onChange={setDate} />
-          <OrderStatusTabs orders={day?.orders} value={statusFilter} onChange={setStatusFilter} />
+          {!isSelecting && <DateSwitcher value={date} onChange={setDate} />}
+          <View className="flex-row gap-2">
+            <SearchField
+              label={t('search.label')}
+              placeholder={t('search.placeholder')}
+              className="flex-1"
+              value={filters.query}
+              onChangeText={(query) => setFilters({ ...filters, query })}
+            />
+            {!isSelecting && (
+              <Button
+                label={t('common:action.select')}
+                accessibilityLabel={t('selection.start')}
+                variant="secondary"
+                size="small"
+                disabled={listedOrders.length === 0}
+                onPress={() => selection.selectOrders([])}
+              />
+            )}
+          </View>
+          <OrderStatusTabs orders={matchingOrders} value={statusFilter} onChange={setStatusFilter} />
         </>
       }
+      footer={isSelecting && <SelectionBar listedOrders={listedOrders} selection={selection} />}
     >
       {day ? (
         <OrderList
-          // Another date or status starts at the top of its list.
-          key={`${date}/${statusFilter}`}
-          orders={listOrdersByStatus(day.orders, statusFilter)}
-          emptyState={<NoOrdersState day={day} onShowAll={() => setStatusFilter('all')} />}
+          scrollResetKey={`${date}/${statusFilter}/${filters.query}`}
+          orders={listedOrders}
+          header={
+            day.orders.length > 0 ? (
+              <OrderFilterRow filters={filters} regions={regions} onChange={setFilters} />
+            ) : undefined
+          }
+          emptyState={<NoOrdersState day={day} onShowAll={clearFilters} />}
+          selection={selection}
           onChangeStatus={changeOrderStatus}
           onRefresh={refetch}
         />

@@ -2,18 +2,24 @@ import { buildStatusMutations, type Order, type OrderStatus } from '@chanjang/co
 import { useCallback, useMemo } from 'react';
 
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
+import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useDispatchMutation, usePendingMutations } from '@/lib/sync/hooks';
 
 import { getMutationOrderId } from './orderList';
 
 export type ChangeOrderStatus = (order: Order, status: OrderStatus) => void;
 
-/** The returned function has a stable identity, so memoized cards can receive it. */
+/**
+ * The returned function has a stable identity, so memoized cards can receive it. It ignores the second tap of a double
+ * tap, which lands on the next card when the first has left a filtered list.
+ */
 export function useChangeOrderStatus(): ChangeOrderStatus {
   const dispatchMutation = useDispatchMutation();
+  const runGuarded = useDoubleTapGuard();
   return useCallback(
-    (order, status) => dispatchMutation(buildStatusMutations(order, status, new Date().toISOString())),
-    [dispatchMutation],
+    (order, status) =>
+      runGuarded(() => dispatchMutation(buildStatusMutations(order, status, new Date().toISOString()))),
+    [dispatchMutation, runGuarded],
   );
 }
 

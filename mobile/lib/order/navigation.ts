@@ -8,3 +8,7 @@ export function openNewOrder(date: string): void {
 export function openOrderDetail({ id, businessDate }: Pick<Order, 'id' | 'businessDate'>): void {
   router.navigate({ pathname: '/orders/[id]', params: { id, date: businessDate } });
 }
+
+export function openOrderEditor({ id, businessDate }: Pick<Order, 'id' | 'businessDate'>): void {
+  router.navigate({ pathname: '/orders/[id]/edit', params: { id, date: businessDate } });
+}

@@ -1,6 +1,6 @@
 import { calculatePaymentBalance, isFinalStatus, type Order } from '@chanjang/core';
 
-export type OrderFlag = 'paid' | 'unpaid' | 'refundDue' | 'stockConflict' | 'pending';
+export type OrderFlag = 'paid' | 'unpaid' | 'refundDue' | 'stockConflict' | 'customerMismatch' | 'pending';
 
 /** Returns what staff need to know about `order` besides its status. 'paid' matters only until it is handed over. */
 export function listOrderFlags(order: Order, isPending: boolean): OrderFlag[] {
@@ -12,6 +12,7 @@ export function listOrderFlags(order: Order, isPending: boolean): OrderFlag[] {
   else if (!isFinalStatus(order.status)) flags.push('paid');
 
   if (order.hasStockConflict) flags.push('stockConflict');
+  if (order.hasCustomerMismatch && !isFinalStatus(order.status)) flags.push('customerMismatch');
   if (isPending) flags.push('pending');
   return flags;
 }

@@ -1,8 +1,10 @@
 export { auth } from './auth';
 export { common } from './common';
 export { menu } from './menu';
+export { orderDetail } from './orderDetail';
 export { orderForm } from './orderForm';
 export { orders } from './orders';
+export { payments } from './payments';
 export { prepaid } from './prepaid';
 export { share } from './share';
 export { status } from './status';

@@ -7,7 +7,22 @@ export const orders = {
     ready: 'Mark ready',
     completed: 'Complete',
   },
+  search: { label: 'Search orders', placeholder: 'Number, name or phone' },
+  filter: { fulfilment: 'Fulfilment', region: 'Region', source: 'Source' },
+  selection: {
+    start: 'Select orders',
+    end: 'Close selection',
+    title: '{{count}} selected',
+  },
+  result: {
+    confirmed: 'Confirmed {{orders}}',
+    ready: 'Marked {{orders}} ready',
+    completed: 'Completed {{orders}}',
+    rejected: 'Could not update {{numbers}}',
+  },
+  alert: { burst: '{{count}} new orders' },
   flag: {
+    customerMismatch: 'Check customer',
     pending: 'Pending sync',
     stockConflict: 'Stock conflict',
   },

@@ -9,7 +9,22 @@ export const orders: typeof en = {
     ready: '준비 완료',
     completed: '완료 처리',
   },
+  search: { label: '주문 검색', placeholder: '번호, 이름, 전화번호' },
+  filter: { fulfilment: '포장·배달', region: '지역', source: '경로' },
+  selection: {
+    start: '주문 선택',
+    end: '선택 닫기',
+    title: '{{count}}건 선택',
+  },
+  result: {
+    confirmed: '{{orders}} 접수했어요',
+    ready: '{{orders}} 준비 완료했어요',
+    completed: '{{orders}} 완료했어요',
+    rejected: '{{numbers}} 주문을 처리하지 못했어요',
+  },
+  alert: { burst: '새 주문 {{count}}건' },
   flag: {
+    customerMismatch: '고객 확인',
     pending: '전송 대기',
     stockConflict: '재고 부족',
   },

@@ -1,0 +1,56 @@
+import { isFinalStatus, type Order } from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionLink, AmountRow, Divider, Text } from '@/components/ui';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import { openOrderEditor } from '@/lib/order/navigation';
+
+import { DetailCard } from './DetailCard';
+
+type OrderBillCardProps = { order: Order };
+
+export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
+  const { t } = useTranslation(['orderDetail', 'common']);
+  const { formatWon } = useFormatters();
+  const isCancelled = order.status === 'cancelled';
+  const hasPrepaid = order.prepaidApplied > 0;
+  const editAction = { label: t('common:action.edit'), onPress: () => openOrderEditor(order) };
+
+  return (
+    <DetailCard
+      title={t('items')}
+      trailing={!isFinalStatus(order.status) && <ActionLink action={editAction} className="-my-2.5" />}
+    >
+      {order.lines.map((line) => (
+        <View key={line.id} accessible className="flex-row gap-3">
+          <Text variant="bodyStrong" className="flex-1">
+            {line.nameSnapshot}{' '}
+            <Text variant="bodyStrong" color="primaryDark">
+              ×{line.qty}
+            </Text>
+          </Text>
+          <Text>{formatWon(line.unitPrice * line.qty)}</Text>
+        </View>
+      ))}
+      <Divider />
+      <View className="gap-2">
+        {order.fulfilment === 'delivery' && (
+          <>
+            <AmountRow label={t('common:amount.subtotal')} value={order.subtotal} />
+            <AmountRow label={t('common:amount.deliveryFee')} value={order.deliveryFee} />
+          </>
+        )}
+        <AmountRow variant="strong" label={t('common:amount.total')} value={order.total} />
+        {hasPrepaid && !isCancelled && (
+          <AmountRow label={t('common:amount.prepaid')} value={-order.prepaidApplied} valueColor="success" />
+        )}
+      </View>
+      {!isCancelled && <AmountRow variant="total" label={t('common:amount.due')} value={order.amountDue} />}
+      {hasPrepaid && isCancelled && (
+        <Text color="textMuted">{t('prepaidReturned', { amount: formatWon(order.prepaidApplied) })}</Text>
+      )}
+    </DetailCard>
+  );
+}

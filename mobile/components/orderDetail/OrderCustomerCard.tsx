@@ -1,0 +1,50 @@
+import { getOrderRegion, type Order } from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Divider, Text } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+
+import { OrderCustomerRow } from './OrderCustomerRow';
+
+type OrderCustomerCardProps = { order: Order; saleTitle: string | undefined };
+
+function joinParts(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps): ReactElement {
+  const { t } = useTranslation(['orderDetail', 'common']);
+  const region = getOrderRegion(order, useMembership().store.regions);
+  const fields = [
+    { name: 'submittedName', value: order.submittedName === order.customerName ? null : order.submittedName },
+    { name: 'fulfilment', value: joinParts(t(`common:fulfilment.${order.fulfilment}`), region) },
+    { name: 'address', value: order.fulfilment === 'delivery' ? order.address : null },
+    { name: 'memo', value: order.memo },
+    { name: 'source', value: joinParts(t(`common:source.${order.source}`), saleTitle) },
+    // Until the order is synced, its temporary number is the title of the screen.
+    { name: 'temporaryNumber', value: order.number === null ? null : order.temporaryNumber },
+  ] as const;
+
+  return (
+    <Card className="gap-3">
+      <OrderCustomerRow order={order} />
+      <Divider />
+      <View className="gap-2">
+        {fields
+          .filter(({ value }) => value)
+          .map(({ name, value }) => (
+            <View key={name} className="flex-row gap-2">
+              <Text color="textMuted" className="min-w-[30%]">
+                {t(`field.${name}`)}
+              </Text>
+              <Text selectable variant={name === 'memo' ? 'bodyStrong' : 'body'} className="flex-1">
+                {value}
+              </Text>
+            </View>
+          ))}
+      </View>
+    </Card>
+  );
+}

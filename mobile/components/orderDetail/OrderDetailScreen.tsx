@@ -1,0 +1,65 @@
+import { formatOrderNumber, isFinalStatus } from '@chanjang/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { Screen, StatusBadge, Text } from '@/components/ui';
+import { useDateParam } from '@/lib/day/useDateParam';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import { useOrder } from '@/lib/order/useOrder';
+
+import { CopyConfirmationButton } from './CopyConfirmationButton';
+import { DetailCard } from './DetailCard';
+import { OrderActionBar } from './OrderActionBar';
+import { OrderBillCard } from './OrderBillCard';
+import { OrderCustomerCard } from './OrderCustomerCard';
+import { OrderNotFoundState } from './OrderNotFoundState';
+import { OrderPaymentsCard } from './OrderPaymentsCard';
+import { PrepaidBalanceNotice } from './PrepaidBalanceNotice';
+import { StatusTimeline } from './StatusTimeline';
+import { StockConflictNotice } from './StockConflictNotice';
+
+export function OrderDetailScreen(): ReactElement {
+  const { t } = useTranslation('orderDetail');
+  const { formatBusinessDate } = useFormatters();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { order, day, isFetching, isNotFound, error, refetch } = useOrder(id, useDateParam());
+
+  if (!order) {
+    return (
+      <Screen title={t('loadingTitle')}>
+        {isNotFound ? <OrderNotFoundState /> : <DayLoadState error={error} onRetry={refetch} />}
+      </Screen>
+    );
+  }
+
+  const isOpen = !isFinalStatus(order.status);
+  return (
+    <Screen
+      // A new-order toast can change the route's id, and a sheet of the previous order must not stay open.
+      key={order.id}
+      title={t('title', { number: formatOrderNumber(order) })}
+      subtitle={formatBusinessDate(order.businessDate)}
+      actions={<StatusBadge status={order.status} className="mr-2" />}
+      footer={isOpen && <OrderActionBar order={order} />}
+      isBusy={isFetching}
+      onRefresh={refetch}
+    >
+      {order.hasStockConflict && <StockConflictNotice order={order} />}
+      {isOpen && <PrepaidBalanceNotice order={order} />}
+      <OrderCustomerCard order={order} saleTitle={day?.sales.find((sale) => sale.id === order.saleId)?.title} />
+      <OrderBillCard order={order} />
+      {order.status !== 'cancelled' && <CopyConfirmationButton order={order} />}
+      <OrderPaymentsCard order={order} />
+      {order.rawMessage !== null && (
+        <DetailCard title={t('field.rawMessage')}>
+          <Text selectable>{order.rawMessage}</Text>
+        </DetailCard>
+      )}
+      <DetailCard title={t('history.title')}>
+        <StatusTimeline events={order.statusEvents} />
+      </DetailCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { FULFILMENTS, ORDER_SOURCES, type OrderFilters } from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, ChipRow, Select } from '@/components/ui';
+
+type OrderFilterRowProps = { filters: OrderFilters; regions: string[]; onChange: (filters: OrderFilters) => void };
+
+export function OrderFilterRow({ filters, regions, onChange }: OrderFilterRowProps): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const allOption = { value: null, label: t('common:all') };
+
+  return (
+    <View className="-mt-2 pb-2">
+      <ChipRow isScrollable>
+        <Chip
+          role="checkbox"
+          label={t('common:paymentStatus.unpaid')}
+          isSelected={filters.isUnpaidOnly}
+          onPress={() => onChange({ ...filters, isUnpaidOnly: !filters.isUnpaidOnly })}
+        />
+        <Select
+          variant="chip"
+          label={t('filter.fulfilment')}
+          options={[allOption, ...FULFILMENTS.map((value) => ({ value, label: t(`common:fulfilment.${value}`) }))]}
+          value={filters.fulfilment}
+          onChange={(fulfilment) => onChange({ ...filters, fulfilment })}
+        />
+        {(regions.length > 0 || filters.region !== null) && (
+          <Select
+            variant="chip"
+            label={t('filter.region')}
+            options={[allOption, ...regions.map((value) => ({ value, label: value }))]}
+            value={filters.region}
+            onChange={(region) => onChange({ ...filters, region })}
+          />
+        )}
+        <Select
+          variant="chip"
+          label={t('filter.source')}
+          options={[allOption, ...ORDER_SOURCES.map((value) => ({ value, label: t(`common:source.${value}`) }))]}
+          value={filters.source}
+          onChange={(source) => onChange({ ...filters, source })}
+        />
+      </ChipRow>
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { listStatusSteps, type ForwardStatus, type Order } from '@chanjang/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CompleteOrdersSheet } from '@/components/payments/CompleteOrdersSheet';
+import { Button, Checkbox } from '@/components/ui';
+import { useAdvanceOrders } from '@/lib/order/useAdvanceOrders';
+import type { OrderSelection } from '@/lib/order/useOrderSelection';
+
+const BULK_STATUSES = ['confirmed', 'ready', 'completed'] as const;
+
+type SelectionBarProps = { listedOrders: Order[]; selection: OrderSelection };
+
+export function SelectionBar({ listedOrders, selection }: SelectionBarProps): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const { selectedOrders, selectOrders, endSelection } = selection;
+  const advanceOrders = useAdvanceOrders();
+  const [isCompleting, setIsCompleting] = useState(false);
+
+  function listOrdersBefore(status: ForwardStatus): Order[] {
+    return selectedOrders.filter((order) => listStatusSteps(order.status, status).length > 0);
+  }
+
+  function advanceSelection(status: ForwardStatus): void {
+    if (status === 'completed') {
+      setIsCompleting(true);
+      return;
+    }
+    void advanceOrders(listOrdersBefore(status), status);
+    endSelection();
+  }
+
+  return (
+    <>
+      <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Checkbox
+          label={t('common:action.selectAll')}
+          value={selectedOrders.length > 0 && selectedOrders.length === listedOrders.length}
+          disabled={listedOrders.length === 0}
+          onChange={(isChecked) => selectOrders(isChecked ? listedOrders : [])}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        {BULK_STATUSES.map((status) => (
+          <Button
+            key={status}
+            label={t(`statusAction.${status}`)}
+            variant={status === 'completed' ? 'primary' : 'tinted'}
+            size="small"
+            className="shrink grow"
+            disabled={listOrdersBefore(status).length === 0}
+            onPress={() => advanceSelection(status)}
+          />
+        ))}
+      </View>
+      {isCompleting && (
+        <CompleteOrdersSheet
+          orders={selectedOrders}
+          onClose={() => setIsCompleting(false)}
+          onCompleted={endSelection}
+        />
+      )}
+    </>
+  );
+}

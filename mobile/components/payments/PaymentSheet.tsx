@@ -1,0 +1,71 @@
+import { buildPaymentMutations, calculatePaymentBalance, LIMITS, type Order, type PaymentMethod } from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ErrorNotice, FormMoneyField, Notice, Sheet, showToast } from '@/components/ui';
+import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
+import { useZodForm } from '@/lib/form/useZodForm';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import { generateId } from '@/lib/id/generateIds';
+
+import { PaymentMethodButtons } from './PaymentMethodButtons';
+
+export type PaymentKind = 'payment' | 'refund';
+
+type PaymentSheetProps = { order: Order; kind: PaymentKind; onClose: () => void };
+
+function getAmountRules(order: Order, kind: PaymentKind): { sign: number; defaultAmount: number; maxAmount: number } {
+  const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
+  return kind === 'payment'
+    ? { sign: 1, defaultAmount: amountOutstanding, maxAmount: Math.max(amountOutstanding, LIMITS.amount) }
+    : { sign: -1, defaultAmount: refundDue || order.amountPaid, maxAmount: order.amountPaid };
+}
+
+export function PaymentSheet({ order, kind, onClose }: PaymentSheetProps): ReactElement {
+  const { t } = useTranslation('payments');
+  const { formatWon } = useFormatters();
+  const { submitMutation, submitError } = useSubmitMutation();
+  const { sign, defaultAmount, maxAmount } = getAmountRules(order, kind);
+  const schema = z.object({ amount: z.number().min(1).max(maxAmount) });
+  const { control, handleSubmit, formState } = useZodForm(schema, { amount: defaultAmount });
+  const enteredAmount = useWatch({ control, name: 'amount' }) ?? 0;
+  const balanceAfter = calculatePaymentBalance({ ...order, amountPaid: order.amountPaid + sign * enteredAmount });
+  const hasRemainder = balanceAfter.amountOutstanding > 0 && enteredAmount <= maxAmount;
+
+  async function recordPayment(amount: number, method: PaymentMethod): Promise<void> {
+    const payment = { amount: sign * amount, method, paidAt: new Date().toISOString() };
+    if (!(await submitMutation(buildPaymentMutations(order, payment, generateId)))) return;
+    showToast(t(`${kind}Form.recorded`, { amount: formatWon(amount) }));
+    onClose();
+  }
+
+  function getBalanceWarning(): string | null {
+    // During submission `order` already includes the entered amount.
+    if (formState.isSubmitting) return null;
+    if (hasRemainder) return t('remainder', { amount: formatWon(balanceAfter.amountOutstanding) });
+    const isOverpaid = kind === 'payment' && balanceAfter.refundDue > 0;
+    return isOverpaid ? t('overpayment', { amount: formatWon(balanceAfter.refundDue) }) : null;
+  }
+
+  const balanceWarning = getBalanceWarning();
+  return (
+    <Sheet title={t(`${kind}Form.title`)} isDirty={formState.isDirty} onClose={onClose}>
+      <FormMoneyField
+        control={control}
+        name="amount"
+        label={t(`${kind}Form.amount`)}
+        hint={t(`${kind}Form.hint`)}
+        selectTextOnFocus
+      />
+      {balanceWarning !== null && <Notice tone="warning" message={balanceWarning} />}
+      <ErrorNotice error={submitError} />
+      <PaymentMethodButtons
+        label={t(`${kind}Form.methodPrompt`)}
+        disabled={formState.isSubmitting}
+        onSelect={(method) => handleSubmit(({ amount }) => recordPayment(amount, method))()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  buildCompletionMutations,
+  buildStatusMutations,
+  formatOrderNumber,
+  type ForwardStatus,
+  type Order,
+  type PaymentMethod,
+} from '@chanjang/core';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/showToast';
+import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { generateId } from '@/lib/id/generateIds';
+import { useEnqueueMutation } from '@/lib/sync/hooks';
+
+/** With the status 'completed', `method` pays each outstanding amount. */
+type AdvanceOrders = (orders: Order[], status: ForwardStatus, method?: PaymentMethod | null) => Promise<void>;
+
+type Rejection = { order: Order; error: Error };
+
+/** Returns a function that formats one order as "#12" and several as "3 orders". */
+export function useOrdersLabel(): (orders: Order[]) => string {
+  const { t } = useTranslation();
+  return (orders) =>
+    orders.length === 1 && orders[0] ? formatOrderNumber(orders[0]) : t('orderCount', { count: orders.length });
+}
+
+/** Returns a function that takes orders through each remaining step to a status and reports the result in a toast. */
+export function useAdvanceOrders(): AdvanceOrders {
+  const { t } = useTranslation('orders');
+  const enqueueMutation = useEnqueueMutation();
+  const getErrorMessage = useErrorMessage();
+  const getOrdersLabel = useOrdersLabel();
+
+  return async (orders, status, method = null) => {
+    const at = new Date().toISOString();
+
+    // A rejection drops the rest of its array, so each order has an array of its own.
+    async function advanceOrder(order: Order): Promise<Rejection[]> {
+      const result = await enqueueMutation(
+        status === 'completed'
+          ? buildCompletionMutations(order, { method, at }, generateId)
+          : buildStatusMutations(order, status, at),
+      );
+      return result.status === 'rejected' ? [{ order, error: result.error }] : [];
+    }
+
+    const rejections = (await Promise.all(orders.map(advanceOrder))).flat();
+    if (rejections[0]) {
+      const numbers = rejections.map(({ order }) => formatOrderNumber(order)).join(', ');
+      showToast(t('result.rejected', { numbers }), { tone: 'danger', detail: getErrorMessage(rejections[0].error) });
+    } else {
+      showToast(t(`result.${status}`, { orders: getOrdersLabel(orders) }));
+    }
+  };
+}

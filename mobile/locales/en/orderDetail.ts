@@ -1,0 +1,42 @@
+export const orderDetail = {
+  title: 'Order {{number}}',
+  loadingTitle: 'Order',
+  notFound: { title: 'Order not found', message: 'This store has no such order.', action: 'Go to Orders' },
+  customer: {
+    open: 'Open customer {{name}}',
+    call: 'Call',
+    text: 'Send a text',
+    contactFailed: 'This device cannot call or text.',
+  },
+  field: {
+    fulfilment: 'Fulfilment',
+    address: 'Address',
+    source: 'Source',
+    submittedName: 'Ordered as',
+    temporaryNumber: 'Temp. no.',
+    memo: 'Memo',
+    rawMessage: 'Original message',
+  },
+  items: 'Items',
+  prepaidReturned: '{{amount}} went back to the prepaid balance.',
+  copyConfirmation: 'Copy confirmation message',
+  history: { title: 'History', customer: 'Customer', unknownMember: 'Staff' },
+  cancel: {
+    action: 'Cancel order',
+    title: 'Cancel order {{number}}?',
+    message: 'Its items go back into stock. This cannot be undone.',
+    prepaid: '{{amount}} goes back to the prepaid balance.',
+    refund: '{{amount}} has been paid and will be due as a refund.',
+    keep: 'Keep order',
+  },
+  stockConflict: {
+    message: 'This order was saved offline, and stock had run short. Make more, or agree a change with the customer.',
+    resolve: 'Resolve',
+  },
+  mismatch: {
+    title: 'Is this the same customer?',
+    names: 'Ordered as {{submittedName}}, with the phone number of {{customerName}}.',
+    address: 'Saved address: {{address}}',
+  },
+  balance: { available: 'Prepaid balance: {{amount}}', apply: 'Apply balance' },
+};

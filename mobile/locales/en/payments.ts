@@ -1,0 +1,30 @@
+export const payments = {
+  title: 'Payments',
+  methodPrompt: 'How was it paid?',
+  payLater: 'Pay later',
+  markPaid: 'Mark paid',
+  refund: 'Refund',
+  complete: {
+    title: 'Complete {{orders}}',
+    subtitle: 'A completed order cannot be changed.',
+    unpaidOrders: 'Unpaid orders',
+    amountToCollect: 'To collect',
+    nothingOutstanding: 'There is nothing left to collect.',
+  },
+  paymentForm: {
+    title: 'Record payment',
+    amount: 'Amount received',
+    hint: 'Change the amount for a partial payment.',
+    methodPrompt: 'How was it paid?',
+    recorded: 'Recorded a payment of {{amount}}',
+  },
+  refundForm: {
+    title: 'Record refund',
+    amount: 'Amount refunded',
+    hint: 'A refund also corrects a payment recorded by mistake.',
+    methodPrompt: 'How was it refunded?',
+    recorded: 'Recorded a refund of {{amount}}',
+  },
+  remainder: '{{amount}} will remain unpaid.',
+  overpayment: '{{amount}} too much. It will show as a refund due.',
+};
