@@ -4,9 +4,6 @@ import { parseIndexedMessage } from '../order/parseOrderMessage';
 import { appendToGroup } from '../text/appendToGroup';
 import type { ExistingOrder, OrderDraft } from './types';
 
-/** Each merge parses the joined text again, so the count is bounded to keep the time linear. */
-const MAX_FOLLOW_UPS = 5;
-
 /** "배달이요", an address, a phone number or a request, without any dish. */
 function hasOnlyDetails({ parsedOrder }: OrderDraft): boolean {
   const { kind, fulfilment, address, phoneSuffix, memo } = parsedOrder;
@@ -69,15 +66,18 @@ export function mergeFollowUps(
   const mergedDrafts = new Set<OrderDraft>();
   for (const draft of drafts) {
     const savedOrder = ordersById.get(draft.messageKey);
-    followUpsByOrderKey.get(draft.messageKey)?.forEach((followUp, followUpIndex) => {
-      if (followUpIndex >= MAX_FOLLOW_UPS || (savedOrder && !isAppliedToOrder(followUp, savedOrder))) {
+    const texts = [draft.text];
+    for (const followUp of followUpsByOrderKey.get(draft.messageKey) ?? []) {
+      if (savedOrder && !isAppliedToOrder(followUp, savedOrder)) {
         followUp.status = 'change';
-        return;
+      } else {
+        texts.push(followUp.text);
+        mergedDrafts.add(followUp);
       }
-      draft.text += `\n${followUp.text}`;
-      draft.parsedOrder = parseIndexedMessage(draft.text, index);
-      mergedDrafts.add(followUp);
-    });
+    }
+    if (texts.length === 1) continue;
+    draft.text = texts.join('\n');
+    draft.parsedOrder = parseIndexedMessage(draft.text, index);
   }
   return drafts.filter((draft) => !mergedDrafts.has(draft));
 }

@@ -60,6 +60,12 @@ export function isQuestion({ text, tokens }: Clause): boolean {
   return QUESTION.test(text) || QUESTION.test(getPredicate(tokens));
 }
 
+/** "픽업 몇 시까지예요?" only asks, but "배달 가능할까요?" also requests. */
+export function isInformationQuestion(clause: Clause): boolean {
+  const isRequest = PERMISSION_QUESTION.test(clause.text) || REQUEST.test(clause.text);
+  return isQuestion(clause) && (INFORMATION_QUESTION.test(clause.text) || !isRequest);
+}
+
 function classifyQuestion({ text, tokens }: Clause): ClauseIntent {
   if (INFORMATION_QUESTION.test(text) || PAST_PURCHASE.test(text)) {
     // "잡채 2 멸치 1 얼마예요?" may order as well as ask.

@@ -1,6 +1,5 @@
-import { disassemble } from 'es-hangul';
 import { appendToGroup } from '../text/appendToGroup';
-import { foldSyllable } from '../text/hangul';
+import { convertToJamo, foldSyllables } from '../text/hangul';
 import { normalizeWithOffsets } from '../text/normalizeWithOffsets';
 import { isFoodWord, isKnownFood } from '../vocabulary/food';
 import { addSynonyms, listAbbreviations } from './alternativeNames';
@@ -9,7 +8,7 @@ import { readVariant } from './variants';
 
 export type Spelling = { key: string; jamo: string };
 
-/** A key is a name or a part of one, with letters and digits only and each syllable folded by foldSyllable. */
+/** A key is a name or a part of one, with letters and digits only and each syllable folded by foldSyllables. */
 export type MenuIndex = {
   items: IndexedItem[];
   itemsByFullName: Map<string, IndexedItem[]>;
@@ -30,7 +29,7 @@ const SPICE_LEVEL = /안매운|매운|매콤|얼큰|순한/;
 const MIN_MISSPELLED_PART_LENGTH = 3;
 
 function toKey(name: string): string {
-  return Array.from(name.replace(/\./g, ''), foldSyllable).join('');
+  return foldSyllables(name.replace(/\./g, ''));
 }
 
 function splitName(name: string): string[] {
@@ -45,7 +44,7 @@ function toVariantKey(word: string): string | null {
 
 function addSpelling(index: MenuIndex, name: string): void {
   const key = toKey(name);
-  const spelling = { key, jamo: disassemble(key) };
+  const spelling = { key, jamo: convertToJamo(key) };
   appendToGroup(index.spellingsByCharacter, key.charAt(0), spelling);
   appendToGroup(index.spellingsByCharacter, key.slice(-1), spelling);
 }

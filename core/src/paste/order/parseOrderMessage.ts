@@ -2,7 +2,7 @@ import { isOwnPost } from '../post/postFormat';
 import { normalizeWithOffsets, toOriginalSpan } from '../text/normalizeWithOffsets';
 import { bindQuantities, type Binding } from './bindQuantities';
 import { buildLines } from './buildLines';
-import { isQuestion, splitClauses } from './clauses';
+import { isInformationQuestion, splitClauses } from './clauses';
 import { extractDetails } from './extractDetails';
 import { findFulfilments, findRejectedFulfilment } from './fulfilment';
 import { buildMenuIndex, type MenuIndex } from './menuIndex';
@@ -47,7 +47,7 @@ export function parseIndexedMessage(originalText: string, index: MenuIndex): Par
 
   const binding = bindQuantities(clauses);
   const { kind, lines, issues } = interpretMessage({ text, tokens, clauses, binding }, index);
-  if (kind === 'other' && clauses.every(isQuestion)) return createEmptyParsedOrder();
+  if (kind === 'other' && clauses.every(isInformationQuestion)) return createEmptyParsedOrder();
 
   const [fulfilmentMention, contradiction] = findFulfilments(text);
   if (contradiction && kind === 'order') issues.push(createIssue('unclearFulfilment', contradiction));

@@ -8,7 +8,7 @@ import { findCorrectedKeys } from './similarItems';
 import type { DishToken, IndexedItem } from './types';
 import { readVariant } from './variants';
 
-/** foldedText is `text` with foldSyllable applied, so both have the same offsets. */
+/** foldedText is `text` with foldSyllables applied, so both have the same offsets. */
 export type Scan = { text: string; foldedText: string; index: MenuIndex };
 type KeyMatch = { key: string; end: number };
 

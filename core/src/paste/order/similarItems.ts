@@ -1,7 +1,6 @@
-import { disassemble } from 'es-hangul';
 import { distance } from 'fastest-levenshtein';
 import { LIMITS } from '../../validation/limits';
-import { foldSyllable } from '../text/hangul';
+import { convertToJamo, foldSyllables } from '../text/hangul';
 import type { MenuIndex } from './menuIndex';
 import type { IndexedItem } from './types';
 
@@ -18,7 +17,7 @@ function getAllowedTypoCount(jamoCount: number): number {
 export function findCorrectedKeys(index: MenuIndex, key: string): string[] {
   const spellings = [key.charAt(0), key.slice(-1)].flatMap((edge) => index.spellingsByCharacter.get(edge) ?? []);
   if (spellings.length === 0) return [];
-  const jamo = disassemble(key);
+  const jamo = convertToJamo(key);
   let maxTypoCount = getAllowedTypoCount(jamo.length);
   const correctedKeys = new Set<string>();
   for (const spelling of spellings) {
@@ -36,7 +35,7 @@ export function findCorrectedKeys(index: MenuIndex, key: string): string[] {
 
 /** Returns the items that share the most pairs of syllables or whole words with `name`. */
 export function findSimilarItems(index: MenuIndex, name: string): IndexedItem[] {
-  const key = Array.from(name.slice(0, LIMITS.nameLength), foldSyllable).join('');
+  const key = foldSyllables(name.slice(0, LIMITS.nameLength));
   const parts = [...key.split(' '), ...Array.from(key, (_character, start) => key.slice(start, start + 2))];
   const scores = new Map<IndexedItem, number>();
   for (const part of new Set(parts)) {

@@ -1,4 +1,4 @@
-import { foldSyllable, isLatinLetter, isSyllable } from '../text/hangul';
+import { foldSyllables, isLatinLetter, isSyllable } from '../text/hangul';
 import { findMatchEnd, matchAt } from '../text/patterns';
 import { DETAIL_PATTERNS } from '../vocabulary/details';
 import { CONJUNCTION, isFillerWord, PARTICLE } from '../vocabulary/grammar';
@@ -18,7 +18,7 @@ import { readVariant } from './variants';
 
 /** Sentence punctuation, emoticons such as ^^ and ㅎㅎ, and emoji. */
 const TERMINATOR = /[\n.!?~^;…ㄱ-ㅢ\u2600-\u27BF\uD800-\uDFFF]+/y;
-const SEPARATOR = /[,/+&·ㆍ、]/y;
+const SEPARATOR = /[,/&·ㆍ、]|\+(?!82)/y;
 const MENU_NUMBER = /(\d{1,3}) ?번(?!호)(?: ?(?:메뉴|반찬))?|(?:#|no\.? ?|number |item )(\d{1,3})(?!\d)/y;
 /** The 1 and the 3 of "1,3,5번". */
 const LISTED_MENU_NUMBER = /(\d{1,2})(?=(?: ?[,./] ?\d{1,2}){1,12} ?번)/y;
@@ -27,6 +27,7 @@ const LIST_MARKER = /\d{1,2}[.)] ?(?=[가-힣a-z]|\d[가-힣]{2})/y;
 /** Letters that are typed for the digit 1. */
 const DIGIT_ONE_LOOKALIKE = /[ㅣ|](?: ?[개팩통])?|[li](?![a-z'’]| [a-z])(?: ?[개팩통])?/y;
 const SENTENCE_END = /(?:[세게께어아해네려]요|니다)$/;
+const SKIPPED_CHARACTERS = ' ()[]:-';
 const MAX_WORD_LENGTH = 30;
 
 function readPattern(
@@ -126,11 +127,11 @@ function readToken(scan: Scan, start: number, previous: Token | undefined): Toke
 
 /** `text` comes from normalizeWithOffsets. Each reader looks a bounded distance ahead, so the time is linear. */
 export function tokenizeMessage(text: string, index: MenuIndex): Token[] {
-  const scan = { text, foldedText: text.replace(/[가-힣]/g, foldSyllable), index };
+  const scan = { text, foldedText: foldSyllables(text), index };
   const tokens: Token[] = [];
   let position = 0;
   while (position < text.length) {
-    const token = text.charAt(position) === ' ' ? null : readToken(scan, position, tokens.at(-1));
+    const token = SKIPPED_CHARACTERS.includes(text.charAt(position)) ? null : readToken(scan, position, tokens.at(-1));
     if (token) tokens.push(token);
     position = token?.end ?? position + 1;
   }

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../validation/limits';
-import { findDishType, isFoodName } from '../vocabulary/food';
+import { findDishType, isDishType, isFoodName } from '../vocabulary/food';
 import { FEE_OR_OFFER_LABEL, GROUP_HEADING, ITEM_LABEL, NON_ITEM_NAME, SENTENCE, SIZE_ONLY } from '../vocabulary/post';
 
 /** Emoji, bullets and every other character that is not used in names. */
@@ -62,7 +62,7 @@ function removeProse(label: string): string {
 /** "콩나물무침 시금치나물 무생채" is a list, but "소고기 미역국" and "제육볶음 도시락" are single names. */
 function splitAtSpaces(name: string): string[] {
   const words = name.split(' ');
-  const isList = words.every((word) => word.length > 2 && isFoodName(word)) && words.filter(findDishType).length > 1;
+  const isList = words.every((word) => isFoodName(word) && !isDishType(word)) && words.filter(findDishType).length > 1;
   return isList ? words : [name];
 }
 

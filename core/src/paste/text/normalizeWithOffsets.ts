@@ -36,7 +36,10 @@ export function normalizeWithOffsets(original: string): NormalizedText {
 }
 
 export function toOriginalSpan({ offsets }: NormalizedText, { start, end }: Span): Span {
-  return { start: offsets[start] ?? 0, end: offsets[end] ?? 0 };
+  // One original character can become several, as ㎏ does. A span that ends inside them covers the whole character.
+  let wholeEnd = end;
+  while (wholeEnd > start && offsets[wholeEnd] === offsets[wholeEnd - 1]) wholeEnd++;
+  return { start: offsets[start] ?? 0, end: offsets[wholeEnd] ?? 0 };
 }
 
 export function sliceOriginal(source: NormalizedText, span: Span): string {

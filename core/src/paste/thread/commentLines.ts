@@ -24,6 +24,8 @@ const PROFILE_LINE =
 const FIELD_LABEL =
   /^(?:이름|성함|닉네임|주문자?|주문 ?내[용역]|메뉴|품목|수량|주소|배[달송]지?|픽업|수령|(?:픽업|배달|수령) ?(?:시간|방법|주소)|시간|연락처|전화(?:번호)?|메모|요청 ?사항|비고|(?:공동)?현관|비번|비밀번호|입금자?|결제|추가|name|order|address|phone|note|pickup|delivery|https?)$/i;
 const SENTENCE = /(?:[세게께어아해네려나까이개]요|니다)(?![가-힣])|\?/;
+const NAME_AND_TIMESTAMP =
+  /^(?!\d{4}년)(.{1,40}?) (?:· )?(\d{1,2}(?:분|시간|일) 전|방금 전|(?:어제|(?:\d{4}년 )?\d{1,2}월 \d{1,2}일) 오[전후] \d{1,2}:\d\d)$/;
 const NAMED_LINE = /^([^:]{1,40}?) ?: ?(.+)$/;
 
 export function isProfileLine(line: string): boolean {
@@ -40,15 +42,27 @@ export function readControlLine(line: string, now: Date): ControlLine | null {
   return hasTimestamp || hasButtons ? { sentAt: hasTimestamp ? parseSentAt(line, now) : null, hasButtons } : null;
 }
 
-/** Returns true when `text` can be a nickname: it is short, and neither a sentence nor a part of an order. */
-export function isSenderName(text: string, index: MenuIndex): boolean {
-  if (text === '' || text.length > LIMITS.nameLength || text.includes(':')) return false;
-  if (FIELD_LABEL.test(text) || SENTENCE.test(text) || hasLineMarker(text)) return false;
+/** Returns true when `text` has a dish or a quantity, as opposed to a nickname such as "두부맘 4172". */
+export function hasOrderContent(text: string, index: MenuIndex): boolean {
   const tokens = tokenizeMessage(normalizeWithOffsets(text).text, index);
-  return !tokens.some((token, position) => {
+  return tokens.some((token, position) => {
     if (isQuantity(token)) return token.unit !== '';
     return isDish(token) && (token.match === 'exact' || token.match === 'number' || isQuantity(tokens[position + 1]));
   });
+}
+
+/** Returns true when `text` can be a nickname: it is short, and neither a sentence nor a part of an order. */
+export function isSenderName(text: string, index: MenuIndex): boolean {
+  if (text === '' || text.length > LIMITS.nameLength || text.includes(':')) return false;
+  return !FIELD_LABEL.test(text) && !SENTENCE.test(text) && !hasLineMarker(text) && !hasOrderContent(text, index);
+}
+
+/** Splits "도담맘 3시간 전" into a name line and a timestamp line. Any other line is returned as it is. */
+export function splitNameAndTimestamp(line: string, index: MenuIndex): string[] {
+  const [, name, timestamp] = NAME_AND_TIMESTAMP.exec(line) ?? [];
+  return name && timestamp && name.replace(BUTTON, '') === name && isSenderName(name, index)
+    ? [name, timestamp]
+    : [line];
 }
 
 /** Reads "이름: 내용", but not "주소: 107동", "멸치: 2개" or "픽업 6:30". */

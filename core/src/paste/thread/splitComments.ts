@@ -1,7 +1,15 @@
 import { LIMITS } from '../../validation/limits';
 import type { MenuIndex } from '../order/menuIndex';
 import { isOwnPost, LINE_MARKERS } from '../post/postFormat';
-import { isProfileLine, isSenderName, readControlLine, readNamedLine, type ControlLine } from './commentLines';
+import {
+  hasOrderContent,
+  isProfileLine,
+  isSenderName,
+  readControlLine,
+  readNamedLine,
+  splitNameAndTimestamp,
+  type ControlLine,
+} from './commentLines';
 import type { MessageBlock } from './types';
 
 type Line = { text: string; control: ControlLine | null };
@@ -43,18 +51,31 @@ function detectLayout(lines: Line[], index: MenuIndex): Layout {
   return headerCount * 2 > timestampCount ? 'header' : 'footer';
 }
 
+/** Omits repeated blank lines, blank lines next to a control line, and the reaction count under one. */
+function readLines(textLines: string[], index: MenuIndex, now: Date): Line[] {
+  const lines: Line[] = [];
+  for (const text of joinOwnPosts(textLines).flatMap((line) => splitNameAndTimestamp(line, index))) {
+    const previous = lines.at(-1);
+    const isReactionCount = Boolean(previous?.control) && /^\d{1,2}$/.test(text);
+    if (isProfileLine(text) || isReactionCount || (text === '' && !isContent(previous))) continue;
+    const control = readControlLine(text, now);
+    if (control && previous?.text === '') lines.pop();
+    lines.push({ text, control });
+  }
+  return lines;
+}
+
 function isNameLine(lines: Line[], position: number, layout: Layout, index: MenuIndex): boolean {
   const [previous, text, next] = [lines[position - 1], lines[position]?.text ?? '', lines[position + 1]];
   if (layout === 'header') return Boolean(next?.control?.sentAt) && text.length <= LIMITS.nameLength;
-  const startsParagraph = !isContent(previous) || isOwnPost(previous?.text ?? '');
-  return startsParagraph && isContent(next) && isSenderName(text, index);
+  const startsComment = !previous || previous.control !== null || isOwnPost(previous.text);
+  if (layout === 'footer' && startsComment) return next?.control === null && isSenderName(text, index);
+  return (startsComment || previous.text === '') && isContent(next) && isSenderName(text, index);
 }
 
 /** Splits copied group-board comments, "이름: 내용" lines, and blocks whose first line is a name. */
 export function splitComments(textLines: string[], index: MenuIndex, now: Date): MessageBlock[] {
-  const lines = joinOwnPosts(textLines)
-    .filter((text) => !isProfileLine(text))
-    .map((text) => ({ text, control: readControlLine(text, now) }));
+  const lines = readLines(textLines, index, now);
   const layout = detectLayout(lines, index);
   const blocks: MessageBlock[] = [];
   let isBlockOpen = false;
@@ -66,10 +87,8 @@ export function splitComments(textLines: string[], index: MenuIndex, now: Date):
       isBlockOpen &&= layout === 'header' && block?.lines.length === 0;
       return;
     }
-    if (text === '') {
-      isBlockOpen &&= layout !== 'plain';
-      return;
-    }
+    // Without timestamps or buttons, an order in a new paragraph may be someone else's.
+    if (layout === 'plain' && lines[position - 1]?.text === '' && hasOrderContent(text, index)) isBlockOpen = false;
     const namedLine = layout === 'plain' || !isBlockOpen ? readNamedLine(text, index) : null;
     if (namedLine) blocks.push(createBlock(namedLine.sender, [namedLine.text]));
     else if (isNameLine(lines, position, layout, index)) blocks.push(createBlock(text));

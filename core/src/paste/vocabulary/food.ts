@@ -21,11 +21,11 @@ const INGREDIENTS = splitWords(`
   마라 로제 크림 마요 버터 토마토 숯불 직화 바싹 궁중 우렁 다슬기 날치알 우삼겹 등갈비 고구마순 고구마줄기 노각 머위 두릅
   beef pork chicken fish tofu egg radish cucumber cabbage spinach potato squid anchovy seafood shrimp tuna`);
 
-/** Dishes whose names do not end in a dish type. */
+/** Dishes whose names are not an ingredient and a dish type. */
 const OTHER_DISHES = splitWords(`
   깍두기 동치미 섞박지 석박지 오이지 단무지 무말랭이 육개장 닭개장 청국장 강된장 쌈장 콩장 새우장 동그랑땡 보쌈 족발 편육 순대
   닭발 곱창 육회 탕수육 짜장 짬뽕 우동 라면 쫄면 수제비 식혜 수정과 약식 약과 송편 누룽지 함박 파스타 샌드위치 오므라이스
-  japchae bulgogi bibimbap kimbap gimbap tteokbokki mandu galbi`);
+  잡채 수육 japchae bulgogi bibimbap kimbap gimbap tteokbokki mandu galbi`);
 
 const FOOD_WORDS = new Set([...DISH_TYPES, ...INGREDIENTS, ...OTHER_DISHES]);
 const MAX_FOOD_WORD_LENGTH = 10;
@@ -44,7 +44,7 @@ export const SYNONYM_GROUPS = splitWords(`
   시금치나물/시금치무침 숙주나물/숙주무침 나물무침/나물볶음/나물 젓갈/젓 창난/창란 la/엘에이 알장조림/알조림
   계란장조림/계란조림 감자채/감자 황태채/황태/북어채 무말랭이무침/무말랭이 고들빼기김치/고들빼기 미역줄기볶음/미역줄기/미역줄거리
   진미채볶음/진미채무침/진미채 오이소박이/오이김치 함박스테이크/함박 녹두빈대떡/녹두전/빈대떡 
-  삼색/3색 오색/5색 동태전/명태전 고구마줄기/고구마순 공깃밥/공기밥 탕수육/탕수 청국장찌개/청국장 kimbap/gimbap`).map(
+  삼색/3색 오색/5색 동태전/명태전 고구마줄기/고구마순 공깃밥/공기밥 달래간장/달래장 무조림/무우조림 무나물/무우나물 탕수육/탕수 청국장찌개/청국장 kimbap/gimbap`).map(
   (group) => group.split('/'),
 );
 
@@ -61,17 +61,17 @@ export function isDifferentDish(part: string, itemName: string): boolean {
 
 /** An item named only "멸치" or "순두부" is also ordered as 멸치볶음 or 순두부찌개. */
 export function listImpliedNames(name: string): string[] {
-  return INGREDIENTS.includes(name)
-    ? splitWords('볶음 무침 나물 조림 구이 찌개').map((dishType) => name + dishType)
-    : [];
+  const isMainIngredient = INGREDIENTS.includes(name) && !MINOR_INGREDIENT.test(name);
+  return isMainIngredient ? splitWords('볶음 무침 나물 조림 구이 찌개').map((dishType) => name + dishType) : [];
 }
 
 export function isFoodWord(word: string): boolean {
   return FOOD_WORDS.has(word);
 }
 
+/** Returns true for a word that needs an ingredient before it: 볶음, but not 잡채, which is also a dish on its own. */
 export function isDishType(word: string): boolean {
-  return DISH_TYPES.has(word);
+  return DISH_TYPES.has(word) && !OTHER_DISHES.includes(word);
 }
 
 /** Returns the longest dish type that ends `name` and is shorter than it. */

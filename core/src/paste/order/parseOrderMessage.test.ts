@@ -1,0 +1,123 @@
+import { describe, expect, it } from 'vitest';
+import { parseOrderMessage } from './parseOrderMessage';
+
+const NAMES = ['잡채', '멸치볶음', '김치찌개', '된장찌개', '삼치조림', '제육볶음(대)', '제육볶음(소)', '콩나물국'];
+
+/** Each item's id is its name. */
+function parseMessage(text, names = NAMES) {
+  return parseOrderMessage(
+    text,
+    names.map((name) => ({ id: name, name })),
+  );
+}
+
+describe('quantities', () => {
+  it.each([
+    ['하나', 1],
+    ['두 팩', 2],
+    ['세개', 3],
+    ['네 개요', 4],
+    ['다섯', 5],
+    ['여섯 통', 6],
+    ['일곱 개', 7],
+    ['여덟개', 8],
+    ['아홉 팩', 9],
+    ['열 개', 10],
+    ['열일곱 개', 17],
+    ['스무 개', 20],
+    ['x3', 3],
+    ['２개', 2],
+    ['120개', 120],
+  ])('reads "%s" as %i', (quantity, qty) => {
+    expect(parseMessage(`잡채 ${quantity}`).lines).toEqual([{ menuItemId: '잡채', qty }]);
+  });
+
+  it('does not take the first syllable of an item for a unit', () => {
+    expect(parseMessage('잡채2통마늘장아찌1', ['잡채', '통마늘장아찌']).lines).toEqual([
+      { menuItemId: '잡채', qty: 2 },
+      { menuItemId: '통마늘장아찌', qty: 1 },
+    ]);
+  });
+
+  it('reads two sizes of one dish', () => {
+    expect(parseMessage('제육 큰거 1 작은거 2').lines).toEqual([
+      { menuItemId: '제육볶음(대)', qty: 1 },
+      { menuItemId: '제육볶음(소)', qty: 2 },
+    ]);
+  });
+});
+
+describe('issues', () => {
+  it('offers both items that an abbreviation fits', () => {
+    expect(parseMessage('잡채 1 찌개 2개요').issues).toEqual([
+      { reason: 'ambiguousItem', start: 5, end: 10, candidateItemIds: ['김치찌개', '된장찌개'], qty: 2 },
+    ]);
+  });
+
+  it('keeps the clear lines of a message with an issue', () => {
+    expect(parseMessage('잡채 1 찌개 2개요').lines).toEqual([{ menuItemId: '잡채', qty: 1 }]);
+  });
+
+  it('gives offsets into the original text when normalization changes its length', () => {
+    const text = '😀   잡채\u200B 1\r\n호박죽 ２개'.normalize('NFD');
+
+    const [issue] = parseMessage(text).issues;
+
+    expect(text.slice(issue.start, issue.end).normalize('NFC')).toBe('호박죽 ２개');
+  });
+
+  it('offers a similar item for a dish that is not on the menu', () => {
+    expect(parseMessage('참치조림 1').issues).toMatchObject([
+      { reason: 'unknownItem', candidateItemIds: ['삼치조림'] },
+    ]);
+  });
+
+  it.each([
+    ['콩나물무침 2', 'unknownItem'],
+    ['고추잡채 1', 'unknownItem'],
+    ['잡채밥 1', 'unknownItem'],
+    ['9번 1개', 'unknownItem'],
+    ['2번 잡채 1개', 'unknownItem'],
+    ['김치 한 통', 'ambiguousItem'],
+    ['잡채 2~3개', 'unclearQty'],
+    ['잡채 1000개', 'unclearQty'],
+    ['잡채랑 멸치볶음 2개', 'unclearQty'],
+    ['잡채 있으면 2개 주세요', 'conditional'],
+    ['잡채 2개 없으면 취소해 주세요', 'conditional'],
+    ['잡채 2개 남았나요?', 'unclearIntent'],
+    ['잡채 2 배달이나 픽업 다 좋아요', 'unclearFulfilment'],
+    ['잡채는 빼주세요', 'change'],
+  ])('reports "%s" as %s', (text, reason) => {
+    expect(parseMessage(text).issues.map((issue) => issue.reason)).toEqual([reason]);
+  });
+
+  it('returns no lines for a change', () => {
+    expect(parseMessage('잡채 말고 멸치볶음 2개요').lines).toEqual([]);
+  });
+});
+
+describe('details', () => {
+  it('normalizes the phone number', () => {
+    expect(parseMessage('잡채 1 +82 10-0000-3158').phone).toBe('01000003158');
+  });
+
+  it('reads four digits on their own as the phone suffix', () => {
+    expect(parseMessage('도담맘 4172 잡채 1').phoneSuffix).toBe('4172');
+  });
+
+  it('does not read a unit number or a door code as the phone suffix', () => {
+    expect(parseMessage('잡채 1 107동 1203호 비번 2580').phoneSuffix).toBeNull();
+  });
+
+  it('reads an address with its district and building', () => {
+    expect(parseMessage('잡채 1 부천시 길주로 210, 은하마을 503동 1201호 배달').address).toBe(
+      '부천시 길주로 210, 은하마을 503동 1201호',
+    );
+  });
+
+  it('puts times, door codes and requests in the memo, but not greetings', () => {
+    expect(parseMessage('안녕하세요~ 잡채 2개 덜 달게 해주세요\n6시 배달\n공동현관 #2580\n감사합니다').memo).toBe(
+      '덜 달게 해주세요 / 6시 배달 / 공동현관 #2580',
+    );
+  });
+});

@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { buildTestMenuDay } from '../../../test/builders';
+import { formatAvailabilityPost, formatMenuPost, nameSchema, parseMenuPost, parseOrderMessage } from '../../index';
+
+const SALE_FIELDS = {
+  kind: 'sale',
+  title: '마감 세일 1,000원 할인',
+  startsAt: '2027-03-10T08:00:00.000Z',
+  endsAt: '2027-03-10T11:00:00.000Z',
+  fulfilmentDate: '2027-03-11',
+};
+
+function buildPostInput(items, menuFields = {}, locale = 'ko') {
+  const menuDay = buildTestMenuDay();
+  const menu = {
+    ...menuDay,
+    items: items.map((item) => ({ ...menuDay.items[0], closingQty: null, ...item })),
+    ...menuFields,
+  };
+  return { menu, storeName: '소담찬방', url: 'https://shop.example/order/abc', locale };
+}
+
+describe('formatMenuPost', () => {
+  it('lists the date, numbered items, cutoff and link', () => {
+    const items = [
+      { name: '잡채', price: 7000, closingQty: 20 },
+      { name: '무생채', price: 3500 },
+    ];
+
+    const post = formatMenuPost(buildPostInput(items, { cutoffAt: '2027-03-10T02:00:00.000Z' }));
+
+    expect(post.split('\n')).toEqual([
+      '🍱 소담찬방 · 3월 10일 (수) 메뉴',
+      '',
+      '1. 잡채 — 7,000원 (20개 한정)',
+      '2. 무생채 — 3,500원',
+      '',
+      '⏰ 주문 마감 3월 10일 (수) 오전 11:00',
+      '👉 주문하기: https://shop.example/order/abc',
+    ]);
+  });
+
+  it('parses back to the sale prices of a sale', () => {
+    const post = formatMenuPost(buildPostInput([{ name: '잡채', price: 7000, salePrice: 5000 }], SALE_FIELDS));
+
+    expect(parseMenuPost(post).items).toEqual([{ name: '잡채', price: 5000, closingQty: null }]);
+  });
+
+  it('parses back to the same menu for any names, prices and notice', () => {
+    const fragments = [
+      '잡채',
+      ' ',
+      ' — ',
+      '5,000원',
+      ' → ',
+      '(3개 한정)',
+      '[품절]',
+      '1. ',
+      '배달비',
+      '👉',
+      '\n',
+      '010-0000-1234',
+    ];
+    const text = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fc.constantFrom(...fragments) }));
+    const item = fc.record({
+      name: text.map((name) => nameSchema.safeParse(name).data).filter(Boolean),
+      price: fc.integer({ min: 0, max: 10_000_000 }),
+      closingQty: fc.option(fc.integer({ min: 0, max: 99_999 })),
+    });
+
+    fc.assert(
+      fc.property(fc.array(item), text, fc.constantFrom('ko', 'en'), (items, notice, locale) => {
+        const describedItems = items.map((fields) => ({ ...fields, description: notice }));
+
+        const post = formatMenuPost(buildPostInput(describedItems, { notice }, locale));
+
+        expect(parseMenuPost(post).items).toEqual(items);
+      }),
+      { seed: 20270310, numRuns: 500 },
+    );
+  });
+});
+
+describe('formatAvailabilityPost', () => {
+  it('keeps the original number of an item that follows a sold-out one', () => {
+    const items = [
+      { name: '잡채', soldOut: true },
+      { name: '무생채', price: 3500, closingQty: 10, orderedQty: 7 },
+    ];
+
+    const post = formatAvailabilityPost(buildPostInput(items));
+
+    expect(post.match(/^\d.*/gm)).toEqual(['2. 무생채 — 3,500원 (3개 남음)']);
+  });
+
+  it('says so when everything is sold out', () => {
+    expect(formatAvailabilityPost(buildPostInput([{ soldOut: true }], {}, 'en'))).toContain('Everything is sold out.');
+  });
+});
+
+it.each([formatMenuPost, formatAvailabilityPost])('does not read the result of %o as an order', (formatPost) => {
+  const input = buildPostInput([{ name: '잡채', closingQty: 2 }], { notice: '"잡채 2개 주세요"처럼 적어 주세요' });
+
+  expect(parseOrderMessage(formatPost(input), input.menu.items).kind).toBe('other');
+});
