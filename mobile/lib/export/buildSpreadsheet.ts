@@ -1,3 +1,5 @@
+import type * as Xlsx from 'xlsx';
+
 /** A string is always written as text, never as a formula or a number. null is an empty cell. */
 export type SpreadsheetCell = string | number | null;
 
@@ -21,9 +23,9 @@ function calculateColumnWidths(rows: SpreadsheetCell[][]): number[] {
 }
 
 /** Returns the bytes of an .xlsx file. */
-export async function buildSpreadsheet(sheets: SpreadsheetSheet[]): Promise<Uint8Array<ArrayBuffer>> {
+export function buildSpreadsheet(sheets: SpreadsheetSheet[]): Uint8Array<ArrayBuffer> {
   // Evaluating the library at startup would delay the first screen.
-  const { utils, write } = await import('xlsx');
+  const { utils, write }: typeof Xlsx = require('xlsx');
   const workbook = utils.book_new();
   for (const { name, rows } of sheets) {
     const formattedRows = rows.map((row) =>
@@ -33,6 +35,6 @@ export async function buildSpreadsheet(sheets: SpreadsheetSheet[]): Promise<Uint
     worksheet['!cols'] = calculateColumnWidths(rows).map((wch) => ({ wch }));
     utils.book_append_sheet(workbook, worksheet, name);
   }
-  const content: ArrayBuffer = write(workbook, { type: 'array', bookType: 'xlsx', compression: true });
+  const content: ArrayBuffer = write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true, compression: true });
   return new Uint8Array(content);
 }

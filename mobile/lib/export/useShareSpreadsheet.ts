@@ -10,6 +10,6 @@ export function useShareSpreadsheet(): (fileName: string, sheets: SpreadsheetShe
 
   return async (fileName, sheets) => {
     const name = fileName.endsWith('.xlsx') ? fileName : `${fileName}.xlsx`;
-    await shareFile({ name, mimeType: XLSX_MIME_TYPE, content: await buildSpreadsheet(sheets) });
+    await shareFile({ name, mimeType: XLSX_MIME_TYPE, content: buildSpreadsheet(sheets) });
   };
 }
