@@ -39,6 +39,7 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     plugins: [
       'expo-router',
       'expo-font',
+      ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: ['en', 'ko'] }],
       [

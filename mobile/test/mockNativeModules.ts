@@ -10,6 +10,10 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), seekTo: async () => undefined };
+  return { useAudioPlayer: () => player, setAudioModeAsync: jest.fn() };
+});
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
 // The test renderer has no native views, and the sheet warns about a scroll view without a node handle.

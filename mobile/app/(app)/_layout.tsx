@@ -5,6 +5,7 @@ import { stackScreenOptions } from '@/components/shell/stackScreenOptions';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { ScreenBannerContext } from '@/components/ui';
 import { useLiveAccount } from '@/lib/auth/hooks';
+import { useNewOrderAlerts } from '@/lib/order/useNewOrderAlerts';
 import { useForegroundSync } from '@/lib/sync/useForegroundSync';
 import { useRejectionToast } from '@/lib/sync/useRejectionToast';
 
@@ -15,6 +16,7 @@ const banner = <OfflineBanner />;
 export default function AppLayout(): ReactElement {
   useForegroundSync();
   useLiveAccount();
+  useNewOrderAlerts();
   useRejectionToast();
 
   return (
