@@ -1,10 +1,9 @@
 import type { Menu, MenuStatus } from '@chanjang/core';
-import { router } from 'expo-router';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ShareLinkButton } from '@/components/share/ShareLinkButton';
 import { Button } from '@/components/ui';
 import { buildMenuMutation } from '@/lib/menu/menuMutations';
 import { useDispatchMutation } from '@/lib/sync/hooks';
@@ -17,7 +16,7 @@ type MenuActionBarProps = {
 
 /** The owner's bottom bar: Open, and once the menu is open, Close and Share link. */
 export function MenuActionBar({ menu, date }: MenuActionBarProps): ReactElement {
-  const { t } = useTranslation(['menu', 'share']);
+  const { t } = useTranslation('menu');
   const dispatchMutation = useDispatchMutation();
 
   function changeStatus(status: MenuStatus): void {
@@ -30,12 +29,7 @@ export function MenuActionBar({ menu, date }: MenuActionBarProps): ReactElement 
   return (
     <View className="flex-row gap-2">
       <Button label={t('close')} variant="secondary" className="flex-1" onPress={() => changeStatus('closed')} />
-      <Button
-        label={t('share:title')}
-        icon={Share2}
-        className="flex-[2]"
-        onPress={() => router.navigate({ pathname: '/share-link', params: { date, menuId: menu.id } })}
-      />
+      <ShareLinkButton menu={menu} date={date} className="flex-[2]" />
     </View>
   );
 }

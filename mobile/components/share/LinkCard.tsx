@@ -7,11 +7,11 @@ import { Card, Text } from '@/components/ui';
 import { colors } from '@/constants/colors';
 import { useMembership } from '@/lib/auth/hooks';
 
-const QR_CODE_SIZE = 184;
+const QR_CODE_SIZE = 168;
 
-type LinkCardProps = { url: string; title: string; badges?: ReactNode };
+type LinkCardProps = { url: string; title: string; hint: string; badges?: ReactNode };
 
-export function LinkCard({ url, title, badges }: LinkCardProps): ReactElement {
+export function LinkCard({ url, title, hint, badges }: LinkCardProps): ReactElement {
   const { t } = useTranslation('share');
   const { store } = useMembership();
 
@@ -35,7 +35,7 @@ export function LinkCard({ url, title, badges }: LinkCardProps): ReactElement {
         </Text>
       </View>
       <Text variant="caption" color="textMuted" className="text-center">
-        {t('hint')}
+        {hint}
       </Text>
     </Card>
   );

@@ -1,7 +1,7 @@
-import { buildOrderUrl, listMenus } from '@chanjang/core';
+import { buildOrderUrl, deriveMenuDayId, listMenus } from '@chanjang/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayLoadState } from '@/components/day/DayLoadState';
@@ -10,23 +10,59 @@ import { ChipGroup, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
+import { formatShareText, type ShareFormat } from '@/lib/link/shareText';
+import { useShareableSales } from '@/lib/sale/useShareableSales';
 
 import { LinkActionBar } from './LinkActionBar';
 import { MenuLink } from './MenuLink';
+import { StoreLink } from './StoreLink';
 
-/** Shows the link of the day's menu, or of the day's sale that the `menuId` parameter names. */
+const STORE_LINK_ID = 'store';
+
+/** The `menuId` parameter names a menu day, a sale or STORE_LINK_ID. It defaults to the first menu of the date. */
 export function ShareLinkScreen(): ReactElement {
   const { t } = useTranslation('share');
-  const { publicUrl } = useMembership();
-  const { menuId } = useLocalSearchParams();
+  const { store, publicUrl } = useMembership();
+  const { menuId } = useLocalSearchParams<{ menuId?: string }>();
   const date = useDateParam();
   const { day, error, refetch } = useDay(date);
-  const menus = day ? listMenus(day) : [];
-  const menu = menus.find(({ id }) => id === menuId) ?? menus.at(0);
+  const sales = useShareableSales(day, menuId);
+  const [format, setFormat] = useState<ShareFormat>('link');
 
+  const dayMenus = day ? listMenus(day) : [];
+  const menuDayId = deriveMenuDayId(store.id, date);
+  const selectedId = menuId ?? dayMenus.at(0)?.id ?? menuDayId;
+  const menu = [...dayMenus, ...sales].find(({ id }) => id === selectedId);
+  const options = [
+    { value: menuDayId, label: t('dayMenu') },
+    ...sales.map((sale) => ({ value: sale.id, label: sale.title })),
+    { value: STORE_LINK_ID, label: t('store.option') },
+  ];
+  const screenProps = {
+    title: t('title'),
+    onRefresh: refetch,
+    toolbar: (
+      <ChipGroup
+        label={t('linkChoice')}
+        options={options}
+        value={selectedId}
+        onChange={(id) => router.setParams({ menuId: id })}
+        isScrollable
+      />
+    ),
+  };
+
+  if (selectedId === STORE_LINK_ID) {
+    const storeUrl = buildOrderUrl(publicUrl, store.linkToken);
+    return (
+      <Screen {...screenProps} footer={<LinkActionBar text={storeUrl} />}>
+        <StoreLink url={storeUrl} />
+      </Screen>
+    );
+  }
   if (!menu) {
     return (
-      <Screen title={t('title')}>
+      <Screen {...screenProps}>
         {day ? (
           <MenuRequiredState icon={Link} title={t('emptyTitle')} date={date} />
         ) : (
@@ -37,22 +73,10 @@ export function ShareLinkScreen(): ReactElement {
   }
 
   const url = buildOrderUrl(publicUrl, menu.linkToken);
-  const options = menus.map((option) => ({
-    value: option.id,
-    label: option.kind === 'sale' ? option.title : t('dayMenu'),
-  }));
+  const text = formatShareText(format, { menu, url, storeName: store.name, locale: store.locale });
   return (
-    <Screen title={t('title')} footer={<LinkActionBar text={url} />} onRefresh={refetch}>
-      {options.length > 1 && (
-        <ChipGroup
-          label={t('linkChoice')}
-          options={options}
-          value={menu.id}
-          onChange={(id) => router.setParams({ menuId: id })}
-          isScrollable
-        />
-      )}
-      <MenuLink menu={menu} url={url} />
+    <Screen {...screenProps} footer={<LinkActionBar text={text} />}>
+      <MenuLink menu={menu} format={format} text={text} onFormatChange={setFormat} />
     </Screen>
   );
 }

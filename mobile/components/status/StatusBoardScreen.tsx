@@ -1,20 +1,28 @@
+import { calculateSurplusQty, type MenuDay } from '@chanjang/core';
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { DayLoadState } from '@/components/day/DayLoadState';
-import { DateSwitcher, Screen } from '@/components/ui';
+import { ClearanceSheet } from '@/components/sales/ClearanceSheet';
+import { Button, DateSwitcher, Screen } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
 
 import { KeepAwake } from './KeepAwake';
 import { StatusBoardList } from './StatusBoardList';
 
 export function StatusBoardScreen(): ReactElement {
-  const { t } = useTranslation('status');
+  const { t } = useTranslation(['status', 'sales']);
+  const { isOwner } = useMembership();
   const isFocused = useIsFocused();
   const [date, setDate] = useSelectedDate();
   const { day, isFetching, error, refetch } = useDay(date);
+  const [clearanceSource, setClearanceSource] = useState<MenuDay | null>(null);
+  const menuDay = day?.menuDay ?? null;
+  const hasSurplus = menuDay?.items.some((item) => calculateSurplusQty(item) > 0);
 
   return (
     <Screen
@@ -23,6 +31,18 @@ export function StatusBoardScreen(): ReactElement {
       isBusy={isFetching && day !== undefined}
       actions={<BackToTodayButton />}
       toolbar={<DateSwitcher value={date} onChange={setDate} />}
+      footer={
+        isOwner &&
+        hasSurplus && (
+          <Button
+            label={t('sales:clearance.action')}
+            icon={TicketPercent}
+            variant="tinted"
+            size="small"
+            onPress={() => setClearanceSource(menuDay)}
+          />
+        )
+      }
     >
       {isFocused && <KeepAwake />}
       {day ? (
@@ -30,6 +50,7 @@ export function StatusBoardScreen(): ReactElement {
       ) : (
         <DayLoadState error={error} onRetry={refetch} />
       )}
+      {clearanceSource && <ClearanceSheet menuDay={clearanceSource} onClose={() => setClearanceSource(null)} />}
     </Screen>
   );
 }

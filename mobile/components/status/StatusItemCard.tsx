@@ -15,7 +15,7 @@ type StatusItemCardProps = { item: MenuItem; onEnterBatch: (item: MenuItem) => v
 export const StatusItemCard = memo(function StatusItemCard({ item, onEnterBatch }: StatusItemCardProps): ReactElement {
   const { t } = useTranslation('status');
   const dispatchMutation = useDispatchMutation();
-  const { name, producedQty } = item;
+  const { name, producedQty, movedQty } = item;
   const toProduceQty = calculateToProduceQty(item);
   const surplusQty = calculateSurplusQty(item);
 
@@ -27,6 +27,7 @@ export const StatusItemCard = memo(function StatusItemCard({ item, onEnterBatch 
             {name}
           </Text>
           {surplusQty > 0 && <Badge label={t('surplus', { qty: formatNumber(surplusQty) })} tone="success" />}
+          {movedQty > 0 && <Badge label={t('moved', { qty: formatNumber(movedQty) })} tone="info" />}
         </View>
         <SoldOutSwitch item={item} />
       </View>

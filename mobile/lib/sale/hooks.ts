@@ -1,15 +1,17 @@
 import { applyPendingSaleListMutations, applyPendingSaleMutations, type Sale } from '@chanjang/core';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 import { useOverlayMutations } from '@/lib/sync/hooks';
 
-import { fetchSale, fetchSalePages } from './api';
 import { findCachedSale, listCachedSales, type SaleWithOrders } from './cachedSales';
+import { buildSaleQuery, buildSalesQuery } from './queries';
 
 type QueryStatus = {
-  /** True while the result comes from other cached queries, so it can be incomplete. */
+  /** True until the first request settles. Meanwhile the result comes from other cached queries. */
+  isLoading: boolean;
+  /** True when no request has succeeded, so the result still comes from other cached queries. */
   isPartial: boolean;
   isFetching: boolean;
   error: Error | null;
@@ -18,6 +20,10 @@ type QueryStatus = {
 
 type SalesResult = QueryStatus & { sales: Sale[]; hasNextPage: boolean; fetchNextPage: () => void };
 
+function getQueryStatus({ data, isFetched, isFetching, error, refetch }: UseQueryResult): QueryStatus {
+  return { isLoading: !isFetched, isPartial: isFetched && data === undefined, isFetching, error, refetch };
+}
+
 /** The store's sales with pending mutations applied, latest endsAt first. */
 export function useSales(): SalesResult {
   const client = useApiClient();
@@ -25,11 +31,8 @@ export function useSales(): SalesResult {
   const mutations = useOverlayMutations();
   const [pageCount, setPageCount] = useState(1);
   // The data of useInfiniteQuery has no lastAppliedSequence, without which the overlay is pruned too early.
-  const { data, isFetching, error, refetch } = useQuery({
-    queryKey: ['sales', pageCount],
-    queryFn: () => fetchSalePages(client, pageCount),
-    meta: { topics: ['menus', 'orders'] },
-  });
+  const query = useQuery(buildSalesQuery(client, pageCount));
+  const { data } = query;
   const sales = useMemo(
     () => (data ? applyPendingSaleListMutations(data.pages, mutations) : listCachedSales(queryClient, mutations)),
     [data, mutations, queryClient],
@@ -39,10 +42,7 @@ export function useSales(): SalesResult {
     sales,
     hasNextPage: Boolean(data?.pages.at(-1)?.nextCursor),
     fetchNextPage: () => setPageCount(pageCount + 1),
-    isPartial: data === undefined,
-    isFetching,
-    error,
-    refetch,
+    ...getQueryStatus(query),
   };
 }
 
@@ -51,16 +51,13 @@ export function useSale(saleId: string | null): QueryStatus & { sale: SaleWithOr
   const client = useApiClient();
   const queryClient = useQueryClient();
   const mutations = useOverlayMutations();
-  const { data, isFetching, error, refetch } = useQuery({
-    queryKey: ['sale', saleId],
-    queryFn: saleId === null ? skipToken : () => fetchSale(client, saleId),
-    meta: { topics: ['menus', 'orders'] },
-  });
+  const query = useQuery(buildSaleQuery(client, saleId));
+  const { data } = query;
   const sale = useMemo(() => {
     if (saleId === null) return undefined;
     if (!data) return findCachedSale(queryClient, saleId, mutations);
     return applyPendingSaleMutations(saleId, data, mutations) ?? undefined;
   }, [data, mutations, queryClient, saleId]);
 
-  return { sale, isPartial: data === undefined, isFetching, error, refetch };
+  return { sale, ...getQueryStatus(query) };
 }

@@ -8,6 +8,25 @@ export const share = {
   hint: 'Paste the link into your group board or chat.\nCustomers order without an account.',
   copyFailed: 'Could not copy. Try Share instead.',
   shareFailed: 'Could not share. Try Copy instead.',
+  formatChoice: 'What to share',
+  format: { link: 'Link', post: 'Menu post', availability: 'Still available' },
+  postHint: {
+    post: 'Ready to paste into your group board or chat.',
+    availability: 'What is left right now, numbered as in the menu post.',
+  },
+  store: {
+    option: 'Store link',
+    title: 'Order here any day',
+    hint: 'This link always leads to whatever is open. Put it in your pinned post, or the QR code on the counter.',
+  },
+  replace: {
+    action: 'Replace link',
+    hint: 'If it has reached the wrong people',
+    offline: 'Available once this phone is online and synced',
+    confirmation: 'Replace this link?',
+    consequence: 'The current link and its QR code stop working for good. Orders already placed stay.',
+    done: 'Link replaced. Share the new one.',
+  },
   pending: {
     badge: 'not yet synced',
     message: 'Customers will see your changes once this phone is back online.',

@@ -5,6 +5,7 @@ export const status = {
   produced: 'Produced',
   toProduce: 'To produce',
   surplus: 'Surplus {{qty}}',
+  moved: '{{qty}} moved to a sale',
   remaining: 'Remaining',
   noLimit: 'No limit',
   progress: '{{name}} production progress',

@@ -6,6 +6,7 @@ export { orderForm } from './orderForm';
 export { orders } from './orders';
 export { payments } from './payments';
 export { prepaid } from './prepaid';
+export { sales } from './sales';
 export { share } from './share';
 export { status } from './status';
 export { sync } from './sync';

@@ -1,0 +1,1 @@
+export { EditSaleScreen as default } from '@/components/sales/EditSaleScreen';

@@ -1,0 +1,1 @@
+export { SaleScreen as default } from '@/components/sales/SaleScreen';

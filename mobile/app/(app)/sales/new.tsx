@@ -1,0 +1,1 @@
+export { NewSaleScreen as default } from '@/components/sales/NewSaleScreen';

@@ -1,0 +1,41 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { Screen } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import { useSale } from '@/lib/sale/hooks';
+import { buildSaleUpdate } from '@/lib/sale/saleForm';
+
+import { SaleForm } from './SaleForm';
+
+export function EditSaleScreen(): ReactElement {
+  const { t } = useTranslation(['sales', 'common']);
+  const { isOwner } = useMembership();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { sale, error, refetch } = useSale(id);
+
+  if (!isOwner) return <Redirect href="/sales" />;
+  if (!sale) {
+    return (
+      <Screen title={t('form.editTitle')}>
+        <DayLoadState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  return (
+    <SaleForm
+      title={t('form.editTitle')}
+      submitLabel={t('common:action.save')}
+      sale={sale}
+      hasOrders={sale.orders.length > 0}
+      buildMutation={(values, initialValues) => ({
+        type: 'updateSale',
+        saleId: id,
+        body: buildSaleUpdate(values, initialValues),
+      })}
+      onSaved={() => router.dismissTo({ pathname: '/sales/[id]', params: { id } })}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { AxiosInstance } from 'axios';
+
+const COLLECTION_PATHS = { store: '/stores', day: '/menu-days', sale: '/sales' };
+
+export type LinkTarget = { kind: keyof typeof COLLECTION_PATHS; id: string };
+
+export async function replaceLink(client: AxiosInstance, { kind, id }: LinkTarget): Promise<void> {
+  await client.post(`${COLLECTION_PATHS[kind]}/${id}/replace-link`, {});
+}

@@ -1,0 +1,18 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+
+import { useApiClient } from '@/lib/api/useApiClient';
+import { isQueryAffected } from '@/lib/query/queryMeta';
+
+import { replaceLink, type LinkTarget } from './api';
+
+/** The mutation stays pending until the queries that hold the revoked token have been refetched. */
+export function useReplaceLink(target: LinkTarget): UseMutationResult<void, Error, void> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const topic = target.kind === 'store' ? 'store' : 'menus';
+
+  return useMutation({
+    mutationFn: () => replaceLink(client, target),
+    onSuccess: () => queryClient.invalidateQueries({ predicate: ({ meta }) => isQueryAffected(meta, [{ topic }]) }),
+  });
+}

@@ -1,0 +1,16 @@
+import { getOrderBusinessDate, isSaleOnDate, toBusinessDate, type Sale } from '@chanjang/core';
+import { router } from 'expo-router';
+
+/** Returns a business date whose DaySnapshot includes `sale`, and `today` if it is one. */
+export function getSaleDate(sale: Sale, today: string): string {
+  return isSaleOnDate(sale, today) ? today : (sale.fulfilmentDate ?? toBusinessDate(sale.startsAt));
+}
+
+export function openSale({ id }: Sale): void {
+  router.navigate({ pathname: '/sales/[id]', params: { id } });
+}
+
+export function openNewSaleOrder(sale: Sale): void {
+  const date = getOrderBusinessDate(sale, new Date());
+  router.navigate({ pathname: '/orders/new', params: { date, menuId: sale.id } });
+}

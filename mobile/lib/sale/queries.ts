@@ -1,0 +1,21 @@
+import type { SaleDetail } from '@chanjang/core';
+import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+
+import { fetchSale, fetchSalePages, type SalePages } from './api';
+
+export function buildSalesQuery(apiClient: AxiosInstance, pageCount: number): UseQueryOptions<SalePages> {
+  return {
+    queryKey: ['sales', pageCount],
+    queryFn: () => fetchSalePages(apiClient, pageCount),
+    meta: { topics: ['menus', 'orders'] },
+  };
+}
+
+export function buildSaleQuery(apiClient: AxiosInstance, saleId: string | null): UseQueryOptions<SaleDetail> {
+  return {
+    queryKey: ['sale', saleId],
+    queryFn: saleId === null ? skipToken : () => fetchSale(apiClient, saleId),
+    meta: { topics: ['menus', 'orders'] },
+  };
+}
