@@ -4,17 +4,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
 import { useEditableMenuDay } from '@/lib/menu/useEditableMenuDay';
 
 import { CopyMenuSheet } from './CopyMenuSheet';
 import { CutoffRow } from './CutoffRow';
 import { MenuItemList } from './MenuItemList';
 import { MenuNoticeRow } from './MenuNoticeRow';
+import { PastePostRow } from './PastePostRow';
 
 type MenuDayEditorProps = { day: DaySnapshot; onRefresh: () => Promise<unknown> };
 
 export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElement {
   const { t } = useTranslation('menu');
+  const { isOwner } = useMembership();
   const menuDay = useEditableMenuDay(day);
   const [isCopying, setIsCopying] = useState(false);
 
@@ -26,6 +29,7 @@ export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElem
           <ListGroup>
             <CutoffRow menuDay={menuDay} />
             <MenuNoticeRow menu={menuDay} />
+            {isOwner && <PastePostRow date={day.date} />}
           </ListGroup>
         }
         emptyStateAction={{ label: t('copy.action'), icon: Copy, onPress: () => setIsCopying(true) }}

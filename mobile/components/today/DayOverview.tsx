@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { CopyMenuSheet } from '@/components/menu/CopyMenuSheet';
+import { openPastePost } from '@/lib/menu/navigation';
 
 import { DayStatsCard } from './DayStatsCard';
 import { MenuStatusCard } from './MenuStatusCard';
@@ -24,7 +25,11 @@ export function DayOverview({ day }: DayOverviewProps): ReactElement {
       {day.menuDay ? (
         <MenuStatusCard menuDay={day.menuDay} onPress={openMenuEditor} />
       ) : (
-        <NoMenuState onCreate={openMenuEditor} onCopy={() => setIsCopying(true)} />
+        <NoMenuState
+          onCreate={openMenuEditor}
+          onCopy={() => setIsCopying(true)}
+          onPaste={() => openPastePost(day.date)}
+        />
       )}
       {listMenus(day).length > 0 && (
         <>

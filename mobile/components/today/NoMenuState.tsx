@@ -1,3 +1,4 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import Soup from 'lucide-react-native/icons/soup';
@@ -7,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 
-type NoMenuStateProps = { onCreate: () => void; onCopy: () => void };
+type NoMenuStateProps = { onCreate: () => void; onCopy: () => void; onPaste: () => void };
 
-export function NoMenuState({ onCreate, onCopy }: NoMenuStateProps): ReactElement {
+export function NoMenuState({ onCreate, onCopy, onPaste }: NoMenuStateProps): ReactElement {
   const { t } = useTranslation(['today', 'menu']);
   const { isOwner } = useMembership();
 
@@ -21,6 +22,7 @@ export function NoMenuState({ onCreate, onCopy }: NoMenuStateProps): ReactElemen
       message={t('noMenu.message')}
       action={{ label: t('noMenu.create'), icon: Plus, onPress: onCreate }}
       secondaryAction={{ label: t('menu:copy.action'), icon: Copy, onPress: onCopy }}
+      tertiaryAction={{ label: t('menu:post.action'), icon: ClipboardPaste, onPress: onPaste }}
     />
   );
 }

@@ -16,9 +16,18 @@ type EmptyStateProps = {
   tone?: Tone;
   action?: Action;
   secondaryAction?: Action;
+  tertiaryAction?: Action;
 };
 
-export function EmptyState({ icon, title, message, tone, action, secondaryAction }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+  tertiaryAction,
+}: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center px-6 py-8">
       <View className="rounded-3xl bg-card p-1.5">
@@ -34,6 +43,7 @@ export function EmptyState({ icon, title, message, tone, action, secondaryAction
         <View className="mt-5 w-full max-w-60 gap-2">
           {action && <Button {...action} />}
           {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+          {tertiaryAction && <Button variant="secondary" {...tertiaryAction} />}
         </View>
       )}
     </View>

@@ -3,30 +3,20 @@ import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tansta
 
 import { useApiClient } from '@/lib/api/useApiClient';
 
-import { fetchDishes, fetchMenuDays } from './api';
-
-const menuKeys = { menuDays: ['menuDays'], dishes: ['dishes'] } as const;
+import { buildDishesQuery, buildMenuDaysQuery } from './queries';
 
 /** The store's menu days, latest first. The key has no date, so one cached list serves any target date offline. */
 export function useMenuDays(): UseInfiniteQueryResult<MenuDay[]> {
   const client = useApiClient();
   return useInfiniteQuery({
-    queryKey: menuKeys.menuDays,
-    queryFn: ({ pageParam }) => fetchMenuDays(client, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...buildMenuDaysQuery(client),
     select: ({ pages }) => pages.flatMap((page) => page.menuDays),
-    meta: { topics: ['menus'] },
   });
 }
 
 /** Empty until loaded, and after a failure: the item form works without suggestions. */
 export function useDishes(): Dish[] {
   const client = useApiClient();
-  const query = useQuery({
-    queryKey: menuKeys.dishes,
-    queryFn: () => fetchDishes(client),
-    meta: { topics: ['menus'] },
-  });
+  const query = useQuery(buildDishesQuery(client));
   return query.data ?? [];
 }

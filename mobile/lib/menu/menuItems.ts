@@ -3,7 +3,7 @@ import { normalizeText, toComparisonKey, type Dish, type MenuItem, type MenuItem
 const MAX_SUGGESTION_COUNT = 8;
 
 /** Returns the ids of the items whose name, ignoring spaces and letter case, another item also has. */
-export function findDuplicateItemIds(items: MenuItem[]): Set<string> {
+export function findDuplicateItemIds(items: Pick<MenuItem, 'id' | 'name'>[]): Set<string> {
   const nameKeys = items.map((item) => toComparisonKey(item.name));
   const duplicateKeys = new Set(nameKeys.filter((key, index) => nameKeys.indexOf(key) !== index));
   return new Set(items.filter((item) => duplicateKeys.has(toComparisonKey(item.name))).map((item) => item.id));

@@ -1,0 +1,1 @@
+export { PastePostScreen as default } from '@/components/menu/PastePostScreen';

@@ -1,0 +1,58 @@
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { Screen } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import { useDay } from '@/lib/day/hooks';
+import { useDateParam } from '@/lib/day/useDateParam';
+import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
+import { generateId } from '@/lib/id/generateIds';
+import { proposeItems, type ItemProposal } from '@/lib/menu/itemProposals';
+
+import { PostReviewStep } from './PostReviewStep';
+import { PostTextStep } from './PostTextStep';
+
+export function PastePostScreen(): ReactElement {
+  const { t } = useTranslation('menu');
+  const { isOwner } = useMembership();
+  const date = useDateParam();
+  const { day, error, refetch } = useDay(date);
+  const [text, setText] = useState('');
+  const [proposals, setProposals] = useState<ItemProposal[] | null>(null);
+  const { skipPrompt } = useDiscardPrompt(text !== '');
+  const editorHref = { pathname: '/menu', params: { date } } as const;
+
+  function returnToEditor(): void {
+    skipPrompt();
+    router.dismissTo(editorHref);
+  }
+
+  if (!isOwner) return <Redirect href={editorHref} />;
+  if (!day) {
+    return (
+      <Screen title={t('post.action')}>
+        <DayLoadState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  if (!proposals) {
+    return (
+      <PostTextStep
+        date={date}
+        text={text}
+        onChangeText={setText}
+        onParsed={(items) => setProposals(proposeItems(items, generateId))}
+      />
+    );
+  }
+  return (
+    <PostReviewStep
+      day={day}
+      initialProposals={proposals}
+      onEditText={() => setProposals(null)}
+      onSaved={returnToEditor}
+    />
+  );
+}

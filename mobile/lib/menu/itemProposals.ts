@@ -1,0 +1,78 @@
+import {
+  LIMITS,
+  menuItemInputSchema,
+  mergeDefined,
+  toComparisonKey,
+  type Dish,
+  type MenuItem,
+  type MenuItemInput,
+  type ParsedMenuItem,
+} from '@chanjang/core';
+
+import { findDuplicateItemIds } from './menuItems';
+
+/** An item read from a post. An undefined field leaves the value of the matching menu item as it is. */
+export type ItemProposal = Pick<Dish, 'name' | 'price'> & Partial<Dish> & { id: string; isSelected: boolean };
+
+export type ProposalStatus = 'new' | 'changed' | 'unchanged' | 'duplicate' | 'invalid';
+
+export type ProposalReview = {
+  proposal: ItemProposal;
+  /** The menu item with the same name, ignoring spaces and letter case. */
+  existingItem: MenuItem | undefined;
+  /** The values that the item has once it is saved. */
+  dish: Dish;
+  status: ProposalStatus;
+};
+
+/** Of several items with one name, only the first is selected. */
+export function proposeItems(parsedItems: ParsedMenuItem[], generateId: () => string): ItemProposal[] {
+  const nameKeys = parsedItems.map((item) => toComparisonKey(item.name));
+  return parsedItems.map(({ name, price, closingQty }, index) => ({
+    id: generateId(),
+    name,
+    price,
+    closingQty: closingQty ?? undefined,
+    isSelected: nameKeys.indexOf(toComparisonKey(name)) === index,
+  }));
+}
+
+function getProposalStatus(dish: Dish, existingItem: MenuItem | undefined): ProposalStatus {
+  if (!menuItemInputSchema.safeParse(dish).success) return 'invalid';
+  if (!existingItem) return 'new';
+  const { price, closingQty, description } = existingItem;
+  const isEqual = dish.price === price && dish.closingQty === closingQty && dish.description === description;
+  return isEqual ? 'unchanged' : 'changed';
+}
+
+export function reviewProposals(proposals: ItemProposal[], menuItems: MenuItem[]): ProposalReview[] {
+  const itemsByNameKey = new Map(menuItems.map((item) => [toComparisonKey(item.name), item]));
+  const duplicateIds = findDuplicateItemIds(proposals.filter((proposal) => proposal.isSelected));
+
+  return proposals.map((proposal) => {
+    const { name, price, closingQty, description } = proposal;
+    const existingItem = itemsByNameKey.get(toComparisonKey(name));
+    const currentDish: Dish = existingItem ?? { name, price, closingQty: null, description: null };
+    const dish = mergeDefined(currentDish, { price, closingQty, description });
+    const status = duplicateIds.has(proposal.id) ? 'duplicate' : getProposalStatus(dish, existingItem);
+    return { proposal, existingItem, dish, status };
+  });
+}
+
+/** Returns why selectedReviews cannot be saved to a menu of menuItemCount items, or null when they can. */
+export function findProposalError(
+  selectedReviews: ProposalReview[],
+  menuItemCount: number,
+): 'duplicate' | 'invalid' | 'tooManyItems' | null {
+  const statuses = selectedReviews.map((review) => review.status);
+  if (statuses.includes('duplicate')) return 'duplicate';
+  if (statuses.includes('invalid')) return 'invalid';
+  const newItemCount = statuses.filter((status) => status === 'new').length;
+  return menuItemCount + newItemCount > LIMITS.itemsPerMenu ? 'tooManyItems' : null;
+}
+
+export function toItemInput({ proposal, existingItem }: ProposalReview): MenuItemInput & { id: string } {
+  const { id, name } = existingItem ?? proposal;
+  const { price, closingQty, description } = proposal;
+  return { id, name, price, closingQty, description };
+}
