@@ -6,6 +6,8 @@ const APPLICATION_ID = 'app.chanjang.desk';
 /** `mobileDirectory` is the path of this directory, relative to the Expo project that uses the config. */
 export function createAppConfig(mobileDirectory: string): ExpoConfig {
   const imageDirectory = `${mobileDirectory}/assets/images`;
+  // The host name of the server's PUBLIC_URL. iOS offers passkeys only for an associated domain.
+  const passkeyDomain = process.env.PASSKEY_DOMAIN;
 
   return {
     name: 'Chanjang',
@@ -23,6 +25,7 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     },
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
     },

@@ -13,6 +13,12 @@ export const browserServices: Partial<Services> = {
     setItem: async (key, value) => localStorage.setItem(key, value),
     removeItem: async (key) => localStorage.removeItem(key),
   },
+  authenticator: {
+    deviceName: 'Browser',
+    isSupported: () => false,
+    createCredential: async () => null,
+    getCredential: async () => null,
+  },
   shareText: async (text) => {
     await Clipboard.setStringAsync(text);
     showToast('Copied. A phone opens the share sheet here.', { tone: 'info' });

@@ -37,6 +37,8 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+export const chatIdSchema = createLineSchema(LIMITS.descriptionLength);
+
 const regionsSchema = z
   .array(nameSchema)
   .max(LIMITS.regionsPerStore)
@@ -59,7 +61,7 @@ export const updateStoreRequestSchema = createStoreRequestSchema
       .array(z.object({ from: nameSchema, to: nameSchema }))
       .max(LIMITS.regionsPerStore)
       .describe('Sent with regions. The customers of each old name move to the new one'),
-    notifyChatId: toOptionalText(createLineSchema(LIMITS.descriptionLength)),
+    notifyChatId: toOptionalText(chatIdSchema),
     phone: optionalPhoneSchema,
     bankAccount: toOptionalText(createLineSchema(LIMITS.descriptionLength)),
     isDeliveryEnabled: z.boolean(),

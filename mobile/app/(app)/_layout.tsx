@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { stackScreenOptions } from '@/components/shell/stackScreenOptions';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { ScreenBannerContext } from '@/components/ui';
-import { useLiveAccount } from '@/lib/auth/hooks';
+import { useLiveAccount, useMembership } from '@/lib/auth/hooks';
 import { useNewOrderAlerts } from '@/lib/order/useNewOrderAlerts';
 import { useForegroundSync } from '@/lib/sync/useForegroundSync';
 import { useRejectionToast } from '@/lib/sync/useRejectionToast';
@@ -14,6 +14,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 const banner = <OfflineBanner />;
 
 export default function AppLayout(): ReactElement {
+  const { isOwner } = useMembership();
   useForegroundSync();
   useLiveAccount();
   useNewOrderAlerts();
@@ -21,7 +22,15 @@ export default function AppLayout(): ReactElement {
 
   return (
     <ScreenBannerContext value={banner}>
-      <Stack screenOptions={stackScreenOptions} />
+      <Stack screenOptions={stackScreenOptions}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={isOwner}>
+          <Stack.Screen name="store-settings" />
+          <Stack.Screen name="regions" />
+          <Stack.Screen name="notifications" />
+          <Stack.Screen name="staff" />
+        </Stack.Protected>
+      </Stack>
     </ScreenBannerContext>
   );
 }

@@ -17,7 +17,8 @@ function parseNewRegions(text: string, existingRegions: string[]): string[] {
 export function FormRegionsField<Values extends FieldValues, Output>({
   control,
   name,
-}: FormBinding<Values, Output>): ReactElement {
+  isLabelHidden,
+}: FormBinding<Values, Output> & { isLabelHidden?: boolean }): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { field, fieldState } = useController({ control, name });
   const [draft, setDraft] = useState<{ text: string; regions: string[] }>({ text: '', regions: [] });
@@ -38,7 +39,13 @@ export function FormRegionsField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field label={t('regions.label')} isOptional hint={t('regions.hint')} error={error?.message}>
+    <Field
+      label={t('regions.label')}
+      isLabelHidden={isLabelHidden}
+      isOptional
+      hint={t('regions.hint')}
+      error={error?.message}
+    >
       <View className="flex-row gap-2">
         <TextField
           label={t('regions.label')}

@@ -7,13 +7,16 @@ import { Button, FormTextField, Notice } from '@/components/ui';
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
 import { useRequestCode } from '@/lib/auth/hooks';
 import { useZodForm } from '@/lib/form/useZodForm';
+import { useCanUsePasskeys } from '@/lib/passkey/hooks';
 
 import { AuthScreen } from './AuthScreen';
+import { PasskeySignInButton } from './PasskeySignInButton';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
   const getErrorMessage = useErrorMessage();
+  const canUsePasskeys = useCanUsePasskeys();
   const { mutate: requestCode, isPending, error } = useRequestCode();
   const { control, handleSubmit } = useZodForm(requestCodeRequestSchema, { email: '' });
 
@@ -38,6 +41,7 @@ export function SignInScreen(): ReactElement {
       />
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
       <Button label={t('email.submit')} isLoading={isPending} onPress={submitEmail} />
+      {canUsePasskeys && <PasskeySignInButton />}
     </AuthScreen>
   );
 }

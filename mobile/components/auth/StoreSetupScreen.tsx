@@ -1,22 +1,35 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
+import { Button, SegmentedControl } from '@/components/ui';
 import { useSessionState, useSignOut } from '@/lib/auth/hooks';
 
 import { AuthScreen } from './AuthScreen';
 import { CreateStoreForm } from './CreateStoreForm';
+import { JoinStoreForm } from './JoinStoreForm';
+
+const MODES = ['create', 'join'] as const;
 
 /** Shown to a signed-in user who belongs to no store. */
 export function StoreSetupScreen(): ReactElement {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'account']);
   const { account } = useSessionState();
   const signOut = useSignOut();
+  const [mode, setMode] = useState<(typeof MODES)[number]>('create');
+  const [isDeleting, setIsDeleting] = useState(false);
+  const modeOptions = MODES.map((value) => ({ value, label: t(`store.mode.${value}`) }));
 
   return (
     <AuthScreen title={t('store.title')} message={t('store.message', { email: account?.user.email ?? '' })}>
-      <CreateStoreForm />
-      <Button variant="text" size="small" label={t('signOut.action')} onPress={signOut} />
+      <SegmentedControl label={t('store.title')} options={modeOptions} value={mode} onChange={setMode} />
+      {mode === 'create' ? <CreateStoreForm /> : <JoinStoreForm />}
+      <View className="flex-row flex-wrap justify-center">
+        <Button variant="text" size="small" label={t('signOut.action')} onPress={signOut} />
+        <Button variant="text" size="small" label={t('account:deletion.title')} onPress={() => setIsDeleting(true)} />
+      </View>
+      {isDeleting && account && <DeleteAccountSheet account={account} onClose={() => setIsDeleting(false)} />}
     </AuthScreen>
   );
 }

@@ -1,4 +1,10 @@
-import type { Account, CreateStoreRequest, VerifyCodeRequest } from '@chanjang/core';
+import type {
+  Account,
+  CreateStoreRequest,
+  RedeemInviteRequest,
+  VerifyCodeRequest,
+  VerifyPasskeyRequest,
+} from '@chanjang/core';
 import type { AxiosInstance } from 'axios';
 
 import { toBearerHeader } from '@/lib/api/createApiClient';
@@ -8,7 +14,10 @@ export async function requestSignInCode(apiClient: AxiosInstance, email: string)
 }
 
 /** Resolves to the session token. */
-export async function verifySignInCode(apiClient: AxiosInstance, request: VerifyCodeRequest): Promise<string> {
+export async function verifySignIn(
+  apiClient: AxiosInstance,
+  request: VerifyCodeRequest | VerifyPasskeyRequest,
+): Promise<string> {
   return (await apiClient.post<{ token: string }>('/auth/verify', request)).data.token;
 }
 
@@ -22,4 +31,12 @@ export async function revokeSession(apiClient: AxiosInstance, token: string): Pr
 
 export async function createStore(apiClient: AxiosInstance, request: CreateStoreRequest): Promise<void> {
   await apiClient.post('/stores', request);
+}
+
+export async function redeemInvite(apiClient: AxiosInstance, request: RedeemInviteRequest): Promise<void> {
+  await apiClient.post('/invites/redeem', request);
+}
+
+export async function deleteAccount(apiClient: AxiosInstance, storeName?: string): Promise<void> {
+  await apiClient.delete('/me', { params: { storeName } });
 }

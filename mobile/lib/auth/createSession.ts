@@ -8,8 +8,8 @@ import type { Device } from '@/lib/sync/types';
 import type { ConnectionStore } from '@/store/connectionStore';
 import { createSessionStore, type SessionStore } from '@/store/sessionStore';
 
-import { fetchAccount, revokeSession } from './api';
-import { clearSession, readSession, writeAccount, writeToken } from './sessionStorage';
+import { deleteAccount, fetchAccount, revokeSession } from './api';
+import { clearAccountData, clearSession, readSession, writeAccount, writeToken } from './sessionStorage';
 
 type SessionOptions = { apiClient: AxiosInstance; queryClient: QueryClient; connectionStore: ConnectionStore };
 
@@ -23,6 +23,8 @@ export type Session = {
   refreshAccount: () => Promise<void>;
   /** Ends the session on the device and, if it is reachable, on the server. */
   signOut: () => Promise<void>;
+  /** Deletes the account on the server, then its data on the device. An owner must give storeName. */
+  deleteAccount: (storeName?: string) => Promise<void>;
   /** Ends the session on the device only. */
   end: () => Promise<void>;
   /** Stops all activity and leaves storage as it is. */
@@ -108,6 +110,13 @@ export function createSession(device: Device, options: SessionOptions): Session 
     await endSession();
   }
 
+  async function deleteAccountAndData(storeName?: string): Promise<void> {
+    const { account } = store.getState();
+    await deleteAccount(apiClient, storeName);
+    await endSession();
+    if (account) await clearAccountData(device, account).catch(logStorageError);
+  }
+
   return {
     store,
     getToken: () => currentToken,
@@ -115,6 +124,7 @@ export function createSession(device: Device, options: SessionOptions): Session 
     signIn: (token) => runTransition(() => startSession(token)),
     refreshAccount,
     signOut: () => runTransition(revokeAndEndSession),
+    deleteAccount: (storeName) => runTransition(() => deleteAccountAndData(storeName)),
     end: () => runTransition(endSession),
     close: () => runTransition(() => resetState('restoring')),
   };

@@ -1,15 +1,23 @@
-import type { Account, CreateStoreRequest, Member, Store, VerifyCodeRequest } from '@chanjang/core';
+import type {
+  Account,
+  CreateStoreRequest,
+  Member,
+  RedeemInviteRequest,
+  Store,
+  VerifyCodeRequest,
+} from '@chanjang/core';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { use, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { showToast } from '@/components/ui/showToast';
 import { ApiError } from '@/lib/api/errors';
 import { useServices } from '@/lib/services/ServicesProvider';
 import { MemberSessionContext, useDataLayer } from '@/lib/sync/contexts';
 import type { SessionState } from '@/store/sessionStore';
 
-import { createStore, requestSignInCode, verifySignInCode } from './api';
+import { createStore, redeemInvite, requestSignInCode, verifySignIn } from './api';
 
 type Membership = Account & { member: Member; store: Store; isOwner: boolean };
 
@@ -56,7 +64,7 @@ export function useSignInWithCode(): UseMutationResult<void, Error, VerifyCodeRe
 
   return useMutation({
     mutationFn: async (request) => {
-      tokenRef.current ??= await verifySignInCode(apiClient, request);
+      tokenRef.current ??= await verifySignIn(apiClient, request);
       await session.signIn(tokenRef.current);
     },
   });
@@ -74,6 +82,28 @@ export function useCreateStore(): UseMutationResult<void, Error, CreateStoreRequ
       });
       await session.refreshAccount();
     },
+  });
+}
+
+export function useJoinStore(): UseMutationResult<void, Error, RedeemInviteRequest> {
+  const { apiClient, session } = useDataLayer();
+
+  return useMutation({
+    mutationFn: async (request) => {
+      await redeemInvite(apiClient, request);
+      await session.refreshAccount();
+    },
+  });
+}
+
+/** The mutation takes the store name that an owner typed as confirmation. */
+export function useDeleteAccount(): UseMutationResult<void, Error, string | undefined> {
+  const { t } = useTranslation('account');
+  const { session } = useDataLayer();
+
+  return useMutation({
+    mutationFn: (storeName) => session.deleteAccount(storeName),
+    onSuccess: () => showToast(t('deletion.completed')),
   });
 }
 

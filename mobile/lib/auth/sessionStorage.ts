@@ -37,3 +37,10 @@ export async function clearSession({ secureStorage, storage }: Device): Promise<
     storage.multiRemove([ACCOUNT_KEY, QUERY_CACHE_KEY, ...DIRECTORY_KEYS]),
   ]);
 }
+
+/** Removes what outlives a session: each row whose key contains the id of the user, or of the store that they own. */
+export async function clearAccountData({ storage }: Device, { user, member }: Account): Promise<void> {
+  const deletedIds = member?.role === 'owner' ? [user.id, member.storeId] : [user.id];
+  const keys = (await storage.getAllKeys()).filter((key) => deletedIds.some((id) => key.includes(id)));
+  if (keys.length > 0) await storage.multiRemove(keys);
+}

@@ -1,6 +1,9 @@
 import * as SecureStore from 'expo-secure-store';
 import { fetch } from 'expo/fetch';
 import { Platform, Share } from 'react-native';
+import * as Passkeys from 'react-native-passkeys';
+
+import { createAuthenticator } from '@/lib/passkey/createAuthenticator';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
@@ -17,6 +20,7 @@ export function createNativeServices(apiUrl: string): Services {
       setItem: SecureStore.setItemAsync,
       removeItem: SecureStore.deleteItemAsync,
     },
+    authenticator: createAuthenticator(Passkeys),
     shareText: async (text) => {
       await Share.share({ message: text });
     },

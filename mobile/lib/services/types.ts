@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Authenticator } from '@/lib/passkey/createAuthenticator';
+
 type StreamingFetch = (
   url: string,
   init: { headers: Record<string, string>; signal: AbortSignal },
@@ -40,6 +42,7 @@ export type Services = {
   /** A fetch whose response body is a stream, for server-sent events. */
   fetch: StreamingFetch;
   secureStorage: SecureStorage;
+  authenticator: Authenticator;
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<void>;
   /** Writes the file and opens the system share sheet with it. */

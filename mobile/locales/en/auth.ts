@@ -17,11 +17,22 @@ export const auth = {
     changeEmail: 'Change e-mail',
   },
   store: {
-    title: 'Create your store',
+    title: 'Get started',
+    mode: { create: 'New store', join: 'Join a store' },
     message: 'You are signed in as {{email}}.',
     name: 'Store name',
     nameHint: 'Customers see this on your order page.',
     submit: 'Create store',
+  },
+  join: { code: 'Invite code', codeHint: 'The 6-character code from your store owner.', submit: 'Join store' },
+  passkey: {
+    signIn: 'Sign in with a passkey',
+    error: {
+      noPasskey: 'This phone has no Chanjang passkey. Sign in by e-mail, then add one under More.',
+      alreadyRegistered: 'This phone already has a passkey for your account.',
+      biometricsDisabled: 'Turn on Face ID or Touch ID to use a passkey.',
+      unknown: 'The passkey did not work. Try again, or use an e-mail code to sign in.',
+    },
   },
   regions: {
     label: 'Regions',

@@ -19,11 +19,22 @@ export const auth: typeof en = {
     changeEmail: '이메일 바꾸기',
   },
   store: {
-    title: '가게 만들기',
+    title: '시작하기',
+    mode: { create: '새 가게', join: '직원으로 합류' },
     message: '{{email}} 계정으로 로그인했어요.',
     name: '가게 이름',
     nameHint: '손님이 보는 주문 페이지에 표시돼요.',
     submit: '가게 만들기',
+  },
+  join: { code: '초대 코드', codeHint: '사장님에게 받은 6자리 코드예요.', submit: '합류하기' },
+  passkey: {
+    signIn: '패스키로 로그인',
+    error: {
+      noPasskey: '이 휴대폰에는 찬장 패스키가 없어요. 이메일로 로그인한 뒤 더보기에서 추가해 주세요.',
+      alreadyRegistered: '이 휴대폰에는 이미 패스키가 있어요.',
+      biometricsDisabled: '패스키를 쓰려면 Face ID나 Touch ID를 켜 주세요.',
+      unknown: '패스키를 쓰지 못했어요. 다시 시도하거나 이메일 인증번호로 로그인해 주세요.',
+    },
   },
   regions: {
     label: '배달 지역',

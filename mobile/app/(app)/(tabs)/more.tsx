@@ -1,13 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { LoadingState, Screen } from '@/components/ui';
-
-export default function MoreRoute(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('tab.more')}>
-      <LoadingState />
-    </Screen>
-  );
-}
+export { MoreScreen as default } from '@/components/more/MoreScreen';

@@ -1,0 +1,39 @@
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import BookUser from 'lucide-react-native/icons/book-user';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui';
+import { useSelectedDate } from '@/lib/day/hooks';
+
+import { LinkRow } from './LinkRow';
+
+/** Links to the screens that every member can open. */
+export function WorkLinks(): ReactElement {
+  const { t } = useTranslation('more');
+  const [date] = useSelectedDate();
+
+  return (
+    <>
+      <ListGroup title={t('group.dailyWork')}>
+        <LinkRow
+          name="packingList"
+          href={{ pathname: '/packing-list', params: { date } }}
+          icon={ClipboardList}
+          tone="success"
+        />
+        <LinkRow name="deliveryList" href={{ pathname: '/delivery-list', params: { date } }} icon={Truck} tone="info" />
+        <LinkRow name="sales" href="/sales" icon={BadgePercent} />
+      </ListGroup>
+      <ListGroup title={t('group.business')}>
+        <LinkRow name="customers" href="/customers" icon={BookUser} tone="info" />
+        <LinkRow name="settlement" href="/settlement" icon={ChartColumn} tone="success" />
+        <LinkRow name="unpaid" href="/unpaid" icon={HandCoins} tone="warning" />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import Coins from 'lucide-react-native/icons/coins';
+import Gift from 'lucide-react-native/icons/gift';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, Switch } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import { useUpdateStore } from '@/lib/settings/hooks';
+import { useIsOnline } from '@/lib/sync/hooks';
+
+import { StoreFieldRow } from './StoreFieldRow';
+
+export function DeliverySettings(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { formatWon } = useFormatters();
+  const { store } = useMembership();
+  const isOnline = useIsOnline();
+  const { mutate: updateStore, isPending, variables } = useUpdateStore({ hasErrorToast: true });
+  const { isDeliveryEnabled, defaultDeliveryFee, minDeliverySubtotal, freeDeliveryThreshold, regions } = store;
+
+  return (
+    <ListGroup title={t('common:fulfilment.delivery')}>
+      <ListRow
+        icon={Truck}
+        tone="info"
+        label={t('delivery.label')}
+        hint={isDeliveryEnabled ? t('delivery.enabledHint') : t('delivery.disabledHint')}
+        trailing={
+          <Switch
+            label={t('delivery.label')}
+            value={isPending ? variables.isDeliveryEnabled === true : isDeliveryEnabled}
+            disabled={!isOnline || isPending}
+            onChange={(value) => updateStore({ isDeliveryEnabled: value })}
+          />
+        }
+      />
+      <StoreFieldRow field="defaultDeliveryFee" icon={Coins} tone="info" value={formatWon(defaultDeliveryFee)} />
+      <StoreFieldRow
+        field="minDeliverySubtotal"
+        icon={ShoppingBasket}
+        tone="info"
+        value={minDeliverySubtotal === 0 ? t('common:none') : formatWon(minDeliverySubtotal)}
+      />
+      <StoreFieldRow
+        field="freeDeliveryThreshold"
+        icon={Gift}
+        tone="info"
+        value={freeDeliveryThreshold === null ? t('common:none') : formatWon(freeDeliveryThreshold)}
+      />
+      <ListRow
+        icon={MapPin}
+        tone="info"
+        label={t('regions.title')}
+        value={regions.length === 0 ? t('common:none') : t('regions.count', { regionCount: regions.length })}
+        onPress={() => router.navigate('/regions')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { ListGap, Notice, Screen, usePullToRefresh } from '@/components/ui';
+import { listContentStyle } from '@/constants/layout';
+import { useMembership } from '@/lib/auth/hooks';
+import { useAlerts } from '@/lib/settings/hooks';
+import { useAlertActions } from '@/lib/settings/useAlertActions';
+
+import { AlertCard } from './AlertCard';
+import { AlertListHeader } from './AlertListHeader';
+import { ChatCard } from './ChatCard';
+import { ConnectionRequiredNotice } from './ConnectionRequiredNotice';
+
+export function NotificationsScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { hasNotifier, notificationAlertCount } = useMembership();
+  const { data: alerts = [], error, refetch } = useAlerts();
+  const actions = useAlertActions();
+  const refreshProps = usePullToRefresh(refetch);
+
+  return (
+    <Screen title={t('chat.title')} isScrollable={false} isBusy={actions.isPending}>
+      <FlashList
+        {...refreshProps}
+        data={alerts}
+        keyExtractor={(alert) => alert.orderId}
+        contentContainerStyle={listContentStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <ConnectionRequiredNotice />
+            {hasNotifier ? <ChatCard /> : <Notice title={t('chat.noService')} message={t('chat.noServiceMessage')} />}
+            {alerts.length > 0 && <AlertListHeader alerts={alerts} actions={actions} />}
+          </View>
+        }
+        ItemSeparatorComponent={ListGap}
+        ListEmptyComponent={notificationAlertCount > 0 ? <DayLoadState error={error} onRetry={refetch} /> : null}
+        renderItem={({ item: alert }) => <AlertCard alert={alert} actions={actions} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+
+import { showToast } from '@/components/ui/showToast';
+import { useApiClient } from '@/lib/api/useApiClient';
+import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { isQueryAffected } from '@/lib/query/queryMeta';
+
+type SendRequest<Input> = (apiClient: AxiosInstance, input: Input) => Promise<void>;
+
+export type StoreRequestOptions = {
+  successMessage?: string;
+  /** For a one-tap action. A form shows `error` inline instead. */
+  hasErrorToast?: boolean;
+};
+
+/** A write that needs the server and is not queued. It stays pending until the 'store' queries show its result. */
+export function useStoreRequest<Input = void>(
+  sendRequest: SendRequest<Input>,
+  { successMessage, hasErrorToast = false }: StoreRequestOptions = {},
+): UseMutationResult<void, Error, Input> {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  const getErrorMessage = useErrorMessage();
+
+  return useMutation({
+    mutationFn: (input) => sendRequest(apiClient, input),
+    onSuccess: async () => {
+      await queryClient.invalidateQueries({ predicate: ({ meta }) => isQueryAffected(meta, [{ topic: 'store' }]) });
+      if (successMessage) showToast(successMessage);
+    },
+    onError: (error) => {
+      if (hasErrorToast) showToast(getErrorMessage(error), { tone: 'danger' });
+    },
+  });
+}
