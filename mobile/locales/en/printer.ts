@@ -1,0 +1,80 @@
+export const printer = {
+  title: 'Printer',
+  setUp: 'Set up printer',
+  paired: 'Paired',
+  forget: 'Forget',
+  paperWidth: 'Paper width',
+  compatibilityHint:
+    'Works with 58 and 80 mm ESC/POS receipt printers that support Bluetooth Low Energy (BLE). Printers with only Bluetooth Classic (SPP) cannot be used.',
+  sharingHint: 'This phone connects only while it prints, so the other phones in the shop can use the same printer.',
+  selectUnprinted: 'Select unprinted',
+  badge: { printed: 'Printed', outdated: 'Needs reprint' },
+  outputMode: {
+    label: 'Print as',
+    text: 'Text',
+    raster: 'Image',
+    hint: {
+      text: 'Fast. Needs a printer with a Korean font.',
+      raster: 'Slower, but Korean prints correctly without a printer font.',
+    },
+  },
+  scan: {
+    title: 'Pair a receipt printer',
+    message: 'Switch the printer on and keep it close. Chanjang asks for Bluetooth permission to find it.',
+    emptyTitle: 'No printers found',
+    emptyMessage: 'Check that the printer is on and not connected to another phone.',
+    action: { idle: 'Scan for printers', scanning: 'Scanning…', finished: 'Scan again' },
+    devices: 'Nearby devices',
+    pair: 'Pair',
+    pairDevice: 'Pair {{name}}',
+  },
+  test: {
+    action: 'Print test slip',
+    question: 'Is the Korean line readable?',
+    hint: 'Compare each letter with the test slip.',
+    readable: 'Yes, it looks the same',
+    unreadable: 'No, it is garbled or missing',
+    result: { text: 'The printer is ready', raster: 'Slips now print as images' },
+  },
+  queue: {
+    printing_one: 'Printing · {{count}} left',
+    printing_other: 'Printing · {{count}} left',
+    waiting_one: '{{count}} slip waiting',
+    waiting_other: '{{count}} slips waiting',
+    printed_one: '{{count}} slip printed',
+    printed_other: '{{count}} slips printed',
+    discard: 'Discard',
+  },
+  error: {
+    permissionDenied: {
+      title: 'Bluetooth permission needed',
+      message: 'Chanjang uses Bluetooth to send slips to your printer. Allow Bluetooth in Settings.',
+      androidMessage:
+        'Chanjang uses Bluetooth to send slips to your printer. Allow Nearby devices (Location on older phones) in Settings.',
+    },
+    bluetoothOff: { title: 'Bluetooth is off', message: 'Switch Bluetooth on, then try again.' },
+    bluetoothUnsupported: {
+      title: 'Bluetooth is not available',
+      message: 'This device does not support Bluetooth Low Energy.',
+    },
+    locationOff: { title: 'Location is off', message: 'This phone finds Bluetooth devices only while Location is on.' },
+    scanFailed: { title: 'Could not scan', message: 'Wait a moment, then scan again.' },
+    notPaired: { title: 'Printer not connected', message: 'No printer is paired with this phone yet.' },
+    notConnected: {
+      title: 'Printer not connected',
+      message: 'Check that it is on, nearby and not in use by another phone.',
+    },
+    notAPrinter: { title: 'This device cannot print', message: 'Choose a BLE receipt printer.' },
+    paperOut: { title: 'Out of paper', message: 'Load a new roll, then try again.' },
+    dayUnavailable: {
+      title: 'Could not load the orders',
+      message: 'That day is not stored on this phone. Go online, then try again.',
+    },
+    queueFull: {
+      title: 'Too many slips',
+      message: 'About 1,200 slips can wait at once. Print or discard the waiting slips, or select fewer.',
+    },
+    storage: { title: 'Could not use phone storage', message: 'Free some space on this phone, then try again.' },
+    unknown: { title: 'Could not print', message: 'Please try again.' },
+  },
+};
