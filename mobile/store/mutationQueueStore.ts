@@ -1,4 +1,4 @@
-import type { Mutation } from '@chanjang/core';
+import type { Mutation, OrderConflict } from '@chanjang/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ErrorBody } from '@/lib/api/errors';
@@ -13,18 +13,30 @@ export type MutationLists = {
   overlay: Mutation[];
   /** Refused by the server after they were reported to the user as saved. */
   rejected: RejectedMutation[];
+  /** Results of applied mutations that differ from what the device showed, until the user dismisses them. */
+  conflicts: OrderConflict[];
 };
 
 type MutationQueueState = MutationLists & {
+  /** Appends new mutations, or moves rejected ones to the end of the queue. */
   addPending: (mutations: Mutation[]) => void;
-  markApplied: (mutation: Mutation) => void;
-  markRejected: (rejection: RejectedMutation) => void;
+  markApplied: (mutation: Mutation, conflicts: OrderConflict[]) => void;
+  markRejected: (rejections: RejectedMutation[]) => void;
   removeMutations: (mutations: Mutation[]) => void;
+  removeConflicts: (conflicts: OrderConflict[]) => void;
 };
 
 export type MutationQueueStore = StoreApi<MutationQueueState>;
 
-function omitMutations({ pending, overlay, rejected }: MutationLists, mutations: Mutation[]): MutationLists {
+function omitConflicts(conflicts: OrderConflict[], omittedConflicts: OrderConflict[]): OrderConflict[] {
+  const ids = new Set(omittedConflicts.map(({ id }) => id));
+  return conflicts.filter(({ id }) => !ids.has(id));
+}
+
+function omitMutations(
+  { pending, overlay, rejected }: MutationLists,
+  mutations: Mutation[],
+): Omit<MutationLists, 'conflicts'> {
   const ids = new Set(mutations.map(({ id }) => id));
   return {
     pending: pending.filter(({ id }) => !ids.has(id)),
@@ -38,10 +50,21 @@ export function createMutationQueueStore(initialLists: MutationLists): MutationQ
   return createStore<MutationQueueState>((set) => ({
     ...initialLists,
     addPending: (mutations) =>
-      set(({ pending, overlay }) => ({ pending: [...pending, ...mutations], overlay: [...overlay, ...mutations] })),
-    markApplied: (mutation) => set(({ pending }) => ({ pending: pending.filter(({ id }) => id !== mutation.id) })),
-    markRejected: (rejection) =>
-      set((state) => ({ ...omitMutations(state, [rejection.mutation]), rejected: [...state.rejected, rejection] })),
+      set((state) => {
+        const { pending, overlay, rejected } = omitMutations(state, mutations);
+        return { pending: [...pending, ...mutations], overlay: [...overlay, ...mutations], rejected };
+      }),
+    markApplied: (mutation, newConflicts) =>
+      set(({ pending, conflicts }) => ({
+        pending: pending.filter(({ id }) => id !== mutation.id),
+        conflicts: newConflicts.length > 0 ? [...omitConflicts(conflicts, newConflicts), ...newConflicts] : conflicts,
+      })),
+    markRejected: (rejections) =>
+      set((state) => {
+        const mutations = rejections.map(({ mutation }) => mutation);
+        return { ...omitMutations(state, mutations), rejected: [...state.rejected, ...rejections] };
+      }),
     removeMutations: (mutations) => set((state) => omitMutations(state, mutations)),
+    removeConflicts: (conflicts) => set((state) => ({ conflicts: omitConflicts(state.conflicts, conflicts) })),
   }));
 }

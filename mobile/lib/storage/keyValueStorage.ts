@@ -12,7 +12,12 @@ export type KeyValueStorage = {
 export type StorageRow = [key: string, value: string];
 
 /** Android holds 6 MB in total and about 2 MB in a row. What these budgets leave is for the queues. */
-export const STORAGE_BUDGET_BYTES = { queryCache: 1_250_000, customerDirectory: 3_200_000 };
+export const STORAGE_BUDGET_BYTES = {
+  queryCache: 1_250_000,
+  /** The share of queryCache that one day can take. */
+  day: 1_100_000,
+  customerDirectory: 3_200_000,
+};
 
 export class StorageError extends Error {
   constructor(cause: unknown) {
@@ -41,6 +46,17 @@ export function parseStoredValue<Value>(text: string | null, schema: z.ZodType<V
   } catch {
     return null;
   }
+}
+
+/** Returns the values of the keys that start with keyPrefix, except those that do not match `schema`. */
+export async function readStoredValues<Value>(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const rows = keys.length > 0 ? await storage.multiGet(keys) : [];
+  return rows.map(([, text]) => parseStoredValue(text, schema)).filter((value) => value !== null);
 }
 
 /** Returns the `values`, given in order of priority, that fit in a JSON array of budgetBytes. */

@@ -1,4 +1,11 @@
-import { getMutationRoute, type Mutation, type MutationInput } from '@chanjang/core';
+import {
+  getMutationRoute,
+  isCreation,
+  listOrderConflicts,
+  type Mutation,
+  type MutationInput,
+  type OrderConflict,
+} from '@chanjang/core';
 
 import { ApiError } from '@/lib/api/errors';
 import { logStorageError, throwStorageError } from '@/lib/storage/keyValueStorage';
@@ -6,6 +13,7 @@ import { createMutationQueueStore, type MutationQueueStore } from '@/store/mutat
 
 import { calculateBackoffMs, type CancelTimer, type Clock } from './clock';
 import type { MutationLog } from './openMutationLog';
+import { buildRejections, listBlockedMutations } from './rejections';
 import type { MutationResult } from './types';
 
 /** How long a caller waits for earlier mutations before its own resolve to 'pending'. */
@@ -27,8 +35,11 @@ export type MutationQueue = {
   enqueueMutation: (input: MutationInput | MutationInput[]) => Promise<MutationResult>;
   /** Sends the pending mutations now, without waiting for the backoff. */
   sendPending: () => Promise<void>;
-  /** Deletes applied or rejected mutations. */
+  /** Appends a rejected mutation, and those that it blocks, to the queue. Rejects with a StorageError. */
+  retryMutation: (mutation: Mutation) => Promise<void>;
+  /** Deletes applied or rejected mutations. Rejects with a StorageError. */
   removeMutations: (mutations: Mutation[]) => Promise<void>;
+  dismissConflicts: (conflicts: OrderConflict[]) => Promise<void>;
   /** Stops sending permanently. Pending mutations stay in storage. */
   close: () => void;
 };
@@ -51,6 +62,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   const { log, clock, isOnline, sendMutation, onApplied } = options;
   const store = createMutationQueueStore(log.initialLists);
   const callers = new Set<Caller>();
+  const requeueingIds = new Set<string>();
   let isClosed = false;
   let isSending = false;
   let cancelRetryTimer: CancelTimer | null = null;
@@ -84,18 +96,48 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   }
 
   async function removeMutations(mutations: Mutation[]): Promise<void> {
-    await log.removeMutations(mutations).catch(logStorageError);
+    await log.removeMutations(mutations).catch(throwStorageError);
     store.getState().removeMutations(mutations);
   }
 
+  async function dismissConflicts(conflicts: OrderConflict[]): Promise<void> {
+    store.getState().removeConflicts(conflicts);
+    await log.removeConflicts(conflicts).catch(logStorageError);
+  }
+
+  /** Skips a mutation that is being requeued or is no longer rejected, so a double tap appends it once. */
+  async function requeueMutations(candidates: Mutation[]): Promise<void> {
+    const rejectedIds = new Set(store.getState().rejected.map(({ mutation }) => mutation.id));
+    const mutations = candidates.filter(({ id }) => rejectedIds.has(id) && !requeueingIds.has(id));
+    if (mutations.length === 0) return;
+    for (const { id } of mutations) requeueingIds.add(id);
+    try {
+      store.getState().addPending(await log.requeueMutations(mutations));
+    } finally {
+      for (const { id } of mutations) requeueingIds.delete(id);
+    }
+  }
+
+  async function retryMutation(mutation: Mutation): Promise<void> {
+    const blockedMutations = listBlockedMutations(mutation, store.getState().rejected);
+    await requeueMutations([mutation, ...blockedMutations]).catch(throwStorageError);
+    void sendPending();
+  }
+
   async function handleApplied(mutation: Mutation, response: unknown, caller?: Caller): Promise<void> {
+    // A corrected order has the id of the rejected one, so the payments and status changes of that one follow it.
+    if (isCreation(mutation)) {
+      await requeueMutations(listBlockedMutations(mutation, store.getState().rejected)).catch(logStorageError);
+    }
+    const conflicts = listOrderConflicts(mutation, response);
     // If this write fails, the mutation is sent again after a restart, and the server recognizes its key.
-    await log.markApplied(mutation).catch(logStorageError);
-    store.getState().markApplied(mutation);
+    await log.markApplied(mutation, conflicts).catch(logStorageError);
+    store.getState().markApplied(mutation, conflicts);
     onApplied(mutation, response);
     if (caller?.mutations.at(-1) === mutation) resolveCaller(caller, { status: 'applied', response });
   }
 
+  /** Rejects when the storage operation fails. */
   async function handleRejected(mutation: Mutation, error: ApiError, caller?: Caller): Promise<void> {
     if (caller) {
       // The caller shows the error and still has the user's input, so the rest of its mutations are dropped too.
@@ -103,9 +145,9 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
       resolveCaller(caller, { status: 'rejected', error });
       return;
     }
-    const rejection = { mutation, error: { code: error.code, message: error.message, details: error.details } };
-    await log.markRejected(rejection).catch(logStorageError);
-    store.getState().markRejected(rejection);
+    const rejections = buildRejections(mutation, error, store.getState().pending);
+    await log.markRejected(rejections);
+    store.getState().markRejected(rejections);
   }
 
   /** Resolves to false when `mutation` is still pending. */
@@ -119,8 +161,9 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
       if (isClosed || !(error instanceof ApiError)) return false;
       if (error.status === 500) internalErrorCount += 1;
       if (!isRefusal(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT) return false;
-      await handleRejected(mutation, error, caller);
-      return true;
+      // A mutation that is still pending in storage is sent after a restart, so it must not be reported as rejected.
+      await handleRejected(mutation, error, caller).catch(logStorageError);
+      return !store.getState().pending.includes(mutation);
     }
     if (isClosed) return false;
     await handleApplied(mutation, response, caller);
@@ -172,5 +215,5 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     resolveCallersAsPending();
   }
 
-  return { store, enqueueMutation, sendPending, removeMutations, close: closeQueue };
+  return { store, enqueueMutation, sendPending, retryMutation, removeMutations, dismissConflicts, close: closeQueue };
 }

@@ -1,8 +1,8 @@
-import type { Mutation, MutationInput } from '@chanjang/core';
+import type { Mutation, MutationInput, OrderConflict } from '@chanjang/core';
 import { z } from 'zod';
 
 import { errorBodySchema } from '@/lib/api/errors';
-import { parseStoredValue, type StorageRow } from '@/lib/storage/keyValueStorage';
+import { parseStoredValue, readStoredValues, type StorageRow } from '@/lib/storage/keyValueStorage';
 import type { MutationLists, RejectedMutation } from '@/store/mutationQueueStore';
 
 import type { Device } from './types';
@@ -19,6 +19,8 @@ const entrySchema = z.object({
 });
 type Entry = z.infer<typeof entrySchema>;
 
+const conflictRowSchema = z.object({ version: z.literal(FORMAT_VERSION), conflict: z.custom<OrderConflict>(Boolean) });
+
 export type MutationAuthor = Pick<Mutation, 'userId' | 'storeId'>;
 
 export type MutationLog = {
@@ -27,12 +29,16 @@ export type MutationLog = {
   initialLists: MutationLists;
   /** Assigns ids and sequence numbers, and stores the mutations in one write. Calls resolve in order. */
   appendMutations: (inputs: MutationInput[]) => Promise<Mutation[]>;
-  markApplied: (mutation: Mutation) => Promise<void>;
-  markRejected: (rejection: RejectedMutation) => Promise<void>;
+  /** Stores rejected mutations as pending, with their ids and new sequence numbers. */
+  requeueMutations: (mutations: Mutation[]) => Promise<Mutation[]>;
+  /** The conflicts are stored in the same write, so a restart cannot lose them. */
+  markApplied: (mutation: Mutation, conflicts: OrderConflict[]) => Promise<void>;
+  markRejected: (rejections: RejectedMutation[]) => Promise<void>;
   removeMutations: (mutations: Mutation[]) => Promise<void>;
+  removeConflicts: (conflicts: OrderConflict[]) => Promise<void>;
 };
 
-function groupEntries(entries: Entry[]): MutationLists {
+function groupEntries(entries: Entry[]): Omit<MutationLists, 'conflicts'> {
   return {
     pending: entries.filter(({ status }) => status === 'pending').map(({ mutation }) => mutation),
     overlay: entries.filter(({ status }) => status !== 'rejected').map(({ mutation }) => mutation),
@@ -50,13 +56,12 @@ export async function openMutationLog(
 ): Promise<MutationLog> {
   const headerKey = `mutations/${author.userId}/${author.storeId}`;
   const entryKeyPrefix = `${headerKey}/`;
+  const conflictKeyPrefix = `conflicts/${author.userId}/${author.storeId}/`;
 
   const header = parseStoredValue(await storage.getItem(headerKey), headerSchema);
-  const entryKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(entryKeyPrefix));
-  const entryRows = entryKeys.length > 0 ? await storage.multiGet(entryKeys) : [];
-  const entries = entryRows
-    .flatMap(([, text]) => parseStoredValue(text, entrySchema) ?? [])
-    .sort((first, second) => first.mutation.sequence - second.mutation.sequence);
+  const entries = await readStoredValues(storage, entryKeyPrefix, entrySchema);
+  entries.sort((first, second) => first.mutation.sequence - second.mutation.sequence);
+  const conflicts = (await readStoredValues(storage, conflictKeyPrefix, conflictRowSchema)).map((row) => row.conflict);
 
   const deviceId = header?.deviceId ?? generateId();
   let lastSequence = Math.max(header?.lastSequence ?? 0, entries.at(-1)?.mutation.sequence ?? 0);
@@ -70,13 +75,26 @@ export async function openMutationLog(
     return [entryKeyPrefix + entry.mutation.id, JSON.stringify({ version: FORMAT_VERSION, ...entry })];
   }
 
-  function buildMutation(input: MutationInput): Mutation {
-    lastSequence += 1;
-    return { ...input, ...author, id: generateId(), sequence: lastSequence, createdAt: clock.now().toISOString() };
+  function buildConflictRow(conflict: OrderConflict): StorageRow {
+    return [conflictKeyPrefix + conflict.id, JSON.stringify({ version: FORMAT_VERSION, conflict })];
   }
 
-  async function appendMutations(inputs: MutationInput[]): Promise<Mutation[]> {
-    const mutations = inputs.map(buildMutation);
+  function allocateSequence(): number {
+    lastSequence += 1;
+    return lastSequence;
+  }
+
+  function buildMutation(input: MutationInput): Mutation {
+    return {
+      ...input,
+      ...author,
+      id: generateId(),
+      sequence: allocateSequence(),
+      createdAt: clock.now().toISOString(),
+    };
+  }
+
+  async function storePending(mutations: Mutation[]): Promise<Mutation[]> {
     const rows = [buildHeaderRow(), ...mutations.map((mutation) => buildEntryRow({ status: 'pending', mutation }))];
     const append = previousAppend.then(() => storage.multiSet(rows));
     previousAppend = Promise.allSettled([append]);
@@ -88,10 +106,15 @@ export async function openMutationLog(
 
   return {
     deviceId,
-    initialLists: groupEntries(entries),
-    appendMutations,
-    markApplied: (mutation) => storage.multiSet([buildEntryRow({ status: 'applied', mutation })]),
-    markRejected: (rejection) => storage.multiSet([buildEntryRow({ status: 'rejected', ...rejection })]),
+    initialLists: { ...groupEntries(entries), conflicts },
+    appendMutations: (inputs) => storePending(inputs.map(buildMutation)),
+    requeueMutations: (mutations) =>
+      storePending(mutations.map((mutation) => ({ ...mutation, sequence: allocateSequence() }))),
+    markApplied: (mutation, newConflicts) =>
+      storage.multiSet([buildEntryRow({ status: 'applied', mutation }), ...newConflicts.map(buildConflictRow)]),
+    markRejected: (rejections) =>
+      storage.multiSet(rejections.map((rejection) => buildEntryRow({ status: 'rejected', ...rejection }))),
+    removeConflicts: (oldConflicts) => storage.multiRemove(oldConflicts.map(({ id }) => conflictKeyPrefix + id)),
     removeMutations: (mutations) => storage.multiRemove(mutations.map(({ id }) => entryKeyPrefix + id)),
   };
 }
