@@ -18,12 +18,16 @@ export function sumLineQty(lines: Pick<OrderLine, 'qty'>[]): number {
   return lines.reduce((totalQty, line) => totalQty + line.qty, 0);
 }
 
+/** An order has at most one line per item. */
+export function getOrderLineId(orderId: string, menuItemId: string): string {
+  return `${orderId}:${menuItemId}`;
+}
+
 function buildLine(orderId: string, { menuItemId, qty, unitPrice }: LineInput, menuItems: MenuItem[]): OrderLine {
   const item = menuItems.find(({ id }) => id === menuItemId);
   if (!item) throw new DomainError('item_not_found', { menuItemId });
   return {
-    // An order has at most one line per item.
-    id: `${orderId}:${menuItemId}`,
+    id: getOrderLineId(orderId, menuItemId),
     orderId,
     menuItemId,
     nameSnapshot: item.name,

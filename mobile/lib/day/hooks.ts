@@ -1,16 +1,16 @@
 import { addBusinessDays, applyPendingMutations, toBusinessDate, toTimestamp, type DaySnapshot } from '@chanjang/core';
 import { useQuery } from '@tanstack/react-query';
-import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useApiClient } from '@/lib/api/useApiClient';
-import { useOverlayMutations } from '@/lib/sync/hooks';
+import { useIsOnline, useOverlayMutations } from '@/lib/sync/hooks';
 
-import { buildDayQuery } from './dayQuery';
+import { buildDayQuery, buildUncachedDay } from './dayQuery';
 import { SelectedDateContext } from './SelectedDateContext';
 
 type DayResult = {
-  /** With pending mutations applied. */
+  /** With pending mutations applied. Offline, a date that was never fetched has only those. */
   day: DaySnapshot | undefined;
   isLoading: boolean;
   isFetching: boolean;
@@ -22,9 +22,24 @@ type DayResult = {
 export function useDay(date: string): DayResult {
   const { data, isLoading, isFetching, error, refetch } = useQuery(buildDayQuery(useApiClient(), date));
   const mutations = useOverlayMutations();
-  const day = useMemo(() => data && applyPendingMutations(data, mutations), [data, mutations]);
+  const isOnline = useIsOnline();
 
-  return { day, isLoading, isFetching, error, refetch };
+  // The date stays usable from reconnection until its first response, so an open form is not unmounted.
+  const [uncachedDate, setUncachedDate] = useState<string | null>(null);
+  if (!data && !isOnline && uncachedDate !== date) setUncachedDate(date);
+
+  const day = useMemo(() => {
+    const snapshot = data ?? (uncachedDate === date ? buildUncachedDay(date) : undefined);
+    return snapshot && applyPendingMutations(snapshot, mutations);
+  }, [data, date, mutations, uncachedDate]);
+
+  return { day, isLoading: isLoading && !day, isFetching, error, refetch };
+}
+
+/** Whether the device has all of the date's data, as of its last fetch. */
+export function useIsDayCached(date: string): boolean {
+  const { data } = useQuery({ ...buildDayQuery(useApiClient(), date), enabled: false });
+  return data !== undefined && !data.isPartial;
 }
 
 function getToday(): string {

@@ -8,12 +8,14 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { isDaySnapshot } from '@/lib/day/dayQuery';
+import { decodeDay, encodeDay, isStoredDay, STORED_ORDER_FIELDS } from '@/lib/day/storedDay';
 import { logStorageError, selectWithinBudget, STORAGE_BUDGET_BYTES } from '@/lib/storage/keyValueStorage';
 import type { Device } from '@/lib/sync/types';
 
 export const QUERY_CACHE_KEY = 'query-cache';
 /** Increase it when cached data of the previous version would break a screen. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const MAX_AGE_MS = 14 * millisecondsInDay;
 const MIN_EVICTION_AGE_MS = 60_000;
 
@@ -27,14 +29,25 @@ type PersistedCacheOptions = {
 };
 
 /** A query whose last refetch failed is stored with its data and without the error. */
-function omitError(query: StoredQuery): StoredQuery {
-  return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
+function encodeQuery({ state, ...query }: StoredQuery): StoredQuery {
+  const data = isDaySnapshot(state.data) ? encodeDay(state.data, STORAGE_BUDGET_BYTES.day) : state.data;
+  return { ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null } };
 }
 
-/** Today has priority, then later dates, then the most recently fetched queries. */
+function decodeQuery({ state, ...query }: StoredQuery): StoredQuery {
+  return { ...query, state: isStoredDay(state.data) ? { ...state, data: decodeDay(state.data) } : state };
+}
+
+function deserializeClient(text: string): PersistedClient {
+  const client: PersistedClient = JSON.parse(text);
+  return { ...client, clientState: { mutations: [], queries: client.clientState.queries.map(decodeQuery) } };
+}
+
+/** Returns encoded queries: today, then later dates and prefetched lists, then the most recently fetched. */
 function selectQueriesToStore(queries: StoredQuery[], now: Date): StoredQuery[] {
   const today = toBusinessDate(now);
   function getPriority({ meta }: StoredQuery): number {
+    if (meta?.isPrefetched) return 1;
     if (!meta?.date || meta.date < today) return 0;
     return meta.date === today ? 2 : 1;
   }
@@ -45,7 +58,7 @@ function selectQueriesToStore(queries: StoredQuery[], now: Date): StoredQuery[] 
       (first, second) =>
         getPriority(second) - getPriority(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt,
     );
-  return selectWithinBudget(candidates.map(omitError), STORAGE_BUDGET_BYTES.queryCache);
+  return selectWithinBudget(candidates.map(encodeQuery), STORAGE_BUDGET_BYTES.queryCache);
 }
 
 /** Restores queryClient from storage, then stores its changes. Resolves to the function that stops storing. */
@@ -69,8 +82,10 @@ export async function openPersistedCache(
   }
 
   function serializeClient(client: PersistedClient): string {
-    selectedQueries = selectQueriesToStore(client.clientState.queries, clock.now());
-    return JSON.stringify({ ...client, clientState: { mutations: [], queries: selectedQueries } });
+    const queries = selectQueriesToStore(client.clientState.queries, clock.now());
+    const selectedHashes = new Set(queries.map(({ queryHash }) => queryHash));
+    selectedQueries = client.clientState.queries.filter(({ queryHash }) => selectedHashes.has(queryHash));
+    return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
   }
 
   async function writeCache(key: string, text: string): Promise<void> {
@@ -85,13 +100,18 @@ export async function openPersistedCache(
   const persister = createAsyncStoragePersister({
     key: QUERY_CACHE_KEY,
     serialize: serializeClient,
+    deserialize: deserializeClient,
     storage: {
       getItem: (key) => storage.getItem(key),
       setItem: writeCache,
       removeItem: (key) => storage.multiRemove([key]),
     },
   });
-  const persistOptions = { queryClient, persister, buster: `${FORMAT_VERSION}/${deviceId}` };
+  const persistOptions = {
+    queryClient,
+    persister,
+    buster: `${FORMAT_VERSION}/${deviceId}/${STORED_ORDER_FIELDS.join()}`,
+  };
 
   await persistQueryClientRestore({ ...persistOptions, maxAge: MAX_AGE_MS }).catch(logStorageError);
   const unsubscribe = persistQueryClientSubscribe({

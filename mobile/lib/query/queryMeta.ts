@@ -1,7 +1,13 @@
 import type { ChangeEvent, ChangeTopic } from '@chanjang/core';
 
-/** A query is refetched on a change to one of `topics`. With `date`, changes to other dates are ignored. */
-type LiveQueryMeta = { topics: readonly ChangeTopic[]; date?: string };
+type LiveQueryMeta = {
+  /** The query is refetched on a change to one of these. */
+  topics: readonly ChangeTopic[];
+  /** Changes to other dates are ignored. */
+  date?: string;
+  /** The sync engine keeps the query current for offline use. It is never dropped for being outdated. */
+  isPrefetched?: boolean;
+};
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -15,6 +15,7 @@ import { createMutationQueue, type MutationQueue } from './createMutationQueue';
 import { openMutationLog, type MutationAuthor } from './openMutationLog';
 import { pruneOverlay } from './pruneOverlay';
 import { startLiveUpdates } from './startLiveUpdates';
+import { startPrefetching } from './startPrefetching';
 import type { Device } from './types';
 
 type SyncEngineOptions = {
@@ -81,6 +82,7 @@ export async function openSyncEngine(device: Device, options: SyncEngineOptions)
     stopFunctions = [
       startLiveUpdates(device, { token, invalidator, connectionStore }),
       directoryObserver.subscribe(() => undefined),
+      startPrefetching({ apiClient, queryClient, connectionStore, clock }),
     ];
     void queue.sendPending();
   }
