@@ -1,5 +1,5 @@
 import { amountSchema, formatNumber, PAYMENT_METHODS, topUpRequestSchema, type Customer } from '@chanjang/core';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +16,7 @@ import {
   Sheet,
   showToast,
 } from '@/components/ui';
+import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -40,7 +41,7 @@ export function TopUpSheet({ customer, onClose }: TopUpSheetProps): ReactElement
   const { submitMutation, submitError } = useSubmitMutation();
   // customer.prepaidBalance includes this top-up as soon as it is queued.
   const [initialBalance] = useState(customer.prepaidBalance);
-  const isSavingRef = useRef(false);
+  const guardDoubleTap = useDoubleTapGuard();
   const [typedAmount, typedBonus] = useWatch({ control, name: ['amount', 'bonus'] });
   const addedAmount = (typedAmount ?? 0) + (typedBonus ?? 0);
 
@@ -60,14 +61,6 @@ export function TopUpSheet({ customer, onClose }: TopUpSheetProps): ReactElement
     if (!isSaved) return;
     showToast(t('saved', { amount: formatWon(addedAmount) }));
     onClose();
-  }
-
-  /** Ignores a second tap that arrives before the button has rendered as busy. */
-  async function submitOnce(): Promise<void> {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    await handleSubmit(saveTopUp)();
-    isSavingRef.current = false;
   }
 
   return (
@@ -100,7 +93,11 @@ export function TopUpSheet({ customer, onClose }: TopUpSheetProps): ReactElement
       />
       <AmountRow variant="total" label={t('newBalance')} value={initialBalance + addedAmount} />
       <ErrorNotice error={submitError} />
-      <Button label={t('submit')} isLoading={formState.isSubmitting} onPress={submitOnce} />
+      <Button
+        label={t('submit')}
+        isLoading={formState.isSubmitting}
+        onPress={() => guardDoubleTap(handleSubmit(saveTopUp))}
+      />
     </Sheet>
   );
 }

@@ -46,7 +46,12 @@ export const orderForm = {
     showAll: 'Show all {{qty}} items',
     excluded: 'Chosen items that are not on this menu are left out. One order uses one menu or sale.',
   },
-  bill: { title: 'Amount', remainingBalance: 'Balance after this order', paid: 'Already paid' },
+  bill: {
+    title: 'Amount',
+    remainingBalance: 'Balance after this order',
+    paid: 'Already paid',
+    afterPrepaid: '{{amount}} after prepaid',
+  },
   stock: { override: 'Override', askOwner: 'Lower the quantity, or ask the owner.' },
   problem: {
     customerRequired: 'Choose a customer. Only an in-store order can go without one.',

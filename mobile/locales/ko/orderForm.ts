@@ -1,7 +1,7 @@
 import type { orderForm as en } from '../en/orderForm';
 
 export const orderForm: typeof en = {
-  newTitle: '새 주문',
+  newTitle: '주문 입력',
   editTitle: '주문 수정',
   field: {
     source: '주문 경로',
@@ -48,7 +48,12 @@ export const orderForm: typeof en = {
     showAll: '메뉴 {{qty}}개 모두 보기',
     excluded: '이 메뉴에 없는 상품은 주문에서 빠져요. 한 주문에는 메뉴나 세일 하나만 담을 수 있어요.',
   },
-  bill: { title: '금액', remainingBalance: '주문 후 선불금 잔액', paid: '이미 받은 금액' },
+  bill: {
+    title: '금액',
+    remainingBalance: '주문 후 선불금 잔액',
+    paid: '이미 받은 금액',
+    afterPrepaid: '선불금 빼고 {{amount}}',
+  },
   stock: { override: '초과해서 접수', askOwner: '수량을 줄이거나 사장님께 요청해 주세요.' },
   problem: {
     customerRequired: '고객을 선택해 주세요. 매장 주문만 고객 없이 저장할 수 있어요.',

@@ -1,0 +1,85 @@
+import { isValidPhone, splitCustomerQuery } from '@chanjang/core';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, ListGroup, SectionTitle, Text } from '@/components/ui';
+import type { CustomerChoice } from '@/lib/orderForm/orderInput';
+import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
+import type { FieldErrors } from '@/lib/orderForm/validateOrderForm';
+
+import { CustomerRow } from './CustomerRow';
+import { CustomerSearch } from './CustomerSearch';
+import { NewCustomerFields } from './NewCustomerFields';
+
+type CustomerSectionProps = {
+  form: ResolvedOrderForm;
+  errors: FieldErrors;
+  initialQuery: string;
+  onChange: (choice: CustomerChoice) => void;
+  onClear: () => void;
+};
+
+export function CustomerSection({ form, errors, initialQuery, onChange, onClear }: CustomerSectionProps): ReactElement {
+  const { t } = useTranslation('orderForm');
+  const { customer, values } = form;
+
+  function startNewCustomer(query: string): void {
+    const { name, phone } = splitCustomerQuery(query);
+    // A few digits are not a phone number, but shops keep them in the nickname: "민지맘 5678".
+    onChange(
+      isValidPhone(phone) ? { kind: 'new', name, phone } : { kind: 'new', name: name && query.trim(), phone: '' },
+    );
+  }
+
+  if (values.customer.kind === 'new') {
+    return (
+      <>
+        <SectionTitle
+          title={t('customer.new')}
+          action={{ label: t('customer.backToSearch'), icon: Search, onPress: onClear }}
+        />
+        <NewCustomerFields
+          choice={values.customer}
+          knownCustomer={form.isNewCustomer ? null : customer}
+          errors={errors}
+          onChange={onChange}
+        />
+      </>
+    );
+  }
+
+  if (customer) {
+    return (
+      <ListGroup>
+        <CustomerRow
+          customer={customer}
+          trailing={<IconButton icon={X} tone="neutral" label={t('customer.change')} onPress={onClear} />}
+        />
+        {customer.note !== null && <Text className="px-4 py-2.5">{customer.note}</Text>}
+      </ListGroup>
+    );
+  }
+
+  return (
+    <>
+      <SectionTitle
+        title={t('field.customer')}
+        action={{ label: t('customer.new'), icon: Plus, onPress: () => startNewCustomer('') }}
+      />
+      <CustomerSearch
+        key={initialQuery}
+        initialQuery={initialQuery}
+        onSelect={({ id }) => onChange({ kind: 'existing', id })}
+        onCreate={startNewCustomer}
+      />
+      {values.source === 'instore' && (
+        <Text variant="caption" color="textMuted">
+          {t('customer.optional')}
+        </Text>
+      )}
+    </>
+  );
+}

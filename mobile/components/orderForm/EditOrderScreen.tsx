@@ -1,0 +1,43 @@
+import type { Order } from '@chanjang/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { Screen } from '@/components/ui';
+import { useDay } from '@/lib/day/hooks';
+import { useDateParam } from '@/lib/day/useDateParam';
+import { convertRequestToInput } from '@/lib/orderForm/orderInput';
+import { useRejectedMutationParam } from '@/lib/orderForm/useRejectedMutationParam';
+
+import { OrderEditor } from './OrderEditor';
+
+function returnToOrderDetail({ id, businessDate }: Order): void {
+  router.dismissTo({ pathname: '/orders/[id]', params: { id, date: businessDate } });
+}
+
+export function EditOrderScreen(): ReactElement {
+  const { t } = useTranslation('orderForm');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const dateParam = useDateParam();
+  const mutation = useRejectedMutationParam();
+  const rejectedMutation = mutation?.type === 'updateOrder' && mutation.order.id === id ? mutation : undefined;
+  const { day, error, refetch } = useDay(rejectedMutation?.order.businessDate ?? dateParam);
+
+  if (!day) {
+    return (
+      <Screen title={t('editTitle')}>
+        <DayLoadState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  return (
+    <OrderEditor
+      day={day}
+      orderId={id}
+      initialInput={convertRequestToInput(rejectedMutation?.body ?? {})}
+      rejectedMutation={rejectedMutation}
+      onSaved={returnToOrderDetail}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { FULFILMENTS } from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MoneyField, SectionTitle, SegmentedControl, TextField } from '@/components/ui';
+import type { OrderFormValues } from '@/lib/orderForm/resolveOrderForm';
+import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
+import type { FieldErrors } from '@/lib/orderForm/validateOrderForm';
+
+type FulfilmentSectionProps = { values: OrderFormValues; errors: FieldErrors; onChange: ChangeInput };
+
+export function FulfilmentSection({ values, errors, onChange }: FulfilmentSectionProps): ReactElement {
+  const { t } = useTranslation(['orderForm', 'common']);
+
+  return (
+    <>
+      <SectionTitle title={t('field.fulfilment')} />
+      <SegmentedControl
+        label={t('field.fulfilment')}
+        options={FULFILMENTS.map((value) => ({ value, label: t(`common:fulfilment.${value}`) }))}
+        value={values.fulfilment}
+        onChange={(fulfilment) => onChange({ fulfilment })}
+      />
+      {values.fulfilment === 'delivery' && (
+        <>
+          <TextField
+            label={t('field.address')}
+            value={values.address}
+            error={errors.address}
+            onChangeText={(address) => onChange({ address })}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+          <MoneyField
+            label={t('field.deliveryFee')}
+            placeholder="0"
+            value={values.deliveryFee}
+            error={errors.deliveryFee}
+            onChange={(deliveryFee) => onChange({ deliveryFee })}
+            selectTextOnFocus
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { buildSearchPattern, type Menu } from '@chanjang/core';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ChipGroup, ListGroup, Notice, SearchField, SectionTitle, Text } from '@/components/ui';
+import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
+import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
+
+import { ItemQtyRow } from './ItemQtyRow';
+
+const MIN_FILTERABLE_ITEM_COUNT = 7;
+/** The rows share the form's scroll view, so a longer menu shows the rest through the filter or on request. */
+const INITIAL_ROW_COUNT = 40;
+
+export type MenuChoice = { menus: Menu[]; onChange: (menuId: string) => void };
+
+type ItemSectionProps = { form: ResolvedOrderForm; menuChoice?: MenuChoice; onChange: ChangeInput };
+
+export function ItemSection({ form, menuChoice, onChange }: ItemSectionProps): ReactElement {
+  const { t } = useTranslation('orderForm');
+  const [filter, setFilter] = useState('');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const changeQty = useCallback(
+    (menuItemId: string, qty: number) => onChange({ quantities: { [menuItemId]: qty } }),
+    [onChange],
+  );
+
+  const { menu, order } = form;
+  const { quantities } = form.values;
+  const pattern = buildSearchPattern(filter);
+  const matchingItems = menu.items.filter(({ name }) => pattern.test(name));
+  const visibleItems = matchingItems.filter(
+    ({ id }, index) => isExpanded || index < INITIAL_ROW_COUNT || id in quantities,
+  );
+  const hasExcludedItems = Object.values(quantities).filter((qty) => qty > 0).length > form.preview.lines.length;
+
+  return (
+    <>
+      <SectionTitle title={t('field.items')} />
+      {menuChoice && menuChoice.menus.length > 1 && (
+        <ChipGroup
+          label={t('field.menu')}
+          options={menuChoice.menus.map((option) => ({
+            value: option.id,
+            label: option.kind === 'sale' ? option.title : t('items.dayMenu'),
+          }))}
+          value={menu.id}
+          onChange={menuChoice.onChange}
+          isScrollable
+        />
+      )}
+      {hasExcludedItems && <Notice tone="warning" message={t('items.excluded')} />}
+      {(menu.items.length >= MIN_FILTERABLE_ITEM_COUNT || filter !== '') && (
+        <SearchField label={t('items.filter')} value={filter} onChangeText={setFilter} />
+      )}
+      <ListGroup>
+        {visibleItems.map((item) => (
+          <ItemQtyRow
+            key={item.id}
+            item={item}
+            qty={quantities[item.id] ?? 0}
+            savedLine={order?.lines.find(({ menuItemId }) => menuItemId === item.id)}
+            onChange={changeQty}
+          />
+        ))}
+        {visibleItems.length < matchingItems.length && (
+          <Button
+            variant="text"
+            label={t('items.showAll', { qty: matchingItems.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {matchingItems.length === 0 && (
+          <Text color="textMuted" className="p-4">
+            {t('items.noMatch')}
+          </Text>
+        )}
+      </ListGroup>
+    </>
+  );
+}

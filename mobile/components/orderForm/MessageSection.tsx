@@ -1,0 +1,59 @@
+import type { OrderIssue, ParsedLine } from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HighlightedMessage } from '@/components/paste/HighlightedMessage';
+import { ParseIssueList } from '@/components/paste/ParseIssueList';
+import { Card, Divider, Notice, TextField } from '@/components/ui';
+import { formatLines } from '@/lib/orderForm/lastOrder';
+import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
+import type { MessageReview } from '@/lib/orderForm/useMessageReview';
+
+type MessageSectionProps = {
+  form: ResolvedOrderForm;
+  review: MessageReview;
+  error?: string;
+  onChange: (text: string) => void;
+  onResolveIssue: (issue: OrderIssue, line: ParsedLine | null) => void;
+};
+
+export function MessageSection({ form, review, error, onChange, onResolveIssue }: MessageSectionProps): ReactElement {
+  const { t } = useTranslation(['orderForm', 'common']);
+  const { parsedOrder, openIssues } = review;
+  const { menu, values } = form;
+  const parsedLines = menu.items.flatMap(({ id, name }) => {
+    const qty = review.input.quantities[id];
+    return qty ? { nameSnapshot: name, qty } : [];
+  });
+  const fulfilmentLabel = parsedOrder?.fulfilment && t(`common:fulfilment.${parsedOrder.fulfilment}`);
+
+  return (
+    <>
+      <TextField
+        label={t('field.rawMessage')}
+        placeholder={form.order ? undefined : t('message.placeholder')}
+        hint={parsedOrder?.kind === 'other' ? t('message.notAnOrder') : undefined}
+        value={values.rawMessage}
+        error={error}
+        onChangeText={onChange}
+        autoCorrect={false}
+        multiline
+      />
+      {parsedLines.length > 0 && (
+        <Notice tone="success" message={[formatLines(parsedLines), fulfilmentLabel].filter(Boolean).join(' · ')} />
+      )}
+      {openIssues.length > 0 && (
+        <Card className="gap-3">
+          <HighlightedMessage text={values.rawMessage} issues={openIssues} />
+          <Divider />
+          <ParseIssueList
+            text={values.rawMessage}
+            issues={openIssues}
+            menuItems={menu.items}
+            onResolve={onResolveIssue}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { getOrderMenuId, listMenus, type Order } from '@chanjang/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import Soup from 'lucide-react-native/icons/soup';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { MenuRequiredState } from '@/components/menu/MenuRequiredState';
+import { Screen } from '@/components/ui';
+import { useDay } from '@/lib/day/hooks';
+import { useDateParam } from '@/lib/day/useDateParam';
+import { convertOrderToInput, convertRequestToInput, type OrderInput } from '@/lib/orderForm/orderInput';
+import { useRejectedMutationParam } from '@/lib/orderForm/useRejectedMutationParam';
+
+import { OrderEditor } from './OrderEditor';
+import { OrderForm } from './OrderForm';
+
+type Addition = { orderId: string; input: OrderInput };
+
+function replaceWithOrderDetail({ id, businessDate }: Order): void {
+  router.replace({ pathname: '/orders/[id]', params: { id, date: businessDate } });
+}
+
+export function NewOrderScreen(): ReactElement {
+  const { t } = useTranslation('orderForm');
+  const params = useLocalSearchParams<{ menuId?: string; customerId?: string }>();
+  const dateParam = useDateParam();
+  const mutation = useRejectedMutationParam();
+  const rejectedMutation = mutation?.type === 'createOrder' ? mutation : undefined;
+  const rejectedOrder = rejectedMutation?.expectedOrder;
+  // The date must not move on at midnight while an order is being entered.
+  const [date] = useState(rejectedOrder?.businessDate ?? dateParam);
+  const [menuId, setMenuId] = useState(rejectedOrder ? getOrderMenuId(rejectedOrder) : params.menuId);
+  const [addition, setAddition] = useState<Addition | null>(null);
+  const { day, error, refetch } = useDay(date);
+
+  const menus = day ? listMenus(day).filter(({ items }) => items.length > 0) : [];
+  const menu = menuId ? menus.find(({ id }) => id === menuId) : menus.at(0);
+  if (!day || !menu) {
+    return (
+      <Screen title={t('newTitle')}>
+        {day ? (
+          <MenuRequiredState icon={Soup} title={t('unavailable.noMenu')} date={date} />
+        ) : (
+          <DayLoadState error={error} onRetry={refetch} />
+        )}
+      </Screen>
+    );
+  }
+
+  if (addition) {
+    return (
+      <OrderEditor
+        day={day}
+        orderId={addition.orderId}
+        initialInput={addition.input}
+        rejectedMutation={rejectedMutation}
+        onSaved={replaceWithOrderDetail}
+      />
+    );
+  }
+  return (
+    <OrderForm
+      day={day}
+      menu={menu}
+      initialInput={
+        rejectedOrder ? convertOrderToInput(rejectedOrder) : convertRequestToInput({ customerId: params.customerId })
+      }
+      rejectedMutation={rejectedMutation}
+      menuChoice={{ menus, onChange: setMenuId }}
+      onAddToOrder={(orderId, input) => setAddition({ orderId, input })}
+      onSaved={replaceWithOrderDetail}
+    />
+  );
+}

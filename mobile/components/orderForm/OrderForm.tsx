@@ -1,0 +1,162 @@
+import {
+  formatOrderNumber,
+  STAFF_ORDER_SOURCES,
+  type DaySnapshot,
+  type Menu,
+  type Mutation,
+  type Order,
+  type OrderIssue,
+  type ParsedLine,
+} from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup, Screen, TextField } from '@/components/ui';
+import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import { buildAdditionInput, toQuantities, type OrderInput } from '@/lib/orderForm/orderInput';
+import { useOrderForm } from '@/lib/orderForm/useOrderForm';
+import { useSaveOrder } from '@/lib/orderForm/useSaveOrder';
+
+import { BillSection } from './BillSection';
+import { ChangeRequestNotice } from './ChangeRequestNotice';
+import { CustomerSection } from './CustomerSection';
+import { ExistingOrderNotice } from './ExistingOrderNotice';
+import { FulfilmentSection } from './FulfilmentSection';
+import { ItemSection, type MenuChoice } from './ItemSection';
+import { MessageConflictNotice } from './MessageConflictNotice';
+import { MessageSection } from './MessageSection';
+import { PasteButton } from './PasteButton';
+import { RepeatOrderRow } from './RepeatOrderRow';
+import { SaveBar } from './SaveBar';
+
+export type OrderFormProps = {
+  day: DaySnapshot;
+  menu: Menu;
+  /** The order to edit. Without it the form creates one. */
+  order?: Order;
+  initialInput: OrderInput;
+  rejectedMutation?: Mutation;
+  menuChoice?: MenuChoice;
+  /** Continues with `input` as an edit of the customer's other order. */
+  onAddToOrder?: (orderId: string, input: OrderInput) => void;
+  onSaved: (order: Order) => void;
+};
+
+export function OrderForm({
+  day,
+  menu,
+  order,
+  initialInput,
+  rejectedMutation,
+  menuChoice,
+  onAddToOrder,
+  onSaved,
+}: OrderFormProps): ReactElement {
+  const { t } = useTranslation(['orderForm', 'common']);
+  const { formatBusinessDate } = useFormatters();
+  const rejectedOrder = rejectedMutation?.type === 'createOrder' ? rejectedMutation.expectedOrder : undefined;
+  const controls = useOrderForm({ menu, order, initialInput, rejectedOrder });
+  const { review, changeInput, changeMessage } = controls;
+  const { skipPrompt } = useDiscardPrompt(controls.isDirty);
+  const hasOpenIssues = review.openIssues.length > 0;
+  const saving = useSaveOrder({
+    form: controls.form,
+    hasOpenIssues,
+    rejectedMutation,
+    onSaved: (savedOrder) => {
+      skipPrompt();
+      onSaved(savedOrder);
+    },
+  });
+
+  const form = saving.submittedForm ?? controls.form;
+  const { values, customer, preview } = form;
+  const { fieldErrors } = saving;
+  const returningCustomer = order || form.isNewCustomer ? null : customer;
+  const existingOrders = day.orders.filter(
+    ({ id, customerId, status }) => customerId === returningCustomer?.id && id !== preview.id && status !== 'cancelled',
+  );
+  const isChangeRequest = review.parsedOrder?.kind === 'change';
+  const hasMessageField = controls.hasMessage || preview.source === 'comment' || preview.source === 'text';
+
+  function resolveIssue(issue: OrderIssue, line: ParsedLine | null): void {
+    review.closeIssue(issue);
+    if (line) changeInput({ quantities: { [line.menuItemId]: (values.quantities[line.menuItemId] ?? 0) + line.qty } });
+  }
+
+  function addToOrder(existingOrder: Order): void {
+    const input = { ...controls.input, quantities: toQuantities(preview.lines) };
+    onAddToOrder?.(existingOrder.id, buildAdditionInput(existingOrder, input));
+  }
+
+  return (
+    <Screen
+      title={t(order ? 'editTitle' : 'newTitle')}
+      subtitle={[
+        order && formatOrderNumber(order),
+        formatBusinessDate(preview.businessDate),
+        menu.kind === 'sale' && menu.title,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      actions={!order && <PasteButton text={values.rawMessage} onChange={changeMessage} />}
+      footer={<SaveBar preview={preview} saving={saving} />}
+    >
+      {preview.source !== 'link' && (
+        <ChipGroup
+          label={t('field.source')}
+          options={STAFF_ORDER_SOURCES.map((value) => ({ value, label: t(`common:source.${value}`) }))}
+          value={values.source}
+          onChange={(source) => changeInput({ source })}
+          isScrollable
+        />
+      )}
+      {hasMessageField && (
+        <MessageSection
+          form={form}
+          review={review}
+          error={fieldErrors.rawMessage}
+          onChange={changeMessage}
+          onResolveIssue={resolveIssue}
+        />
+      )}
+      <MessageConflictNotice
+        conflicts={controls.conflicts}
+        menuItems={menu.items}
+        onAccept={controls.acceptConflicts}
+      />
+      {isChangeRequest && existingOrders.length === 0 && <ChangeRequestNotice customer={returningCustomer} />}
+      <CustomerSection
+        form={form}
+        errors={fieldErrors}
+        initialQuery={review.parsedOrder?.phoneSuffix ?? ''}
+        onChange={(choice) => changeInput({ customer: choice })}
+        onClear={controls.clearCustomer}
+      />
+      {existingOrders.map((existingOrder) => (
+        <ExistingOrderNotice
+          key={existingOrder.id}
+          order={existingOrder}
+          menuId={menu.id}
+          onAdd={isChangeRequest || hasOpenIssues ? undefined : addToOrder}
+        />
+      ))}
+      {returningCustomer && !review.parsedOrder && (
+        <RepeatOrderRow customerId={returningCustomer.id} form={form} onChange={changeInput} />
+      )}
+      <ItemSection form={form} menuChoice={menuChoice} onChange={changeInput} />
+      <FulfilmentSection values={values} errors={fieldErrors} onChange={changeInput} />
+      <TextField
+        label={t('field.memo')}
+        placeholder={t('memoPlaceholder')}
+        value={values.memo}
+        error={fieldErrors.memo}
+        onChangeText={(memo) => changeInput({ memo })}
+        isOptional
+        multiline
+      />
+      <BillSection form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { toComparisonKey, type MenuItem, type Order, type OrderLine } from '@chanjang/core';
+
+export function findLastOrder(orders: Order[], customerId: string): Order | undefined {
+  return orders
+    .filter((order) => order.customerId === customerId && order.status !== 'cancelled')
+    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt))
+    .at(0);
+}
+
+/** Matches the lines of an earlier order to menuItems by name, since each day's items have their own ids. */
+export function matchLinesByName(
+  lines: OrderLine[],
+  menuItems: MenuItem[],
+): { matchedLines: OrderLine[]; missingNames: string[] } {
+  const itemIdsByName = new Map(menuItems.map(({ id, name }) => [toComparisonKey(name), id]));
+  const matchedLines: OrderLine[] = [];
+  const missingNames: string[] = [];
+  for (const line of lines) {
+    const menuItemId = itemIdsByName.get(toComparisonKey(line.nameSnapshot));
+    if (menuItemId) matchedLines.push({ ...line, menuItemId });
+    else missingNames.push(line.nameSnapshot);
+  }
+  return { matchedLines, missingNames };
+}
+
+export function formatLines(lines: Pick<OrderLine, 'nameSnapshot' | 'qty'>[]): string {
+  return lines.map(({ nameSnapshot, qty }) => `${nameSnapshot} ×${qty}`).join(', ');
+}

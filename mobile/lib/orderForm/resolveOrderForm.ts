@@ -1,0 +1,166 @@
+import {
+  applyLineInputs,
+  applyOrderEdit,
+  buildCustomer,
+  buildOrder,
+  calculateDeliveryFee,
+  calculateStockChanges,
+  calculateSubtotal,
+  findStockShortages,
+  mergeDefined,
+  normalizePhone,
+  normalizeSingleLine,
+  normalizeText,
+  type buildCreateOrderMutation,
+  type Customer,
+  type LineInput,
+  type Menu,
+  type Order,
+  type OrderEditOptions,
+  type StockShortage,
+  type Store,
+  type UpdateOrderRequest,
+} from '@chanjang/core';
+
+import { convertOrderToInput, diffInputs, type OrderInput } from './orderInput';
+
+/** Generated once for a form, so that saving again cannot create a second order or customer. */
+export type OrderFormIds = { orderId: string; temporaryNumber: string; newCustomerId: string };
+
+export type OrderFormContext = {
+  menu: Menu;
+  /** The current state of the order that is being edited. */
+  order?: Order;
+  store: Pick<Store, 'id' | 'regions' | 'defaultDeliveryFee' | 'freeDeliveryThreshold'>;
+  userId: string;
+  ids: OrderFormIds;
+  customers: Customer[];
+  findCustomer: (customerId: string | null) => Customer | undefined;
+};
+
+export type OrderFormValues = Required<OrderInput>;
+
+type ResolvedInput = {
+  values: OrderFormValues;
+  customer: Customer | null;
+  /** True when saving creates `customer`. */
+  isNewCustomer: boolean;
+};
+
+export type ResolvedOrderForm = OrderFormContext &
+  ResolvedInput & {
+    /** The order as it will be saved. */
+    preview: Order;
+    shortages: StockShortage[];
+  };
+
+export function findCustomerByPhone(customers: Customer[], phoneText: string): Customer | undefined {
+  const phone = normalizePhone(phoneText);
+  return customers.find((customer) => customer.phone === phone);
+}
+
+function resolveCustomerChoice({ customer: choice }: OrderInput, context: OrderFormContext): Customer | null {
+  const { order, store, ids, customers, findCustomer } = context;
+  if (choice?.kind === 'new') {
+    const request = {
+      id: ids.newCustomerId,
+      name: normalizeSingleLine(choice.name),
+      phone: normalizePhone(choice.phone) || null,
+    };
+    // newCustomerId exists when an earlier save created the customer and then had its order rejected.
+    return (
+      findCustomer(ids.newCustomerId) ?? findCustomerByPhone(customers, choice.phone) ?? buildCustomer(request, store)
+    );
+  }
+  if (choice?.kind !== 'existing') return null;
+
+  const customer = findCustomer(choice.id);
+  if (choice.id !== order?.customerId) return customer?.status === 'active' ? customer : null;
+  // A link order can reach the device before its customer does.
+  return (
+    customer ?? buildCustomer({ id: choice.id, name: order.customerName ?? '', phone: order.customerPhone }, store)
+  );
+}
+
+/** Returns the lines in menu order, without items that are not on `menu`. */
+function toLineInputs({ quantities }: OrderInput, menu: Menu): LineInput[] {
+  return menu.items.flatMap(({ id }) => (quantities[id] === undefined ? [] : { menuItemId: id, qty: quantities[id] }));
+}
+
+function resolveInput(input: OrderInput, context: OrderFormContext): ResolvedInput {
+  const { menu, order, store, ids } = context;
+  const customer = resolveCustomerChoice(input, context);
+  const lines = applyLineInputs(order ?? { id: ids.orderId, lines: [] }, toLineInputs(input, menu), menu.items);
+  const isCreated = context.findCustomer(ids.newCustomerId) !== undefined;
+  const defaults: OrderFormValues = {
+    source: 'phone',
+    customer: { kind: 'none' },
+    quantities: {},
+    fulfilment: 'pickup',
+    address: customer?.address ?? '',
+    deliveryFee: calculateDeliveryFee(store, calculateSubtotal(lines)),
+    memo: '',
+    rawMessage: '',
+  };
+  const values = mergeDefined(defaults, input);
+  return {
+    values: isCreated && customer ? { ...values, customer: { kind: 'existing', id: customer.id } } : values,
+    customer,
+    isNewCustomer: customer?.id === ids.newCustomerId && !isCreated,
+  };
+}
+
+function toRequestText(text: string | undefined): string | null | undefined {
+  return text === undefined ? undefined : normalizeText(text) || null;
+}
+
+export function toCreateOptions(
+  { values, customer, menu, store, ids, userId }: OrderFormContext & ResolvedInput,
+  now: string,
+): Parameters<typeof buildCreateOrderMutation>[0] {
+  const request = {
+    id: ids.orderId,
+    temporaryNumber: ids.temporaryNumber,
+    source: values.source,
+    lines: toLineInputs(values, menu).filter(({ qty }) => qty > 0),
+    fulfilment: values.fulfilment,
+    address: values.fulfilment === 'delivery' ? toRequestText(values.address) : null,
+    deliveryFee: values.deliveryFee ?? 0,
+    memo: toRequestText(values.memo),
+    rawMessage: toRequestText(values.rawMessage),
+  };
+  return { request, menu, customer, store, authorship: { by: userId, at: now } };
+}
+
+/** The request lists only the fields that differ from `order`. */
+export function toEditOptions(
+  order: Order,
+  { values, customer, menu }: OrderFormContext & ResolvedInput,
+  now: string,
+): OrderEditOptions {
+  const changes = diffInputs(values, convertOrderToInput(order));
+  const lines = toLineInputs(changes, menu);
+  const isDelivery = values.fulfilment === 'delivery';
+  const request: UpdateOrderRequest = {
+    source: order.source === 'link' ? undefined : changes.source,
+    customerId: changes.customer && (customer?.id ?? null),
+    lines: lines.length > 0 ? lines : undefined,
+    fulfilment: changes.fulfilment,
+    address: isDelivery ? toRequestText(changes.address) : undefined,
+    deliveryFee: isDelivery && changes.deliveryFee !== undefined ? (changes.deliveryFee ?? 0) : undefined,
+    memo: toRequestText(changes.memo),
+    rawMessage: toRequestText(changes.rawMessage),
+  };
+  return { request, menuItems: menu.items, customer, editedAt: now };
+}
+
+/** Fills in the defaults of `input` and computes everything that the form displays. */
+export function resolveOrderForm(input: OrderInput, context: OrderFormContext, now: string): ResolvedOrderForm {
+  const { menu, order } = context;
+  const form = { ...context, ...resolveInput(input, context) };
+  const preview = order
+    ? applyOrderEdit(order, toEditOptions(order, form, now))
+    : buildOrder(toCreateOptions(form, now));
+  const stockChanges = calculateStockChanges([{ before: order ?? null, after: preview }]);
+  return { ...form, preview, shortages: findStockShortages(menu.items, stockChanges) };
+}

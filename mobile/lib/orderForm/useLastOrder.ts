@@ -1,0 +1,30 @@
+import type { DaySnapshot, Order, OrderList } from '@chanjang/core';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useApiClient } from '@/lib/api/useApiClient';
+
+import { findLastOrder } from './lastOrder';
+
+/** More than one, because the latest orders can be cancelled. */
+const RECENT_ORDER_COUNT = 5;
+
+/** Returns the customer's latest non-cancelled order. Offline, it is the latest among the days on the device. */
+export function useLastOrder(customerId: string): Order | undefined {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  const { data: recentOrders } = useQuery({
+    queryKey: ['recentCustomerOrders', customerId],
+    queryFn: async () => {
+      const params = { limit: RECENT_ORDER_COUNT };
+      return (await apiClient.get<OrderList>(`/customers/${customerId}/orders`, { params })).data.orders;
+    },
+    // Each order has another customer, so keeping these would use up the storage budget of the cache.
+    gcTime: 0,
+  });
+
+  return useMemo(() => {
+    const cachedDays = queryClient.getQueriesData<DaySnapshot>({ queryKey: ['day'] });
+    return findLastOrder(recentOrders ?? cachedDays.flatMap(([, day]) => day?.orders ?? []), customerId);
+  }, [recentOrders, queryClient, customerId]);
+}

@@ -1,0 +1,103 @@
+import type { Menu, Order } from '@chanjang/core';
+import { useCallback, useState } from 'react';
+
+import { useMembership } from '@/lib/auth/hooks';
+import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { createTemporaryNumber, generateId } from '@/lib/id/generateIds';
+
+import {
+  convertOrderToInput,
+  diffInputs,
+  EMPTY_INPUT,
+  intersectInputs,
+  isEmptyInput,
+  mergeInputs,
+  type OrderInput,
+} from './orderInput';
+import { resolveOrderForm, type OrderFormIds, type ResolvedOrderForm } from './resolveOrderForm';
+import { useMessageReview, type MessageReview } from './useMessageReview';
+
+type OrderFormOptions = {
+  menu: Menu;
+  order?: Order;
+  initialInput: OrderInput;
+  /** A rejected order keeps its id, and the temporary number that may be on a printed slip. */
+  rejectedOrder?: Order;
+};
+
+export type ChangeInput = (changes: Partial<OrderInput>) => void;
+
+type OrderFormControls = {
+  form: ResolvedOrderForm;
+  /** The user's input over that of the message, without defaults. */
+  input: OrderInput;
+  review: MessageReview;
+  /** The fields of the message that were not applied, because the user had entered other values before pasting. */
+  conflicts: OrderInput;
+  /** Stays true when the user clears the message. */
+  hasMessage: boolean;
+  isDirty: boolean;
+  /** Changes its identity only with `order`. */
+  changeInput: ChangeInput;
+  changeMessage: (rawMessage: string) => void;
+  acceptConflicts: () => void;
+  clearCustomer: () => void;
+};
+
+/** Holds only what the user entered, so every other field follows the message, the customer and other devices. */
+export function useOrderForm({ menu, order, initialInput, rejectedOrder }: OrderFormOptions): OrderFormControls {
+  const { store, user } = useMembership();
+  const { customers, findCustomer } = useCustomerDirectory();
+  const [userInput, setUserInput] = useState(initialInput);
+  const [inputBeforeMessage, setInputBeforeMessage] = useState(EMPTY_INPUT);
+  const [ids, setIds] = useState<OrderFormIds>(() => ({
+    orderId: rejectedOrder?.id ?? generateId(),
+    temporaryNumber: rejectedOrder?.temporaryNumber ?? createTemporaryNumber(),
+    newCustomerId: generateId(),
+  }));
+
+  // The message of a saved or rejected order has been reviewed already.
+  const isNewMessage = !order && userInput.rawMessage !== initialInput.rawMessage;
+  const review = useMessageReview(isNewMessage ? (userInput.rawMessage ?? '') : '', menu.items, customers);
+  const input = mergeInputs(order ? convertOrderToInput(order) : review.input, userInput);
+  const context = { menu, order, store, userId: user.id, ids, customers, findCustomer };
+  const conflicts = diffInputs(intersectInputs(review.input, inputBeforeMessage), inputBeforeMessage);
+
+  const changeInput = useCallback<ChangeInput>(
+    (changes) =>
+      setUserInput((previousInput) => {
+        const nextInput = mergeInputs(previousInput, changes);
+        // A field that is set back to its saved value follows other devices again.
+        return order ? diffInputs(nextInput, convertOrderToInput(order)) : nextInput;
+      }),
+    [order],
+  );
+
+  function changeMessage(rawMessage: string): void {
+    setInputBeforeMessage(userInput);
+    changeInput({ rawMessage, source: order ? undefined : (userInput.source ?? 'text') });
+  }
+
+  function acceptConflicts(): void {
+    setInputBeforeMessage(EMPTY_INPUT);
+    changeInput(conflicts);
+  }
+
+  function clearCustomer(): void {
+    setIds({ ...ids, newCustomerId: generateId() });
+    changeInput({ customer: { kind: 'none' } });
+  }
+
+  return {
+    form: resolveOrderForm(input, context, new Date().toISOString()),
+    input,
+    review,
+    conflicts,
+    hasMessage: userInput.rawMessage !== undefined || Boolean(order?.rawMessage),
+    isDirty: !isEmptyInput(diffInputs(userInput, { ...EMPTY_INPUT, customer: initialInput.customer })),
+    changeInput,
+    changeMessage,
+    acceptConflicts,
+    clearCustomer,
+  };
+}
