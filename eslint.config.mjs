@@ -41,7 +41,7 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       // An inline require is React Native's way to load a large module on first use.
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['^xlsx$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^xlsx$', '/encodeSlip$'] }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },

@@ -10,9 +10,12 @@ import type { Services } from '@/lib/services/types';
 
 import { browserServices } from './browser/browserServices';
 import { prepareBrowser } from './browser/prepareBrowser';
+import { createFakePrinterTransport } from './fakePrinterTransport';
+import { PrintedSlipsOverlay } from './printer/PrintedSlipsOverlay';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
 const isBrowser = Platform.OS === 'web';
+const usesBluetoothPrinter = !isBrowser && process.env.EXPO_PUBLIC_PRINTER === 'bluetooth';
 
 /** The development API runs on the computer that serves this bundle. */
 function getApiHostname(): string {
@@ -20,10 +23,17 @@ function getApiHostname(): string {
   return new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
 }
 
+const fakePrinterTransport = createFakePrinterTransport();
 const services: Services = {
   ...createNativeServices(`http://${getApiHostname()}:${API_PORT}`),
   ...(isBrowser ? browserServices : {}),
+  ...(usesBluetoothPrinter ? {} : { printerTransport: fakePrinterTransport }),
 };
 
 if (isBrowser) prepareBrowser();
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <PrintedSlipsOverlay transport={fakePrinterTransport} />
+  </>
+));

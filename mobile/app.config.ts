@@ -2,6 +2,10 @@ import palette from '@chanjang/core/src/design/palette.json';
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.chanjang.desk';
+const BLUETOOTH_USAGE = {
+  en: 'Chanjang uses Bluetooth to send order slips to your receipt printer.',
+  ko: '주문서를 영수증 프린터로 보내기 위해 블루투스를 사용합니다.',
+};
 
 /** `mobileDirectory` is the path of this directory, relative to the Expo project that uses the config. */
 export function createAppConfig(mobileDirectory: string): ExpoConfig {
@@ -20,8 +24,14 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     primaryColor: palette.primaryDark,
     icon: `${imageDirectory}/icon.png`,
     locales: {
-      en: { ios: { CFBundleDisplayName: 'Chanjang' }, android: { app_name: 'Chanjang' } },
-      ko: { ios: { CFBundleDisplayName: '찬장' }, android: { app_name: '찬장' } },
+      en: {
+        ios: { CFBundleDisplayName: 'Chanjang', NSBluetoothAlwaysUsageDescription: BLUETOOTH_USAGE.en },
+        android: { app_name: 'Chanjang' },
+      },
+      ko: {
+        ios: { CFBundleDisplayName: '찬장', NSBluetoothAlwaysUsageDescription: BLUETOOTH_USAGE.ko },
+        android: { app_name: '찬장' },
+      },
     },
     ios: {
       bundleIdentifier: APPLICATION_ID,
@@ -50,6 +60,7 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
         { image: `${imageDirectory}/logo.png`, imageWidth: 128, backgroundColor: palette.primary },
       ],
       '@react-native-community/datetimepicker',
+      ['react-native-ble-plx', { neverForLocation: true, bluetoothAlwaysPermission: BLUETOOTH_USAGE.en }],
     ],
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { deriveShortHash } from '../id/derivedIds';
 import { normalizeSingleLine } from '../validation/normalizeText';
 import type { Order } from './schemas';
+import { isFinalStatus } from './status';
 
 export const markPrintedRequestSchema = z.object({ printedHash: z.string().regex(/^[\da-f]{8}$/) });
 export type MarkPrintedRequest = z.infer<typeof markPrintedRequestSchema>;
@@ -21,4 +22,8 @@ export function calculateSlipHash(order: Order): string {
 /** False again once the order has been edited after printing. */
 export function isOrderPrinted(order: Order): boolean {
   return order.printedHash !== null && order.printedHash === calculateSlipHash(order);
+}
+
+export function needsPrinting(order: Order): boolean {
+  return !isFinalStatus(order.status) && !isOrderPrinted(order);
 }

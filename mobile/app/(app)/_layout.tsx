@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { PrintingProvider } from '@/components/printer/PrintingProvider';
 import { stackScreenOptions } from '@/components/shell/stackScreenOptions';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { ScreenBannerContext } from '@/components/ui';
@@ -22,15 +23,17 @@ export default function AppLayout(): ReactElement {
 
   return (
     <ScreenBannerContext value={banner}>
-      <Stack screenOptions={stackScreenOptions}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Protected guard={isOwner}>
-          <Stack.Screen name="store-settings" />
-          <Stack.Screen name="regions" />
-          <Stack.Screen name="notifications" />
-          <Stack.Screen name="staff" />
-        </Stack.Protected>
-      </Stack>
+      <PrintingProvider>
+        <Stack screenOptions={stackScreenOptions}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Protected guard={isOwner}>
+            <Stack.Screen name="store-settings" />
+            <Stack.Screen name="regions" />
+            <Stack.Screen name="notifications" />
+            <Stack.Screen name="staff" />
+          </Stack.Protected>
+        </Stack>
+      </PrintingProvider>
     </ScreenBannerContext>
   );
 }

@@ -1,13 +1,17 @@
-import { formatOrderNumber, isFinalStatus } from '@chanjang/core';
+import { formatOrderNumber, isFinalStatus, isOrderPrinted } from '@chanjang/core';
 import { useLocalSearchParams } from 'expo-router';
+import Printer from 'lucide-react-native/icons/printer';
+import PrinterCheck from 'lucide-react-native/icons/printer-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayLoadState } from '@/components/day/DayLoadState';
-import { Screen, StatusBadge, Text } from '@/components/ui';
+import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
+import { IconButton, Screen, StatusBadge, Text } from '@/components/ui';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useOrder } from '@/lib/order/useOrder';
+import { useHasPrintStatus, usePrintActions } from '@/lib/printer/hooks';
 
 import { CopyConfirmationButton } from './CopyConfirmationButton';
 import { DetailCard } from './DetailCard';
@@ -21,10 +25,12 @@ import { StatusTimeline } from './StatusTimeline';
 import { StockConflictNotice } from './StockConflictNotice';
 
 export function OrderDetailScreen(): ReactElement {
-  const { t } = useTranslation('orderDetail');
+  const { t } = useTranslation(['orderDetail', 'common']);
   const { formatBusinessDate } = useFormatters();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { order, day, isFetching, isNotFound, error, refetch } = useOrder(id, useDateParam());
+  const { printOrders } = usePrintActions();
+  const hasPrintStatus = useHasPrintStatus();
 
   if (!order) {
     return (
@@ -41,7 +47,17 @@ export function OrderDetailScreen(): ReactElement {
       key={order.id}
       title={t('title', { number: formatOrderNumber(order) })}
       subtitle={formatBusinessDate(order.businessDate)}
-      actions={<StatusBadge status={order.status} className="mr-2" />}
+      actions={
+        <>
+          <StatusBadge status={order.status} />
+          <IconButton
+            icon={isOrderPrinted(order) ? PrinterCheck : Printer}
+            label={t('common:action.print')}
+            onPress={() => printOrders([order])}
+          />
+        </>
+      }
+      toolbar={hasPrintStatus && <PrintQueueNotice />}
       footer={isOpen && <OrderActionBar order={order} />}
       isBusy={isFetching}
       onRefresh={refetch}

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Printer from 'lucide-react-native/icons/printer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +13,15 @@ import type { OrderFlag } from '@/lib/order/orderFlags';
 type OrderFlagBadgesProps = { flags: OrderFlag[] };
 
 export function OrderFlagBadges({ flags }: OrderFlagBadgesProps): ReactElement {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation(['orders', 'common', 'printer']);
   const badges: Record<OrderFlag, { label: string; tone: Tone; icon?: LucideIcon }> = {
     paid: { label: t('common:paymentStatus.paid'), tone: 'neutral' },
     unpaid: { label: t('common:paymentStatus.unpaid'), tone: 'warning' },
     refundDue: { label: t('common:paymentStatus.refundDue'), tone: 'danger' },
     stockConflict: { label: t('flag.stockConflict'), tone: 'danger', icon: TriangleAlert },
     customerMismatch: { label: t('flag.customerMismatch'), tone: 'warning', icon: TriangleAlert },
+    printed: { label: t('printer:badge.printed'), tone: 'neutral', icon: Printer },
+    slipOutdated: { label: t('printer:badge.outdated'), tone: 'warning', icon: Printer },
     pending: { label: t('flag.pending'), tone: 'warning', icon: CloudUpload },
   };
 

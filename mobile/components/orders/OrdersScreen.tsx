@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { DayLoadState } from '@/components/day/DayLoadState';
+import { ListsButton } from '@/components/lists/ListsButton';
+import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
 import { Button, DateSwitcher, Screen, SearchField } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
@@ -59,6 +61,7 @@ export function OrdersScreen(): ReactElement {
         ) : (
           <>
             <BackToTodayButton />
+            <ListsButton date={date} />
             {day && <NewOrderButton day={day} />}
           </>
         )
@@ -107,6 +110,7 @@ export function OrdersScreen(): ReactElement {
       ) : (
         <DayLoadState error={error} onRetry={refetch} />
       )}
+      <PrintQueueNotice className="mx-4 my-2" />
     </Screen>
   );
 }

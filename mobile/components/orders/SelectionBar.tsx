@@ -1,21 +1,24 @@
-import { listStatusSteps, type ForwardStatus, type Order } from '@chanjang/core';
+import { listStatusSteps, needsPrinting, type ForwardStatus, type Order } from '@chanjang/core';
+import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CompleteOrdersSheet } from '@/components/payments/CompleteOrdersSheet';
-import { Button, Checkbox } from '@/components/ui';
+import { Button, Checkbox, IconButton, showToast } from '@/components/ui';
 import { useAdvanceOrders } from '@/lib/order/useAdvanceOrders';
 import type { OrderSelection } from '@/lib/order/useOrderSelection';
+import { usePrintActions } from '@/lib/printer/hooks';
 
 const BULK_STATUSES = ['confirmed', 'ready', 'completed'] as const;
 
 type SelectionBarProps = { listedOrders: Order[]; selection: OrderSelection };
 
 export function SelectionBar({ listedOrders, selection }: SelectionBarProps): ReactElement {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation(['orders', 'common', 'printer']);
   const { selectedOrders, selectOrders, endSelection } = selection;
   const advanceOrders = useAdvanceOrders();
+  const { printOrders } = usePrintActions();
   const [isCompleting, setIsCompleting] = useState(false);
 
   function listOrdersBefore(status: ForwardStatus): Order[] {
@@ -31,6 +34,17 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
     endSelection();
   }
 
+  function selectUnprinted(): void {
+    const unprintedOrders = listedOrders.filter(needsPrinting);
+    selectOrders(unprintedOrders);
+    if (unprintedOrders.length === 0) showToast(t('printer:noUnprinted'), { tone: 'info' });
+  }
+
+  function printSelection(): void {
+    void printOrders(selectedOrders);
+    endSelection();
+  }
+
   return (
     <>
       <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-2">
@@ -40,8 +54,22 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
           disabled={listedOrders.length === 0}
           onChange={(isChecked) => selectOrders(isChecked ? listedOrders : [])}
         />
+        <Button
+          label={t('printer:selectUnprinted')}
+          variant="text"
+          size="small"
+          className="-mr-3.5"
+          onPress={selectUnprinted}
+        />
       </View>
       <View className="flex-row gap-2">
+        <IconButton
+          icon={Printer}
+          tone="neutral"
+          label={t('common:action.print')}
+          disabled={selectedOrders.length === 0}
+          onPress={printSelection}
+        />
         {BULK_STATUSES.map((status) => (
           <Button
             key={status}

@@ -1,6 +1,7 @@
-import { calculatePaymentBalance, isFinalStatus, type Order } from '@chanjang/core';
+import { calculatePaymentBalance, isFinalStatus, isOrderPrinted, type Order } from '@chanjang/core';
 
-export type OrderFlag = 'paid' | 'unpaid' | 'refundDue' | 'stockConflict' | 'customerMismatch' | 'pending';
+export type OrderFlag =
+  'paid' | 'unpaid' | 'refundDue' | 'stockConflict' | 'customerMismatch' | 'printed' | 'slipOutdated' | 'pending';
 
 /** Returns what staff need to know about `order` besides its status. 'paid' matters only until it is handed over. */
 export function listOrderFlags(order: Order, isPending: boolean): OrderFlag[] {
@@ -13,6 +14,7 @@ export function listOrderFlags(order: Order, isPending: boolean): OrderFlag[] {
 
   if (order.hasStockConflict) flags.push('stockConflict');
   if (order.hasCustomerMismatch && !isFinalStatus(order.status)) flags.push('customerMismatch');
+  if (order.printedHash && !isFinalStatus(order.status)) flags.push(isOrderPrinted(order) ? 'printed' : 'slipOutdated');
   if (isPending) flags.push('pending');
   return flags;
 }

@@ -1,9 +1,11 @@
 import * as SecureStore from 'expo-secure-store';
 import { fetch } from 'expo/fetch';
 import { Platform, Share } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
 import * as Passkeys from 'react-native-passkeys';
 
 import { createAuthenticator } from '@/lib/passkey/createAuthenticator';
+import { createBleTransport } from '@/lib/printer/ble/createBleTransport';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
@@ -21,6 +23,7 @@ export function createNativeServices(apiUrl: string): Services {
       removeItem: SecureStore.deleteItemAsync,
     },
     authenticator: createAuthenticator(Passkeys),
+    printerTransport: createBleTransport(() => new BleManager()),
     shareText: async (text) => {
       await Share.share({ message: text });
     },

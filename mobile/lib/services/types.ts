@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Authenticator } from '@/lib/passkey/createAuthenticator';
+import type { PrinterTransport } from '@/lib/printer/types';
 
 type StreamingFetch = (
   url: string,
@@ -43,6 +44,7 @@ export type Services = {
   fetch: StreamingFetch;
   secureStorage: SecureStorage;
   authenticator: Authenticator;
+  printerTransport: PrinterTransport;
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<void>;
   /** Writes the file and opens the system share sheet with it. */

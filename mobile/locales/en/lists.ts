@@ -1,6 +1,6 @@
 export const lists = {
-  title: 'Lists',
-  shareFailed: 'Could not share the list.',
+  title: 'Packing and delivery',
+  incomplete: 'Some orders of this day may be missing. Go online to see, print or share the whole list.',
   packing: {
     title: 'Packing list',
     hint: 'Item totals for the kitchen',
@@ -26,5 +26,5 @@ export const lists = {
     doneMessage_one: '{{count}} order was delivered.',
     doneMessage_other: '{{count}} orders were delivered.',
   },
-  openOrders: 'Go to Orders',
+  addOrder: 'Add an order',
 };

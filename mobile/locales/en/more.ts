@@ -3,7 +3,7 @@ export const more = {
   version: 'Chanjang {{version}}',
   group: { dailyWork: 'Daily work', business: 'Customers and money', store: 'Store', device: 'This phone' },
   link: {
-    packingList: { label: 'Packing list', hint: 'Who ordered each item' },
+    packingList: { label: 'Packing list', hint: 'Item totals for the kitchen' },
     deliveryList: { label: 'Delivery list', hint: 'Deliveries by region' },
     sales: { label: 'Sales', hint: 'Clearance and special offers' },
     customers: { label: 'Customers', hint: 'Order history and prepaid balances' },

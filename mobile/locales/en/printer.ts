@@ -8,6 +8,7 @@ export const printer = {
     'Works with 58 and 80 mm ESC/POS receipt printers that support Bluetooth Low Energy (BLE). Printers with only Bluetooth Classic (SPP) cannot be used.',
   sharingHint: 'This phone connects only while it prints, so the other phones in the shop can use the same printer.',
   selectUnprinted: 'Select unprinted',
+  noUnprinted: 'Every open order in this list is printed',
   badge: { printed: 'Printed', outdated: 'Needs reprint' },
   outputMode: {
     label: 'Print as',

@@ -1,8 +1,8 @@
 import type { lists as en } from '../en/lists';
 
 export const lists: typeof en = {
-  title: '작업 목록',
-  shareFailed: '목록을 공유하지 못했어요.',
+  title: '준비·배달 목록',
+  incomplete: '빠진 주문이 있을 수 있어요. 인터넷에 연결하면 전체 목록을 인쇄하거나 공유할 수 있어요.',
   packing: {
     title: '준비 목록',
     hint: '주방에서 담을 메뉴별 수량',
@@ -28,5 +28,5 @@ export const lists: typeof en = {
     doneMessage_one: '주문 {{count}}건을 배달했어요.',
     doneMessage_other: '주문 {{count}}건을 배달했어요.',
   },
-  openOrders: '주문 보기',
+  addOrder: '주문 추가',
 };

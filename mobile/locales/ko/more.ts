@@ -5,7 +5,7 @@ export const more: typeof en = {
   version: '찬장 {{version}}',
   group: { dailyWork: '영업', business: '고객과 정산', store: '가게 관리', device: '이 휴대폰' },
   link: {
-    packingList: { label: '포장 목록', hint: '메뉴별 주문 고객과 수량' },
+    packingList: { label: '준비 목록', hint: '주방에서 담을 메뉴별 수량' },
     deliveryList: { label: '배달 목록', hint: '지역별로 모아 보는 배달 주문' },
     sales: { label: '세일', hint: '떨이와 특가 판매' },
     customers: { label: '고객', hint: '주문 내역과 선불금' },

@@ -10,6 +10,7 @@ export const printer: typeof en = {
     '저전력 블루투스(BLE)와 ESC/POS를 지원하는 58·80mm 영수증 프린터를 쓸 수 있어요. 블루투스 클래식(SPP) 전용 프린터는 쓸 수 없어요.',
   sharingHint: '인쇄할 때만 연결하니까 매장의 다른 휴대폰도 같은 프린터를 쓸 수 있어요.',
   selectUnprinted: '미인쇄 선택',
+  noUnprinted: '새로 인쇄할 주문이 없어요',
   badge: { printed: '인쇄됨', outdated: '재인쇄 필요' },
   outputMode: {
     label: '인쇄 방식',

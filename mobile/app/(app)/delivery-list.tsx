@@ -1,0 +1,1 @@
+export { DeliveryListScreen as default } from '@/components/lists/DeliveryListScreen';

@@ -1,0 +1,69 @@
+import type { Order } from '@chanjang/core';
+import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { showToast } from '@/components/ui/showToast';
+import type { ListType } from '@/lib/slip/buildListSlips';
+
+import type { Printing } from './createPrinting';
+import { getPrinterErrorCode } from './errors';
+import type { PrintJob } from './printerStorage';
+
+export const PrintingContext = createContext<Printing | null>(null);
+
+export function usePrinting(): Printing {
+  const printing = use(PrintingContext);
+  if (!printing) throw new Error('usePrinting must be called below PrintingProvider, outside the content of a Sheet.');
+  return printing;
+}
+
+/** True while the queue has jobs or an error to show. */
+export function useHasPrintStatus(): boolean {
+  return useStore(usePrinting().store, ({ jobs, errorCode }) => jobs.length > 0 || errorCode !== null);
+}
+
+export function usePrinterErrorToast(): (error: unknown) => void {
+  const { t } = useTranslation('printer');
+  return (error) => {
+    const errorCode = getPrinterErrorCode(error);
+    showToast(t(`error.${errorCode}.title`), { tone: 'danger', detail: t(`error.${errorCode}.message`) });
+  };
+}
+
+/** Slips print in number order, whatever the order of the list. Orders with a temporary number come last. */
+function buildOrderJobs(orders: Order[]): PrintJob[] {
+  return [...orders]
+    .sort((left, right) => (left.number ?? Number.MAX_SAFE_INTEGER) - (right.number ?? Number.MAX_SAFE_INTEGER))
+    .map((order) => ({ type: 'order', date: order.businessDate, orderId: order.id }));
+}
+
+type PrintActions = {
+  printOrders: (orders: Order[]) => Promise<void>;
+  printList: (type: ListType, date: string) => Promise<void>;
+  printWaitingJobs: () => Promise<void>;
+  discardJobs: () => Promise<void>;
+};
+
+/** None of the actions rejects. A screen that prints also renders PrintQueueNotice, which shows the waiting jobs. */
+export function usePrintActions(): PrintActions {
+  const { t } = useTranslation('printer');
+  const { store, queue } = usePrinting();
+  const showErrorToast = usePrinterErrorToast();
+
+  async function printWaitingJobs(): Promise<void> {
+    const count = await queue.printJobs();
+    if (count > 0 && store.getState().errorCode === null) showToast(t('queue.printed', { count }));
+  }
+
+  function printJobs(jobs: PrintJob[]): Promise<void> {
+    return queue.addJobs(jobs).then(printWaitingJobs, showErrorToast);
+  }
+
+  return {
+    printOrders: (orders) => printJobs(buildOrderJobs(orders)),
+    printList: (type, date) => printJobs([{ type, date }]),
+    printWaitingJobs,
+    discardJobs: () => queue.discardJobs().catch(showErrorToast),
+  };
+}
