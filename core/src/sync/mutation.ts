@@ -27,6 +27,8 @@ type MutationFields = {
     order: OrderReference;
     body: UpdateOrderRequest;
     customer: OrderCustomer | null;
+    /** By the menuItemId of each of body.lines. */
+    itemNames: Record<string, string>;
     expectedAmountDue: number;
     balanceChanges: BalanceChange[];
   };

@@ -42,11 +42,15 @@ export function buildUpdateOrderMutation(order: Order, options: OrderEditOptions
   const { request, customer } = options;
   const expectedOrder = applyOrderEdit(order, options);
   assertValidOrder(expectedOrder);
+  const changedLines = [...order.lines, ...expectedOrder.lines].filter((line) =>
+    request.lines?.some(({ menuItemId }) => menuItemId === line.menuItemId),
+  );
   return {
     type: 'updateOrder',
     order: toOrderReference(order),
     body: { ...request, lines: request.lines && addUnitPrices(request.lines, expectedOrder) },
     customer,
+    itemNames: Object.fromEntries(changedLines.map((line) => [line.menuItemId, line.nameSnapshot])),
     expectedAmountDue: expectedOrder.amountDue,
     balanceChanges: listBalanceChanges({ before: order, after: expectedOrder }),
   };

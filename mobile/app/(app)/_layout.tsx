@@ -3,23 +3,23 @@ import type { ReactElement } from 'react';
 
 import { PrintingProvider } from '@/components/printer/PrintingProvider';
 import { stackScreenOptions } from '@/components/shell/stackScreenOptions';
-import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ScreenBannerContext } from '@/components/ui';
 import { useLiveAccount, useMembership } from '@/lib/auth/hooks';
 import { useNewOrderAlerts } from '@/lib/order/useNewOrderAlerts';
+import { useConflictToast } from '@/lib/pendingChanges/useConflictToast';
 import { useForegroundSync } from '@/lib/sync/useForegroundSync';
-import { useRejectionToast } from '@/lib/sync/useRejectionToast';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-const banner = <OfflineBanner />;
+const banner = <SyncBanner />;
 
 export default function AppLayout(): ReactElement {
   const { isOwner } = useMembership();
   useForegroundSync();
   useLiveAccount();
   useNewOrderAlerts();
-  useRejectionToast();
+  useConflictToast();
 
   return (
     <ScreenBannerContext value={banner}>

@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 
-const DELAY_MS = 700;
+const DEFAULT_DELAY_MS = 700;
 
-/** Returns true once isActive has been true for DELAY_MS, so that a fast request shows no indicator. */
-export function useDelayedFlag(isActive: boolean): boolean {
+/** Returns true once isActive has been true for delayMs, so that a fast request shows no indicator. */
+export function useDelayedFlag(isActive: boolean, delayMs = DEFAULT_DELAY_MS): boolean {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
     if (!isActive) return;
-    const timer = setTimeout(() => setHasDelayElapsed(true), DELAY_MS);
+    const timer = setTimeout(() => setHasDelayElapsed(true), delayMs);
     return () => {
       clearTimeout(timer);
       setHasDelayElapsed(false);
     };
-  }, [isActive]);
+  }, [delayMs, isActive]);
 
   return isActive && hasDelayElapsed;
 }

@@ -37,7 +37,7 @@ export type MutationQueue = {
   sendPending: () => Promise<void>;
   /** Appends a rejected mutation, and those that it blocks, to the queue. Rejects with a StorageError. */
   retryMutation: (mutation: Mutation) => Promise<void>;
-  /** Deletes applied or rejected mutations. Rejects with a StorageError. */
+  /** Deletes applied or rejected mutations. After a storage failure they return at the next start. */
   removeMutations: (mutations: Mutation[]) => Promise<void>;
   dismissConflicts: (conflicts: OrderConflict[]) => Promise<void>;
   /** Stops sending permanently. Pending mutations stay in storage. */
@@ -96,7 +96,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   }
 
   async function removeMutations(mutations: Mutation[]): Promise<void> {
-    await log.removeMutations(mutations).catch(throwStorageError);
+    await log.removeMutations(mutations).catch(logStorageError);
     store.getState().removeMutations(mutations);
   }
 
@@ -141,7 +141,9 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   async function handleRejected(mutation: Mutation, error: ApiError, caller?: Caller): Promise<void> {
     if (caller) {
       // The caller shows the error and still has the user's input, so the rest of its mutations are dropped too.
-      await removeMutations(caller.mutations.slice(caller.mutations.indexOf(mutation)));
+      const droppedMutations = caller.mutations.slice(caller.mutations.indexOf(mutation));
+      await log.removeMutations(droppedMutations);
+      store.getState().removeMutations(droppedMutations);
       resolveCaller(caller, { status: 'rejected', error });
       return;
     }

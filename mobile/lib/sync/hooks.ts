@@ -50,6 +50,11 @@ export function useOverlayMutations(): Mutation[] {
   return useStore(useSyncEngine().queue.store, (state) => state.overlay);
 }
 
+/** Returns the number of entries under "Needs attention". */
+export function useAttentionCount(): number {
+  return useStore(useSyncEngine().queue.store, ({ rejected, conflicts }) => rejected.length + conflicts.length);
+}
+
 export function useIsOnline(): boolean {
   return useStore(useDataLayer().connectionStore, (state) => state.isOnline);
 }

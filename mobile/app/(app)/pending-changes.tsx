@@ -1,0 +1,1 @@
+export { PendingChangesScreen as default } from '@/components/sync/PendingChangesScreen';

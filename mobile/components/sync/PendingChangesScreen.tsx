@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Card, EmptyState, ListGap, Screen, SectionTitle, showToast } from '@/components/ui';
+import { listContentStyle } from '@/constants/layout';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import { listChangeRows, type ChangeRow } from '@/lib/pendingChanges/listChangeRows';
+import { useDescribeMutation } from '@/lib/pendingChanges/useDescribeMutation';
+import { useSyncEngine } from '@/lib/sync/contexts';
+
+import { ChangeSummary } from './ChangeSummary';
+import { OrderConflictCard } from './OrderConflictCard';
+import { RejectedChangeCard } from './RejectedChangeCard';
+
+export function PendingChangesScreen(): ReactElement {
+  const { t } = useTranslation(['sync', 'common']);
+  const { formatDateTime } = useFormatters();
+  const { queue } = useSyncEngine();
+  const describeChange = useDescribeMutation();
+  const rows = listChangeRows(useStore(queue.store));
+
+  async function sendChanges(): Promise<void> {
+    await queue.sendPending();
+    if (queue.store.getState().pending.length > 0) showToast(t('list.stillPending'), { tone: 'info' });
+  }
+
+  function renderRow(row: ChangeRow): ReactElement {
+    switch (row.kind) {
+      case 'attentionTitle':
+        return <SectionTitle title={t('list.needsAttention')} count={row.count} />;
+      case 'conflict':
+        return <OrderConflictCard conflict={row.conflict} />;
+      case 'rejection':
+        return <RejectedChangeCard rejection={row.rejection} blocker={row.blocker} describeChange={describeChange} />;
+      case 'pendingTitle':
+        return (
+          <SectionTitle
+            title={t('list.pending')}
+            count={row.count}
+            action={{ label: t('list.sendNow'), onPress: sendChanges }}
+          />
+        );
+      case 'pending':
+        return (
+          <Card>
+            <ChangeSummary
+              {...describeChange(row.mutation)}
+              tone="neutral"
+              time={formatDateTime(row.mutation.createdAt)}
+            />
+          </Card>
+        );
+    }
+  }
+
+  return (
+    <Screen title={t('list.title')} isScrollable={rows.length === 0}>
+      {rows.length === 0 ? (
+        <EmptyState
+          icon={CloudCheck}
+          tone="success"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+          action={{ label: t('common:action.close'), onPress: router.back }}
+        />
+      ) : (
+        <FlashList
+          data={rows}
+          keyExtractor={({ key }) => key}
+          getItemType={({ kind }) => kind}
+          contentContainerStyle={listContentStyle}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ItemSeparatorComponent={ListGap}
+          renderItem={({ item }) => renderRow(item)}
+        />
+      )}
+    </Screen>
+  );
+}

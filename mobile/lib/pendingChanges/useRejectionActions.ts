@@ -1,0 +1,41 @@
+import type { Mutation } from '@chanjang/core';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/showToast';
+import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { useConfirm } from '@/lib/services/useConfirm';
+import { useSyncEngine } from '@/lib/sync/contexts';
+import { listBlockedMutations } from '@/lib/sync/rejections';
+
+type RejectionActions = {
+  retryMutation: (mutation: Mutation) => Promise<void>;
+  /** Asks first. The mutations that `mutation` blocks are discarded with it. */
+  discardMutation: (mutation: Mutation, title: string) => Promise<void>;
+};
+
+export function useRejectionActions(): RejectionActions {
+  const { t } = useTranslation(['sync', 'common']);
+  const { queue } = useSyncEngine();
+  const requestConfirmation = useConfirm();
+  const getErrorMessage = useErrorMessage();
+
+  function retryMutation(mutation: Mutation): Promise<void> {
+    return queue
+      .retryMutation(mutation)
+      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: 'danger' }));
+  }
+
+  async function discardMutation(mutation: Mutation, title: string): Promise<void> {
+    const blockedMutations = listBlockedMutations(mutation, queue.store.getState().rejected);
+    const count = blockedMutations.length;
+    const isConfirmed = await requestConfirmation({
+      title: t('discard.title'),
+      message: count > 0 ? t('discard.messageWithBlocked', { title, count }) : t('discard.message', { title }),
+      confirmLabel: t('common:action.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await queue.removeMutations([mutation, ...blockedMutations]);
+  }
+
+  return { retryMutation, discardMutation };
+}
