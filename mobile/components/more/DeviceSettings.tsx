@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { ListGroup, ListRow, Switch } from '@/components/ui';
 import { LANGUAGE_OPTIONS } from '@/lib/settings/languageOptions';
-import { usePendingMutations } from '@/lib/sync/hooks';
+import { useAttentionCount, usePendingMutations } from '@/lib/sync/hooks';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
 import { LinkRow } from './LinkRow';
@@ -16,7 +16,7 @@ import { LinkRow } from './LinkRow';
 export function DeviceSettings(): ReactElement {
   const { t } = useTranslation('more');
   const { localeOverride, setLocaleOverride, isOrderSoundEnabled, setIsOrderSoundEnabled } = usePreferencesStore();
-  const unsyncedCount = usePendingMutations().length;
+  const changeCount = usePendingMutations().length + useAttentionCount();
 
   return (
     <ListGroup title={t('group.device')}>
@@ -43,7 +43,7 @@ export function DeviceSettings(): ReactElement {
         href="/pending-changes"
         icon={CloudUpload}
         tone="neutral"
-        badgeCount={unsyncedCount}
+        badgeCount={changeCount}
       />
     </ListGroup>
   );

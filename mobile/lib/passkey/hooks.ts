@@ -30,7 +30,8 @@ export function useCanUsePasskeys(): boolean {
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
   });
 
-  return methods?.passkeyPlatforms.some((platform) => platform === Platform.OS) ?? false;
+  const isConfigured = methods?.passkeyPlatforms.some((platform) => platform === Platform.OS) ?? false;
+  return isSupported && isConfigured;
 }
 
 export function usePasskeys(): UseQueryResult<Passkey[]> {
