@@ -47,7 +47,7 @@ export function SaleSections({ sale, isLoading, isPartial, onRefresh }: SaleSect
             variant="tinted"
             size="small"
             className="mr-2"
-            onPress={() => openNewSaleOrder(sale)}
+            onPress={() => openNewSaleOrder(sale, date)}
           />
         )
       }

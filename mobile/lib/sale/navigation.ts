@@ -1,4 +1,4 @@
-import { getOrderBusinessDate, isSaleOnDate, toBusinessDate, type Sale } from '@chanjang/core';
+import { isSaleOnDate, toBusinessDate, type Sale } from '@chanjang/core';
 import { router } from 'expo-router';
 
 /** Returns a business date whose DaySnapshot includes `sale`, and `today` if it is one. */
@@ -10,7 +10,7 @@ export function openSale({ id }: Sale): void {
   router.navigate({ pathname: '/sales/[id]', params: { id } });
 }
 
-export function openNewSaleOrder(sale: Sale): void {
-  const date = getOrderBusinessDate(sale, new Date());
+/** `date` comes from getSaleDate and only locates `sale`. The order's businessDate follows getOrderBusinessDate. */
+export function openNewSaleOrder(sale: Sale, date: string): void {
   router.navigate({ pathname: '/orders/new', params: { date, menuId: sale.id } });
 }
