@@ -1,4 +1,4 @@
-import { findDishType, isKnownFood, listImpliedNames, MINOR_INGREDIENT, SYNONYM_GROUPS } from '../vocabulary/food';
+import { canOmitNamePart, findDishType, isKnownFood, listImpliedNames, SYNONYM_GROUPS } from '../vocabulary/food';
 import { isEverydayWord } from '../vocabulary/grammar';
 
 const MAX_RUN_LENGTH = 8;
@@ -19,15 +19,14 @@ function listRuns(parts: string[]): string[] {
 function listContractions(name: string): string[] {
   const dishType = findDishType(name);
   if (dishType === null) return [];
-  const isSoup = /^[국죽탕]$/.test(dishType);
-  const contractions = isSoup ? [dishType] : [];
-  if (/^(?:찌개|볶음밥?|말이)$/.test(dishType)) contractions.push(name.charAt(0) + dishType.charAt(0));
+  const contractions = /^[국죽탕]$/.test(dishType) ? [dishType] : [];
+  if (/^(?:찌개|볶음밥?|말이|냉면|불고기|김밥)$/.test(dishType)) contractions.push(name.charAt(0) + dishType.charAt(0));
   const ingredients = name.slice(0, -dishType.length);
   for (let length = 2; length < ingredients.length; length++) {
     const [mainIngredient, omittedPart] = [ingredients.slice(0, length), ingredients.slice(length)];
-    const canOmit = MINOR_INGREDIENT.test(omittedPart) || (isSoup && isKnownFood(omittedPart));
-    if (canOmit && isKnownFood(mainIngredient)) contractions.push(mainIngredient + dishType);
+    if (canOmitNamePart(mainIngredient, omittedPart)) contractions.push(mainIngredient + dishType);
   }
+  if (dishType === '초무침') contractions.push(`${ingredients}무침`);
   return contractions;
 }
 

@@ -2,6 +2,7 @@ import { CLAUSE_ENDING } from '../vocabulary/grammar';
 import {
   ADDITION_QUESTION,
   CLAUSE_OPENER,
+  HESITATION,
   INFORMATION_QUESTION,
   LATER_TIME,
   MENU_SUGGESTION,
@@ -16,6 +17,7 @@ import {
   WISH,
 } from '../vocabulary/intent';
 import { findFulfilments } from './fulfilment';
+import { isUnexplainedWord } from './refineDishes';
 import { isDish, isFiller, isMenuDish, isOrderToken, isQuantity, joinTokens, listNextTokens } from './tokens';
 import type { Clause, Token } from './types';
 
@@ -76,7 +78,12 @@ function classifyQuestion({ text, tokens }: Clause): ClauseIntent {
     const mayOrder = REQUEST.test(text) || ADDITION_QUESTION.test(text);
     return mayOrder && tokens.some(isMenuDish) ? 'unclear' : 'remark';
   }
-  if (REQUEST.test(text) || PERMISSION_QUESTION.test(text)) return 'order';
+  // "2개 배달 되나요?" orders, but "2개 사면 할인 되나요?" asks about something else.
+  const wordsAfterQuantity = tokens.slice(tokens.findIndex(isQuantity));
+  const hasOtherTopic = wordsAfterQuantity.some(
+    (token) => token.text.length > 1 && isUnexplainedWord(token) && !PERMISSION_QUESTION.test(token.text),
+  );
+  if (REQUEST.test(text) || (PERMISSION_QUESTION.test(text) && !hasOtherTopic)) return 'order';
   return tokens.some(isDish) ? 'unclear' : 'remark';
 }
 
@@ -87,7 +94,11 @@ function classifyCountedStatement({ text, tokens }: Clause): ClauseIntent {
     const endsWithQuantity = /[가-힣]/.test(text) && getPredicate(tokens) === '';
     return endsWithQuantity || (!isOtherTime && /(?:주문|신청)했[어습]/.test(text)) ? 'unclear' : 'remark';
   }
-  const isNarrative = NARRATIVE_ENDING.test(getPredicate(tokens));
+  // A story says "잡채 두 팩"; only an order says "잡채 2".
+  const hasBareNumber = tokens.some(
+    (token, position) => isQuantity(token) && /^\d+$/.test(token.text) && isMenuDish(tokens[position - 1]),
+  );
+  const isNarrative = !hasBareNumber && NARRATIVE_ENDING.test(getPredicate(tokens));
   if (tokens.some(isMenuDish)) return isOtherTime || isNarrative ? 'unclear' : 'order';
   return (isOtherTime && !tokens.some(isDish)) || isNarrative || REMARK.test(text) ? 'remark' : 'order';
 }
@@ -105,6 +116,7 @@ function classifyUncountedStatement({ text, tokens }: Clause): ClauseIntent {
 export function classifyClause(clause: Clause): ClauseIntent {
   const { text, tokens } = clause;
   if (!tokens.some((token) => isOrderToken(token) || token.type === 'variant')) return 'remark';
+  if (HESITATION.test(text)) return tokens.some(isMenuDish) && tokens.some(isQuantity) ? 'unclear' : 'remark';
   if (isQuestion(clause)) return classifyQuestion(clause);
   const hasQuantity = tokens.some(isQuantity);
   if (!REQUEST.test(text)) return hasQuantity ? classifyCountedStatement(clause) : classifyUncountedStatement(clause);

@@ -6,7 +6,7 @@ import { addSynonyms, listAbbreviations } from './alternativeNames';
 import type { IndexedItem, NamedItem } from './types';
 import { readVariant } from './variants';
 
-export type Spelling = { key: string; jamo: string };
+export type Spelling = { name: string; key: string; jamo: string };
 
 /** A key is a name or a part of one, with letters and digits only and each syllable folded by foldSyllables. */
 export type MenuIndex = {
@@ -44,7 +44,7 @@ function toVariantKey(word: string): string | null {
 
 function addSpelling(index: MenuIndex, name: string): void {
   const key = toKey(name);
-  const spelling = { key, jamo: convertToJamo(key) };
+  const spelling = { name, key, jamo: convertToJamo(key) };
   appendToGroup(index.spellingsByCharacter, key.charAt(0), spelling);
   appendToGroup(index.spellingsByCharacter, key.slice(-1), spelling);
 }

@@ -44,11 +44,14 @@ export function isShopNotice(clauses: Clause[], tokens: Token[]): boolean {
 /** "잡채는 빼 주세요" withdraws a dish, but in "김밥 2줄 오이 빼 주세요" 오이 is an ingredient. */
 function findWithdrawnToken(tokens: Token[]): Token | undefined {
   const firstDish = tokens.find(isMenuDish);
+  const countedNames = new Set(
+    tokens.filter((_token, position) => isQuantity(tokens[position + 1])).map(({ text }) => text),
+  );
   return tokens.find((token, position) => {
-    if (!isMenuDish(token) && !isQuantity(token)) return false;
+    if (!isMenuDish(token) && !isQuantity(token) && token.type !== 'variant') return false;
     const followingText = joinTokens(listNextTokens(tokens, position));
-    const isIngredient =
-      isDish(token) && token.match === 'partial' && token !== firstDish && followingText.startsWith('빼');
+    const isOrderedDish = token === firstDish || countedNames.has(token.text);
+    const isIngredient = isDish(token) && token.match === 'partial' && !isOrderedDish && followingText.startsWith('빼');
     // 빼놓다 and 빼두다 mean to set aside for the customer.
     return NEGATION.test(followingText) && !isIngredient && !/^빼 ?[놔놓둬두]/.test(followingText);
   });

@@ -41,8 +41,12 @@ function getNamedItems(index: MenuIndex, key: string): IndexedItem[] | undefined
   return index.itemsByFullName.get(key) ?? index.itemsByBaseName.get(key);
 }
 
+export function findItemEnd(scan: Scan, start: number): number {
+  return listKeyMatches(scan, start).find(({ key }) => key.length > 1)?.end ?? start;
+}
+
 export function isItemStart(scan: Scan, start: number): boolean {
-  return listKeyMatches(scan, start).some(({ key }) => key.length > 1);
+  return findItemEnd(scan, start) > start;
 }
 
 export function isFullNameStart(scan: Scan, start: number): boolean {
@@ -50,7 +54,7 @@ export function isFullNameStart(scan: Scan, start: number): boolean {
 }
 
 function isQuantityStart(scan: Scan, start: number): boolean {
-  return readQuantity(scan.text, start, (position) => isItemStart(scan, position)) !== null;
+  return readQuantity(scan.text, start, (position) => findItemEnd(scan, position)) !== null;
 }
 
 /** Returns true when a noun can end at `end`: 잡채 ends in "잡채두개" and "잡채랑", but not in "잡채밥". */
@@ -120,7 +124,7 @@ export function readMisspelledDish(scan: Scan, start: number): DishToken | null 
     const isShort = name.length < (isSyllable(name.charAt(0)) ? 3 : 6);
     if (isShort && !isQuantityStart(scan, end) && !isQuantityStart(scan, end + 1)) continue;
     if (words.some(isEverydayWord) || isKnownFood(name)) continue;
-    const keys = findCorrectedKeys(scan.index, scan.foldedText.slice(start, end).replace(/ /g, ''));
+    const keys = findCorrectedKeys(scan.index, name);
     if (keys.length > 0) return createDishToken(scan, start, end, 'misspelled', keys);
   }
   return null;

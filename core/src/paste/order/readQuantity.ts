@@ -21,11 +21,14 @@ const UNITS = '개|팩|펙|인분|세트|셋트|봉지|봉다리|그릇|박스|�
 const SHORT_UNITS = '[통봉병줄판장모단알곽캔컵갸게걔계갱]|셋|ㄱㅐ';
 const ENGLISH_UNITS =
   '(?:ea|pcs?|pk|p|x|(?:pack|order|portion|serving|bowl|tub|jar|container|set)s?|box(?:es)?)(?![a-z])';
-const UNIT = new RegExp(` ?(${UNITS}|${ENGLISH_UNITS}|(?:${SHORT_UNITS})${NOUN_END})|([통봉병줄판])`, 'y');
+const UNIT = new RegExp(` ?(${UNITS}|${ENGLISH_UNITS}|(${SHORT_UNITS}))`, 'y');
 
 const UNCLEAR_NUMBER = /\d{1,3} ?[~-] ?\d{1,2}(?![\d번시])|\d[.,/]\d(?= ?[개팩통봉인])/y;
 const UNCLEAR_NUMERAL = /한 ?두|두 ?세|두어|두서너|서너|너댓|네다섯|대여섯|몇|여러|반/y;
-const UNCLEAR_WORD = new RegExp(`(?:절반|반반|반|한 ?근|\\d근)${NOUN_END}|(?:half|few|couple|several|dozen)\\b`, 'y');
+const UNCLEAR_WORD = new RegExp(
+  `(?:어치|절반|반반|반|한 ?근|\\d근)${NOUN_END}|(?:half|few|couple|several|dozen)\\b`,
+  'y',
+);
 const PREFIX = /(?:(각각?|each)|(총|합계|합쳐서?|합해서|[이요]렇게|total)|[x×*]) ?/y;
 const EACH_SUFFIX = / ?(?:씩|식(?![가-힣])|식(?=요|주)|each\b|of each\b)/y;
 const LOWER_BOUND_SUFFIX = / ?(?:넘게|이상(?!입|이[에요])|내외|안팎)/y;
@@ -35,31 +38,37 @@ const WORD_END = new RegExp(NOUN_END, 'y');
 const MAX_QTY_WITHOUT_UNIT = 50;
 
 type Count = { qty: number | null; unit: string; end: number };
-type IsItemStart = (index: number) => boolean;
+/** Returns the end of the item name or abbreviation at `start`, or `start` itself when there is none. */
+type FindItemEnd = (start: number) => number;
 
-function readUnit(text: string, start: number, isItemStart: IsItemStart): Pick<Count, 'unit' | 'end'> {
-  const match = matchAt(UNIT, text, start);
-  const unit = match?.[1] ?? match?.[2];
-  if (!match || !unit) return { unit: '', end: start };
-  const end = start + match[0].length;
-  const startsItemName = !matchAt(WORD_END, text, end) && isItemStart(end - unit.length);
-  return startsItemName ? { unit: '', end: start } : { unit, end };
+function readUnit(text: string, start: number, findItemEnd: FindItemEnd): Pick<Count, 'unit' | 'end'> {
+  const [match = '', unit = '', shortUnit] = matchAt(UNIT, text, start) ?? [];
+  const end = start + match.length;
+  if (unit === '' || matchAt(WORD_END, text, end)) return { unit, end };
+  const nextItemEnd = findItemEnd(end);
+  const startsItemName = findItemEnd(end - unit.length) >= Math.max(end + 1, nextItemEnd);
+  const startsOtherWord = shortUnit !== undefined && nextItemEnd === end;
+  return startsItemName || startsOtherWord ? { unit: '', end: start } : { unit, end };
 }
 
-function readUnclearCount(text: string, start: number, isItemStart: IsItemStart): Count | null {
+function readUnclearCount(text: string, start: number, findItemEnd: FindItemEnd): Count | null {
   const rangeEnd = findMatchEnd(UNCLEAR_NUMBER, text, start);
-  if (rangeEnd !== null) return { qty: null, ...readUnit(text, rangeEnd, isItemStart) };
+  if (rangeEnd !== null) return { qty: null, ...readUnit(text, rangeEnd, findItemEnd) };
   const numeralEnd = findMatchEnd(UNCLEAR_NUMERAL, text, start);
-  const suffix = numeralEnd === null ? null : readUnit(text, numeralEnd, isItemStart);
+  const suffix = numeralEnd === null ? null : readUnit(text, numeralEnd, findItemEnd);
   if (suffix?.unit) return { qty: null, ...suffix };
   const wordEnd = findMatchEnd(UNCLEAR_WORD, text, start);
   return wordEnd === null ? null : { qty: null, unit: '', end: wordEnd };
 }
 
-function readDigitCount(text: string, start: number, isItemStart: IsItemStart): Count | null {
-  const digits = matchAt(/\d+/y, text, start)?.[0];
-  if (!digits) return null;
-  const { unit, end } = readUnit(text, start + digits.length, isItemStart);
+function readDigitCount(text: string, start: number, findItemEnd: FindItemEnd): Count | null {
+  const digitRun = matchAt(/\d+/y, text, start)?.[0];
+  if (!digitRun) return null;
+  // The last digit of "잡채23색나물1" starts the next item.
+  const lastDigitStart = start + digitRun.length - 1;
+  const digits =
+    lastDigitStart > start && findItemEnd(lastDigitStart) > lastDigitStart ? digitRun.slice(0, -1) : digitRun;
+  const { unit, end } = readUnit(text, start + digits.length, findItemEnd);
   const qty = Number(digits);
   return { qty: qty >= 1 && qty <= (unit ? LIMITS.lineQty : MAX_QTY_WITHOUT_UNIT) ? qty : null, unit, end };
 }
@@ -68,30 +77,31 @@ function getNumeralValue(numerals: string[], spelling = ''): number {
   return numerals.findIndex((spellings) => spellings.split('|').includes(spelling)) + 1;
 }
 
-function readKoreanCount(text: string, start: number, isItemStart: IsItemStart): Count | null {
+function readKoreanCount(text: string, start: number, findItemEnd: FindItemEnd): Count | null {
   const [numeral, tens, ones] = matchAt(KOREAN_NUMBER, text, start) ?? [];
   if (!numeral) return null;
-  const { unit, end } = readUnit(text, start + numeral.length, isItemStart);
+  const { unit, end } = readUnit(text, start + numeral.length, findItemEnd);
   if (SINO_KOREAN_NUMERAL.test(numeral) && unit !== '인분' && unit !== '개') return null;
-  if (!unit && !(STANDALONE_NUMERAL.test(numeral) && (matchAt(WORD_END, text, end) || isItemStart(end)))) return null;
+  if (!unit && !(STANDALONE_NUMERAL.test(numeral) && (matchAt(WORD_END, text, end) || findItemEnd(end) > end)))
+    return null;
   return { qty: 10 * getNumeralValue(KOREAN_TENS, tens) + getNumeralValue(KOREAN_ONES, ones), unit, end };
 }
 
-function readEnglishCount(text: string, start: number, isItemStart: IsItemStart): Count | null {
+function readEnglishCount(text: string, start: number, findItemEnd: FindItemEnd): Count | null {
   const word = matchAt(ENGLISH_NUMBER, text, start)?.[0];
   if (!word) return null;
-  return { qty: getNumeralValue(ENGLISH_NUMBERS, word), ...readUnit(text, start + word.length, isItemStart) };
+  return { qty: getNumeralValue(ENGLISH_NUMBERS, word), ...readUnit(text, start + word.length, findItemEnd) };
 }
 
-/** isItemStart keeps the first syllable of an item, as in "2통마늘장아찌", from being read as a unit. */
-export function readQuantity(text: string, start: number, isItemStart: IsItemStart): QuantityToken | null {
+/** findItemEnd keeps the first syllable of an item, as in "2통마늘장아찌", from being read as a unit. */
+export function readQuantity(text: string, start: number, findItemEnd: FindItemEnd): QuantityToken | null {
   const [prefix = '', eachPrefix, totalPrefix] = matchAt(PREFIX, text, start) ?? [];
   const countStart = start + prefix.length;
   const count =
-    readUnclearCount(text, countStart, isItemStart) ??
-    readDigitCount(text, countStart, isItemStart) ??
-    readKoreanCount(text, countStart, isItemStart) ??
-    readEnglishCount(text, countStart, isItemStart);
+    readUnclearCount(text, countStart, findItemEnd) ??
+    readDigitCount(text, countStart, findItemEnd) ??
+    readKoreanCount(text, countStart, findItemEnd) ??
+    readEnglishCount(text, countStart, findItemEnd);
   if (!count) return null;
 
   const eachSuffixEnd = findMatchEnd(EACH_SUFFIX, text, count.end);

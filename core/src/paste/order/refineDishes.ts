@@ -2,7 +2,7 @@ import { LIMITS } from '../../validation/limits';
 import { isSyllable } from '../text/hangul';
 import { isDishType, isFoodName, findDishType } from '../vocabulary/food';
 import { CLAUSE_ENDING, CONJUNCTION, isFillerWord, isNonDishNoun, NON_NOUN_ENDING } from '../vocabulary/grammar';
-import { HANDOVER, MEMO, REQUEST, VAGUE_AMOUNT } from '../vocabulary/intent';
+import { HANDOVER, MEMO, NEGATION, REQUEST, VAGUE_AMOUNT } from '../vocabulary/intent';
 import { findFulfilments } from './fulfilment';
 import { isDish, isQuantity, joinTokens, listNextTokens } from './tokens';
 import type { DishToken, Token } from './types';
@@ -13,7 +13,7 @@ function createUnknownDish(first: Token, last: Token = first): DishToken {
 }
 
 /** Returns true for a word that no vocabulary table explains, so it may name a dish. */
-function isUnexplainedWord(token: Token | undefined): boolean {
+export function isUnexplainedWord(token: Token | undefined): boolean {
   if (token?.type !== 'word' || isFillerWord(token.text) || isNonDishNoun(token.text)) return false;
   const patterns = [CLAUSE_ENDING, REQUEST, HANDOVER, MEMO, VAGUE_AMOUNT];
   return !patterns.some((pattern) => pattern.test(token.text)) && findFulfilments(token.text).length === 0;
@@ -52,8 +52,11 @@ function mergeNeighbours(previous: Token, token: Token): Token | null {
   if (!isDish(token)) return null;
   if (isDish(previous))
     return previous.end - previous.start > LIMITS.nameLength ? null : mergeDishPair(previous, token);
-  // An unexplained prefix makes another dish: 중국식잡채 is not 잡채.
-  const hasPrefix = previous.end === token.start && token.match !== 'number' && isUnexplainedWord(previous);
+  // An unexplained prefix makes another dish: 중국식잡채 is not 잡채, and "리코타 샐러드" is not 감자샐러드.
+  const isAttached = previous.end === token.start && token.match !== 'number';
+  const isGenericName =
+    token.match === 'partial' && (isDishType(token.text) || (/^[a-z]+$/.test(token.text) && isFoodName(token.text)));
+  const hasPrefix = (isAttached || isGenericName) && isUnexplainedWord(previous);
   return hasPrefix ? createUnknownDish(previous, token) : null;
 }
 
@@ -68,7 +71,7 @@ function mergeDishNames(tokens: Token[]): Token[] {
   return mergedTokens;
 }
 
-/** A part of a name that is not a food, such as 궁중 of 궁중떡볶이, abbreviates it only in a list or an order. */
+/** A short part of a name that is not a food, such as 궁중 of 궁중떡볶이, abbreviates it only in a list or an order. */
 function isAccidentalMatch(tokens: Token[], position: number): boolean {
   const token = tokens[position];
   if (!isDish(token) || token.match !== 'partial' || isFoodName(token.text) || isQuantity(tokens[position - 1]))
@@ -76,6 +79,7 @@ function isAccidentalMatch(tokens: Token[], position: number): boolean {
   const nextTokens = listNextTokens(tokens, position);
   const [next] = nextTokens;
   if (token.text === 'a' && isDish(next)) return true;
+  if (/[가-힣]{3}/.test(token.text) || NEGATION.test(joinTokens(nextTokens))) return false;
   return (
     next?.type === 'word' &&
     !REQUEST.test(joinTokens(nextTokens.slice(0, 2))) &&
@@ -87,7 +91,9 @@ function isAccidentalMatch(tokens: Token[], position: number): boolean {
 function isInDishPosition(tokens: Token[], position: number): boolean {
   const [previous, token, next] = [tokens[position - 1], tokens[position], tokens[position + 1]];
   if (!token || !isUnexplainedWord(token)) return false;
-  if (/^[a-z]/.test(token.text)) return isQuantity(previous) && !isDish(tokens[position - 2]);
+  if (/^[a-z]/.test(token.text)) {
+    return isDish(previous) ? isQuantity(next) : isQuantity(previous) && !isDish(tokens[position - 2]);
+  }
   if (NON_NOUN_ENDING.test(token.text)) return false;
   if (isQuantity(next)) return next.scope !== 'total';
   if (next && /^(?:주세|추가)/.test(next.text)) return true;

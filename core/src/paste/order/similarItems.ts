@@ -13,8 +13,9 @@ function getAllowedTypoCount(jamoCount: number): number {
   return jamoCount >= MIN_LENGTH_FOR_ONE_TYPO ? 1 : 0;
 }
 
-/** Returns the index keys that are the fewest typos away from `key`. A typo is one jamo or one Latin letter. */
-export function findCorrectedKeys(index: MenuIndex, key: string): string[] {
+/** Returns the index keys that are the fewest typos away from `name`. A typo is one jamo or one Latin letter. */
+export function findCorrectedKeys(index: MenuIndex, name: string): string[] {
+  const key = foldSyllables(name);
   const spellings = [key.charAt(0), key.slice(-1)].flatMap((edge) => index.spellingsByCharacter.get(edge) ?? []);
   if (spellings.length === 0) return [];
   const jamo = convertToJamo(key);
@@ -26,6 +27,8 @@ export function findCorrectedKeys(index: MenuIndex, key: string): string[] {
     // Two extra or missing jamo are a whole syllable, which makes another word.
     const changesSyllableCount = typoCount > 1 && jamo !== key && spelling.key.length !== key.length;
     if (typoCount > maxTypoCount || changesSyllableCount) continue;
+    // Folding hides differences: 떡꼬치 is one typo from 닭꼬치 after it, but three as written.
+    if (distance(convertToJamo(name), convertToJamo(spelling.name)) > getAllowedTypoCount(jamo.length) + 1) continue;
     if (typoCount < maxTypoCount) correctedKeys.clear();
     maxTypoCount = typoCount;
     correctedKeys.add(spelling.key);

@@ -4,6 +4,7 @@ import { DETAIL_PATTERNS } from '../vocabulary/details';
 import { CONJUNCTION, isFillerWord, PARTICLE } from '../vocabulary/grammar';
 import type { MenuIndex } from './menuIndex';
 import {
+  findItemEnd,
   isFullNameStart,
   isItemStart,
   isNounEnd,
@@ -40,10 +41,15 @@ function readPattern(
   return end === null ? null : { type, text: text.slice(start, end), start, end };
 }
 
-function readDetail(text: string, start: number): Token | null {
+function readDetail(scan: Scan, start: number): Token | null {
   for (const [type, pattern] of DETAIL_PATTERNS) {
-    const end = findMatchEnd(pattern, text, start);
-    if (end !== null) return { type, text: text.slice(start, end), start, end };
+    const text = matchAt(pattern, scan.text, start)?.[0];
+    if (!text) continue;
+    // "2분" is not a time in "2분홍소세지".
+    const unitStart = start + text.search(/[^\d ]|$/);
+    const end = start + text.length;
+    const overlapsItem = unitStart > start && unitStart < end && (readListedDish(scan, unitStart)?.end ?? 0) > end;
+    if (!overlapsItem) return { type, text, start, end };
   }
   return null;
 }
@@ -76,7 +82,7 @@ function isRunOnWordEnd(scan: Scan, start: number, end: number): boolean {
   const word = scan.text.slice(start, end);
   if (SENTENCE_END.test(word) || isFullNameStart(scan, end)) return true;
   if (isItemStart(scan, end) && word.length > 1 && (isFillerWord(word) || CONJUNCTION.test(word))) return true;
-  const quantity = readQuantity(scan.text, end, () => false);
+  const quantity = readQuantity(scan.text, end, (position) => findItemEnd(scan, position));
   return quantity !== null && (/^[개팩]/.test(quantity.unit) || quantity.scope === 'each');
 }
 
@@ -112,11 +118,11 @@ function readToken(scan: Scan, start: number, previous: Token | undefined): Toke
   const followsNoun = previous?.end === start && !['word', 'terminator', 'separator'].includes(previous.type);
   const startsLine = start === 0 || text.charAt(start - 1) === '\n' || previous?.type === 'quantity';
   const grammarToken =
-    readDetail(text, start) ??
+    readDetail(scan, start) ??
     readMenuNumber(scan, start, followsDish) ??
     (startsLine ? readPattern('ignored', LIST_MARKER, text, start) : null) ??
     readVariant(text, start) ??
-    readQuantity(text, start, (position) => isItemStart(scan, position)) ??
+    readQuantity(text, start, (position) => findItemEnd(scan, position)) ??
     (followsDish ? readLookalikeQuantity(text, start) : null) ??
     (followsNoun ? readParticle(scan, start) : null);
   if (grammarToken) return chooseLongerToken(grammarToken, listedDish);

@@ -22,20 +22,27 @@ const OPTIONS: [string, RegExp][] = [
 const MEASURE =
   /(\d{1,5}(?:\.\d{1,2})?) ?(?:(kg|키로|킬로(?:그램)?)|(g|그램|그람)|(ml|미리)|l|리터)(?![a-z])(?:짜리)?/y;
 
+/** "4인" and "4인분짜리" name a size, whereas "4인분" is usually a quantity. */
+const SERVING_SIZE = new RegExp(`(\\d{1,2})인(?:분 ?짜리|용)?(?:${NOUN_END}|${NUMERAL_START})`, 'y');
+
 function toMeasureKey([, value, kilograms, grams, millilitres]: RegExpExecArray): string {
   const factor = grams || millilitres ? 1 : 1000;
   return `${Math.round(Number(value) * factor)}${kilograms || grams ? 'g' : 'ml'}`;
 }
 
+function createVariantToken(key: string, { 0: text, index: start }: RegExpExecArray): VariantToken {
+  return { type: 'variant', key, text, start, end: start + text.length };
+}
+
 /** Reads a size, a spice level, a weight or a volume. Spellings of the same value get the same key. */
 export function readVariant(text: string, start: number): VariantToken | null {
   const measure = matchAt(MEASURE, text, start);
-  if (measure) {
-    return { type: 'variant', key: toMeasureKey(measure), text: measure[0], start, end: start + measure[0].length };
-  }
+  if (measure) return createVariantToken(toMeasureKey(measure), measure);
+  const servingSize = matchAt(SERVING_SIZE, text, start);
+  if (servingSize) return createVariantToken(`${servingSize[1]}인분`, servingSize);
   for (const [key, pattern] of OPTIONS) {
     const option = matchAt(pattern, text, start);
-    if (option) return { type: 'variant', key, text: option[0], start, end: start + option[0].length };
+    if (option) return createVariantToken(key, option);
   }
   return null;
 }

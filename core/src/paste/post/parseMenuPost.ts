@@ -1,5 +1,6 @@
 import { LIMITS } from '../../validation/limits';
 import { normalizeSingleLine, normalizeText } from '../../validation/normalizeText';
+import { isDishType } from '../vocabulary/food';
 import { CATEGORY_LABEL, GROUP_HEADING, SENTENCE, SIZE_ONLY } from '../vocabulary/post';
 import { endsWithFoodWord, hasFoodWord, isNonItemLabel, listItemNames, replaceSize } from './itemNames';
 import { hasLineMarker, isOwnPost, parseOwnItemLine, type ParsedMenuItem } from './postFormat';
@@ -52,19 +53,20 @@ function applyUnnamedPrice(state: PostState, { label, price, closingQty }: Price
   }
 }
 
-/** "김치 9,000원" and "이유식 4,800원" are headings only above a dish without a price. */
-function isPriceHeading(label: string, nextLine: PostLine | undefined): boolean {
-  const nextLabel = nextLine?.pricedLabels.length === 0 ? nextLine.trailingLabel : '';
-  const isAboveDish = endsWithFoodWord(nextLabel) && !SENTENCE.test(nextLabel);
-  if (GROUP_HEADING.test(label)) return !hasFoodWord(label) || isAboveDish;
-  return CATEGORY_LABEL.test(label) && isAboveDish;
+function isUnpricedDish({ pricedLabels, trailingLabel }: PostLine): boolean {
+  return pricedLabels.length === 0 && endsWithFoodWord(trailingLabel) && !SENTENCE.test(trailingLabel);
 }
 
-function applyPricedLine(
-  state: PostState,
-  { pricedLabels, trailingLabel }: PostLine,
-  nextLine: PostLine | undefined,
-): void {
+/** "김치 9,000원" and "이유식 4,800원" are headings only above dishes without a price. */
+function isPriceHeading(label: string, nextLines: PostLine[]): boolean {
+  const [isAboveDish = false, isAboveSecondDish = false] = nextLines.map(isUnpricedDish);
+  if (GROUP_HEADING.test(label)) return !hasFoodWord(label) || isAboveDish;
+  const isGeneric =
+    !hasFoodWord(label) || isDishType(label) || nextLines.every(({ trailingLabel }) => trailingLabel.endsWith(label));
+  return isAboveDish && (CATEGORY_LABEL.test(label) || (isAboveSecondDish && isGeneric));
+}
+
+function applyPricedLine(state: PostState, { pricedLabels, trailingLabel }: PostLine, nextLines: PostLine[]): void {
   let isFeeLine = false;
   for (const pricedLabel of pricedLabels) {
     const { label, price, closingQty } = pricedLabel;
@@ -74,7 +76,7 @@ function applyPricedLine(
     const sizedName = state.unpriced?.names[0] ?? state.items.at(-1)?.name;
     if (SIZE_ONLY.test(label) && sizedName && !GROUP_HEADING.test(label)) {
       addItems(state, [replaceSize(sizedName, label).slice(0, LIMITS.nameLength)], price, closingQty);
-    } else if (isPriceHeading(label, nextLine)) {
+    } else if (isPriceHeading(label, nextLines)) {
       applyUnnamedPrice(state, pricedLabel, pricedLabels.length === 1 ? trailingLabel : '');
     } else {
       addItems(state, listItemNames(label), price, closingQty);
@@ -96,7 +98,8 @@ export function parseMenuPost(text: string): { items: ParsedMenuItem[] } {
   postLines.forEach((postLine, lineIndex) => {
     const ownItem = isOwnFormat ? parseOwnItemLine(lines[lineIndex] ?? '') : null;
     if (ownItem) state.items.push(ownItem);
-    else if (postLine.pricedLabels.length > 0) applyPricedLine(state, postLine, postLines[lineIndex + 1]);
+    else if (postLine.pricedLabels.length > 0)
+      applyPricedLine(state, postLine, postLines.slice(lineIndex + 1, lineIndex + 3));
     else applyUnpricedLine(state, postLine);
   });
   return { items: state.items };

@@ -25,8 +25,9 @@ const FILLER_WORDS = new Set(
   splitWords(`
     저 전 제 나 저희 우리 울 오늘 금일 이번 요번 사장님 사장 언니 이모 이모님 사모님 쌤 안녕 네 넵 예 아 앗 참 아참 음 오 와 혹시
     그럼 그러면 그냥 걍 일단 우선 먼저 또 다시 더 좀 쫌 딱 꼭 역시 같이 함께 모두 전부 다 각 각각 씩 추가 주문 예약 신청 수량
-    메뉴 반찬 거 것 걸 꺼 짜리 사이즈 포장 이렇게 요렇게 빨리 얼른 미리 지금 바로 이따 잘 간단히 맛있는 맛난 맛보기 그 이거
-    a an the of i me my we us please pls plz also just more extra another order orders size too for get have want like`),
+    메뉴 반찬 거 것 걸 꺼 짜리 사이즈 포장 이렇게 요렇게 빨리 얼른 미리 아직 지금 바로 이따 잘 간단히 맛있는 맛난 맛보기 그 이거
+    a an the of i me my we us please pls plz also just more extra another order orders size too for get have want like
+    take add hi hello hey your any some`),
 );
 
 /** Everyday words that occur in item names ("엄마손 김치", "오늘의 국") but do not abbreviate them. */
@@ -63,7 +64,7 @@ export function isNonDishNoun(word: string): boolean {
 
 /** A verb ending that closes a sentence or a subordinate clause. */
 export const CLAUSE_ENDING =
-  /(?:(?<!마)요|[욤욥죠]|[세게께어아해네나까려][용여염유]|니[다당더까꺼]|이소|[는은던인한]데예?|[어아해워라여나져돼]서|지만|길래|더니|더라)$/;
+  /(?:(?<!마)요|[욤욥죠]|[세게께어아해네나까려][용여염유]|니[다당더까꺼]|이소|[는은던인한]데예?|[어아해워라여나져돼]서|.이라|지만|길래|더니|더라)$/;
 
 /** An ending of an adverb, a verb stem or a noun with a locative particle, none of which names a dish. */
 export const NON_NOUN_ENDING = /(?:[게히이로에서해어아여워와겨려러내놔둬다고면씩빼싸써춰눠쯤]|까지|한테)$/;

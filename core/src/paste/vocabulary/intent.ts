@@ -11,6 +11,8 @@ export const REQUEST = joinPatterns([
 export const WISH =
   /싶[어습네은]|원[해합]|필요|남겨|담아|챙겨|빼 ?[놔놓둬]|(?:^| )주[^셔셨신말방인문]|먹을[래라]|입니다/;
 
+export const HESITATION = /고민 ?(?:중|되|이|돼)|[살할킬]까(?![요용여유])|[살할킬]걸|싶다|주문하려다|생각 ?중/;
+
 export const QUESTION = joinPatterns([
   /\?|(?:[^하]나|[인한은운된는건떤짠]가|[을될할일울실]까|는지)[요용여유]?$|[습됩입합]니[까꺼]$|능교$|죠$|궁금|문의/,
   /(?:^| )(?:뭐|뭔|언제(?!나)|어디|얼마(?![ 나]))[^\n]{0,12}[가예에나와돼해어]요/,
@@ -18,9 +20,10 @@ export const QUESTION = joinPatterns([
 ]);
 /** A question about a dish, as opposed to a polite order. */
 export const INFORMATION_QUESTION =
-  /얼마|몇|며칠|언제|어떻게|어때|어떤|어디|뭐|무슨|왜|맞[나죠지는으]|들어[가갔간]|\b(?:how|what|when|which)\b/;
+  /얼마|몇|며칠|언제|어떻게|어때|어떤|어느|보관|[둬려]도 ?[되돼]|충분|어디|뭐|무슨|왜|맞[나죠지는으]|들어[가갔간]|\b(?:how|what|when|which)\b/;
 /** With a quantity, this question is a polite order: "2개 가능할까요?". */
-export const PERMISSION_QUESTION = /가능|수 ?있|될까|되나|돼요|되죠|되요|될런|될지|됩니|되는지|되겠/;
+export const PERMISSION_QUESTION =
+  /가능|수 ?있|(?:주문|예약|추가|구매)할|받을|될까|되나|돼요|되죠|되요|될런|될지|됩니|되는지|되겠/;
 
 /** May add a dish to an order: "멸치볶음도 되나요?". */
 export const ADDITION_QUESTION = /도 ?(?:추가 ?|주문 ?)?(?:되나|될까|가능)/;
@@ -32,7 +35,7 @@ export const OTHER_TIME = joinPatterns([
   LATER_TIME,
 ]);
 /** Asks for something about a dish, not for the dish: "잡채 자주 해 주세요". */
-export const MENU_SUGGESTION = /자주|또 ?해|[도좀] ?해 ?주|만들어|올려|팔아|알려|메뉴에|레시피|사진/;
+export const MENU_SUGGESTION = /자주|또 ?해|[도좀] ?해 ?주|만들어|올려|팔아|알려|메뉴에|레시피|사진|가격/;
 /** Starts a new clause even without punctuation. */
 export const CLAUSE_OPENER =
   /^(?:오늘[은도]|이번[엔에]|근데|그런데|그럼|참$|아참|혹시|어제|지난|저번|항상|늘$|총$|계좌|배달비|today|but$)/;
@@ -43,7 +46,7 @@ export const PAST_PURCHASE = joinPatterns([
   /\b(?:was|were|loved|enjoyed|ordered|received|got|had|ate)\b/,
 ]);
 export const PRAISE =
-  /맛(?:있[어었네더습음던]|나[요네]|났|집|잇)|마시[써쪄]|존맛|꿀맛|최고|짱|일품|예술|강추|비주얼|인정|군침|잘 ?먹었/;
+  /맛(?:있[어었네더습음던]|나[요네]|났|집|잇)|마시[써쪄]|존맛|꿀맛|최고|짱|일품|예술|강추|비주얼|실화|인정|군침|잘 ?먹었/;
 /** Comments on a dish. */
 export const REMARK = joinPatterns([
   PRAISE,
@@ -57,10 +60,11 @@ export const NARRATIVE_ENDING =
 
 /** Only the shop writes these. */
 export const NOTICE = joinPatterns([
-  /(?:공지|안내|알림)(?:사항)?(?:[\])>:】]| ?드[립려]|입니| ?말씀|[^가-힣]{0,4}$)|고객님|회원님|여러분|선착순 ?\d|\d ?[개팩통] ?한정|까지입니다|휴무(?:입|합)|쉽니다/,
+  /(?:공지|안내|알림)(?:사항)?(?:[\])>:】]| ?드[립려]|입니| ?말씀|[^가-힣]{0,4}$)|댓글 ?(?:주세|달아|남겨)|고객님|회원님|여러분|선착순 ?\d|\d ?[개팩통] ?한정|까지입니다|휴무(?:입|합)|쉽니다/,
   /(?:품절|마감|완판|매진|소진)(?:$|[^가-힣]{2}|[,!.~\n]|입니|이에|이예| ?(?:되었[습어]|됐[습어]|됩|합니|했[습어]|할게|임박))/,
   /[\d개팩통봉분나][이만씩]? ?(?:밖에 안 )?(?:남았|남아|남음)|남은 ?(?:수량|반찬|메뉴)|잔여|재고 ?(?:현황|:)/,
   /주문 ?(?:받[습아고]|해 ?주[신셔]|주[신셔]|하세요|하신|하실|감사)|접수 ?(?:되|됐|했|완료|합|요|입)|서두르|서둘러 ?주|맞으시/,
+  /(?:오늘|내일|금일|요일)의? ?(?:메뉴|반찬) ?[:\n\]>](?![^]{0,30}[가-힣] ?\d{1,2}(?![\d,.]))|많은 ?(?:주문|이용|관심)|(?:할인|행사|세일|판매) ?(?:합니|중입|들어)/,
   /출발(?:합니|했습)|준비 ?(?:했|하겠|해 ?[드둘두놓놨]|되었|됐|할게)|나왔습|입고(?:되|됐)|찾아 ?가세요|(?:메뉴|반찬) ?(?:입니다|올[려립]|나[갑왔])/,
   /\b(?:notice|(?:is|are) sold out|sold out[,.!]|\d (?:\w{1,10} ){0,3}left|orders? (?:close|are closed)|we(?: are|'re) closed)/,
 ]);
@@ -84,7 +88,7 @@ export const SELF_CORRECTION = /^(?:아니|아니다|아뇨|아니아니|아니�
 export const EARLIER_ORDER = /아까|방금|앞서|위에|주문한|시킨|했는데|\bearlier\b/;
 
 export const CONDITION =
-  /(?:[^냉당라쫄소밀러시]면|(?:[있없]으|가능하)시면|이라면|경우|(?:품절|소진|가능)시)[은요에엔]?$|^(?:if|unless|otherwise)$/;
+  /(?:[^냉당라쫄소밀러시]면|(?:[있없]으|가능하)시면|이라면|경우|(?:품절|소진|가능)시)[은요에엔]?$|^(?:[있없]음|안됨|if|unless|otherwise)$/;
 /** Makes a condition one about the order, unlike "밥이랑 먹으면 맛있겠어요". */
 export const ORDER_CONDITION = joinPatterns([
   /있[으다]|없[으다]|남[았으]|되면|된다|품절|소진|마감|매우|맵|가능|모자|부족|이면|[a-z]/,
@@ -105,7 +109,7 @@ export const REFERENCE = joinPatterns([
 
 /** Stands in for a quantity. */
 export const VAGUE_AMOUNT =
-  /조금|쪼금|쬐끔|약간|많이|넉넉|적당|듬뿍|잔뜩|왕창|어치|남은|남는|있는 ?(?:거|대로|만큼)|만큼|인원|전부|몽땅|(?:^| )다 ?주|\b(?:some|lots?|all|rest)\b/;
+  /조금|쪼금|쬐끔|약간|많이|넉넉|적당|듬뿍|잔뜩|왕창|남은|남는|있는 ?(?:거|대로|만큼)|만큼|인원|전부|몽땅|(?:^| )다 ?주|\b(?:some|lots?|all|rest)\b/;
 
 export const HEAD_COUNT = /(?:\d|[한두세네섯곱덟홉열]) ?(?:명|사람|식구)(?![란태])/;
 
@@ -121,19 +125,19 @@ export const SMALL_TALK =
 export const MEMO = joinPatterns([
   /문 ?앞|경비|현관|택배함|문고리|벨|노크|전화 ?[주부줘]|문자|연락 ?[주부줘]|부재|젓가락|숟가락|수저|봉투|아이스|보냉|영수증|카드|현금|입금|이체|선불|적립|차감/,
   /빼|넣[어지]|없이|적게|많이 ?[주줘담부]|넉넉|따로|덜 |[맵짜달][지게]|싱겁게|잘라|썰어|익은|오전|오후|아침에|점심|저녁[에때 ]|퇴근|늦게|일찍/,
-  /\b(?:door|bell|leave|call|spicy|without|no|less|paid|cash|card|noon|evening)\b/,
+  /\b(?:door|bell|leave|call|too spicy|without|no|less|paid|cash|card|noon|evening)\b/,
 ]);
 
 export const FULFILMENT_WORDS = {
   delivery:
-    /배[달딜송](?![비료])|베달|(?:갖|갔|갇|가져|가저)다|문 ?앞|집 ?앞|경비실|문고리|택배|\bdeliver\w{0,3}|\bdrop (?:\w{1,5} )?off/g,
+    /배[달딜송](?![비료])|베달|(?:갖|갔|갇|가져|가저)다(?! ?(?:드[리릴려]|주려|주게|줄 ?[거꺼]|먹))|문 ?앞|(?:집|현관) ?앞|경비실|문고리|택배|\bdeliver\w{0,3}|\bdrop (?:\w{1,5} )?off/g,
   pickup:
-    /[픽핔]업|픽 업|(?:찾으|가지|받으|사)러|찾[아으]? ?[갈가감]|찾을[게께]|가져 ?(?:갈[게께]|가겠|갑니)|방문|들[를릴르러려리][게께겠서러]?|(?:매장|가게|직접) ?(?:에서 )?수령|테이크 ?아웃|\bpick(?:ing)?[ -]?(?:\w{1,5} )?up|\bcollect/g,
+    /[픽핔]업|픽 업|(?:찾으|가지|받으|사)러|찾[아으]? ?[갈가감]|찾을[게께]|가져 ?(?:갈[게께]|가겠|갑니)|방문|들[를릴르러려리][게께겠서러]?|(?:매장|가게|직접) ?(?:에서 ?)?(?:수령|받을)|테이크 ?아웃|\bpick(?:ing)?[ -]?(?:\w{1,5} )?up|\bcollect/g,
 };
 /** Count only when the message has none of FULFILMENT_WORDS. */
 export const FULFILMENT_HINTS = {
   delivery:
-    /(?:호|집|실|사|소)으?로 ?(?:보내|부탁)|(?:^|[ 에])(?:놔|놓아|걸어) ?(?:주|줘|두|둬)|[놓두]고 ?가|배[달송][비료] ?(?:포함|까지)|\b(?:my|the) door/,
+    /(?:호|집|실|사|소)으?로 ?(?:보내|부탁)|[\d개팩통나씩] ?보내 ?[주줘]|(?:^|[ 에])(?:놔|놓아|걸어) ?(?:주|줘|두|둬)|[놓두]고 ?가|배[달송][비료] ?(?:포함|까지)|\b(?:my|the) door/,
   pickup:
     /(?:^|[^나어])(?:갈[게께]|가겠|갑니[다더])|(?<!(?:따로|개별|선물|진공|각각) ?)포장(?:이?요|입니|할|으로| ?주문|해 ?[갈가]|$)|\b(?:come|stop|swing) by/,
 };
