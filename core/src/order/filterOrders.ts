@@ -1,6 +1,6 @@
-import { getChoseong } from 'es-hangul';
 import { normalizePhone } from '../customer/phone';
-import { normalizeCode, normalizeText, toComparisonKey } from '../validation/normalizeText';
+import { buildSearchPattern } from '../search/searchPattern';
+import { normalizeCode, normalizeText } from '../validation/normalizeText';
 import { getOrderRegion } from './orderFields';
 import { calculatePaymentBalance } from './payment';
 import type { Fulfilment, Order, OrderSource } from './schemas';
@@ -43,12 +43,8 @@ function createPhonePredicate(query: string): OrderPredicate {
 }
 
 function createNamePredicate(query: string): OrderPredicate {
-  const queryKey = toComparisonKey(query);
-  return ({ customerName, submittedName }) =>
-    [customerName, submittedName].some((name) => {
-      const nameKey = toComparisonKey(name ?? '');
-      return nameKey.includes(queryKey) || getChoseong(nameKey).includes(queryKey);
-    });
+  const pattern = buildSearchPattern(query);
+  return ({ customerName, submittedName }) => [customerName, submittedName].some((name) => name && pattern.test(name));
 }
 
 function searchOrders(orders: Order[], query: string): Order[] {

@@ -1,12 +1,11 @@
 import { formatPhone, type Order } from '@chanjang/core';
-import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Linking, Pressable, View } from 'react-native';
 
 import { Icon, IconButton, InitialTile, showToast, Text } from '@/components/ui';
 

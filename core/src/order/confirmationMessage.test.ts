@@ -1,0 +1,37 @@
+import { expect, it } from 'vitest';
+import { buildTestOrder } from '../../test/builders';
+import { formatConfirmationMessage } from './confirmationMessage';
+
+const STORE = { name: '소담', locale: 'ko', bankAccount: '국민 123-45' };
+
+it("lists the order, the amount to pay and the bank account in the store's language", () => {
+  const order = buildTestOrder({
+    customerName: '김민지',
+    fulfilment: 'delivery',
+    address: '중동 5',
+    deliveryFee: 3000,
+    total: 15_000,
+    prepaidApplied: 10_000,
+    amountDue: 5000,
+  });
+
+  expect(formatConfirmationMessage(order, STORE).split('\n')).toEqual([
+    '[소담] 김민지님, 주문 감사합니다.',
+    '#1 · 3월 10일 (수) · 배달',
+    '중동 5',
+    '',
+    'Japchae ×2: 12,000원',
+    '배달비: 3,000원',
+    '',
+    '합계: 15,000원',
+    '선불금 사용: 10,000원',
+    '결제하실 금액: 5,000원',
+    '입금 계좌: 국민 123-45',
+  ]);
+});
+
+it('omits the bank account when nothing is outstanding', () => {
+  const message = formatConfirmationMessage(buildTestOrder({ amountPaid: 12_000 }), { ...STORE, locale: 'en' });
+
+  expect(message.split('\n').slice(-2)).toEqual(['Paid: 12,000 won', 'To pay: 0 won']);
+});

@@ -1,0 +1,56 @@
+import { expect, it } from 'vitest';
+import { buildTestOrder } from '../../test/builders';
+import { EMPTY_ORDER_FILTERS, filterOrders } from './filterOrders';
+
+const ORDERS = [
+  buildTestOrder({ number: 1, customerName: '김민지', customerPhone: '01012345678', temporaryNumber: 'P-7KQ2M' }),
+  buildTestOrder({
+    number: 2,
+    customerName: '박서준',
+    submittedName: 'Jun Dad',
+    source: 'link',
+    customerRegion: '상동',
+    temporaryNumber: null,
+  }),
+  buildTestOrder({
+    number: 12,
+    fulfilment: 'delivery',
+    address: '중동 5',
+    customerRegion: '상동',
+    amountPaid: 12_000,
+    temporaryNumber: 'P-AB3CD',
+  }),
+  buildTestOrder({ number: 13, status: 'cancelled', temporaryNumber: null }),
+];
+
+function listMatchingNumbers(filters) {
+  return filterOrders(ORDERS, { ...EMPTY_ORDER_FILTERS, ...filters }, ['중동', '상동']).map((order) => order.number);
+}
+
+it.each([
+  [' ', [1, 2, 12, 13]],
+  ['12', [12]],
+  ['#1', [1]],
+  ['１２', [12]],
+  ['p-7k', [1]],
+  ['7kq2m', [1]],
+  ['5678', [1]],
+  ['+82 10-1234-5678', [1]],
+  ['민지', [1]],
+  ['ㄱㅁㅈ', [1]],
+  ['jundad', [2]],
+  ['(', []],
+])('matches the query %j to the order numbers %j', (query, expected) => {
+  expect(listMatchingNumbers({ query })).toEqual(expected);
+});
+
+it.each([
+  [{ fulfilment: 'delivery' }, [12]],
+  [{ source: 'link' }, [2]],
+  [{ region: '상동' }, [2]],
+  [{ region: '중동' }, [12]],
+  [{ isUnpaidOnly: true }, [1, 2]],
+  [{ isUnpaidOnly: true, source: 'phone' }, [1]],
+])('matches the filters %j to the order numbers %j', (filters, expected) => {
+  expect(listMatchingNumbers(filters)).toEqual(expected);
+});

@@ -1,0 +1,89 @@
+import { addBusinessDays } from '@chanjang/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Audio from 'expo-audio';
+import { Vibration } from 'react-native';
+
+import { fetchOrderCounts } from '@/lib/order/api';
+import { usePreferencesStore } from '@/store/preferencesStore';
+
+import { createShop, renderApp } from '../flow';
+import { pressButton, pressControl } from '../interactions';
+
+jest.mock('@/lib/order/api', () => {
+  const api = jest.requireActual('@/lib/order/api');
+  return { ...api, fetchOrderCounts: jest.fn(api.fetchOrderCounts) };
+});
+
+const player = jest.mocked(Audio.useAudioPlayer)();
+
+/** Resolves once the app has read the order counts that later orders are compared with. */
+async function renderListeningApp(shop, options = {}) {
+  for (const mock of [player.play, Vibration.vibrate, fetchOrderCounts]) jest.mocked(mock).mockClear();
+  await renderApp({ user: shop.owner, url: '/status', ...options });
+  await waitFor(() => expect(fetchOrderCounts).toHaveBeenCalled());
+  await jest.mocked(fetchOrderCounts).mock.results[0].value;
+}
+
+it('announces a link order for tomorrow with a toast, a chime and a vibration', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay({ date: addBusinessDays(shop.today, 1) });
+  await renderListeningApp(shop);
+
+  await shop.submitLinkOrder(menuDay, { qty: 3 });
+
+  expect(await screen.findByText('New order #1 · Kim · 3 items · 18,000 won · Pickup')).toBeOnTheScreen();
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+  expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+it("opens an order of the same user's other device from its toast", async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  await renderListeningApp(shop);
+  await shop.createOrder(menuDay);
+
+  fireEvent.press(await screen.findByText(/^New order #1/));
+
+  expect(await screen.findByText('Order #1')).toBeOnTheScreen();
+});
+
+it('alerts once for a burst, and not for the orders of the first load', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  await shop.submitLinkOrder(menuDay);
+  await renderListeningApp(shop);
+
+  await Promise.all([1, 2, 3].map(() => shop.submitLinkOrder(menuDay)));
+
+  await screen.findByText(/^New order #4/);
+  expect(screen.getByText('3 new orders')).toBeOnTheScreen();
+  expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+it('plays no chime when isOrderSoundEnabled is false', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  await renderListeningApp(shop);
+  usePreferencesStore.setState({ isOrderSoundEnabled: false });
+
+  await shop.submitLinkOrder(menuDay);
+
+  await screen.findByText(/^New order #1/);
+  expect(player.play).not.toHaveBeenCalled();
+});
+
+it("does not announce this device's own order", async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  await renderListeningApp(shop, { url: '/orders/new' });
+  await pressControl('radio', 'In-store');
+  await pressButton('Increase Japchae');
+  await pressButton(/^Save/);
+  await screen.findByText('Order #1');
+
+  await shop.submitLinkOrder(menuDay);
+
+  await screen.findByText(/^New order #2/);
+  expect(screen.queryByText('2 new orders')).not.toBeOnTheScreen();
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+});

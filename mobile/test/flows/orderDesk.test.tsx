@@ -1,0 +1,189 @@
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { OrderCardSummary } from '@/components/orders/OrderCardSummary';
+
+import { createShop, renderApp } from '../flow';
+import { fillField, pressButton, pressControl } from '../interactions';
+import { selectOption } from '../pickers';
+
+// Records each render of a row.
+jest.mock('@/components/orders/OrderCardSummary', () => ({
+  OrderCardSummary: jest.fn(jest.requireActual('@/components/orders/OrderCardSummary').OrderCardSummary),
+}));
+
+/** Each order is for 6,000 won unless its fields say otherwise. */
+async function renderOrders(orderFields, appOptions = {}) {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  const orders = [];
+  for (const fields of orderFields) orders.push(await shop.createOrder(menuDay, fields));
+  const app = await renderApp({ user: shop.owner, url: '/orders', ...appOptions });
+  await screen.findByLabelText(`All ${orders.length}`);
+  return { shop, app, orders };
+}
+
+function waitForStoredOrders(shop, expected) {
+  return waitFor(async () => expect(await shop.listOrders()).toMatchObject(expected), {
+    interval: 500,
+    timeout: 120_000,
+  });
+}
+
+function listShownNumbers() {
+  return screen.queryAllByText(/^#\d+$/).map((text) => text.props.children);
+}
+
+it('completes 30 orders with their payments in 4 taps', async () => {
+  const { shop } = await renderOrders(Array(30).fill({}));
+  const press = jest.spyOn(fireEvent, 'press');
+
+  await pressButton('Select orders');
+  await pressControl('checkbox', 'Select all');
+  await pressButton('Complete');
+  await screen.findByLabelText('To collect: 180,000 won');
+  await pressButton('Cash');
+
+  await waitForStoredOrders(
+    shop,
+    Array(30).fill({ status: 'completed', payments: [{ amount: 6000, method: 'cash' }] }),
+  );
+  expect(press).toHaveBeenCalledTimes(4);
+});
+
+it('completes the other orders when the server refuses one', async () => {
+  const { shop, orders } = await renderOrders([{}, {}], { isEventStreamBlocked: true });
+  await pressButton('Select orders');
+  await pressControl('checkbox', 'Select all');
+  await pressButton('Complete');
+  const cashButton = await screen.findByRole('button', { name: 'Cash' });
+  await shop.owner.patch(`/orders/${orders[1].id}/status`, { status: 'cancelled' });
+
+  fireEvent.press(cashButton);
+
+  await waitForStoredOrders(shop, [{ status: 'completed', amountPaid: 6000 }, { status: 'cancelled' }]);
+});
+
+it('keeps a payment taken offline for an order that another device has cancelled', async () => {
+  const { shop, app, orders } = await renderOrders([{}]);
+  await app.goOffline();
+  await shop.owner.patch(`/orders/${orders[0].id}/status`, { status: 'cancelled' });
+
+  fireEvent(await screen.findByText('#1'), 'longPress');
+  await pressButton('Complete');
+  await pressButton('Cash');
+  await app.goOnline();
+
+  await waitForStoredOrders(shop, [{ status: 'cancelled', amountPaid: 6000 }]);
+});
+
+it('asks before a bulk Complete with nothing outstanding', async () => {
+  const { shop, orders } = await renderOrders([{}, {}]);
+  for (const { id } of orders) await shop.owner.post(`/orders/${id}/payments`, { amount: 6000, method: 'card' });
+  await pressButton('Select orders');
+  await pressControl('checkbox', 'Select all');
+
+  await pressButton('Complete');
+
+  expect(await screen.findByRole('button', { name: 'Complete 2 orders' })).toBeOnTheScreen();
+});
+
+it.each([
+  { action: 'Confirm', expected: 'confirmed' },
+  { action: 'Mark ready', expected: 'ready' },
+])('applies $action only to the order selected by a long press', async ({ action, expected }) => {
+  const { shop } = await renderOrders([{}, {}]);
+
+  fireEvent(await screen.findByText('#2'), 'longPress');
+  await pressButton(action);
+
+  await waitForStoredOrders(shop, [{ status: 'new' }, { status: expected }]);
+});
+
+it('leaves out a selected order that a filter hides', async () => {
+  await renderOrders([{}, {}]);
+  await pressButton('Select orders');
+  await pressControl('checkbox', 'Select all');
+
+  await fillField('Search orders', '1');
+
+  expect(await screen.findByText('1 selected')).toBeOnTheScreen();
+});
+
+it('ignores a second tap that lands on the next card', async () => {
+  await renderOrders([{}, {}]);
+  const buttons = await screen.findAllByRole('button', { name: /^Confirm #/ });
+
+  act(() => buttons.forEach((button) => fireEvent.press(button)));
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Mark ready #2' })).toBeEnabled());
+  expect(screen.getByLabelText('New 1')).toBeOnTheScreen();
+});
+
+it.each([
+  { filter: 'Fulfilment', option: 'Delivery' },
+  { filter: 'Region', option: '상동' },
+  { filter: 'Source', option: 'Comment' },
+])('lists and counts only the orders whose $filter is $option', async ({ filter, option }) => {
+  await renderOrders([{}, { fulfilment: 'delivery', address: '상동 12', source: 'comment' }]);
+
+  await selectOption(filter, option);
+
+  await screen.findByLabelText('All 1');
+  expect(listShownNumbers()).toEqual(['#2']);
+});
+
+it('hides paid orders under the Unpaid filter', async () => {
+  const { shop, orders } = await renderOrders([{}, {}]);
+  await shop.owner.post(`/orders/${orders[0].id}/payments`, { amount: 6000, method: 'card' });
+
+  await pressControl('checkbox', 'Unpaid');
+
+  await waitFor(() => expect(listShownNumbers()).toEqual(['#2']));
+});
+
+it('finds a synced order by its temporary number', async () => {
+  await renderOrders([{ temporaryNumber: 'P-7KQ2M' }, {}]);
+
+  await fillField('Search orders', 'p-7kq');
+
+  await waitFor(() => expect(listShownNumbers()).toEqual(['#1']));
+});
+
+describe('with 1,000 orders', () => {
+  // The tests share one shop because it takes seconds to fill. Neither depends on an order's status.
+  let shop;
+  let latestOrder;
+
+  beforeAll(async () => {
+    shop = await createShop();
+    const menuDay = await shop.openMenuDay();
+    for (let index = 0; index < 1000; index += 1) latestOrder = await shop.createOrder(menuDay);
+  });
+
+  it('counts every order and scrolls to the first', async () => {
+    await renderApp({ user: shop.owner, url: '/orders' });
+    await screen.findByLabelText('All 1000');
+    await screen.findByText('#1000');
+
+    const { data, ref } = screen.UNSAFE_getByType(FlashList.type).props;
+    const contentOffset = { x: 0, y: ref.current.getLayout(999).y };
+    fireEvent.scroll(screen.getByText('#1000'), { nativeEvent: { contentOffset } });
+
+    expect(data).toHaveLength(1000);
+    expect(await screen.findByText('#1')).toBeOnTheScreen();
+  });
+
+  it('renders only the row of a changed order', async () => {
+    await renderApp({ user: shop.owner, url: '/orders' });
+    await screen.findByText('#990');
+    const shownNumbers = listShownNumbers();
+    jest.mocked(OrderCardSummary).mockClear();
+
+    await shop.owner.patch(`/orders/${latestOrder.id}/status`, { status: 'confirmed' });
+
+    await screen.findByLabelText('Mark ready #1000');
+    const renderedNumbers = jest.mocked(OrderCardSummary).mock.calls.map(([{ order }]) => `#${order.number}`);
+    expect(renderedNumbers.filter((number) => shownNumbers.includes(number))).toEqual(['#1000']);
+  });
+});
