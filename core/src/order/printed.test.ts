@@ -1,0 +1,35 @@
+import { expect, it } from 'vitest';
+import { buildTestOrder } from '../../test/builders';
+import { calculateSlipHash, isOrderPrinted, needsPrinting } from './printed';
+
+const order = buildTestOrder({ fulfilment: 'delivery', address: '중동 101동 902호', memo: '덜 맵게' });
+const printedOrder = { ...order, printedHash: calculateSlipHash(order) };
+
+it.each([
+  { lines: [{ ...order.lines[0], qty: 3 }] },
+  { fulfilment: 'pickup' },
+  { address: '중동 101동 903호' },
+  { memo: null },
+  { deliveryFee: 1000 },
+])('counts an order as unprinted after the edit %j', (fields) => {
+  expect(isOrderPrinted({ ...printedOrder, ...fields })).toBe(false);
+});
+
+it.each([{ number: 7 }, { status: 'ready' }, { amountPaid: 12_000 }, { memo: ' 덜 맵게\n' }])(
+  'counts an order as printed after the change %j',
+  (fields) => {
+    expect(isOrderPrinted({ ...printedOrder, ...fields })).toBe(true);
+  },
+);
+
+it('gives two orders with the same content different hashes', () => {
+  expect(isOrderPrinted({ ...printedOrder, id: 'order-2' })).toBe(false);
+});
+
+it.each([
+  ['ready', true],
+  ['completed', false],
+  ['cancelled', false],
+])('needsPrinting of an unprinted %s order is %s', (status, expected) => {
+  expect(needsPrinting({ ...order, status })).toBe(expected);
+});
