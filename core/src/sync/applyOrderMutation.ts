@@ -12,7 +12,8 @@ type ExistingOrderMutation = Extract<Mutation, { order: OrderReference }>;
 function applyPendingEdit(order: Order, mutation: Mutation<'updateOrder'>, menu: Menu | undefined): Order {
   const menuItems = menu?.items ?? [];
   // Another device may have deleted an item that the edit adds. Its line appears once the server has restored it.
-  const lines = mutation.body.lines?.filter((line) => menuItems.some((item) => item.id === line.menuItemId));
+  const knownItemIds = [...menuItems.map((item) => item.id), ...order.lines.map((line) => line.menuItemId)];
+  const lines = mutation.body.lines?.filter((line) => knownItemIds.includes(line.menuItemId));
   const request = { ...mutation.body, lines };
   return applyOrderEdit(order, { request, menuItems, customer: mutation.customer, editedAt: mutation.createdAt });
 }

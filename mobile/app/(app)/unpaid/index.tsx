@@ -1,0 +1,1 @@
+export { UnpaidScreen as default } from '@/components/unpaid/UnpaidScreen';

@@ -1,0 +1,1 @@
+export { UnpaidOrdersScreen as default } from '@/components/unpaid/UnpaidOrdersScreen';

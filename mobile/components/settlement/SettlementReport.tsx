@@ -1,0 +1,44 @@
+import type { Settlement } from '@chanjang/core';
+import Calculator from 'lucide-react-native/icons/calculator';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui';
+
+import { BreakdownCard } from './BreakdownCard';
+import { DailyRevenueCard } from './DailyRevenueCard';
+import { MoneyReceivedCard } from './MoneyReceivedCard';
+import { RefundDays } from './RefundDays';
+import { RevenueCard } from './RevenueCard';
+import { SourcesCard } from './SourcesCard';
+import { TopItemsCard } from './TopItemsCard';
+import { UnsyncedNotice } from './UnsyncedNotice';
+
+type SettlementReportProps = { settlement: Settlement };
+
+export function SettlementReport({ settlement }: SettlementReportProps): ReactElement {
+  const { t } = useTranslation('settlement');
+  const { overall, refundDue, days, moneyReceived, topItems } = settlement;
+  const hasOrders = overall.orderCount > 0;
+
+  if (!hasOrders && refundDue === 0 && moneyReceived.length === 0) {
+    return (
+      <>
+        <UnsyncedNotice />
+        <EmptyState icon={Calculator} title={t('empty.title')} message={t('empty.message')} />
+      </>
+    );
+  }
+  return (
+    <>
+      <UnsyncedNotice />
+      <RevenueCard settlement={settlement} />
+      <BreakdownCard settlement={settlement} />
+      {refundDue > 0 && <RefundDays days={days} />}
+      {hasOrders && days.length > 1 && <DailyRevenueCard settlement={settlement} />}
+      {moneyReceived.length > 0 && <MoneyReceivedCard moneyReceived={moneyReceived} />}
+      {hasOrders && <SourcesCard settlement={settlement} />}
+      {hasOrders && <TopItemsCard topItems={topItems} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { UnpaidBalance } from '@chanjang/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, InitialTile, Text } from '@/components/ui';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+
+type UnpaidBalanceCardProps = { balance: UnpaidBalance };
+
+export function UnpaidBalanceCard({ balance }: UnpaidBalanceCardProps): ReactElement {
+  const { t } = useTranslation('unpaid');
+  const { formatBusinessDate, formatWon } = useFormatters();
+  const { customerId, customerName, orderCount, oldestDate, amountOutstanding } = balance;
+
+  return (
+    <Card
+      className="flex-row items-center gap-3"
+      onPress={() => router.navigate({ pathname: '/unpaid/orders', params: customerId ? { customerId } : {} })}
+    >
+      <InitialTile name={customerName ?? ''} tone={customerName ? 'primary' : 'neutral'} />
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {customerName || t(customerId ? 'removedCustomer' : 'noCustomer')}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('since', { count: orderCount, date: formatBusinessDate(oldestDate) })}
+        </Text>
+      </View>
+      <Text variant="bodyStrong" color="warning">
+        {formatWon(amountOutstanding)}
+      </Text>
+    </Card>
+  );
+}

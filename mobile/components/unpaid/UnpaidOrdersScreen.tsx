@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { ListGap, Screen, usePullToRefresh } from '@/components/ui';
+import { listContentStyle } from '@/constants/layout';
+import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { useUnpaidOrders } from '@/lib/settlement/hooks';
+
+import { NothingUnpaidState } from './NothingUnpaidState';
+import { UnpaidActionBar } from './UnpaidActionBar';
+import { UnpaidOrderCard } from './UnpaidOrderCard';
+
+export function UnpaidOrdersScreen(): ReactElement {
+  const { t } = useTranslation('unpaid');
+  const { customerId } = useLocalSearchParams<{ customerId?: string }>();
+  const { findCustomer } = useCustomerDirectory();
+  const { data: orders, isFetching, error, refetch } = useUnpaidOrders(customerId);
+  const refreshProps = usePullToRefresh(refetch);
+  const customerName = customerId ? findCustomer(customerId)?.name : undefined;
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={customerId ? customerName : t('noCustomer')}
+      isBusy={isFetching && orders !== undefined}
+      isScrollable={false}
+      footer={orders && orders.length > 0 && <UnpaidActionBar orders={orders} customerName={customerName} />}
+    >
+      {orders ? (
+        <FlashList
+          {...refreshProps}
+          data={orders}
+          keyExtractor={(order) => order.id}
+          contentContainerStyle={listContentStyle}
+          ItemSeparatorComponent={ListGap}
+          ListEmptyComponent={NothingUnpaidState}
+          renderItem={({ item: order }) => <UnpaidOrderCard order={order} />}
+        />
+      ) : (
+        <DayLoadState error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

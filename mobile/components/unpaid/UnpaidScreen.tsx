@@ -1,0 +1,44 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DayLoadState } from '@/components/day/DayLoadState';
+import { UnsyncedNotice } from '@/components/settlement/UnsyncedNotice';
+import { AmountRow, ListGap, Screen, usePullToRefresh } from '@/components/ui';
+import { listContentStyle } from '@/constants/layout';
+import { useUnpaidBalances } from '@/lib/settlement/hooks';
+
+import { NothingUnpaidState } from './NothingUnpaidState';
+import { UnpaidBalanceCard } from './UnpaidBalanceCard';
+
+export function UnpaidScreen(): ReactElement {
+  const { t } = useTranslation('unpaid');
+  const { data, isFetching, error, refetch, fetchNextPage } = useUnpaidBalances();
+  const refreshProps = usePullToRefresh(refetch);
+  const amountOutstanding = data?.pages[0]?.amountOutstanding ?? 0;
+
+  return (
+    <Screen title={t('title')} isBusy={isFetching && data !== undefined} isScrollable={false}>
+      {data ? (
+        <FlashList
+          {...refreshProps}
+          data={data.pages.flatMap((page) => page.balances)}
+          contentContainerStyle={listContentStyle}
+          ItemSeparatorComponent={ListGap}
+          ListHeaderComponent={
+            <View className="gap-3 pb-3">
+              <UnsyncedNotice />
+              {amountOutstanding > 0 && <AmountRow variant="total" label={t('total')} value={amountOutstanding} />}
+            </View>
+          }
+          ListEmptyComponent={NothingUnpaidState}
+          onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+          renderItem={({ item: balance }) => <UnpaidBalanceCard balance={balance} />}
+        />
+      ) : (
+        <DayLoadState error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+export const unpaid = {
+  title: 'Unpaid',
+  total: 'Total outstanding',
+  noCustomer: 'Orders without a customer',
+  removedCustomer: 'Deleted customer',
+  since_one: '{{count}} order · {{date}}',
+  since_other: '{{count}} orders since {{date}}',
+  empty: { title: 'Everything is paid', message: 'An order appears here until its payment is recorded.' },
+  paidShare: '{{amount}} paid',
+  copyReminder: 'Copy reminder',
+  markAllPaid: 'Mark all paid',
+  recorded: 'Recorded {{amount}}',
+  reminder: {
+    greeting: 'Hello {{name}}, this is {{storeName}}. Thank you for ordering from us.',
+    request: 'We have not been able to confirm payment for the following.',
+    total: 'Total: {{amount}}',
+    bankAccount: 'Account: {{bankAccount}}',
+    closing: 'If you have already paid, please let us know. Thank you!',
+  },
+};
