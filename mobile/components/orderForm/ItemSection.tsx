@@ -1,12 +1,14 @@
 import { buildSearchPattern, type Menu } from '@chanjang/core';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, ChipGroup, ListGroup, Notice, SearchField, SectionTitle, Text } from '@/components/ui';
+import { Button, ChipGroup, ListGroup, Notice, SearchField, Text } from '@/components/ui';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
 
 import { ItemQtyRow } from './ItemQtyRow';
+import { RepeatOrderLink } from './RepeatOrderLink';
 
 const MIN_FILTERABLE_ITEM_COUNT = 7;
 /** The rows share the form's scroll view, so a longer menu shows the rest through the filter or on request. */
@@ -25,7 +27,7 @@ export function ItemSection({ form, menuChoice, onChange }: ItemSectionProps): R
     [onChange],
   );
 
-  const { menu, order } = form;
+  const { menu, order, customer } = form;
   const { quantities } = form.values;
   const pattern = buildSearchPattern(filter);
   const matchingItems = menu.items.filter(({ name }) => pattern.test(name));
@@ -36,7 +38,15 @@ export function ItemSection({ form, menuChoice, onChange }: ItemSectionProps): R
 
   return (
     <>
-      <SectionTitle title={t('field.items')} />
+      {/* The fixed height keeps the rows from moving under a finger when the link appears. */}
+      <View className="-mb-2 min-h-11 flex-row items-center justify-between">
+        <Text role="heading" variant="heading">
+          {t('field.items')}
+        </Text>
+        {!order && customer && customer.orderCount > 0 && (
+          <RepeatOrderLink customerId={customer.id} form={form} onChange={onChange} />
+        )}
+      </View>
       {menuChoice && menuChoice.menus.length > 1 && (
         <ChipGroup
           label={t('field.menu')}

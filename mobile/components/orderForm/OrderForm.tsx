@@ -27,7 +27,6 @@ import { ItemSection, type MenuChoice } from './ItemSection';
 import { MessageConflictNotice } from './MessageConflictNotice';
 import { MessageSection } from './MessageSection';
 import { PasteButton } from './PasteButton';
-import { RepeatOrderRow } from './RepeatOrderRow';
 import { SaveBar } from './SaveBar';
 
 export type OrderFormProps = {
@@ -142,9 +141,6 @@ export function OrderForm({
           onAdd={isChangeRequest || hasOpenIssues ? undefined : addToOrder}
         />
       ))}
-      {returningCustomer && !review.parsedOrder && (
-        <RepeatOrderRow customerId={returningCustomer.id} form={form} onChange={changeInput} />
-      )}
       <ItemSection form={form} menuChoice={menuChoice} onChange={changeInput} />
       <FulfilmentSection values={values} errors={fieldErrors} onChange={changeInput} />
       <TextField

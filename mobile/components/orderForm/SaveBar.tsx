@@ -55,7 +55,7 @@ export function SaveBar({ preview, saving }: SaveBarProps): ReactElement {
           label={t('common:action.save')}
           isLoading={saving.submittedForm !== null}
           disabled={saving.isBlockedByStock}
-          className="w-2/5"
+          className="flex-1"
           onPress={saveOrder}
         />
       </View>

@@ -30,7 +30,7 @@ export function HighlightedMessage({ text, issues }: HighlightedMessageProps): R
     <Text>
       {splitSegments(text.length, issues).map(({ start, end, isHighlighted }) =>
         isHighlighted ? (
-          <Text key={start} variant="bodyStrong" className="bg-warning/20 underline">
+          <Text key={start} variant="bodyStrong" color="warning" className="bg-warning-tint underline">
             {text.slice(start, end)}
           </Text>
         ) : (

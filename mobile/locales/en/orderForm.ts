@@ -38,7 +38,12 @@ export const orderForm = {
     add: 'Add to {{number}}',
     open: 'Open {{number}}',
   },
-  lastOrder: { repeat: 'Same as last time', missing: 'Not on this menu: {{names}}' },
+  lastOrder: {
+    repeat: 'Same as last time',
+    summary: 'Last time: {{lines}}',
+    offline: 'The last order is not on this phone. It needs a connection.',
+    missing: 'Not on this menu: {{names}}',
+  },
   items: {
     dayMenu: 'Day’s menu',
     filter: 'Filter items',

@@ -40,7 +40,12 @@ export const orderForm: typeof en = {
     add: '{{number}} 주문에 추가',
     open: '{{number}} 주문 보기',
   },
-  lastOrder: { repeat: '지난번과 똑같이', missing: '이 메뉴에 없음: {{names}}' },
+  lastOrder: {
+    repeat: '지난번과 똑같이',
+    summary: '지난 주문: {{lines}}',
+    offline: '지난 주문이 이 휴대폰에 없어요. 인터넷에 연결되면 불러올 수 있어요.',
+    missing: '이 메뉴에 없음: {{names}}',
+  },
   items: {
     dayMenu: '당일 메뉴',
     filter: '메뉴 찾기',

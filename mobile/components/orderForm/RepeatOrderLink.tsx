@@ -1,0 +1,33 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionLink, showToast } from '@/components/ui';
+import { formatLines, matchLinesByName } from '@/lib/orderForm/lastOrder';
+import { toQuantities } from '@/lib/orderForm/orderInput';
+import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
+import { useLastOrder } from '@/lib/orderForm/useLastOrder';
+import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
+import { useIsOnline } from '@/lib/sync/hooks';
+
+type RepeatOrderLinkProps = { customerId: string; form: ResolvedOrderForm; onChange: ChangeInput };
+
+/** "Same as last time". Items that are already in the order keep their quantities. */
+export function RepeatOrderLink({ customerId, form, onChange }: RepeatOrderLinkProps): ReactElement | null {
+  const { t } = useTranslation('orderForm');
+  const isOnline = useIsOnline();
+  const lastOrder = useLastOrder(customerId);
+  if (!lastOrder && isOnline) return null;
+
+  function repeatLastOrder(): void {
+    if (!lastOrder) return showToast(t('lastOrder.offline'), { tone: 'info' });
+    const { matchedLines, missingNames } = matchLinesByName(lastOrder.lines, form.menu.items);
+    onChange({ quantities: { ...toQuantities(matchedLines), ...toQuantities(form.preview.lines) } });
+
+    const summary = t('lastOrder.summary', { lines: formatLines(lastOrder.lines) });
+    if (missingNames.length === 0) showToast(summary);
+    else showToast(t('lastOrder.missing', { names: missingNames.join(', ') }), { tone: 'warning', detail: summary });
+  }
+
+  return <ActionLink action={{ label: t('lastOrder.repeat'), icon: RotateCcw, onPress: repeatLastOrder }} />;
+}

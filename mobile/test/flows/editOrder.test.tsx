@@ -1,0 +1,109 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createShop, renderApp } from '../flow';
+import { fillField, pressButton, pressControl } from '../interactions';
+
+async function openEditForm(shop, order) {
+  const app = await renderApp({ user: shop.owner, url: `/orders/${order.id}/edit?date=${shop.today}` });
+  await screen.findByRole('button', { name: 'Save' });
+  return app;
+}
+
+async function waitForOrder(shop, expectedOrder) {
+  await waitFor(async () => expect(await shop.listOrders()).toMatchObject([expectedOrder]));
+}
+
+it('leaves the fields that another device changed while this one was offline', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay({ items: [{}, { name: 'Kimchi' }] });
+  const order = await shop.createOrder(menuDay, { memo: 'At 5' });
+  const app = await openEditForm(shop, order);
+  await app.goOffline();
+  await shop.owner.patch(`/orders/${order.id}`, { memo: 'At 6', lines: [{ menuItemId: menuDay.items[0].id, qty: 4 }] });
+
+  await pressButton('Increase Kimchi');
+  await pressButton('Save');
+  await screen.findByRole('heading', { name: /#1/ });
+  await app.goOnline();
+
+  await waitForOrder(shop, { memo: 'At 6', lines: [{ qty: 4 }, { nameSnapshot: 'Kimchi', qty: 1 }] });
+});
+
+it("shows another device's change beside the user's own", async () => {
+  const shop = await createShop();
+  const order = await shop.createOrder(await shop.openMenuDay());
+  await openEditForm(shop, order);
+  await pressButton('Increase Japchae');
+
+  await shop.owner.patch(`/orders/${order.id}`, { memo: 'At 6' });
+
+  expect(await screen.findByDisplayValue('At 6')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Japchae: 2')).toBeOnTheScreen();
+});
+
+it('keeps the source of a link order', async () => {
+  const shop = await createShop();
+  await shop.submitLinkOrder(await shop.openMenuDay());
+  await openEditForm(shop, (await shop.listOrders())[0]);
+
+  await fillField('Memo', 'No onions');
+  await pressButton('Save');
+
+  await waitForOrder(shop, { source: 'link', memo: 'No onions' });
+});
+
+it('charges the default fee when a pickup becomes a delivery', async () => {
+  const shop = await createShop();
+  await shop.updateStore({ defaultDeliveryFee: 3000 });
+  await openEditForm(shop, await shop.createOrder(await shop.openMenuDay()));
+
+  await pressControl('radio', 'Delivery');
+  await fillField('Delivery address', '중동 12');
+  await pressButton('Save');
+
+  await waitForOrder(shop, { deliveryFee: 3000, total: 9000 });
+});
+
+it('keeps the fee when added items pass the free-delivery threshold', async () => {
+  const shop = await createShop();
+  await shop.updateStore({ defaultDeliveryFee: 3000, freeDeliveryThreshold: 10_000 });
+  await openEditForm(
+    shop,
+    await shop.createOrder(await shop.openMenuDay(), { fulfilment: 'delivery', address: '중동 12' }),
+  );
+
+  await pressButton('Increase Japchae');
+  await pressButton('Save');
+
+  await waitForOrder(shop, { subtotal: 12_000, deliveryFee: 3000 });
+});
+
+it('requires an address for a delivery', async () => {
+  const shop = await createShop();
+  await openEditForm(shop, await shop.createOrder(await shop.openMenuDay()));
+
+  await pressControl('radio', 'Delivery');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Delivery requires an address')).toBeOnTheScreen();
+});
+
+it('checks stock only for the quantity that the edit adds', async () => {
+  const shop = await createShop();
+  await openEditForm(shop, await shop.createOrder(await shop.openMenuDay({ items: [{ closingQty: 3 }] }), { qty: 3 }));
+
+  await pressButton('Decrease Japchae');
+  await pressButton('Save');
+
+  await waitForOrder(shop, { lines: [{ qty: 2 }] });
+});
+
+it('closes the form when another device cancels the order', async () => {
+  const shop = await createShop();
+  const order = await shop.createOrder(await shop.openMenuDay());
+  await openEditForm(shop, order);
+
+  await shop.owner.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
+
+  expect(await screen.findByText('This order cannot be edited')).toBeOnTheScreen();
+});
