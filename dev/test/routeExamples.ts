@@ -8,7 +8,7 @@ import { generateEmail, generatePhone } from './shopFixture';
  */
 export function buildRouteExamples(date, ids) {
   const { storeId, memberId, inviteCode, passkeyId, menuDayId, menuItemId, saleId, saleItemId } = ids;
-  const { customerId, orderId, alertOrderId, linkToken } = ids;
+  const { customerId, duplicateCustomerId, orderId, alertOrderId, linkToken } = ids;
   const lines = [{ menuItemId, qty: 1, unitPrice: 6000 }];
   const delivery = { fulfilment: 'delivery', address: '중동 푸른마을 101동 902호', memo: '문 앞에 놓아 주세요' };
   const orderFields = { ...delivery, customerId, source: 'text', deliveryFee: 3000, rawMessage: '잡채 하나', lines };
@@ -122,6 +122,12 @@ export function buildRouteExamples(date, ids) {
     'GET /customer-changes': { query: { limit: 500, cursor: '0.00000000-0000-0000-0000-000000000000' } },
     'GET /customers/:id': { parameter: customerId },
     'GET /customers/:id/orders': { parameter: customerId, query: { limit: 50 } },
+    'GET /customers/:id/prepaid-entries': { parameter: customerId, query: { limit: 50, cursor: 2 ** 40 } },
+    'GET /customers/:id/most-ordered-items': { parameter: customerId },
+    'GET /customers': { query: { search: '김', region: '중동', sort: 'totalSpent', limit: 50 } },
+    'DELETE /customers/:id': { parameter: duplicateCustomerId },
+    'POST /customers/:id/merge': { parameter: customerId, body: { sourceId: duplicateCustomerId } },
+    'POST /customers/import': { query: { dryRun: true } },
     'POST /customers': { body: customerFields },
     'PATCH /customers/:id': { parameter: customerId, body: customerFields },
     'POST /customers/:id/prepaid-entries': {

@@ -8,6 +8,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { App } from './app';
 import type { Dependencies } from './dependencies';
 import { registerAccountRoutes, registerSignInRoutes } from './modules/auth/routes';
+import { registerCustomerImportRoutes } from './modules/customerImport/routes';
 import { registerCustomerRoutes } from './modules/customers/routes';
 import { registerDayRoutes } from './modules/days/routes';
 import { registerEventRoutes } from './modules/events/routes';
@@ -58,6 +59,7 @@ async function registerSessionScope(app: App): Promise<void> {
   registerLinkReplacementRoutes(app);
   registerOrderRoutes(app);
   registerCustomerRoutes(app);
+  app.register(registerCustomerImportRoutes);
   registerDayRoutes(app);
   registerSettlementRoutes(app);
   registerEventRoutes(app);

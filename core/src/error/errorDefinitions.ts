@@ -2,6 +2,8 @@ import { formatNumber, formatWon, type LocalizedText } from '../locale/locale';
 import { getReasonText } from '../validation/describeIssue';
 import { LIMITS } from '../validation/limits';
 
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 export type StockShortage = { menuItemId: string; name: string; remainingQty: number };
 
 /** The `details` of an error response. Each code sets only the fields that its message or its clients use. */
@@ -13,6 +15,7 @@ export type ErrorDetails = {
   name?: string;
   amount?: number;
   limit?: number;
+  rowNumber?: number;
 };
 
 type ErrorDefinition = { httpStatus: number; getText: (details: ErrorDetails) => LocalizedText };
@@ -158,6 +161,68 @@ export const ERROR_DEFINITIONS = {
     en: `The prepaid balance is only ${formatWon(amount, 'en')}`,
     ko: `선불금 잔액이 ${formatWon(amount, 'ko')}뿐이에요`,
   })),
+  customer_has_balance: defineError(409, ({ amount = 0 }) => ({
+    en: `This customer still has a prepaid balance of ${formatWon(amount, 'en')}. Return it and adjust the balance first`,
+    ko: `선불금 ${formatWon(amount, 'ko')}이 남아 있어요. 돌려드리고 잔액을 조정한 뒤 삭제해 주세요`,
+  })),
+  customer_has_refund_due: defineError(409, ({ amount = 0 }) => ({
+    en: `This customer is owed a refund of ${formatWon(amount, 'en')}. Record the refund first`,
+    ko: `환불할 금액 ${formatWon(amount, 'ko')}이 남아 있어요. 환불을 기록한 뒤 삭제해 주세요`,
+  })),
+  combined_note_too_long: defineError(409, {
+    en: `Together the notes are longer than ${LIMITS.memoLength} characters. Shorten one first`,
+    ko: `메모를 합치면 ${LIMITS.memoLength}자를 넘어요. 먼저 메모를 줄여 주세요`,
+  }),
+
+  // Customer import
+  import_file_missing: defineError(400, {
+    en: 'Send the whole file in the multipart field "file"',
+    ko: '파일을 받지 못했어요. 다시 선택해 주세요',
+  }),
+  import_file_empty: defineError(400, {
+    en: 'The file is empty: it has no customers',
+    ko: '파일에 고객이 한 명도 없어요',
+  }),
+  import_file_unreadable: defineError(400, {
+    en: 'The file is damaged, or is not an .xlsx or CSV file',
+    ko: '파일이 손상됐거나 .xlsx, CSV 파일이 아니에요',
+  }),
+  import_file_xls: defineError(400, {
+    en: 'The old .xls format cannot be read. Save the file as .xlsx',
+    ko: '예전 .xls 형식은 읽을 수 없어요. .xlsx 파일로 저장해 주세요',
+  }),
+  import_file_encrypted: defineError(400, {
+    en: 'The file has a password. Save a copy without one',
+    ko: '암호가 걸린 파일이에요. 암호를 풀고 다시 저장해 주세요',
+  }),
+  import_header_missing: defineError(400, {
+    en: 'No header row with a name column was found. Put a row such as "Name, Phone, Address" above the customers',
+    ko: '이름 열이 있는 제목 행을 찾지 못했어요. 명단 위에 "이름, 전화번호, 주소" 같은 행을 넣어 주세요',
+  }),
+  import_ambiguous_balance: defineError(400, ({ name }) => ({
+    en: `Several columns could be the prepaid balance: ${name}. Keep one and rename the others`,
+    ko: `선불금 잔액으로 보이는 열이 여러 개예요: ${name}. 하나만 남기고 열 이름을 바꿔 주세요`,
+  })),
+  import_unbalanced_quote: defineError(400, ({ rowNumber }) => ({
+    en: `Row ${rowNumber} has a misplaced or unclosed quotation mark`,
+    ko: `${rowNumber}행의 큰따옴표 짝이 맞지 않아요`,
+  })),
+  import_file_too_large: defineError(413, {
+    en: `The file is larger than ${LIMITS.importFileBytes / BYTES_PER_MEGABYTE} MB`,
+    ko: `${LIMITS.importFileBytes / BYTES_PER_MEGABYTE}MB 이하의 파일만 가져올 수 있어요`,
+  }),
+  import_uncompressed_too_large: defineError(413, {
+    en: `The file is larger than ${LIMITS.importUncompressedBytes / BYTES_PER_MEGABYTE} MB when uncompressed`,
+    ko: `압축을 풀면 ${LIMITS.importUncompressedBytes / BYTES_PER_MEGABYTE}MB를 넘는 파일이에요`,
+  }),
+  import_too_many_rows: defineError(413, {
+    en: `The file has more than ${formatNumber(LIMITS.importRows)} rows. Split it into several files`,
+    ko: `${formatNumber(LIMITS.importRows)}행까지 가져올 수 있어요. 파일을 나눠 주세요`,
+  }),
+  import_too_many_cells: defineError(413, {
+    en: `The sheets span more than ${formatNumber(LIMITS.importCells)} cells. Copy the list into a new file`,
+    ko: `시트 범위가 ${formatNumber(LIMITS.importCells)}칸을 넘어요. 명단만 새 파일에 복사해 주세요`,
+  }),
 };
 
 export type ErrorCode = keyof typeof ERROR_DEFINITIONS;

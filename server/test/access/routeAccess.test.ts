@@ -45,6 +45,9 @@ const OWNER_ROUTES = [
   'POST /sales',
   'PATCH /sales/:id',
   'POST /sales/:id/replace-link',
+  'DELETE /customers/:id',
+  'POST /customers/:id/merge',
+  'POST /customers/import',
 ];
 
 const apiRoutes = (await listRegisteredRoutes()).filter((route) => !PUBLIC_PAGE_ROUTES.includes(route));

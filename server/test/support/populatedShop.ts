@@ -35,6 +35,7 @@ export async function createPopulatedShop() {
     saleId: sale.id,
     saleItemId: sale.items[0].id,
     customerId: (await shop.createCustomer()).id,
+    duplicateCustomerId: (await shop.createCustomer()).id,
     orderId: order.id,
     alertOrderId: order.id,
   };

@@ -1,14 +1,11 @@
-import { idSchema, type CustomerChanges } from '@chanjang/core';
-import { z } from 'zod';
+import type { CustomerChanges } from '@chanjang/core';
+import type { z } from 'zod';
 import type { Executor } from '../../database/connection';
+import { customerCursorSchema } from './customerCursor';
 import { selectCustomers } from './queries';
 
-/** A cursor is "<revision>.<customer id>". The default precedes every customer. */
-export const customerChangeCursorSchema = z
-  .string()
-  .default('0.00000000-0000-0000-0000-000000000000')
-  .transform((cursor) => cursor.split('.'))
-  .pipe(z.tuple([z.coerce.number<string>().int(), idSchema]));
+/** The sort value is the revision. The default precedes every customer. */
+export const customerChangeCursorSchema = customerCursorSchema.prefault('0.00000000-0000-0000-0000-000000000000');
 
 /** Revisions increase in commit order, so paging by (revision, id) never skips a change. */
 export async function listCustomerChanges(

@@ -1,10 +1,13 @@
 import {
   createCustomerRequestSchema,
   customerChangesSchema,
+  customerListSchema,
   customerSchema,
   DomainError,
   idParamsSchema,
   idSchema,
+  ledgerPageSchema,
+  mostOrderedItemsSchema,
   orderListSchema,
   pageLimitSchema,
   prepaidEntryRequestSchema,
@@ -19,10 +22,16 @@ import { changePrepaidBalance } from './changePrepaidBalance';
 import { createCustomer } from './createCustomer';
 import { customerChangeCursorSchema, listCustomerChanges } from './listCustomerChanges';
 import { listCustomerOrders } from './listCustomerOrders';
+import { customerListQuerySchema, listCustomers } from './listCustomers';
+import { listLedgerEntries } from './listLedgerEntries';
+import { listMostOrderedItems } from './listMostOrderedItems';
+import { mergeCustomers } from './mergeCustomers';
 import { getCustomer } from './queries';
+import { removeCustomer } from './removeCustomer';
 import { updateCustomer } from './updateCustomer';
 
 export function registerCustomerRoutes(app: App): void {
+  const { database } = app.dependencies;
   const response = { 200: customerSchema };
 
   app.get('/customer-changes', {
@@ -34,10 +43,15 @@ export function registerCustomerRoutes(app: App): void {
       readWithSequence(request, (executor, storeId) => listCustomerChanges(executor, storeId, request.query)),
   });
 
+  app.get('/customers', {
+    schema: { querystring: customerListQuerySchema, response: { 200: customerListSchema } },
+    handler: (request) => listCustomers(database, getMember(request).storeId, request.query),
+  });
+
   app.get('/customers/:id', {
     schema: { params: idParamsSchema, response },
     async handler(request) {
-      const customer = await getCustomer(app.dependencies.database, getMember(request).storeId, request.params.id);
+      const customer = await getCustomer(database, getMember(request).storeId, request.params.id);
       if (customer.status === 'deleted') throw new DomainError('not_found');
       return customer;
     },
@@ -49,8 +63,21 @@ export function registerCustomerRoutes(app: App): void {
       querystring: z.object({ limit: pageLimitSchema, cursor: idSchema.optional() }),
       response: { 200: orderListSchema },
     },
-    handler: (request) =>
-      listCustomerOrders(app.dependencies.database, getMember(request).storeId, request.params.id, request.query),
+    handler: (request) => listCustomerOrders(database, getMember(request).storeId, request.params.id, request.query),
+  });
+
+  app.get('/customers/:id/prepaid-entries', {
+    schema: {
+      params: idParamsSchema,
+      querystring: z.object({ limit: pageLimitSchema, cursor: z.coerce.number().int().optional() }),
+      response: { 200: ledgerPageSchema },
+    },
+    handler: (request) => listLedgerEntries(database, getMember(request).storeId, request.params.id, request.query),
+  });
+
+  app.get('/customers/:id/most-ordered-items', {
+    schema: { params: idParamsSchema, response: { 200: mostOrderedItemsSchema } },
+    handler: (request) => listMostOrderedItems(database, getMember(request).storeId, request.params.id),
   });
 
   app.post('/customers', {
@@ -62,6 +89,24 @@ export function registerCustomerRoutes(app: App): void {
     schema: { params: idParamsSchema, body: updateCustomerRequestSchema, response },
     handler: (request) =>
       executeMutation(request, (context) => updateCustomer(context, request.params.id, request.body), getCustomer),
+  });
+
+  app.delete('/customers/:id', {
+    config: { access: 'owner' },
+    schema: { params: idParamsSchema, response },
+    handler: (request) =>
+      executeMutation(request, (context) => removeCustomer(context, request.params.id), getCustomer),
+  });
+
+  app.post('/customers/:id/merge', {
+    config: { access: 'owner' },
+    schema: { params: idParamsSchema, body: z.object({ sourceId: idSchema }), response },
+    handler: (request) =>
+      executeMutation(
+        request,
+        (context) => mergeCustomers(context, request.params.id, request.body.sourceId),
+        getCustomer,
+      ),
   });
 
   app.post('/customers/:id/prepaid-entries', {

@@ -1,0 +1,39 @@
+import type { Order } from '@chanjang/core';
+import type { Executor } from '../../database/connection';
+import { ANONYMIZED_ORDER_FIELDS } from '../orders/writeQueries';
+import type { StoreContext } from '../stores/storeTransaction';
+
+export function listOrderAmounts(
+  executor: Executor,
+  customerId: string,
+): Promise<Pick<Order, 'status' | 'amountDue' | 'amountPaid'>[]> {
+  return executor
+    .selectFrom('orders')
+    .select(['status', 'amountDue', 'amountPaid'])
+    .where('customerId', '=', customerId)
+    .execute();
+}
+
+/** Clears the personal data in orders and ledger entries, including the entries of records merged into customerId. */
+export async function anonymizeCustomerRows(executor: Executor, customerId: string): Promise<void> {
+  const recordIds = executor
+    .selectFrom('customers')
+    .select('id')
+    .where((eb) => eb.or({ id: customerId, mergedIntoId: customerId }));
+  await executor.updateTable('orders').set(ANONYMIZED_ORDER_FIELDS).where('customerId', '=', customerId).execute();
+  await executor.updateTable('prepaidEntries').set({ note: null }).where('customerId', 'in', recordIds).execute();
+}
+
+/** Moves orders and earlier merged records, so mergedIntoId never refers to another merged record. */
+export async function reassignCustomerRows(
+  { transaction, revision }: StoreContext,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  await transaction.updateTable('orders').set({ customerId: targetId }).where('customerId', '=', sourceId).execute();
+  await transaction
+    .updateTable('customers')
+    .set({ mergedIntoId: targetId, revision })
+    .where('mergedIntoId', '=', sourceId)
+    .execute();
+}
