@@ -9,7 +9,7 @@ import { listBlockedMutations } from '@/lib/sync/rejections';
 
 type RejectionActions = {
   retryMutation: (mutation: Mutation) => Promise<void>;
-  /** Asks first. The mutations that `mutation` blocks are discarded with it. */
+  /** Asks first. An order takes its later changes with it; a customer, menu or sale leaves its orders in the list. */
   discardMutation: (mutation: Mutation, title: string) => Promise<void>;
 };
 
@@ -26,7 +26,8 @@ export function useRejectionActions(): RejectionActions {
   }
 
   async function discardMutation(mutation: Mutation, title: string): Promise<void> {
-    const blockedMutations = listBlockedMutations(mutation, queue.store.getState().rejected);
+    const { rejected } = queue.store.getState();
+    const blockedMutations = mutation.type === 'createOrder' ? listBlockedMutations(mutation, rejected) : [];
     const count = blockedMutations.length;
     const isConfirmed = await requestConfirmation({
       title: t('discard.title'),

@@ -17,18 +17,27 @@ export type QueryInvalidator = {
 /**
  * The first invalidation of a query refetches it at once, and all that arrive meanwhile cause one more refetch.
  * A request in flight is never cancelled, so a constant stream of events cannot starve a query.
+ * Refetches wait while isSuspended returns true.
  */
-export function createQueryInvalidator(queryClient: QueryClient, clock: Clock): QueryInvalidator {
+export function createQueryInvalidator(
+  queryClient: QueryClient,
+  clock: Clock,
+  isSuspended: () => boolean = () => false,
+): QueryInvalidator {
   const outdatedQueries = new Set<Query>();
   const refetchingQueries = new Set<Query>();
+
+  async function refetchQuery(query: Query): Promise<void> {
+    // A request that started before the change may not include it.
+    if (query.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
+    outdatedQueries.delete(query);
+    await queryClient.invalidateQueries({ predicate: (candidate) => candidate === query }, { cancelRefetch: false });
+  }
 
   async function refetchUntilCurrent(query: Query): Promise<void> {
     refetchingQueries.add(query);
     while (outdatedQueries.has(query)) {
-      // A request that started before the change may not include it.
-      if (query.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
-      outdatedQueries.delete(query);
-      await queryClient.invalidateQueries({ predicate: (candidate) => candidate === query }, { cancelRefetch: false });
+      if (!isSuspended()) await refetchQuery(query);
       await new Promise<void>((resolve) => clock.startTimer(resolve, REFETCH_GAP_MS));
     }
     refetchingQueries.delete(query);

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { DehydratedState, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -114,9 +114,14 @@ export async function openPersistedCache(
   };
 
   await persistQueryClientRestore({ ...persistOptions, maxAge: MAX_AGE_MS }).catch(logStorageError);
-  const unsubscribe = persistQueryClientSubscribe({
-    ...persistOptions,
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+  // persistQueryClientSubscribe would also rewrite the cache at the start and the failure of each poll.
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const hasNewData = event.type === 'updated' && event.action.type === 'success';
+    if (!hasNewData && event.type !== 'removed') return;
+    void persistQueryClientSave({
+      ...persistOptions,
+      dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+    });
   });
 
   return () => {

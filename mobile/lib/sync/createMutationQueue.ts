@@ -19,6 +19,7 @@ import type { MutationResult } from './types';
 /** How long a caller waits for earlier mutations before its own resolve to 'pending'. */
 const BACKLOG_TIMEOUT_MS = 1500;
 const MAX_INTERNAL_ERROR_COUNT = 5;
+const LONG_REPLAY_COUNT = 10;
 
 type MutationQueueOptions = {
   log: MutationLog;
@@ -35,6 +36,8 @@ export type MutationQueue = {
   enqueueMutation: (input: MutationInput | MutationInput[]) => Promise<MutationResult>;
   /** Sends the pending mutations now, without waiting for the backoff. */
   sendPending: () => Promise<void>;
+  /** Whether the queue is sending without failures and has more than LONG_REPLAY_COUNT mutations left. */
+  isInLongReplay: () => boolean;
   /** Appends a rejected mutation, and those that it blocks, to the queue. Rejects with a StorageError. */
   retryMutation: (mutation: Mutation) => Promise<void>;
   /** Deletes applied or rejected mutations. After a storage failure they return at the next start. */
@@ -217,5 +220,14 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     resolveCallersAsPending();
   }
 
-  return { store, enqueueMutation, sendPending, retryMutation, removeMutations, dismissConflicts, close: closeQueue };
+  return {
+    store,
+    enqueueMutation,
+    sendPending,
+    isInLongReplay: () => isSending && failureCount === 0 && store.getState().pending.length > LONG_REPLAY_COUNT,
+    retryMutation,
+    removeMutations,
+    dismissConflicts,
+    close: closeQueue,
+  };
 }

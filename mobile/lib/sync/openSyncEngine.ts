@@ -44,8 +44,9 @@ export async function openSyncEngine(device: Device, options: SyncEngineOptions)
 
   const log = await openMutationLog(device, author).catch(throwStorageError);
   const { deviceId } = log;
-  const invalidator = createQueryInvalidator(queryClient, clock);
-  const queue = createMutationQueue({
+  // Refetching a growing day after each of its orders would make a replay quadratic.
+  const invalidator = createQueryInvalidator(queryClient, clock, () => queue.isInLongReplay());
+  const queue: MutationQueue = createMutationQueue({
     log,
     clock,
     isOnline: () => connectionStore.getState().isOnline,
