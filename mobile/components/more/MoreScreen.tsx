@@ -3,10 +3,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertNotice } from '@/components/settings/AlertNotice';
 import { ListGroup, ListRow, Screen, Text } from '@/components/ui';
 import { useMembership, useSignOut } from '@/lib/auth/hooks';
 
-import { AlertNotice } from './AlertNotice';
 import { DeviceSettings } from './DeviceSettings';
 import { OwnerLinks } from './OwnerLinks';
 import { ProfileCard } from './ProfileCard';

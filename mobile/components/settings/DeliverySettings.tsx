@@ -50,7 +50,11 @@ export function DeliverySettings(): ReactElement {
         field="freeDeliveryThreshold"
         icon={Gift}
         tone="info"
-        value={freeDeliveryThreshold === null ? t('common:none') : formatWon(freeDeliveryThreshold)}
+        value={
+          freeDeliveryThreshold === null
+            ? t('common:none')
+            : t('delivery.threshold', { amount: formatWon(freeDeliveryThreshold) })
+        }
       />
       <ListRow
         icon={MapPin}

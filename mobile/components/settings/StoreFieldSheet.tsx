@@ -35,7 +35,8 @@ export function StoreFieldSheet({ field, onClose }: StoreFieldSheetProps): React
   const { t } = useTranslation(['settings', 'common']);
   const { store } = useMembership();
   const { mutate: updateStore, isPending, error } = useUpdateStore({ successMessage: t('common:result.saved') });
-  const initialValue = field === 'phone' && store.phone ? formatPhone(store.phone) : store[field];
+  // An amount of 0 starts blank, so that typing does not append to it.
+  const initialValue = field === 'phone' && store.phone ? formatPhone(store.phone) : store[field] || null;
   const { control, handleSubmit, formState } = useZodForm(storeFormSchema, { [field]: initialValue });
 
   const saveField = handleSubmit((request) => updateStore(request, { onSuccess: onClose }));

@@ -14,6 +14,7 @@ import { useUpdateStore } from '@/lib/settings/hooks';
 import { LANGUAGE_OPTIONS } from '@/lib/settings/languageOptions';
 import { useIsOnline } from '@/lib/sync/hooks';
 
+import { AlertNotice } from './AlertNotice';
 import { ChoiceRow } from './ChoiceRow';
 import { ConnectionRequiredNotice } from './ConnectionRequiredNotice';
 import { DeliverySettings } from './DeliverySettings';
@@ -29,6 +30,7 @@ export function StoreSettingsScreen(): ReactElement {
   return (
     <Screen title={t('title')}>
       <ConnectionRequiredNotice />
+      <AlertNotice />
       <ListGroup title={t('group.store')}>
         <StoreFieldRow field="name" icon={Store} hint={store.name} />
         <StoreFieldRow field="phone" icon={Phone} hint={store.phone ? formatPhone(store.phone) : t('notSet')} />

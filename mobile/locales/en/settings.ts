@@ -26,7 +26,7 @@ export const settings = {
       placeholder: 'No minimum',
     },
     freeDeliveryThreshold: {
-      label: 'Free delivery from',
+      label: 'Free delivery',
       hint: 'Orders of this amount or more pay no delivery fee. Leave it blank to always charge it.',
       placeholder: 'No free delivery',
     },
@@ -35,6 +35,7 @@ export const settings = {
   delivery: {
     label: 'Offer delivery',
     enabledHint: 'Links offer pickup and delivery',
+    threshold: '{{amount}}+',
     disabledHint: 'Links offer pickup only',
   },
   regions: {

@@ -37,6 +37,7 @@ export const settings: typeof en = {
   delivery: {
     label: '배달 주문 받기',
     enabledHint: '링크로 포장과 배달을 받아요',
+    threshold: '{{amount}} 이상',
     disabledHint: '링크로 포장만 받아요',
   },
   regions: {
