@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const PRODUCTION_TESTS = 'server/test/production/*.test.ts';
@@ -19,6 +20,15 @@ export default defineConfig({
           name: 'server',
           include: ['server/{src,test}/**/*.test.{ts,tsx}'],
           exclude: [PRODUCTION_TESTS],
+          globalSetup: 'server/test/support/globalSetup.ts',
+        },
+      },
+      {
+        extends: true,
+        resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
+        test: {
+          name: 'sync',
+          include: ['mobile/test/sync/*.vitest.ts'],
           globalSetup: 'server/test/support/globalSetup.ts',
         },
       },

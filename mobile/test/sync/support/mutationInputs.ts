@@ -1,0 +1,65 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import {
+  buildCreateOrderMutation,
+  buildUpdateOrderMutation,
+  generateLinkToken,
+  generateTemporaryNumber,
+  listMenus,
+  resolveCustomer,
+  toOrderReference,
+} from '@chanjang/core';
+import { buildOrderRequest } from '@chanjang/dev/test/shopFixture';
+
+function findCustomer(phone, customerId) {
+  return resolveCustomer(phone.getCustomersById(), customerId) ?? null;
+}
+
+/** By default, a pickup order for one of the first item of today's menu, as `phone` shows it. */
+export function buildNewOrder(phone, { menu = phone.getDay().menuDay, customerId, ...fields } = {}) {
+  const { store, member } = phone.getSessionState().account;
+  return buildCreateOrderMutation({
+    request: buildOrderRequest(menu, {
+      id: randomUUID(),
+      temporaryNumber: generateTemporaryNumber(randomBytes),
+      ...fields,
+    }),
+    menu,
+    customer: findCustomer(phone, customerId),
+    store,
+    authorship: { by: member.userId, at: new Date().toISOString() },
+  });
+}
+
+export function buildOrderEdit(phone, order, request) {
+  return buildUpdateOrderMutation(order, {
+    request,
+    menuItems: listMenus(phone.getDay(order.businessDate)).flatMap(({ items }) => items),
+    customer: findCustomer(phone, order.customerId),
+    editedAt: new Date().toISOString(),
+  });
+}
+
+export function buildPayment(order, amount) {
+  const body = { id: randomUUID(), amount, method: 'cash', paidAt: new Date().toISOString() };
+  return { type: 'recordPayment', order: toOrderReference(order), body };
+}
+
+export function buildProduction(item, delta) {
+  return { type: 'addProduction', menuItemId: item.id, itemName: item.name, body: { delta } };
+}
+
+export function buildNewCustomer(fields = {}) {
+  return { type: 'createCustomer', body: { id: randomUUID(), name: 'Lee', ...fields } };
+}
+
+export function buildTopUp(customerId, amount) {
+  return { type: 'addPrepaidEntry', customerId, body: { id: randomUUID(), kind: 'top_up', amount, method: 'cash' } };
+}
+
+export function buildMenuChange(date, changes) {
+  return { type: 'saveMenuDay', date, body: { linkToken: generateLinkToken(randomBytes), ...changes } };
+}
+
+export function buildNewMenuItem(date, name) {
+  return buildMenuChange(date, { status: 'open', items: [{ id: randomUUID(), name, price: 5000 }] });
+}

@@ -1,0 +1,61 @@
+import { buildStatusMutations, isFinalStatus } from '@chanjang/core';
+import {
+  buildMenuChange,
+  buildNewCustomer,
+  buildNewMenuItem,
+  buildNewOrder,
+  buildOrderEdit,
+  buildPayment,
+  buildProduction,
+  buildTopUp,
+} from './mutationInputs';
+
+/** Few numbers, so that two phones often create the same customer. */
+const PHONE_NUMBERS = ['01011110001', '01011110002'];
+
+function listOrderBuilders(random, phone, order) {
+  const buildRandomPayment = () => buildPayment(order, random.pickElement([1000, 6000, -1000]));
+  if (isFinalStatus(order.status)) return [buildRandomPayment];
+  const lines = [{ menuItemId: order.lines[0].menuItemId, qty: random.pickInteger(1, 4) }];
+  const status = random.pickElement(['completed', 'cancelled']);
+  return [
+    buildRandomPayment,
+    () => buildOrderEdit(phone, order, { lines }),
+    () => buildStatusMutations(order, status, new Date().toISOString()),
+  ];
+}
+
+function listMenuBuilders(random, phone, menu, customerId) {
+  const { id, name } = random.pickElement(menu.items);
+  const lines = [{ menuItemId: id, qty: random.pickInteger(1, 3) }];
+  return [
+    () => buildNewOrder(phone, { menu, lines }),
+    () => buildNewOrder(phone, { menu, lines, customerId }),
+    () =>
+      buildNewOrder(phone, { menu, lines, customerId, fulfilment: 'delivery', address: '중동 1', deliveryFee: 3000 }),
+    () => buildMenuChange(menu.date, { items: [{ id, name, price: random.pickInteger(1, 9) * 1000 }] }),
+  ];
+}
+
+/**
+ * Returns a write based on what `phone` shows. The server refuses a staff member's menu changes, which gives rejected
+ * mutations with dependents. Each phone counts the production of its own item, so that it knows the correct figure.
+ */
+export function buildRandomInput(random, { phone, ownItem }, date) {
+  const { menuDay, orders } = phone.getDay(date);
+  // The order of the directory depends on random ids.
+  const customers = [...phone.getCustomersById().values()]
+    .filter(({ status }) => status === 'active')
+    .sort((first, second) => first.phone.localeCompare(second.phone));
+  const customerId = random.pickElement(customers).id;
+
+  const buildInput = random.pickElement([
+    () => buildProduction(ownItem, random.pickInteger(1, 9)),
+    () => buildNewCustomer({ phone: random.pickElement(PHONE_NUMBERS) }),
+    () => buildTopUp(customerId, 5000),
+    () => buildNewMenuItem(date, 'Namul'),
+    ...(menuDay ? listMenuBuilders(random, phone, menuDay, customerId) : []),
+    ...(orders.length > 0 ? listOrderBuilders(random, phone, random.pickElement(orders)) : []),
+  ]);
+  return buildInput();
+}

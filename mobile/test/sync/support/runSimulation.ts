@@ -1,0 +1,91 @@
+import { addBusinessDays } from '@chanjang/core';
+import { createShop } from '@chanjang/server/test/support/testServer';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/createApiClient';
+import { createRandom } from './createRandom';
+import { buildRandomInput } from './randomInputs';
+import { startPhone } from './startPhone';
+import { advanceTime, advanceUntil } from './virtualClock';
+import { FAULTS } from './virtualNetwork';
+
+const STEP_COUNT = 40;
+
+function injectFaults(random, { network, disk }) {
+  const faultPercent = random.pickElement([5, 20, 50]);
+  network.planRequest = () => ({
+    fault: random.pickBoolean(faultPercent)
+      ? random.pickElement([...FAULTS, 'dropResponse', 'dropResponse'])
+      : undefined,
+    requestDelayMs: random.pickInteger(1, 200),
+    responseDelayMs: random.pickInteger(1, random.pickBoolean(10) ? REQUEST_TIMEOUT_MS : 200),
+  });
+  disk.shouldFailWrite = () => random.pickBoolean(3);
+}
+
+function removeFaults({ network, disk }) {
+  network.isOffline = false;
+  network.planRequest = () => ({});
+  disk.shouldFailWrite = () => false;
+}
+
+/** stepIndex is stored with each mutation, and links it to the result that the user saw. */
+function enqueueInput({ phone, resultsByStep }, input, stepIndex) {
+  const inputs = [input].flat().map((fields) => ({ ...fields, stepIndex }));
+  void phone
+    .getQueue()
+    .enqueueMutation(inputs)
+    .then(({ status }) => resultsByStep.set(stepIndex, status));
+}
+
+function retryFirstRejection(phone) {
+  const [rejection] = phone.getQueueState().rejected;
+  if (rejection) void Promise.allSettled([phone.getQueue().retryMutation(rejection.mutation)]);
+}
+
+async function startShop() {
+  const shop = await createShop();
+  const menu = await shop.openMenuDay({
+    items: [{ closingQty: 4 }, { name: 'Kimchi', closingQty: 8 }, { name: 'Jeon' }],
+  });
+  const customer = await shop.createCustomer({ phone: '01011110000', prepaidBalance: 20_000 });
+  const initialOrder = await shop.createOrder(menu, { customerId: customer.id });
+  const clients = [];
+  for (const [index, user] of [shop.owner, shop.owner, await shop.addStaff()].entries()) {
+    clients.push({ phone: await startPhone(user), ownItem: menu.items[index], resultsByStep: new Map() });
+  }
+  // No phone has the second date in its cache until it has a menu.
+  return { shop, initialOrder, clients, dates: [shop.today, addBusinessDays(shop.today, 10)] };
+}
+
+/** The queues drain in the background, where nothing polls. Then each app returns to the foreground. */
+async function syncPhones(phones) {
+  const engines = phones.map((phone) => phone.getSessionState().syncEngine);
+  phones.forEach(removeFaults);
+  for (const engine of engines) engine.pause();
+  await advanceTime(REQUEST_TIMEOUT_MS);
+  await advanceUntil(() => phones.every((phone) => phone.getQueueState().pending.length === 0));
+  for (const engine of engines) engine.resume();
+  await advanceTime(2000);
+}
+
+/** Runs three phones through random writes, faults and restarts, and then without faults until they are idle. */
+export async function runSimulation(seed, checkClient) {
+  const random = createRandom(seed);
+  const simulation = await startShop();
+  const { clients, dates } = simulation;
+  for (const { phone } of clients) injectFaults(random, phone);
+
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+    const client = random.pickElement(clients);
+    const { phone } = client;
+    if (random.pickBoolean(10)) phone.network.isOffline = !phone.network.isOffline;
+    if (random.pickBoolean(15)) retryFirstRejection(phone);
+    else enqueueInput(client, buildRandomInput(random, client, dates[random.pickBoolean(75) ? 0 : 1]), stepIndex);
+
+    await advanceTime(random.pickInteger(1, random.pickElement([50, 400, 2000])));
+    if (random.pickBoolean(10)) await phone.restartApp();
+    for (const checkedClient of clients) checkClient(checkedClient, dates);
+  }
+
+  await syncPhones(clients.map(({ phone }) => phone));
+  return simulation;
+}
