@@ -1,4 +1,4 @@
-import { canOmitNamePart, findDishType, isKnownFood, listImpliedNames, SYNONYM_GROUPS } from '../vocabulary/food';
+import { canOmitNamePart, findDishType, listImpliedNames, SYNONYM_GROUPS } from '../vocabulary/food';
 import { isEverydayWord } from '../vocabulary/grammar';
 
 const MAX_RUN_LENGTH = 8;

@@ -2,11 +2,13 @@ import { CLAUSE_ENDING } from '../vocabulary/grammar';
 import {
   ADDITION_QUESTION,
   CLAUSE_OPENER,
+  CONDITION,
   HESITATION,
   INFORMATION_QUESTION,
   LATER_TIME,
   MENU_SUGGESTION,
   NARRATIVE_ENDING,
+  ORDER_CONDITION,
   OTHER_TIME,
   PAST_PURCHASE,
   PERMISSION_QUESTION,
@@ -22,7 +24,7 @@ import { isDish, isFiller, isMenuDish, isOrderToken, isQuantity, joinTokens, lis
 import type { Clause, Token } from './types';
 
 /** 'remark' is anything that orders nothing: a question, a review or small talk. */
-export type ClauseIntent = 'order' | 'unclear' | 'remark';
+type ClauseIntent = 'order' | 'unclear' | 'remark';
 
 function isClauseEnd(tokens: Token[], position: number): boolean {
   const [token, next] = [tokens[position], tokens[position + 1]];
@@ -109,7 +111,10 @@ function classifyUncountedStatement({ text, tokens }: Clause): ClauseIntent {
   const isBareList = tokens.slice(firstDishPosition + 1).every((token) => token.type !== 'word' || isFiller(token));
   if (isBareList || findFulfilments(text).length > 0) return 'order';
   if (!tokens.some(isMenuDish)) return 'remark';
-  if (WISH.test(text)) return 'unclear';
+  const hasCondition = tokens.some(
+    (token) => token.type === 'word' && CONDITION.test(token.text) && ORDER_CONDITION.test(token.text),
+  );
+  if (hasCondition || WISH.test(text)) return 'unclear';
   return REMARK.test(text) || CLAUSE_ENDING.test(getPredicate(tokens)) ? 'remark' : 'unclear';
 }
 

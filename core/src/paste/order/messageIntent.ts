@@ -60,13 +60,10 @@ function findWithdrawnToken(tokens: Token[]): Token | undefined {
 /** Finds the new quantity in "아까 잡채 3개로 해 주세요". */
 function findReplacementQuantity(text: string, tokens: Token[]): Token | undefined {
   const particle = EARLIER_ORDER.test(text) ? /^(?:으?로|만)/ : /^으?로/;
-  return tokens.find(
-    (token, position) =>
-      isQuantity(token) &&
-      particle.test(tokens[position + 1]?.text ?? '') &&
-      tokens[position + 1]?.start === token.end &&
-      !isDish(tokens[position + 1]),
-  );
+  return tokens.find((token, position) => {
+    const next = tokens[position + 1];
+    return isQuantity(token) && next?.start === token.end && !isDish(next) && particle.test(next.text);
+  });
 }
 
 /** Finds the first dish of "소갈비찜을 돼지갈비찜으로". */

@@ -2,7 +2,7 @@ import { LIMITS } from '../../validation/limits';
 import { isSyllable } from '../text/hangul';
 import { isDishType, isFoodName, findDishType } from '../vocabulary/food';
 import { CLAUSE_ENDING, CONJUNCTION, isFillerWord, isNonDishNoun, NON_NOUN_ENDING } from '../vocabulary/grammar';
-import { HANDOVER, MEMO, NEGATION, REQUEST, VAGUE_AMOUNT } from '../vocabulary/intent';
+import { CONDITION, HANDOVER, MEMO, NEGATION, REQUEST, VAGUE_AMOUNT } from '../vocabulary/intent';
 import { findFulfilments } from './fulfilment';
 import { isDish, isQuantity, joinTokens, listNextTokens } from './tokens';
 import type { DishToken, Token } from './types';
@@ -79,7 +79,8 @@ function isAccidentalMatch(tokens: Token[], position: number): boolean {
   const nextTokens = listNextTokens(tokens, position);
   const [next] = nextTokens;
   if (token.text === 'a' && isDish(next)) return true;
-  if (/[가-힣]{3}/.test(token.text) || NEGATION.test(joinTokens(nextTokens))) return false;
+  const isQualified = NEGATION.test(joinTokens(nextTokens)) || nextTokens.some(({ text }) => CONDITION.test(text));
+  if (isQualified || /[가-힣]{3}/.test(token.text)) return false;
   return (
     next?.type === 'word' &&
     !REQUEST.test(joinTokens(nextTokens.slice(0, 2))) &&

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../validation/limits';
-import { findDishType, isDishType, isFoodName, isKnownFood } from '../vocabulary/food';
+import { findDishType, isDishType, isFoodName } from '../vocabulary/food';
 import { FEE_OR_OFFER_LABEL, GROUP_HEADING, ITEM_LABEL, NON_ITEM_NAME, SENTENCE, SIZE_ONLY } from '../vocabulary/post';
 
 /** Emoji, bullets and every other character that is not used in names. */
@@ -55,10 +55,9 @@ function removeProse(label: string): string {
   const [firstPart = label, secondPart = ''] = parts;
   const part = SIZE_ONLY.test(secondPart) ? `${firstPart} ${secondPart}` : (parts.find(hasFoodWord) ?? firstPart);
   const name = trimPunctuation(part.split(SENTENCE).at(-1) ?? '').replace(NAME_INTRODUCTION, '');
-  const stem = name.replace(/[은는이가도]$/, '');
-  // A final 이 is often part of the name, as in 오이탕탕이.
-  const isStemComplete = name.endsWith('이') ? isKnownFood(stem) : endsWithFoodWord(stem);
-  return isStemComplete && !isFoodName(name) ? stem : name;
+  // Outside a sentence, a final 이 is part of the name, as in 오이탕탕이.
+  const stem = name.replace(name === label ? /[은는가도]$/ : /[은는이가도]$/, '');
+  return endsWithFoodWord(stem) && !isFoodName(name) ? stem : name;
 }
 
 /** "콩나물무침 시금치나물 무생채" is a list, but "소고기 미역국" and "제육볶음 도시락" are single names. */

@@ -1,4 +1,4 @@
-import { splitWords } from '../text/patterns';
+import { joinPatterns, splitWords } from '../text/patterns';
 
 /** The last part of a dish name, which says how it is cooked or served. */
 const DISH_TYPES = new Set(
@@ -42,23 +42,27 @@ const FOOD_WORDS = new Set([
 ]);
 const MAX_FOOD_WORD_LENGTH = 10;
 
-/** Everyday words that end like a dish. */
-const NON_DISH_ENDING =
-  /(?:오|이|예|완|안|운|충|직|사|대|그|기|저|근|시|분|일|녁|심|마|금|좀|착|발|감)전$|(?:한|미|중|외|결|약|전|천|체)국$|(?:집|저녁|점심|아침)밥$|설탕$|^[전장소동채알백물갓맛순초김]{2,}$|^[전장소동채알백물갓맛순초]$/;
+/** Everyday words that end like a dish (오전, 한국, 집밥), and syllables that are food only inside a name. */
+const NON_DISH_WORD = joinPatterns([
+  /[오이예완안운충직사대그기저근시분일녁심마금좀착발감]전$/,
+  /[한미중외결약전천체]국$/,
+  /(?:집|저녁|점심|아침)밥$|설탕$/,
+  /^[전장소동채알백물갓맛순초]+$/,
+]);
 const PERSONAL_NAME = /^[김이박최정강조윤장임한오서신권황안송류홍].국$/;
 
 /** Each group lists interchangeable parts of a dish name. */
 export const SYNONYM_GROUPS = splitWords(`
-  계란/달걀 소고기/쇠고기 돼지고기/돼지/돈육 어묵/오뎅 뭇국/무국 북엇/북어 순댓국/순대국 만둣국/만두국 배춧국/배추국
-  김칫국/김치국 시래깃국/시래기국/시락국 닭볶음탕/닭도리탕 진미채/오징어채/일미 부추/정구지 겉절이/겉저리 카레/커리
-  샐러드/사라다 소시지/소세지 콩자반/콩장 무생채/무우생채/무채 총각김치/총각무김치/알타리김치/알타리 모둠/모듬 아귀/아구
-  깍두기/깍뚝이/깍대기 세트/셋트 수프/스프 조림/졸임 볶음/보끔 떡볶이/떡보끼 코다리/코달이 장아찌/장아치 소불고기/소고기불고기
-  시금치나물/시금치무침 숙주나물/숙주무침 나물무침/나물볶음/나물 젓갈/젓 창난/창란 la/엘에이 알장조림/알조림
-  계란장조림/계란조림 감자채/감자 황태채/황태/북어채 무말랭이무침/무말랭이 고들빼기김치/고들빼기 미역줄기볶음/미역줄기/미역줄거리
-  진미채볶음/진미채무침/진미채 오이소박이/오이김치 함박스테이크/함박 녹두빈대떡/녹두전/빈대떡 
-  삼색/3색 오색/5색 동태전/명태전 고구마줄기/고구마순 공깃밥/공기밥 달래간장/달래장 무조림/무우조림 무나물/무우나물 탕수육/탕수 청국장찌개/청국장 kimbap/gimbap`).map(
-  (group) => group.split('/'),
-);
+  계란/달걀 소고기/쇠고기 돼지고기/돼지/돈육 어묵/오뎅 뭇국/무국 북엇/북어 순댓국/순대국 만둣국/만두국
+  배춧국/배추국 김칫국/김치국 시래깃국/시래기국/시락국 닭볶음탕/닭도리탕 진미채/오징어채/일미 부추/정구지
+  겉절이/겉저리 카레/커리 샐러드/사라다 소시지/소세지 콩자반/콩장 무생채/무우생채/무채
+  총각김치/총각무김치/알타리김치/알타리 모둠/모듬 아귀/아구 깍두기/깍뚝이/깍대기 세트/셋트 수프/스프 조림/졸임
+  볶음/보끔 떡볶이/떡보끼 코다리/코달이 장아찌/장아치 소불고기/소고기불고기 시금치나물/시금치무침 숙주나물/숙주무침
+  나물무침/나물볶음/나물 젓갈/젓 창난/창란 la/엘에이 알장조림/알조림 계란장조림/계란조림 감자채/감자
+  황태채/황태/북어채 무말랭이무침/무말랭이 고들빼기김치/고들빼기 미역줄기볶음/미역줄기/미역줄거리
+  진미채볶음/진미채무침/진미채 오이소박이/오이김치 함박스테이크/함박 녹두빈대떡/녹두전/빈대떡 삼색/3색 오색/5색
+  동태전/명태전 고구마줄기/고구마순 공깃밥/공기밥 달래간장/달래장 무조림/무우조림 무나물/무우나물 탕수육/탕수
+  청국장찌개/청국장 kimbap/gimbap`).map((group) => group.split('/'));
 
 /** Customers leave out the middle of 고등어무조림 or 우엉채조림, but not that of 감자갈치조림 or 오징어채볶음. */
 export function canOmitNamePart(mainIngredient: string, part: string): boolean {
@@ -109,6 +113,6 @@ export function isKnownFood(word: string): boolean {
 
 export function isFoodName(word: string): boolean {
   if (/^[a-z]/.test(word)) return FOOD_WORDS.has(word);
-  if (NON_DISH_ENDING.test(word)) return false;
+  if (NON_DISH_WORD.test(word)) return false;
   return isKnownFood(word) || (findDishType(word) !== null && !PERSONAL_NAME.test(word));
 }
