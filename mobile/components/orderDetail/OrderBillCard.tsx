@@ -1,4 +1,4 @@
-import { isFinalStatus, type Order } from '@chanjang/core';
+import { calculatePaymentBalance, isFinalStatus, type Order } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +16,7 @@ export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
   const { formatWon } = useFormatters();
   const isCancelled = order.status === 'cancelled';
   const hasPrepaid = order.prepaidApplied > 0;
+  const hasPayments = order.amountPaid > 0;
   const editAction = { label: t('common:action.edit'), onPress: () => openOrderEditor(order) };
 
   return (
@@ -46,8 +47,17 @@ export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
         {hasPrepaid && !isCancelled && (
           <AmountRow label={t('common:amount.prepaid')} value={-order.prepaidApplied} valueColor="success" />
         )}
+        {hasPayments && !isCancelled && (
+          <AmountRow label={t('amountPaid')} value={-order.amountPaid} valueColor="success" />
+        )}
       </View>
-      {!isCancelled && <AmountRow variant="total" label={t('common:amount.due')} value={order.amountDue} />}
+      {!isCancelled && (
+        <AmountRow
+          variant="total"
+          label={hasPayments ? t('amountLeft') : t('common:amount.due')}
+          value={calculatePaymentBalance(order).amountOutstanding}
+        />
+      )}
       {hasPrepaid && isCancelled && (
         <Text color="textMuted">{t('prepaidReturned', { amount: formatWon(order.prepaidApplied) })}</Text>
       )}

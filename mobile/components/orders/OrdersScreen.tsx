@@ -10,6 +10,7 @@ import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
 import { Button, DateSwitcher, Screen, SearchField } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
+import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useChangeOrderStatus } from '@/lib/order/hooks';
 import { listOrdersByStatus } from '@/lib/order/orderList';
 import { useOrderSelection } from '@/lib/order/useOrderSelection';
@@ -24,6 +25,7 @@ import { SelectionBar } from './SelectionBar';
 
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
+  const { formatBusinessDate } = useFormatters();
   const { regions } = useMembership().store;
   const [date, setDate] = useSelectedDate();
   const [statusFilter, setStatusFilter] = useStatusFilter();
@@ -47,6 +49,7 @@ export function OrdersScreen(): ReactElement {
   return (
     <Screen
       title={isSelecting ? t('selection.title', { count: selection.selectedOrders.length }) : t('common:tab.orders')}
+      subtitle={isSelecting ? formatBusinessDate(date) : undefined}
       isScrollable={false}
       isBusy={isFetching && day !== undefined}
       actions={

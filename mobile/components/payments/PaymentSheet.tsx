@@ -31,8 +31,12 @@ export function PaymentSheet({ order, kind, onClose }: PaymentSheetProps): React
   const schema = z.object({ amount: z.number().min(1).max(maxAmount) });
   const { control, handleSubmit, formState } = useZodForm(schema, { amount: defaultAmount });
   const enteredAmount = useWatch({ control, name: 'amount' }) ?? 0;
-  const balanceAfter = calculatePaymentBalance({ ...order, amountPaid: order.amountPaid + sign * enteredAmount });
-  const hasRemainder = balanceAfter.amountOutstanding > 0 && enteredAmount <= maxAmount;
+  const { amountOutstanding, refundDue } = calculatePaymentBalance({
+    ...order,
+    amountPaid: order.amountPaid + sign * enteredAmount,
+  });
+  // During submission `order` already includes the entered amount.
+  const hasPreview = !formState.isSubmitting && enteredAmount <= maxAmount;
 
   async function recordPayment(amount: number, method: PaymentMethod): Promise<void> {
     const payment = { amount: sign * amount, method, paidAt: new Date().toISOString() };
@@ -41,25 +45,22 @@ export function PaymentSheet({ order, kind, onClose }: PaymentSheetProps): React
     onClose();
   }
 
-  function getBalanceWarning(): string | null {
-    // During submission `order` already includes the entered amount.
-    if (formState.isSubmitting) return null;
-    if (hasRemainder) return t('remainder', { amount: formatWon(balanceAfter.amountOutstanding) });
-    const isOverpaid = kind === 'payment' && balanceAfter.refundDue > 0;
-    return isOverpaid ? t('overpayment', { amount: formatWon(balanceAfter.refundDue) }) : null;
-  }
-
-  const balanceWarning = getBalanceWarning();
   return (
     <Sheet title={t(`${kind}Form.title`)} isDirty={formState.isDirty} onClose={onClose}>
       <FormMoneyField
         control={control}
         name="amount"
         label={t(`${kind}Form.amount`)}
-        hint={t(`${kind}Form.hint`)}
+        hint={
+          hasPreview && amountOutstanding > 0
+            ? t('remainder', { amount: formatWon(amountOutstanding) })
+            : t(`${kind}Form.hint`)
+        }
         selectTextOnFocus
       />
-      {balanceWarning !== null && <Notice tone="warning" message={balanceWarning} />}
+      {hasPreview && kind === 'payment' && refundDue > 0 && (
+        <Notice tone="warning" message={t('overpayment', { amount: formatWon(refundDue) })} />
+      )}
       <ErrorNotice error={submitError} />
       <PaymentMethodButtons
         label={t(`${kind}Form.methodPrompt`)}

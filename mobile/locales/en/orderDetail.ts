@@ -18,6 +18,8 @@ export const orderDetail = {
     rawMessage: 'Original message',
   },
   items: 'Items',
+  amountPaid: 'Received',
+  amountLeft: 'Left to collect',
   prepaidReturned: '{{amount}} went back to the prepaid balance.',
   copyConfirmation: 'Copy confirmation message',
   history: { title: 'History', customer: 'Customer', unknownMember: 'Staff' },

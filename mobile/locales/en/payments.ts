@@ -21,7 +21,7 @@ export const payments = {
   refundForm: {
     title: 'Record refund',
     amount: 'Amount refunded',
-    hint: 'A refund also corrects a payment recorded by mistake.',
+    hint: 'Change the amount for a partial refund.',
     methodPrompt: 'How was it refunded?',
     recorded: 'Recorded a refund of {{amount}}',
   },

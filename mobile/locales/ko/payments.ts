@@ -23,7 +23,7 @@ export const payments: typeof en = {
   refundForm: {
     title: '환불 기록',
     amount: '돌려준 금액',
-    hint: '잘못 기록한 결제도 환불로 바로잡을 수 있어요.',
+    hint: '일부만 돌려줬다면 금액을 고쳐 주세요.',
     methodPrompt: '어떻게 돌려줬나요?',
     recorded: '{{amount}} 환불을 기록했어요',
   },

@@ -125,6 +125,14 @@ it('completes without a payment on Pay later', async () => {
   await waitForStoredOrder(shop, { status: 'completed', payments: [] });
 });
 
+it('ends the bill of a paid order with 0 won to collect', async () => {
+  const { shop, order } = await createShopWithOrder({ amountPaid: 6000 });
+
+  await renderDetail(shop.owner, order);
+
+  expect(await screen.findByLabelText('Left to collect: 0 won')).toBeOnTheScreen();
+});
+
 it('completes a paid order in one tap', async () => {
   const { shop, order } = await createShopWithOrder({ statuses: ['confirmed', 'ready'], amountPaid: 6000 });
   await renderDetail(shop.owner, order);
