@@ -47,7 +47,7 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
 
   return (
     <>
-      <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="-mt-1 flex-row items-center">
         <Checkbox
           label={t('common:action.selectAll')}
           value={selectedOrders.length > 0 && selectedOrders.length === listedOrders.length}
@@ -58,11 +58,9 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
           label={t('printer:selectUnprinted')}
           variant="text"
           size="small"
-          className="-mr-3.5"
+          className="ml-auto shrink"
           onPress={selectUnprinted}
         />
-      </View>
-      <View className="flex-row gap-2">
         <IconButton
           icon={Printer}
           tone="neutral"
@@ -70,6 +68,8 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
           disabled={selectedOrders.length === 0}
           onPress={printSelection}
         />
+      </View>
+      <View className="flex-row gap-2">
         {BULK_STATUSES.map((status) => (
           <Button
             key={status}
