@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services/types';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { downloadFile } from './downloadFile';
+import { pickBrowserFile } from './pickBrowserFile';
 
 /** Stand-ins for the services that need a phone. */
 export const browserServices: Partial<Services> = {
@@ -24,6 +25,7 @@ export const browserServices: Partial<Services> = {
     showToast('Copied. A phone opens the share sheet here.', { tone: 'info' });
   },
   shareFile: downloadFile,
+  pickFile: pickBrowserFile,
   showConfirmation: async ({ title, message }) => window.confirm(message ? `${title}\n\n${message}` : title),
   DateTimePicker: BrowserDateTimePicker,
 };

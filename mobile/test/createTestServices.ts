@@ -17,6 +17,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     secureStorage: createMemorySecureStorage(),
     shareText: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),
+    pickFile: jest.fn().mockResolvedValue(null),
     showConfirmation: jest.fn().mockResolvedValue(true),
     ...overrides,
   };

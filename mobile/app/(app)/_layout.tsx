@@ -31,6 +31,7 @@ export default function AppLayout(): ReactElement {
             <Stack.Screen name="regions" />
             <Stack.Screen name="notifications" />
             <Stack.Screen name="staff" />
+            <Stack.Screen name="customers/import" />
           </Stack.Protected>
         </Stack>
       </PrintingProvider>

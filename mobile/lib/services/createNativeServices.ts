@@ -9,6 +9,7 @@ import { createBleTransport } from '@/lib/printer/ble/createBleTransport';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
+import { pickFile } from './pickFile';
 import { shareFile } from './shareFile';
 import { showConfirmation } from './showConfirmation';
 import type { Services } from './types';
@@ -28,6 +29,7 @@ export function createNativeServices(apiUrl: string): Services {
       await Share.share({ message: text });
     },
     shareFile,
+    pickFile,
     showConfirmation,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };

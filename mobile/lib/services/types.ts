@@ -24,6 +24,13 @@ export type Confirmation = {
 
 export type SharedFile = { name: string; mimeType: string; content: string | Uint8Array<ArrayBuffer> };
 
+export type PickedFile = {
+  name: string;
+  byteCount?: number;
+  /** The value of a multipart field. React Native uploads the file at `uri`. */
+  formValue: { uri: string; name: string; type: string } | Blob;
+};
+
 export type DateTimePickerProps = {
   mode: 'date' | 'time';
   title: string;
@@ -49,6 +56,8 @@ export type Services = {
   shareText: (text: string) => Promise<void>;
   /** Writes the file and opens the system share sheet with it. */
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Opens the system file picker. Resolves to null when it is cancelled. */
+  pickFile: () => Promise<PickedFile | null>;
   /** Resolves to false when the dialog is cancelled or dismissed. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   /** Opens when it is mounted. */

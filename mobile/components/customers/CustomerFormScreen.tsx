@@ -1,0 +1,122 @@
+import { describeError, type Customer } from '@chanjang/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ErrorNotice, FormSelect, FormTextField, Screen, showToast } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import {
+  buildUpdateRequest,
+  customerFormSchema,
+  getDefaultValues,
+  type CustomerFormValues,
+} from '@/lib/customer/customerForm';
+import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { useRegionOptions } from '@/lib/customer/useRegionOptions';
+import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
+import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
+import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
+import { useZodForm } from '@/lib/form/useZodForm';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { generateId } from '@/lib/id/generateIds';
+
+/** Without `customer`, the form creates one. */
+type CustomerFormScreenProps = { customer?: Customer };
+
+export function CustomerFormScreen({ customer }: CustomerFormScreenProps): ReactElement {
+  const { t } = useTranslation(['customers', 'common']);
+  const locale = useLocale();
+  const { store } = useMembership();
+  const { customers } = useCustomerDirectory();
+  const regionOptions = useRegionOptions(customers);
+  const [initialCustomer] = useState(customer);
+  const { control, handleSubmit, setError, formState } = useZodForm(
+    customerFormSchema,
+    getDefaultValues(initialCustomer),
+  );
+  const { submitMutation, submitError } = useSubmitMutation();
+  const { skipPrompt } = useDiscardPrompt(formState.isDirty);
+  const guardDoubleTap = useDoubleTapGuard();
+
+  async function saveCustomer(values: CustomerFormValues): Promise<void> {
+    const id = initialCustomer?.id ?? generateId();
+    const phoneOwner = values.phone && customers.find((other) => other.phone === values.phone && other.id !== id);
+    if (phoneOwner) {
+      setError('phone', {
+        message: describeError({ code: 'phone_in_use', details: { name: phoneOwner.name } }, locale),
+      });
+      return;
+    }
+
+    const isSaved = await submitMutation(
+      initialCustomer
+        ? { type: 'updateCustomer', customerId: id, body: buildUpdateRequest(initialCustomer, values, store.regions) }
+        : { type: 'createCustomer', body: { ...values, id } },
+    );
+    if (!isSaved) return;
+    showToast(t('common:result.saved'));
+    skipPrompt();
+    if (initialCustomer) router.back();
+    else router.replace({ pathname: '/customers/[id]', params: { id } });
+  }
+
+  return (
+    <Screen
+      title={t(customer ? 'edit' : 'add')}
+      footer={
+        <>
+          <ErrorNotice error={submitError} />
+          <Button
+            label={t('common:action.save')}
+            isLoading={formState.isSubmitting}
+            onPress={() => guardDoubleTap(handleSubmit(saveCustomer))}
+          />
+        </>
+      }
+    >
+      <Card className="gap-4">
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('field.name')}
+          autoFocus={!customer}
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('field.phone')}
+          inputMode="tel"
+          autoComplete="off"
+          isOptional
+        />
+        <FormTextField control={control} name="address" label={t('field.address')} autoComplete="off" isOptional />
+        <FormSelect
+          control={control}
+          name="region"
+          label={t('field.region')}
+          options={[{ value: null, label: t('form.regionFromAddress') }, ...regionOptions]}
+        />
+      </Card>
+      <Card className="gap-4">
+        <FormTextField
+          control={control}
+          name="aliases"
+          label={t('field.aliases')}
+          hint={t('form.aliasesHint')}
+          autoCorrect={false}
+          isOptional
+        />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('field.note')}
+          placeholder={t('form.notePlaceholder')}
+          multiline
+          isOptional
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Customer } from '@chanjang/core';
+import { FlashList } from '@shopify/flash-list';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, EmptyState, ListGap, Screen, usePullToRefresh } from '@/components/ui';
+import { listContentStyle } from '@/constants/layout';
+import { loadNextPage, useLedgerEntries } from '@/lib/customer/historyHooks';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+
+import { LedgerRow } from './LedgerRow';
+import { PageLoadState } from './PageLoadState';
+
+type LedgerScreenProps = { customer: Customer };
+
+export function LedgerScreen({ customer }: LedgerScreenProps): ReactElement {
+  const { t } = useTranslation(['customers', 'prepaid']);
+  const { formatWon } = useFormatters();
+  const ledgerQuery = useLedgerEntries(customer.id);
+  const refreshProps = usePullToRefresh(ledgerQuery.refetch);
+  const subtitle = t('prepaid:summary', { name: customer.name, balance: formatWon(customer.prepaidBalance) });
+
+  return (
+    <Screen title={t('ledger.title')} subtitle={subtitle} isScrollable={false}>
+      <FlashList
+        {...refreshProps}
+        data={ledgerQuery.data ?? []}
+        keyExtractor={(entry) => entry.id}
+        contentContainerStyle={listContentStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={ListGap}
+        ListEmptyComponent={
+          ledgerQuery.isSuccess ? (
+            <EmptyState icon={Wallet} title={t('ledger.emptyTitle')} message={t('ledger.emptyMessage')} />
+          ) : null
+        }
+        ListFooterComponent={<PageLoadState query={ledgerQuery} />}
+        onEndReached={() => loadNextPage(ledgerQuery)}
+        renderItem={({ item }) => (
+          <Card isPadded={false}>
+            <LedgerRow entry={item} />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

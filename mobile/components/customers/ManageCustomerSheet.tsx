@@ -1,0 +1,67 @@
+import type { Customer } from '@chanjang/core';
+import { router } from 'expo-router';
+import Merge from 'lucide-react-native/icons/merge';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorNotice, ListGroup, ListRow, Notice, Sheet, showToast, Spinner } from '@/components/ui';
+import { openCustomerPage } from '@/lib/customer/navigation';
+import { useBlockedReason, useDeleteCustomer } from '@/lib/customer/ownerHooks';
+import { useConfirm } from '@/lib/services/useConfirm';
+
+type ManageCustomerSheetProps = { customer: Customer; onClose: () => void };
+
+export function ManageCustomerSheet({ customer, onClose }: ManageCustomerSheetProps): ReactElement {
+  const { t } = useTranslation(['customers', 'common']);
+  const confirm = useConfirm();
+  const blockedReason = useBlockedReason();
+  const deletion = useDeleteCustomer(() => {
+    onClose();
+    showToast(t('common:result.deleted'));
+    router.back();
+  });
+  const isDisabled = blockedReason !== null || deletion.isPending;
+
+  function openMerge(): void {
+    onClose();
+    openCustomerPage(customer.id, 'merge');
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('remove.confirmTitle', { name: customer.name }),
+      message: t('remove.confirmMessage'),
+      confirmLabel: t('common:action.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate(customer.id);
+  }
+
+  return (
+    <Sheet title={t('manage')} subtitle={customer.name} onClose={onClose}>
+      {blockedReason !== null && <Notice message={blockedReason} />}
+      <ListGroup>
+        <ListRow
+          icon={Merge}
+          tone="info"
+          label={t('merge.title')}
+          hint={t('merge.hint')}
+          disabled={isDisabled}
+          onPress={openMerge}
+        />
+        <ListRow
+          icon={UserX}
+          tone="danger"
+          label={t('remove.title')}
+          hint={t('remove.hint')}
+          trailing={deletion.isPending && <Spinner />}
+          hasChevron={false}
+          disabled={isDisabled}
+          onPress={confirmDeletion}
+        />
+      </ListGroup>
+      <ErrorNotice error={deletion.error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Customer } from '@chanjang/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TopUpSheet } from '@/components/prepaid/TopUpSheet';
+import { Button, ListGroup, ListRow, Text } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import { useLedgerEntries } from '@/lib/customer/historyHooks';
+import { openCustomerPage } from '@/lib/customer/navigation';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+
+import { AdjustBalanceSheet } from './AdjustBalanceSheet';
+import { LedgerRow } from './LedgerRow';
+
+const RECENT_ENTRY_COUNT = 3;
+
+type PrepaidCardProps = { customer: Customer };
+
+export function PrepaidCard({ customer }: PrepaidCardProps): ReactElement {
+  const { t } = useTranslation(['customers', 'prepaid']);
+  const { formatWon } = useFormatters();
+  const { isOwner } = useMembership();
+  const { data: entries = [], isError } = useLedgerEntries(customer.id);
+  const [openSheet, setOpenSheet] = useState<'topUp' | 'adjustment' | null>(null);
+
+  return (
+    <>
+      <ListGroup>
+        <View className="gap-3 p-4">
+          <View accessible>
+            <Text variant="label" color="textMuted">
+              {t('field.prepaidBalance')}
+            </Text>
+            <Text variant="figure">{formatWon(customer.prepaidBalance)}</Text>
+          </View>
+          <View className="flex-row gap-2">
+            <Button
+              label={t('prepaid:topUp')}
+              variant="tinted"
+              size="small"
+              className="flex-1"
+              onPress={() => setOpenSheet('topUp')}
+            />
+            {isOwner && (
+              <Button
+                label={t('adjust.action')}
+                variant="secondary"
+                size="small"
+                className="flex-1"
+                onPress={() => setOpenSheet('adjustment')}
+              />
+            )}
+          </View>
+        </View>
+        {entries.slice(0, RECENT_ENTRY_COUNT).map((entry) => (
+          <LedgerRow key={entry.id} entry={entry} />
+        ))}
+        {(entries.length > RECENT_ENTRY_COUNT || isError) && (
+          <ListRow label={t('ledger.title')} onPress={() => openCustomerPage(customer.id, 'ledger')} />
+        )}
+      </ListGroup>
+      {openSheet === 'topUp' && <TopUpSheet customer={customer} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'adjustment' && <AdjustBalanceSheet customer={customer} onClose={() => setOpenSheet(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  createCustomerRequestSchema,
+  findRegion,
+  formatAliasList,
+  formatPhone,
+  parseAliasList,
+  type Customer,
+  type UpdateCustomerRequest,
+} from '@chanjang/core';
+import { z } from 'zod';
+
+/** The aliases are typed in one field, so an issue of any alias is reported on that field. */
+const aliasListSchema = z.string().transform((text, context) => {
+  const { data = [], error } = createCustomerRequestSchema.shape.aliases.safeParse(parseAliasList(text));
+  for (const issue of error?.issues ?? []) {
+    if (issue.code === 'too_big') context.addIssue({ code: issue.code, origin: issue.origin, maximum: issue.maximum });
+    else context.addIssue({ code: 'custom' });
+  }
+  return data;
+});
+
+export const customerFormSchema = createCustomerRequestSchema.omit({ id: true }).extend({ aliases: aliasListSchema });
+export type CustomerFormValues = z.infer<typeof customerFormSchema>;
+
+export function getDefaultValues(customer: Customer | undefined): z.input<typeof customerFormSchema> {
+  return {
+    name: customer?.name ?? '',
+    phone: formatPhone(customer?.phone ?? ''),
+    address: customer?.address ?? '',
+    region: customer?.region ?? null,
+    aliases: formatAliasList(customer?.aliases ?? []),
+    note: customer?.note ?? '',
+  };
+}
+
+function omitUnchanged<Value>(value: Value, initialValue: Value): Value | undefined {
+  return JSON.stringify(value) === JSON.stringify(initialValue) ? undefined : value;
+}
+
+/** Holds only the changed fields, so an edit that syncs late cannot undo another phone's edit of a different field. */
+export function buildUpdateRequest(
+  customer: Customer,
+  values: CustomerFormValues,
+  regions: string[],
+): UpdateCustomerRequest {
+  return {
+    name: omitUnchanged(values.name, customer.name),
+    phone: omitUnchanged(values.phone, customer.phone),
+    address: omitUnchanged(values.address, customer.address),
+    region: omitUnchanged(values.region ?? findRegion(values.address ?? null, regions), customer.region),
+    aliases: omitUnchanged(values.aliases, customer.aliases),
+    note: omitUnchanged(values.note, customer.note),
+  };
+}

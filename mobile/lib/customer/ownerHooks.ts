@@ -1,0 +1,58 @@
+import type { Customer, ImportResult } from '@chanjang/core';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiClient } from '@/lib/api/useApiClient';
+import { isQueryAffected } from '@/lib/query/queryMeta';
+import type { PickedFile } from '@/lib/services/types';
+import { useIsOnline, usePendingMutations } from '@/lib/sync/hooks';
+
+import { deleteCustomer, mergeCustomers, uploadCustomerFile } from './api';
+
+/** Returns why merge, deletion and import are unavailable, or null. They are not queued, and must not overtake the queue. */
+export function useBlockedReason(): string | null {
+  const { t } = useTranslation('customers');
+  const isOnline = useIsOnline();
+  const hasPendingMutations = usePendingMutations().length > 0;
+  if (!isOnline) return t('blocked.offline');
+  return hasPendingMutations ? t('blocked.pending') : null;
+}
+
+function useRefetchCustomerData(): () => void {
+  const queryClient = useQueryClient();
+  return () =>
+    void queryClient.invalidateQueries({
+      predicate: ({ meta }) => isQueryAffected(meta, [{ topic: 'customers' }, { topic: 'orders' }]),
+    });
+}
+
+/** The mutation takes the id of the record to merge into targetId. */
+export function useMergeCustomers(targetId: string): UseMutationResult<Customer, Error, string> {
+  const apiClient = useApiClient();
+  const onSuccess = useRefetchCustomerData();
+  return useMutation({ mutationFn: (sourceId) => mergeCustomers(apiClient, targetId, sourceId), onSuccess });
+}
+
+/** onDeleted also runs when a change event has unmounted the caller before the response arrives. */
+export function useDeleteCustomer(onDeleted: () => void): UseMutationResult<Customer, Error, string> {
+  const apiClient = useApiClient();
+  const refetchCustomerData = useRefetchCustomerData();
+  return useMutation({
+    mutationFn: (customerId) => deleteCustomer(apiClient, customerId),
+    onSuccess: () => {
+      refetchCustomerData();
+      onDeleted();
+    },
+  });
+}
+
+export function usePreviewImport(): UseMutationResult<ImportResult, Error, PickedFile> {
+  const apiClient = useApiClient();
+  return useMutation({ mutationFn: (file) => uploadCustomerFile(apiClient, file, { dryRun: true }) });
+}
+
+export function useSaveImport(): UseMutationResult<ImportResult, Error, PickedFile> {
+  const apiClient = useApiClient();
+  const onSuccess = useRefetchCustomerData();
+  return useMutation({ mutationFn: (file) => uploadCustomerFile(apiClient, file, { dryRun: false }), onSuccess });
+}
