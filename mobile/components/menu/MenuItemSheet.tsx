@@ -59,7 +59,12 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
   }
 
   return (
-    <Sheet title={t(item ? 'item.edit' : 'item.add')} isDirty={isDirty} onClose={onClose}>
+    <Sheet
+      title={t(item ? 'item.edit' : 'item.add')}
+      subtitle={item?.sourceItemId ? t('item.clearanceLimit', { qty: item.producedQty }) : undefined}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
       <MenuItemFields
         form={form}
         hasSalePrice={menu.kind === 'sale'}

@@ -48,7 +48,7 @@ export function ProposalRow({ review, onSelectedChange, onEdit }: ProposalRowPro
             <Text variant="heading" color={proposal.isSelected ? 'text' : 'placeholder'} className="shrink">
               {dish.name}
             </Text>
-            {proposal.isSelected && <Badge label={t(`post.status.${status}`)} tone={STATUS_TONES[status]} />}
+            <Badge label={t(`post.status.${status}`)} tone={proposal.isSelected ? STATUS_TONES[status] : 'neutral'} />
           </View>
           <Text color={proposal.isSelected ? 'text' : 'placeholder'}>{formatValues(dish)}</Text>
           {existingItem && status === 'changed' && (

@@ -11,7 +11,7 @@ import { useOrderingState } from '@/lib/menu/useOrderingState';
 
 import { DiscountBlock } from './DiscountBlock';
 
-const PREVIEW_ITEM_COUNT = 3;
+const PREVIEW_ITEM_COUNT = 2;
 
 type SaleCardProps = { sale: Sale; onPress?: () => void };
 
@@ -47,8 +47,8 @@ export function SaleCard({ sale, onPress }: SaleCardProps): ReactElement {
         <Divider className="my-1.5" />
         {items.length === 0 && <Text color="textMuted">{t('card.noItems')}</Text>}
         {items.slice(0, PREVIEW_ITEM_COUNT).map((item) => (
-          <View key={item.id} className="flex-row items-center gap-2">
-            <Text numberOfLines={1} className="min-w-16 flex-1">
+          <View key={item.id}>
+            <Text variant="bodyStrong" numberOfLines={1}>
               {item.name}
             </Text>
             <ItemPrice item={item} />

@@ -36,6 +36,12 @@ it.each([
   expect(reviewProposals([buildProposal(fields)], [buildMenuItem()])[0].status).toBe(expected);
 });
 
+it('marks only the unselected one of two items with one name as a duplicate', () => {
+  const reviews = reviewProposals([buildProposal(), buildProposal({ isSelected: false })], []);
+
+  expect(reviews.map((review) => review.status)).toEqual(['new', 'duplicate']);
+});
+
 it('refuses two selected items with one name', () => {
   expect(findProposalError(reviewProposals([buildProposal(), buildProposal()], []), 0)).toBe('duplicate');
 });

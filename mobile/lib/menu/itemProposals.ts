@@ -47,13 +47,15 @@ function getProposalStatus(dish: Dish, existingItem: MenuItem | undefined): Prop
 
 export function reviewProposals(proposals: ItemProposal[], menuItems: MenuItem[]): ProposalReview[] {
   const itemsByNameKey = new Map(menuItems.map((item) => [toComparisonKey(item.name), item]));
-  const duplicateIds = findDuplicateItemIds(proposals.filter((proposal) => proposal.isSelected));
+  const allDuplicateIds = findDuplicateItemIds(proposals);
+  const selectedDuplicateIds = findDuplicateItemIds(proposals.filter((proposal) => proposal.isSelected));
 
   return proposals.map((proposal) => {
     const { name, price, closingQty, description } = proposal;
     const existingItem = itemsByNameKey.get(toComparisonKey(name));
     const currentDish: Dish = existingItem ?? { name, price, closingQty: null, description: null };
     const dish = mergeDefined(currentDish, { price, closingQty, description });
+    const duplicateIds = proposal.isSelected ? selectedDuplicateIds : allDuplicateIds;
     const status = duplicateIds.has(proposal.id) ? 'duplicate' : getProposalStatus(dish, existingItem);
     return { proposal, existingItem, dish, status };
   });

@@ -46,15 +46,14 @@ export function useSales(): SalesResult {
   };
 }
 
-/** A sale and its orders with pending mutations applied. A null saleId makes no request. */
-export function useSale(saleId: string | null): QueryStatus & { sale: SaleWithOrders | undefined } {
+/** A sale and its orders with pending mutations applied. */
+export function useSale(saleId: string): QueryStatus & { sale: SaleWithOrders | undefined } {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const mutations = useOverlayMutations();
   const query = useQuery(buildSaleQuery(client, saleId));
   const { data } = query;
   const sale = useMemo(() => {
-    if (saleId === null) return undefined;
     if (!data) return findCachedSale(queryClient, saleId, mutations);
     return applyPendingSaleMutations(saleId, data, mutations) ?? undefined;
   }, [data, mutations, queryClient, saleId]);

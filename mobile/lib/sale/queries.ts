@@ -1,5 +1,5 @@
 import type { SaleDetail } from '@chanjang/core';
-import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { fetchSale, fetchSalePages, type SalePages } from './api';
@@ -12,10 +12,10 @@ export function buildSalesQuery(apiClient: AxiosInstance, pageCount: number): Us
   };
 }
 
-export function buildSaleQuery(apiClient: AxiosInstance, saleId: string | null): UseQueryOptions<SaleDetail> {
+export function buildSaleQuery(apiClient: AxiosInstance, saleId: string): UseQueryOptions<SaleDetail> {
   return {
     queryKey: ['sale', saleId],
-    queryFn: saleId === null ? skipToken : () => fetchSale(apiClient, saleId),
+    queryFn: () => fetchSale(apiClient, saleId),
     meta: { topics: ['menus', 'orders'] },
   };
 }

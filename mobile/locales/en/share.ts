@@ -17,7 +17,7 @@ export const share = {
   store: {
     option: 'Store link',
     title: 'Order here any day',
-    hint: 'This link always leads to whatever is open. Put it in your pinned post, or the QR code on the counter.',
+    hint: 'This link always leads to whatever is open.\nPin it, or put the QR code on the counter.',
   },
   replace: {
     action: 'Replace link',

@@ -26,6 +26,7 @@ export const menu: typeof en = {
     salePrice: '할인가',
     closingQty: '마감 수량',
     closingQtyValue: '마감 수량 {{qty}}개',
+    clearanceLimit: '남은 반찬이라 생산한 {{qty}}개까지만 팔 수 있어요.',
     description: '설명',
     descriptionPlaceholder: '용량, 원산지, 알레르기 정보',
     soldOutSwitch: '{{name}} 품절',

@@ -57,7 +57,7 @@ export const sales: typeof en = {
     explanation: '세일로 옮긴 반찬은 일일 메뉴에서 품절돼요.',
     saleTitle: '마감 세일',
     discount: '할인율',
-    qty: '{{qty}}개',
+    qty: '· {{qty}}개',
     open: '세일 시작하고 링크 보기',
   },
 };
