@@ -8,7 +8,13 @@ import { countColumns, isPrintable } from '../lib/slip/printableText';
 const FONT_PATH = require.resolve('galmuri/dist/GalmuriMono11.bdf');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/fonts');
 const ROWS_ABOVE_BASELINE = 12;
+const ZERO_SIDE_PIXELS = 0b1000_1000_0000;
 const BDF_GLYPH = /ENCODING (\d+)\n.*\nDWIDTH (\d+) 0\nBBX \d+ (\d+) (-?\d+) (-?\d+)\nBITMAP\n([\dA-F\n]*?)ENDCHAR/g;
+
+/** On thermal paper the font's slashed zero blurs into an 8. */
+function removeSlash(row: number): number {
+  return (row & ZERO_SIDE_PIXELS) === ZERO_SIDE_PIXELS ? ZERO_SIDE_PIXELS : row;
+}
 
 function readGlyph(match: RegExpMatchArray): { character: string; rows: number[] } {
   const [codePoint = 0, advance = 0, height = 0, offsetX = 0, offsetY = 0] = match.slice(1, 6).map(Number);
@@ -22,7 +28,7 @@ function readGlyph(match: RegExpMatchArray): { character: string; rows: number[]
     const sixteenPixels = parseInt((hexRows[y - top] ?? '').padEnd(4, '0'), 16);
     return (sixteenPixels >> (16 - GLYPH_WIDTH + left)) % 2 ** GLYPH_WIDTH;
   });
-  return { character, rows };
+  return { character, rows: character === '0' ? rows.map(removeSlash) : rows };
 }
 
 const glyphs = [...readFileSync(FONT_PATH, 'utf8').matchAll(BDF_GLYPH)]

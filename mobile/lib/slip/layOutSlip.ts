@@ -37,7 +37,9 @@ function layOutRow(label: string, value: string, columnCount: number): string[] 
   const printableValue = toPrintableText(value);
   const labelColumnCount = columnCount - countColumns(printableValue);
   const [firstLine = '', ...laterLines] = wrapText(label, labelColumnCount - 1);
-  return [firstLine + ' '.repeat(labelColumnCount - countColumns(firstLine)) + printableValue, ...laterLines];
+  const padding = ' '.repeat(labelColumnCount - countColumns(firstLine));
+  // The indent tells the rest of a label from the next row.
+  return [firstLine + padding + printableValue, ...laterLines.map((line) => ` ${line}`)];
 }
 
 function layOutBlock(block: SlipBlock, paperColumnCount: number): SlipLine[] {
