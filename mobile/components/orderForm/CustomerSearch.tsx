@@ -10,6 +10,8 @@ import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { CustomerRow } from './CustomerRow';
 
 const MAX_RESULT_COUNT = 5;
+/** A part of this prefix matches nearly every customer, so it is not searched. */
+const MOBILE_PREFIX = '010-';
 
 type CustomerSearchProps = {
   onSelect: (customer: Customer) => void;
@@ -31,7 +33,7 @@ export function CustomerSearch({
   const { t } = useTranslation(['orderForm', 'common']);
   const { customers, isLoading, error, refetch } = useCustomerDirectory();
   const [text, setText] = useState(initialQuery);
-  const query = useDeferredValue(text.trim());
+  const query = useDeferredValue(MOBILE_PREFIX.includes(text.trim()) ? '' : text.trim());
   const matches = useMemo(
     () => (query === '' ? [] : searchCustomers(customers, query).filter(({ id }) => id !== excludedCustomerId)),
     [customers, query, excludedCustomerId],

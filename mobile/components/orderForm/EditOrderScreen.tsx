@@ -37,7 +37,8 @@ export function EditOrderScreen(): ReactElement {
       orderId={id}
       initialInput={convertRequestToInput(rejectedMutation?.body ?? {})}
       rejectedMutation={rejectedMutation}
-      onSaved={returnToOrderDetail}
+      // A correction returns to the list of changes that need attention.
+      onSaved={rejectedMutation ? () => router.back() : returnToOrderDetail}
     />
   );
 }

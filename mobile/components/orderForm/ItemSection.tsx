@@ -44,7 +44,7 @@ export function ItemSection({ form, menuChoice, onChange }: ItemSectionProps): R
           {t('field.items')}
         </Text>
         {!order && customer && customer.orderCount > 0 && (
-          <RepeatOrderLink customerId={customer.id} form={form} onChange={onChange} />
+          <RepeatOrderLink customer={customer} form={form} onChange={onChange} />
         )}
       </View>
       {menuChoice && menuChoice.menus.length > 1 && (

@@ -35,7 +35,8 @@ export function NewOrderScreen(): ReactElement {
   const { day, error, refetch } = useDay(date);
 
   const menus = day ? listMenus(day).filter(({ items }) => items.length > 0) : [];
-  const menu = menuId ? menus.find(({ id }) => id === menuId) : menus.at(0);
+  // Another menu must not stand in for the requested sale, because its prices differ.
+  const menu = menus.find(({ id }) => id === menuId) ?? (params.menuId ? undefined : menus.at(0));
   if (!day || !menu) {
     return (
       <Screen title={t('newTitle')}>

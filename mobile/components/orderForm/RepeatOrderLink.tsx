@@ -1,3 +1,4 @@
+import type { Customer } from '@chanjang/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +11,13 @@ import { useLastOrder } from '@/lib/orderForm/useLastOrder';
 import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
 import { useIsOnline } from '@/lib/sync/hooks';
 
-type RepeatOrderLinkProps = { customerId: string; form: ResolvedOrderForm; onChange: ChangeInput };
+type RepeatOrderLinkProps = { customer: Customer; form: ResolvedOrderForm; onChange: ChangeInput };
 
 /** "Same as last time". Items that are already in the order keep their quantities. */
-export function RepeatOrderLink({ customerId, form, onChange }: RepeatOrderLinkProps): ReactElement | null {
+export function RepeatOrderLink({ customer, form, onChange }: RepeatOrderLinkProps): ReactElement | null {
   const { t } = useTranslation('orderForm');
   const isOnline = useIsOnline();
-  const lastOrder = useLastOrder(customerId);
+  const lastOrder = useLastOrder(customer);
   if (!lastOrder && isOnline) return null;
 
   function repeatLastOrder(): void {

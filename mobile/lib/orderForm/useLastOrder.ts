@@ -1,4 +1,4 @@
-import type { DaySnapshot, Order, OrderList } from '@chanjang/core';
+import type { Customer, DaySnapshot, Order, OrderList } from '@chanjang/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -9,8 +9,8 @@ import { findLastOrder } from './lastOrder';
 /** More than one, because the latest orders can be cancelled. */
 const RECENT_ORDER_COUNT = 5;
 
-/** Returns the customer's latest non-cancelled order. Offline, it is the latest among the days on the device. */
-export function useLastOrder(customerId: string): Order | undefined {
+/** Returns the customer's latest non-cancelled order. Offline, it is found only if its day is on the device. */
+export function useLastOrder({ id: customerId, lastOrderAt }: Customer): Order | undefined {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const { data: recentOrders } = useQuery({
@@ -25,6 +25,9 @@ export function useLastOrder(customerId: string): Order | undefined {
 
   return useMemo(() => {
     const cachedDays = queryClient.getQueriesData<DaySnapshot>({ queryKey: ['day'] });
-    return findLastOrder(recentOrders ?? cachedDays.flatMap(([, day]) => day?.orders ?? []), customerId);
-  }, [recentOrders, queryClient, customerId]);
+    const cachedOrders = cachedDays
+      .flatMap(([, day]) => day?.orders ?? [])
+      .filter(({ createdAt }) => createdAt === lastOrderAt);
+    return findLastOrder(recentOrders ?? cachedOrders, customerId);
+  }, [recentOrders, queryClient, customerId, lastOrderAt]);
 }

@@ -1,5 +1,5 @@
 import { assertValidOrder, DomainError, type Mutation, type Order, type StockShortage } from '@chanjang/core';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/lib/api/errors';
@@ -18,6 +18,7 @@ type SaveOrderOptions = {
   hasOpenIssues: boolean;
   /** Removed from the rejected list after a successful save. */
   rejectedMutation?: Mutation;
+  /** Not called when the user has left the form during the save. */
   onSaved: (order: Order) => void;
 };
 
@@ -58,6 +59,13 @@ export function useSaveOrder({ form, hasOpenIssues, rejectedMutation, onSaved }:
   const [rejection, setRejection] = useState<Rejection | null>(null);
   // A second tap can arrive before submittedForm has rendered. After a successful save this stays true.
   const isSavingRef = useRef(false);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const fieldErrors = findFieldErrors(form, locale);
   const valuesKey = JSON.stringify(form.values);
@@ -92,7 +100,7 @@ export function useSaveOrder({ form, hasOpenIssues, rejectedMutation, onSaved }:
     const addressMutation = buildAddressMutation(form);
     if (addressMutation) dispatchMutation(addressMutation);
     if (rejectedMutation) await queue.removeMutations([rejectedMutation]).catch(logStorageError);
-    onSaved(form.preview);
+    if (isMountedRef.current) onSaved(form.preview);
   }
 
   const isErrorVisible = hasAttempted && submittedForm === null;

@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildCreateOrderMutation } from '@chanjang/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createShop, renderApp } from '../flow';
@@ -106,4 +110,41 @@ it('closes the form when another device cancels the order', async () => {
   await shop.owner.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
 
   expect(await screen.findByText('This order cannot be edited')).toBeOnTheScreen();
+});
+
+describe('correcting a rejected new order', () => {
+  /** Opens the form of a stored, rejected order for two Japchae. */
+  async function openRejectedOrder() {
+    const shop = await createShop();
+    const menu = await shop.openMenuDay();
+    const { user, store } = await shop.owner.get('/me');
+    const lines = [{ menuItemId: menu.items[0].id, qty: 2 }];
+    const request = { id: randomUUID(), temporaryNumber: 'P-7KQ2M', source: 'instore', fulfilment: 'pickup', lines };
+    const authorship = { by: user.id, at: store.createdAt };
+    const metadata = { id: randomUUID(), sequence: 1, userId: user.id, storeId: store.id, createdAt: store.createdAt };
+    const mutation = { ...buildCreateOrderMutation({ request, menu, customer: null, store, authorship }), ...metadata };
+    const error = { code: 'internal_error', message: 'The server had a problem' };
+    const storageKey = `mutations/${user.id}/${store.id}/${mutation.id}`;
+    await AsyncStorage.setItem(storageKey, JSON.stringify({ version: 1, status: 'rejected', mutation, error }));
+    await renderApp({ user: shop.owner, url: `/orders/new?rejectedMutationId=${mutation.id}` });
+    return { shop, orderId: request.id, storageKey };
+  }
+
+  it('keeps its id, temporary number and items', async () => {
+    const { shop, orderId } = await openRejectedOrder();
+
+    await pressButton('Increase Japchae');
+    await pressButton('Save');
+
+    await waitForOrder(shop, { id: orderId, temporaryNumber: 'P-7KQ2M', lines: [{ qty: 3 }] });
+  });
+
+  it('removes the rejected mutation', async () => {
+    const { storageKey } = await openRejectedOrder();
+
+    await pressButton('Save');
+
+    await screen.findByRole('heading', { name: /#1/ });
+    expect(await AsyncStorage.getItem(storageKey)).toBeNull();
+  });
 });
