@@ -1,8 +1,9 @@
-import type { Customer, DaySnapshot, Order, OrderList } from '@chanjang/core';
+import type { Customer, DaySnapshot, Order } from '@chanjang/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useApiClient } from '@/lib/api/useApiClient';
+import { fetchCustomerOrders } from '@/lib/customer/api';
 
 import { findLastOrder } from './lastOrder';
 
@@ -15,10 +16,7 @@ export function useLastOrder({ id: customerId, lastOrderAt }: Customer): Order |
   const queryClient = useQueryClient();
   const { data: recentOrders } = useQuery({
     queryKey: ['recentCustomerOrders', customerId],
-    queryFn: async () => {
-      const params = { limit: RECENT_ORDER_COUNT };
-      return (await apiClient.get<OrderList>(`/customers/${customerId}/orders`, { params })).data.orders;
-    },
+    queryFn: async () => (await fetchCustomerOrders(apiClient, customerId, { limit: RECENT_ORDER_COUNT })).orders,
     // Each order has another customer, so keeping these would use up the storage budget of the cache.
     gcTime: 0,
   });
