@@ -95,6 +95,7 @@ describe('cells', () => {
     [',01000001001,,', 'name_required'],
     [`${'가'.repeat(41)},,,`, 'too_long'],
     ['합계,,35000,', 'not_a_customer'],
+    ['--- 상동 ---,,,', 'not_a_customer'],
     ['Kim,2345-6789,,', 'invalid_phone'],
     ['Kim,1.01E+09,,', 'rounded_phone'],
     ['Kim,1010000000,,', 'rounded_phone'],
@@ -109,6 +110,18 @@ describe('cells', () => {
       createdCount: 1,
       errors: [{ rowNumber: 2, code }],
     });
+  });
+
+  it('refuses a balance that is a formula error in an .xlsx file', async () => {
+    const errorCell = { t: 'e', v: 0x17 };
+    const content = buildXlsx({
+      List: [
+        ['name', 'balance'],
+        ['Kim', errorCell],
+      ],
+    });
+
+    expect((await previewFile(content)).errors).toMatchObject([{ message: 'A cell shows the formula error #REF!' }]);
   });
 
   it("describes a refused row in the client's language", async () => {

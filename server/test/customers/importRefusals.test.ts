@@ -7,8 +7,8 @@ import { buildXlsx, createImportShop } from './importHelpers';
 const shop = await createImportShop();
 const SHEETS = { List: [['name'], ['Kim']] };
 
-/** Returns a ZIP archive's first entry, whose header declares `declaredSize`. */
-function buildZipEntry(content, declaredSize = content.length) {
+/** Returns a ZIP archive of one entry, whose header declares `declaredSize`. */
+function buildZip(content, declaredSize = content.length) {
   const path = Buffer.from('xl/worksheets/sheet1.xml');
   const compressedContent = deflateRawSync(content);
   const header = Buffer.alloc(30);
@@ -16,7 +16,8 @@ function buildZipEntry(content, declaredSize = content.length) {
   header.writeUInt32LE(compressedContent.length, 18);
   header.writeUInt32LE(declaredSize, 22);
   header.writeUInt16LE(path.length, 26);
-  return Buffer.concat([header, path, compressedContent]);
+  const endRecord = Buffer.from('504b0506'.padEnd(44, '0'), 'hex');
+  return Buffer.concat([header, path, compressedContent, endRecord]);
 }
 
 function buildEncryptedWorkbook() {
@@ -34,11 +35,11 @@ it.each([
   ['an .xls file', buildXlsx(SHEETS, 'biff8'), 'import_file_xls'],
   ['a workbook with a password', buildEncryptedWorkbook(), 'import_file_encrypted'],
   ['a truncated workbook', buildXlsx(SHEETS).subarray(0, 2000), 'import_file_unreadable'],
-  ['damaged compressed data', buildZipEntry('a'.repeat(10_000)).fill(255, 54), 'import_file_unreadable'],
+  ['damaged compressed data', buildZip('a'.repeat(10_000)).fill(255, 54), 'import_file_unreadable'],
   ['an image', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'import_file_unreadable'],
   [
     'a value in the last cell of a sheet',
-    buildZipEntry('<sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>'),
+    buildZip('<sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>'),
     'import_too_many_cells',
   ],
 ])('names the cause for %s', async (_description, content, expectedCode) => {
@@ -56,7 +57,7 @@ it.each([5 * 2 ** 20 + 1, 8 * 2 ** 20])('refuses a file of %d bytes', async (byt
 });
 
 it('refuses a workbook that inflates past 50 MB although it declares 1 KB', async () => {
-  const content = buildZipEntry(Buffer.alloc(51 * 2 ** 20), 1024);
+  const content = buildZip(Buffer.alloc(51 * 2 ** 20), 1024);
 
   expect((await shop.importFile(content)).message).toBe('The file is larger than 50 MB when uncompressed');
 });

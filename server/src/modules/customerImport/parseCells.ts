@@ -1,7 +1,8 @@
 import { isValidPhone, LIMITS, normalizePhone } from '@chanjang/core';
 import { RowRefusal } from './rowRefusal';
 
-const NO_VALUE = /^(\p{Pd}*|없음|모름|x|none|null|n\/?a)$/iu;
+const NO_BALANCE = /^(\p{Pd}*|없음|x|none)$/iu;
+const NO_PHONE = /^(\p{Pd}*|없음|모름|x|none|null|n\/?a)$/iu;
 
 /** 1.01E+09, or the same value after the file was saved again: 1010000000. */
 const ROUNDED_NUMBER = /^(\d([.,]\d+)?e\+?\d+|[1-9]\d\d0{7,})$/i;
@@ -35,7 +36,7 @@ function restorePhonePrefix(text: string): string {
 /** Returns the phone numbers of a cell, which can list several. */
 export function parsePhoneCell(cell: string): string[] {
   const text = unwrapDigits(cell);
-  if (NO_VALUE.test(text)) return [];
+  if (NO_PHONE.test(text)) return [];
   if (ROUNDED_NUMBER.test(text)) throw new RowRefusal('rounded_phone', { value: cell });
 
   const singlePhone = restorePhonePrefix(text.replace(/,/g, ''));
@@ -60,7 +61,7 @@ function readAmount(text: string): number | null {
 
 export function parseAmountCell(cell: string): number {
   const text = unwrapDigits(cell).replace(CURRENCY, '').trim();
-  if (NO_VALUE.test(text)) return 0;
+  if (NO_BALANCE.test(text)) return 0;
   const amount = readAmount(text.replace(/^-/, ''));
   if (amount === null) throw new RowRefusal('invalid_amount', { value: cell });
   if (text.startsWith('-') || amount > LIMITS.amount) throw new RowRefusal('amount_out_of_range', { value: cell });

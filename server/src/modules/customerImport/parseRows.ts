@@ -5,8 +5,9 @@ import { parseAmountCell, parsePhoneCell } from './parseCells';
 import { abbreviateValue, RowRefusal, type RefusedRow } from './rowRefusal';
 import type { Table, TableRow } from './table';
 
-const TOTAL_OR_REMARK =
-  /^((총?\s*합|총|소|누)?\s*계|총\s*[합액]|총\s*[\d,]+\s*명|(grand |sub)?total|sum)\s*(:.*)?$|^※/i;
+const TOTAL_LABEL = /^((총?\s*합|총|소|누)?\s*계|총\s*[합액]|총\s*[\d,]+\s*명|(grand |sub)?total|sum)\s*(:.*)?$/i;
+const REMARK_OR_DIVIDER = /^(※|[-=_~`─]{3})/;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!)$/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** The longest valid cell is a full list of aliases, each quoted and followed by a comma and a space. */
@@ -40,8 +41,10 @@ function listValues(cells: string[], header: Header, field: ImportField): string
     .filter((column) => column.field === field)
     .map(({ index }) => limitLength(normalizeText(cells[index] ?? ''), MAX_CELL_LENGTH))
     .filter((value) => value !== '');
-  const unreadableValue = values.find((value) => value.includes(REPLACEMENT_CHARACTER));
-  if (unreadableValue) throw new RowRefusal('unreadable_text', { value: unreadableValue });
+  for (const value of values) {
+    if (value.includes(REPLACEMENT_CHARACTER)) throw new RowRefusal('unreadable_text', { value });
+    if (FORMULA_ERROR.test(value)) throw new RowRefusal('formula_error', { value });
+  }
   return values;
 }
 
@@ -67,7 +70,9 @@ function parseRow({ rowNumber, cells }: TableRow, { header, format }: Table): Im
   if (!name) throw new RowRefusal('name_required');
 
   const [phone = null, ...otherPhones] = sortMobileFirst(listValues(cells, header, 'phone').flatMap(parsePhoneCell));
-  if (phone === null && TOTAL_OR_REMARK.test(name)) throw new RowRefusal('not_a_customer');
+  if (phone === null && (TOTAL_LABEL.test(name) || REMARK_OR_DIVIDER.test(name))) {
+    throw new RowRefusal('not_a_customer');
+  }
 
   return {
     rowNumber,

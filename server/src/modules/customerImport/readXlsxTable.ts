@@ -1,7 +1,7 @@
 import { DomainError } from '@chanjang/core';
 import readXlsxFile from 'read-excel-file/node';
-import { assertWorkbookSize } from './assertWorkbookSize';
 import { findHeader } from './findHeader';
+import { prepareWorkbook } from './prepareWorkbook';
 import { listDataRows, type Table } from './table';
 
 /** Excel displays this many significant digits, so a formula result of 10999.999999999998 is 11000. */
@@ -15,8 +15,7 @@ function formatCell(cell: unknown): string {
 
 async function readSheets(content: Buffer): Promise<{ name: string; rows: string[][] }[]> {
   try {
-    await assertWorkbookSize(content);
-    const sheets = await readXlsxFile(content);
+    const sheets = await readXlsxFile(await prepareWorkbook(content));
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(formatCell)) }));
   } catch (error) {
     throw error instanceof DomainError ? error : new DomainError('import_file_unreadable');

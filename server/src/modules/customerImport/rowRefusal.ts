@@ -17,6 +17,10 @@ const REFUSAL_TEXTS = {
     en: `"${value}" has unreadable characters. Save the file as .xlsx`,
     ko: `"${value}": 글자가 깨졌어요. .xlsx 파일로 저장해 주세요`,
   }),
+  formula_error: ({ value }) => ({
+    en: `A cell shows the formula error ${value}`,
+    ko: `수식 오류(${value})가 있는 칸이 있어요`,
+  }),
   misaligned_cells: () => ({
     en: 'A comma seems to split one value into two cells. Put the value in quotation marks',
     ko: '쉼표 때문에 값이 두 칸으로 나뉜 것 같아요. 값을 큰따옴표로 묶어 주세요',

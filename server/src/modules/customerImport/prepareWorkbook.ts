@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { DomainError, LIMITS } from '@chanjang/core';
+import { zipSync } from 'fflate';
 import { Parse, type Entry } from 'unzipper-esm';
 import { HEADER_SEARCH_ROW_COUNT } from './findHeader';
 
@@ -28,51 +29,45 @@ function measureSheet(xml: string): { rowCount: number; cellCount: number } {
   return { rowCount, cellCount: lastValueRow * lastValueColumn + (lastRow - lastValueRow) };
 }
 
-function assertUncompressedSize(byteCount: number): void {
-  if (byteCount > LIMITS.importUncompressedBytes) throw new DomainError('import_uncompressed_too_large');
-}
-
-/** The library's types omit this field. */
-function getDeclaredSize({ vars }: Entry): number {
-  return 'uncompressedSize' in vars ? Number(vars.uncompressedSize) : 0;
-}
-
-/** Yields each file of the archive as text. Counts the inflated bytes, since a declared size can be false. */
-async function* inflateFiles(entries: AsyncIterable<Entry>): AsyncGenerator<string> {
-  let declaredByteCount = 0;
+/** Counts the inflated bytes, since a declared size can be false. Latin-1 text keeps every byte as it is. */
+async function* inflateFiles(entries: AsyncIterable<Entry>): AsyncGenerator<{ path: string; text: string }> {
   let byteCount = 0;
   for await (const entry of entries) {
-    // The reader allocates the declared size.
-    declaredByteCount += getDeclaredSize(entry);
-    assertUncompressedSize(declaredByteCount);
     const chunks: Buffer[] = [];
     for await (const chunk of entry) {
       byteCount += chunk.length;
-      assertUncompressedSize(byteCount);
+      if (byteCount > LIMITS.importUncompressedBytes) throw new DomainError('import_uncompressed_too_large');
       chunks.push(chunk);
     }
-    yield Buffer.concat(chunks).toString('latin1');
+    yield { path: entry.path, text: Buffer.concat(chunks).toString('latin1') };
   }
 }
 
-async function assertSheetSizes(entries: AsyncIterable<Entry>): Promise<void> {
+async function repackEntries(entries: AsyncIterable<Entry>): Promise<Buffer> {
+  const files = new Map<string, Buffer>();
   let totalCellCount = 0;
-  for await (const xml of inflateFiles(entries)) {
-    if (!xml.includes('sheetData')) continue;
-    const { rowCount, cellCount } = measureSheet(xml);
-    totalCellCount += cellCount;
-    if (rowCount > LIMITS.importRows + HEADER_SEARCH_ROW_COUNT) throw new DomainError('import_too_many_rows');
-    if (totalCellCount > LIMITS.importCells) throw new DomainError('import_too_many_cells');
+  for await (const { path, text } of inflateFiles(entries)) {
+    if (text.includes('sheetData')) {
+      const { rowCount, cellCount } = measureSheet(text);
+      totalCellCount += cellCount;
+      if (rowCount > LIMITS.importRows + HEADER_SEARCH_ROW_COUNT) throw new DomainError('import_too_many_rows');
+      if (totalCellCount > LIMITS.importCells) throw new DomainError('import_too_many_cells');
+    }
+    files.set(path, Buffer.from(text.replaceAll(' t="e"', ' t="str"'), 'latin1'));
   }
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
 }
 
-/** Refuses an oversized workbook before the reader, which has no limits of its own, loads it. */
-export function assertWorkbookSize(content: Buffer): Promise<void> {
+/**
+ * Returns the workbook for the reader, which has no size limits and reads a formula error such as #REF! as an empty
+ * cell. An oversized workbook is refused, and error cells become text, so that such a balance is not taken for 0.
+ */
+export function prepareWorkbook(content: Buffer): Promise<Buffer> {
   return new Promise((resolve, reject) => {
     // In a truncated archive the last entry never ends, and only the parser reports the error.
     const entries = Readable.from(content)
       .pipe(Parse({ forceStream: true }))
       .on('error', reject);
-    assertSheetSizes(entries).then(resolve, reject);
+    repackEntries(entries).then(resolve, reject);
   });
 }
