@@ -1,0 +1,161 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createShop, renderApp } from '../flow';
+import { fillField, pressButton } from '../interactions';
+import { selectOption } from '../pickers';
+
+async function openCustomer(shop, fields?, user = shop.owner) {
+  const { id } = await shop.createCustomer(fields);
+  const app = await renderApp({ user, url: `/customers/${id}` });
+  await screen.findByText('Prepaid balance');
+  return { app, id, getCustomer: () => shop.owner.get(`/customers/${id}`) };
+}
+
+function listVisibleNames() {
+  return screen.queryAllByText(/^(Kim|Lee)$/).map((element) => element.props.children);
+}
+
+it('searches the list by nickname', async () => {
+  const shop = await createShop();
+  await shop.createCustomer({ name: 'Kim' });
+  await shop.createCustomer({ name: 'Lee', aliases: ['도담맘'] });
+  await renderApp({ user: shop.owner, url: '/customers' });
+
+  await fillField('Search by name, nickname or phone', '도담');
+
+  await waitFor(() => expect(listVisibleNames()).toEqual(['Lee']));
+});
+
+it('sorts the list by last order or total spent', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay({ date: '2020-01-02' });
+  await shop.createOrder(menuDay, { customerId: (await shop.createCustomer({ name: 'Lee' })).id, qty: 5 });
+  await shop.createOrder(menuDay, { customerId: (await shop.createCustomer({ name: 'Kim' })).id });
+  await renderApp({ user: shop.owner, url: '/customers' });
+  await waitFor(() => expect(listVisibleNames()).toEqual(['Kim', 'Lee']));
+
+  await selectOption('Sort', 'Total spent');
+
+  await waitFor(() => expect(listVisibleNames()).toEqual(['Lee', 'Kim']));
+});
+
+it('shows a new order in the history, the ledger and the most-ordered items', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay({ date: '2020-01-02' });
+  const { id } = await openCustomer(shop, { prepaidBalance: 20_000 });
+
+  await shop.createOrder(menuDay, { customerId: id, qty: 2 });
+
+  expect(await screen.findByText('2020-01-02')).toBeOnTheScreen();
+  expect(await screen.findByText('Balance 8,000 won')).toBeOnTheScreen();
+  expect(await screen.findByText('×2')).toBeOnTheScreen();
+});
+
+it('creates a customer offline and syncs it later', async () => {
+  const shop = await createShop();
+  const app = await renderApp({ user: shop.owner, url: '/customers' });
+  await screen.findByText('No customers yet');
+  await app.goOffline();
+
+  await pressButton('Add customer');
+  await fillField('Name', '도담맘');
+  await fillField('Address', '상동 7');
+  await pressButton('Save');
+  await screen.findByText('Prepaid balance');
+  await app.goOnline();
+
+  await waitFor(async () =>
+    expect((await shop.owner.get('/customers')).customers).toMatchObject([{ name: '도담맘', region: '상동' }]),
+  );
+});
+
+it("saves an edit without undoing another phone's edit", async () => {
+  const shop = await createShop();
+  const { id, getCustomer } = await openCustomer(shop);
+  await pressButton('Edit customer');
+  await fillField('Nicknames', '도담맘, 902호');
+  await shop.owner.patch(`/customers/${id}`, { note: 'Mild' });
+
+  await pressButton('Save');
+
+  await waitFor(async () => expect(await getCustomer()).toMatchObject({ aliases: ['도담맘', '902호'], note: 'Mild' }));
+});
+
+it.each([
+  ['Phone', '010-0000-1001', 'Lee already has this phone number'],
+  ['Nicknames', '가'.repeat(41), 'Use at most 40 characters'],
+])('explains an invalid value of %s', async (label, text, expectedMessage) => {
+  const shop = await createShop();
+  await shop.createCustomer({ name: 'Lee', phone: '01000001001' });
+  await openCustomer(shop);
+  await pressButton('Edit customer');
+
+  await fillField(label, text);
+  await pressButton('Save');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('subtracts an adjustment from the balance', async () => {
+  const { getCustomer } = await openCustomer(await createShop(), { prepaidBalance: 10_000 });
+
+  await pressButton('Adjust');
+  await fillField('Amount', '3000');
+  await pressButton('Save');
+
+  await waitFor(async () => expect((await getCustomer()).prepaidBalance).toBe(7000));
+});
+
+it('merges a nickname into the customer', async () => {
+  const shop = await createShop();
+  await shop.createCustomer({ name: '도담맘', phone: null, prepaidBalance: 3000 });
+  const { getCustomer } = await openCustomer(shop);
+
+  await pressButton('Manage customer');
+  await pressButton('Merge customers');
+  await fillField('Search customers', '도담');
+  await pressButton('도담맘');
+  await pressButton('Merge');
+
+  await screen.findByText('Merged');
+  expect(await getCustomer()).toMatchObject({ aliases: ['도담맘'], prepaidBalance: 3000 });
+});
+
+it('deletes a customer', async () => {
+  const shop = await createShop();
+  await openCustomer(shop);
+
+  await pressButton('Manage customer');
+  await pressButton('Delete customer');
+
+  await screen.findByText('Deleted');
+  expect((await shop.owner.get('/customers')).customers).toEqual([]);
+});
+
+it('says why a customer with a balance cannot be deleted', async () => {
+  await openCustomer(await createShop(), { prepaidBalance: 3000 });
+
+  await pressButton('Manage customer');
+  await pressButton('Delete customer');
+
+  expect(await screen.findByText(/still has a prepaid balance of 3,000 won/)).toBeOnTheScreen();
+});
+
+it('disables deletion offline and says why', async () => {
+  const { app } = await openCustomer(await createShop());
+  await app.goOffline();
+
+  await pressButton('Manage customer');
+
+  expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete customer' })).toBeDisabled();
+});
+
+it("offers staff a top-up but none of the owner's actions", async () => {
+  const shop = await createShop();
+
+  await openCustomer(shop, {}, await shop.addStaff());
+
+  expect(screen.getByRole('button', { name: 'Top up' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Adjust|Manage customer)$/ })).toBeNull();
+});
