@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OrderCard } from '@/components/orders/OrderCard';
-import { EmptyState, ListGap, LoadingState, usePullToRefresh } from '@/components/ui';
+import { EmptyState, ListGap, LoadingState, Text, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
+import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useChangeOrderStatus, usePendingOrderIds } from '@/lib/order/hooks';
 
 import { PartialDataNotice } from './PartialDataNotice';
@@ -20,16 +21,19 @@ type SaleOrderListProps = {
   onRefresh: () => Promise<unknown>;
 };
 
+/** Orders are grouped by date, because their numbers restart on each. */
 export function SaleOrderList({ orders, isLoading, isPartial, onRefresh }: SaleOrderListProps): ReactElement {
   const { t } = useTranslation('sales');
+  const { formatBusinessDate } = useFormatters();
   const pendingOrderIds = usePendingOrderIds();
   const changeOrderStatus = useChangeOrderStatus();
   const refreshProps = usePullToRefresh(onRefresh);
+  const latestOrders = [...orders].reverse();
 
   return (
     <FlashList
       {...refreshProps}
-      data={[...orders].reverse()}
+      data={latestOrders}
       keyExtractor={(order) => order.id}
       contentContainerStyle={listContentStyle}
       // By default a new first order is inserted above the visible area.
@@ -48,8 +52,15 @@ export function SaleOrderList({ orders, isLoading, isPartial, onRefresh }: SaleO
           <EmptyState icon={ReceiptText} title={t('detail.noOrdersTitle')} message={t('detail.noOrdersMessage')} />
         )
       }
-      renderItem={({ item: order }) => (
-        <OrderCard order={order} isPending={pendingOrderIds.has(order.id)} onChangeStatus={changeOrderStatus} />
+      renderItem={({ item: order, index }) => (
+        <>
+          {order.businessDate !== latestOrders[index - 1]?.businessDate && (
+            <Text role="heading" variant="label" color="textMuted" className="px-1 pb-2">
+              {formatBusinessDate(order.businessDate)}
+            </Text>
+          )}
+          <OrderCard order={order} isPending={pendingOrderIds.has(order.id)} onChangeStatus={changeOrderStatus} />
+        </>
       )}
     />
   );

@@ -26,7 +26,7 @@ export const sales = {
     editTitle: 'Edit sale',
     preview: 'Preview',
     title: 'Title',
-    titlePlaceholder: 'For example, Weekend kimchi special',
+    titlePlaceholder: 'For example, Kimchi week',
     startDate: 'Start date',
     startTime: 'Start time',
     endDate: 'End date',
