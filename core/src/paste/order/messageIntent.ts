@@ -4,6 +4,7 @@ import {
   CONDITION,
   EARLIER_ORDER,
   HANDOVER,
+  HANDOVER_CHANGE,
   NEGATION,
   NOTICE,
   ORDER_CONDITION,
@@ -14,6 +15,7 @@ import {
   SELF_CORRECTION,
 } from '../vocabulary/intent';
 import { isQuestion } from './clauses';
+import { findRejectedFulfilment } from './fulfilment';
 import { isDish, isMenuDish, isOrderToken, isQuantity, joinTokens, listNextTokens } from './tokens';
 import type { Clause, Token } from './types';
 
@@ -83,6 +85,11 @@ export function findChange(text: string, tokens: Token[]): Span | undefined {
     findReplacedDish(tokens) ??
     findReplacementQuantity(text, tokens)
   );
+}
+
+/** Returns the words that change an earlier order in a message that names no dish. */
+export function findHandoverChange(text: string): Span | undefined {
+  return findRejectedFulfilment(text) ?? findPattern(HANDOVER_CHANGE, text);
 }
 
 function hasOrderCondition({ tokens }: Clause): boolean {

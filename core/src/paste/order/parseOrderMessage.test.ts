@@ -87,6 +87,9 @@ describe('issues', () => {
     ['잡채 2개 남았나요?', 'unclearIntent'],
     ['잡채 2 배달이나 픽업 다 좋아요', 'unclearFulfilment'],
     ['잡채는 빼주세요', 'change'],
+    ['아까 픽업이라 했는데 배달로 해주세요', 'change'],
+    ['오늘은 못 갈 것 같아요', 'change'],
+    ['주소 바뀌었어요 102동 501호로 보내주세요', 'change'],
   ])('reports "%s" as %s', (text, reason) => {
     expect(parseMessage(text).issues.map((issue) => issue.reason)).toEqual([reason]);
   });

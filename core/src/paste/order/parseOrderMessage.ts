@@ -4,9 +4,16 @@ import { bindQuantities, type Binding } from './bindQuantities';
 import { buildLines } from './buildLines';
 import { isInformationQuestion, splitClauses } from './clauses';
 import { extractDetails } from './extractDetails';
-import { findFulfilments, findRejectedFulfilment } from './fulfilment';
+import { findFulfilments } from './fulfilment';
 import { buildMenuIndex, type MenuIndex } from './menuIndex';
-import { findChange, findCondition, findCorrection, findIndirectWording, isShopNotice } from './messageIntent';
+import {
+  findChange,
+  findCondition,
+  findCorrection,
+  findHandoverChange,
+  findIndirectWording,
+  isShopNotice,
+} from './messageIntent';
 import { refineDishes } from './refineDishes';
 import { tokenizeMessage } from './tokenizeMessage';
 import { createIssue } from './tokens';
@@ -24,7 +31,7 @@ function interpretMessage({ text, tokens, clauses, binding }: Message, index: Me
   const { lines, issues } = buildLines(binding, index);
   const hasDishes = lines.length > 0 || issues.length > 0;
   const condition = hasDishes ? findCondition(clauses) : undefined;
-  const change = findChange(text, tokens) ?? (hasDishes ? undefined : findRejectedFulfilment(text));
+  const change = findChange(text, tokens) ?? (hasDishes ? undefined : findHandoverChange(text));
   // "없으면 취소해 주세요" is part of the condition and changes no earlier order.
   if (change && !(condition && change.start >= condition.start)) {
     return { kind: 'change', lines: [], issues: [createIssue('change', change)] };

@@ -12,6 +12,8 @@ type PostState = {
   unpriced: { names: string[]; closingQty: number | null } | null;
   /** The price of a heading such as "4,000원 반찬", which covers the dishes below it. */
   group: { price: number; hasItems: boolean; isAfterBlankLine: boolean } | null;
+  /** A size below a fee, such as "3팩 10,000원", does not belong to the dish above the fee. */
+  isAfterFee: boolean;
 };
 
 function addItems(state: PostState, names: string[], price: number, closingQty: number | null): void {
@@ -72,7 +74,9 @@ function applyPricedLine(state: PostState, { pricedLabels, trailingLabel }: Post
     const { label, price, closingQty } = pricedLabel;
     // In "배달비 중동 2,000원 상동 3,000원" the second amount is a fee too.
     isFeeLine ||= isNonItemLabel(label);
-    if (isFeeLine && !hasFoodWord(label)) continue;
+    const isDetachedSize = state.isAfterFee && state.unpriced === null && SIZE_ONLY.test(label);
+    state.isAfterFee = isDetachedSize || (isFeeLine && !hasFoodWord(label));
+    if (state.isAfterFee) continue;
     const sizedName = state.unpriced?.names[0] ?? state.items.at(-1)?.name;
     if (SIZE_ONLY.test(label) && sizedName && !GROUP_HEADING.test(label)) {
       addItems(state, [replaceSize(sizedName, label).slice(0, LIMITS.nameLength)], price, closingQty);
@@ -89,7 +93,7 @@ function applyPricedLine(state: PostState, { pricedLabels, trailingLabel }: Post
 export function parseMenuPost(text: string): { items: ParsedMenuItem[] } {
   const post = normalizeText(text);
   const isOwnFormat = isOwnPost(post);
-  const state: PostState = { items: [], unpriced: null, group: null };
+  const state: PostState = { items: [], unpriced: null, group: null, isAfterFee: false };
   const lines = post
     .split('\n')
     .map(normalizeSingleLine)

@@ -80,6 +80,11 @@ export const CHANGE = joinPatterns([
   /(?<!\d)\d{1,2}[개팩]? ?(?:→|[-=]>|에서) ?\d{1,2}(?![\d시:])|안 ?(?:할[게께래]|살[게께]|하겠)|(?:주문|아까)[^\n]{0,12}(?:빼|못 ?[받가갈찾])/,
   /\b(?:cancel\w{0,4}|change|switch|swap|replace|instead|remove|make (?:it|that)|never ?mind|after all|scratch)\b/,
 ]);
+/** In a message without dishes, changes where, how or whether an earlier order is received. */
+export const HANDOVER_CHANGE = joinPatterns([
+  /(?:아까|방금|앞서|했는데)[^\n]{0,12}(?:배달|배송|픽업|포장)으?로 ?(?:해|할|부탁|받|가능)/,
+  /주소[가를]? ?(?:바뀌|바껴|바꼈|변경)|(?:못|안) ?(?:가|갈|받|찾)[^\n]{0,4}(?:것 ?같|거 ?같|듯|겠)/,
+]);
 /** Withdraws the dish or quantity that it follows. */
 export const NEGATION =
   /^(?:말[고구]|대신|빼|뺄|뺍|제외|아니[고라구]|안 ?(?:주|해|할|받|먹을|보내|갖|가져|넣)|(?:주|보내|넣|하)지 ?[마말]|필요 ?없|됐|괜찮[아습]|패스|그만|x$)/;
