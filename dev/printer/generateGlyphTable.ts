@@ -1,12 +1,12 @@
-// Regenerates the font of raster slips: `npm run generate:glyphs --workspace mobile`.
+// Regenerates the font of raster slips: `npm run generate:glyphs --workspace dev`.
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { COLUMN_WIDTH, GLYPH_HEIGHT, GLYPH_WIDTH, packGlyph } from '../lib/slip/glyphFormat';
-import { countColumns, isPrintable } from '../lib/slip/printableText';
+import { COLUMN_WIDTH, GLYPH_HEIGHT, GLYPH_WIDTH, packGlyph } from '@/lib/slip/glyphFormat';
+import { countColumns, isPrintable } from '@/lib/slip/printableText';
 
 const FONT_PATH = require.resolve('galmuri/dist/GalmuriMono11.bdf');
-const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/fonts');
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../mobile/assets/fonts');
 const ROWS_ABOVE_BASELINE = 12;
 const ZERO_SIDE_PIXELS = 0b1000_1000_0000;
 const BDF_GLYPH = /ENCODING (\d+)\n.*\nDWIDTH (\d+) 0\nBBX \d+ (\d+) (-?\d+) (-?\d+)\nBITMAP\n([\dA-F\n]*?)ENDCHAR/g;
