@@ -1,0 +1,276 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createShop, renderApp } from '../flow';
+import { fillField, pressButton, pressControl } from '../interactions';
+
+async function fetchStore(shop) {
+  return (await shop.owner.get('/me')).store;
+}
+
+/** A row and the input of its sheet have the same label, so the input is found by its placeholder. */
+async function editField({ label, placeholder, text }) {
+  await pressButton(label);
+  fireEvent.changeText(await screen.findByPlaceholderText(placeholder), text);
+  await pressButton('Save');
+}
+
+describe('store fields', () => {
+  it('shows a new store name after saving it', async () => {
+    const shop = await createShop();
+    await renderApp({ user: shop.owner, url: '/store-settings' });
+
+    await editField({ label: 'Store name', placeholder: 'Store name', text: ' 소담 반찬 ' });
+
+    expect(await screen.findByText('소담 반찬')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Phone', '032-123-4567', '+82 32-555-0100', { phone: '0325550100' }],
+    ['Bank account', 'Bank, account number, holder', '국민 123-45 김소담', { bankAccount: '국민 123-45 김소담' }],
+    ['Delivery fee', '0', '', { defaultDeliveryFee: 0 }],
+    ['Minimum order', 'No minimum', '15,000', { minDeliverySubtotal: 15000 }],
+    ['Free delivery', 'No free delivery', '30000', { freeDeliveryThreshold: 30000 }],
+  ])('saves %s', async (label, placeholder, text, expectedFields) => {
+    const shop = await createShop({ defaultDeliveryFee: 3000 });
+    await renderApp({ user: shop.owner, url: '/store-settings' });
+
+    await editField({ label, placeholder, text });
+    await screen.findByText('Saved');
+
+    expect(await fetchStore(shop)).toMatchObject(expectedFields);
+  });
+
+  it('keeps a field that another phone changed while the sheet was open', async () => {
+    const shop = await createShop();
+    await renderApp({ user: shop.owner, url: '/store-settings' });
+    await pressButton('Store name');
+    fireEvent.changeText(await screen.findByDisplayValue('Sodam'), 'Dadam');
+
+    await shop.updateStore({ defaultDeliveryFee: 4000 });
+    await pressButton('Save');
+    await screen.findByText('Saved');
+
+    expect(await fetchStore(shop)).toMatchObject({ name: 'Dadam', defaultDeliveryFee: 4000 });
+  });
+
+  it('switches delivery off', async () => {
+    const shop = await createShop();
+    await renderApp({ user: shop.owner, url: '/store-settings' });
+
+    await pressControl('switch', 'Offer delivery');
+    await screen.findByText('Links offer pickup only');
+
+    expect((await fetchStore(shop)).isDeliveryEnabled).toBe(false);
+  });
+
+  it('changes the store language', async () => {
+    const shop = await createShop({ locale: 'en' });
+    await renderApp({ user: shop.owner, url: '/store-settings' });
+
+    await pressButton('Store language');
+    await pressControl('radio', '한국어');
+
+    await waitFor(async () => expect((await fetchStore(shop)).locale).toBe('ko'));
+  });
+
+  it('disables editing offline and says why', async () => {
+    const shop = await createShop();
+    const app = await renderApp({ user: shop.owner, url: '/store-settings' });
+    await screen.findByRole('button', { name: 'Store name' });
+
+    await app.goOffline();
+
+    expect(await screen.findByText('Changes here need an internet connection.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Store name' })).toBeDisabled();
+  });
+});
+
+describe('regions', () => {
+  async function fetchRegion(shop, customer) {
+    const { customers } = await shop.owner.get('/customers');
+    return customers.find(({ id }) => id === customer.id).region;
+  }
+
+  it('keeps the customers of a renamed region', async () => {
+    const shop = await createShop();
+    const customer = await shop.createCustomer({ region: '중동' });
+    await renderApp({ user: shop.owner, url: '/regions' });
+
+    await pressButton('중동');
+    await fillField('Region name', '신중동');
+    await pressButton('Save');
+    await screen.findByRole('button', { name: '신중동' });
+
+    expect(await fetchRegion(shop, customer)).toBe('신중동');
+  });
+
+  it('assigns an added region to a matching customer who has none', async () => {
+    const shop = await createShop();
+    const customer = await shop.createCustomer({ address: '부천시 심곡동 12' });
+    await renderApp({ user: shop.owner, url: '/regions' });
+
+    await pressButton('Add regions');
+    await fillField('Regions', '심곡동, 춘의동');
+    await pressButton('Save');
+    await screen.findByRole('button', { name: '춘의동' });
+
+    expect(await fetchRegion(shop, customer)).toBe('심곡동');
+  });
+
+  it('refuses a new name that another region has', async () => {
+    const shop = await createShop({ regions: ['중동', '상동'] });
+    await renderApp({ user: shop.owner, url: '/regions' });
+
+    await pressButton('중동');
+    await fillField('Region name', '상동');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('You already have this region');
+  });
+
+  it('removes a region', async () => {
+    const shop = await createShop({ regions: ['중동', '상동'] });
+    await renderApp({ user: shop.owner, url: '/regions' });
+
+    await pressButton('중동');
+    await pressButton('Remove');
+
+    await waitFor(async () => expect((await fetchStore(shop)).regions).toEqual(['상동']));
+  });
+});
+
+describe('notifications', () => {
+  /** The chat id is the store id, so that tests share no chat. */
+  async function createShopWithChat({ isConnected = true } = {}) {
+    const shop = await createShop({ locale: 'en' });
+    const chatId = shop.store.id;
+    if (isConnected) await shop.updateStore({ notifyChatId: chatId });
+    return {
+      ...shop,
+      chatId,
+      listMessages: () => shop.guest.get(`/dev/chats/${chatId}/messages`),
+      setChatFailing: (isFailing) => shop.guest.put(`/dev/chats/${chatId}`, { isFailing }),
+    };
+  }
+
+  async function createAlerts(shop, alertCount) {
+    const menuDay = await shop.openMenuDay();
+    await shop.setChatFailing(true);
+    for (let count = 1; count <= alertCount; count += 1) {
+      await shop.submitLinkOrder(menuDay);
+      await waitFor(async () => expect((await shop.owner.get('/me')).notificationAlertCount).toBe(count));
+    }
+    await shop.setChatFailing(false);
+  }
+
+  async function connectChat(chatId) {
+    await pressButton('Connect a chat');
+    await fillField('Chat ID', chatId);
+    await pressButton('Test and connect');
+  }
+
+  it('acceptance check 10: an order sends a message to the connected chat', async () => {
+    const shop = await createShopWithChat({ isConnected: false });
+    const menuDay = await shop.openMenuDay();
+    await renderApp({ user: shop.owner, url: '/notifications' });
+    await connectChat(shop.chatId);
+    await screen.findByText('Connected');
+
+    await shop.submitLinkOrder(menuDay, { qty: 3, fulfilment: 'delivery', address: '중동 1' });
+
+    await waitFor(async () =>
+      expect(await shop.listMessages()).toContain('New order #1 · Kim · 3 items · 18,000 won · Delivery'),
+    );
+  });
+
+  it('shows why a chat could not be connected', async () => {
+    const shop = await createShopWithChat({ isConnected: false });
+    await shop.setChatFailing(true);
+    await renderApp({ user: shop.owner, url: '/notifications' });
+
+    await connectChat(shop.chatId);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('The test message could not be sent. Check the chat ID');
+  });
+
+  it('sends another test message', async () => {
+    const shop = await createShopWithChat();
+    await renderApp({ user: shop.owner, url: '/notifications' });
+
+    await pressButton('Send test');
+    await screen.findByText('Test message sent. Check your chat.');
+
+    expect(await shop.listMessages()).toHaveLength(2);
+  });
+
+  it('disconnects the chat', async () => {
+    const shop = await createShopWithChat();
+    await renderApp({ user: shop.owner, url: '/notifications' });
+
+    await pressButton('Disconnect');
+    await screen.findByText('Not connected');
+
+    expect((await fetchStore(shop)).notifyChatId).toBeNull();
+  });
+
+  it('says so when the server has no notification service', async () => {
+    const shop = await createShop();
+    const app = await renderApp({ user: shop.owner, url: '/notifications' });
+    await screen.findByText('Not connected');
+    // The test server has a notifier, so the app restarts offline with the account that another server would send.
+    await app.goOffline();
+    await AsyncStorage.mergeItem('account', JSON.stringify({ account: { hasNotifier: false } }));
+
+    await app.restart();
+
+    expect(await screen.findByText('This server has no notification service')).toBeOnTheScreen();
+  });
+
+  it('puts a badge on More when a notification fails', async () => {
+    const shop = await createShopWithChat();
+    await renderApp({ user: shop.owner });
+
+    await createAlerts(shop, 1);
+
+    expect(await screen.findByLabelText('More, 1 new')).toBeOnTheScreen();
+  });
+
+  it('resends an alert', async () => {
+    const shop = await createShopWithChat();
+    await createAlerts(shop, 1);
+    await renderApp({ user: shop.owner, url: '/more' });
+
+    await pressButton('Review and resend');
+    await pressButton('Resend');
+
+    await waitFor(async () =>
+      expect(await shop.listMessages()).toContain('New order #1 · Kim · 1 item · 6,000 won · Pickup'),
+    );
+  });
+
+  it('resends all alerts', async () => {
+    const shop = await createShopWithChat();
+    await createAlerts(shop, 2);
+    await renderApp({ user: shop.owner, url: '/notifications' });
+
+    await pressButton('Resend all');
+
+    await waitFor(async () =>
+      expect((await shop.listMessages()).slice(1).sort()).toEqual([
+        'New order #1 · Kim · 1 item · 6,000 won · Pickup',
+        'New order #2 · Kim · 1 item · 6,000 won · Pickup',
+      ]),
+    );
+  });
+
+  it('dismisses an alert', async () => {
+    const shop = await createShopWithChat();
+    await createAlerts(shop, 1);
+    await renderApp({ user: shop.owner, url: '/notifications' });
+
+    await pressButton('Dismiss');
+
+    await waitFor(() => expect(screen.queryAllByText('Not sent')).toHaveLength(0));
+  });
+});
