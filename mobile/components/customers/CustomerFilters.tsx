@@ -1,9 +1,11 @@
 import { CUSTOMER_SORTS, formatNumber, type Customer } from '@chanjang/core';
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SearchField, Select, Text } from '@/components/ui';
+import { IconButton, SearchField, Select, Text } from '@/components/ui';
 import type { CustomerFilter } from '@/lib/customer/useFilteredCustomers';
 import { useRegionOptions } from '@/lib/customer/useRegionOptions';
 
@@ -20,11 +22,15 @@ export function CustomerFilters({ customers, matchCount, filter, onChange }: Cus
 
   return (
     <>
-      <SearchField
-        label={t('search')}
-        value={filter.search}
-        onChangeText={(search) => onChange({ ...filter, search })}
-      />
+      <View className="flex-row items-center gap-2">
+        <SearchField
+          label={t('search')}
+          value={filter.search}
+          onChangeText={(search) => onChange({ ...filter, search })}
+          className="flex-1"
+        />
+        <IconButton icon={UserPlus} tone="primary" label={t('add')} onPress={() => router.navigate('/customers/new')} />
+      </View>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Select
           variant="chip"

@@ -1,13 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
+import type { Customer } from '@chanjang/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Download from 'lucide-react-native/icons/download';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayLoadState } from '@/components/day/DayLoadState';
-import { Button, IconButton, ListGap, Screen, usePullToRefresh } from '@/components/ui';
+import { Button, ListGap, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
@@ -26,6 +24,12 @@ export function CustomersScreen(): ReactElement {
   const [isExporting, setIsExporting] = useState(false);
   const filteredCustomers = useFilteredCustomers(customers, filter);
   const refreshProps = usePullToRefresh(refetch);
+  const listRef = useRef<FlashListRef<Customer>>(null);
+
+  function changeFilter(newFilter: CustomerFilter): void {
+    setFilter(newFilter);
+    listRef.current?.scrollToTop({ animated: false });
+  }
 
   return (
     <Screen
@@ -34,12 +38,15 @@ export function CustomersScreen(): ReactElement {
       actions={
         <>
           {isOwner && (
-            <IconButton icon={FileUp} label={t('import.title')} onPress={() => router.navigate('/customers/import')} />
+            <Button
+              label={t('import.action')}
+              variant="tinted"
+              size="small"
+              onPress={() => router.navigate('/customers/import')}
+            />
           )}
-          <IconButton icon={UserPlus} label={t('add')} onPress={() => router.navigate('/customers/new')} />
           <Button
             label={t('common:action.export')}
-            icon={Download}
             variant="tinted"
             size="small"
             disabled={filteredCustomers.length === 0}
@@ -52,7 +59,7 @@ export function CustomersScreen(): ReactElement {
           customers={customers}
           matchCount={filteredCustomers.length}
           filter={filter}
-          onChange={setFilter}
+          onChange={changeFilter}
         />
       }
     >
@@ -60,8 +67,7 @@ export function CustomersScreen(): ReactElement {
         <DayLoadState error={error} onRetry={refetch} />
       ) : (
         <FlashList
-          // Another region or sort order starts at the top of its list.
-          key={`${filter.region}/${filter.sort}`}
+          ref={listRef}
           {...refreshProps}
           data={filteredCustomers}
           keyExtractor={(customer) => customer.id}

@@ -3,7 +3,7 @@ export const customers = {
   customer: 'Customer',
   count_one: '{{qty}} customer',
   count_other: '{{qty}} customers',
-  search: 'Search by name, nickname or phone',
+  search: 'Search by name or phone',
   allRegions: 'All regions',
   sort: { label: 'Sort', lastOrder: 'Last order', totalSpent: 'Total spent' },
   add: 'Add customer',
@@ -78,7 +78,7 @@ export const customers = {
   },
   remove: {
     title: 'Delete customer',
-    hint: 'Erases personal details. Order amounts stay',
+    hint: 'Erases personal details, not orders',
     confirmTitle: 'Delete {{name}}?',
     confirmMessage:
       'The name, phone number, address and notes are erased for good, also from any orders. Order amounts, unpaid ones included, stay without a name.',
@@ -86,12 +86,13 @@ export const customers = {
   export: {
     title: 'Export customers',
     spreadsheet: 'Spreadsheet',
-    spreadsheetHint: 'An .xlsx file for Excel, with every field',
+    spreadsheetHint: 'An .xlsx file with every field',
     text: 'Text list',
     textHint: 'Name, phone, region and address, one line each',
     failed: 'The file could not be shared. Try again.',
   },
   import: {
+    action: 'Import',
     title: 'Import customers',
     introTitle: 'Bring in your customer list',
     introMessage: 'Choose an .xlsx or CSV file. You check the result before anything is saved.',

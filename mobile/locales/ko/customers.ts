@@ -94,6 +94,7 @@ export const customers: typeof en = {
     failed: '파일을 공유하지 못했어요. 다시 시도해 주세요.',
   },
   import: {
+    action: '가져오기',
     title: '고객 가져오기',
     introTitle: '쓰던 고객 명단을 그대로',
     introMessage: '엑셀(.xlsx)이나 CSV 파일을 골라 주세요. 저장하기 전에 결과를 먼저 보여 드려요.',

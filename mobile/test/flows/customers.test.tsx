@@ -21,7 +21,7 @@ it('searches the list by nickname', async () => {
   await shop.createCustomer({ name: 'Lee', aliases: ['도담맘'] });
   await renderApp({ user: shop.owner, url: '/customers' });
 
-  await fillField('Search by name, nickname or phone', '도담');
+  await fillField('Search by name or phone', '도담');
 
   await waitFor(() => expect(listVisibleNames()).toEqual(['Lee']));
 });
@@ -49,6 +49,16 @@ it('shows a new order in the history, the ledger and the most-ordered items', as
   expect(await screen.findByText('2020-01-02')).toBeOnTheScreen();
   expect(await screen.findByText('Balance 8,000 won')).toBeOnTheScreen();
   expect(await screen.findByText('×2')).toBeOnTheScreen();
+});
+
+it('starts a new order with the customer selected', async () => {
+  const shop = await createShop();
+  await shop.openMenuDay();
+  await openCustomer(shop, { phone: '01000001001', address: '중동 1' });
+
+  await pressButton('New order');
+
+  expect(await screen.findByText('010-0000-1001 · 중동')).toBeOnTheScreen();
 });
 
 it('creates a customer offline and syncs it later', async () => {
