@@ -29,7 +29,12 @@ export async function startTestNetwork() {
       return;
     }
     const headers = { ...request.headers, connection: 'close', 'x-forwarded-for': clientAddress };
-    const upstream = http.request(`${process.env.TEST_API_URL}${request.url}`, { method: request.method, headers });
+    // The global agent would reuse the socket of an ended event stream, and the server refuses a request on it.
+    const upstream = http.request(`${process.env.TEST_API_URL}${request.url}`, {
+      method: request.method,
+      headers,
+      agent: false,
+    });
     upstream.on('response', (upstreamResponse) => {
       response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
       pipeline(upstreamResponse, response, () => upstream.destroy());
