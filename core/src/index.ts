@@ -53,6 +53,7 @@ export * from './order/status';
 export * from './paste/draft/allocateStock';
 export * from './paste/draft/buildOrderDrafts';
 export * from './paste/draft/matchSender';
+export { parseThreadMessage, prepareThread } from './paste/draft/parseThread';
 export type { DraftReviewReason, DraftStatus, OrderDraft } from './paste/draft/types';
 export { parseOrderMessage } from './paste/order/parseOrderMessage';
 export type { OrderIssue, OrderIssueReason, ParsedLine, ParsedOrder } from './paste/order/types';

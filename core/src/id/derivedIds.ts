@@ -20,6 +20,16 @@ export function deriveMessageKey(menuId: string, fingerprint: string, occurrence
   return deriveId(menuId, 'message', String(occurrenceIndex), fingerprint);
 }
 
+/** The id of another order from a message whose order is already saved. */
+export function deriveRepeatKey(messageKey: string): string {
+  return deriveId(messageKey, 'repeat');
+}
+
+/** The id of a customer that a pasted thread creates. menuId keeps a later namesake from reusing it. */
+export function deriveSenderCustomerId(menuId: string, nameKey: string, phone: string): string {
+  return deriveId(menuId, 'customer', phone, nameKey);
+}
+
 /** Returns 32 bits as hexadecimal: enough to detect a change of `text`, and too few to hold its content. */
 export function deriveShortHash(text: string): string {
   return deriveId(text).slice(0, 8);

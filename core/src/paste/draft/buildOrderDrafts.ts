@@ -1,41 +1,25 @@
-import type { Menu } from '../../menu/schemas';
-import { toComparisonKey } from '../../validation/normalizeText';
-import { buildMenuIndex } from '../order/menuIndex';
-import { createEmptyParsedOrder, parseIndexedMessage } from '../order/parseOrderMessage';
-import type { ParsedOrder } from '../order/types';
-import { splitIndexedThread } from '../thread/splitThread';
-import type { ThreadMessage } from '../thread/types';
-import { listEarlierMessages } from './earlierMessages';
+import { deriveRepeatKey } from '../../id/derivedIds';
+import { parseIndexedMessage } from '../order/parseOrderMessage';
 import { linkDrafts, requireReview } from './linkDrafts';
-import { buildSenderIndex, matchSender, type MatchableCustomer } from './matchSender';
+import { buildSenderIndex, matchSender, type MatchableCustomer, type SenderIndex } from './matchSender';
 import { mergeFollowUps } from './mergeFollowUps';
-import type { DraftStatus, ExistingOrder, OrderDraft } from './types';
+import { isFromStore, parseThreadMessage, prepareThread, type PreparedThread, type ThreadInput } from './parseThread';
+import type { ExistingOrder, OrderDraft } from './types';
 
-export type OrderDraftsInput = {
-  text: string;
-  menu: Menu;
+export type OrderDraftsInput = ThreadInput & {
   customers: MatchableCustomer[];
   /** Include cancelled and pending orders, or their messages are proposed again. Other menus' orders are ignored. */
   existingOrders: ExistingOrder[];
-  /** Messages sent under this name are not orders. */
-  storeName: string;
-  now: Date;
-  /** Messages dated before this business date are set aside. The default is derived from the menu. */
-  sinceDate?: string;
 };
 
-const STATUS_BY_KIND = { order: 'clear', change: 'change', other: 'notOrder' } as const;
-/** A KakaoTalk export shows this name on the messages of the person who exported it. */
-const EXPORTER_NAME = '회원님';
+/** messageDrafts has the result of parseThreadMessage for each message. */
+export type ParsedThread = PreparedThread & { messageDrafts: OrderDraft[] };
 
-function createDraft(message: ThreadMessage, status: DraftStatus, parsedOrder: ParsedOrder): OrderDraft {
-  const links = { linkedOrderIds: [], linkedDraftKeys: [] };
-  return { ...message, status, reviewReasons: [], parsedOrder, senderMatch: { kind: 'none' }, ...links };
-}
-
-function isFromStore({ sender }: ThreadMessage, storeName: string): boolean {
-  return sender !== null && (sender === EXPORTER_NAME || toComparisonKey(sender) === toComparisonKey(storeName));
-}
+type ClassifyOptions = Pick<OrderDraftsInput, 'existingOrders'> & {
+  senderIndex: SenderIndex;
+  /** The keys of messages that the user turned into orders. A saved message is ordered again under deriveRepeatKey. */
+  promotedKeys?: ReadonlySet<string>;
+};
 
 function checkDraft(draft: OrderDraft): void {
   const { parsedOrder, senderMatch, sender } = draft;
@@ -45,31 +29,44 @@ function checkDraft(draft: OrderDraft): void {
     requireReview(draft, 'missingSender');
 }
 
-/** Returns a draft for each message of a pasted thread, in message order. allocateStock checks the stock. */
-export function buildOrderDrafts(input: OrderDraftsInput): OrderDraft[] {
-  const { text, menu, customers, existingOrders, storeName, now, sinceDate } = input;
-  const menuIndex = buildMenuIndex(menu.items);
-  const senderIndex = buildSenderIndex(customers);
-  const menuOrders = existingOrders.filter((order) => (order.saleId ?? order.menuDayId) === menu.id);
+function promoteDraft(draft: OrderDraft, thread: PreparedThread): OrderDraft {
+  if (draft.status === 'clear') return draft;
+  const parsedOrder = parseIndexedMessage(draft.text, thread.menuIndex);
+  const issues = parsedOrder.issues.filter(({ reason }) => reason !== 'change');
+  // The store's own message is an order on behalf of a customer, whom the user must choose.
+  const sender = isFromStore(draft, thread.storeName) ? null : draft.sender;
+  return { ...draft, sender, status: 'clear', parsedOrder: { ...parsedOrder, kind: 'order', issues } };
+}
+
+/** Matches a parsed thread against the current customers and orders. It leaves `thread` unchanged, so it can rerun. */
+export function classifyDrafts(thread: ParsedThread, options: ClassifyOptions): OrderDraft[] {
+  const { senderIndex, existingOrders, promotedKeys = new Set() } = options;
+  const menuOrders = existingOrders.filter((order) => (order.saleId ?? order.menuDayId) === thread.menuId);
   const ordersById = new Map(menuOrders.map((order) => [order.id, order]));
 
-  const messages = splitIndexedThread(text, menu.id, menuIndex, now);
-  const earlierMessages = new Set(listEarlierMessages(messages, menu, now, sinceDate));
-  const messageDrafts = messages.map((message) => {
-    const isSaved = ordersById.has(message.messageKey);
-    // Most of an export is earlier weeks, written for other menus, so those messages are not parsed.
-    if (!isSaved && earlierMessages.has(message)) return createDraft(message, 'earlierDay', createEmptyParsedOrder());
-    const parsedOrder = isFromStore(message, storeName)
-      ? createEmptyParsedOrder()
-      : parseIndexedMessage(message.text, menuIndex);
-    return createDraft(message, isSaved ? 'alreadySaved' : STATUS_BY_KIND[parsedOrder.kind], parsedOrder);
-  });
+  function copyWithRepeats(messageDraft: OrderDraft, messageKey: string): OrderDraft[] {
+    const draft = { ...messageDraft, messageKey, reviewReasons: [], linkedOrderIds: [], linkedDraftKeys: [] };
+    if (!ordersById.has(messageKey)) return [promotedKeys.has(messageKey) ? promoteDraft(draft, thread) : draft];
 
-  const drafts = mergeFollowUps(messageDrafts, ordersById, menuIndex);
+    const savedDraft: OrderDraft = { ...promoteDraft(draft, thread), status: 'alreadySaved' };
+    if (promotedKeys.size === 0) return [savedDraft];
+    const repeatKey = deriveRepeatKey(messageKey);
+    return promotedKeys.has(repeatKey) ? [savedDraft, ...copyWithRepeats(messageDraft, repeatKey)] : [savedDraft];
+  }
+
+  const messageDrafts = thread.messageDrafts.flatMap((draft) => copyWithRepeats(draft, draft.messageKey));
+  const drafts = mergeFollowUps(messageDrafts, ordersById, thread.menuIndex);
   for (const draft of drafts) {
     if (draft.status !== 'earlierDay') draft.senderMatch = matchSender(draft, draft.parsedOrder, senderIndex);
     if (draft.status === 'clear') checkDraft(draft);
   }
   linkDrafts(drafts, ordersById);
   return drafts;
+}
+
+/** Returns a draft for each message of a pasted thread, in message order. allocateStock checks the stock. */
+export function buildOrderDrafts({ customers, existingOrders, ...input }: OrderDraftsInput): OrderDraft[] {
+  const thread = prepareThread(input);
+  const messageDrafts = thread.messages.map((message) => parseThreadMessage(message, thread));
+  return classifyDrafts({ ...thread, messageDrafts }, { senderIndex: buildSenderIndex(customers), existingOrders });
 }
