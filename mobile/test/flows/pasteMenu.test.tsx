@@ -12,6 +12,11 @@ async function pastePost(text) {
   await pressButton('Paste');
 }
 
+async function saveItems(buttonName) {
+  await pressButton(buttonName);
+  await screen.findByText('Order cutoff');
+}
+
 function waitForItems(shop, expectedItems) {
   return waitFor(async () =>
     expect((await shop.owner.get(`/menu-days/${shop.today}`)).items).toMatchObject(expectedItems),
@@ -23,7 +28,7 @@ it('creates the menu from a post on a day without one', async () => {
   await renderApp({ user: shop.owner });
 
   await pastePost('오늘의 반찬입니다\n1. 잡채 6,000원 (10개 한정)\n2. 멸치볶음 4천원\n배달비 3,000원');
-  await pressButton('Save 2 items');
+  await saveItems('Save 2 items');
 
   await waitForItems(shop, [
     { name: '잡채', price: 6000, closingQty: 10 },
@@ -37,7 +42,7 @@ it('updates an item that is already on the menu', async () => {
   await renderApp({ user: shop.owner, url: '/menu' });
 
   await pastePost('멸치 볶음 4,500원');
-  await pressButton('Save 1 item');
+  await saveItems('Save 1 item');
 
   await waitForItems(shop, [{ id: items[0].id, price: 4500 }]);
 });
@@ -51,7 +56,7 @@ it('saves a corrected price', async () => {
   await fillField('Price', '6500');
   await pressButton('Done');
   await screen.findByText('6,500 won · Unlimited');
-  await pressButton('Save 1 item');
+  await saveItems('Save 1 item');
 
   await waitForItems(shop, [{ price: 6500 }]);
 });
@@ -62,7 +67,7 @@ it('omits an unchecked item', async () => {
   await pastePost('잡채 6,000원\n멸치볶음 4,000원');
 
   await pressControl('checkbox', '잡채');
-  await pressButton('Save 1 item');
+  await saveItems('Save 1 item');
 
   await waitForItems(shop, [{ name: '멸치볶음' }]);
 });
@@ -74,7 +79,7 @@ it('returns to the editor with the items while offline', async () => {
   await app.goOffline();
 
   await pastePost('잡채 6,000원');
-  await pressButton('Save 1 item');
+  await saveItems('Save 1 item');
 
   expect(await screen.findByRole('switch', { name: '잡채 sold out' })).toBeOnTheScreen();
 });

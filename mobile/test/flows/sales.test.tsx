@@ -10,6 +10,11 @@ function waitForSales(shop, expectedSales) {
   return waitFor(async () => expect((await shop.owner.get('/sales')).sales).toMatchObject(expectedSales));
 }
 
+/** A save navigates after its response. Without this wait, that navigation reaches the next test's app. */
+function waitUntilButtonIsRemoved(name) {
+  return waitFor(() => expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen());
+}
+
 async function openKimchiSale() {
   await pressButton('New sale');
   await fillField('Title', 'Kimchi week');
@@ -129,6 +134,7 @@ describe('sale editor', () => {
     await fillField('Title', 'Kimchi week');
     await shop.owner.patch(`/sales/${sale.id}`, { endsAt: '2999-01-01T00:00:00.000Z' });
     await pressButton('Save');
+    await waitUntilButtonIsRemoved('Save');
 
     await waitForSales(shop, [{ title: 'Kimchi week', endsAt: '2999-01-01T00:00:00.000Z' }]);
   });
@@ -260,6 +266,7 @@ describe('sale orders', () => {
     await pressControl('radio', 'In-store');
     await pressButton(/^Increase Japchae/);
     await pressButton(/^Save/);
+    await waitUntilButtonIsRemoved(/^Save/);
 
     await waitFor(async () =>
       expect((await shop.owner.get(`/sales/${sale.id}`)).orders).toMatchObject([{ total: 4200 }]),
@@ -287,6 +294,7 @@ describe('Sell leftovers', () => {
     await pressButton('Sell leftovers');
     await pressControl('checkbox', 'Kimchi ×5');
     await pressButton('Open sale and show link');
+    await screen.findByText(/\/order\//);
 
     await waitForSales(shop, [{ items: [{ name: 'Japchae' }] }]);
   });
