@@ -2,6 +2,7 @@ import type { Account } from '@chanjang/core';
 import { z } from 'zod';
 
 import { DIRECTORY_KEYS } from '@/lib/customer/directoryStorage';
+import { PASTE_REVIEWS_KEY } from '@/lib/pasteOrders/reviewStorage';
 import { PRINT_QUEUE_KEY } from '@/lib/printer/printerStorage';
 import { QUERY_CACHE_KEY } from '@/lib/query/openPersistedCache';
 import { parseStoredValue } from '@/lib/storage/keyValueStorage';
@@ -31,11 +32,11 @@ export async function writeAccount({ storage }: Device, account: Account): Promi
   await storage.multiSet([[ACCOUNT_KEY, JSON.stringify({ version: FORMAT_VERSION, account })]]);
 }
 
-/** Removes the token, the print queue and all cached server data. Mutation queues stay. */
+/** Removes the token, the print queue, pasted threads and all cached server data. Mutation queues stay. */
 export async function clearSession({ secureStorage, storage }: Device): Promise<void> {
   await Promise.all([
     secureStorage.removeItem(TOKEN_KEY),
-    storage.multiRemove([ACCOUNT_KEY, QUERY_CACHE_KEY, PRINT_QUEUE_KEY, ...DIRECTORY_KEYS]),
+    storage.multiRemove([ACCOUNT_KEY, QUERY_CACHE_KEY, PRINT_QUEUE_KEY, PASTE_REVIEWS_KEY, ...DIRECTORY_KEYS]),
   ]);
 }
 

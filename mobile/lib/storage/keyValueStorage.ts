@@ -17,6 +17,8 @@ export const STORAGE_BUDGET_BYTES = {
   /** The share of queryCache that one day can take. */
   day: 1_100_000,
   customerDirectory: 3_200_000,
+  /** One thread of the maximum length takes up to 600 KB. */
+  pasteReviews: 700_000,
 };
 
 export class StorageError extends Error {

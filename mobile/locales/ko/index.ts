@@ -8,6 +8,7 @@ export { more } from './more';
 export { orderDetail } from './orderDetail';
 export { orderForm } from './orderForm';
 export { orders } from './orders';
+export { pasteOrders } from './pasteOrders';
 export { payments } from './payments';
 export { prepaid } from './prepaid';
 export { printer } from './printer';

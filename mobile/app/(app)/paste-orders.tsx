@@ -1,0 +1,1 @@
+export { PasteOrdersScreen as default } from '@/components/pasteOrders/PasteOrdersScreen';

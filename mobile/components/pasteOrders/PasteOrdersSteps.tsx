@@ -1,0 +1,48 @@
+import type { Menu, Order } from '@chanjang/core';
+import { useState, type ReactElement } from 'react';
+
+import { createReview, type PasteReview } from '@/lib/pasteOrders/pasteReview';
+import type { StoreReview } from '@/lib/pasteOrders/useStoredReview';
+
+import { MenuChips } from './MenuChips';
+import { MenuMissingStep } from './MenuMissingStep';
+import { ThreadReview } from './ThreadReview';
+import { ThreadTextStep } from './ThreadTextStep';
+
+type PasteOrdersStepsProps = { menus: Menu[]; orders: Order[]; initialReview: PasteReview; storeReview: StoreReview };
+
+/** Holds the review, and shows the text box until it has a text. */
+export function PasteOrdersSteps({ menus, orders, initialReview, storeReview }: PasteOrdersStepsProps): ReactElement {
+  const [review, setReview] = useState(initialReview);
+  const menu = menus.find(({ id }) => id === review.menuId);
+  const menuChips = (
+    <MenuChips menus={menus} menuId={review.menuId} onChange={(menuId) => setReview({ ...review, menuId })} />
+  );
+
+  function replaceText(text: string): void {
+    const pastedReview = { ...review, text, pastedAt: new Date().toISOString() };
+    setReview(pastedReview);
+    storeReview(pastedReview);
+  }
+
+  function discardReview(): void {
+    setReview(createReview(review.date, review.menuId));
+    storeReview(null);
+  }
+
+  // Another menu must not stand in for the chosen one, because its prices differ.
+  if (!menu) return <MenuMissingStep menuChips={menuChips} />;
+  if (review.text === '') return <ThreadTextStep date={review.date} menuChips={menuChips} onSubmit={replaceText} />;
+  return (
+    <ThreadReview
+      review={review}
+      menu={menu}
+      orders={orders}
+      menuChips={menuChips}
+      storeReview={storeReview}
+      onUpdate={setReview}
+      onReplaceText={replaceText}
+      onDiscard={discardReview}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { splitThread, type Menu, type OrderDraft } from '@chanjang/core';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton, showToast } from '@/components/ui';
+import { readClipboard, useThreadTextError } from '@/lib/pasteOrders/threadText';
+import { useConfirm } from '@/lib/services/useConfirm';
+
+type ReviewActionsProps = {
+  menu: Menu;
+  openDrafts: OrderDraft[];
+  onReplaceText: (text: string) => void;
+  onDiscard: () => void;
+};
+
+/** Replaces or discards the thread. Both ask first if that drops a message that the user has not dealt with. */
+export function ReviewActions({ menu, openDrafts, onReplaceText, onDiscard }: ReviewActionsProps): ReactElement {
+  const { t } = useTranslation(['pasteOrders', 'common']);
+  const confirm = useConfirm();
+  const findTextError = useThreadTextError();
+
+  async function confirmDrop(action: 'replace' | 'discard', count: number): Promise<boolean> {
+    if (count === 0) return true;
+    return confirm({
+      title: t(`${action}.title`),
+      message: t(`${action}.message`, { count }),
+      confirmLabel: t(`${action}.action`),
+      isDestructive: true,
+    });
+  }
+
+  async function pasteThread(): Promise<void> {
+    const text = await readClipboard();
+    const textError = findTextError(text);
+    if (textError) return showToast(textError, { tone: 'warning' });
+
+    const messageKeys = new Set(splitThread(text, menu, new Date()).map(({ messageKey }) => messageKey));
+    const droppedDrafts = openDrafts.filter(({ messageKey }) => !messageKeys.has(messageKey));
+    if (await confirmDrop('replace', droppedDrafts.length)) onReplaceText(text);
+  }
+
+  async function discardThread(): Promise<void> {
+    if (await confirmDrop('discard', openDrafts.length)) onDiscard();
+  }
+
+  return (
+    <>
+      <Button label={t('common:action.paste')} variant="tinted" size="small" onPress={pasteThread} />
+      <IconButton icon={Trash2} color="textMuted" label={t('discard.action')} onPress={discardThread} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { addDaysToTimestamp } from '@chanjang/core';
+import { z } from 'zod';
+
+import {
+  parseStoredValue,
+  selectWithinBudget,
+  STORAGE_BUDGET_BYTES,
+  type KeyValueStorage,
+} from '@/lib/storage/keyValueStorage';
+
+import type { PasteReview } from './pasteReview';
+
+export const PASTE_REVIEWS_KEY = 'paste-reviews';
+const FORMAT_VERSION = 1;
+const MAX_AGE_DAYS = 14;
+
+const storedReviewsSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  memberId: z.string(),
+  reviews: z.array(z.custom<PasteReview>(Boolean)),
+});
+
+/** Returns the member's unfinished reviews that were pasted at most MAX_AGE_DAYS before `now`. */
+export async function readReviews(storage: KeyValueStorage, memberId: string, now: string): Promise<PasteReview[]> {
+  const storedValue = parseStoredValue(await storage.getItem(PASTE_REVIEWS_KEY), storedReviewsSchema);
+  if (storedValue?.memberId !== memberId) return [];
+  return storedValue.reviews.filter(({ pastedAt }) => addDaysToTimestamp(pastedAt, MAX_AGE_DAYS) >= now);
+}
+
+/** Stores the `candidates`, given in order of priority, that fit the budget. */
+export async function writeReviews(
+  storage: KeyValueStorage,
+  memberId: string,
+  candidates: PasteReview[],
+): Promise<void> {
+  const reviews = selectWithinBudget(candidates, STORAGE_BUDGET_BYTES.pasteReviews);
+  await storage.multiSet([[PASTE_REVIEWS_KEY, JSON.stringify({ version: FORMAT_VERSION, memberId, reviews })]]);
+}
