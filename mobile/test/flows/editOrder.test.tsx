@@ -13,7 +13,9 @@ async function openEditForm(shop, order) {
   return app;
 }
 
+/** Also waits for Order detail: the router would run an unfinished navigation in the next test. */
 async function waitForOrder(shop, expectedOrder) {
+  await screen.findByRole('heading', { name: /#\d/ });
   await waitFor(async () => expect(await shop.listOrders()).toMatchObject([expectedOrder]));
 }
 
