@@ -87,7 +87,7 @@ describe('passkeys', () => {
   it('refuses a removed passkey', async () => {
     await registerPasskey();
     await pressButton(/^Remove passkey/);
-    await waitFor(() => expect(screen.queryAllByLabelText(/^Remove passkey/)).toHaveLength(0));
+    await waitFor(() => expect(screen.queryByLabelText(/^Remove passkey/)).not.toBeOnTheScreen());
 
     await signInAgainWithPasskey();
 

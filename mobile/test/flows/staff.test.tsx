@@ -93,7 +93,7 @@ it("shows staff no link to the owner's screens", async () => {
   await renderApp({ user: await shop.addStaff(), url: '/more' });
   await screen.findByRole('button', { name: 'Sign out' });
 
-  expect(screen.queryAllByLabelText(/^(Store settings|Staff)$/)).toHaveLength(0);
+  expect(screen.queryByLabelText(/^(Store settings|Staff)$/)).not.toBeOnTheScreen();
 });
 
 it.each(['/store-settings', '/regions', '/notifications', '/staff'])(

@@ -271,6 +271,6 @@ describe('notifications', () => {
 
     await pressButton('Dismiss');
 
-    await waitFor(() => expect(screen.queryAllByText('Not sent')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryByText('Not sent')).not.toBeOnTheScreen());
   });
 });
