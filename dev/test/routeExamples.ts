@@ -71,7 +71,6 @@ export function buildRouteExamples(date, ids) {
       },
     },
     'POST /stores/:id/replace-link': { parameter: storeId },
-    'GET /member-names': {},
     'GET /members': {},
     'DELETE /members/:id': { parameter: memberId },
     'GET /invites': {},

@@ -14,8 +14,3 @@ export async function fetchOrdersAfter(apiClient: AxiosInstance, date: string, a
   const params = { date, cursor: afterNumber, limit: LIMITS.pageSize };
   return (await apiClient.get<OrderList>('/orders', { params })).data.orders;
 }
-
-/** Returns display names by user id. */
-export async function fetchMemberNames(apiClient: AxiosInstance): Promise<Record<string, string>> {
-  return (await apiClient.get<Record<string, string>>('/member-names')).data;
-}

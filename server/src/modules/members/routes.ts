@@ -28,16 +28,6 @@ export function registerMemberRoutes(app: App): void {
     },
   });
 
-  app.get('/member-names', {
-    schema: {
-      response: { 200: z.record(z.string(), z.string()).describe('Display names by user id, with removed members') },
-    },
-    async handler(request) {
-      const members = await listMembers(database, getMember(request).storeId);
-      return Object.fromEntries(members.map((member) => [member.userId, member.displayName]));
-    },
-  });
-
   app.delete('/members/:id', {
     config: { access: 'owner' },
     schema: { params: idParamsSchema, response: { 200: memberSchema } },
