@@ -5,6 +5,13 @@ import type { App } from '../app';
 export function createLoggerOptions(level: string): FastifyServerOptions['logger'] {
   return {
     level,
+    hooks: {
+      logMethod(args, writeLog) {
+        // @fastify/compress logs an error whenever a client disconnects during a response, which phones often do.
+        const isClientDisconnect = args[0] instanceof Error && /^premature close$/i.test(args[0].message);
+        if (!isClientDisconnect) writeLog.apply(this, args);
+      },
+    },
     serializers: {
       err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
       req: ({ method }) => ({ method }),
