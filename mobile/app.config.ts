@@ -35,12 +35,14 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     },
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: '1',
       associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: 1,
       // A restored backup would copy the device id and its queued mutations to a second phone.
       allowBackup: false,
       adaptiveIcon: {
