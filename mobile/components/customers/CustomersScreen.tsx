@@ -67,6 +67,8 @@ export function CustomersScreen(): ReactElement {
         <DayLoadState error={error} onRetry={refetch} />
       ) : (
         <FlashList
+          // FlashList moves rows without reordering their views, so another sort order needs a new list.
+          key={filter.sort}
           ref={listRef}
           {...refreshProps}
           data={filteredCustomers}
