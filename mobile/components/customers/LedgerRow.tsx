@@ -31,7 +31,7 @@ export function LedgerRow({ entry }: LedgerRowProps): ReactElement {
         </Text>
       </View>
       <View className="flex-row justify-between gap-3">
-        <Text variant="caption" color="textMuted" className="shrink">
+        <Text variant="caption" color="textMuted" className="flex-1">
           {captionParts.filter(Boolean).join(' · ')}
         </Text>
         <Text variant="caption" color="textMuted">
