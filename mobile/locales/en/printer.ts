@@ -21,7 +21,7 @@ export const printer = {
   },
   scan: {
     title: 'Pair a receipt printer',
-    message: 'Switch the printer on and keep it close. Chanjang asks for Bluetooth permission to find it.',
+    message: 'Switch the printer on and keep it close. Finding it needs Bluetooth permission.',
     emptyTitle: 'No printers found',
     emptyMessage: 'Check that the printer is on and not connected to another phone.',
     action: { idle: 'Scan for printers', scanning: 'Scanning…', finished: 'Scan again' },
@@ -60,7 +60,7 @@ export const printer = {
     },
     locationOff: { title: 'Location is off', message: 'This phone finds Bluetooth devices only while Location is on.' },
     scanFailed: { title: 'Could not scan', message: 'Wait a moment, then scan again.' },
-    notPaired: { title: 'Printer not connected', message: 'No printer is paired with this phone yet.' },
+    notPaired: { title: 'Printer not connected', message: 'Pair a printer with this phone first.' },
     notConnected: {
       title: 'Printer not connected',
       message: 'Check that it is on, nearby and not in use by another phone.',
