@@ -1,5 +1,7 @@
 import { ScanMode, type BleManager } from 'react-native-ble-plx';
 
+import { systemClock, type CancelTimer } from '@/lib/sync/clock';
+
 import type { DiscoveredDevice, PrinterTransport } from '../types';
 import { assertPoweredOn, requestAndroidPermissions } from './bluetoothAccess';
 import { isPrinterService } from './characteristics';
@@ -28,11 +30,11 @@ export function createBleTransport(createManager: () => BleManager): PrinterTran
 
   async function scanDevices(onDevice: (device: DiscoveredDevice) => void, signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    let cancelTimer: CancelTimer | undefined;
     try {
-      await new Promise<unknown>((resolve, reject) => {
-        timer = setTimeout(resolve, SCAN_DURATION_MS);
-        signal.addEventListener('abort', resolve);
+      await new Promise<void>((resolve, reject) => {
+        cancelTimer = systemClock.startTimer(resolve, SCAN_DURATION_MS);
+        signal.addEventListener('abort', () => resolve());
         // There is no service filter, because many printers do not advertise their services.
         getManager()
           .startDeviceScan(null, { scanMode: ScanMode.LowLatency }, (error, device) => {
@@ -50,7 +52,7 @@ export function createBleTransport(createManager: () => BleManager): PrinterTran
     } catch (error) {
       throw toPrinterError(error, 'scanFailed');
     } finally {
-      clearTimeout(timer);
+      cancelTimer?.();
       manager?.stopDeviceScan().catch(() => undefined);
     }
   }
