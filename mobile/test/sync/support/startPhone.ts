@@ -48,9 +48,13 @@ function startProcess({ network, disk, secureStorage }) {
   return { ...dataLayer, killProcess };
 }
 
-/** Returns a phone on which `user` has signed in and the first data is stored. */
-export async function startPhone(user) {
-  const hardware = { network: createVirtualNetwork(), disk: createVirtualDisk(), secureStorage: createSecureStorage() };
+/** Returns a phone with empty storage. By default it talks to the shared test server. */
+export function createPhone(transport?) {
+  const hardware = {
+    network: createVirtualNetwork(transport),
+    disk: createVirtualDisk(),
+    secureStorage: createSecureStorage(),
+  };
   let app = startProcess(hardware);
 
   const phone = {
@@ -97,7 +101,12 @@ export async function startPhone(user) {
       return advanceUntilSettled(app.session.restore());
     },
   };
+  return phone;
+}
 
+/** Returns a phone on which `user` has signed in and the first data is stored. */
+export async function startPhone(user) {
+  const phone = createPhone();
   await phone.signIn(user);
   await advanceTime(STARTUP_DURATION_MS);
   return phone;

@@ -1,4 +1,4 @@
-import { transport } from '@chanjang/server/test/support/testServer';
+import { transport as defaultTransport } from '@chanjang/server/test/support/testServer';
 import axios from 'axios';
 import { scheduleTask } from './virtualClock';
 
@@ -16,7 +16,7 @@ const FAULT_RESPONSES = {
 export const FAULTS = [...Object.keys(FAULT_RESPONSES), 'dropResponse'];
 
 /** Returns one phone's connection to the in-process server. `planRequest` selects a request's fault and delays. */
-export function createVirtualNetwork() {
+export function createVirtualNetwork(transport = defaultTransport) {
   const network = {
     isOffline: false,
     planRequest: (_request) => ({}),
