@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListGap, Screen } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
+import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import {
   correctDraft,
@@ -49,6 +50,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
   const { formatBusinessDate } = useFormatters();
   const [chosenGroup, setChosenGroup] = useState<ReviewGroup | null>(null);
   const [editedKey, setEditedKey] = useState<string | null>(null);
+  const runGuarded = useDoubleTapGuard();
   const context = useReviewContext(menu, orders);
   const groups = useMemo(() => reviewThread(thread, review, context), [thread, review, context]);
 
@@ -64,13 +66,18 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
     onUpdate((previousReview) => correctDraft(previousReview, draft, changes));
   }
 
+  /** A corrected card can leave the list, and a second tap must not reach the card that takes its position. */
+  function applyCardChanges(draft: OrderDraft, changes: CorrectionChanges): void {
+    void runGuarded(() => applyChanges(draft, changes));
+  }
+
   function renderEntry(entry: ReviewEntry): ReactElement {
     const { draft } = entry;
     return entry.kind === 'order' ? (
       <DraftCard
         entry={entry}
         findCustomer={context.findCustomer}
-        onCorrect={(changes) => applyChanges(draft, changes)}
+        onCorrect={(changes) => applyCardChanges(draft, changes)}
         onEdit={() => setEditedKey(draft.messageKey)}
       />
     ) : (
@@ -78,7 +85,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
         entry={entry}
         linkedOrders={orders.filter(({ id }) => draft.linkedOrderIds.includes(id))}
         linkedEntries={orderEntries.filter((other) => draft.linkedDraftKeys.includes(other.draft.messageKey))}
-        onCorrect={applyChanges}
+        onCorrect={applyCardChanges}
         onEdit={setEditedKey}
       />
     );

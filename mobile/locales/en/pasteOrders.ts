@@ -8,8 +8,8 @@ export const pasteOrders = {
     progress: 'Reading the messages…',
   },
   hint: {
-    copy: { title: 'Copy the whole thread', message: 'Group-board comments or a KakaoTalk chat' },
-    review: { title: 'Check only what is unclear', message: 'Clear orders are saved together in one tap' },
+    copy: { title: 'Copy the whole thread', message: 'Board comments or a KakaoTalk chat' },
+    review: { title: 'Check only what is unclear', message: 'One tap saves all the clear orders' },
     repeat: { title: 'Paste again at any time', message: 'A saved message is never saved twice' },
   },
   error: {
