@@ -73,7 +73,8 @@ export async function pruneOverlay(options: PruneOptions, storedQueries: StoredQ
   const includedMutations = neededIndex === -1 ? appliedMutations : appliedMutations.slice(0, neededIndex);
 
   for (const query of queries) {
-    if (query.getObserversCount() > 0) continue;
+    // Removing a query cancels its request, which would abort a prefetch.
+    if (query.getObserversCount() > 0 || query.state.fetchStatus === 'fetching') continue;
     if (appliedMutations.some((mutation) => isMutationMissing(query, mutation))) updateUnusedQuery(options, query);
   }
   const uncachedDates = new Set(appliedMutations.flatMap((mutation) => listUncachedDates(queryClient, mutation)));

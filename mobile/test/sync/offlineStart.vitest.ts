@@ -90,6 +90,18 @@ it('keeps showing an applied order of an uncached date until that date is fetche
   expect(phone.getDay('2027-05-01').orders).toHaveLength(1);
 });
 
+it('completes a prefetch during which a mutation is applied', async () => {
+  const { phone, shop } = await startShopPhone();
+  await shop.openMenuDay({ date: MONDAY });
+  phone.network.planRequest = ({ url }) => (url.startsWith('/sales') ? { responseDelayMs: 3000 } : {});
+  phone.getSessionState().syncEngine.resume();
+
+  await phone.saveMutation(buildNewOrder(phone));
+  await advanceTime(4000);
+
+  expect(phone.getDay(MONDAY).menuDay).toMatchObject({ date: MONDAY });
+});
+
 it('keeps showing a customer that was synced in the background', async () => {
   const { phone } = await startShopPhone();
   phone.getSessionState().syncEngine.pause();
