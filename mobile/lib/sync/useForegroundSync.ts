@@ -4,6 +4,9 @@ import { AppState } from 'react-native';
 
 import { useDataLayer, useSyncEngine } from './contexts';
 
+// By default NetInfo requests a Google URL every minute on iOS. The app uses only the connection state.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** Runs the sync engine while the app is in the foreground, and resumes it when the phone joins a network. */
 export function useForegroundSync(): void {
   const { connectionStore } = useDataLayer();
