@@ -3,7 +3,8 @@ import { shareAsync } from 'expo-sharing';
 
 import type { SharedFile } from './types';
 
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
+/** Reserved by file systems or in a URI. Android rejects a file URI with square brackets, which `File` does not encode. */
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%[\]]/g;
 
 /** The receiving app can read the file after the share sheet closes, so it is deleted by the next export. */
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
