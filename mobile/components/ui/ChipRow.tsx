@@ -1,5 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// In a Sheet on Android, the sheet's pan gesture cancels the drags of React Native's ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { GUTTER } from '@/constants/layout';
 
 type ChipRowProps = {
   children: ReactNode;
@@ -15,10 +19,15 @@ export function ChipRow({ children, isScrollable }: ChipRowProps): ReactElement 
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
     >
       {children}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
+  content: { gap: 8, paddingHorizontal: GUTTER },
+});
