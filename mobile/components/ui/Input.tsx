@@ -1,5 +1,6 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '@/constants/colors';
@@ -11,9 +12,11 @@ export type InputProps = Omit<TextInputProps, 'style' | 'className'> & { ref?: R
 
 /** The borderless input inside TextField and SearchField. In a Sheet it makes the sheet follow the keyboard. */
 export function Input({ ref, ...inputProps }: InputProps): ReactElement {
+  const { t } = useTranslation();
   const inputRef = useRef<InputHandle>(null);
   const isInSheet = useBottomSheetInternal(true) !== null;
   const InputComponent = isInSheet ? BottomSheetTextInput : TextInput;
+  const hasNumberPad = inputProps.inputMode === 'numeric' || inputProps.inputMode === 'tel';
 
   useImperativeHandle(
     ref,
@@ -29,6 +32,8 @@ export function Input({ ref, ...inputProps }: InputProps): ReactElement {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.placeholder}
       cursorColor={colors.primaryDark}
+      // iOS number pads have no return key. This adds a button, whose default label is always English.
+      inputAccessoryViewButtonLabel={hasNumberPad ? t('action.done') : undefined}
       style={[styles.input, inputProps.multiline && styles.multiline]}
       {...inputProps}
     />
