@@ -10,11 +10,15 @@ const qtyFormSchema = z.object({ qty: z.number().max(LIMITS.lineQty).nullable() 
 
 type QtySheetProps = { itemName: string; qty: number; onChange: (qty: number) => void; onClose: () => void };
 
+/**
+ * The field starts blank, which leaves `qty` unchanged. iOS ignores `selectTextOnFocus` with `autoFocus`, so typed
+ * digits would be appended to a prefilled value.
+ */
 export function QtySheet({ itemName, qty, onChange, onClose }: QtySheetProps): ReactElement {
   const { t } = useTranslation(['orderForm', 'common']);
-  const { control, handleSubmit } = useZodForm(qtyFormSchema, { qty: qty || null });
+  const { control, handleSubmit } = useZodForm(qtyFormSchema, { qty: null });
   const submitQty = handleSubmit((values) => {
-    onChange(values.qty ?? 0);
+    if (values.qty !== null) onChange(values.qty);
     onClose();
   });
 
@@ -24,8 +28,8 @@ export function QtySheet({ itemName, qty, onChange, onClose }: QtySheetProps): R
         control={control}
         name="qty"
         label={t('field.qty')}
+        placeholder={String(qty)}
         autoFocus
-        selectTextOnFocus
         onSubmitEditing={() => submitQty()}
       />
       <Button label={t('common:action.done')} onPress={submitQty} />
