@@ -29,6 +29,9 @@ import { MessageSection } from './MessageSection';
 import { PasteButton } from './PasteButton';
 import { SaveBar } from './SaveBar';
 
+/** Height in dp of two results under the customer or item search, which the keyboard must not cover. */
+const SEARCH_RESULTS_HEIGHT = 160;
+
 export type OrderFormProps = {
   day: DaySnapshot;
   menu: Menu;
@@ -101,6 +104,7 @@ export function OrderForm({
         .join(' · ')}
       actions={!order && <PasteButton text={values.rawMessage} onChange={changeMessage} />}
       footer={<SaveBar preview={preview} saving={saving} />}
+      caretMargin={SEARCH_RESULTS_HEIGHT}
     >
       {preview.source !== 'link' && (
         <ChipGroup

@@ -20,6 +20,8 @@ type ScreenProps = ScreenHeaderProps & {
   isScrollable?: boolean;
   /** Enables pull-to-refresh on a scrollable screen. A FlashList takes `usePullToRefresh` instead. */
   onRefresh?: () => Promise<unknown>;
+  /** Space in dp that stays visible below the focused input's caret while the keyboard is open. */
+  caretMargin?: number;
   /** Defaults to true outside the tabs. */
   hasBackButton?: boolean;
 };
@@ -30,6 +32,7 @@ export function Screen({
   footer,
   isScrollable = true,
   onRefresh,
+  caretMargin,
   hasBackButton,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -51,7 +54,12 @@ export function Screen({
       </View>
       {banner}
       {isScrollable ? (
-        <ScreenScrollView footerHeight={footer ? footerHeight : 0} bottomInset={contentInset} onRefresh={onRefresh}>
+        <ScreenScrollView
+          footerHeight={footer ? footerHeight : 0}
+          bottomInset={contentInset}
+          caretMargin={caretMargin}
+          onRefresh={onRefresh}
+        >
           {children}
         </ScreenScrollView>
       ) : (

@@ -8,12 +8,13 @@ import { GAP, GUTTER } from '@/constants/layout';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** Space in dp below the focused input's caret, enough for the field's error. */
-const CARET_MARGIN = 56;
+const DEFAULT_CARET_MARGIN = 56;
 
 type ScreenScrollViewProps = {
   children: ReactNode;
   footerHeight: number;
   bottomInset: number;
+  caretMargin?: number;
   onRefresh?: () => Promise<unknown>;
 };
 
@@ -21,13 +22,14 @@ export function ScreenScrollView({
   children,
   footerHeight,
   bottomInset,
+  caretMargin = DEFAULT_CARET_MARGIN,
   onRefresh,
 }: ScreenScrollViewProps): ReactElement {
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={footerHeight + CARET_MARGIN}
+      bottomOffset={footerHeight + caretMargin}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1, gap: GAP, padding: GUTTER, paddingBottom: GUTTER + bottomInset }}
