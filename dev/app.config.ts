@@ -11,6 +11,8 @@ const mobileConfig = createAppConfig('../mobile');
 export default {
   ...mobileConfig,
   name: 'Chanjang Dev',
+  // The localized names would replace `name` on the home screen.
+  locales: undefined,
   slug: 'chanjang-dev',
   scheme: 'chanjang-dev',
   platforms: ['ios', 'android', 'web'],

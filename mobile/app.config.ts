@@ -45,6 +45,12 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
       versionCode: 1,
       // A restored backup would copy the device id and its queued mutations to a second phone.
       allowBackup: false,
+      // Expo's template requests these, and the app uses none of them.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
       adaptiveIcon: {
         foregroundImage: `${imageDirectory}/adaptive-icon.png`,
         monochromeImage: `${imageDirectory}/adaptive-icon.png`,
