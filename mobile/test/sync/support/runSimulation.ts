@@ -61,7 +61,8 @@ async function syncPhones(phones) {
   const engines = phones.map((phone) => phone.getSessionState().syncEngine);
   phones.forEach(removeFaults);
   for (const engine of engines) engine.pause();
-  await advanceTime(REQUEST_TIMEOUT_MS);
+  // A refresh would join a delayed request that is still in flight, and get its outdated response.
+  await advanceTime(2 * REQUEST_TIMEOUT_MS);
   await advanceUntil(() => phones.every((phone) => phone.getQueueState().pending.length === 0));
   for (const engine of engines) engine.resume();
   await advanceTime(2000);
