@@ -2,8 +2,7 @@ import { createStoreRequestSchema } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField, Notice } from '@/components/ui';
-import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { Button, ErrorNotice, FormTextField } from '@/components/ui';
 import { useCreateStore } from '@/lib/auth/hooks';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -13,7 +12,6 @@ import { FormRegionsField } from './FormRegionsField';
 export function CreateStoreForm(): ReactElement {
   const { t } = useTranslation('auth');
   const locale = useLocale();
-  const getErrorMessage = useErrorMessage();
   const { mutate: createStore, isPending, error } = useCreateStore();
   const { control, handleSubmit } = useZodForm(createStoreRequestSchema, { name: '', regions: [] });
 
@@ -21,7 +19,7 @@ export function CreateStoreForm(): ReactElement {
     <>
       <FormTextField control={control} name="name" label={t('store.name')} hint={t('store.nameHint')} />
       <FormRegionsField control={control} name="regions" />
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button
         label={t('store.submit')}
         isLoading={isPending}

@@ -3,8 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField, Notice } from '@/components/ui';
-import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { Button, ErrorNotice, FormTextField } from '@/components/ui';
 import { useRequestCode } from '@/lib/auth/hooks';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useCanUsePasskeys } from '@/lib/passkey/hooks';
@@ -15,7 +14,6 @@ import { PasskeySignInButton } from './PasskeySignInButton';
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
-  const getErrorMessage = useErrorMessage();
   const canUsePasskeys = useCanUsePasskeys();
   const { mutate: requestCode, isPending, error } = useRequestCode();
   const { control, handleSubmit } = useZodForm(requestCodeRequestSchema, { email: '' });
@@ -39,7 +37,7 @@ export function SignInScreen(): ReactElement {
         returnKeyType="send"
         onSubmitEditing={() => submitEmail()}
       />
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button label={t('email.submit')} isLoading={isPending} onPress={submitEmail} />
       {canUsePasskeys && <PasskeySignInButton />}
     </AuthScreen>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Divider, InitialTile, Text } from '@/components/ui';
+import { Card, DetailRow, Divider, InitialTile, Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 
 import { ContactButtons } from './ContactButtons';
@@ -39,18 +39,9 @@ export function CustomerProfileCard({ customer, hasContactButtons }: CustomerPro
       </View>
       <Divider />
       <View className="gap-2">
-        {rows
-          .filter(({ value }) => value)
-          .map(({ field, value }) => (
-            <View key={field} className="flex-row gap-2">
-              <Text color="textMuted" className="min-w-[30%]">
-                {t(`field.${field}`)}
-              </Text>
-              <Text selectable className="flex-1">
-                {value}
-              </Text>
-            </View>
-          ))}
+        {rows.map(({ field, value }) => (
+          <DetailRow key={field} label={t(`field.${field}`)} value={value} />
+        ))}
       </View>
     </Card>
   );

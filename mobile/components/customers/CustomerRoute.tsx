@@ -4,8 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { EmptyState, ErrorState, Screen } from '@/components/ui';
+import { EmptyState, ErrorState, LoadState, Screen } from '@/components/ui';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 
 type CustomerRouteProps = { screen: ComponentType<{ customer: Customer }> };
@@ -19,7 +18,7 @@ export function CustomerRoute({ screen: CustomerScreen }: CustomerRouteProps): R
 
   function renderState(): ReactElement {
     if (customer) return <EmptyState icon={UserX} title={t('removed.title')} message={t('removed.message')} />;
-    return isLoading || error ? <DayLoadState error={error} onRetry={refetch} /> : <ErrorState onRetry={refetch} />;
+    return isLoading || error ? <LoadState error={error} onRetry={refetch} /> : <ErrorState onRetry={refetch} />;
   }
 
   if (customer?.status === 'active') return <CustomerScreen key={customer.id} customer={customer} />;

@@ -4,8 +4,7 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { Button, ListGap, Screen, usePullToRefresh } from '@/components/ui';
+import { Button, ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
@@ -64,7 +63,7 @@ export function CustomersScreen(): ReactElement {
       }
     >
       {isLoading || (error && customers.length === 0) ? (
-        <DayLoadState error={error} onRetry={refetch} />
+        <LoadState error={error} onRetry={refetch} />
       ) : (
         <FlashList
           // FlashList moves rows without reordering their views, so another sort order needs a new list.

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DetailCard } from '@/components/orderDetail/DetailCard';
-import { Badge, Text } from '@/components/ui';
+import { Badge, Text, TitledCard } from '@/components/ui';
 
 type ImportColumnsCardProps = { labels: string[]; hint: string | null };
 
@@ -11,7 +10,7 @@ export function ImportColumnsCard({ labels, hint }: ImportColumnsCardProps): Rea
   const { t } = useTranslation('customers');
 
   return (
-    <DetailCard title={t('import.columnsTitle')}>
+    <TitledCard title={t('import.columnsTitle')}>
       <View className="flex-row flex-wrap gap-1.5">
         {labels.map((label, index) => (
           <Badge key={index} tone="info" label={label} />
@@ -22,6 +21,6 @@ export function ImportColumnsCard({ labels, hint }: ImportColumnsCardProps): Rea
           {hint}
         </Text>
       )}
-    </DetailCard>
+    </TitledCard>
   );
 }

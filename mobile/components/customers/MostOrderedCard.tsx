@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DetailCard } from '@/components/orderDetail/DetailCard';
-import { Text } from '@/components/ui';
+import { Text, TitledCard } from '@/components/ui';
 import { useMostOrderedItems } from '@/lib/customer/historyHooks';
 
 type MostOrderedCardProps = { customerId: string };
@@ -15,7 +14,7 @@ export function MostOrderedCard({ customerId }: MostOrderedCardProps): ReactElem
   if (items.length === 0) return null;
 
   return (
-    <DetailCard title={t('mostOrdered')}>
+    <TitledCard title={t('mostOrdered')}>
       <View className="flex-row flex-wrap gap-2">
         {items.map(({ name, qty }) => (
           <View key={name} className="shrink rounded-lg bg-background px-2.5 py-1.5">
@@ -28,6 +27,6 @@ export function MostOrderedCard({ customerId }: MostOrderedCardProps): ReactElem
           </View>
         ))}
       </View>
-    </DetailCard>
+    </TitledCard>
   );
 }

@@ -5,9 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
-import { Button, DateSwitcher, Notice, Screen } from '@/components/ui';
+import { Button, DateSwitcher, LoadState, Notice, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useIsDayCached, type useDay } from '@/lib/day/hooks';
 import { usePrintActions } from '@/lib/printer/hooks';
@@ -60,7 +59,7 @@ export function DayListScreen({ type, title, date, dayResult, isEmpty, children 
       footer={footer}
     >
       {day && !isDayComplete && <Notice tone="warning" message={t('incomplete')} className="mx-4 mt-4" />}
-      {day ? children : <DayLoadState error={error} onRetry={refetch} />}
+      {day ? children : <LoadState error={error} onRetry={refetch} />}
       <PrintQueueNotice className="mx-4 my-2" />
     </Screen>
   );

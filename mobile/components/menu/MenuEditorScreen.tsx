@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { Screen } from '@/components/ui';
+import { LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
@@ -28,7 +27,7 @@ export function MenuEditorScreen(): ReactElement {
       actions={menuDay && <OrderingStateBadge menu={menuDay} className="mr-2" />}
       footer={isOwner && menuDay && <MenuActionBar menu={menuDay} date={date} />}
     >
-      {day ? <MenuDayEditor day={day} onRefresh={refetch} /> : <DayLoadState error={error} onRetry={refetch} />}
+      {day ? <MenuDayEditor day={day} onRefresh={refetch} /> : <LoadState error={error} onRetry={refetch} />}
     </Screen>
   );
 }

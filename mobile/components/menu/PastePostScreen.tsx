@@ -2,8 +2,7 @@ import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { Screen } from '@/components/ui';
+import { LoadStateScreen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
@@ -30,13 +29,7 @@ export function PastePostScreen(): ReactElement {
   }
 
   if (!isOwner) return <Redirect href={editorHref} />;
-  if (!day) {
-    return (
-      <Screen title={t('post.action')}>
-        <DayLoadState error={error} onRetry={refetch} />
-      </Screen>
-    );
-  }
+  if (!day) return <LoadStateScreen title={t('post.action')} error={error} onRetry={refetch} />;
   if (!proposals) {
     return (
       <PostTextStep

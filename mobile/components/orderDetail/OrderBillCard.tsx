@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionLink, AmountRow, Divider, Text } from '@/components/ui';
+import { ActionLink, AmountRow, Divider, Text, TitledCard } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { openOrderEditor } from '@/lib/order/navigation';
-
-import { DetailCard } from './DetailCard';
 
 type OrderBillCardProps = { order: Order };
 
@@ -20,7 +18,7 @@ export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
   const editAction = { label: t('common:action.edit'), onPress: () => openOrderEditor(order) };
 
   return (
-    <DetailCard
+    <TitledCard
       title={t('items')}
       trailing={!isFinalStatus(order.status) && <ActionLink action={editAction} className="-my-2.5" />}
     >
@@ -61,6 +59,6 @@ export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
       {hasPrepaid && isCancelled && (
         <Text color="textMuted">{t('prepaidReturned', { amount: formatWon(order.prepaidApplied) })}</Text>
       )}
-    </DetailCard>
+    </TitledCard>
   );
 }

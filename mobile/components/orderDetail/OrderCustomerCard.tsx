@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Divider, Text } from '@/components/ui';
+import { Card, DetailRow, Divider } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 
 import { OrderCustomerRow } from './OrderCustomerRow';
@@ -32,18 +32,9 @@ export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps):
       <OrderCustomerRow order={order} />
       <Divider />
       <View className="gap-2">
-        {fields
-          .filter(({ value }) => value)
-          .map(({ name, value }) => (
-            <View key={name} className="flex-row gap-2">
-              <Text color="textMuted" className="min-w-[30%]">
-                {t(`field.${name}`)}
-              </Text>
-              <Text selectable variant={name === 'memo' ? 'bodyStrong' : 'body'} className="flex-1">
-                {value}
-              </Text>
-            </View>
-          ))}
+        {fields.map(({ name, value }) => (
+          <DetailRow key={name} label={t(`field.${name}`)} value={value} isEmphasized={name === 'memo'} />
+        ))}
       </View>
     </Card>
   );

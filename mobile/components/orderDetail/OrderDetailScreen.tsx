@@ -5,16 +5,14 @@ import PrinterCheck from 'lucide-react-native/icons/printer-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
-import { IconButton, Screen, StatusBadge, Text } from '@/components/ui';
+import { IconButton, LoadState, Screen, StatusBadge, Text, TitledCard } from '@/components/ui';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useOrder } from '@/lib/order/useOrder';
 import { useHasPrintStatus, usePrintActions } from '@/lib/printer/hooks';
 
 import { CopyConfirmationButton } from './CopyConfirmationButton';
-import { DetailCard } from './DetailCard';
 import { OrderActionBar } from './OrderActionBar';
 import { OrderBillCard } from './OrderBillCard';
 import { OrderCustomerCard } from './OrderCustomerCard';
@@ -35,7 +33,7 @@ export function OrderDetailScreen(): ReactElement {
   if (!order) {
     return (
       <Screen title={t('loadingTitle')}>
-        {isNotFound ? <OrderNotFoundState /> : <DayLoadState error={error} onRetry={refetch} />}
+        {isNotFound ? <OrderNotFoundState /> : <LoadState error={error} onRetry={refetch} />}
       </Screen>
     );
   }
@@ -69,13 +67,13 @@ export function OrderDetailScreen(): ReactElement {
       {order.status !== 'cancelled' && <CopyConfirmationButton order={order} />}
       <OrderPaymentsCard order={order} />
       {order.rawMessage !== null && (
-        <DetailCard title={t('field.rawMessage')}>
+        <TitledCard title={t('field.rawMessage')}>
           <Text selectable>{order.rawMessage}</Text>
-        </DetailCard>
+        </TitledCard>
       )}
-      <DetailCard title={t('history.title')}>
+      <TitledCard title={t('history.title')}>
         <StatusTimeline events={order.statusEvents} />
-      </DetailCard>
+      </TitledCard>
     </Screen>
   );
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PaymentSheet, type PaymentKind } from '@/components/payments/PaymentSheet';
-import { AmountRow, Badge, Button } from '@/components/ui';
+import { AmountRow, Badge, Button, TitledCard } from '@/components/ui';
 
-import { DetailCard } from './DetailCard';
 import { PaymentRow } from './PaymentRow';
 
 type OrderPaymentsCardProps = { order: Order };
@@ -21,7 +20,7 @@ export function OrderPaymentsCard({ order }: OrderPaymentsCardProps): ReactEleme
   const isPaid = order.status !== 'cancelled' && amountOutstanding === 0 && refundDue === 0;
 
   return (
-    <DetailCard title={t('title')} trailing={isPaid && <Badge tone="success" label={t('common:paymentStatus.paid')} />}>
+    <TitledCard title={t('title')} trailing={isPaid && <Badge tone="success" label={t('common:paymentStatus.paid')} />}>
       {order.payments.map((payment) => (
         <PaymentRow key={payment.id} payment={payment} />
       ))}
@@ -59,6 +58,6 @@ export function OrderPaymentsCard({ order }: OrderPaymentsCardProps): ReactEleme
         </View>
       )}
       {sheetKind && <PaymentSheet order={order} kind={sheetKind} onClose={() => setSheetKind(null)} />}
-    </DetailCard>
+    </TitledCard>
   );
 }

@@ -3,8 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { Screen } from '@/components/ui';
+import { LoadStateScreen } from '@/components/ui';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { convertRequestToInput } from '@/lib/orderForm/orderInput';
@@ -24,13 +23,7 @@ export function EditOrderScreen(): ReactElement {
   const rejectedMutation = mutation?.type === 'updateOrder' && mutation.order.id === id ? mutation : undefined;
   const { day, error, refetch } = useDay(rejectedMutation?.order.businessDate ?? dateParam);
 
-  if (!day) {
-    return (
-      <Screen title={t('editTitle')}>
-        <DayLoadState error={error} onRetry={refetch} />
-      </Screen>
-    );
-  }
+  if (!day) return <LoadStateScreen title={t('editTitle')} error={error} onRetry={refetch} />;
   return (
     <OrderEditor
       day={day}

@@ -4,9 +4,8 @@ import Soup from 'lucide-react-native/icons/soup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { MenuRequiredState } from '@/components/menu/MenuRequiredState';
-import { Screen } from '@/components/ui';
+import { LoadState, Screen } from '@/components/ui';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { convertOrderToInput, convertRequestToInput, type OrderInput } from '@/lib/orderForm/orderInput';
@@ -43,7 +42,7 @@ export function NewOrderScreen(): ReactElement {
         {day ? (
           <MenuRequiredState icon={Soup} title={t('unavailable.noMenu')} date={date} />
         ) : (
-          <DayLoadState error={error} onRetry={refetch} />
+          <LoadState error={error} onRetry={refetch} />
         )}
       </Screen>
     );

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { ListsButton } from '@/components/lists/ListsButton';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
-import { Button, DateSwitcher, Screen, SearchField } from '@/components/ui';
+import { Button, DateSwitcher, LoadState, Screen, SearchField } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -111,7 +110,7 @@ export function OrdersScreen(): ReactElement {
           onRefresh={refetch}
         />
       ) : (
-        <DayLoadState error={error} onRetry={refetch} />
+        <LoadState error={error} onRetry={refetch} />
       )}
       <PrintQueueNotice className="mx-4 my-2" />
     </Screen>

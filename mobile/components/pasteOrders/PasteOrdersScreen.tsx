@@ -3,9 +3,8 @@ import Soup from 'lucide-react-native/icons/soup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { MenuRequiredState } from '@/components/menu/MenuRequiredState';
-import { Screen } from '@/components/ui';
+import { LoadStateScreen, Screen } from '@/components/ui';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
@@ -23,18 +22,10 @@ export function PasteOrdersScreen(): ReactElement {
   const { initialReview, readError, readReview, storeReview } = useStoredReview(date);
 
   if (initialReview === undefined) {
-    return (
-      <Screen title={t('title')}>
-        <DayLoadState error={readError} onRetry={readReview} />
-      </Screen>
-    );
+    return <LoadStateScreen title={t('title')} error={readError} onRetry={readReview} />;
   }
   if (!day || directory.isLoading) {
-    return (
-      <Screen title={t('title')}>
-        <DayLoadState error={error} onRetry={refetch} />
-      </Screen>
-    );
+    return <LoadStateScreen title={t('title')} error={error} onRetry={refetch} />;
   }
 
   const menus = listMenus(day).filter(({ items }) => items.length > 0);

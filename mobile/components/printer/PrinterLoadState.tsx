@@ -1,17 +1,15 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
-import { ErrorState, LoadingState } from '@/components/ui';
-import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { LoadState } from '@/components/ui';
 import { usePrinting } from '@/lib/printer/hooks';
 
 /** Reads the paired printer from storage. */
 export function PrinterLoadState(): ReactElement {
   const { device } = usePrinting();
-  const getErrorMessage = useErrorMessage();
   const [error, setError] = useState<unknown>(null);
   const loadPrinter = useCallback(() => void device.loadPrinter().catch(setError), [device]);
 
   useEffect(loadPrinter, [loadPrinter]);
 
-  return error ? <ErrorState message={getErrorMessage(error)} onRetry={loadPrinter} /> : <LoadingState />;
+  return <LoadState error={error} onRetry={loadPrinter} />;
 }

@@ -2,8 +2,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { Screen } from '@/components/ui';
+import { LoadStateScreen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useSale } from '@/lib/sale/hooks';
 import { buildSaleUpdate } from '@/lib/sale/saleForm';
@@ -17,13 +16,7 @@ export function EditSaleScreen(): ReactElement {
   const { sale, error, refetch } = useSale(id);
 
   if (!isOwner) return <Redirect href="/sales" />;
-  if (!sale) {
-    return (
-      <Screen title={t('form.editTitle')}>
-        <DayLoadState error={error} onRetry={refetch} />
-      </Screen>
-    );
-  }
+  if (!sale) return <LoadStateScreen title={t('form.editTitle')} error={error} onRetry={refetch} />;
   return (
     <SaleForm
       title={t('form.editTitle')}

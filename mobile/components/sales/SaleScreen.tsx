@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { Screen } from '@/components/ui';
+import { LoadStateScreen } from '@/components/ui';
 import { useSale } from '@/lib/sale/hooks';
 
 import { SaleSections } from './SaleSections';
@@ -13,12 +12,6 @@ export function SaleScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { sale, isLoading, isPartial, error, refetch } = useSale(id);
 
-  if (!sale) {
-    return (
-      <Screen title={t('detail.title')}>
-        <DayLoadState error={error} onRetry={refetch} />
-      </Screen>
-    );
-  }
+  if (!sale) return <LoadStateScreen title={t('detail.title')} error={error} onRetry={refetch} />;
   return <SaleSections sale={sale} isLoading={isLoading} isPartial={isPartial} onRefresh={refetch} />;
 }

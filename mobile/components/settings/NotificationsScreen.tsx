@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { ListGap, Notice, Screen, usePullToRefresh } from '@/components/ui';
+import { ListGap, LoadState, Notice, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useAlerts } from '@/lib/settings/hooks';
@@ -38,7 +37,7 @@ export function NotificationsScreen(): ReactElement {
           </View>
         }
         ItemSeparatorComponent={ListGap}
-        ListEmptyComponent={notificationAlertCount > 0 ? <DayLoadState error={error} onRetry={refetch} /> : null}
+        ListEmptyComponent={notificationAlertCount > 0 ? <LoadState error={error} onRetry={refetch} /> : null}
         renderItem={({ item: alert }) => <AlertCard alert={alert} actions={actions} />}
       />
     </Screen>

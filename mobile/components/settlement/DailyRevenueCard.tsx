@@ -3,11 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, TitledCard } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 
 import { BarChart } from './BarChart';
-import { ReportCard } from './ReportCard';
 
 type DailyRevenueCardProps = { settlement: Settlement };
 
@@ -22,7 +21,7 @@ export function DailyRevenueCard({ settlement }: DailyRevenueCardProps): ReactEl
   const averageTotal = Math.round(overall.total / days.filter((day) => day.orderCount > 0).length);
 
   return (
-    <ReportCard title={t('daily.title')} hint={t('daily.average', { amount: formatWon(averageTotal) })}>
+    <TitledCard title={t('daily.title')} hint={t('daily.average', { amount: formatWon(averageTotal) })}>
       <Text variant="bodyStrong" color="primaryDark">
         {selectedText}
       </Text>
@@ -40,6 +39,6 @@ export function DailyRevenueCard({ settlement }: DailyRevenueCardProps): ReactEl
           </Text>
         ))}
       </View>
-    </ReportCard>
+    </TitledCard>
   );
 }

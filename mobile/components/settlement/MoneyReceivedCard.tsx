@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountRow, Divider, Text } from '@/components/ui';
+import { AmountRow, Divider, Text, TitledCard } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-
-import { ReportCard } from './ReportCard';
 
 type MoneyReceivedCardProps = Pick<Settlement, 'moneyReceived'>;
 
@@ -17,7 +15,7 @@ export function MoneyReceivedCard({ moneyReceived }: MoneyReceivedCardProps): Re
   const totalAmount = rows.reduce((sum, row) => sum + row.paymentAmount + row.topUpAmount, 0);
 
   return (
-    <ReportCard title={t('money.title')} hint={t('money.hint')}>
+    <TitledCard title={t('money.title')} hint={t('money.hint')}>
       {rows.map(({ method, paymentAmount, topUpAmount }) => (
         <View key={method}>
           <AmountRow label={t(`common:paymentMethod.${method}`)} value={paymentAmount + topUpAmount} />
@@ -30,6 +28,6 @@ export function MoneyReceivedCard({ moneyReceived }: MoneyReceivedCardProps): Re
       ))}
       <Divider />
       <AmountRow variant="strong" label={t('money.total')} value={totalAmount} />
-    </ReportCard>
+    </TitledCard>
   );
 }

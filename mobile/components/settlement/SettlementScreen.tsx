@@ -2,8 +2,7 @@ import { dateRangeSchema, describeIssue, getPresetRange } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { Notice, Screen } from '@/components/ui';
+import { LoadState, Notice, Screen } from '@/components/ui';
 import { useToday } from '@/lib/day/hooks';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSettlement } from '@/lib/settlement/hooks';
@@ -29,7 +28,7 @@ export function SettlementScreen(): ReactElement {
       onRefresh={refetch}
     >
       {rangeIssue && <Notice tone="danger" message={describeIssue(rangeIssue, locale)} />}
-      {!rangeIssue && !settlement && <DayLoadState error={error} onRetry={refetch} />}
+      {!rangeIssue && !settlement && <LoadState error={error} onRetry={refetch} />}
       {settlement && <SettlementReport key={`${range.from}/${range.to}`} settlement={settlement} />}
     </Screen>
   );

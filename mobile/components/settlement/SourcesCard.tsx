@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountRow, ProgressBar } from '@/components/ui';
-
-import { ReportCard } from './ReportCard';
+import { AmountRow, ProgressBar, TitledCard } from '@/components/ui';
 
 type SourcesCardProps = { settlement: Settlement };
 
@@ -13,7 +11,7 @@ export function SourcesCard({ settlement }: SourcesCardProps): ReactElement {
   const { t } = useTranslation(['settlement', 'common']);
 
   return (
-    <ReportCard title={t('sources.title')}>
+    <TitledCard title={t('sources.title')}>
       {ORDER_SOURCES.map((source) => {
         const label = t(`common:source.${source}`);
         const count = settlement.orderCountBySource[source];
@@ -24,6 +22,6 @@ export function SourcesCard({ settlement }: SourcesCardProps): ReactElement {
           </View>
         );
       })}
-    </ReportCard>
+    </TitledCard>
   );
 }

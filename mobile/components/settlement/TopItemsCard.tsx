@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, TitledCard } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-
-import { ReportCard } from './ReportCard';
 
 /** The spreadsheet has the rest. */
 const DISPLAYED_ITEM_COUNT = 10;
@@ -18,7 +16,7 @@ export function TopItemsCard({ topItems }: TopItemsCardProps): ReactElement {
   const { formatWon } = useFormatters();
 
   return (
-    <ReportCard title={t('items.title')}>
+    <TitledCard title={t('items.title')}>
       {topItems.slice(0, DISPLAYED_ITEM_COUNT).map(({ name, qty, amount }, index) => (
         <View key={name} accessible className="flex-row gap-2">
           <Text variant="bodyStrong" color="primaryDark" className="min-w-5">
@@ -33,6 +31,6 @@ export function TopItemsCard({ topItems }: TopItemsCardProps): ReactElement {
           <Text variant="bodyStrong">{formatWon(amount)}</Text>
         </View>
       ))}
-    </ReportCard>
+    </TitledCard>
   );
 }

@@ -4,9 +4,8 @@ import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { MenuRequiredState } from '@/components/menu/MenuRequiredState';
-import { ChipGroup, Screen } from '@/components/ui';
+import { ChipGroup, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
@@ -66,7 +65,7 @@ export function ShareLinkScreen(): ReactElement {
         {day ? (
           <MenuRequiredState icon={Link} title={t('emptyTitle')} date={date} />
         ) : (
-          <DayLoadState error={error} onRetry={refetch} />
+          <LoadState error={error} onRetry={refetch} />
         )}
       </Screen>
     );

@@ -3,9 +3,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { ConnectionRequiredNotice } from '@/components/settings/ConnectionRequiredNotice';
-import { Button, EmptyState, ListGroup, Screen, SectionTitle, Text } from '@/components/ui';
+import { Button, EmptyState, ListGroup, LoadStateScreen, Screen, SectionTitle, Text } from '@/components/ui';
 import { useStoreRequest } from '@/lib/settings/useStoreRequest';
 import { createInvite } from '@/lib/staff/api';
 import { useStaff } from '@/lib/staff/hooks';
@@ -20,13 +19,7 @@ export function StaffScreen(): ReactElement {
   const { data: staff, error, isFetching, refetch } = useStaff();
   const inviteRequest = useStoreRequest(createInvite, { successMessage: t('invite.created'), hasErrorToast: true });
 
-  if (!staff) {
-    return (
-      <Screen title={t('title')}>
-        <DayLoadState error={error} onRetry={refetch} />
-      </Screen>
-    );
-  }
+  if (!staff) return <LoadStateScreen title={t('title')} error={error} onRetry={refetch} />;
 
   const { members, invites } = staff;
   const isEmpty = invites.length === 0 && members.every(({ role }) => role === 'owner');

@@ -5,9 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { ClearanceSheet } from '@/components/sales/ClearanceSheet';
-import { Button, DateSwitcher, Screen } from '@/components/ui';
+import { Button, DateSwitcher, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
 
@@ -48,7 +47,7 @@ export function StatusBoardScreen(): ReactElement {
       {day ? (
         <StatusBoardList key={date} day={day} onRefresh={refetch} />
       ) : (
-        <DayLoadState error={error} onRetry={refetch} />
+        <LoadState error={error} onRetry={refetch} />
       )}
       {clearanceSource && <ClearanceSheet menuDay={clearanceSource} onClose={() => setClearanceSource(null)} />}
     </Screen>

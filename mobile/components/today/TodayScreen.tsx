@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { DateSwitcher, InitialTile, Screen } from '@/components/ui';
+import { DateSwitcher, InitialTile, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
 
@@ -25,7 +24,7 @@ export function TodayScreen(): ReactElement {
       isBusy={isFetching && day !== undefined}
       onRefresh={refetch}
     >
-      {day ? <DayOverview day={day} /> : <DayLoadState error={error} onRetry={refetch} />}
+      {day ? <DayOverview day={day} /> : <LoadState error={error} onRetry={refetch} />}
     </Screen>
   );
 }

@@ -3,8 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
-import { ListGap, Screen, usePullToRefresh } from '@/components/ui';
+import { ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useUnpaidOrders } from '@/lib/settlement/hooks';
@@ -40,7 +39,7 @@ export function UnpaidOrdersScreen(): ReactElement {
           renderItem={({ item: order }) => <UnpaidOrderCard order={order} />}
         />
       ) : (
-        <DayLoadState error={error} onRetry={refetch} />
+        <LoadState error={error} onRetry={refetch} />
       )}
     </Screen>
   );

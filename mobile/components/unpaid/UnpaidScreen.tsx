@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DayLoadState } from '@/components/day/DayLoadState';
 import { UnsyncedNotice } from '@/components/settlement/UnsyncedNotice';
-import { AmountRow, ListGap, Screen, usePullToRefresh } from '@/components/ui';
+import { AmountRow, ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useUnpaidBalances } from '@/lib/settlement/hooks';
 
@@ -37,7 +36,7 @@ export function UnpaidScreen(): ReactElement {
           renderItem={({ item: balance }) => <UnpaidBalanceCard balance={balance} />}
         />
       ) : (
-        <DayLoadState error={error} onRetry={refetch} />
+        <LoadState error={error} onRetry={refetch} />
       )}
     </Screen>
   );
