@@ -1,5 +1,5 @@
 import { requestCodeRequestSchema } from '@chanjang/core';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,6 @@ import { PasskeySignInButton } from './PasskeySignInButton';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const router = useRouter();
   const canUsePasskeys = useCanUsePasskeys();
   const { mutate: requestCode, isPending, error } = useRequestCode();
   const { control, handleSubmit } = useZodForm(requestCodeRequestSchema, { email: '' });

@@ -1,5 +1,5 @@
 import { verifyCodeRequestSchema } from '@chanjang/core';
-import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,6 @@ import { ResendCodeButton } from './ResendCodeButton';
 
 export function VerifyCodeScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const router = useRouter();
   const { email } = useLocalSearchParams<{ email?: string }>();
   const getErrorMessage = useErrorMessage();
   const { mutate: signIn, isPending, error, reset: clearError } = useSignInWithCode();

@@ -14,7 +14,7 @@ type ManageCustomerSheetProps = { customer: Customer; onClose: () => void };
 
 export function ManageCustomerSheet({ customer, onClose }: ManageCustomerSheetProps): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const blockedReason = useBlockedReason();
   const deletion = useDeleteCustomer(() => {
     onClose();
@@ -29,7 +29,7 @@ export function ManageCustomerSheet({ customer, onClose }: ManageCustomerSheetPr
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('remove.confirmTitle', { name: customer.name }),
       message: t('remove.confirmMessage'),
       confirmLabel: t('common:action.delete'),

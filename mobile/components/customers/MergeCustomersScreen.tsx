@@ -17,7 +17,7 @@ type MergeCustomersScreenProps = { customer: Customer };
 export function MergeCustomersScreen({ customer }: MergeCustomersScreenProps): ReactElement {
   const { t } = useTranslation('customers');
   const { store } = useMembership();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const blockedReason = useBlockedReason();
   const merge = useMergeCustomers(customer.id);
   // The preview is computed once, since `customer` can include the merge before this screen closes.
@@ -34,7 +34,7 @@ export function MergeCustomersScreen({ customer }: MergeCustomersScreenProps): R
   }
 
   async function confirmMerge(source: Customer): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('merge.confirmTitle', { source: source.name, target: customer.name }),
       message: t('merge.confirmMessage'),
       confirmLabel: t('merge.action'),

@@ -16,8 +16,8 @@ type OrderActionBarProps = { order: Order };
 export function OrderActionBar({ order }: OrderActionBarProps): ReactElement {
   const { t } = useTranslation('orderDetail');
   const { formatWon } = useFormatters();
-  const confirm = useConfirm();
-  const runGuarded = useDoubleTapGuard();
+  const requestConfirmation = useConfirm();
+  const guardDoubleTap = useDoubleTapGuard();
   const dispatchMutation = useDispatchMutation();
   const changeOrderStatus = useChangeOrderStatus();
 
@@ -27,7 +27,7 @@ export function OrderActionBar({ order }: OrderActionBarProps): ReactElement {
       order.prepaidApplied > 0 && t('cancel.prepaid', { amount: formatWon(order.prepaidApplied) }),
       order.amountPaid > 0 && t('cancel.refund', { amount: formatWon(order.amountPaid) }),
     ];
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('cancel.title', { number: formatOrderNumber(order) }),
       message: sentences.filter(Boolean).join('\n'),
       confirmLabel: t('cancel.action'),
@@ -39,7 +39,7 @@ export function OrderActionBar({ order }: OrderActionBarProps): ReactElement {
 
   return (
     <View className="flex-row gap-2">
-      <Button label={t('cancel.action')} variant="secondary" onPress={() => runGuarded(cancelOrder)} />
+      <Button label={t('cancel.action')} variant="secondary" onPress={() => guardDoubleTap(cancelOrder)} />
       <NextStatusButton order={order} size="large" onChangeStatus={changeOrderStatus} />
     </View>
   );

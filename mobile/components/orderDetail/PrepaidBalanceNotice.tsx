@@ -15,13 +15,13 @@ export function PrepaidBalanceNotice({ order }: PrepaidBalanceNoticeProps): Reac
   const { t } = useTranslation(['orderDetail', 'common']);
   const { formatWon } = useFormatters();
   const dispatchMutation = useDispatchMutation();
-  const runGuarded = useDoubleTapGuard();
+  const guardDoubleTap = useDoubleTapGuard();
   const customer = useCustomerDirectory().findCustomer(order.customerId) ?? null;
   if (!customer) return null;
 
   const canApplyBalance = customer.prepaidBalance > 0 && calculatePaymentBalance(order).amountOutstanding > 0;
   const balanceText = t('balance.available', { amount: formatWon(customer.prepaidBalance) });
-  const applyAction = { label: t('balance.apply'), onPress: () => runGuarded(applyBalance) };
+  const applyAction = { label: t('balance.apply'), onPress: () => guardDoubleTap(applyBalance) };
 
   function applyBalance(): void {
     const editedAt = new Date().toISOString();

@@ -17,12 +17,12 @@ type ReviewActionsProps = {
 /** Replaces or discards the thread. Both ask first if that drops a message that the user has not dealt with. */
 export function ReviewActions({ menu, openDrafts, onReplaceText, onDiscard }: ReviewActionsProps): ReactElement {
   const { t } = useTranslation(['pasteOrders', 'common']);
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const findTextError = useThreadTextError();
 
   async function confirmDrop(action: 'replace' | 'discard', count: number): Promise<boolean> {
     if (count === 0) return true;
-    return confirm({
+    return requestConfirmation({
       title: t(`${action}.title`),
       message: t(`${action}.message`, { count }),
       confirmLabel: t(`${action}.action`),

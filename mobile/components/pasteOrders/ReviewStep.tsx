@@ -50,7 +50,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
   const { formatBusinessDate } = useFormatters();
   const [chosenGroup, setChosenGroup] = useState<ReviewGroup | null>(null);
   const [editedKey, setEditedKey] = useState<string | null>(null);
-  const runGuarded = useDoubleTapGuard();
+  const guardDoubleTap = useDoubleTapGuard();
   const context = useReviewContext(menu, orders);
   const groups = useMemo(() => reviewThread(thread, review, context), [thread, review, context]);
 
@@ -68,7 +68,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
 
   /** A corrected card can leave the list, and a second tap must not reach the card that takes its position. */
   function applyCardChanges(draft: OrderDraft, changes: CorrectionChanges): void {
-    void runGuarded(() => applyChanges(draft, changes));
+    void guardDoubleTap(() => applyChanges(draft, changes));
   }
 
   function renderEntry(entry: ReviewEntry): ReactElement {

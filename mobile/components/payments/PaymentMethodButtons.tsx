@@ -22,7 +22,7 @@ type PaymentMethodButtonsProps = {
 
 export function PaymentMethodButtons({ label, onSelect, disabled }: PaymentMethodButtonsProps): ReactElement {
   const { t } = useTranslation(['payments', 'common']);
-  const runGuarded = useDoubleTapGuard();
+  const guardDoubleTap = useDoubleTapGuard();
 
   return (
     <View className="gap-2">
@@ -36,7 +36,7 @@ export function PaymentMethodButtons({ label, onSelect, disabled }: PaymentMetho
             variant="tinted"
             className="grow basis-2/5"
             disabled={disabled}
-            onPress={() => runGuarded(() => onSelect(method))}
+            onPress={() => guardDoubleTap(() => onSelect(method))}
           />
         ))}
       </View>

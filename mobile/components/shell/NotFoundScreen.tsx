@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { EmptyState, Screen } from '@/components/ui';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
-  const router = useRouter();
 
   return (
     <Screen title={t('common:appName')}>

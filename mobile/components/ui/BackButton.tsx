@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { IconButton } from './IconButton';
 
 export function BackButton(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
 
   // A screen that a deep link opened has no history.
   return (

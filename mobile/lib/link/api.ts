@@ -4,6 +4,6 @@ const COLLECTION_PATHS = { store: '/stores', day: '/menu-days', sale: '/sales' }
 
 export type LinkTarget = { kind: keyof typeof COLLECTION_PATHS; id: string };
 
-export async function replaceLink(client: AxiosInstance, { kind, id }: LinkTarget): Promise<void> {
-  await client.post(`${COLLECTION_PATHS[kind]}/${id}/replace-link`, {});
+export async function replaceLink(apiClient: AxiosInstance, { kind, id }: LinkTarget): Promise<void> {
+  await apiClient.post(`${COLLECTION_PATHS[kind]}/${id}/replace-link`, {});
 }

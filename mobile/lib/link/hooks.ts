@@ -7,12 +7,12 @@ import { replaceLink, type LinkTarget } from './api';
 
 /** The mutation stays pending until the queries that hold the revoked token have been refetched. */
 export function useReplaceLink(target: LinkTarget): UseMutationResult<void, Error, void> {
-  const client = useApiClient();
+  const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const topic = target.kind === 'store' ? 'store' : 'menus';
 
   return useMutation({
-    mutationFn: () => replaceLink(client, target),
+    mutationFn: () => replaceLink(apiClient, target),
     onSuccess: () => queryClient.invalidateQueries({ predicate: ({ meta }) => isQueryAffected(meta, [{ topic }]) }),
   });
 }

@@ -3,12 +3,12 @@ import type { AxiosInstance } from 'axios';
 
 const MENU_DAY_PAGE_SIZE = 10;
 
-export async function fetchMenuDays(client: AxiosInstance, cursor: string | null): Promise<MenuDayList> {
-  const response = await client.get<MenuDayList>('/menu-days', { params: { cursor, limit: MENU_DAY_PAGE_SIZE } });
+export async function fetchMenuDays(apiClient: AxiosInstance, cursor: string | null): Promise<MenuDayList> {
+  const response = await apiClient.get<MenuDayList>('/menu-days', { params: { cursor, limit: MENU_DAY_PAGE_SIZE } });
   return response.data;
 }
 
-export async function fetchDishes(client: AxiosInstance): Promise<Dish[]> {
-  const response = await client.get<{ dishes: Dish[] }>('/dishes');
+export async function fetchDishes(apiClient: AxiosInstance): Promise<Dish[]> {
+  const response = await apiClient.get<{ dishes: Dish[] }>('/dishes');
   return response.data.dishes;
 }

@@ -7,16 +7,16 @@ import { buildDishesQuery, buildMenuDaysQuery } from './queries';
 
 /** The store's menu days, latest first. The key has no date, so one cached list serves any target date offline. */
 export function useMenuDays(): UseInfiniteQueryResult<MenuDay[]> {
-  const client = useApiClient();
+  const apiClient = useApiClient();
   return useInfiniteQuery({
-    ...buildMenuDaysQuery(client),
+    ...buildMenuDaysQuery(apiClient),
     select: ({ pages }) => pages.flatMap((page) => page.menuDays),
   });
 }
 
 /** Empty until loaded, and after a failure: the item form works without suggestions. */
 export function useDishes(): Dish[] {
-  const client = useApiClient();
-  const query = useQuery(buildDishesQuery(client));
+  const apiClient = useApiClient();
+  const query = useQuery(buildDishesQuery(apiClient));
   return query.data ?? [];
 }

@@ -15,11 +15,11 @@ export type ChangeOrderStatus = (order: Order, status: OrderStatus) => void;
  */
 export function useChangeOrderStatus(): ChangeOrderStatus {
   const dispatchMutation = useDispatchMutation();
-  const runGuarded = useDoubleTapGuard();
+  const guardDoubleTap = useDoubleTapGuard();
   return useCallback(
     (order, status) =>
-      runGuarded(() => dispatchMutation(buildStatusMutations(order, status, new Date().toISOString()))),
-    [dispatchMutation, runGuarded],
+      guardDoubleTap(() => dispatchMutation(buildStatusMutations(order, status, new Date().toISOString()))),
+    [dispatchMutation, guardDoubleTap],
   );
 }
 

@@ -3,7 +3,7 @@ import { toComparisonKey, type MenuItem, type Order, type OrderLine } from '@cha
 export function findLastOrder(orders: Order[], customerId: string): Order | undefined {
   return orders
     .filter((order) => order.customerId === customerId && order.status !== 'cancelled')
-    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt))
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .at(0);
 }
 

@@ -22,7 +22,7 @@ export function useSaveEntries(
   const { t } = useTranslation('pasteOrders');
   const getErrorMessage = useErrorMessage();
   const enqueueMutation = useEnqueueMutation();
-  const runGuarded = useDoubleTapGuard();
+  const guardDoubleTap = useDoubleTapGuard();
   const [progress, setProgress] = useState<Progress | null>(null);
 
   async function saveAndReport(entries: OrderEntry[], findCustomer: FindCustomer): Promise<void> {
@@ -38,5 +38,8 @@ export function useSaveEntries(
     else showToast(t('save.refused', { count: refusals.length }), { tone: 'warning', detail: savedMessage });
   }
 
-  return { progress, saveOrders: (entries, findCustomer) => runGuarded(() => saveAndReport(entries, findCustomer)) };
+  return {
+    progress,
+    saveOrders: (entries, findCustomer) => guardDoubleTap(() => saveAndReport(entries, findCustomer)),
+  };
 }

@@ -34,7 +34,7 @@ export function usePrinterErrorToast(): (error: unknown) => void {
 /** Slips print in number order, whatever the order of the list. Orders with a temporary number come last. */
 function buildOrderJobs(orders: Order[]): PrintJob[] {
   return [...orders]
-    .sort((left, right) => (left.number ?? Number.MAX_SAFE_INTEGER) - (right.number ?? Number.MAX_SAFE_INTEGER))
+    .sort((first, second) => (first.number ?? Number.MAX_SAFE_INTEGER) - (second.number ?? Number.MAX_SAFE_INTEGER))
     .map((order) => ({ type: 'order', date: order.businessDate, orderId: order.id }));
 }
 

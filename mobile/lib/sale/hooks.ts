@@ -26,12 +26,12 @@ function getQueryStatus({ data, isFetched, isFetching, error, refetch }: UseQuer
 
 /** The store's sales with pending mutations applied, latest endsAt first. */
 export function useSales(): SalesResult {
-  const client = useApiClient();
+  const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const mutations = useOverlayMutations();
   const [pageCount, setPageCount] = useState(1);
   // The data of useInfiniteQuery has no lastAppliedSequence, without which the overlay is pruned too early.
-  const query = useQuery(buildSalesQuery(client, pageCount));
+  const query = useQuery(buildSalesQuery(apiClient, pageCount));
   const { data } = query;
   const sales = useMemo(
     () => (data ? applyPendingSaleListMutations(data.pages, mutations) : listCachedSales(queryClient, mutations)),
@@ -48,10 +48,10 @@ export function useSales(): SalesResult {
 
 /** A sale and its orders with pending mutations applied. */
 export function useSale(saleId: string): QueryStatus & { sale: SaleWithOrders | undefined } {
-  const client = useApiClient();
+  const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const mutations = useOverlayMutations();
-  const query = useQuery(buildSaleQuery(client, saleId));
+  const query = useQuery(buildSaleQuery(apiClient, saleId));
   const { data } = query;
   const sale = useMemo(() => {
     if (!data) return findCachedSale(queryClient, saleId, mutations);
