@@ -80,6 +80,12 @@ export async function renderApp({
     services,
     goOffline: () => setOffline(true),
     goOnline: () => setOffline(false),
+    /** Keeps writes from reaching the server until the returned function is called. */
+    pauseWrites() {
+      let resumeWrites;
+      network.faults.writeDelay = new Promise((resolve) => (resumeWrites = resolve));
+      return resumeWrites;
+    },
     /** Discards all state in memory. Storage and the state of the network stay. */
     async restart(restartUrl = url) {
       await screen.unmountAsync();

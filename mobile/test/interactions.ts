@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Waits until the control is on the screen and enabled, then presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
@@ -8,6 +8,15 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+/** Presses the button twice, without a render in between. */
+export async function doubleTapButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }
 
 export async function fillField(label: string, text: string) {

@@ -15,6 +15,10 @@ jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), seekTo: async () => undefined };
   return { useAudioPlayer: () => player, setAudioModeAsync: jest.fn() };
 });
+jest.mock('expo-clipboard', () => {
+  let content = '';
+  return { getStringAsync: async () => content, setStringAsync: async (text) => void (content = text) };
+});
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
 // The test renderer has no native views, and the sheet warns about a scroll view without a node handle.

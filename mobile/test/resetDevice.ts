@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
+import * as Clipboard from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
 
 import { usePreferencesStore } from '@/store/preferencesStore';
@@ -16,4 +17,5 @@ beforeEach(async () => {
   jest.mocked(getLocales).mockReturnValue([{ languageCode: 'en' }]);
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   await AsyncStorage.clear();
+  await Clipboard.setStringAsync('');
 });

@@ -18,16 +18,17 @@ export async function fetchStream(url, { headers, signal }) {
   };
 }
 
-/** Starts one phone's network: a local proxy to the test server that can drop connections. */
+/** Starts one phone's network: a local proxy to the test server that can drop connections and delay writes. */
 export async function startTestNetwork() {
   const clientAddress = generateClientAddress();
-  const faults = { isOffline: false, isEventStreamBlocked: false };
+  const faults = { isOffline: false, isEventStreamBlocked: false, writeDelay: Promise.resolve() };
 
-  const server = http.createServer((request, response) => {
+  const server = http.createServer(async (request, response) => {
     if (faults.isOffline || (faults.isEventStreamBlocked && request.url === '/events')) {
       response.destroy();
       return;
     }
+    if (request.method !== 'GET') await faults.writeDelay;
     const headers = { ...request.headers, connection: 'close', 'x-forwarded-for': clientAddress };
     // The global agent would reuse the socket of an ended event stream, and the server refuses a request on it.
     const upstream = http.request(`${process.env.TEST_API_URL}${request.url}`, {

@@ -1,11 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addBusinessDays } from '@chanjang/core';
 import * as Clipboard from 'expo-clipboard';
 
 import { createShop, renderApp } from '../flow';
-import { fillField, pressButton, pressControl } from '../interactions';
-
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+import { doubleTapButton, fillField, pressButton, pressControl } from '../interactions';
 
 function getNewOrderUrl(customer) {
   return `/orders/new?customerId=${customer.id}`;
@@ -128,12 +126,8 @@ describe('entering an order', () => {
     await fillField('Name or nickname', 'Park');
     await pressButton('Increase Japchae');
     await screen.findByLabelText('Japchae: 1');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await doubleTapButton('Save');
 
     await screen.findByRole('heading', { name: /#1/ });
     expect(await shop.listOrders()).toHaveLength(1);
@@ -295,7 +289,7 @@ describe('pasting a message', () => {
   }
 
   async function pasteMessage(message) {
-    jest.mocked(Clipboard.getStringAsync).mockResolvedValue(message);
+    await Clipboard.setStringAsync(message);
     await pressButton('Paste');
     await screen.findByDisplayValue(message);
   }

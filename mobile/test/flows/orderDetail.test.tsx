@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { addBusinessDays } from '@chanjang/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 
 import { createShop, renderApp } from '../flow';
-import { fillField, pressButton, pressControl } from '../interactions';
-
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+import { doubleTapButton, fillField, pressButton, pressControl } from '../interactions';
 
 function renderDetail(user, order, services?) {
   return renderApp({ user, url: `/orders/${order.id}?date=${order.businessDate}`, services });
@@ -25,14 +23,6 @@ async function createShopWithOrder({ statuses = [], amountPaid = 0, ...fields } 
 
 function waitForStoredOrder(shop, expected) {
   return waitFor(async () => expect(await shop.listOrders()).toMatchObject([expected]));
-}
-
-async function doubleTapButton(name) {
-  const button = await screen.findByRole('button', { name });
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 }
 
 it('acceptance check 6: cancelling returns the balance to 10,000 and raises the remaining stock', async () => {
@@ -242,7 +232,5 @@ it("copies the confirmation message in the store's language", async () => {
 
   await pressButton('Copy confirmation message');
 
-  expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(
-    expect.stringContaining('합계: 6,000원\n입금 계좌: 국민 123-45'),
-  );
+  expect(await Clipboard.getStringAsync()).toContain('합계: 6,000원\n입금 계좌: 국민 123-45');
 });

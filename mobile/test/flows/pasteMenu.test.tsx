@@ -4,10 +4,8 @@ import * as Clipboard from 'expo-clipboard';
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
 
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
-
 async function pastePost(text) {
-  jest.mocked(Clipboard.getStringAsync).mockResolvedValue(text);
+  await Clipboard.setStringAsync(text);
   await pressButton('Paste a post');
   await pressButton('Paste');
 }

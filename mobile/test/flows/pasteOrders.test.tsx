@@ -3,9 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { createShop, renderApp } from '../flow';
-import { fillField, pressButton, pressControl } from '../interactions';
-
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+import { doubleTapButton, fillField, pressButton, pressControl } from '../interactions';
 
 const PASTE_URL = '/paste-orders';
 const ITEMS = [{ name: '잡채' }, { name: '김치찌개', closingQty: 2 }, { name: '된장찌개' }];
@@ -17,7 +15,7 @@ async function createShopWithMenu() {
 }
 
 async function pasteThread(text: string) {
-  jest.mocked(Clipboard.getStringAsync).mockResolvedValue(text);
+  await Clipboard.setStringAsync(text);
   await pressButton('Paste');
 }
 
@@ -60,7 +58,7 @@ describe('saving', () => {
   it(`saves 50 clear orders in ${TAPS.length} taps from Today`, async () => {
     const shop = await createShopWithMenu();
     await renderApp({ user: shop.owner });
-    jest.mocked(Clipboard.getStringAsync).mockResolvedValue(FIFTY_ORDERS);
+    await Clipboard.setStringAsync(FIFTY_ORDERS);
 
     for (const name of TAPS) await pressButton(name);
 
@@ -72,7 +70,7 @@ describe('saving', () => {
     const app = await renderApp({ user: shop.owner });
     await screen.findByLabelText('Paste orders');
     await app.goOffline();
-    jest.mocked(Clipboard.getStringAsync).mockResolvedValue(FIFTY_ORDERS);
+    await Clipboard.setStringAsync(FIFTY_ORDERS);
 
     for (const name of TAPS) await pressButton(name);
     await screen.findByText('Nothing is left to save', {}, { timeout: 90_000 });
@@ -86,12 +84,8 @@ describe('saving', () => {
     await shop.createCustomer({ name: '가은' });
     const app = await openReview(shop, '가은: 잡채 1');
     await app.goOffline();
-    const saveButton = await screen.findByLabelText('Save 1 order');
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await doubleTapButton('Save 1 order');
 
     await screen.findByText('Nothing is left to save');
     expect(await screen.findByText('Offline – 1 change pending')).toBeOnTheScreen();

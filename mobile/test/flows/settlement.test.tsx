@@ -88,15 +88,12 @@ describe('Unpaid', () => {
   });
 
   it('copies a reminder with each order, the total and the bank account', async () => {
-    jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
     await renderUnpaidOrders();
 
     await pressButton('Copy reminder');
 
-    expect(Clipboard.setStringAsync).toHaveBeenCalledWith(
-      expect.stringContaining(
-        '· Mon, Mar 2 #1: 6,000 won\n· Tue, Mar 3 #1: 5,000 won\nTotal: 11,000 won\nAccount: NH 000-00',
-      ),
+    expect(await Clipboard.getStringAsync()).toContain(
+      '· Mon, Mar 2 #1: 6,000 won\n· Tue, Mar 3 #1: 5,000 won\nTotal: 11,000 won\nAccount: NH 000-00',
     );
   });
 });

@@ -4,8 +4,6 @@ import * as Clipboard from 'expo-clipboard';
 import { createShop, renderApp } from '../flow';
 import { pressButton, pressControl } from '../interactions';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
 it('copies the link', async () => {
   const shop = await createShop();
   const { linkToken } = await shop.openMenuDay();
@@ -14,7 +12,7 @@ it('copies the link', async () => {
   await pressButton('Copy');
   await screen.findByText('Copied');
 
-  expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringContaining(`/order/${linkToken}`));
+  expect(await Clipboard.getStringAsync()).toContain(`/order/${linkToken}`);
 });
 
 it('passes the link to the share sheet', async () => {
@@ -133,7 +131,7 @@ describe('posts', () => {
     await pressControl('radio', 'Menu post');
     await pressButton('Copy');
 
-    expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringContaining('1. 잡채 — 6,000원 (10개 한정)'));
+    expect(await Clipboard.getStringAsync()).toContain('1. 잡채 — 6,000원 (10개 한정)');
   });
 
   it('updates "Still available" when an order arrives', async () => {
