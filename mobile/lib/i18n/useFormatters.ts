@@ -1,4 +1,4 @@
-import { formatBusinessDate, formatDateTime, formatTime, formatWon } from '@chanjang/core';
+import { formatBusinessDate, formatDateTime, formatTime, formatWon, toBusinessDate } from '@chanjang/core';
 import { useMemo } from 'react';
 
 import { useLocale } from './useLocale';
@@ -10,16 +10,16 @@ export type Formatters = {
   formatDateTime: (timestamp: string) => string;
 };
 
-/** Returns core's formatters bound to the current locale. Dates and times are in Korea time. */
+/** Returns core's formatters bound to the current locale and date. Dates and times are in Korea time. */
 export function useFormatters(): Formatters {
   const locale = useLocale();
 
   return useMemo<Formatters>(
     () => ({
       formatWon: (amount) => formatWon(amount, locale),
-      formatBusinessDate: (businessDate) => formatBusinessDate(businessDate, locale),
+      formatBusinessDate: (businessDate) => formatBusinessDate(businessDate, locale, toBusinessDate(new Date())),
       formatTime: (timestamp) => formatTime(timestamp, locale),
-      formatDateTime: (timestamp) => formatDateTime(timestamp, locale),
+      formatDateTime: (timestamp) => formatDateTime(timestamp, locale, toBusinessDate(new Date())),
     }),
     [locale],
   );

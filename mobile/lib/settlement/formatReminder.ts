@@ -4,6 +4,7 @@ import {
   formatOrderNumber,
   formatWon,
   summarizeOrders,
+  toBusinessDate,
   type Order,
   type Store,
 } from '@chanjang/core';
@@ -13,9 +14,10 @@ import { i18n } from '@/lib/i18n/i18n';
 /** Returns a message for the customer, in the store's language. */
 export function formatReminder(customerName: string, orders: Order[], { name, bankAccount, locale }: Store): string {
   const t = i18n.getFixedT(locale, 'unpaid', 'reminder');
+  const today = toBusinessDate(new Date());
   const orderLines = orders.map((order) => {
     const amount = formatWon(calculatePaymentBalance(order).amountOutstanding, locale);
-    return `· ${formatBusinessDate(order.businessDate, locale)} ${formatOrderNumber(order)}: ${amount}`;
+    return `· ${formatBusinessDate(order.businessDate, locale, today)} ${formatOrderNumber(order)}: ${amount}`;
   });
   return [
     t('greeting', { name: customerName, storeName: name }),
