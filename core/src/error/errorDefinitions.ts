@@ -118,7 +118,7 @@ export const ERROR_DEFINITIONS = {
       ? { en: `Only ${remainingQty} left`, ko: `${remainingQty}개만 남았어요` }
       : { en: 'Sold out', ko: '품절됐어요' },
   ),
-  item_not_found: defineError(404, { en: 'An item is no longer on the menu', ko: '메뉴에서 빠진 상품이 있어요' }),
+  item_not_found: defineError(404, { en: 'An item is no longer on the menu', ko: '담은 메뉴 중에 삭제된 것이 있어요' }),
   order_not_editable: defineError(409, {
     en: 'A completed or cancelled order cannot be edited',
     ko: '완료되거나 취소된 주문은 수정할 수 없어요',

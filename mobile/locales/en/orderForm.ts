@@ -15,7 +15,7 @@ export const orderForm = {
     deliveryFee: 'Delivery fee',
     memo: 'Memo',
   },
-  memoPlaceholder: 'Picks up at 6, less spicy',
+  memoPlaceholder: 'For example, picks up at 6',
   customer: {
     search: 'Search customers',
     searchPlaceholder: 'Last 4 digits, name or initials',
@@ -45,7 +45,7 @@ export const orderForm = {
     missing: 'Not on this menu: {{names}}',
   },
   items: {
-    dayMenu: 'Day’s menu',
+    dayMenu: 'Daily menu',
     filter: 'Filter items',
     noMatch: 'No item matches.',
     showAll: 'Show all {{qty}} items',

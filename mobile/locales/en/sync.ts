@@ -28,7 +28,7 @@ export const sync = {
   },
   conflict: {
     stock: 'Order {{number}}: stock ran short',
-    stockDetail: 'The order was accepted. Make more, or agree a change with the customer.',
+    stockDetail: 'The order was saved. Make more, or agree a change with the customer.',
     amountDue: {
       higher: 'Order {{number}}: {{amount}} more is due',
       lower: 'Order {{number}}: {{amount}} less is due',

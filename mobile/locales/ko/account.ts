@@ -2,7 +2,7 @@ import type { account as en } from '../en/account';
 
 export const account: typeof en = {
   title: '내 계정',
-  displayName: { label: '내 이름', hint: '주문 처리 기록에 이 이름이 남아요.' },
+  displayName: { label: '내 이름', hint: '주문의 진행 기록에 이 이름이 남아요.' },
   passkeys: {
     title: '패스키',
     add: '패스키 추가',
@@ -23,7 +23,7 @@ export const account: typeof en = {
       staff: '가게에서 나가게 되고, 이 휴대폰에서 아직 보내지 못한 변경은 사라져요. 입력한 주문은 가게에 남아요.',
       withoutStore: '이메일 주소와 패스키가 삭제돼요.',
     },
-    storeName: '확인을 위해 가게 이름 "{{storeName}}" 입력',
+    storeName: '확인을 위해 가게 이름 ‘{{storeName}}’ 입력',
     submit: '내 계정 삭제',
     submitWithStore: '내 계정과 가게 삭제',
     completed: '계정을 삭제했어요',

@@ -23,7 +23,7 @@ export const auth: typeof en = {
     mode: { create: '새 가게', join: '직원으로 합류' },
     message: '{{email}} 계정으로 로그인했어요.',
     name: '가게 이름',
-    nameHint: '손님이 보는 주문 페이지에 표시돼요.',
+    nameHint: '고객이 보는 주문 페이지에 표시돼요.',
     submit: '가게 만들기',
   },
   join: { code: '초대 코드', codeHint: '사장님에게 받은 6자리 코드예요.', submit: '합류하기' },

@@ -39,7 +39,7 @@ export const common: typeof en = {
   tab: { today: '오늘', orders: '주문', status: '현황', more: '더보기' },
   day: { yesterday: '어제', today: '오늘', tomorrow: '내일' },
   orderStatus: { new: '신규', confirmed: '접수', ready: '준비 완료', completed: '완료', cancelled: '취소' },
-  menuStatus: { draft: '작성 중', scheduled: '시작 전', open: '주문 접수 중', closed: '마감' },
+  menuStatus: { draft: '작성 중', scheduled: '시작 전', open: '주문 받는 중', closed: '마감' },
   source: { link: '링크', comment: '댓글', text: '문자', phone: '전화', instore: '매장' },
   fulfilment: { pickup: '포장', delivery: '배달' },
   paymentMethod: { cash: '현금', transfer: '계좌이체', card: '카드', other: '기타' },
@@ -47,7 +47,7 @@ export const common: typeof en = {
   role: { owner: '사장님', staff: '직원' },
   stock: { soldOut: '품절', unlimited: '제한 없음', left: '{{qty}}개 남음', over: '{{qty}}개 초과' },
   amount: {
-    subtotal: '상품 금액',
+    subtotal: '메뉴 금액',
     deliveryFee: '배달비',
     total: '합계',
     prepaid: '선불금',

@@ -10,7 +10,7 @@ export const customers: typeof en = {
   sort: { label: '정렬', lastOrder: '최근 주문순', totalSpent: '누적 금액순' },
   add: '고객 추가',
   edit: '고객 정보 수정',
-  newOrder: '주문 접수',
+  newOrder: '주문 입력',
   noPhone: '전화번호 없음',
   noOrders: '아직 주문이 없어요',
   field: {
@@ -26,11 +26,15 @@ export const customers: typeof en = {
     lastOrderAt: '최근 주문',
   },
   empty: { title: '아직 고객이 없어요', message: '첫 주문이 들어오면 고객이 자동으로 등록돼요.' },
-  noMatch: { title: '맞는 고객이 없어요', message: '다른 이름이나 번호, 지역으로 찾아보세요.', action: '전체 보기' },
+  noMatch: {
+    title: '일치하는 고객이 없어요',
+    message: '다른 이름이나 번호, 지역으로 찾아보세요.',
+    action: '전체 보기',
+  },
   removed: { title: '삭제된 고객이에요', message: '주문 내역은 개인정보 없이 남아 있어요.' },
   blocked: {
     offline: '인터넷 연결이 필요해요. 연결된 뒤 다시 시도해 주세요.',
-    pending: '대기 중인 변경 사항이 전송되면 할 수 있어요.',
+    pending: '대기 중인 변경이 전송되면 할 수 있어요.',
   },
   form: {
     regionFromAddress: '주소에 맞춰 자동 선택',
@@ -48,7 +52,7 @@ export const customers: typeof en = {
       top_up: '충전',
       bonus: '보너스',
       order: '주문',
-      refund: '주문 반환',
+      refund: '주문에서 돌려받음',
       adjustment: '조정',
       import: '이월 잔액',
       merge: '합친 잔액',
@@ -57,7 +61,7 @@ export const customers: typeof en = {
   adjust: {
     action: '조정',
     title: '잔액 조정',
-    explanation: '받은 돈으로 기록하지 않고 잔액만 바로잡아요.',
+    explanation: '들어온 돈으로 기록하지 않고 잔액만 바로잡아요.',
     direction: '조정 방법',
     subtract: '빼기',
     add: '더하기',

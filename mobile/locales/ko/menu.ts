@@ -6,7 +6,7 @@ export const menu: typeof en = {
   close: '주문 마감',
   ownerOnly: '사장님이 메뉴를 등록하면 여기에 보여요.',
   required: {
-    message: '먼저 이 날의 메뉴를 등록해 주세요.',
+    message: '먼저 이날의 메뉴를 등록해 주세요.',
     action: '메뉴 등록하기',
   },
   list: {
@@ -17,7 +17,7 @@ export const menu: typeof en = {
   item: {
     add: '메뉴 추가',
     edit: '메뉴 수정',
-    added: '{{name}} 추가했어요',
+    added: '{{name}} 메뉴를 추가했어요',
     saveAndAdd: '저장하고 계속 추가',
     name: '메뉴 이름',
     namePlaceholder: '예: 멸치볶음',
@@ -57,7 +57,7 @@ export const menu: typeof en = {
     clear: '마감 시간 없애기',
   },
   notice: {
-    title: '손님 공지',
+    title: '고객 공지',
     explanation: '주문 페이지 맨 위에 보여요.',
     label: '공지 내용',
     placeholder: '예: 배달은 오후 4시에 출발해요',
@@ -80,11 +80,11 @@ export const menu: typeof en = {
     status: { new: '새 메뉴', changed: '변경', unchanged: '이미 있음', duplicate: '이름 중복', invalid: '수정 필요' },
     error: {
       emptyClipboard: '붙여 넣을 글이 없어요. 메뉴 글을 복사하고 붙여넣기를 허용해 주세요.',
-      noItems: '메뉴를 찾지 못했어요. “잡채 6,000원”처럼 이름과 가격이 있어야 해요.',
+      noItems: '메뉴를 찾지 못했어요. ‘잡채 6,000원’처럼 이름과 가격이 있어야 해요.',
       tooLong: '글이 너무 길어요. 메뉴 부분만 {{max}}자까지 붙여 넣어 주세요.',
       tooManyItems: '메뉴는 {{max}}개까지 등록할 수 있어요. 일부를 빼 주세요.',
       duplicate: '이름이 같은 메뉴가 있어요. 이름을 바꾸거나 하나를 빼 주세요.',
-      invalid: '“수정 필요” 메뉴를 고치거나 빼 주세요.',
+      invalid: '‘수정 필요’ 메뉴를 고치거나 빼 주세요.',
     },
   },
   copy: {

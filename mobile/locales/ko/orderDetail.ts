@@ -20,7 +20,7 @@ export const orderDetail: typeof en = {
     rawMessage: '주문 원문',
   },
   items: '주문 내역',
-  amountPaid: '결제한 금액',
+  amountPaid: '받은 금액',
   amountLeft: '더 받을 금액',
   prepaidReturned: '선불금 {{amount}}을 잔액으로 돌려놓았어요.',
   copyConfirmation: '주문 확인 문구 복사',

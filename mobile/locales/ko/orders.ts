@@ -33,8 +33,8 @@ export const orders: typeof en = {
     message: '링크를 공유하면 주문이 여기로 들어와요.',
   },
   noMatch: {
-    title: '해당하는 주문이 없어요',
-    message: '이 날의 다른 주문을 확인해 보세요.',
+    title: '일치하는 주문이 없어요',
+    message: '이날의 다른 주문을 확인해 보세요.',
     showAll: '전체 주문 보기',
   },
 };

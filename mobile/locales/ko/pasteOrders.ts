@@ -12,11 +12,11 @@ export const pasteOrders: typeof en = {
   hint: {
     copy: { title: '통째로 복사해 오세요', message: '밴드 댓글, 카카오톡 대화 모두 돼요' },
     review: { title: '애매한 것만 확인하세요', message: '확실한 주문은 한 번에 저장해요' },
-    repeat: { title: '언제든 다시 붙여넣으세요', message: '저장한 메시지는 두 번 접수되지 않아요' },
+    repeat: { title: '언제든 다시 붙여 넣으세요', message: '같은 메시지는 두 번 저장되지 않아요' },
   },
   error: {
     empty: '댓글이나 대화를 먼저 복사해 주세요.',
-    tooLong: '{{max}}자까지 붙여넣을 수 있어요. 최근 메시지만 복사해 주세요.',
+    tooLong: '{{max}}자까지 붙여 넣을 수 있어요. 최근 메시지만 복사해 주세요.',
     notStored: '확인 중인 내용을 휴대폰에 보관하지 못했어요. 화면을 나가기 전에 마무리해 주세요.',
     menuMissing: '선택했던 메뉴가 이 날짜에 없어요. 다른 메뉴를 골라 주세요.',
     noCustomers: '고객 목록을 불러오지 못해 모두 새 고객으로 표시돼요.',
@@ -29,14 +29,14 @@ export const pasteOrders: typeof en = {
     changes: '처리할 변경이나 취소 요청이 없어요.',
     skipped: '건너뛴 메시지가 없어요.',
   },
-  defaultFulfilment_one: '수령 방법을 안 쓴 {{count}}건',
-  defaultFulfilment_other: '수령 방법을 안 쓴 {{count}}건',
+  defaultFulfilment_one: '받는 방법을 안 쓴 {{count}}건',
+  defaultFulfilment_other: '받는 방법을 안 쓴 {{count}}건',
   card: {
     noSender: '보낸 사람 없음',
     noCustomer: '고객 미선택',
     defaulted: '{{fulfilment}} (기본값)',
     prepaid: '선불금 {{amount}} 차감',
-    overridden: '초과 접수',
+    overridden: '재고 초과',
     exclude: '빼기',
   },
   problem: {
@@ -49,13 +49,13 @@ export const pasteOrders: typeof en = {
     includeAgain: '다음 저장에 포함',
   },
   warning: {
-    duplicateOrder: '이미 접수한 주문일 수 있어요',
+    duplicateOrder: '이미 저장한 주문일 수 있어요',
     duplicateDraft: '앞에 같은 주문이 있어요',
     changedLater: '뒤에 변경·취소 요청이 있어요',
     extended: '수정한 뒤에 메시지가 더 왔어요',
-    removedItem: '담은 품목이 메뉴에서 빠졌어요',
+    removedItem: '담은 메뉴가 삭제됐어요',
     check: '주문을 원문과 비교해 주세요.',
-    accept: '이대로 접수',
+    accept: '이대로 두기',
   },
   reason: {
     change: '변경·취소 요청',
@@ -67,7 +67,7 @@ export const pasteOrders: typeof en = {
   },
   message: {
     promote: '주문으로 만들기',
-    repeat: '한 번 더 접수',
+    repeat: '한 번 더 주문',
     restore: '되돌리기',
     openDraft: '저장 전 주문 열기',
     notApplied: '주문은 자동으로 바뀌지 않아요.',
@@ -87,7 +87,7 @@ export const pasteOrders: typeof en = {
   finished: {
     title: '남은 주문이 없어요',
     noOrders: '저장할 주문이 없어요',
-    message: '새 메시지가 오면 다시 붙여넣어 주세요.',
+    message: '새 메시지가 오면 다시 붙여 넣어 주세요.',
     openOrders: '주문 목록 보기',
   },
   replace: {
@@ -97,7 +97,7 @@ export const pasteOrders: typeof en = {
     action: '바꾸기',
   },
   discard: {
-    title: '붙여넣은 내용을 비울까요?',
+    title: '붙여 넣은 내용을 비울까요?',
     message_one: '아직 처리하지 않은 메시지 {{count}}건이 사라져요. 저장한 주문은 그대로예요.',
     message_other: '아직 처리하지 않은 메시지 {{count}}건이 사라져요. 저장한 주문은 그대로예요.',
     action: '비우기',

@@ -8,7 +8,7 @@ export const printer: typeof en = {
   paperWidth: '용지 폭',
   compatibilityHint:
     '저전력 블루투스(BLE)와 ESC/POS를 지원하는 58·80mm 영수증 프린터를 쓸 수 있어요. 블루투스 클래식(SPP) 전용 프린터는 쓸 수 없어요.',
-  sharingHint: '인쇄할 때만 연결하니까 매장의 다른 휴대폰도 같은 프린터를 쓸 수 있어요.',
+  sharingHint: '인쇄할 때만 연결하니까 가게의 다른 휴대폰도 같은 프린터를 쓸 수 있어요.',
   selectUnprinted: '미인쇄 선택',
   noUnprinted: '새로 인쇄할 주문이 없어요',
   badge: { printed: '인쇄됨', outdated: '재인쇄 필요' },
@@ -25,7 +25,7 @@ export const printer: typeof en = {
     title: '영수증 프린터를 등록하세요',
     message: '프린터를 켜고 가까이 두세요.\n찾을 때 블루투스 권한이 필요해요.',
     emptyTitle: '프린터를 찾지 못했어요',
-    emptyMessage: '프린터가 켜져 있는지, 다른 휴대폰에 연결되어 있지 않은지 확인하세요.',
+    emptyMessage: '프린터가 켜져 있는지, 다른 휴대폰에 연결되어 있지 않은지 확인해 주세요.',
     action: { idle: '프린터 찾기', scanning: '찾는 중…', finished: '다시 찾기' },
     devices: '주변 기기',
     pair: '등록',
@@ -55,7 +55,7 @@ export const printer: typeof en = {
       androidMessage:
         '주문서를 프린터로 보낼 때 블루투스를 써요. 설정에서 근처 기기(구형 휴대폰은 위치) 권한을 허용해 주세요.',
     },
-    bluetoothOff: { title: '블루투스가 꺼져 있어요', message: '블루투스를 켜고 다시 시도하세요.' },
+    bluetoothOff: { title: '블루투스가 꺼져 있어요', message: '블루투스를 켜고 다시 시도해 주세요.' },
     bluetoothUnsupported: {
       title: '블루투스를 쓸 수 없어요',
       message: '이 기기는 저전력 블루투스(BLE)를 지원하지 않아요.',
@@ -65,19 +65,19 @@ export const printer: typeof en = {
     notPaired: { title: '프린터가 연결되지 않았어요', message: '이 휴대폰에 등록된 프린터가 없어요.' },
     notConnected: {
       title: '프린터가 연결되지 않았어요',
-      message: '전원과 거리, 다른 휴대폰에서 쓰는 중인지 확인하세요.',
+      message: '전원과 거리, 다른 휴대폰에서 쓰는 중인지 확인해 주세요.',
     },
     notAPrinter: { title: '인쇄할 수 없는 기기예요', message: 'BLE 영수증 프린터를 골라 주세요.' },
-    paperOut: { title: '용지가 떨어졌어요', message: '새 용지를 넣고 다시 시도하세요.' },
+    paperOut: { title: '용지가 떨어졌어요', message: '새 용지를 넣고 다시 시도해 주세요.' },
     dayUnavailable: {
       title: '주문을 불러오지 못했어요',
-      message: '그날 주문이 이 휴대폰에 없어요. 인터넷에 연결하고 다시 시도하세요.',
+      message: '그날 주문이 이 휴대폰에 없어요. 인터넷에 연결하고 다시 시도해 주세요.',
     },
     queueFull: {
       title: '인쇄할 주문서가 너무 많아요',
-      message: '약 1,200장까지 대기할 수 있어요. 대기 중인 인쇄를 끝내거나 더 적게 선택하세요.',
+      message: '약 1,200장까지 대기할 수 있어요. 대기 중인 인쇄를 끝내거나 더 적게 선택해 주세요.',
     },
-    storage: { title: '저장 공간을 쓸 수 없어요', message: '휴대폰 저장 공간을 확보하고 다시 시도하세요.' },
+    storage: { title: '저장 공간을 쓸 수 없어요', message: '휴대폰 저장 공간을 확보하고 다시 시도해 주세요.' },
     unknown: { title: '인쇄하지 못했어요', message: '다시 시도해 주세요.' },
   },
 };

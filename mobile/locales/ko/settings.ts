@@ -6,15 +6,15 @@ export const settings: typeof en = {
   connectionRequired: '인터넷에 연결되어야 바꿀 수 있어요.',
   group: { store: '가게 정보', notifications: '알림' },
   field: {
-    name: { label: '가게 이름', hint: '손님이 보는 주문 페이지에 표시돼요.', placeholder: '가게 이름' },
+    name: { label: '가게 이름', hint: '고객이 보는 주문 페이지에 표시돼요.', placeholder: '가게 이름' },
     phone: {
       label: '전화번호',
-      hint: '손님이 주문 페이지에서 이 번호로 전화할 수 있어요.',
+      hint: '고객이 주문 페이지에서 이 번호로 전화할 수 있어요.',
       placeholder: '032-123-4567',
     },
     bankAccount: {
       label: '입금 계좌',
-      hint: '주문을 마친 손님에게 보여 드려요.',
+      hint: '주문을 마친 고객에게 보여 드려요.',
       placeholder: '은행, 계좌번호, 예금주',
     },
     defaultDeliveryFee: {

@@ -10,7 +10,7 @@ export const staff: typeof en = {
     created: '초대 코드를 만들었어요',
     expiry: '{{expiry}}까지',
     message:
-      '{{storeName}}에서 초대했어요. 찬장 앱에 로그인한 뒤 "직원으로 합류"를 누르고 {{expiry}}까지 이 코드를 입력해 주세요.\n{{code}}',
+      '{{storeName}}에서 초대했어요. 찬장 앱에 로그인한 뒤 ‘직원으로 합류’를 누르고 {{expiry}}까지 이 코드를 입력해 주세요.\n{{code}}',
     revoke: '삭제',
     revokeCode: '{{code}} 삭제',
     revokeTitle: '{{code}} 코드를 삭제할까요?',

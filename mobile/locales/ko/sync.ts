@@ -27,8 +27,8 @@ export const sync: typeof en = {
     messageWithBlocked_other: '‘{{title}}’ 내용과 여기에 딸린 변경 {{count}}건은 반영되지 않아요. 되돌릴 수 없어요.',
   },
   conflict: {
-    stock: '주문 {{number}}: 재고가 모자라요',
-    stockDetail: '주문은 접수됐어요. 더 만들거나 고객과 상의해 주세요.',
+    stock: '주문 {{number}}: 재고가 부족해요',
+    stockDetail: '주문은 저장됐어요. 더 만들거나 고객과 상의해 주세요.',
     amountDue: {
       higher: '주문 {{number}}: 받을 금액이 {{amount}} 늘었어요',
       lower: '주문 {{number}}: 받을 금액이 {{amount}} 줄었어요',
@@ -72,7 +72,7 @@ export const sync: typeof en = {
     phone: '전화번호',
     region: '지역',
     address: '주소',
-    alias: '별명',
+    alias: '닉네임',
     memo: '메모',
     notice: '공지',
     cutoff: '주문 마감',

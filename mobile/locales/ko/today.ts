@@ -3,13 +3,13 @@ import type { today as en } from '../en/today';
 export const today: typeof en = {
   backToToday: '오늘로',
   noMenu: {
-    title: '이 날의 메뉴가 없어요',
+    title: '이날은 메뉴가 없어요',
     message: '메뉴를 만들거나 지난 메뉴를 복사해 보세요.',
     create: '메뉴 만들기',
   },
   ordering: {
     switch: '링크 주문 받기',
-    draft: '아직 손님에게 보이지 않아요',
+    draft: '아직 고객에게 보이지 않아요',
     closed: '링크 주문을 받지 않아요',
     noCutoff: '마감 시간 없음',
     beforeCutoff: '{{time}} 마감',

@@ -7,7 +7,7 @@ export const ui: typeof en = {
   clearField: '{{label}} 지우기',
   tabWithCount: '{{label}}, 새 항목 {{badgeCount}}건',
   stepper: { decrease: '{{label}} 줄이기', increase: '{{label}} 늘리기', value: '{{label}}: {{value}}' },
-  date: { choose: '날짜 선택', previous: '이전 날', next: '다음 날' },
+  date: { choose: '날짜 선택', previous: '전날', next: '다음 날' },
   time: { choose: '시간 선택' },
   loadError: { title: '불러오지 못했어요', message: '인터넷 연결을 확인하고 다시 시도해 주세요.' },
   crash: { title: '문제가 생겼어요', message: '화면을 표시하지 못했어요. 저장한 내용은 그대로 있어요.' },

@@ -70,13 +70,13 @@ export const KOREAN_TEXT: PageText = {
 
   confirmation: {
     titles: {
-      new: '주문이 접수됐어요',
-      confirmed: '가게에서 주문을 확인했어요',
+      new: '주문을 보냈어요',
+      confirmed: '가게에서 주문을 접수했어요',
       ready: '준비가 끝났어요',
       completed: '맛있게 드세요',
       cancelled: '취소된 주문이에요',
     },
-    steps: { new: '접수', confirmed: '확인', ready: '준비 완료', completed: '완료' },
+    steps: { new: '주문', confirmed: '접수', ready: '준비 완료', completed: '완료' },
     progress: '주문 상태',
     orderNumber: '주문 번호',
     refresh: '상태 새로고침',
