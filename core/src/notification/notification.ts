@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { formatWon, type Locale } from '../locale/locale';
-import { sumLineQty } from '../order/lines';
-import { formatOrderNumber, getOrderCustomerName } from '../order/orderFields';
+import { getOrderCustomerName } from '../order/orderFields';
 import type { Order } from '../order/schemas';
 
 export const notificationAlertSchema = z.object({
@@ -31,13 +30,20 @@ const TEXTS = {
   },
 };
 
+export type NotificationContent = Pick<Order, 'submittedName' | 'customerName' | 'total' | 'fulfilment'> & {
+  number: number;
+  /** Sum of the quantities of the order's lines. */
+  totalQty: number;
+  locale: Locale;
+};
+
 /** Returns one line of plain text. Names are stored without line breaks. */
-export function formatOrderNotification(order: Order, locale: Locale): string {
+export function formatOrderNotification({ locale, ...order }: NotificationContent): string {
   const texts = TEXTS[locale];
   return [
-    `${texts.newOrder} ${formatOrderNumber(order)}`,
+    `${texts.newOrder} #${order.number}`,
     getOrderCustomerName(order) ?? texts.noCustomer,
-    texts.formatQty(sumLineQty(order.lines)),
+    texts.formatQty(order.totalQty),
     formatWon(order.total, locale),
     texts[order.fulfilment],
   ].join(' · ');

@@ -1,8 +1,5 @@
 import { DomainError, formatOrderNotification, type NotificationAlert } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
-import { requireRow } from '../../database/rows';
-import { selectOrders } from '../orders/queries';
-import { getStore } from '../stores/queries';
 import type { StoreContext } from '../stores/storeTransaction';
 import { enqueueOrderNotifications } from './enqueueOrderNotifications';
 import { deleteAlert, listAlertRows } from './queries';
@@ -15,15 +12,12 @@ export async function listAlerts(
   limit: number,
 ): Promise<NotificationAlert[]> {
   const rows = await listAlertRows(executor, storeId, offset, limit);
-  if (rows.length === 0) return [];
-  const { locale } = await getStore(executor, storeId);
-  const orderIds = rows.map((row) => row.orderId);
-  const orders = await selectOrders(executor, storeId).where('orders.id', 'in', orderIds).execute();
-  const ordersById = new Map(orders.map((order) => [order.id, order]));
-  return rows.map(({ orderId, failedAt }) => {
-    const order = requireRow(ordersById.get(orderId));
-    return { orderId, failedAt, businessDate: order.businessDate, text: formatOrderNotification(order, locale) };
-  });
+  return rows.map(({ orderId, failedAt, businessDate, ...content }) => ({
+    orderId,
+    failedAt,
+    businessDate,
+    text: formatOrderNotification(content),
+  }));
 }
 
 export async function dismissAlert(

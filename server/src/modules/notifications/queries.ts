@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import type { NotificationContent, Order, Store } from '@chanjang/core';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
 import type { Tables } from '../../database/tables';
@@ -8,6 +9,23 @@ export const NOTIFICATION_TASK = 'send_order_notification';
 export type NotificationJob = { storeId: string; orderId: string; failureCount: number };
 
 type AlertRow = Tables['notificationAlerts'];
+
+type ContentRow = NotificationContent & Pick<Store, 'notifyChatId'>;
+
+function selectContent(executor: Executor): SelectQueryBuilder<Tables, 'orders' | 'stores', ContentRow> {
+  return executor
+    .selectFrom('orders')
+    .innerJoin('stores', 'stores.id', 'orders.storeId')
+    .select(['number', 'submittedName', 'total', 'fulfilment', 'locale', 'notifyChatId'])
+    .select([
+      sql<string | null>`(select name from customers where id = orders.customer_id)`.as('customerName'),
+      sql<number>`(select sum(qty) from order_lines where order_id = orders.id)`.as('totalQty'),
+    ]);
+}
+
+export function findNotificationContent(executor: Executor, orderId: string): Promise<ContentRow | undefined> {
+  return selectContent(executor).where('orders.id', '=', orderId).executeTakeFirst();
+}
 
 export async function insertNotificationJobs(executor: Executor, jobs: NotificationJob[], delayMs = 0): Promise<void> {
   await sql`
@@ -49,11 +67,16 @@ export async function countAlerts(executor: Executor, storeId: string): Promise<
   return alertCount;
 }
 
-export function listAlertRows(executor: Executor, storeId: string, offset: number, limit: number): Promise<AlertRow[]> {
-  return executor
-    .selectFrom('notificationAlerts')
-    .selectAll()
-    .where('storeId', '=', storeId)
+export function listAlertRows(
+  executor: Executor,
+  storeId: string,
+  offset: number,
+  limit: number,
+): Promise<(ContentRow & Omit<AlertRow, 'storeId'> & Pick<Order, 'businessDate'>)[]> {
+  return selectContent(executor)
+    .innerJoin('notificationAlerts', 'notificationAlerts.orderId', 'orders.id')
+    .select(['orderId', 'failedAt', 'businessDate'])
+    .where('notificationAlerts.storeId', '=', storeId)
     .orderBy('failedAt', 'desc')
     .orderBy('orderId')
     .offset(offset)

@@ -1,11 +1,9 @@
 import { formatOrderNotification } from '@chanjang/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Dependencies } from '../../dependencies';
-import { findOrder } from '../orders/queries';
-import { getStore } from '../stores/queries';
 import { runStoreTransaction } from '../stores/storeTransaction';
 import { NotifierRateLimitError } from './notifier';
-import { insertAlert, insertNotificationJobs, type NotificationJob } from './queries';
+import { findNotificationContent, insertAlert, insertNotificationJobs, type NotificationJob } from './queries';
 
 function recordAlert(dependencies: Dependencies, { storeId, orderId }: NotificationJob): Promise<void> {
   return runStoreTransaction(dependencies, storeId, async ({ transaction, now, publishChange }) => {
@@ -31,13 +29,11 @@ export async function sendOrderNotification(
 ): Promise<void> {
   const { database, notifier } = dependencies;
   // The store may have been deleted or disconnected since the job was enqueued.
-  const order = await findOrder(database, job.storeId, job.orderId);
-  if (!order) return;
-  const { notifyChatId, locale } = await getStore(database, job.storeId);
-  if (notifyChatId === null) return;
+  const content = await findNotificationContent(database, job.orderId);
+  if (!content?.notifyChatId) return;
   if (!notifier) return recordAlert(dependencies, job);
 
-  await notifier.send(notifyChatId, formatOrderNotification(order, locale)).catch((error: Error) => {
+  await notifier.send(content.notifyChatId, formatOrderNotification(content)).catch((error: Error) => {
     log.warn({ err: error, ...job }, 'notifier.send failed');
     return handleSendFailure(dependencies, job, error);
   });

@@ -31,19 +31,22 @@ const PAYMENTS = sql<Payment[]>`(
   ) order by sort), '[]') from payments where order_id = orders.id
 )`;
 
+type OrderCustomerColumns = Pick<Order, 'customerName' | 'customerPhone' | 'customerRegion'>;
+type OrderQuery = SelectQueryBuilder<Tables & { customer: OrderCustomerColumns }, 'orders' | 'customer', NumberedOrder>;
+
+/** The limit keeps this one index lookup per order. A plain join can make PostgreSQL read every customer. */
+const CUSTOMER = sql<OrderCustomerColumns>`(
+  select name as customer_name, phone as customer_phone, region as customer_region
+  from customers where id = orders.customer_id limit 1
+)`;
+
 /** Selects complete orders in one statement. Add conditions on 'orders.<column>'. */
-export function selectOrders(executor: Executor, storeId: string): SelectQueryBuilder<Tables, 'orders', NumberedOrder> {
+export function selectOrders(executor: Executor, storeId: string): OrderQuery {
   return executor
     .selectFrom('orders')
-    .selectAll('orders')
-    .select([
-      sql<string | null>`(select name from customers where id = orders.customer_id)`.as('customerName'),
-      sql<string | null>`(select phone from customers where id = orders.customer_id)`.as('customerPhone'),
-      sql<string | null>`(select region from customers where id = orders.customer_id)`.as('customerRegion'),
-      LINES.as('lines'),
-      STATUS_EVENTS.as('statusEvents'),
-      PAYMENTS.as('payments'),
-    ])
+    .leftJoinLateral(CUSTOMER.as('customer'), (join) => join.onTrue())
+    .selectAll(['orders', 'customer'])
+    .select([LINES.as('lines'), STATUS_EVENTS.as('statusEvents'), PAYMENTS.as('payments')])
     .where('orders.storeId', '=', storeId);
 }
 
