@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, showToast, Text } from '@/components/ui';
-import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useRequestCode } from '@/lib/auth/hooks';
 import { useCountdown } from '@/lib/auth/useCountdown';
 
@@ -12,7 +12,6 @@ type ResendCodeButtonProps = { email: string };
 
 export function ResendCodeButton({ email }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation('auth');
-  const getErrorMessage = useErrorMessage();
   const { mutate: requestCode, isPending } = useRequestCode();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
@@ -22,7 +21,7 @@ export function ResendCodeButton({ email }: ResendCodeButtonProps): ReactElement
         restartCountdown();
         showToast(t('code.resent'));
       },
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+      onError: showErrorToast,
     });
   }
 

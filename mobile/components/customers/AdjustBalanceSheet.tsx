@@ -4,17 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import {
-  AmountRow,
-  Button,
-  ErrorNotice,
-  FormChipGroup,
-  FormMoneyField,
-  FormTextField,
-  Sheet,
-  showToast,
-} from '@/components/ui';
-import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
+import { AmountRow, Button, ErrorNotice, FormChipGroup, FormMoneyField, FormTextField, Sheet } from '@/components/ui';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -35,8 +25,7 @@ export function AdjustBalanceSheet({ customer, onClose }: AdjustBalanceSheetProp
     amount: undefined,
     note: '',
   });
-  const { submitMutation, submitError } = useSubmitMutation();
-  const guardDoubleTap = useDoubleTapGuard();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   // customer.prepaidBalance includes this adjustment as soon as it is queued.
   const [initialBalance] = useState(customer.prepaidBalance);
   const [chosenDirection, typedAmount] = useWatch({ control, name: ['direction', 'amount'] });
@@ -48,20 +37,17 @@ export function AdjustBalanceSheet({ customer, onClose }: AdjustBalanceSheetProp
       setError('amount', { message });
       return;
     }
-    const isSaved = await submitMutation({
-      type: 'addPrepaidEntry',
-      customerId: customer.id,
-      body: {
-        id: generateId(),
-        kind: 'adjustment',
-        amount: SIGNS[direction] * amount,
-        note,
-        createdAt: new Date().toISOString(),
-      },
-    });
-    if (!isSaved) return;
-    showToast(t('common:result.saved'));
-    onClose();
+    const body = {
+      id: generateId(),
+      kind: 'adjustment',
+      amount: SIGNS[direction] * amount,
+      note,
+      createdAt: new Date().toISOString(),
+    } as const;
+    await submitMutation(
+      { type: 'addPrepaidEntry', customerId: customer.id, body },
+      { successMessage: t('common:result.saved'), onSaved: onClose },
+    );
   }
 
   return (
@@ -77,11 +63,7 @@ export function AdjustBalanceSheet({ customer, onClose }: AdjustBalanceSheetProp
       <FormTextField control={control} name="note" label={t('adjust.reason')} isOptional />
       <AmountRow variant="total" label={t('adjust.newBalance')} value={newBalance} />
       <ErrorNotice error={submitError} />
-      <Button
-        label={t('common:action.save')}
-        isLoading={formState.isSubmitting}
-        onPress={() => guardDoubleTap(handleSubmit(saveAdjustment))}
-      />
+      <Button label={t('common:action.save')} isLoading={isSubmitting} onPress={handleSubmit(saveAdjustment)} />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ErrorNotice, FormSelect, FormTextField, Screen, showToast } from '@/components/ui';
+import { Button, Card, ErrorNotice, FormSelect, FormTextField, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import {
   buildUpdateRequest,
@@ -14,7 +14,6 @@ import {
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useRegionOptions } from '@/lib/customer/useRegionOptions';
 import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
-import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -34,9 +33,14 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
     customerFormSchema,
     getDefaultValues(initialCustomer),
   );
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const { skipPrompt } = useDiscardPrompt(formState.isDirty);
-  const guardDoubleTap = useDoubleTapGuard();
+
+  function closeForm(customerId: string): void {
+    skipPrompt();
+    if (initialCustomer) router.back();
+    else router.replace({ pathname: '/customers/[id]', params: { id: customerId } });
+  }
 
   async function saveCustomer(values: CustomerFormValues): Promise<void> {
     const id = initialCustomer?.id ?? generateId();
@@ -48,16 +52,12 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
       return;
     }
 
-    const isSaved = await submitMutation(
+    await submitMutation(
       initialCustomer
         ? { type: 'updateCustomer', customerId: id, body: buildUpdateRequest(initialCustomer, values, store.regions) }
         : { type: 'createCustomer', body: { ...values, id } },
+      { successMessage: t('common:result.saved'), onSaved: () => closeForm(id) },
     );
-    if (!isSaved) return;
-    showToast(t('common:result.saved'));
-    skipPrompt();
-    if (initialCustomer) router.back();
-    else router.replace({ pathname: '/customers/[id]', params: { id } });
   }
 
   return (
@@ -66,11 +66,7 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
       footer={
         <>
           <ErrorNotice error={submitError} />
-          <Button
-            label={t('common:action.save')}
-            isLoading={formState.isSubmitting}
-            onPress={() => guardDoubleTap(handleSubmit(saveCustomer))}
-          />
+          <Button label={t('common:action.save')} isLoading={isSubmitting} onPress={handleSubmit(saveCustomer)} />
         </>
       }
     >

@@ -1,5 +1,5 @@
 import type { Customer } from '@chanjang/core';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
@@ -15,11 +15,12 @@ type ManageCustomerSheetProps = { customer: Customer; onClose: () => void };
 export function ManageCustomerSheet({ customer, onClose }: ManageCustomerSheetProps): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const requestConfirmation = useConfirm();
+  const navigation = useNavigation();
   const blockedReason = useBlockedReason();
   const deletion = useDeleteCustomer(() => {
     onClose();
     showToast(t('common:result.deleted'));
-    router.back();
+    if (navigation.isFocused()) router.back();
   });
   const isDisabled = blockedReason !== null || deletion.isPending;
 

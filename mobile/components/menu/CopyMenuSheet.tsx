@@ -1,18 +1,9 @@
 import type { DaySnapshot, MenuDay } from '@chanjang/core';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  EmptyState,
-  ErrorNotice,
-  ErrorState,
-  ListGroup,
-  LoadingState,
-  Sheet,
-  showToast,
-} from '@/components/ui';
+import { Button, EmptyState, ErrorNotice, ErrorState, ListGroup, LoadingState, Sheet } from '@/components/ui';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useMenuDays } from '@/lib/menu/hooks';
 import { buildCopyMutation } from '@/lib/menu/menuMutations';
@@ -27,18 +18,17 @@ export function CopyMenuSheet({ day, onClose, onCopied }: CopyMenuSheetProps): R
   const { t } = useTranslation('menu');
   const target = useEditableMenuDay(day);
   const { data: menuDays, isFetching, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useMenuDays();
-  const { submitMutation, submitError } = useSubmitMutation();
-  const [isSubmitting, setIsSubmitting] = useState(false);
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const sources = menuDays?.filter((menuDay) => menuDay.date < day.date && menuDay.items.length > 0) ?? [];
 
-  async function copyMenu(source: MenuDay): Promise<void> {
-    setIsSubmitting(true);
-    const isCopied = await submitMutation(buildCopyMutation(source, target));
-    setIsSubmitting(false);
-    if (!isCopied) return;
-    showToast(t('copy.done', { count: source.items.length }));
+  function finishCopy(): void {
     onClose();
     onCopied?.();
+  }
+
+  async function copyMenu(source: MenuDay): Promise<void> {
+    const successMessage = t('copy.done', { count: source.items.length });
+    await submitMutation(buildCopyMutation(source, target), { successMessage, onSaved: finishCopy });
   }
 
   return (

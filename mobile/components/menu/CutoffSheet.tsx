@@ -22,10 +22,10 @@ function getDefaultValues({ date, cutoffAt }: MenuDay): { date: string; time?: s
 export function CutoffSheet({ menuDay, onClose }: CutoffSheetProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
   const { control, handleSubmit, formState } = useZodForm(cutoffFormSchema, getDefaultValues(menuDay));
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
 
   async function saveCutoff(cutoffAt: string | null): Promise<void> {
-    if (await submitMutation(buildCutoffMutation(menuDay, cutoffAt))) onClose();
+    await submitMutation(buildCutoffMutation(menuDay, cutoffAt), { onSaved: onClose });
   }
 
   return (
@@ -41,7 +41,7 @@ export function CutoffSheet({ menuDay, onClose }: CutoffSheetProps): ReactElemen
         )}
         <Button
           label={t('common:action.save')}
-          isLoading={formState.isSubmitting}
+          isLoading={isSubmitting}
           className="flex-1"
           onPress={handleSubmit(({ cutoffAt }) => saveCutoff(cutoffAt))}
         />

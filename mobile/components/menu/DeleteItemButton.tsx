@@ -30,7 +30,7 @@ export function DeleteItemButton({ menu, item, onDone }: DeleteItemButtonProps):
       confirmLabel: t('common:action.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await submitMutation(buildMenuMutation(menu, { deletedItemIds: [item.id] })))) onDone();
+    if (isConfirmed) await submitMutation(buildMenuMutation(menu, { deletedItemIds: [item.id] }), { onSaved: onDone });
   }
 
   function markSoldOut(): void {

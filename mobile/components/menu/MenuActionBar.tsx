@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ShareLinkButton } from '@/components/share/ShareLinkButton';
 import { Button } from '@/components/ui';
+import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { buildMenuMutation } from '@/lib/menu/menuMutations';
 import { useDispatchMutation } from '@/lib/sync/hooks';
 
@@ -18,9 +19,11 @@ type MenuActionBarProps = {
 export function MenuActionBar({ menu, date }: MenuActionBarProps): ReactElement {
   const { t } = useTranslation('menu');
   const dispatchMutation = useDispatchMutation();
+  // Open and Close replace each other, so a second tap would undo the first.
+  const guardDoubleTap = useDoubleTapGuard();
 
   function changeStatus(status: MenuStatus): void {
-    dispatchMutation(buildMenuMutation(menu, { status }));
+    void guardDoubleTap(() => dispatchMutation(buildMenuMutation(menu, { status })));
   }
 
   if (menu.status !== 'open') {

@@ -1,9 +1,9 @@
-import { saleItemInputSchema, type Menu, type MenuItem, type MenuItemInput } from '@chanjang/core';
+import { type MutationInput, saleItemInputSchema, type Menu, type MenuItem, type MenuItemInput } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ErrorNotice, Sheet, showToast } from '@/components/ui';
+import { Button, ErrorNotice, Sheet } from '@/components/ui';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { generateId } from '@/lib/id/generateIds';
@@ -34,28 +34,32 @@ function getDefaultValues(item?: MenuItem): Partial<MenuItemInput> {
 export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
   const dishes = useDishes();
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   // An item of a menu day is validated as a sale item whose salePrice stays null.
   const form = useZodForm(saleItemInputSchema, getDefaultValues(item));
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const currentItem = menu.items.find(({ id }) => id === item?.id);
   const otherItems = menu.items.filter(({ id }) => id !== item?.id);
 
-  function saveItem(values: MenuItemInput): Promise<boolean> {
+  function buildItemMutation(values: MenuItemInput): MutationInput {
     const input = item ? buildItemUpdate(values, item, currentItem) : { ...values, id: generateId() };
-    return submitMutation(buildMenuMutation(menu, { items: [input] }));
+    return buildMenuMutation(menu, { items: [input] });
   }
 
   async function saveItemAndClose(values: MenuItemInput): Promise<void> {
-    if (!isDirty || (await saveItem(values))) onClose();
+    if (isDirty) await submitMutation(buildItemMutation(values), { onSaved: onClose });
+    else onClose();
   }
 
-  async function saveItemAndReset(values: MenuItemInput): Promise<void> {
-    if (!(await saveItem(values))) return;
-    showToast(t('item.added', { name: values.name }));
+  function resetForm(): void {
     // reset unregisters the fields, so setFocus has to precede it.
     form.setFocus('name');
     form.reset();
+  }
+
+  async function saveItemAndReset(values: MenuItemInput): Promise<void> {
+    const successMessage = t('item.added', { name: values.name });
+    await submitMutation(buildItemMutation(values), { successMessage, isRepeatable: true, onSaved: resetForm });
   }
 
   return (

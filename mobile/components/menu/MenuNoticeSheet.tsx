@@ -15,10 +15,10 @@ type MenuNoticeSheetProps = { menu: Menu; onClose: () => void };
 export function MenuNoticeSheet({ menu, onClose }: MenuNoticeSheetProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
   const { control, handleSubmit, formState } = useZodForm(noticeFormSchema, { notice: menu.notice ?? '' });
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
 
   async function saveNotice(values: z.infer<typeof noticeFormSchema>): Promise<void> {
-    if (await submitMutation(buildMenuMutation(menu, values))) onClose();
+    await submitMutation(buildMenuMutation(menu, values), { onSaved: onClose });
   }
 
   return (
@@ -32,7 +32,7 @@ export function MenuNoticeSheet({ menu, onClose }: MenuNoticeSheetProps): ReactE
         multiline
       />
       <ErrorNotice error={submitError} />
-      <Button label={t('common:action.save')} isLoading={formState.isSubmitting} onPress={handleSubmit(saveNotice)} />
+      <Button label={t('common:action.save')} isLoading={isSubmitting} onPress={handleSubmit(saveNotice)} />
     </Sheet>
   );
 }

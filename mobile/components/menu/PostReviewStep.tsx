@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, ListGap, Notice, Screen, showToast, Text } from '@/components/ui';
+import { Button, ErrorNotice, ListGap, Notice, Screen, Text } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useConfirmDiscard } from '@/lib/form/useConfirmDiscard';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
@@ -33,8 +33,7 @@ export function PostReviewStep({ day, initialProposals, onEditText, onSaved }: P
   const { formatBusinessDate } = useFormatters();
   const menuDay = useEditableMenuDay(day);
   const confirmDiscard = useConfirmDiscard();
-  const { submitMutation, submitError } = useSubmitMutation();
-  const [isSubmitting, setIsSubmitting] = useState(false);
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const [proposals, setProposals] = useState(initialProposals);
   const [editedReview, setEditedReview] = useState<ProposalReview | null>(null);
   const reviews = reviewProposals(proposals, menuDay.items);
@@ -52,12 +51,9 @@ export function PostReviewStep({ day, initialProposals, onEditText, onSaved }: P
   }
 
   async function saveItems(): Promise<void> {
-    setIsSubmitting(true);
-    const isSaved = await submitMutation(buildMenuMutation(menuDay, { items: selectedReviews.map(toItemInput) }));
-    setIsSubmitting(false);
-    if (!isSaved) return;
-    showToast(t('post.saved', { count: selectedReviews.length }));
-    onSaved();
+    const items = selectedReviews.map(toItemInput);
+    const successMessage = t('post.saved', { count: items.length });
+    await submitMutation(buildMenuMutation(menuDay, { items }), { successMessage, onSaved });
   }
 
   return (

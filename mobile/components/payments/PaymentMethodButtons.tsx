@@ -8,21 +8,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 
 const METHOD_ICONS = { cash: Banknote, transfer: Landmark, card: CreditCard, other: Ellipsis };
 
 type PaymentMethodButtonsProps = {
   /** Defaults to "How was it paid?". */
   label?: string;
-  /** Called once for a double tap, and not again before a returned promise settles. */
-  onSelect: (method: PaymentMethod) => unknown;
+  onSelect: (method: PaymentMethod) => void;
   disabled?: boolean;
 };
 
 export function PaymentMethodButtons({ label, onSelect, disabled }: PaymentMethodButtonsProps): ReactElement {
   const { t } = useTranslation(['payments', 'common']);
-  const guardDoubleTap = useDoubleTapGuard();
 
   return (
     <View className="gap-2">
@@ -36,7 +33,7 @@ export function PaymentMethodButtons({ label, onSelect, disabled }: PaymentMetho
             variant="tinted"
             className="grow basis-2/5"
             disabled={disabled}
-            onPress={() => guardDoubleTap(() => onSelect(method))}
+            onPress={() => onSelect(method)}
           />
         ))}
       </View>

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ErrorNotice, FormMoneyField, Notice, Sheet, showToast } from '@/components/ui';
+import { ErrorNotice, FormMoneyField, Notice, Sheet } from '@/components/ui';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -26,7 +26,7 @@ function getAmountRules(order: Order, kind: PaymentKind): { sign: number; defaul
 export function PaymentSheet({ order, kind, onClose }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation('payments');
   const { formatWon } = useFormatters();
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const { sign, defaultAmount, maxAmount } = getAmountRules(order, kind);
   const schema = z.object({ amount: z.number().min(1).max(maxAmount) });
   const { control, handleSubmit, formState } = useZodForm(schema, { amount: defaultAmount });
@@ -36,13 +36,12 @@ export function PaymentSheet({ order, kind, onClose }: PaymentSheetProps): React
     amountPaid: order.amountPaid + sign * enteredAmount,
   });
   // During submission `order` already includes the entered amount.
-  const hasPreview = !formState.isSubmitting && enteredAmount <= maxAmount;
+  const hasPreview = !isSubmitting && enteredAmount <= maxAmount;
 
   async function recordPayment(amount: number, method: PaymentMethod): Promise<void> {
     const payment = { amount: sign * amount, method, paidAt: new Date().toISOString() };
-    if (!(await submitMutation(buildPaymentMutations(order, payment, generateId)))) return;
-    showToast(t(`${kind}Form.recorded`, { amount: formatWon(amount) }));
-    onClose();
+    const successMessage = t(`${kind}Form.recorded`, { amount: formatWon(amount) });
+    await submitMutation(buildPaymentMutations(order, payment, generateId), { successMessage, onSaved: onClose });
   }
 
   return (
@@ -64,7 +63,7 @@ export function PaymentSheet({ order, kind, onClose }: PaymentSheetProps): React
       <ErrorNotice error={submitError} />
       <PaymentMethodButtons
         label={t(`${kind}Form.methodPrompt`)}
-        disabled={formState.isSubmitting}
+        disabled={isSubmitting}
         onSelect={(method) => handleSubmit(({ amount }) => recordPayment(amount, method))()}
       />
     </Sheet>

@@ -5,18 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
 
-import {
-  AmountRow,
-  Button,
-  Chip,
-  ChipRow,
-  ErrorNotice,
-  FormChipGroup,
-  FormMoneyField,
-  Sheet,
-  showToast,
-} from '@/components/ui';
-import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
+import { AmountRow, Button, Chip, ChipRow, ErrorNotice, FormChipGroup, FormMoneyField, Sheet } from '@/components/ui';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -38,29 +27,25 @@ export function TopUpSheet({ customer, onClose }: TopUpSheetProps): ReactElement
     bonus: null,
     method: 'transfer',
   });
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   // customer.prepaidBalance includes this top-up as soon as it is queued.
   const [initialBalance] = useState(customer.prepaidBalance);
-  const guardDoubleTap = useDoubleTapGuard();
   const [typedAmount, typedBonus] = useWatch({ control, name: ['amount', 'bonus'] });
   const addedAmount = (typedAmount ?? 0) + (typedBonus ?? 0);
 
   async function saveTopUp({ amount, bonus, method }: z.infer<typeof topUpFormSchema>): Promise<void> {
-    const isSaved = await submitMutation({
-      type: 'addPrepaidEntry',
-      customerId: customer.id,
-      body: {
-        id: generateId(),
-        kind: 'top_up',
-        amount,
-        bonus: bonus ?? undefined,
-        method,
-        createdAt: new Date().toISOString(),
-      },
-    });
-    if (!isSaved) return;
-    showToast(t('saved', { amount: formatWon(addedAmount) }));
-    onClose();
+    const body = {
+      id: generateId(),
+      kind: 'top_up',
+      amount,
+      bonus: bonus ?? undefined,
+      method,
+      createdAt: new Date().toISOString(),
+    } as const;
+    await submitMutation(
+      { type: 'addPrepaidEntry', customerId: customer.id, body },
+      { successMessage: t('saved', { amount: formatWon(addedAmount) }), onSaved: onClose },
+    );
   }
 
   return (
@@ -93,11 +78,7 @@ export function TopUpSheet({ customer, onClose }: TopUpSheetProps): ReactElement
       />
       <AmountRow variant="total" label={t('newBalance')} value={initialBalance + addedAmount} />
       <ErrorNotice error={submitError} />
-      <Button
-        label={t('submit')}
-        isLoading={formState.isSubmitting}
-        onPress={() => guardDoubleTap(handleSubmit(saveTopUp))}
-      />
+      <Button label={t('submit')} isLoading={isSubmitting} onPress={handleSubmit(saveTopUp)} />
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ export function PrinterScreen(): ReactElement {
   const { t } = useTranslation('printer');
   const { store, device } = usePrinting();
   const printer = useStore(store, (state) => state.printer);
-  const showErrorToast = usePrinterErrorToast();
+  const showPrinterError = usePrinterErrorToast();
   const { isPrinting, errorCode, printTestSlip } = useTestSlip();
   const [isQuestionOpen, setIsQuestionOpen] = useState(false);
 
@@ -49,7 +49,7 @@ export function PrinterScreen(): ReactElement {
       {printer && (
         <PrinterSettings
           printer={printer}
-          onChange={(settings) => device.savePrinter(settings).catch(showErrorToast)}
+          onChange={(settings) => device.savePrinter(settings).catch(showPrinterError)}
         />
       )}
       <Text variant="caption" color="textMuted" className="px-1">
@@ -57,7 +57,7 @@ export function PrinterScreen(): ReactElement {
       </Text>
       {printer && isQuestionOpen && (
         <ReadabilitySheet
-          onSelect={(outputMode) => finishTest({ ...printer, outputMode }).catch(showErrorToast)}
+          onSelect={(outputMode) => finishTest({ ...printer, outputMode }).catch(showPrinterError)}
           onClose={() => setIsQuestionOpen(false)}
         />
       )}

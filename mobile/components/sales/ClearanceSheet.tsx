@@ -24,12 +24,16 @@ type ClearanceSheetProps = {
 export function ClearanceSheet({ menuDay, onClose }: ClearanceSheetProps): ReactElement {
   const { t } = useTranslation('sales');
   const { store } = useMembership();
-  const { submitMutation, submitError } = useSubmitMutation();
-  const [isSubmitting, setIsSubmitting] = useState(false);
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const [discountPercent, setDiscountPercent] = useState(DEFAULT_DISCOUNT_PERCENT);
   const [isExcludedById, setIsExcludedById] = useState<Record<string, boolean>>({});
   const surplusItems = menuDay.items.filter((item) => calculateSurplusQty(item) > 0);
   const selectedItems = surplusItems.filter((item) => !isExcludedById[item.id]);
+
+  function showLink(saleId: string, date: string): void {
+    onClose();
+    openShareLink(saleId, date);
+  }
 
   async function openClearance(): Promise<void> {
     const title = t('clearance.saleTitle', { lng: store.locale });
@@ -39,12 +43,10 @@ export function ClearanceSheet({ menuDay, onClose }: ClearanceSheetProps): React
     );
     if (!body) return;
 
-    setIsSubmitting(true);
-    const isSaved = await submitMutation({ type: 'createSale', body });
-    setIsSubmitting(false);
-    if (!isSaved) return;
-    onClose();
-    openShareLink(body.id, body.fulfilmentDate ?? menuDay.date);
+    await submitMutation(
+      { type: 'createSale', body },
+      { onSaved: () => showLink(body.id, body.fulfilmentDate ?? menuDay.date) },
+    );
   }
 
   return (

@@ -26,13 +26,16 @@ export function SaleForm({ title, submitLabel, sale, hasOrders, buildMutation, o
   const [initialValues] = useState(() => toSaleFormValues(sale));
   const { control, handleSubmit, formState } = useZodForm(saleFormSchema, initialValues);
   const { skipPrompt } = useDiscardPrompt(formState.isDirty);
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const previewFields = toSaleFields({ ...initialValues, ...useWatch({ control }) });
 
-  async function saveSale(values: SaleFormValues): Promise<void> {
-    if (!(await submitMutation(buildMutation(values, initialValues)))) return;
+  function closeForm(): void {
     skipPrompt();
     onSaved();
+  }
+
+  async function saveSale(values: SaleFormValues): Promise<void> {
+    await submitMutation(buildMutation(values, initialValues), { onSaved: closeForm });
   }
 
   return (
@@ -41,7 +44,7 @@ export function SaleForm({ title, submitLabel, sale, hasOrders, buildMutation, o
       footer={
         <>
           <ErrorNotice error={submitError} />
-          <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={handleSubmit(saveSale)} />
+          <Button label={submitLabel} isLoading={isSubmitting} onPress={handleSubmit(saveSale)} />
         </>
       }
     >

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, showToast } from '@/components/ui';
-import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useMembership } from '@/lib/auth/hooks';
 import type { LinkTarget } from '@/lib/link/api';
 import { useReplaceLink } from '@/lib/link/hooks';
@@ -22,7 +22,6 @@ export function ReplaceLinkRow({ target, hasPendingChanges = false }: ReplaceLin
   const { isOwner } = useMembership();
   const isAvailable = useIsOnline() && !hasPendingChanges;
   const requestConfirmation = useConfirm();
-  const getErrorMessage = useErrorMessage();
   const { mutate: replaceLink, isPending } = useReplaceLink(target);
 
   async function confirmReplacement(): Promise<void> {
@@ -35,7 +34,7 @@ export function ReplaceLinkRow({ target, hasPendingChanges = false }: ReplaceLin
     if (!isConfirmed) return;
     replaceLink(undefined, {
       onSuccess: () => showToast(t('replace.done')),
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+      onError: showErrorToast,
     });
   }
 

@@ -19,11 +19,11 @@ type BatchSheetProps = { item: MenuItem; onClose: () => void };
 export function BatchSheet({ item, onClose }: BatchSheetProps): ReactElement {
   const { t } = useTranslation('status');
   const { control, handleSubmit, formState } = useZodForm(batchFormSchema, { qty: undefined });
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const { name, orderedQty, producedQty } = item;
 
   async function saveDelta(delta: number): Promise<void> {
-    if (await submitMutation(buildProductionMutation(item, delta))) onClose();
+    await submitMutation(buildProductionMutation(item, delta), { onSaved: onClose });
   }
 
   return (
@@ -47,14 +47,14 @@ export function BatchSheet({ item, onClose }: BatchSheetProps): ReactElement {
             label={t('batch.subtract')}
             icon={Minus}
             variant="secondary"
-            disabled={formState.isSubmitting}
+            disabled={isSubmitting}
             onPress={handleSubmit(({ qty }) => saveDelta(-qty))}
           />
         )}
         <Button
           label={t('batch.add')}
           icon={Plus}
-          isLoading={formState.isSubmitting}
+          isLoading={isSubmitting}
           className="flex-1"
           onPress={handleSubmit(({ qty }) => saveDelta(qty))}
         />

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentMethodButtons } from '@/components/payments/PaymentMethodButtons';
-import { AmountRow, ErrorNotice, Sheet, showToast } from '@/components/ui';
+import { AmountRow, ErrorNotice, Sheet } from '@/components/ui';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { generateId } from '@/lib/id/generateIds';
@@ -19,7 +19,7 @@ type MarkAllPaidSheetProps = { orders: Order[]; onClose: () => void };
 export function MarkAllPaidSheet({ orders, onClose }: MarkAllPaidSheetProps): ReactElement {
   const { t } = useTranslation(['unpaid', 'common']);
   const { formatWon } = useFormatters();
-  const { submitMutation, submitError } = useSubmitMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const { amountOutstanding } = summarizeOrders(orders);
 
   async function payOrders(method: PaymentMethod): Promise<void> {
@@ -28,16 +28,15 @@ export function MarkAllPaidSheet({ orders, onClose }: MarkAllPaidSheetProps): Re
       const amount = calculatePaymentBalance(order).amountOutstanding;
       return buildPaymentMutations(order, { amount, method, paidAt }, generateId);
     });
-    if (!(await submitMutation(payments))) return;
-    showToast(t('recorded', { amount: formatWon(amountOutstanding) }));
-    onClose();
+    const successMessage = t('recorded', { amount: formatWon(amountOutstanding) });
+    await submitMutation(payments, { successMessage, onSaved: onClose });
   }
 
   return (
     <Sheet title={t('markAllPaid')} subtitle={t('common:orderCount', { count: orders.length })} onClose={onClose}>
       <AmountRow variant="total" label={t('total')} value={amountOutstanding} />
       <ErrorNotice error={submitError} />
-      <PaymentMethodButtons onSelect={payOrders} />
+      <PaymentMethodButtons disabled={isSubmitting} onSelect={payOrders} />
     </Sheet>
   );
 }

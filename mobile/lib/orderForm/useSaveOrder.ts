@@ -1,9 +1,10 @@
 import { assertValidOrder, DomainError, type Mutation, type Order, type StockShortage } from '@chanjang/core';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/lib/api/errors';
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { logStorageError } from '@/lib/storage/keyValueStorage';
 import { useSyncEngine } from '@/lib/sync/contexts';
@@ -35,9 +36,6 @@ export type OrderSaving = {
   saveOrder: (options?: { overrideStock: true }) => Promise<void>;
 };
 
-/** `valuesKey` identifies the values that were rejected, so the error disappears when the user changes them. */
-type Rejection = { error: Error; valuesKey: string };
-
 function findOrderError(order: Order): DomainError | null {
   try {
     assertValidOrder(order);
@@ -54,22 +52,14 @@ export function useSaveOrder({ form, hasOpenIssues, rejectedMutation, onSaved }:
   const getErrorMessage = useErrorMessage();
   const { queue } = useSyncEngine();
   const dispatchMutation = useDispatchMutation();
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const [hasAttempted, setHasAttempted] = useState(false);
-  const [submittedForm, setSubmittedForm] = useState<ResolvedOrderForm | null>(null);
-  const [rejection, setRejection] = useState<Rejection | null>(null);
-  // A second tap can arrive before submittedForm has rendered. After a successful save this stays true.
-  const isSavingRef = useRef(false);
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const [lastForm, setLastForm] = useState<ResolvedOrderForm | null>(null);
 
   const fieldErrors = findFieldErrors(form, locale);
-  const valuesKey = JSON.stringify(form.values);
-  const saveError = rejection?.valuesKey === valuesKey ? rejection.error : null;
+  const submittedForm = isSubmitting ? lastForm : null;
+  // A rejection is shown until the user changes a value.
+  const saveError = JSON.stringify(lastForm?.values) === JSON.stringify(form.values) ? submitError : null;
   const serverShortages = saveError instanceof ApiError ? saveError.details.shortages : undefined;
   const { shortages } = submittedForm ?? form;
 
@@ -84,23 +74,15 @@ export function useSaveOrder({ form, hasOpenIssues, rejectedMutation, onSaved }:
 
   async function saveOrder(options?: { overrideStock: true }): Promise<void> {
     setHasAttempted(true);
-    if (isSavingRef.current || findValidationMessage() !== null) return;
+    if (isSubmitting || findValidationMessage() !== null) return;
     const mutations = buildSaveMutations(form, { ...options, now: new Date().toISOString() });
-    isSavingRef.current = true;
-    setSubmittedForm(form);
-    setRejection(null);
+    setLastForm(form);
+    const isSaved = await submitMutation(mutations, { onSaved: () => onSaved(form.preview) });
+    if (!isSaved) return;
 
-    const result = await queue.enqueueMutation(mutations);
-    if (result.status === 'rejected') {
-      isSavingRef.current = false;
-      setSubmittedForm(null);
-      setRejection({ error: result.error, valuesKey });
-      return;
-    }
     const addressMutation = buildAddressMutation(form);
     if (addressMutation) dispatchMutation(addressMutation);
     if (rejectedMutation) await queue.removeMutations([rejectedMutation]).catch(logStorageError);
-    if (isMountedRef.current) onSaved(form.preview);
   }
 
   const isErrorVisible = hasAttempted && submittedForm === null;

@@ -1,8 +1,7 @@
 import type { Mutation } from '@chanjang/core';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/showToast';
-import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useConfirm } from '@/lib/services/useConfirm';
 import { useSyncEngine } from '@/lib/sync/contexts';
 import { listBlockedMutations } from '@/lib/sync/rejections';
@@ -17,12 +16,9 @@ export function useRejectionActions(): RejectionActions {
   const { t } = useTranslation(['sync', 'common']);
   const { queue } = useSyncEngine();
   const requestConfirmation = useConfirm();
-  const getErrorMessage = useErrorMessage();
 
   function retryMutation(mutation: Mutation): Promise<void> {
-    return queue
-      .retryMutation(mutation)
-      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: 'danger' }));
+    return queue.retryMutation(mutation).catch(showErrorToast);
   }
 
   async function discardMutation(mutation: Mutation, title: string): Promise<void> {

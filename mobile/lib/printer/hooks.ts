@@ -49,7 +49,7 @@ type PrintActions = {
 export function usePrintActions(): PrintActions {
   const { t } = useTranslation('printer');
   const { store, queue } = usePrinting();
-  const showErrorToast = usePrinterErrorToast();
+  const showPrinterError = usePrinterErrorToast();
 
   async function printWaitingJobs(): Promise<void> {
     const count = await queue.printJobs();
@@ -57,13 +57,13 @@ export function usePrintActions(): PrintActions {
   }
 
   function printJobs(jobs: PrintJob[]): Promise<void> {
-    return queue.addJobs(jobs).then(printWaitingJobs, showErrorToast);
+    return queue.addJobs(jobs).then(printWaitingJobs, showPrinterError);
   }
 
   return {
     printOrders: (orders) => printJobs(buildOrderJobs(orders)),
     printList: (type, date) => printJobs([{ type, date }]),
     printWaitingJobs,
-    discardJobs: () => queue.discardJobs().catch(showErrorToast),
+    discardJobs: () => queue.discardJobs().catch(showPrinterError),
   };
 }

@@ -2,8 +2,8 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import type { AxiosInstance } from 'axios';
 
 import { showToast } from '@/components/ui/showToast';
+import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useApiClient } from '@/lib/api/useApiClient';
-import { useErrorMessage } from '@/lib/api/useErrorMessage';
 import { isQueryAffected } from '@/lib/query/queryMeta';
 
 type SendRequest<Input> = (apiClient: AxiosInstance, input: Input) => Promise<void>;
@@ -21,16 +21,13 @@ export function useStoreRequest<Input = void>(
 ): UseMutationResult<void, Error, Input> {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
-  const getErrorMessage = useErrorMessage();
 
-  return useMutation({
+  return useMutation<void, Error, Input>({
     mutationFn: (input) => sendRequest(apiClient, input),
     onSuccess: async () => {
       await queryClient.invalidateQueries({ predicate: ({ meta }) => isQueryAffected(meta, [{ topic: 'store' }]) });
       if (successMessage) showToast(successMessage);
     },
-    onError: (error) => {
-      if (hasErrorToast) showToast(getErrorMessage(error), { tone: 'danger' });
-    },
+    onError: hasErrorToast ? showErrorToast : undefined,
   });
 }

@@ -33,7 +33,7 @@ export const common = {
     selectAll: 'Select all',
     share: 'Share',
   },
-  result: { copied: 'Copied', deleted: 'Deleted', saved: 'Saved' },
+  result: { copied: 'Copied', deleted: 'Deleted', saved: 'Saved', notSaved: 'Could not save' },
   tab: { today: 'Today', orders: 'Orders', status: 'Status', more: 'More' },
   day: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
   orderStatus: { new: 'New', confirmed: 'Confirmed', ready: 'Ready', completed: 'Completed', cancelled: 'Cancelled' },

@@ -35,7 +35,7 @@ export const common: typeof en = {
     selectAll: '전체 선택',
     share: '공유',
   },
-  result: { copied: '복사했어요', deleted: '삭제했어요', saved: '저장했어요' },
+  result: { copied: '복사했어요', deleted: '삭제했어요', saved: '저장했어요', notSaved: '저장하지 못했어요' },
   tab: { today: '오늘', orders: '주문', status: '현황', more: '더보기' },
   day: { yesterday: '어제', today: '오늘', tomorrow: '내일' },
   orderStatus: { new: '신규', confirmed: '접수', ready: '준비 완료', completed: '완료', cancelled: '취소' },
