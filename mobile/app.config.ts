@@ -1,11 +1,25 @@
 import palette from '@chanjang/core/src/design/palette.json';
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.chanjang.desk';
+const ASYNC_STORAGE_QUOTA_MB = 64;
 const BLUETOOTH_USAGE = {
   en: 'Chanjang uses Bluetooth to send order slips to your receipt printer.',
   ko: '주문서를 영수증 프린터로 보내기 위해 블루투스를 사용합니다.',
 };
+
+/** Raises Android's default quota of 6 MB, of which full caches would leave less than 1 MB for the mutation queue. */
+function withAsyncStorageQuota(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ASYNC_STORAGE_QUOTA_MB),
+    );
+    return gradleConfig;
+  });
+}
 
 /** `mobileDirectory` is the path of this directory, relative to the Expo project that uses the config. */
 export function createAppConfig(mobileDirectory: string): ExpoConfig {
@@ -13,7 +27,7 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
   // The host name of the server's PUBLIC_URL. iOS offers passkeys only for an associated domain.
   const passkeyDomain = process.env.PASSKEY_DOMAIN;
 
-  return {
+  return withAsyncStorageQuota({
     name: 'Chanjang',
     slug: 'chanjang',
     scheme: 'chanjang',
@@ -70,7 +84,7 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
       '@react-native-community/datetimepicker',
       ['react-native-ble-plx', { neverForLocation: true, bluetoothAlwaysPermission: BLUETOOTH_USAGE.en }],
     ],
-  };
+  });
 }
 
 export default createAppConfig('.');

@@ -11,7 +11,7 @@ export type KeyValueStorage = {
 
 export type StorageRow = [key: string, value: string];
 
-/** Android holds 6 MB in total and about 2 MB in a row. What these budgets leave is for the queues. */
+/** Android holds 64 MB in total (app.config.ts) and about 2 MB in a row. What these budgets leave is for the queues. */
 export const STORAGE_BUDGET_BYTES = {
   queryCache: 1_250_000,
   /** The share of queryCache that one day can take. */
