@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 import { renderComponent } from '@/test/renderComponent';
 
 import { Sheet } from './Sheet';
+import { showToast } from './showToast';
 import { Text } from './Text';
 
 async function renderSheet({ isDirty = false, isDiscardConfirmed = true } = {}) {
@@ -51,4 +52,38 @@ it('closes when the user agrees to discard edits', async () => {
   await fireEventAsync.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+describe('under a toast', () => {
+  async function pressToast(options) {
+    await act(async () => showToast('New order', options));
+    await fireEventAsync.press(screen.getByText('New order'));
+  }
+
+  it("closes before the toast's action runs", async () => {
+    const { onClose } = await renderSheet();
+    const calls = [];
+    onClose.mockImplementation(() => calls.push('onClose'));
+
+    await pressToast({ onPress: () => calls.push('onPress') });
+
+    expect(calls).toEqual(['onClose', 'onPress']);
+  });
+
+  it("cancels the toast's action when the user declines to discard edits", async () => {
+    await renderSheet({ isDirty: true, isDiscardConfirmed: false });
+    const onPress = jest.fn();
+
+    await pressToast({ onPress });
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it('stays open when the toast has no action', async () => {
+    const { onClose } = await renderSheet();
+
+    await pressToast({});
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
 });

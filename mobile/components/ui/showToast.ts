@@ -2,10 +2,16 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import type { NoticeTone } from './Notice';
+import { closeOpenSheets } from './openSheets';
 
 const DURATIONS_MS: Record<NoticeTone, number> = { success: 2500, info: 4000, warning: 6000, danger: 6000 };
 
-type ToastOptions = { tone?: NoticeTone; detail?: string; onPress?: () => void };
+type ToastOptions = {
+  tone?: NoticeTone;
+  detail?: string;
+  /** Called after the open sheets have closed, since they would cover a screen that it opens. */
+  onPress?: () => void;
+};
 
 /** Replaces the toast that is showing. It can be called outside React. */
 export function showToast(message: string, { tone = 'success', detail, onPress }: ToastOptions = {}): void {
@@ -14,9 +20,9 @@ export function showToast(message: string, { tone = 'success', detail, onPress }
     text1: message,
     text2: detail,
     visibilityTime: DURATIONS_MS[tone],
-    onPress: () => {
+    onPress: async () => {
       Toast.hide();
-      onPress?.();
+      if (onPress && (await closeOpenSheets())) onPress();
     },
   });
   AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail}` : message);

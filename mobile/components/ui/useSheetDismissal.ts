@@ -3,9 +3,11 @@ import { BackHandler } from 'react-native';
 
 import { useConfirmDiscard } from '@/lib/form/useConfirmDiscard';
 
+import { registerOpenSheet, type RequestClose } from './openSheets';
+
 type SheetDismissal = {
   /** Calls `onClose`, after a confirmation when `isDirty`. Its identity is stable. */
-  requestClose: () => Promise<void>;
+  requestClose: RequestClose;
   /** For the modal's `onDismiss`, which follows a swipe down and also an unmount. */
   handleDismiss: () => void;
   isClosing: () => boolean;
@@ -15,18 +17,22 @@ type SheetDismissal = {
 export function useSheetDismissal(onClose: () => void, isDirty: boolean): SheetDismissal {
   const confirmDiscard = useConfirmDiscard();
   // Null after unmount: a late `onClose` would close whichever sheet the parent has opened since.
-  const closeHandlerRef = useRef<(() => Promise<void>) | null>(null);
+  const closeHandlerRef = useRef<RequestClose | null>(null);
 
   useEffect(() => {
     closeHandlerRef.current = async () => {
-      if (!isDirty || (await confirmDiscard())) onClose();
+      if (isDirty && !(await confirmDiscard())) return false;
+      onClose();
+      return true;
     };
     return () => {
       closeHandlerRef.current = null;
     };
   });
 
-  const requestClose = useCallback(async () => closeHandlerRef.current?.(), []);
+  const requestClose = useCallback(async () => closeHandlerRef.current?.() ?? true, []);
+
+  useEffect(() => registerOpenSheet(requestClose), [requestClose]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
