@@ -13,8 +13,9 @@ export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 /**
  * Names what to refetch. The data of a server-sent "change" event is an array of these.
  * 'orders' and 'menus' affect the DaySnapshot of `date`, or of any date when `date` is absent.
+ * `deviceId` is the device whose queued mutation caused the change.
  */
-export type ChangeEvent = { topic: ChangeTopic; date?: string };
+export type ChangeEvent = { topic: ChangeTopic; date?: string; deviceId?: string };
 
 /** The server sends a "change" event with an empty array on connection and then at this interval. */
 export const EVENT_HEARTBEAT_INTERVAL_MS = 15_000;

@@ -17,13 +17,8 @@ export type QueryInvalidator = {
 /**
  * The first invalidation of a query refetches it at once, and all that arrive meanwhile cause one more refetch.
  * A request in flight is never cancelled, so a constant stream of events cannot starve a query.
- * Refetches wait while isSuspended returns true.
  */
-export function createQueryInvalidator(
-  queryClient: QueryClient,
-  clock: Clock,
-  isSuspended: () => boolean = () => false,
-): QueryInvalidator {
+export function createQueryInvalidator(queryClient: QueryClient, clock: Clock): QueryInvalidator {
   const outdatedQueries = new Set<Query>();
   const refetchingQueries = new Set<Query>();
 
@@ -37,7 +32,7 @@ export function createQueryInvalidator(
   async function refetchUntilCurrent(query: Query): Promise<void> {
     refetchingQueries.add(query);
     while (outdatedQueries.has(query)) {
-      if (!isSuspended()) await refetchQuery(query);
+      await refetchQuery(query);
       await new Promise<void>((resolve) => clock.startTimer(resolve, REFETCH_GAP_MS));
     }
     refetchingQueries.delete(query);

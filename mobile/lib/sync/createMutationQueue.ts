@@ -36,6 +36,8 @@ export type MutationQueue = {
   enqueueMutation: (input: MutationInput | MutationInput[]) => Promise<MutationResult>;
   /** Sends the pending mutations now, without waiting for the backoff. */
   sendPending: () => Promise<void>;
+  /** False when the queue is empty or waits for a retry. */
+  isSending: () => boolean;
   /** Whether the queue is sending without failures and has more than LONG_REPLAY_COUNT mutations left. */
   isInLongReplay: () => boolean;
   /** Appends a rejected mutation, and those that it blocks, to the queue. Rejects with a StorageError. */
@@ -224,6 +226,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     store,
     enqueueMutation,
     sendPending,
+    isSending: () => isSending,
     isInLongReplay: () => isSending && failureCount === 0 && store.getState().pending.length > LONG_REPLAY_COUNT,
     retryMutation,
     removeMutations,

@@ -11,6 +11,7 @@ import { throwStorageError } from '@/lib/storage/keyValueStorage';
 import type { ConnectionStore } from '@/store/connectionStore';
 
 import { sendMutation } from './api';
+import { createChangeScheduler } from './createChangeScheduler';
 import { createMutationQueue, type MutationQueue } from './createMutationQueue';
 import { openMutationLog, type MutationAuthor } from './openMutationLog';
 import { pruneOverlay } from './pruneOverlay';
@@ -44,14 +45,19 @@ export async function openSyncEngine(device: Device, options: SyncEngineOptions)
 
   const log = await openMutationLog(device, author).catch(throwStorageError);
   const { deviceId } = log;
-  // Refetching a growing day after each of its orders would make a replay quadratic.
-  const invalidator = createQueryInvalidator(queryClient, clock, () => queue.isInLongReplay());
+  const invalidator = createQueryInvalidator(queryClient, clock);
+  const scheduleChanges = createChangeScheduler({
+    deviceId,
+    clock,
+    isSending: () => queue.isSending(),
+    invalidateChanged: invalidator.invalidateChanged,
+  });
   const queue: MutationQueue = createMutationQueue({
     log,
     clock,
     isOnline: () => connectionStore.getState().isOnline,
     sendMutation: (mutation, isSavedOffline) => sendMutation(apiClient, mutation, isSavedOffline),
-    onApplied: (mutation) => invalidator.invalidateChanged(listMutationChanges(mutation)),
+    onApplied: (mutation) => scheduleChanges(listMutationChanges(mutation).map((event) => ({ ...event, deviceId }))),
   });
   const [directory, closePersistedCache] = await Promise.all([
     openCustomerDirectory({
@@ -81,7 +87,14 @@ export async function openSyncEngine(device: Device, options: SyncEngineOptions)
   function resumeEngine(): void {
     pauseEngine();
     stopFunctions = [
-      startLiveUpdates(device, { token, invalidator, connectionStore }),
+      startLiveUpdates(device, {
+        token,
+        invalidator,
+        connectionStore,
+        onChanges: scheduleChanges,
+        // Polling a growing day would make a replay quadratic.
+        isPollingSuspended: queue.isInLongReplay,
+      }),
       directoryObserver.subscribe(() => undefined),
       startPrefetching({ apiClient, queryClient, connectionStore, clock }),
     ];

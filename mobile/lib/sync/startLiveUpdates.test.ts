@@ -30,12 +30,15 @@ async function startLiveQuery() {
     meta: { topics: ['orders'], date: '2027-01-08' },
   });
   observer.subscribe(() => undefined);
+  const invalidator = createQueryInvalidator(queryClient, systemClock);
   startLiveUpdates(
     { apiUrl: '', fetch, clock: systemClock },
     {
       token: 'token',
-      invalidator: createQueryInvalidator(queryClient, systemClock),
+      invalidator,
       connectionStore: createConnectionStore(),
+      onChanges: invalidator.invalidateChanged,
+      isPollingSuspended: () => false,
     },
   );
   await jest.advanceTimersByTimeAsync(0);

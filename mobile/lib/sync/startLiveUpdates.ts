@@ -1,3 +1,5 @@
+import type { ChangeEvent } from '@chanjang/core';
+
 import type { QueryInvalidator } from '@/lib/query/createQueryInvalidator';
 import type { ConnectionStore } from '@/store/connectionStore';
 
@@ -6,12 +8,18 @@ import type { Device } from './types';
 
 const POLL_INTERVAL_MS = 5000;
 
-type LiveUpdateOptions = { token: string; invalidator: QueryInvalidator; connectionStore: ConnectionStore };
+type LiveUpdateOptions = {
+  token: string;
+  invalidator: QueryInvalidator;
+  connectionStore: ConnectionStore;
+  onChanges: (events: ChangeEvent[]) => void;
+  isPollingSuspended: () => boolean;
+};
 
 /** Keeps queries current through change events, or by polling while the stream is down. Returns the stop function. */
 export function startLiveUpdates(
   device: Pick<Device, 'apiUrl' | 'fetch' | 'clock'>,
-  { token, invalidator, connectionStore }: LiveUpdateOptions,
+  { token, invalidator, connectionStore, onChanges, isPollingSuspended }: LiveUpdateOptions,
 ): () => void {
   const stream = openChangeStream(device, {
     token,
@@ -20,14 +28,15 @@ export function startLiveUpdates(
     onDisconnect: invalidator.invalidateAll,
     onEvents: (events) => {
       connectionStore.setState({ isOnline: true });
-      if (events.length > 0) invalidator.invalidateChanged(events);
+      if (events.length > 0) onChanges(events);
       else invalidator.invalidateFailed();
     },
   });
   let cancelPollTimer = device.clock.startTimer(pollServer, POLL_INTERVAL_MS);
 
   function pollServer(): void {
-    if (!stream.isConnected() || !connectionStore.getState().isOnline) invalidator.invalidateAll();
+    const isStreamDown = !stream.isConnected() || !connectionStore.getState().isOnline;
+    if (isStreamDown && !isPollingSuspended()) invalidator.invalidateAll();
     cancelPollTimer = device.clock.startTimer(pollServer, POLL_INTERVAL_MS);
   }
 

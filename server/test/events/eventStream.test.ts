@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { openEventStream } from '../support/eventStream';
 import { createOpenShop } from '../support/openShop';
@@ -12,6 +13,16 @@ it('names the date of a new link order', async () => {
   await shop.submitLinkOrder(shop.menuDay);
 
   await expect.poll(() => stream.events).toContainEqual({ topic: 'orders', date: '2027-03-10' });
+});
+
+it('names the device of a queued mutation', async () => {
+  const shop = await createOpenShop();
+  const stream = await openEventStream(apiUrl, shop.owner);
+  const deviceId = randomUUID();
+
+  await shop.createOrder(shop.menuDay, {}, { 'x-device-id': deviceId, 'x-mutation-sequence': '1' });
+
+  await expect.poll(() => stream.events).toContainEqual({ topic: 'orders', date: '2027-03-10', deviceId });
 });
 
 it("does not send another store's events", async () => {

@@ -1,4 +1,4 @@
-import type { Authorship, Member } from '@chanjang/core';
+import type { Authorship, ChangeEvent, Member } from '@chanjang/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Executor } from '../../database/connection';
@@ -29,9 +29,12 @@ export function executeMutation<Entity>(
 
   return runStoreTransaction(request.server.dependencies, member.storeId, async (context) => {
     const { transaction, store } = context;
+    // Only a queued mutation has a sequence. Its device already shows the change and defers its refetch.
+    const publishChange = (event: ChangeEvent): void =>
+      context.publishChange(sequence ? { ...event, deviceId } : event);
     let entityId = await findRecordedEntityId(transaction, store.id, idempotencyKey);
     if (entityId === undefined) {
-      entityId = await write({ ...context, member, isSavedOffline });
+      entityId = await write({ ...context, publishChange, member, isSavedOffline });
       if (idempotencyKey) await insertIdempotencyRecords(context, store.id, [{ ...idempotencyKey, entityId }]);
     }
     if (deviceId && sequence) await recordAppliedSequence(transaction, member, deviceId, sequence);
