@@ -1,5 +1,5 @@
 import { formatPhone, toBusinessDate, type Customer } from '@chanjang/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { useFormatters } from '@/lib/i18n/useFormatters';
 
 type CustomerCardProps = { customer: Customer };
 
-export function CustomerCard({ customer }: CustomerCardProps): ReactElement {
+export const CustomerCard = memo(function CustomerCard({ customer }: CustomerCardProps): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const { formatWon } = useFormatters();
   const { id, name, phone, region, aliases, prepaidBalance, orderCount, totalSpent, lastOrderAt } = customer;
@@ -41,4 +41,4 @@ export function CustomerCard({ customer }: CustomerCardProps): ReactElement {
       </View>
     </Card>
   );
-}
+});

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card, CheckMark, useDelayedFlag } from '@/components/ui';
-import type { ChangeOrderStatus } from '@/lib/order/hooks';
+import { useIsOrderPending, type ChangeOrderStatus } from '@/lib/order/hooks';
 import { openOrderDetail } from '@/lib/order/navigation';
 import { listOrderFlags } from '@/lib/order/orderFlags';
 
@@ -14,8 +14,6 @@ import { OrderFlagBadges } from './OrderFlagBadges';
 
 type OrderCardProps = {
   order: Order;
-  /** True while a mutation of the order is in the queue. */
-  isPending: boolean;
   onChangeStatus: ChangeOrderStatus;
   /** Undefined outside selection mode. */
   isSelected?: boolean;
@@ -29,8 +27,8 @@ function arePropsEqual(previousProps: OrderCardProps, nextProps: OrderCardProps)
 }
 
 export const OrderCard = memo(function OrderCard(props: OrderCardProps): ReactElement {
-  const { order, isPending, onChangeStatus, isSelected, onToggleSelection } = props;
-  const hasPendingBadge = useDelayedFlag(isPending);
+  const { order, onChangeStatus, isSelected, onToggleSelection } = props;
+  const hasPendingBadge = useDelayedFlag(useIsOrderPending(order.id));
   const flags = listOrderFlags(order, hasPendingBadge);
   const isSelecting = isSelected !== undefined;
   const hasFooter = !isSelecting && (flags.length > 0 || !isFinalStatus(order.status));

@@ -1,5 +1,5 @@
 import { FULFILMENTS, ORDER_SOURCES, type OrderFilters } from '@chanjang/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +7,11 @@ import { Chip, ChipRow, Select } from '@/components/ui';
 
 type OrderFilterRowProps = { filters: OrderFilters; regions: string[]; onChange: (filters: OrderFilters) => void };
 
-export function OrderFilterRow({ filters, regions, onChange }: OrderFilterRowProps): ReactElement {
+export const OrderFilterRow = memo(function OrderFilterRow({
+  filters,
+  regions,
+  onChange,
+}: OrderFilterRowProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const allOption = { value: null, label: t('common:all') };
 
@@ -46,4 +50,4 @@ export function OrderFilterRow({ filters, regions, onChange }: OrderFilterRowPro
       </ChipRow>
     </View>
   );
-}
+});

@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 
 import { ListGap, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
-import { usePendingOrderIds, type ChangeOrderStatus } from '@/lib/order/hooks';
+import type { ChangeOrderStatus } from '@/lib/order/hooks';
 import type { OrderSelection } from '@/lib/order/useOrderSelection';
 
 import { OrderCard } from './OrderCard';
@@ -22,7 +22,6 @@ type OrderListProps = {
 
 export function OrderList(props: OrderListProps): ReactElement {
   const { orders, header, emptyState, selection, scrollResetKey, onChangeStatus, onRefresh } = props;
-  const pendingOrderIds = usePendingOrderIds();
   const refreshProps = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<Order>>(null);
 
@@ -47,7 +46,6 @@ export function OrderList(props: OrderListProps): ReactElement {
       renderItem={({ item: order }) => (
         <OrderCard
           order={order}
-          isPending={pendingOrderIds.has(order.id)}
           isSelected={selection?.selectedIds?.has(order.id)}
           onChangeStatus={onChangeStatus}
           onToggleSelection={selection?.toggleOrder}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuRequiredState } from '@/components/menu/MenuRequiredState';
 import { LoadStateScreen, Screen } from '@/components/ui';
-import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { useIsDirectoryLoading } from '@/lib/customer/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { createReview } from '@/lib/pasteOrders/pasteReview';
@@ -18,13 +18,13 @@ export function PasteOrdersScreen(): ReactElement {
   // The date must not move on at midnight during a review.
   const [date] = useState(useDateParam());
   const { day, error, refetch } = useDay(date);
-  const directory = useCustomerDirectory();
+  const isDirectoryLoading = useIsDirectoryLoading();
   const { initialReview, readError, readReview, storeReview } = useStoredReview(date);
 
   if (initialReview === undefined) {
     return <LoadStateScreen title={t('title')} error={readError} onRetry={readReview} />;
   }
-  if (!day || directory.isLoading) {
+  if (!day || isDirectoryLoading) {
     return <LoadStateScreen title={t('title')} error={error} onRetry={refetch} />;
   }
 

@@ -8,7 +8,7 @@ import { OrderCard } from '@/components/orders/OrderCard';
 import { EmptyState, ListGap, LoadingState, Text, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-import { useChangeOrderStatus, usePendingOrderIds } from '@/lib/order/hooks';
+import { useChangeOrderStatus } from '@/lib/order/hooks';
 
 import { PartialDataNotice } from './PartialDataNotice';
 import { SaleStatsCard } from './SaleStatsCard';
@@ -25,7 +25,6 @@ type SaleOrderListProps = {
 export function SaleOrderList({ orders, isLoading, isPartial, onRefresh }: SaleOrderListProps): ReactElement {
   const { t } = useTranslation('sales');
   const { formatBusinessDate } = useFormatters();
-  const pendingOrderIds = usePendingOrderIds();
   const changeOrderStatus = useChangeOrderStatus();
   const refreshProps = usePullToRefresh(onRefresh);
   const latestOrders = [...orders].reverse();
@@ -59,7 +58,7 @@ export function SaleOrderList({ orders, isLoading, isPartial, onRefresh }: SaleO
               {formatBusinessDate(order.businessDate)}
             </Text>
           )}
-          <OrderCard order={order} isPending={pendingOrderIds.has(order.id)} onChangeStatus={changeOrderStatus} />
+          <OrderCard order={order} onChangeStatus={changeOrderStatus} />
         </>
       )}
     />

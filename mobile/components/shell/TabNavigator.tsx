@@ -3,7 +3,7 @@ import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,7 +24,10 @@ function createTabOptions(tab: Tab): BottomTabNavigationOptions {
   };
 }
 
-export function TabNavigator({ ordersBadgeCount, moreBadgeCount }: TabNavigatorProps): ReactElement {
+export const TabNavigator = memo(function TabNavigator({
+  ordersBadgeCount,
+  moreBadgeCount,
+}: TabNavigatorProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const tabBarStyle = {
@@ -48,4 +51,4 @@ export function TabNavigator({ ordersBadgeCount, moreBadgeCount }: TabNavigatorP
       />
     </Tabs>
   );
-}
+});

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OrderCard } from '@/components/orders/OrderCard';
 import { Card, SectionTitle, Text } from '@/components/ui';
-import { useChangeOrderStatus, usePendingOrderIds } from '@/lib/order/hooks';
+import { useChangeOrderStatus } from '@/lib/order/hooks';
 import { listOrdersByStatus } from '@/lib/order/orderList';
 
 const MAX_CARD_COUNT = 3;
@@ -14,7 +14,6 @@ type NewOrdersSectionProps = { orders: Order[] };
 
 export function NewOrdersSection({ orders }: NewOrdersSectionProps): ReactElement {
   const { t } = useTranslation(['today', 'common']);
-  const pendingOrderIds = usePendingOrderIds();
   const changeOrderStatus = useChangeOrderStatus();
   const newOrders = listOrdersByStatus(orders, 'new');
 
@@ -30,12 +29,7 @@ export function NewOrdersSection({ orders }: NewOrdersSectionProps): ReactElemen
         action={{ label: t('common:action.seeAll'), onPress: openOrders }}
       />
       {newOrders.slice(0, MAX_CARD_COUNT).map((order) => (
-        <OrderCard
-          key={order.id}
-          order={order}
-          isPending={pendingOrderIds.has(order.id)}
-          onChangeStatus={changeOrderStatus}
-        />
+        <OrderCard key={order.id} order={order} onChangeStatus={changeOrderStatus} />
       ))}
       {newOrders.length === 0 && (
         <Card>

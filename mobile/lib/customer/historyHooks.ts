@@ -1,5 +1,6 @@
 import type { LedgerEntry, MostOrderedItems, Order } from '@chanjang/core';
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 
@@ -20,6 +21,7 @@ export function useCustomerOrders(customerId: string): UseInfiniteQueryResult<Or
     initialPageParam: FIRST_PAGE,
     getNextPageParam: (page) => getNextPageParam(page),
     select: ({ pages }) => pages.flatMap((page) => page.orders),
+    enabled: useIsFocused(),
     meta: { topics: ['orders'] },
   });
 }
@@ -32,6 +34,7 @@ export function useLedgerEntries(customerId: string): UseInfiniteQueryResult<Led
     initialPageParam: FIRST_PAGE,
     getNextPageParam: (page) => getNextPageParam(page),
     select: ({ pages }) => pages.flatMap((page) => page.entries),
+    enabled: useIsFocused(),
     meta: { topics: ['customers'] },
   });
 }
@@ -41,6 +44,7 @@ export function useMostOrderedItems(customerId: string): UseQueryResult<MostOrde
   return useQuery({
     queryKey: ['customer', customerId, 'mostOrderedItems'],
     queryFn: () => fetchMostOrderedItems(apiClient, customerId),
+    enabled: useIsFocused(),
     meta: { topics: ['orders'] },
   });
 }

@@ -1,11 +1,11 @@
-import { applyCustomerMutations, resolveCustomer, selectUnappliedMutations, type Customer } from '@chanjang/core';
+import { applyCustomerMutations, resolveCustomer, type Customer } from '@chanjang/core';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { useMembership } from '@/lib/auth/hooks';
 import { useSyncEngine } from '@/lib/sync/contexts';
-import { useOverlayMutations } from '@/lib/sync/hooks';
+import { useUnappliedMutations } from '@/lib/sync/hooks';
+import { useStoreWhileFocused } from '@/lib/sync/useStoreWhileFocused';
 
 import { buildDirectoryQuery } from './directoryQuery';
 import { EMPTY_DIRECTORY } from './openCustomerDirectory';
@@ -21,17 +21,27 @@ type CustomerDirectoryResult = {
   refetch: () => Promise<unknown>;
 };
 
+/** True until the first download ends. Unlike useCustomerDirectory, it does no work when a customer changes. */
+export function useIsDirectoryLoading(): boolean {
+  const { directory } = useSyncEngine();
+  const hasSnapshot = useStoreWhileFocused(directory.store, (state) => state.snapshot !== null);
+  const { error } = useQuery(buildDirectoryQuery(directory));
+  return !hasSnapshot && !error;
+}
+
 export function useCustomerDirectory(): CustomerDirectoryResult {
   const { store } = useMembership();
   const { directory } = useSyncEngine();
-  const snapshot = useStore(directory.store, (state) => state.snapshot);
-  const mutations = useOverlayMutations();
+  const snapshot = useStoreWhileFocused(directory.store, (state) => state.snapshot);
+  const { customersById: serverCustomers, lastAppliedSequence } = snapshot ?? EMPTY_DIRECTORY;
+  const mutations = useUnappliedMutations(lastAppliedSequence);
+  const isLoading = useIsDirectoryLoading();
   const { error, refetch: refetchQuery } = useQuery(buildDirectoryQuery(directory));
 
-  const customersById = useMemo(() => {
-    const { customersById: serverCustomers, lastAppliedSequence } = snapshot ?? EMPTY_DIRECTORY;
-    return applyCustomerMutations(serverCustomers, selectUnappliedMutations(mutations, lastAppliedSequence), store);
-  }, [snapshot, mutations, store]);
+  const customersById = useMemo(
+    () => applyCustomerMutations(serverCustomers, mutations, store),
+    [serverCustomers, mutations, store],
+  );
   const customers = useMemo(
     () => [...customersById.values()].filter(({ status }) => status === 'active'),
     [customersById],
@@ -42,5 +52,5 @@ export function useCustomerDirectory(): CustomerDirectoryResult {
   );
   const refetch = useCallback(() => refetchQuery({ cancelRefetch: false }), [refetchQuery]);
 
-  return { customers, findCustomer, isLoading: !snapshot && !error, error, refetch };
+  return { customers, findCustomer, isLoading, error, refetch };
 }

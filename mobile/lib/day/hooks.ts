@@ -1,10 +1,11 @@
 import { addBusinessDays, applyPendingMutations, toBusinessDate, toTimestamp, type DaySnapshot } from '@chanjang/core';
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useApiClient } from '@/lib/api/useApiClient';
-import { useIsOnline, useOverlayMutations } from '@/lib/sync/hooks';
+import { useIsOnline, useUnappliedMutations } from '@/lib/sync/hooks';
 
 import { buildDayQuery, buildUncachedDay } from './dayQuery';
 import { SelectedDateContext } from './SelectedDateContext';
@@ -20,8 +21,13 @@ type DayResult = {
 };
 
 export function useDay(date: string): DayResult {
-  const { data, isLoading, isFetching, error, refetch } = useQuery(buildDayQuery(useApiClient(), date));
-  const mutations = useOverlayMutations();
+  const isFocused = useIsFocused();
+  const { data, isLoading, isFetching, error, refetch } = useQuery({
+    ...buildDayQuery(useApiClient(), date),
+    // The day of an unfocused screen stays current for offline use, without re-rendering that screen.
+    notifyOnChangeProps: isFocused ? undefined : [],
+  });
+  const mutations = useUnappliedMutations(data?.lastAppliedSequence ?? 0);
   const isOnline = useIsOnline();
 
   // The date stays usable from reconnection until its first response, so an open form is not unmounted.

@@ -1,9 +1,11 @@
 import { buildStatusMutations, type Order, type OrderStatus } from '@chanjang/core';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
 import { useDay, useSelectedDate } from '@/lib/day/hooks';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
-import { useDispatchMutation, usePendingMutations } from '@/lib/sync/hooks';
+import { useSyncEngine } from '@/lib/sync/contexts';
+import { useDispatchMutation } from '@/lib/sync/hooks';
+import { useStoreWhileFocused } from '@/lib/sync/useStoreWhileFocused';
 
 import { getMutationOrderId } from './orderList';
 
@@ -23,10 +25,11 @@ export function useChangeOrderStatus(): ChangeOrderStatus {
   );
 }
 
-/** Returns the ids of the orders that have a mutation in the queue. */
-export function usePendingOrderIds(): Set<string> {
-  const mutations = usePendingMutations();
-  return useMemo(() => new Set(mutations.flatMap((mutation) => getMutationOrderId(mutation) ?? [])), [mutations]);
+/** Whether the order has a mutation in the queue. */
+export function useIsOrderPending(orderId: string): boolean {
+  return useStoreWhileFocused(useSyncEngine().queue.store, ({ pending }) =>
+    pending.some((mutation) => getMutationOrderId(mutation) === orderId),
+  );
 }
 
 /** Returns the number of orders of the selected date that wait for confirmation. */

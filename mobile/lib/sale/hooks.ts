@@ -1,5 +1,6 @@
 import { applyPendingSaleListMutations, applyPendingSaleMutations, type Sale } from '@chanjang/core';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { useApiClient } from '@/lib/api/useApiClient';
@@ -31,7 +32,7 @@ export function useSales(): SalesResult {
   const mutations = useOverlayMutations();
   const [pageCount, setPageCount] = useState(1);
   // The data of useInfiniteQuery has no lastAppliedSequence, without which the overlay is pruned too early.
-  const query = useQuery(buildSalesQuery(apiClient, pageCount));
+  const query = useQuery({ ...buildSalesQuery(apiClient, pageCount), enabled: useIsFocused() });
   const { data } = query;
   const sales = useMemo(
     () => (data ? applyPendingSaleListMutations(data.pages, mutations) : listCachedSales(queryClient, mutations)),
@@ -51,7 +52,7 @@ export function useSale(saleId: string): QueryStatus & { sale: SaleWithOrders | 
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const mutations = useOverlayMutations();
-  const query = useQuery(buildSaleQuery(apiClient, saleId));
+  const query = useQuery({ ...buildSaleQuery(apiClient, saleId), enabled: useIsFocused() });
   const { data } = query;
   const sale = useMemo(() => {
     if (!data) return findCachedSale(queryClient, saleId, mutations);

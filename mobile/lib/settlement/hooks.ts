@@ -15,6 +15,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useApiClient } from '@/lib/api/useApiClient';
@@ -24,10 +25,11 @@ import { fetchSettlement, fetchUnpaidBalances, fetchUnpaidOrders } from './api';
 
 export function useSettlement(range: DateRange, isEnabled: boolean): UseQueryResult<Settlement> {
   const apiClient = useApiClient();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: ['settlement', range.from, range.to],
     queryFn: () => fetchSettlement(apiClient, range),
-    enabled: isEnabled,
+    enabled: isEnabled && isFocused,
     // A top-up is a change to a customer.
     meta: { topics: ['orders', 'customers'] },
   });
@@ -40,6 +42,7 @@ export function useUnpaidBalances(): UseInfiniteQueryResult<InfiniteData<UnpaidB
     queryFn: ({ pageParam }) => fetchUnpaidBalances(apiClient, pageParam),
     initialPageParam: '0',
     getNextPageParam: (page) => page.nextCursor,
+    enabled: useIsFocused(),
     meta: { topics: ['orders'] },
   });
 }
@@ -63,6 +66,7 @@ export function useUnpaidOrders(customerId: string | undefined): UseQueryResult<
     queryKey: ['unpaidOrders', customerId ?? null],
     queryFn: () => fetchUnpaidOrders(apiClient, customerId),
     select: selectUnpaidOrders,
+    enabled: useIsFocused(),
     meta: { topics: ['orders'] },
   });
 }

@@ -1,4 +1,4 @@
-import type { Mutation, MutationInput } from '@chanjang/core';
+import { selectUnappliedMutations, type Mutation, type MutationInput } from '@chanjang/core';
 import { useCallback, useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,6 +8,7 @@ import { useErrorMessage } from '@/lib/api/useErrorMessage';
 
 import { useDataLayer, useSyncEngine } from './contexts';
 import type { MutationResult } from './types';
+import { useStoreWhileFocused } from './useStoreWhileFocused';
 
 /**
  * For forms, which show a rejection inline: a rejected mutation leaves the queue, with those after it in its array.
@@ -39,15 +40,20 @@ export function useDispatchMutation(): (input: MutationInput | MutationInput[]) 
 
 /** Returns the mutations that the server has not answered yet, in the order in which they are sent. */
 export function usePendingMutations(): Mutation[] {
-  return useStore(
-    useSyncEngine().queue.store,
-    useShallow((state) => state.pending),
-  );
+  return useStoreWhileFocused(useSyncEngine().queue.store, (state) => state.pending);
 }
 
 /** Returns the mutations to show on top of server data, once filtered by selectUnappliedMutations. */
 export function useOverlayMutations(): Mutation[] {
-  return useStore(useSyncEngine().queue.store, (state) => state.overlay);
+  return useStoreWhileFocused(useSyncEngine().queue.store, (state) => state.overlay);
+}
+
+/** Returns the overlay's mutations after lastAppliedSequence. Pruning earlier ones causes no re-render. */
+export function useUnappliedMutations(lastAppliedSequence: number): Mutation[] {
+  return useStoreWhileFocused(
+    useSyncEngine().queue.store,
+    useShallow((state) => selectUnappliedMutations(state.overlay, lastAppliedSequence)),
+  );
 }
 
 /** Returns the number of entries under "Needs attention". */
