@@ -30,8 +30,7 @@ const TEXTS = {
   },
 };
 
-export type NotificationContent = Pick<Order, 'submittedName' | 'customerName' | 'total' | 'fulfilment'> & {
-  number: number;
+export type NotificationContent = Pick<Order, 'number' | 'submittedName' | 'customerName' | 'total' | 'fulfilment'> & {
   /** Sum of the quantities of the order's lines. */
   totalQty: number;
   locale: Locale;

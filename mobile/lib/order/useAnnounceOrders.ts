@@ -1,4 +1,4 @@
-import { formatBusinessDate, formatOrderNotification, type Order } from '@chanjang/core';
+import { formatBusinessDate, formatOrderNotification, sumLineQty, type Order } from '@chanjang/core';
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ export function useAnnounceOrders(): (orders: Order[]) => void {
       latestOrder.businessDate !== today && formatBusinessDate(latestOrder.businessDate, locale),
       orderCount > 1 && t('alert.burst', { count: orderCount }),
     ];
-    showToast(formatOrderNotification(latestOrder, locale), {
+    showToast(formatOrderNotification({ ...latestOrder, totalQty: sumLineQty(latestOrder.lines), locale }), {
       tone: 'info',
       detail: details.filter(Boolean).join(' · '),
       onPress: () => openOrderDetail(latestOrder),

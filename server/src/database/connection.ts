@@ -1,12 +1,17 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Tables } from './tables';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
 
-/** A stalled process loses its transaction, and with it the store lock, after this time. */
-const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+/**
+ * A stalled process loses its transaction, and with it the store lock, after 30 seconds. JIT compilation is off because
+ * it takes longer than the queries for which the planner would choose it once the history is large.
+ */
+const SESSION_SETTINGS_SQL = `
+  select set_config('idle_in_transaction_session_timeout', '30s', false), set_config('jit', 'off', false)
+`;
 
 /** The database or one of its transactions. */
 export type Executor = Kysely<Tables>;
@@ -35,14 +40,19 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
-  const kysely = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const dialect = new PostgresDialect({
+    pool,
+    async onCreateConnection(connection) {
+      await connection.executeQuery(CompiledQuery.raw(SESSION_SETTINGS_SQL));
+    },
+  });
+  const kysely = new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
   await sql`select 1`.execute(kysely).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`Cannot connect to PostgreSQL (${error.message || error.code}). Check DATABASE_URL.`);
   });

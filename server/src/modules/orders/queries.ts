@@ -73,13 +73,19 @@ export function listOrdersOnDate(
 }
 
 export async function countOrdersByDate(executor: Executor, storeId: string, fromDate: string): Promise<OrderCounts> {
-  const rows = await executor
-    .selectFrom('orders')
-    .select(({ fn }) => ['businessDate', fn.max('number').as('orderCount')])
-    .where('storeId', '=', storeId)
-    .where('businessDate', '>=', fromDate)
-    .groupBy('businessDate')
-    .execute();
+  // Steps backwards through the index from the last order of one date to that of the previous date.
+  const { rows } = await sql<{ businessDate: string; orderCount: number }>`
+    with recursive last_orders (business_date, order_count) as (
+      select 'infinity'::date, 0
+      union all
+      select previous.* from last_orders, lateral (
+        select business_date, number from orders
+        where store_id = ${storeId} and business_date < last_orders.business_date and business_date >= ${fromDate}
+        order by business_date desc, number desc limit 1
+      ) as previous
+    )
+    select * from last_orders where order_count > 0
+  `.execute(executor);
   return Object.fromEntries(rows.map((row) => [row.businessDate, row.orderCount]));
 }
 
