@@ -1,6 +1,7 @@
 import { formatBusinessDate } from '../date/formatDate';
 import { formatWon } from '../locale/locale';
 import type { Store } from '../store/schemas';
+import { formatItemQty } from './lines';
 import { formatOrderNumber, getOrderCustomerName } from './orderFields';
 import { calculatePaymentBalance } from './payment';
 import type { Order } from './schemas';
@@ -46,7 +47,9 @@ export function formatConfirmationMessage(order: Order, store: Pick<Store, 'name
     `${formatOrderNumber(order)} · ${formatBusinessDate(order.businessDate, locale)} · ${texts[order.fulfilment]}`,
     order.fulfilment === 'delivery' ? order.address : null,
     '',
-    ...order.lines.map((line) => formatAmountLine(`${line.nameSnapshot} ×${line.qty}`, line.unitPrice * line.qty)),
+    ...order.lines.map((line) =>
+      formatAmountLine(formatItemQty(line.nameSnapshot, line.qty), line.unitPrice * line.qty),
+    ),
     order.deliveryFee > 0 ? formatAmountLine(texts.deliveryFee, order.deliveryFee) : null,
     '',
     formatAmountLine(texts.total, order.total),

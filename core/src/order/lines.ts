@@ -18,6 +18,14 @@ export function sumLineQty(lines: Pick<OrderLine, 'qty'>[]): number {
   return lines.reduce((totalQty, line) => totalQty + line.qty, 0);
 }
 
+export function formatItemQty(name: string, qty: number): string {
+  return `${name} ×${qty}`;
+}
+
+export function formatOrderLines(lines: Pick<OrderLine, 'nameSnapshot' | 'qty'>[]): string {
+  return lines.map((line) => formatItemQty(line.nameSnapshot, line.qty)).join(', ');
+}
+
 /** An order has at most one line per item. */
 export function getOrderLineId(orderId: string, menuItemId: string): string {
   return `${orderId}:${menuItemId}`;

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge, Card, InitialTile, Text } from '@/components/ui';
 import { openCustomer } from '@/lib/customer/navigation';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 type CustomerCardProps = { customer: Customer };
 
@@ -13,7 +14,7 @@ export const CustomerCard = memo(function CustomerCard({ customer }: CustomerCar
   const { t } = useTranslation(['customers', 'common']);
   const { formatWon } = useFormatters();
   const { id, name, phone, region, aliases, prepaidBalance, orderCount, totalSpent, lastOrderAt } = customer;
-  const details = [phone ? formatPhone(phone) : t('noPhone'), region, ...aliases].filter(Boolean).join(' · ');
+  const details = joinDetails([phone ? formatPhone(phone) : t('noPhone'), region, ...aliases]);
 
   return (
     <Card onPress={() => openCustomer(id)} className="flex-row gap-3">

@@ -12,6 +12,7 @@ import {
   type CustomerFormValues,
 } from '@/lib/customer/customerForm';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { getCustomerRoute } from '@/lib/customer/navigation';
 import { useRegionOptions } from '@/lib/customer/useRegionOptions';
 import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
@@ -39,7 +40,7 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
   function closeForm(customerId: string): void {
     skipPrompt();
     if (initialCustomer) router.back();
-    else router.replace({ pathname: '/customers/[id]', params: { id: customerId } });
+    else router.replace(getCustomerRoute(customerId));
   }
 
   async function saveCustomer(values: CustomerFormValues): Promise<void> {

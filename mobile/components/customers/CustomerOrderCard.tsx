@@ -1,4 +1,4 @@
-import { calculatePaymentBalance, formatOrderNumber, type Order } from '@chanjang/core';
+import { calculatePaymentBalance, formatOrderLines, formatOrderNumber, type Order } from '@chanjang/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function CustomerOrderCard({ order }: CustomerOrderCardProps): ReactEleme
         </Text>
         <StatusBadge status={order.status} />
       </View>
-      <Text numberOfLines={2}>{order.lines.map((line) => `${line.nameSnapshot} ×${line.qty}`).join(', ')}</Text>
+      <Text numberOfLines={2}>{formatOrderLines(order.lines)}</Text>
       <View className="flex-row flex-wrap items-center gap-2">
         <Text variant="label" color="textMuted">
           {t(`fulfilment.${order.fulfilment}`)}

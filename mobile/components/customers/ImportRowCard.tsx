@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge, Card, Text } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 export type ReportRow = ImportResult['errors' | 'skippedBalances' | 'createdRows'][number];
 
@@ -23,7 +24,7 @@ export function ImportRowCard({ row }: ImportRowCardProps): ReactElement {
     }
     const phone = row.phone ? formatPhone(row.phone) : t('noPhone');
     const balance = row.openingBalance > 0 && `${t('common:amount.prepaid')} ${formatWon(row.openingBalance)}`;
-    const firstLine = [phone, balance].filter(Boolean).join(' · ');
+    const firstLine = joinDetails([phone, balance]);
     return { tone: 'neutral', description: row.address ? `${firstLine}\n${row.address}` : firstLine };
   }
 

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { openOrderDetail } from '@/lib/order/navigation';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 type LedgerRowProps = { entry: LedgerEntry };
 
@@ -15,7 +16,7 @@ export function LedgerRow({ entry }: LedgerRowProps): ReactElement {
   const { kind, amount, balance, method, orderId, orderNumber, orderDate, note, authorName, createdAt } = entry;
   const titleParts = [
     t(`ledger.kind.${kind}`),
-    orderNumber && `#${orderNumber}`,
+    orderNumber !== null && `#${orderNumber}`,
     method && t(`common:paymentMethod.${method}`),
   ];
   const captionParts = [`${toBusinessDate(createdAt)} ${toTimeOfDay(createdAt)}`, authorName];
@@ -24,7 +25,7 @@ export function LedgerRow({ entry }: LedgerRowProps): ReactElement {
     <View className="gap-0.5 px-4 py-3">
       <View className="flex-row justify-between gap-3">
         <Text variant="bodyStrong" className="shrink">
-          {titleParts.filter(Boolean).join(' · ')}
+          {joinDetails(titleParts)}
         </Text>
         <Text variant="bodyStrong" color={amount > 0 ? 'success' : 'text'}>
           {`${amount > 0 ? '+' : '−'}${formatWon(Math.abs(amount))}`}
@@ -32,7 +33,7 @@ export function LedgerRow({ entry }: LedgerRowProps): ReactElement {
       </View>
       <View className="flex-row justify-between gap-3">
         <Text variant="caption" color="textMuted" className="flex-1">
-          {captionParts.filter(Boolean).join(' · ')}
+          {joinDetails(captionParts)}
         </Text>
         <Text variant="caption" color="textMuted">
           {t('ledger.balance', { amount: formatWon(balance) })}

@@ -1,26 +1,20 @@
-import { formatOrderNumber, formatPhone, type DeliveryStop } from '@chanjang/core';
+import { formatOrderLines, formatOrderNumber, formatPhone, type DeliveryStop } from '@chanjang/core';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Badge, Button, Card, IconButton, showToast, Text } from '@/components/ui';
+import { Badge, Button, Card, IconButton, Text } from '@/components/ui';
+import { contactCustomer } from '@/lib/customer/contactCustomer';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-import { formatOrderLines } from '@/lib/slip/buildListSlips';
 
 type DeliveryStopCardProps = { stop: DeliveryStop; onComplete: (stop: DeliveryStop) => void };
 
 export function DeliveryStopCard({ stop, onComplete }: DeliveryStopCardProps): ReactElement {
-  const { t } = useTranslation(['lists', 'common', 'orders', 'orderDetail']);
+  const { t } = useTranslation(['lists', 'common', 'orders']);
   const { formatWon } = useFormatters();
   const { address, customerPhone, amountToCollect } = stop;
   const name = stop.customerName ?? t('orders:unnamedCustomer');
-
-  function callCustomer(): void {
-    Linking.openURL(`tel:${customerPhone}`).catch(() =>
-      showToast(t('orderDetail:customer.contactFailed'), { tone: 'danger' }),
-    );
-  }
 
   return (
     <Card isPadded={false} className="px-4">
@@ -33,7 +27,12 @@ export function DeliveryStopCard({ stop, onComplete }: DeliveryStopCardProps): R
             <Text color="textMuted">{customerPhone ? `${name} · ${formatPhone(customerPhone)}` : name}</Text>
           </View>
           {customerPhone !== null && (
-            <IconButton icon={Phone} tone="success" label={t('delivery.call', { name })} onPress={callCustomer} />
+            <IconButton
+              icon={Phone}
+              tone="success"
+              label={t('delivery.call', { name })}
+              onPress={() => contactCustomer('tel', customerPhone)}
+            />
           )}
         </View>
         {stop.orders.map((order) => (
@@ -42,7 +41,7 @@ export function DeliveryStopCard({ stop, onComplete }: DeliveryStopCardProps): R
               {formatOrderNumber(order)}
             </Text>
             <View className="flex-1 gap-1">
-              <Text>{formatOrderLines(order)}</Text>
+              <Text>{formatOrderLines(order.lines)}</Text>
               {order.memo !== null && (
                 <View className="rounded-lg bg-background px-2.5 py-1.5">
                   <Text variant="caption">{order.memo}</Text>

@@ -1,4 +1,4 @@
-import type { MenuItem } from '@chanjang/core';
+import { getUnitPrice, type MenuItem } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ type ItemPriceProps = { item: Pick<MenuItem, 'price' | 'salePrice'> };
 /** The price that a customer pays, followed by the original price when it is discounted. */
 export function ItemPrice({ item }: ItemPriceProps): ReactElement {
   const { formatWon } = useFormatters();
-  const unitPrice = item.salePrice ?? item.price;
+  const unitPrice = getUnitPrice(item);
 
   return (
     <View className="shrink flex-row flex-wrap items-center gap-x-1.5">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { getMenuEditorRoute } from '@/lib/menu/navigation';
 
 type MenuRequiredStateProps = { icon: LucideIcon; title: string; date: string };
 
@@ -19,7 +20,7 @@ export function MenuRequiredState({ icon, title, date }: MenuRequiredStateProps)
       icon={icon}
       title={title}
       message={t('required.message')}
-      action={{ label: t('required.action'), onPress: () => router.navigate({ pathname: '/menu', params: { date } }) }}
+      action={{ label: t('required.action'), onPress: () => router.navigate(getMenuEditorRoute(date)) }}
     />
   );
 }

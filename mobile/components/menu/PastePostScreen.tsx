@@ -9,6 +9,7 @@ import { useDateParam } from '@/lib/day/useDateParam';
 import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
 import { generateId } from '@/lib/id/generateIds';
 import { proposeItems, type ItemProposal } from '@/lib/menu/itemProposals';
+import { getMenuEditorRoute } from '@/lib/menu/navigation';
 
 import { PostReviewStep } from './PostReviewStep';
 import { PostTextStep } from './PostTextStep';
@@ -21,7 +22,7 @@ export function PastePostScreen(): ReactElement {
   const [text, setText] = useState('');
   const [proposals, setProposals] = useState<ItemProposal[] | null>(null);
   const { skipPrompt } = useDiscardPrompt(text !== '');
-  const editorHref = { pathname: '/menu', params: { date } } as const;
+  const editorHref = getMenuEditorRoute(date);
 
   function returnToEditor(): void {
     skipPrompt();

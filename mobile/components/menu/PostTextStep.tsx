@@ -1,5 +1,4 @@
 import { formatNumber, LIMITS, parseMenuPost, type ParsedMenuItem } from '@chanjang/core';
-import * as Clipboard from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button, Card, Notice, Screen, TextField } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { readClipboard } from '@/lib/services/readClipboard';
 
 type PostTextStepProps = {
   date: string;
@@ -37,7 +37,7 @@ export function PostTextStep({ date, text, onChangeText, onParsed }: PostTextSte
   }
 
   async function pastePost(): Promise<void> {
-    const post = await Clipboard.getStringAsync().catch(() => '');
+    const post = await readClipboard();
     if (post.trim() === '') setError(t('post.error.emptyClipboard'));
     else if (updateText(post)) findItems(post);
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet } from '@/components/ui';
+import { omitUnchanged } from '@/lib/form/omitUnchanged';
 import { useZodForm } from '@/lib/form/useZodForm';
 import type { ItemProposal, ProposalReview } from '@/lib/menu/itemProposals';
 
@@ -25,8 +26,8 @@ export function ProposalSheet({ review, onChange, onClose }: ProposalSheetProps)
     onChange({
       name: values.name,
       price: values.price,
-      closingQty: values.closingQty === closingQty ? undefined : values.closingQty,
-      description: values.description === description ? undefined : values.description,
+      closingQty: omitUnchanged(values.closingQty, closingQty),
+      description: omitUnchanged(values.description, description),
     });
     onClose();
   }

@@ -5,24 +5,21 @@ import { View } from 'react-native';
 
 import { Card, DetailRow, Divider } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 import { OrderCustomerRow } from './OrderCustomerRow';
 
 type OrderCustomerCardProps = { order: Order; saleTitle: string | undefined };
-
-function joinParts(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps): ReactElement {
   const { t } = useTranslation(['orderDetail', 'common']);
   const region = getOrderRegion(order, useMembership().store.regions);
   const fields = [
     { name: 'submittedName', value: order.submittedName === order.customerName ? null : order.submittedName },
-    { name: 'fulfilment', value: joinParts(t(`common:fulfilment.${order.fulfilment}`), region) },
+    { name: 'fulfilment', value: joinDetails([t(`common:fulfilment.${order.fulfilment}`), region]) },
     { name: 'address', value: order.fulfilment === 'delivery' ? order.address : null },
     { name: 'memo', value: order.memo },
-    { name: 'source', value: joinParts(t(`common:source.${order.source}`), saleTitle) },
+    { name: 'source', value: joinDetails([t(`common:source.${order.source}`), saleTitle]) },
     // Until the order is synced, its temporary number is the title of the screen.
     { name: 'temporaryNumber', value: order.number === null ? null : order.temporaryNumber },
   ] as const;

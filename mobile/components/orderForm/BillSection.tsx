@@ -1,4 +1,4 @@
-import { calculateBalanceChanges, calculatePaymentBalance } from '@chanjang/core';
+import { calculateBalanceChanges, calculatePaymentBalance, formatItemQty } from '@chanjang/core';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function BillSection({ form }: BillSectionProps): ReactElement {
       />
       <Card className="gap-2">
         {preview.lines.map(({ id, nameSnapshot, qty, unitPrice }) => (
-          <AmountRow key={id} label={`${nameSnapshot} ×${qty}`} value={unitPrice * qty} />
+          <AmountRow key={id} label={formatItemQty(nameSnapshot, qty)} value={unitPrice * qty} />
         ))}
         {preview.fulfilment === 'delivery' && (
           <AmountRow label={t('common:amount.deliveryFee')} value={preview.deliveryFee} />

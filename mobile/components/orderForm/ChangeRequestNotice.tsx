@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
+import { getCustomerRoute } from '@/lib/customer/navigation';
 
 type ChangeRequestNoticeProps = { customer: Customer | null };
 
@@ -18,7 +19,7 @@ export function ChangeRequestNotice({ customer }: ChangeRequestNoticeProps): Rea
       message={t('message.changeWithoutOrder', { name: customer.name })}
       action={{
         label: t('message.openCustomer'),
-        onPress: () => router.navigate({ pathname: '/customers/[id]', params: { id: customer.id } }),
+        onPress: () => router.navigate(getCustomerRoute(customer.id)),
       }}
     />
   );

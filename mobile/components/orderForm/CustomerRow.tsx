@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InitialTile, ListRow } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 type CustomerRowProps = {
   customer: OrderCustomer & { aliases?: string[] };
@@ -15,9 +16,7 @@ export function CustomerRow({ customer, trailing, onPress }: CustomerRowProps): 
   const { t } = useTranslation('orderForm');
   const { formatWon } = useFormatters();
   const { name, phone, region, aliases, prepaidBalance } = customer;
-  const details = [phone ? formatPhone(phone) : t('customer.noPhone'), region, aliases?.at(-1)]
-    .filter(Boolean)
-    .join(' · ');
+  const details = joinDetails([phone ? formatPhone(phone) : t('customer.noPhone'), region, aliases?.at(-1)]);
   const balance = t('customer.balance', { amount: formatWon(prepaidBalance) });
 
   return (

@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { LoadStateScreen } from '@/components/ui';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
+import { getOrderDetailRoute } from '@/lib/order/navigation';
 import { convertRequestToInput } from '@/lib/orderForm/orderInput';
 import { useRejectedMutationParam } from '@/lib/orderForm/useRejectedMutationParam';
 
 import { OrderEditor } from './OrderEditor';
 
-function returnToOrderDetail({ id, businessDate }: Order): void {
-  router.dismissTo({ pathname: '/orders/[id]', params: { id, date: businessDate } });
+function returnToOrderDetail(order: Order): void {
+  router.dismissTo(getOrderDetailRoute(order));
 }
 
 export function EditOrderScreen(): ReactElement {

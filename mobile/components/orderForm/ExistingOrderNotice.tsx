@@ -1,10 +1,9 @@
-import { formatOrderNumber, getOrderMenuId, isFinalStatus, type Order } from '@chanjang/core';
+import { formatOrderLines, formatOrderNumber, getOrderMenuId, isFinalStatus, type Order } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { openOrderDetail } from '@/lib/order/navigation';
-import { formatLines } from '@/lib/orderForm/lastOrder';
 
 type ExistingOrderNoticeProps = { order: Order; menuId: string; onAdd?: (order: Order) => void };
 
@@ -17,7 +16,7 @@ export function ExistingOrderNotice({ order, menuId, onAdd }: ExistingOrderNotic
   return (
     <Notice
       title={t('existingOrder.title', { number })}
-      message={formatLines(order.lines)}
+      message={formatOrderLines(order.lines)}
       action={
         canAdd
           ? { label: t('existingOrder.add', { number }), onPress: () => onAdd(order) }

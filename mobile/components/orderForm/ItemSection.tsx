@@ -3,7 +3,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ChipGroup, ListGroup, Notice, SearchField, Text } from '@/components/ui';
+import { MenuChips } from '@/components/menu/MenuChips';
+import { Button, ListGroup, Notice, SearchField, Text } from '@/components/ui';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
 
@@ -47,18 +48,7 @@ export function ItemSection({ form, menuChoice, onChange }: ItemSectionProps): R
           <RepeatOrderLink customer={customer} form={form} onChange={onChange} />
         )}
       </View>
-      {menuChoice && menuChoice.menus.length > 1 && (
-        <ChipGroup
-          label={t('field.menu')}
-          options={menuChoice.menus.map((option) => ({
-            value: option.id,
-            label: option.kind === 'sale' ? option.title : t('items.dayMenu'),
-          }))}
-          value={menu.id}
-          onChange={menuChoice.onChange}
-          isScrollable
-        />
-      )}
+      {menuChoice && <MenuChips {...menuChoice} menuId={menu.id} />}
       {hasExcludedItems && <Notice tone="warning" message={t('items.excluded')} />}
       {(menu.items.length >= MIN_FILTERABLE_ITEM_COUNT || filter !== '') && (
         <SearchField label={t('items.filter')} value={filter} onChangeText={setFilter} />

@@ -1,13 +1,13 @@
-import type { OrderIssue, ParsedLine } from '@chanjang/core';
+import { formatOrderLines, type OrderIssue, type ParsedLine } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HighlightedMessage } from '@/components/paste/HighlightedMessage';
 import { ParseIssueList } from '@/components/paste/ParseIssueList';
 import { Card, Divider, Notice, TextField } from '@/components/ui';
-import { formatLines } from '@/lib/orderForm/lastOrder';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import type { MessageReview } from '@/lib/orderForm/useMessageReview';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 type MessageSectionProps = {
   form: ResolvedOrderForm;
@@ -40,7 +40,7 @@ export function MessageSection({ form, review, error, onChange, onResolveIssue }
         multiline
       />
       {parsedLines.length > 0 && (
-        <Notice tone="success" message={[formatLines(parsedLines), fulfilmentLabel].filter(Boolean).join(' · ')} />
+        <Notice tone="success" message={joinDetails([formatOrderLines(parsedLines), fulfilmentLabel])} />
       )}
       {openIssues.length > 0 && (
         <Card className="gap-3">

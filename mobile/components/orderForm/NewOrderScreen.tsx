@@ -8,6 +8,7 @@ import { MenuRequiredState } from '@/components/menu/MenuRequiredState';
 import { LoadState, Screen } from '@/components/ui';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
+import { getOrderDetailRoute } from '@/lib/order/navigation';
 import { convertOrderToInput, convertRequestToInput, type OrderInput } from '@/lib/orderForm/orderInput';
 import { useRejectedMutationParam } from '@/lib/orderForm/useRejectedMutationParam';
 
@@ -16,8 +17,8 @@ import { OrderForm } from './OrderForm';
 
 type Addition = { orderId: string; input: OrderInput };
 
-function replaceWithOrderDetail({ id, businessDate }: Order): void {
-  router.replace({ pathname: '/orders/[id]', params: { id, date: businessDate } });
+function replaceWithOrderDetail(order: Order): void {
+  router.replace(getOrderDetailRoute(order));
 }
 
 export function NewOrderScreen(): ReactElement {

@@ -17,6 +17,7 @@ import { useFormatters } from '@/lib/i18n/useFormatters';
 import { buildAdditionInput, toQuantities, type OrderInput } from '@/lib/orderForm/orderInput';
 import { useOrderForm } from '@/lib/orderForm/useOrderForm';
 import { useSaveOrder } from '@/lib/orderForm/useSaveOrder';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 import { BillSection } from './BillSection';
 import { ChangeRequestNotice } from './ChangeRequestNotice';
@@ -95,13 +96,11 @@ export function OrderForm({
   return (
     <Screen
       title={t(order ? 'editTitle' : 'newTitle')}
-      subtitle={[
+      subtitle={joinDetails([
         order && formatOrderNumber(order),
         formatBusinessDate(preview.businessDate),
         menu.kind === 'sale' && menu.title,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      ])}
       actions={!order && <PasteButton text={values.rawMessage} onChange={changeMessage} />}
       footer={<SaveBar preview={preview} saving={saving} />}
       caretMargin={SEARCH_RESULTS_HEIGHT}

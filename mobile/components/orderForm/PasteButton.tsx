@@ -1,10 +1,10 @@
-import * as Clipboard from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, showToast } from '@/components/ui';
 import { appendLine } from '@/lib/orderForm/orderInput';
+import { readClipboard } from '@/lib/services/readClipboard';
 
 type PasteButtonProps = { text: string; onChange: (text: string) => void };
 
@@ -13,8 +13,7 @@ export function PasteButton({ text, onChange }: PasteButtonProps): ReactElement 
   const { t } = useTranslation(['orderForm', 'common']);
 
   async function pasteMessage(): Promise<void> {
-    // A clipboard that cannot be read counts as empty.
-    const message = (await Clipboard.getStringAsync().catch(() => '')).trim();
+    const message = (await readClipboard()).trim();
     if (message === '') showToast(t('message.emptyClipboard'), { tone: 'info' });
     else if (!text.includes(message)) onChange(appendLine(text, message));
   }

@@ -1,10 +1,10 @@
-import type { Customer } from '@chanjang/core';
+import { type Customer, formatOrderLines } from '@chanjang/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionLink, showToast } from '@/components/ui';
-import { formatLines, matchLinesByName } from '@/lib/orderForm/lastOrder';
+import { matchLinesByName } from '@/lib/orderForm/lastOrder';
 import { toQuantities } from '@/lib/orderForm/orderInput';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import { useLastOrder } from '@/lib/orderForm/useLastOrder';
@@ -25,7 +25,7 @@ export function RepeatOrderLink({ customer, form, onChange }: RepeatOrderLinkPro
     const { matchedLines, missingNames } = matchLinesByName(lastOrder.lines, form.menu.items);
     onChange({ quantities: { ...toQuantities(matchedLines), ...toQuantities(form.preview.lines) } });
 
-    const summary = t('lastOrder.summary', { lines: formatLines(lastOrder.lines) });
+    const summary = t('lastOrder.summary', { lines: formatOrderLines(lastOrder.lines) });
     if (missingNames.length === 0) showToast(summary);
     else showToast(t('lastOrder.missing', { names: missingNames.join(', ') }), { tone: 'warning', detail: summary });
   }

@@ -1,4 +1,4 @@
-import { describeError, sumLineQty, type Order } from '@chanjang/core';
+import { sumLineQty, type Order } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { Button, Notice, Text } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { formatShortages } from '@/lib/order/formatShortages';
 import type { OrderSaving } from '@/lib/orderForm/useSaveOrder';
 
 /** More would push the form off a small screen. Each item's row shows its own shortage. */
@@ -20,10 +21,7 @@ export function SaveBar({ preview, saving }: SaveBarProps): ReactElement {
   const { formatWon } = useFormatters();
   const locale = useLocale();
   const { errorMessage, shortages, saveOrder } = saving;
-  const shortageText = shortages
-    .slice(0, MAX_LISTED_SHORTAGE_COUNT)
-    .map((details) => `${details.name}: ${describeError({ code: 'insufficient_stock', details }, locale)}`)
-    .join('\n');
+  const shortageText = formatShortages(shortages.slice(0, MAX_LISTED_SHORTAGE_COUNT), locale);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { formatOrderNumber, getOrderCustomerName, toBusinessDate, type Order } from '@chanjang/core';
+import { formatOrderLines, formatOrderNumber, getOrderCustomerName, toBusinessDate, type Order } from '@chanjang/core';
 import { clsx } from 'clsx';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -22,8 +22,8 @@ type OrderCardSummaryProps = { order: Order };
 export function OrderCardSummary({ order }: OrderCardSummaryProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const { formatWon, formatTime, formatBusinessDate } = useFormatters();
-  const linePreviews = order.lines.slice(0, PREVIEW_LINE_COUNT).map((line) => `${line.nameSnapshot} ×${line.qty}`);
-  const hiddenLineCount = order.lines.length - linePreviews.length;
+  const previewLines = order.lines.slice(0, PREVIEW_LINE_COUNT);
+  const hiddenLineCount = order.lines.length - previewLines.length;
   const createdDate = toBusinessDate(order.createdAt);
   const createdText =
     createdDate === order.businessDate ? formatTime(order.createdAt) : formatBusinessDate(createdDate);
@@ -43,7 +43,7 @@ export function OrderCardSummary({ order }: OrderCardSummaryProps): ReactElement
       </View>
       <View className="flex-row items-end gap-1.5">
         <Text numberOfLines={2} className="shrink">
-          {linePreviews.join(', ')}
+          {formatOrderLines(previewLines)}
         </Text>
         {hiddenLineCount > 0 && (
           <Text variant="bodyStrong" color="textMuted">

@@ -1,4 +1,4 @@
-import type { MenuItem, OrderIssue, ParsedLine } from '@chanjang/core';
+import { formatItemQty, type MenuItem, type OrderIssue, type ParsedLine } from '@chanjang/core';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export function ParseIssueList({ text, issues, menuItems, onResolve }: ParseIssu
                 <Chip
                   key={id}
                   icon={Plus}
-                  label={`${name} ×${qty}`}
+                  label={formatItemQty(name, qty)}
                   onPress={() => onResolve(issue, { menuItemId: id, qty })}
                 />
               ))}

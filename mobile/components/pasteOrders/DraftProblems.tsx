@@ -1,11 +1,11 @@
-import { describeError, formatOrderNumber } from '@chanjang/core';
+import { formatOrderLines, formatOrderNumber } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useLocale } from '@/lib/i18n/useLocale';
-import { formatLines } from '@/lib/orderForm/lastOrder';
+import { formatShortages } from '@/lib/order/formatShortages';
 import { VALIDATED_FIELDS } from '@/lib/orderForm/validateOrderForm';
 import type { DraftWarning } from '@/lib/pasteOrders/draftWarnings';
 import type { CorrectionChanges } from '@/lib/pasteOrders/pasteReview';
@@ -19,16 +19,14 @@ export function DraftProblems({ entry, onCorrect }: DraftProblemsProps): ReactEl
   const { isOwner } = useMembership();
   const locale = useLocale();
   const { form, openIssues, warnings, fieldErrors, shortages, refusalMessage } = entry;
-  const shortageText = shortages
-    .map((details) => `${details.name}: ${describeError({ code: 'insufficient_stock', details }, locale)}`)
-    .join('\n');
+  const shortageText = formatShortages(shortages, locale);
   const overrideAction = {
     label: t('orderForm:stock.override'),
     onPress: () => onCorrect({ isStockOverridden: true }),
   };
 
   function describeCause(warning: DraftWarning): string {
-    if ('order' in warning) return `${formatOrderNumber(warning.order)} · ${formatLines(warning.order.lines)}`;
+    if ('order' in warning) return `${formatOrderNumber(warning.order)} · ${formatOrderLines(warning.order.lines)}`;
     return 'text' in warning ? `“${warning.text}”` : t('warning.check');
   }
 

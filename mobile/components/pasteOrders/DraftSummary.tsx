@@ -1,11 +1,10 @@
-import { formatPhone } from '@chanjang/core';
+import { formatOrderLines, formatPhone } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-import { formatLines } from '@/lib/orderForm/lastOrder';
 import type { OrderEntry } from '@/lib/pasteOrders/reviewEntries';
 
 type DraftSummaryProps = { entry: OrderEntry; isNewCustomer: boolean };
@@ -26,7 +25,7 @@ export function DraftSummary({ entry, isNewCustomer }: DraftSummaryProps): React
         </Text>
         {preview.lines.length > 0 && <Text variant="heading">{formatWon(preview.total)}</Text>}
       </View>
-      {preview.lines.length > 0 && <Text variant="bodyStrong">{formatLines(preview.lines)}</Text>}
+      {preview.lines.length > 0 && <Text variant="bodyStrong">{formatOrderLines(preview.lines)}</Text>}
       {details.length > 0 && (
         <Text variant="caption" color="textMuted">
           {details.join(' · ')}

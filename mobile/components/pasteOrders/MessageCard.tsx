@@ -1,11 +1,10 @@
-import { deriveRepeatKey, formatOrderNumber, type Order, type OrderDraft } from '@chanjang/core';
+import { deriveRepeatKey, formatOrderLines, formatOrderNumber, type Order, type OrderDraft } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionLink, Badge, Button, Card, ListGroup, ListRow, StatusBadge, Text } from '@/components/ui';
 import { openOrderDetail } from '@/lib/order/navigation';
-import { formatLines } from '@/lib/orderForm/lastOrder';
 import type { CorrectionChanges } from '@/lib/pasteOrders/pasteReview';
 import type { MessageEntry, OrderEntry } from '@/lib/pasteOrders/reviewEntries';
 
@@ -64,7 +63,7 @@ export function MessageCard({ entry, linkedOrders, linkedEntries, onCorrect, onE
             <ListRow
               key={order.id}
               label={t('orderForm:existingOrder.open', { number: formatOrderNumber(order) })}
-              hint={formatLines(order.lines)}
+              hint={formatOrderLines(order.lines)}
               trailing={<StatusBadge status={order.status} />}
               onPress={() => openOrderDetail(order)}
             />
@@ -73,7 +72,7 @@ export function MessageCard({ entry, linkedOrders, linkedEntries, onCorrect, onE
             <ListRow
               key={messageKey}
               label={t('message.openDraft')}
-              hint={formatLines(form.preview.lines)}
+              hint={formatOrderLines(form.preview.lines)}
               onPress={() => onEdit(messageKey)}
             />
           ))}

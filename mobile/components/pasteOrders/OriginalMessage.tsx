@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { HighlightedMessage } from '@/components/paste/HighlightedMessage';
 import { Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 type OriginalMessageProps = { draft: OrderDraft; issues: OrderIssue[] };
 
@@ -19,7 +20,7 @@ export function OriginalMessage({ draft, issues }: OriginalMessageProps): ReactE
   return (
     <View className="gap-0.5 rounded-xl rounded-tl-sm bg-background px-3 py-2">
       <Text variant="caption" color="textMuted" numberOfLines={1}>
-        {[sender ?? t('card.noSender'), dateLabel, time].filter(Boolean).join(' · ')}
+        {joinDetails([sender ?? t('card.noSender'), dateLabel, time])}
       </Text>
       <HighlightedMessage text={text.slice(0, LIMITS.rawMessageLength)} issues={issues} />
     </View>

@@ -1,10 +1,10 @@
 import type { Menu, Order } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 
+import { MenuChips } from '@/components/menu/MenuChips';
 import { createReview, type PasteReview } from '@/lib/pasteOrders/pasteReview';
 import type { StoreReview } from '@/lib/pasteOrders/useStoredReview';
 
-import { MenuChips } from './MenuChips';
 import { MenuMissingStep } from './MenuMissingStep';
 import { ThreadReview } from './ThreadReview';
 import { ThreadTextStep } from './ThreadTextStep';

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, showToast } from '@/components/ui';
-import { readClipboard, useThreadTextError } from '@/lib/pasteOrders/threadText';
+import { useThreadTextError } from '@/lib/pasteOrders/useThreadTextError';
+import { readClipboard } from '@/lib/services/readClipboard';
 import { useConfirm } from '@/lib/services/useConfirm';
 
 type ReviewActionsProps = {

@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListGroup, ListRow, Notice, Screen, TextField } from '@/components/ui';
 import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-import { readClipboard, useThreadTextError } from '@/lib/pasteOrders/threadText';
+import { useThreadTextError } from '@/lib/pasteOrders/useThreadTextError';
+import { readClipboard } from '@/lib/services/readClipboard';
 
 const HINTS = [
   { name: 'copy', icon: Copy, tone: 'info' },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadStateScreen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useSale } from '@/lib/sale/hooks';
+import { getSaleRoute } from '@/lib/sale/navigation';
 import { buildSaleUpdate } from '@/lib/sale/saleForm';
 
 import { SaleForm } from './SaleForm';
@@ -28,7 +29,7 @@ export function EditSaleScreen(): ReactElement {
         saleId: id,
         body: buildSaleUpdate(values, initialValues),
       })}
-      onSaved={() => router.dismissTo({ pathname: '/sales/[id]', params: { id } })}
+      onSaved={() => router.dismissTo(getSaleRoute(id))}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/lib/auth/hooks';
 import { createLinkToken, generateId } from '@/lib/id/generateIds';
+import { getSaleRoute } from '@/lib/sale/navigation';
 import { getDefaultSaleFields, toSaleFields } from '@/lib/sale/saleForm';
 
 import { SaleForm } from './SaleForm';
@@ -26,7 +27,7 @@ export function NewSaleScreen(): ReactElement {
       sale={sale}
       hasOrders={false}
       buildMutation={(values) => ({ type: 'createSale', body: { ...toSaleFields(values), id, linkToken } })}
-      onSaved={() => router.replace({ pathname: '/sales/[id]', params: { id } })}
+      onSaved={() => router.replace(getSaleRoute(id))}
     />
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { CopyMenuSheet } from '@/components/menu/CopyMenuSheet';
-import { openPastePost } from '@/lib/menu/navigation';
+import { getMenuEditorRoute, openPastePost } from '@/lib/menu/navigation';
 
 import { DayStatsCard } from './DayStatsCard';
 import { MenuStatusCard } from './MenuStatusCard';
@@ -17,7 +17,7 @@ export function DayOverview({ day }: DayOverviewProps): ReactElement {
   const [isCopying, setIsCopying] = useState(false);
 
   function openMenuEditor(): void {
-    router.navigate({ pathname: '/menu', params: { date: day.date } });
+    router.navigate(getMenuEditorRoute(day.date));
   }
 
   return (

@@ -2,6 +2,7 @@ import type { Account } from '@chanjang/core';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
+import { createMutex } from '@/lib/async/createMutex';
 import { logStorageError, throwStorageError } from '@/lib/storage/keyValueStorage';
 import { openSyncEngine } from '@/lib/sync/openSyncEngine';
 import type { Device } from '@/lib/sync/types';
@@ -36,14 +37,8 @@ export function createSession(device: Device, options: SessionOptions): Session 
   const { apiClient, queryClient } = options;
   const store = createSessionStore();
   let currentToken: string | null = null;
-  let previousTransition: Promise<unknown> = Promise.resolve();
-
-  /** Transitions run one at a time, so that a 401 cannot interleave with a sign-in. */
-  function runTransition(transition: () => Promise<void> | void): Promise<void> {
-    const result = previousTransition.then(transition);
-    previousTransition = Promise.allSettled([result]);
-    return result;
-  }
+  // Transitions run one at a time, so that a 401 cannot interleave with a sign-in.
+  const runTransition = createMutex();
 
   function closeSyncEngine(): void {
     store.getState().syncEngine?.close();
@@ -126,6 +121,6 @@ export function createSession(device: Device, options: SessionOptions): Session 
     signOut: () => runTransition(revokeAndEndSession),
     deleteAccount: (storeName) => runTransition(() => deleteAccountAndData(storeName)),
     end: () => runTransition(endSession),
-    close: () => runTransition(() => resetState('restoring')),
+    close: () => runTransition(async () => resetState('restoring')),
   };
 }

@@ -7,13 +7,14 @@ import type {
   VerifyCodeRequest,
 } from '@chanjang/core';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
-import { use, useCallback, useMemo, useRef } from 'react';
+import { use, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { showToast } from '@/components/ui/showToast';
 import { ApiError } from '@/lib/api/errors';
-import { useServices } from '@/lib/services/ServicesProvider';
+import { useApiClient } from '@/lib/api/useApiClient';
+import { useConfirm } from '@/lib/services/useConfirm';
 import { MemberSessionContext, useDataLayer } from '@/lib/sync/contexts';
 import type { SessionState } from '@/store/sessionStore';
 
@@ -36,24 +37,19 @@ export function useMembership(): Membership {
   }, [account]);
 }
 
-/** Returns the function to await after creating, joining or changing a store. The routes follow the new account. */
-export function useRefreshAccount(): () => Promise<void> {
-  return useDataLayer().session.refreshAccount;
-}
-
 /** Refreshes the account on 'store' events. The session holds the account, so the query itself has no data. */
 export function useLiveAccount(): void {
-  const refreshAccount = useRefreshAccount();
+  const { session } = useDataLayer();
   useQuery({
     queryKey: ['account'],
-    queryFn: () => refreshAccount().then(() => null),
+    queryFn: () => session.refreshAccount().then(() => null),
     meta: { topics: ['store'] },
     notifyOnChangeProps: [],
   });
 }
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
-  const { apiClient } = useDataLayer();
+  const apiClient = useApiClient();
   return useMutation({ mutationFn: (email) => requestSignInCode(apiClient, email) });
 }
 
@@ -109,21 +105,20 @@ export function useDeleteAccount(): UseMutationResult<void, Error, string | unde
 
 /** Returns a function that signs out, after a confirmation if mutations are pending. */
 export function useSignOut(): () => Promise<void> {
-  const { t } = useTranslation(['auth', 'common']);
-  const { showConfirmation } = useServices();
+  const { t } = useTranslation('auth');
+  const requestConfirmation = useConfirm();
   const { session } = useDataLayer();
 
-  return useCallback(async () => {
+  return async () => {
     const pendingCount = session.store.getState().syncEngine?.queue.store.getState().pending.length ?? 0;
     const isConfirmed =
       pendingCount === 0 ||
-      (await showConfirmation({
+      (await requestConfirmation({
         title: t('signOut.title', { count: pendingCount }),
         message: t('signOut.message'),
         confirmLabel: t('signOut.action'),
-        cancelLabel: t('common:action.cancel'),
         isDestructive: true,
       }));
     if (isConfirmed) await session.signOut();
-  }, [session, showConfirmation, t]);
+  };
 }

@@ -9,6 +9,8 @@ import {
 } from '@chanjang/core';
 import { z } from 'zod';
 
+import { omitUnchanged } from '@/lib/form/omitUnchanged';
+
 /** The aliases are typed in one field, so an issue of any alias is reported on that field. */
 const aliasListSchema = z.string().transform((text, context) => {
   const { data = [], error } = createCustomerRequestSchema.shape.aliases.safeParse(parseAliasList(text));
@@ -33,11 +35,6 @@ export function getDefaultValues(customer: Customer | undefined): z.input<typeof
   };
 }
 
-function omitUnchanged<Value>(value: Value, initialValue: Value): Value | undefined {
-  return JSON.stringify(value) === JSON.stringify(initialValue) ? undefined : value;
-}
-
-/** Holds only the changed fields, so an edit that syncs late cannot undo another phone's edit of a different field. */
 export function buildUpdateRequest(
   customer: Customer,
   values: CustomerFormValues,

@@ -1,7 +1,11 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
+
+export function getCustomerRoute(id: string): Href {
+  return { pathname: '/customers/[id]', params: { id } };
+}
 
 export function openCustomer(id: string): void {
-  router.navigate({ pathname: '/customers/[id]', params: { id } });
+  router.navigate(getCustomerRoute(id));
 }
 
 export function openCustomerPage(id: string, page: 'edit' | 'ledger' | 'merge'): void {

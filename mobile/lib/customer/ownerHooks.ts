@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useTranslation } from 'react-i18next';
 
 import { useApiClient } from '@/lib/api/useApiClient';
-import { isQueryAffected } from '@/lib/query/queryMeta';
+import { invalidateTopics } from '@/lib/query/invalidateTopics';
 import type { PickedFile } from '@/lib/services/types';
 import { useIsOnline, usePendingMutations } from '@/lib/sync/hooks';
 
@@ -20,10 +20,7 @@ export function useBlockedReason(): string | null {
 
 function useRefetchCustomerData(): () => void {
   const queryClient = useQueryClient();
-  return () =>
-    void queryClient.invalidateQueries({
-      predicate: ({ meta }) => isQueryAffected(meta, [{ topic: 'customers' }, { topic: 'orders' }]),
-    });
+  return () => void invalidateTopics(queryClient, ['customers', 'orders']);
 }
 
 /** The mutation takes the id of the record to merge into targetId. */

@@ -1,8 +1,10 @@
 import type { DaySnapshot } from '@chanjang/core';
-import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { fetchDay } from './api';
+
+export const DAYS_QUERY_KEY = ['day'];
 
 /** A partial day lacks some of the server's data: it was never fetched, or it was too large to store whole. */
 export type CachedDay = DaySnapshot & { isPartial?: boolean };
@@ -16,7 +18,11 @@ export function buildUncachedDay(date: string): CachedDay {
 }
 
 export function getDayQueryKey(date: string): QueryKey {
-  return ['day', date];
+  return [...DAYS_QUERY_KEY, date];
+}
+
+export function listCachedDays(queryClient: QueryClient): CachedDay[] {
+  return queryClient.getQueriesData<CachedDay>({ queryKey: DAYS_QUERY_KEY }).flatMap(([, day]) => day ?? []);
 }
 
 /** Orders are only ever appended to a day, so structural sharing keeps the identity of each unchanged one. */

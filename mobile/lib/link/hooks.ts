@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { useApiClient } from '@/lib/api/useApiClient';
-import { isQueryAffected } from '@/lib/query/queryMeta';
+import { invalidateTopics } from '@/lib/query/invalidateTopics';
 
 import { replaceLink, type LinkTarget } from './api';
 
@@ -13,6 +13,6 @@ export function useReplaceLink(target: LinkTarget): UseMutationResult<void, Erro
 
   return useMutation({
     mutationFn: () => replaceLink(apiClient, target),
-    onSuccess: () => queryClient.invalidateQueries({ predicate: ({ meta }) => isQueryAffected(meta, [{ topic }]) }),
+    onSuccess: () => invalidateTopics(queryClient, [topic]),
   });
 }

@@ -1,5 +1,7 @@
 import { normalizeText, toComparisonKey, type Dish, type MenuItem, type MenuItemInput } from '@chanjang/core';
 
+import { omitUnchanged } from '@/lib/form/omitUnchanged';
+
 const MAX_SUGGESTION_COUNT = 8;
 
 /** Returns the ids of the items whose name, ignoring spaces and letter case, another item also has. */
@@ -36,16 +38,12 @@ export function buildItemUpdate(
   initialItem: MenuItem,
   currentItem: MenuItem = initialItem,
 ): MenuItemInput & { id: string } {
-  function getChangedValue<Field extends keyof MenuItemInput>(field: Field): MenuItemInput[Field] | undefined {
-    return values[field] === initialItem[field] ? undefined : values[field];
-  }
-
   return {
     id: initialItem.id,
-    name: getChangedValue('name') ?? currentItem.name,
-    price: getChangedValue('price') ?? currentItem.price,
-    salePrice: getChangedValue('salePrice'),
-    closingQty: getChangedValue('closingQty'),
-    description: getChangedValue('description'),
+    name: omitUnchanged(values.name, initialItem.name) ?? currentItem.name,
+    price: omitUnchanged(values.price, initialItem.price) ?? currentItem.price,
+    salePrice: omitUnchanged(values.salePrice, initialItem.salePrice),
+    closingQty: omitUnchanged(values.closingQty, initialItem.closingQty),
+    description: omitUnchanged(values.description, initialItem.description),
   };
 }

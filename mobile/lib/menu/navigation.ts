@@ -1,4 +1,8 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
+
+export function getMenuEditorRoute(date: string): Href {
+  return { pathname: '/menu', params: { date } };
+}
 
 export function openPastePost(date: string): void {
   router.navigate({ pathname: '/paste-menu', params: { date } });

@@ -8,6 +8,7 @@ import chimeAsset from '@/assets/sounds/new-order.wav';
 import { showToast } from '@/components/ui/showToast';
 import { useToday } from '@/lib/day/hooks';
 import { useLocale } from '@/lib/i18n/useLocale';
+import { joinDetails } from '@/lib/text/joinDetails';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
 import { openOrderDetail } from './navigation';
@@ -49,7 +50,7 @@ export function useAnnounceOrders(): (orders: Order[]) => void {
     ];
     showToast(formatOrderNotification({ ...latestOrder, totalQty: sumLineQty(latestOrder.lines), locale }), {
       tone: 'info',
-      detail: details.filter(Boolean).join(' · '),
+      detail: joinDetails(details),
       onPress: () => openOrderDetail(latestOrder),
     });
   };

@@ -22,7 +22,3 @@ export function matchLinesByName(
   }
   return { matchedLines, missingNames };
 }
-
-export function formatLines(lines: Pick<OrderLine, 'nameSnapshot' | 'qty'>[]): string {
-  return lines.map(({ nameSnapshot, qty }) => `${nameSnapshot} ×${qty}`).join(', ');
-}

@@ -1,4 +1,12 @@
-import { mergeDefined, sumLinesByItem, type Fulfilment, type Order, type UpdateOrderRequest } from '@chanjang/core';
+import {
+  mergeDefined,
+  type ParsedLine,
+  type ParsedOrder,
+  sumLinesByItem,
+  type Fulfilment,
+  type Order,
+  type UpdateOrderRequest,
+} from '@chanjang/core';
 
 export type CustomerChoice =
   { kind: 'none' } | { kind: 'existing'; id: string } | { kind: 'new'; name: string; phone: string };
@@ -57,6 +65,10 @@ export function toQuantities(lines: { menuItemId: string; qty: number }[]): Orde
   return Object.fromEntries(sumLinesByItem(lines).map(({ menuItemId, qty }) => [menuItemId, qty]));
 }
 
+export function toLines(quantities: OrderInput['quantities']): ParsedLine[] {
+  return Object.entries(quantities).map(([menuItemId, qty]) => ({ menuItemId, qty }));
+}
+
 function toCustomerChoice(customerId: string | null): CustomerChoice {
   return customerId === null ? { kind: 'none' } : { kind: 'existing', id: customerId };
 }
@@ -89,15 +101,23 @@ export function convertRequestToInput(request: UpdateOrderRequest): OrderInput {
   };
 }
 
+export function convertParsedOrderToInput({ lines, fulfilment, address, memo }: ParsedOrder): OrderInput {
+  return {
+    quantities: toQuantities(lines),
+    fulfilment: fulfilment ?? undefined,
+    address: address ?? undefined,
+    memo: memo ?? undefined,
+  };
+}
+
 export function appendLine(text: string | null | undefined, line: string): string {
   return text ? `${text}\n${line}` : line;
 }
 
 /** Returns the edit that adds the input of an unsaved order to `order`. */
 export function buildAdditionInput(order: Order, input: OrderInput): OrderInput {
-  const addedLines = Object.entries(input.quantities).map(([menuItemId, qty]) => ({ menuItemId, qty }));
   const addition = {
-    quantities: toQuantities([...order.lines, ...addedLines]),
+    quantities: toQuantities([...order.lines, ...toLines(input.quantities)]),
     fulfilment: input.fulfilment,
     address: input.address,
     deliveryFee: input.deliveryFee,

@@ -1,9 +1,10 @@
-import type { Customer, DaySnapshot, Order } from '@chanjang/core';
+import type { Customer, Order } from '@chanjang/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 import { fetchCustomerOrders } from '@/lib/customer/api';
+import { listCachedDays } from '@/lib/day/dayQuery';
 
 import { findLastOrder } from './lastOrder';
 
@@ -22,9 +23,8 @@ export function useLastOrder({ id: customerId, lastOrderAt }: Customer): Order |
   });
 
   return useMemo(() => {
-    const cachedDays = queryClient.getQueriesData<DaySnapshot>({ queryKey: ['day'] });
-    const cachedOrders = cachedDays
-      .flatMap(([, day]) => day?.orders ?? [])
+    const cachedOrders = listCachedDays(queryClient)
+      .flatMap((day) => day.orders)
       .filter(({ createdAt }) => createdAt === lastOrderAt);
     return findLastOrder(recentOrders ?? cachedOrders, customerId);
   }, [recentOrders, queryClient, customerId, lastOrderAt]);

@@ -9,7 +9,7 @@ import {
 } from '@chanjang/core';
 import { useMemo, useState } from 'react';
 
-import { EMPTY_INPUT, toQuantities, type CustomerChoice, type OrderInput } from './orderInput';
+import { convertParsedOrderToInput, EMPTY_INPUT, type CustomerChoice, type OrderInput } from './orderInput';
 import { findCustomerByPhone } from './resolveOrderForm';
 
 export type MessageReview = {
@@ -26,20 +26,12 @@ function chooseCustomerByPhone(customers: Customer[], phone: string): CustomerCh
   return customer ? { kind: 'existing', id: customer.id } : { kind: 'new', name: '', phone: formatPhone(phone) };
 }
 
-function convertMessageToInput(
-  { kind, lines, phone, fulfilment, address, memo }: ParsedOrder,
-  customers: Customer[],
-): OrderInput {
+function convertMessageToInput(parsedOrder: ParsedOrder, customers: Customer[]): OrderInput {
+  const { kind, phone } = parsedOrder;
   const customer = phone === null ? undefined : chooseCustomerByPhone(customers, phone);
   // A change only identifies its sender, so that the form can link to the sender's order.
   if (kind === 'change') return customer?.kind === 'existing' ? { ...EMPTY_INPUT, customer } : EMPTY_INPUT;
-  return {
-    customer,
-    quantities: toQuantities(lines),
-    fulfilment: fulfilment ?? undefined,
-    address: address ?? undefined,
-    memo: memo ?? undefined,
-  };
+  return { ...convertParsedOrderToInput(parsedOrder), customer };
 }
 
 /** Parses `text` and tracks which of its issues the user has reviewed. Text past the length limit is not parsed. */

@@ -2,6 +2,7 @@ import type { Passkey } from '@chanjang/core';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 
+import { useApiClient } from '@/lib/api/useApiClient';
 import { verifySignIn } from '@/lib/auth/api';
 import { useServices } from '@/lib/services/ServicesProvider';
 import { useDataLayer } from '@/lib/sync/contexts';
@@ -20,7 +21,7 @@ const RETRY_INTERVAL_MS = 5000;
 
 /** True when the device supports passkeys and the server is configured for its platform. */
 export function useCanUsePasskeys(): boolean {
-  const { apiClient } = useDataLayer();
+  const apiClient = useApiClient();
   const isSupported = useServices().authenticator.isSupported();
   const { data: methods } = useQuery({
     queryKey: ['signInMethods'],
@@ -35,7 +36,7 @@ export function useCanUsePasskeys(): boolean {
 }
 
 export function usePasskeys(): UseQueryResult<Passkey[]> {
-  const { apiClient } = useDataLayer();
+  const apiClient = useApiClient();
   return useQuery({ queryKey: PASSKEYS_QUERY_KEY, queryFn: () => fetchPasskeys(apiClient) });
 }
 

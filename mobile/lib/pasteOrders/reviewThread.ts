@@ -4,11 +4,16 @@ import {
   LIMITS,
   normalizePhone,
   type OrderDraft,
-  type ParsedLine,
   type ParsedThread,
 } from '@chanjang/core';
 
-import { mergeInputs, toQuantities, type CustomerChoice, type OrderInput } from '@/lib/orderForm/orderInput';
+import {
+  convertParsedOrderToInput,
+  mergeInputs,
+  toLines,
+  type CustomerChoice,
+  type OrderInput,
+} from '@/lib/orderForm/orderInput';
 import { resolveOrderForm, type ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import { findFieldErrors } from '@/lib/orderForm/validateOrderForm';
 
@@ -36,17 +41,10 @@ const MAX_OPEN_ISSUE_COUNT = 10;
 
 function buildDraftInput({ parsedOrder, text }: OrderDraft, correction: DraftCorrection): OrderInput {
   const messageInput = {
-    quantities: toQuantities(parsedOrder.lines),
-    fulfilment: parsedOrder.fulfilment ?? undefined,
-    address: parsedOrder.address ?? undefined,
-    memo: parsedOrder.memo ?? undefined,
+    ...convertParsedOrderToInput(parsedOrder),
     rawMessage: text.slice(0, LIMITS.rawMessageLength),
   };
   return mergeInputs(messageInput, correction.input);
-}
-
-function listLines({ quantities }: OrderInput): ParsedLine[] {
-  return Object.entries(quantities).map(([menuItemId, qty]) => ({ menuItemId, qty }));
 }
 
 /** A new customer with a known phone number is the customer who has that number. */
@@ -80,7 +78,7 @@ export function reviewThread(thread: ParsedThread, review: PasteReview, context:
   const orderDrafts = drafts.filter(isOrder);
   const changeDrafts = drafts.filter(({ status }) => status === 'change');
   const shortagesByKey = allocateStock(
-    orderDrafts.map((draft) => ({ ...draft, lines: listLines(buildDraftInput(draft, getCorrection(draft))) })),
+    orderDrafts.map((draft) => ({ ...draft, lines: toLines(buildDraftInput(draft, getCorrection(draft)).quantities) })),
     menu.items,
   );
   const proposeCustomer = createCustomerProposer(

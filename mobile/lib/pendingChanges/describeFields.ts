@@ -1,7 +1,8 @@
-import { formatPhone, type Mutation, type Order } from '@chanjang/core';
+import { formatItemQty, formatOrderLines, formatPhone, type Mutation, type Order } from '@chanjang/core';
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/lib/i18n/useFormatters';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 export type DescriptionContext = Formatters & {
   t: TFunction<['sync', 'common']>;
@@ -22,10 +23,6 @@ type FieldName =
   | 'deliveryFee'
   | 'bonus';
 
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** An undefined `value` is unchanged and has no description; null is a cleared field. */
 export function describeField(
   name: FieldName,
@@ -36,7 +33,7 @@ export function describeField(
 }
 
 export function describeNewOrder(order: Order, { t, formatWon }: DescriptionContext): string {
-  const lines = order.lines.map(({ nameSnapshot, qty }) => `${nameSnapshot} ×${qty}`).join(', ');
+  const lines = formatOrderLines(order.lines);
   return joinDetails([order.customerName, lines, formatWon(order.total), t(`common:fulfilment.${order.fulfilment}`)]);
 }
 
@@ -48,7 +45,7 @@ export function describeOrderEdit(
   return joinDetails([
     ...(body.lines ?? []).map(({ menuItemId, qty }) => {
       const name = itemNames[menuItemId] ?? '';
-      return qty > 0 ? `${name} ×${qty}` : t('detail.removedLine', { name });
+      return qty > 0 ? formatItemQty(name, qty) : t('detail.removedLine', { name });
     }),
     body.customerId !== undefined && describeField('customer', customer?.name ?? null, context),
     body.source && t(`common:source.${body.source}`),

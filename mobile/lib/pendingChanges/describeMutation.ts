@@ -9,13 +9,14 @@ import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 
+import { joinDetails } from '@/lib/text/joinDetails';
+
 import {
   describeCustomerFields,
   describeField,
   describeMenuChanges,
   describeNewOrder,
   describeOrderEdit,
-  joinDetails,
   type DescriptionContext,
 } from './describeFields';
 

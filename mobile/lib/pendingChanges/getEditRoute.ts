@@ -1,11 +1,10 @@
-import type { OrderReference } from '@chanjang/core';
 import type { Href } from 'expo-router';
 
+import { getCustomerRoute } from '@/lib/customer/navigation';
+import { getMenuEditorRoute } from '@/lib/menu/navigation';
+import { getOrderDetailRoute } from '@/lib/order/navigation';
+import { getSaleRoute } from '@/lib/sale/navigation';
 import type { RejectedMutation } from '@/store/mutationQueueStore';
-
-function getOrderRoute({ id, businessDate }: OrderReference): Href {
-  return { pathname: '/orders/[id]', params: { id, date: businessDate } };
-}
 
 /** Returns the screen on which the user can correct a rejected mutation. The order form opens with its values. */
 export function getEditRoute({ mutation, error }: RejectedMutation): Href {
@@ -14,18 +13,18 @@ export function getEditRoute({ mutation, error }: RejectedMutation): Href {
     case 'createOrder':
       return { pathname: '/orders/new', params: { date: mutation.expectedOrder.businessDate, rejectedMutationId } };
     case 'updateOrder': {
-      if (error.code === 'order_not_editable') return getOrderRoute(mutation.order);
+      if (error.code === 'order_not_editable') return getOrderDetailRoute(mutation.order);
       const { id, businessDate } = mutation.order;
       return { pathname: '/orders/[id]/edit', params: { id, date: businessDate, rejectedMutationId } };
     }
     case 'saveMenuDay':
-      return { pathname: '/menu', params: { date: mutation.date } };
+      return getMenuEditorRoute(mutation.date);
     case 'copyMenuDay':
-      return { pathname: '/menu', params: { date: mutation.body.date } };
+      return getMenuEditorRoute(mutation.body.date);
     case 'createSale':
       return '/sales';
     case 'updateSale':
-      return { pathname: '/sales/[id]', params: { id: mutation.saleId } };
+      return getSaleRoute(mutation.saleId);
     case 'setSoldOut':
       return '/menu';
     case 'addProduction':
@@ -34,8 +33,8 @@ export function getEditRoute({ mutation, error }: RejectedMutation): Href {
       return '/customers';
     case 'updateCustomer':
     case 'addPrepaidEntry':
-      return { pathname: '/customers/[id]', params: { id: mutation.customerId } };
+      return getCustomerRoute(mutation.customerId);
     default:
-      return getOrderRoute(mutation.order);
+      return getOrderDetailRoute(mutation.order);
   }
 }

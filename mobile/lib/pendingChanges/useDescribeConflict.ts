@@ -4,8 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { joinDetails } from '@/lib/text/joinDetails';
 
-import { joinDetails } from './describeFields';
 import type { ChangeDescription } from './describeMutation';
 
 export function useDescribeConflict(): (conflict: OrderConflict) => ChangeDescription {

@@ -1,8 +1,8 @@
+import { createMutex } from '@/lib/async/createMutex';
 import type { Slip } from '@/lib/slip/types';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { PrinterStore } from '@/store/printerStore';
 
-import { createMutex } from './createMutex';
 import type { PrinterDevice, PrintSlip } from './createPrinterDevice';
 import { getPrinterErrorCode } from './errors';
 import { readJobs, writeJobs, type PrintJob } from './printerStorage';

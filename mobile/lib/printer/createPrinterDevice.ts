@@ -1,9 +1,9 @@
+import { createMutex } from '@/lib/async/createMutex';
 import type * as SlipEncoder from '@/lib/slip/encodeSlip';
 import type { OutputMode, Slip } from '@/lib/slip/types';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { PrinterStore } from '@/store/printerStore';
 
-import { createMutex } from './createMutex';
 import { PrinterError } from './errors';
 import { readPrinter, writePrinter, type Printer } from './printerStorage';
 import type { DiscoveredDevice, PrinterConnection, PrinterTransport } from './types';

@@ -9,7 +9,10 @@ import {
 } from '@chanjang/core';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { DAYS_QUERY_KEY, listCachedDays } from '@/lib/day/dayQuery';
+
 import type { SalePages } from './api';
+import { SALES_QUERY_KEY } from './queries';
 
 export type SaleWithOrders = Sale & { orders: Order[] };
 
@@ -20,9 +23,8 @@ function toSalePages(data: DaySnapshot | SalePages): SaleList[] {
 
 /** Returns the sales of all cached days and sale lists. Of several copies, the most recently fetched one is used. */
 export function listCachedSales(queryClient: QueryClient, mutations: Mutation[]): Sale[] {
-  const pages = queryClient
-    .getQueryCache()
-    .findAll({ predicate: ({ queryKey }) => queryKey[0] === 'day' || queryKey[0] === 'sales' })
+  const pages = [DAYS_QUERY_KEY, SALES_QUERY_KEY]
+    .flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }))
     .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
     .flatMap(({ queryKey }) => queryClient.getQueryData<DaySnapshot | SalePages>(queryKey) ?? [])
     .flatMap(toSalePages);
@@ -38,9 +40,7 @@ export function findCachedSale(
   const sale = listCachedSales(queryClient, mutations).find(({ id }) => id === saleId);
   if (!sale) return undefined;
 
-  const orders = queryClient
-    .getQueriesData<DaySnapshot>({ queryKey: ['day'] })
-    .flatMap(([, day]) => day ?? [])
+  const orders = listCachedDays(queryClient)
     .sort((first, second) => first.date.localeCompare(second.date))
     .flatMap((day) => applyPendingMutations(day, mutations).orders)
     .filter((order) => order.saleId === saleId);

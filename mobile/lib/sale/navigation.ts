@@ -1,13 +1,17 @@
 import { isSaleOnDate, toBusinessDate, type Sale } from '@chanjang/core';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 /** Returns a business date whose DaySnapshot includes `sale`, and `today` if it is one. */
 export function getSaleDate(sale: Sale, today: string): string {
   return isSaleOnDate(sale, today) ? today : (sale.fulfilmentDate ?? toBusinessDate(sale.startsAt));
 }
 
+export function getSaleRoute(id: string): Href {
+  return { pathname: '/sales/[id]', params: { id } };
+}
+
 export function openSale({ id }: Sale): void {
-  router.navigate({ pathname: '/sales/[id]', params: { id } });
+  router.navigate(getSaleRoute(id));
 }
 
 /** `date` comes from getSaleDate and only locates `sale`. The order's businessDate follows getOrderBusinessDate. */

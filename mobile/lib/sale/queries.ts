@@ -4,9 +4,11 @@ import type { AxiosInstance } from 'axios';
 
 import { fetchSale, fetchSalePages, type SalePages } from './api';
 
+export const SALES_QUERY_KEY = ['sales'];
+
 export function buildSalesQuery(apiClient: AxiosInstance, pageCount: number): UseQueryOptions<SalePages> {
   return {
-    queryKey: ['sales', pageCount],
+    queryKey: [...SALES_QUERY_KEY, pageCount],
     queryFn: () => fetchSalePages(apiClient, pageCount),
     meta: { topics: ['menus', 'orders'] },
   };

@@ -4,7 +4,7 @@ import type { AxiosInstance } from 'axios';
 import { showToast } from '@/components/ui/showToast';
 import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useApiClient } from '@/lib/api/useApiClient';
-import { isQueryAffected } from '@/lib/query/queryMeta';
+import { invalidateTopics } from '@/lib/query/invalidateTopics';
 
 type SendRequest<Input> = (apiClient: AxiosInstance, input: Input) => Promise<void>;
 
@@ -25,7 +25,7 @@ export function useStoreRequest<Input = void>(
   return useMutation<void, Error, Input>({
     mutationFn: (input) => sendRequest(apiClient, input),
     onSuccess: async () => {
-      await queryClient.invalidateQueries({ predicate: ({ meta }) => isQueryAffected(meta, [{ topic: 'store' }]) });
+      await invalidateTopics(queryClient, ['store']);
       if (successMessage) showToast(successMessage);
     },
     onError: hasErrorToast ? showErrorToast : undefined,

@@ -19,7 +19,8 @@ import type { Slip, SlipBlock } from './types';
 
 type ListStore = Pick<Store, 'name' | 'locale' | 'regions'>;
 
-export function formatOrderLines({ lines }: Order): string {
+/** Has no space before a quantity, so that word wrapping keeps it beside its item. */
+function formatCompactLines({ lines }: Order): string {
   return lines.map((line) => `${line.nameSnapshot}×${line.qty}`).join(', ');
 }
 
@@ -54,7 +55,7 @@ function buildStop(stop: DeliveryStop, locale: Locale): SlipBlock[] {
     blocks.push({ type: 'row', label: stop.customerName, value: formatPhone(stop.customerPhone ?? '') });
   }
   for (const order of stop.orders) {
-    blocks.push({ type: 'text', text: `${formatOrderNumber(order)} ${formatOrderLines(order)}` });
+    blocks.push({ type: 'text', text: `${formatOrderNumber(order)} ${formatCompactLines(order)}` });
     if (order.memo) blocks.push({ type: 'text', text: `${slip.memo}: ${order.memo}` });
   }
   blocks.push({ type: 'row', label: lists.delivery.toCollect, value: amountText, style: 'bold' }, { type: 'rule' });
