@@ -14,7 +14,7 @@ const inputStyle: CSSProperties = {
 };
 
 export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { mode, title, value, minDate, maxDate, onPick, onClose } = props;
+  const { mode, title, value, onPick, onClose } = props;
   const [draftValue, setDraftValue] = useState(value);
 
   return (
@@ -24,8 +24,6 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
         type={mode}
         aria-label={title}
         defaultValue={value}
-        min={minDate}
-        max={maxDate}
         style={inputStyle}
         onChange={({ target }) => setDraftValue(target.validity.valid ? target.value : value)}
       />

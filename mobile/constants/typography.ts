@@ -5,7 +5,7 @@ import pretendardExtraBold from '@/assets/fonts/Pretendard-ExtraBold.otf';
 import pretendardMedium from '@/assets/fonts/Pretendard-Medium.otf';
 
 /** One family per weight: Android ignores `fontWeight` for a font that is loaded at run time. */
-export const fontFamilies = {
+const fontFamilies = {
   medium: 'Pretendard-Medium',
   bold: 'Pretendard-Bold',
   extraBold: 'Pretendard-ExtraBold',

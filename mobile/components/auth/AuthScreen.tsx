@@ -34,7 +34,7 @@ export function AuthScreen({ title, message, children }: AuthScreenProps): React
         contentContainerStyle={{ flexGrow: 1 }}
       >
         <View className="items-center gap-1 px-6 py-8">
-          <Logo variant="mark" size={56} />
+          <Logo size={56} />
           <Text variant="display" color="white">
             {t('common:appName')}
           </Text>

@@ -16,7 +16,6 @@ type ChipProps = {
   /** 'checkbox' for an on/off filter. ChipGroup uses 'radio'. */
   role?: 'button' | 'checkbox' | 'radio';
   accessibilityLabel?: string;
-  disabled?: boolean;
 };
 
 export function Chip({
@@ -28,7 +27,6 @@ export function Chip({
   trailingIcon,
   role = 'button',
   accessibilityLabel,
-  disabled,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'primaryDark' : 'textMuted';
 
@@ -37,9 +35,8 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel ?? (count === undefined ? label : `${label} ${count}`)}
       aria-checked={role === 'button' ? undefined : isSelected}
-      disabled={disabled}
       onPress={() => onPress()}
-      className={clsx('min-h-11 max-w-full justify-center active:opacity-60', disabled && 'opacity-40')}
+      className="min-h-11 max-w-full justify-center active:opacity-60"
     >
       <View
         className={clsx(

@@ -12,7 +12,6 @@ type ChipGroupProps<Value extends string> = {
   value: Value | null;
   onChange: (value: NoInfer<Value>) => void;
   isScrollable?: boolean;
-  disabled?: boolean;
 };
 
 /** A single choice among chips. */
@@ -22,7 +21,6 @@ export function ChipGroup<Value extends string>({
   value,
   onChange,
   isScrollable,
-  disabled,
 }: ChipGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
@@ -34,7 +32,6 @@ export function ChipGroup<Value extends string>({
             label={option.label}
             count={option.count}
             isSelected={option.value === value}
-            disabled={disabled}
             onPress={() => onChange(option.value)}
           />
         ))}

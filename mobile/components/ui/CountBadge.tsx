@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,16 +5,14 @@ import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
-type CountBadgeProps = { count: number; className?: string };
+type CountBadgeProps = { count: number };
 
 /** Renders nothing when `count` is 0. */
-export function CountBadge({ count, className }: CountBadgeProps): ReactElement | null {
+export function CountBadge({ count }: CountBadgeProps): ReactElement | null {
   if (count === 0) return null;
 
   return (
-    <View
-      className={clsx('h-[18px] min-w-[18px] items-center justify-center rounded-full bg-primary-dark px-1', className)}
-    >
+    <View className="h-[18px] min-w-[18px] items-center justify-center rounded-full bg-primary-dark px-1">
       <Text variant="badge" color="white" allowFontScaling={false}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>

@@ -14,8 +14,6 @@ export type DateFieldProps = FieldProps & {
   onChange: (businessDate: string) => void;
   /** Adds a button that clears the field. */
   onClear?: () => void;
-  minDate?: string;
-  maxDate?: string;
   placeholder?: string;
   disabled?: boolean;
 };
@@ -24,8 +22,6 @@ export function DateField({
   value,
   onChange,
   onClear,
-  minDate,
-  maxDate,
   placeholder,
   disabled,
   ...fieldProps
@@ -47,14 +43,7 @@ export function DateField({
         onClear={onClear}
       />
       {isPickerOpen && (
-        <DatePicker
-          title={fieldProps.label}
-          value={value}
-          minDate={minDate}
-          maxDate={maxDate}
-          onPick={onChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
+        <DatePicker title={fieldProps.label} value={value} onPick={onChange} onClose={() => setIsPickerOpen(false)} />
       )}
     </Field>
   );

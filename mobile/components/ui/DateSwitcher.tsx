@@ -1,5 +1,4 @@
 import { addBusinessDays, toBusinessDate } from '@chanjang/core';
-import { clsx } from 'clsx';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -18,7 +17,6 @@ type DateSwitcherProps = {
   /** A business date, 'YYYY-MM-DD'. */
   value: string;
   onChange: (businessDate: string) => void;
-  className?: string;
 };
 
 function getRelativeDay(businessDate: string): 'yesterday' | 'today' | 'tomorrow' | null {
@@ -29,14 +27,14 @@ function getRelativeDay(businessDate: string): 'yesterday' | 'today' | 'tomorrow
   return null;
 }
 
-export function DateSwitcher({ value, onChange, className }: DateSwitcherProps): ReactElement {
+export function DateSwitcher({ value, onChange }: DateSwitcherProps): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
   const { formatBusinessDate } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const relativeDay = getRelativeDay(value);
 
   return (
-    <View className={clsx('flex-row items-center rounded-xl bg-background', className)}>
+    <View className="flex-row items-center rounded-xl bg-background">
       <IconButton
         icon={ChevronLeft}
         color="textMuted"

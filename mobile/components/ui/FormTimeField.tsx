@@ -6,9 +6,8 @@ import type { FormBinding } from '@/lib/form/types';
 import { TimeField, type TimeFieldProps } from './TimeField';
 
 type FormTimeFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &
-  Omit<TimeFieldProps, 'value' | 'onChange' | 'onClear' | 'error'>;
+  Omit<TimeFieldProps, 'value' | 'onChange' | 'error'>;
 
-/** With `isOptional`, the field can be cleared to null. */
 export function FormTimeField<Values extends FieldValues, Output>({
   control,
   name,
@@ -21,7 +20,6 @@ export function FormTimeField<Values extends FieldValues, Output>({
       {...fieldProps}
       value={field.value ?? null}
       onChange={field.onChange}
-      onClear={fieldProps.isOptional ? () => field.onChange(null) : undefined}
       error={fieldState.error?.message}
     />
   );

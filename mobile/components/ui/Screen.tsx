@@ -22,8 +22,6 @@ type ScreenProps = ScreenHeaderProps & {
   onRefresh?: () => Promise<unknown>;
   /** Space in dp that stays visible below the focused input's caret while the keyboard is open. */
   caretMargin?: number;
-  /** Defaults to true outside the tabs. */
-  hasBackButton?: boolean;
 };
 
 export function Screen({
@@ -33,7 +31,6 @@ export function Screen({
   isScrollable = true,
   onRefresh,
   caretMargin,
-  hasBackButton,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -49,7 +46,7 @@ export function Screen({
   return (
     <View className="flex-1 bg-background">
       <View className="border-b border-border bg-card" style={{ paddingTop: insets.top }}>
-        <ScreenHeader {...headerProps} hasBackButton={hasBackButton ?? !isTab} />
+        <ScreenHeader {...headerProps} hasBackButton={!isTab} />
         {toolbar ? <View className="gap-2 px-4 pb-3">{toolbar}</View> : null}
       </View>
       {banner}

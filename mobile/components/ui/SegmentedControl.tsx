@@ -11,7 +11,6 @@ type SegmentedControlProps<Value extends string> = {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
-  disabled?: boolean;
 };
 
 /** A single choice among two to four short options of equal width. */
@@ -20,14 +19,9 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  disabled,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={clsx('flex-row rounded-xl bg-border', disabled && 'opacity-50')}
-    >
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-border">
       {options.map((option) => {
         const isSelected = option.value === value;
         const text = option.count === undefined ? option.label : `${option.label} ${option.count}`;
@@ -37,7 +31,6 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-label={text}
             aria-checked={isSelected}
-            disabled={disabled}
             onPress={() => onChange(option.value)}
             className="min-h-12 flex-1 p-1 active:opacity-60"
           >

@@ -16,7 +16,6 @@ export type SelectProps<Value extends string | null> = FieldProps & {
   onChange: (value: NoInfer<Value>) => void;
   /** 'chip' is for a filter row. It shows `label` while `value` is null, and is highlighted past the first option. */
   variant?: 'field' | 'chip';
-  disabled?: boolean;
 };
 
 const SelectPicker = Platform.OS === 'ios' ? SelectWheel : SelectDialog;
@@ -26,7 +25,6 @@ export function Select<Value extends string | null>({
   value,
   onChange,
   variant = 'field',
-  disabled,
   ...fieldProps
 }: SelectProps<Value>): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +49,6 @@ export function Select<Value extends string | null>({
           placeholder={placeholder}
           icon={ChevronDown}
           hasError={Boolean(error)}
-          disabled={disabled}
           onPress={openPicker}
         />
       );
@@ -63,7 +60,6 @@ export function Select<Value extends string | null>({
         accessibilityLabel={valueText ? `${label}: ${valueText}` : label}
         trailingIcon={ChevronDown}
         isSelected={selectedIndex > 0}
-        disabled={disabled}
         onPress={openPicker}
       />
     );
@@ -77,7 +73,6 @@ export function Select<Value extends string | null>({
         selectedIndex={selectedIndex}
         onSelect={handleSelect}
         renderTrigger={renderTrigger}
-        disabled={disabled}
       />
     </Field>
   );

@@ -14,7 +14,6 @@ export function SelectDialog({
   selectedIndex,
   onSelect,
   renderTrigger,
-  disabled,
 }: SelectPickerProps): ReactElement {
   const [picker, setPicker] = useState<Picker<string> | null>(null);
 
@@ -26,7 +25,6 @@ export function SelectDialog({
           ref={setPicker}
           mode="dialog"
           prompt={label}
-          enabled={!disabled}
           selectedValue={String(selectedIndex)}
           onValueChange={(_value, index) => onSelect(index)}
           style={{ flex: 1 }}

@@ -12,7 +12,6 @@ export type SelectPickerProps = {
   selectedIndex: number;
   onSelect: (index: number) => void;
   renderTrigger: (openPicker: () => void) => ReactElement;
-  disabled?: boolean;
 };
 
 /** Select on iOS, where the native picker is an inline wheel. */

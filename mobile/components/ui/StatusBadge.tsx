@@ -6,7 +6,7 @@ import type { Tone } from '@/constants/colors';
 
 import { Badge } from './Badge';
 
-export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
+const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   new: 'accent',
   confirmed: 'info',
   ready: 'success',
@@ -14,9 +14,9 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   cancelled: 'danger',
 };
 
-type StatusBadgeProps = { status: OrderStatus; className?: string };
+type StatusBadgeProps = { status: OrderStatus };
 
-export function StatusBadge({ status, className }: StatusBadgeProps): ReactElement {
+export function StatusBadge({ status }: StatusBadgeProps): ReactElement {
   const { t } = useTranslation();
-  return <Badge label={t(`orderStatus.${status}`)} tone={ORDER_STATUS_TONES[status]} className={className} />;
+  return <Badge label={t(`orderStatus.${status}`)} tone={ORDER_STATUS_TONES[status]} />;
 }

@@ -13,58 +13,37 @@ type StepperProps = {
   label: string;
   value: number;
   onChange: (value: number) => void;
-  min?: number;
-  max?: number;
-  /** Makes the figure a button, for typing a large quantity. */
-  onValuePress?: () => void;
-  disabled?: boolean;
+  max: number;
+  /** Opens a keypad, for typing a large quantity. */
+  onValuePress: () => void;
 };
 
-export function Stepper({
-  label,
-  value,
-  onChange,
-  min = 0,
-  max = Infinity,
-  onValuePress,
-  disabled,
-}: StepperProps): ReactElement {
+export function Stepper({ label, value, onChange, max, onValuePress }: StepperProps): ReactElement {
   const { t } = useTranslation('ui');
-  const valueLabel = t('stepper.value', { label, value });
-  const figure = (
-    <Text variant="heading" color={value === 0 ? 'textMuted' : 'text'} className="text-center">
-      {value}
-    </Text>
-  );
 
   return (
     <View className={clsx('flex-row items-center rounded-xl', value === 0 ? 'bg-neutral-tint' : 'bg-primary-tint')}>
       <IconButton
         icon={Minus}
         label={t('stepper.decrease', { label })}
-        disabled={disabled || value <= min}
+        disabled={value <= 0}
         onPress={() => onChange(value - 1)}
       />
-      {onValuePress ? (
-        <Pressable
-          role="button"
-          aria-label={valueLabel}
-          disabled={disabled}
-          onPress={() => onValuePress()}
-          className="min-h-11 min-w-11 grow justify-center active:opacity-50"
-        >
-          {figure}
-        </Pressable>
-      ) : (
-        <View accessible aria-label={valueLabel} aria-live="polite" className="min-w-7 grow">
-          {figure}
-        </View>
-      )}
+      <Pressable
+        role="button"
+        aria-label={t('stepper.value', { label, value })}
+        onPress={() => onValuePress()}
+        className="min-h-11 min-w-11 grow justify-center active:opacity-50"
+      >
+        <Text variant="heading" color={value === 0 ? 'textMuted' : 'text'} className="text-center">
+          {value}
+        </Text>
+      </Pressable>
       <IconButton
         icon={Plus}
         color="primaryDark"
         label={t('stepper.increase', { label })}
-        disabled={disabled || value >= max}
+        disabled={value >= max}
         onPress={() => onChange(value + 1)}
       />
     </View>

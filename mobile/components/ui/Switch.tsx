@@ -4,23 +4,17 @@ import { Pressable, Switch as NativeSwitch, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 
-export type SwitchProps = {
-  /** Read by screen readers; SwitchRow also displays it. */
+type SwitchProps = {
+  /** Read by screen readers; not displayed. */
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  children?: ReactNode;
 };
 
 /** The platform's switch, inside a 44 dp touch target that also covers `children`. */
-export function Switch({
-  label,
-  value,
-  onChange,
-  disabled,
-  className,
-  children,
-}: SwitchProps & { className?: string; children?: ReactNode }): ReactElement {
+export function Switch({ label, value, onChange, disabled, children }: SwitchProps): ReactElement {
   return (
     <Pressable
       role="switch"
@@ -28,11 +22,7 @@ export function Switch({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      className={clsx(
-        'min-h-11 min-w-11 flex-row items-center gap-3 active:opacity-70',
-        disabled && 'opacity-50',
-        className,
-      )}
+      className={clsx('min-h-11 min-w-11 flex-row items-center gap-3 active:opacity-70', disabled && 'opacity-50')}
     >
       {children}
       <View aria-hidden className="pointer-events-none">

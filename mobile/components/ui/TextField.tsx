@@ -10,7 +10,6 @@ export type TextFieldProps = FieldProps &
   InputProps & {
     /** A unit shown after the text. */
     suffix?: string;
-    disabled?: boolean;
   };
 
 export function TextField({
@@ -21,7 +20,6 @@ export function TextField({
   error,
   className,
   suffix,
-  disabled,
   onFocus,
   onBlur,
   ...inputProps
@@ -35,13 +33,11 @@ export function TextField({
         className={clsx(
           'flex-row items-center rounded-xl border bg-card',
           error ? 'border-danger' : validBorderClassName,
-          disabled && 'opacity-50',
         )}
       >
         <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
-          editable={!disabled}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -13,20 +13,9 @@ export type TimeFieldProps = FieldProps & {
   /** A time of day in Korea, 'HH:mm'. */
   value: string | null;
   onChange: (timeOfDay: string) => void;
-  /** Adds a button that clears the field. */
-  onClear?: () => void;
-  placeholder?: string;
-  disabled?: boolean;
 };
 
-export function TimeField({
-  value,
-  onChange,
-  onClear,
-  placeholder,
-  disabled,
-  ...fieldProps
-}: TimeFieldProps): ReactElement {
+export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const { formatTime } = useFormatters();
   const { DateTimePicker } = useServices();
@@ -38,12 +27,10 @@ export function TimeField({
       <PickerButton
         label={fieldProps.label}
         valueText={value ? formatTime(toTimestamp(toBusinessDate(now), value)) : null}
-        placeholder={placeholder ?? t('time.choose')}
+        placeholder={t('time.choose')}
         icon={Clock}
         hasError={Boolean(fieldProps.error)}
-        disabled={disabled}
         onPress={() => setIsPickerOpen(true)}
-        onClear={onClear}
       />
       {isPickerOpen && (
         <DateTimePicker

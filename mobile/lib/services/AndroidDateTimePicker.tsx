@@ -1,11 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import { formatPickerValue, parsePickerRange, parsePickerValue } from './pickerValue';
+import { formatPickerValue, parsePickerValue } from './pickerValue';
 import type { DateTimePickerProps } from './types';
 
 /** Uses the imperative API: the library's component resets the selection whenever its parent renders. */
-export function AndroidDateTimePicker({ mode, value, minDate, maxDate, onPick, onClose }: DateTimePickerProps): null {
+export function AndroidDateTimePicker({ mode, value, onPick, onClose }: DateTimePickerProps): null {
   const handleResult = useEffectEvent((date: Date | null) => {
     if (date) onPick(formatPickerValue(mode, date));
     onClose();
@@ -15,7 +15,6 @@ export function AndroidDateTimePicker({ mode, value, minDate, maxDate, onPick, o
     DateTimePickerAndroid.open({
       mode,
       value: parsePickerValue(mode, value),
-      ...parsePickerRange(minDate, maxDate),
       onValueChange: (_event, date) => handleResult(date),
       onDismiss: () => handleResult(null),
     });

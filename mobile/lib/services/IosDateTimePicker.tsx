@@ -5,11 +5,11 @@ import { PickerSheet } from '@/components/ui/PickerSheet';
 import { colors } from '@/constants/colors';
 import { useLocale } from '@/lib/i18n/useLocale';
 
-import { formatPickerValue, parsePickerRange, parsePickerValue } from './pickerValue';
+import { formatPickerValue, parsePickerValue } from './pickerValue';
 import type { DateTimePickerProps } from './types';
 
 export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { mode, title, value, minDate, maxDate, onPick, onClose } = props;
+  const { mode, title, value, onPick, onClose } = props;
   const locale = useLocale();
   const [draftValue, setDraftValue] = useState(value);
 
@@ -19,7 +19,6 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={parsePickerValue(mode, draftValue)}
-        {...parsePickerRange(minDate, maxDate)}
         locale={locale}
         themeVariant="light"
         accentColor={colors.primaryDark}

@@ -19,10 +19,3 @@ export function parsePickerValue(mode: PickerMode, value: string): Date {
 export function formatPickerValue(mode: PickerMode, date: Date): string {
   return lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
 }
-
-export function parsePickerRange(minDate?: string, maxDate?: string): { minimumDate?: Date; maximumDate?: Date } {
-  return {
-    minimumDate: minDate ? parseISO(`${minDate}T00:00`) : undefined,
-    maximumDate: maxDate ? parseISO(`${maxDate}T23:59`) : undefined,
-  };
-}

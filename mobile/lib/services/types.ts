@@ -36,8 +36,6 @@ export type DateTimePickerProps = {
   title: string;
   /** 'YYYY-MM-DD' in date mode, 'HH:mm' in time mode. `onPick` receives the same format. */
   value: string;
-  minDate?: string;
-  maxDate?: string;
   onPick: (value: string) => void;
   /** Called when the picker has closed, with or without a preceding `onPick`. */
   onClose: () => void;
