@@ -1,14 +1,7 @@
 import { createNativeServices } from '@/lib/services/createNativeServices';
-import type { SecureStorage, Services } from '@/lib/services/types';
+import type { Services } from '@/lib/services/types';
 
-function createMemorySecureStorage(): SecureStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
+import { createMemorySecureStorage } from './createMemorySecureStorage';
 
 /** Returns the phone's services, with mocks for those that need a device. Confirmation dialogs are accepted. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {

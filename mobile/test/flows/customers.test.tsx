@@ -39,16 +39,18 @@ it('sorts the list by last order or total spent', async () => {
   await waitFor(() => expect(listVisibleNames()).toEqual(['Lee', 'Kim']));
 });
 
-it('shows a new order in the history, the ledger and the most-ordered items', async () => {
+it.each([
+  ['history', '2020-01-02'],
+  ['ledger', 'Balance 8,000 won'],
+  ['most-ordered items', '×2'],
+])('shows a new order in the %s', async (_section, expectedText) => {
   const shop = await createShop();
   const menuDay = await shop.openMenuDay({ date: '2020-01-02' });
   const { id } = await openCustomer(shop, { prepaidBalance: 20_000 });
 
   await shop.createOrder(menuDay, { customerId: id, qty: 2 });
 
-  expect(await screen.findByText('2020-01-02')).toBeOnTheScreen();
-  expect(await screen.findByText('Balance 8,000 won')).toBeOnTheScreen();
-  expect(await screen.findByText('×2')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('starts a new order with the customer selected', async () => {

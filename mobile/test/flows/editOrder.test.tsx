@@ -2,21 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { buildCreateOrderMutation } from '@chanjang/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
+import { waitForSavedOrders } from '../serverState';
 
 async function openEditForm(shop, order) {
   const app = await renderApp({ user: shop.owner, url: `/orders/${order.id}/edit?date=${shop.today}` });
   await screen.findByRole('button', { name: 'Save' });
   return app;
-}
-
-/** Also waits for Order detail: the router would run an unfinished navigation in the next test. */
-async function waitForOrder(shop, expectedOrder) {
-  await screen.findByRole('heading', { name: /#\d/ });
-  await waitFor(async () => expect(await shop.listOrders()).toMatchObject([expectedOrder]));
 }
 
 it('leaves the fields that another device changed while this one was offline', async () => {
@@ -32,7 +27,7 @@ it('leaves the fields that another device changed while this one was offline', a
   await screen.findByRole('heading', { name: /#1/ });
   await app.goOnline();
 
-  await waitForOrder(shop, { memo: 'At 6', lines: [{ qty: 4 }, { nameSnapshot: 'Kimchi', qty: 1 }] });
+  await waitForSavedOrders(shop, [{ memo: 'At 6', lines: [{ qty: 4 }, { nameSnapshot: 'Kimchi', qty: 1 }] }]);
 });
 
 it("shows another device's change beside the user's own", async () => {
@@ -55,7 +50,7 @@ it('keeps the source of a link order', async () => {
   await fillField('Memo', 'No onions');
   await pressButton('Save');
 
-  await waitForOrder(shop, { source: 'link', memo: 'No onions' });
+  await waitForSavedOrders(shop, [{ source: 'link', memo: 'No onions' }]);
 });
 
 it('charges the default fee when a pickup becomes a delivery', async () => {
@@ -67,7 +62,7 @@ it('charges the default fee when a pickup becomes a delivery', async () => {
   await fillField('Delivery address', '중동 12');
   await pressButton('Save');
 
-  await waitForOrder(shop, { deliveryFee: 3000, total: 9000 });
+  await waitForSavedOrders(shop, [{ deliveryFee: 3000, total: 9000 }]);
 });
 
 it('keeps the fee when added items pass the free-delivery threshold', async () => {
@@ -81,7 +76,7 @@ it('keeps the fee when added items pass the free-delivery threshold', async () =
   await pressButton('Increase Japchae');
   await pressButton('Save');
 
-  await waitForOrder(shop, { subtotal: 12_000, deliveryFee: 3000 });
+  await waitForSavedOrders(shop, [{ subtotal: 12_000, deliveryFee: 3000 }]);
 });
 
 it('requires an address for a delivery', async () => {
@@ -101,7 +96,7 @@ it('checks stock only for the quantity that the edit adds', async () => {
   await pressButton('Decrease Japchae');
   await pressButton('Save');
 
-  await waitForOrder(shop, { lines: [{ qty: 2 }] });
+  await waitForSavedOrders(shop, [{ lines: [{ qty: 2 }] }]);
 });
 
 it('closes the form when another device cancels the order', async () => {
@@ -138,7 +133,7 @@ describe('correcting a rejected new order', () => {
     await pressButton('Increase Japchae');
     await pressButton('Save');
 
-    await waitForOrder(shop, { id: orderId, temporaryNumber: 'P-7KQ2M', lines: [{ qty: 3 }] });
+    await waitForSavedOrders(shop, [{ id: orderId, temporaryNumber: 'P-7KQ2M', lines: [{ qty: 3 }] }]);
   });
 
   it('removes the rejected mutation', async () => {

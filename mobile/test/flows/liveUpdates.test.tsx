@@ -19,6 +19,16 @@ it("shows another device's change", async () => {
   await waitFor(() => expect(screen.queryByText('No menu for this day')).not.toBeOnTheScreen());
 });
 
+it("lists another device's new customer", async () => {
+  const shop = await createShop();
+  await renderApp({ user: shop.owner, url: '/customers' });
+  await screen.findByText('No customers yet');
+
+  await shop.createCustomer({ name: 'Lee' });
+
+  expect(await screen.findByText('Lee')).toBeOnTheScreen();
+});
+
 it('polls while the event stream is down', async () => {
   const { shop } = await renderEmptyDay({ isEventStreamBlocked: true });
 

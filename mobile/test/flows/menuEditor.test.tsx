@@ -3,10 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
 import { pickDateOrTime } from '../pickers';
-
-function waitForMenuDay(shop, expected, date = shop.today) {
-  return waitFor(async () => expect(await shop.owner.get(`/menu-days/${date}`)).toMatchObject(expected));
-}
+import { waitForMenuDay } from '../serverState';
 
 it('acceptance check 2: after the owner adds an item and taps Open, Share link shows a working link', async () => {
   const shop = await createShop();

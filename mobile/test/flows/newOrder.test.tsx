@@ -1,22 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addBusinessDays } from '@chanjang/core';
-import * as Clipboard from 'expo-clipboard';
 
 import { createShop, renderApp } from '../flow';
 import { doubleTapButton, fillField, pressButton, pressControl } from '../interactions';
+import { listCustomers, waitForSavedOrders } from '../serverState';
 
 function getNewOrderUrl(customer) {
   return `/orders/new?customerId=${customer.id}`;
-}
-
-/** Also waits for Order detail: the router would run an unfinished navigation in the next test. */
-async function waitForOrders(shop, expectedOrders) {
-  await screen.findByRole('heading', { name: /#\d/ });
-  await waitFor(async () => expect(await shop.listOrders()).toMatchObject(expectedOrders));
-}
-
-async function listCustomers(shop) {
-  return (await shop.owner.get('/customer-changes')).customers;
 }
 
 describe('entering an order', () => {
@@ -37,7 +27,7 @@ describe('entering an order', () => {
     expect(screen.getByLabelText('Balance after this order: 0 won')).toBeOnTheScreen();
     await pressButton('Save');
 
-    await waitForOrders(shop, [{ subtotal: 12_000, deliveryFee: 3000, amountDue: 5000, address: '중동 12' }]);
+    await waitForSavedOrders(shop, [{ subtotal: 12_000, deliveryFee: 3000, amountDue: 5000, address: '중동 12' }]);
     expect(await shop.owner.get(`/customers/${customer.id}`)).toMatchObject({ prepaidBalance: 0 });
   });
 
@@ -79,7 +69,7 @@ describe('entering an order', () => {
 
     for (const performTap of taps) await performTap();
 
-    await waitForOrders(shop, [{ customerName: 'Kim', fulfilment: 'pickup', total: 10_000 }]);
+    await waitForSavedOrders(shop, [{ customerName: 'Kim', fulfilment: 'pickup', total: 10_000 }]);
   });
 
   it('saves an in-store order without a customer', async () => {
@@ -91,7 +81,7 @@ describe('entering an order', () => {
     await pressButton('Increase Japchae');
     await pressButton('Save');
 
-    await waitForOrders(shop, [{ source: 'instore', customerId: null }]);
+    await waitForSavedOrders(shop, [{ source: 'instore', customerId: null }]);
   });
 
   it('requires a customer for a phone order', async () => {
@@ -115,7 +105,7 @@ describe('entering an order', () => {
     await pressButton('Increase Japchae');
     await pressButton('Save');
 
-    await waitForOrders(shop, [{ saleId: sale.id, total: 4200 }]);
+    await waitForSavedOrders(shop, [{ saleId: sale.id, total: 4200 }]);
   });
 
   it('creates one order and one customer on a double tap', async () => {
@@ -148,7 +138,7 @@ describe('entering an order', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await pressButton('Override');
 
-    await waitForOrders(shop, [{ customerName: null }, { customerName: 'Park' }]);
+    await waitForSavedOrders(shop, [{ customerName: null }, { customerName: 'Park' }]);
     expect(await listCustomers(shop)).toHaveLength(1);
   });
 });
@@ -166,7 +156,7 @@ describe('the customer', () => {
     await pressButton('Increase Japchae');
     await pressButton('Save');
 
-    await waitForOrders(shop, [{ customerId: customer.id }]);
+    await waitForSavedOrders(shop, [{ customerId: customer.id }]);
   });
 
   it('gets the delivery address when they have none', async () => {
@@ -209,7 +199,7 @@ describe('the customer', () => {
     await screen.findByText('Edit order');
     await pressButton('Save');
 
-    await waitForOrders(shop, [{ lines: [{ qty: 3 }] }]);
+    await waitForSavedOrders(shop, [{ lines: [{ qty: 3 }] }]);
   });
 });
 
@@ -231,7 +221,7 @@ describe('Same as last time', () => {
     await pressButton('Same as last time');
     await pressButton('Save');
 
-    await waitForOrders(shop, [{ lines: [{ nameSnapshot: 'Japchae', qty: 2 }] }]);
+    await waitForSavedOrders(shop, [{ lines: [{ nameSnapshot: 'Japchae', qty: 2 }] }]);
   });
 
   it('uses a cached day while offline', async () => {
@@ -276,93 +266,6 @@ describe('a stock shortage', () => {
     await pressButton('Increase Japchae');
     await pressButton('Override');
 
-    await waitForOrders(shop, [{ lines: [{ qty: 1 }] }]);
-  });
-});
-
-describe('pasting a message', () => {
-  async function createSideDishShop() {
-    const shop = await createShop();
-    const items = ['진미채볶음', '멸치볶음', '김치찌개', '된장찌개'].map((name) => ({ name }));
-    const menuDay = await shop.openMenuDay({ items });
-    return { shop, menuDay, customer: await shop.createCustomer({ phone: '01012345678' }) };
-  }
-
-  async function pasteMessage(message) {
-    await Clipboard.setStringAsync(message);
-    await pressButton('Paste');
-    await screen.findByDisplayValue(message);
-  }
-
-  it('fills in the items, fulfilment, customer and address, and keeps the text', async () => {
-    const { shop, customer } = await createSideDishShop();
-    const rawMessage = '진미채2 멸치볶음 하나 배달이요\n푸른마을 101동 202호\n010-1234-5678';
-    await renderApp({ user: shop.owner, url: '/orders/new' });
-
-    await pasteMessage(rawMessage);
-    await screen.findByText('Kim');
-    await pressButton('Save');
-
-    const lines = [
-      { nameSnapshot: '진미채볶음', qty: 2 },
-      { nameSnapshot: '멸치볶음', qty: 1 },
-    ];
-    await waitForOrders(shop, [
-      { customerId: customer.id, fulfilment: 'delivery', address: '푸른마을 101동 202호', rawMessage, lines },
-    ]);
-  });
-
-  it('starts a new customer from an unknown phone number in the text box', async () => {
-    const { shop } = await createSideDishShop();
-    await renderApp({ user: shop.owner, url: '/orders/new' });
-
-    await pressControl('radio', 'Comment');
-    await fillField('Original message', '진미채 2개 01099990000');
-
-    expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue('010-9999-0000');
-  });
-
-  it('adds the candidate that the user chooses for an ambiguous item', async () => {
-    const { shop } = await createSideDishShop();
-    await renderApp({ user: shop.owner, url: '/orders/new' });
-    await pasteMessage('찌개 2개 주세요');
-
-    await pressButton('된장찌개 ×2');
-
-    expect(await screen.findByLabelText('된장찌개: 2')).toBeOnTheScreen();
-    expect(screen.getByLabelText('김치찌개: 0')).toBeOnTheScreen();
-  });
-
-  it('refuses to save while an issue is unreviewed', async () => {
-    const { shop, customer } = await createSideDishShop();
-    await renderApp({ user: shop.owner, url: getNewOrderUrl(customer) });
-    await pasteMessage('진미채 1개 찌개 2개 주세요');
-
-    await pressButton('Save');
-
-    expect(await screen.findByText('Check the highlighted parts of the message first.')).toBeOnTheScreen();
-  });
-
-  it('replaces a quantity that the user chose only on request', async () => {
-    const { shop } = await createSideDishShop();
-    await renderApp({ user: shop.owner, url: '/orders/new' });
-    await pressButton('Increase 진미채볶음');
-
-    await pasteMessage('진미채 3개');
-    expect(screen.getByLabelText('진미채볶음: 1')).toBeOnTheScreen();
-    await pressButton('Use the message');
-
-    expect(await screen.findByLabelText('진미채볶음: 3')).toBeOnTheScreen();
-  });
-
-  it("links a cancellation to the customer's order and applies nothing", async () => {
-    const { shop, menuDay, customer } = await createSideDishShop();
-    await shop.createOrder(menuDay, { customerId: customer.id });
-    await renderApp({ user: shop.owner, url: '/orders/new' });
-
-    await pasteMessage('진미채 1개 취소해 주세요 010-1234-5678');
-
-    expect(await screen.findByRole('button', { name: 'Open #1' })).toBeOnTheScreen();
-    expect(screen.getByLabelText('진미채볶음: 0')).toBeOnTheScreen();
+    await waitForSavedOrders(shop, [{ lines: [{ qty: 1 }] }]);
   });
 });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { addBusinessDays } from '@chanjang/core';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 
 import { createShop, renderApp } from '../flow';
 import { doubleTapButton, fillField, pressButton, pressControl } from '../interactions';
+import { waitForOrders } from '../serverState';
 
 function renderDetail(user, order, services?) {
   return renderApp({ user, url: `/orders/${order.id}?date=${order.businessDate}`, services });
@@ -19,10 +20,6 @@ async function createShopWithOrder({ statuses = [], amountPaid = 0, ...fields } 
   if (amountPaid > 0) await shop.owner.post(`/orders/${order.id}/payments`, { amount: amountPaid, method: 'card' });
   for (const status of statuses) await shop.owner.patch(`/orders/${order.id}/status`, { status });
   return { shop, order };
-}
-
-function waitForStoredOrder(shop, expected) {
-  return waitFor(async () => expect(await shop.listOrders()).toMatchObject([expected]));
 }
 
 it('acceptance check 6: cancelling returns the balance to 10,000 and raises the remaining stock', async () => {
@@ -40,7 +37,7 @@ it('acceptance check 6: cancelling returns the balance to 10,000 and raises the 
 
   await pressButton('Cancel order');
 
-  await waitForStoredOrder(shop, { status: 'cancelled' });
+  await waitForOrders(shop, [{ status: 'cancelled' }]);
   expect((await shop.owner.get('/customer-changes')).customers).toMatchObject([{ prepaidBalance: 10_000 }]);
   await pressButton('Back');
   await pressControl('tab', 'Status');
@@ -54,7 +51,7 @@ it('keeps the order when the cancellation dialog is declined', async () => {
   await pressButton('Cancel order');
   await pressButton('Confirm #1');
 
-  await waitForStoredOrder(shop, { status: 'confirmed' });
+  await waitForOrders(shop, [{ status: 'confirmed' }]);
 });
 
 it("finds another day's order without a date parameter", async () => {
@@ -102,7 +99,7 @@ it('records one payment for a double tap on a method of Complete', async () => {
 
   await screen.findByText('Completed #1');
   expect(screen.getAllByLabelText('Cash: 6,000 won')).toHaveLength(1);
-  await waitForStoredOrder(shop, { status: 'completed', amountPaid: 6000 });
+  await waitForOrders(shop, [{ status: 'completed', amountPaid: 6000 }]);
 });
 
 it('completes without a payment on Pay later', async () => {
@@ -112,7 +109,7 @@ it('completes without a payment on Pay later', async () => {
   await pressButton('Complete #1');
   await pressButton('Pay later');
 
-  await waitForStoredOrder(shop, { status: 'completed', payments: [] });
+  await waitForOrders(shop, [{ status: 'completed', payments: [] }]);
 });
 
 it('ends the bill of a paid order with 0 won to collect', async () => {
@@ -129,7 +126,7 @@ it('completes a paid order in one tap', async () => {
 
   await pressButton('Complete #1');
 
-  await waitForStoredOrder(shop, { status: 'completed', amountPaid: 6000 });
+  await waitForOrders(shop, [{ status: 'completed', amountPaid: 6000 }]);
 });
 
 it('records one payment for a double tap on a method of Mark paid', async () => {
@@ -163,7 +160,7 @@ it('shows "Refund due" on a cancelled paid order until the refund is recorded', 
   await pressButton('Refund');
   await pressButton('Cash');
 
-  await waitForStoredOrder(shop, { payments: [{ amount: 6000 }, { amount: -6000, method: 'cash' }] });
+  await waitForOrders(shop, [{ payments: [{ amount: 6000 }, { amount: -6000, method: 'cash' }] }]);
   expect(screen.queryByText('Refund due')).not.toBeOnTheScreen();
 });
 
@@ -187,7 +184,7 @@ it('shows both names of a mismatched link order and applies the balance on reque
 
   await pressButton('Apply balance');
 
-  await waitForStoredOrder(shop, { prepaidApplied: 6000, hasCustomerMismatch: false });
+  await waitForOrders(shop, [{ prepaidApplied: 6000, hasCustomerMismatch: false }]);
 });
 
 it('applies a balance that was topped up after the order', async () => {
@@ -198,7 +195,7 @@ it('applies a balance that was topped up after the order', async () => {
 
   await pressButton('Apply balance');
 
-  await waitForStoredOrder(shop, { prepaidApplied: 4000, amountDue: 2000 });
+  await waitForOrders(shop, [{ prepaidApplied: 4000, amountDue: 2000 }]);
 });
 
 it('resolves a stock conflict', async () => {
@@ -208,7 +205,7 @@ it('resolves a stock conflict', async () => {
 
   await pressButton('Resolve');
 
-  await waitForStoredOrder(shop, { hasStockConflict: false });
+  await waitForOrders(shop, [{ hasStockConflict: false }]);
 });
 
 it.each([

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
+import { waitForMenuDay } from '../serverState';
 
 async function pastePost(text) {
   await Clipboard.setStringAsync(text);
@@ -15,12 +16,6 @@ async function saveItems(buttonName) {
   await screen.findByText('Order cutoff');
 }
 
-function waitForItems(shop, expectedItems) {
-  return waitFor(async () =>
-    expect((await shop.owner.get(`/menu-days/${shop.today}`)).items).toMatchObject(expectedItems),
-  );
-}
-
 it('creates the menu from a post on a day without one', async () => {
   const shop = await createShop();
   await renderApp({ user: shop.owner });
@@ -28,10 +23,12 @@ it('creates the menu from a post on a day without one', async () => {
   await pastePost('오늘의 반찬입니다\n1. 잡채 6,000원 (10개 한정)\n2. 멸치볶음 4천원\n배달비 3,000원');
   await saveItems('Save 2 items');
 
-  await waitForItems(shop, [
-    { name: '잡채', price: 6000, closingQty: 10 },
-    { name: '멸치볶음', price: 4000, closingQty: null },
-  ]);
+  await waitForMenuDay(shop, {
+    items: [
+      { name: '잡채', price: 6000, closingQty: 10 },
+      { name: '멸치볶음', price: 4000, closingQty: null },
+    ],
+  });
 });
 
 it('updates an item that is already on the menu', async () => {
@@ -42,7 +39,7 @@ it('updates an item that is already on the menu', async () => {
   await pastePost('멸치 볶음 4,500원');
   await saveItems('Save 1 item');
 
-  await waitForItems(shop, [{ id: items[0].id, price: 4500 }]);
+  await waitForMenuDay(shop, { items: [{ id: items[0].id, price: 4500 }] });
 });
 
 it('saves a corrected price', async () => {
@@ -56,7 +53,7 @@ it('saves a corrected price', async () => {
   await screen.findByText('6,500 won · Unlimited');
   await saveItems('Save 1 item');
 
-  await waitForItems(shop, [{ price: 6500 }]);
+  await waitForMenuDay(shop, { items: [{ price: 6500 }] });
 });
 
 it('omits an unchecked item', async () => {
@@ -67,7 +64,7 @@ it('omits an unchecked item', async () => {
   await pressControl('checkbox', '잡채');
   await saveItems('Save 1 item');
 
-  await waitForItems(shop, [{ name: '멸치볶음' }]);
+  await waitForMenuDay(shop, { items: [{ name: '멸치볶음' }] });
 });
 
 it('returns to the editor with the items while offline', async () => {

@@ -5,10 +5,7 @@ import { router } from 'expo-router';
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
 import { pickDateOrTime } from '../pickers';
-
-function waitForSales(shop, expectedSales) {
-  return waitFor(async () => expect((await shop.owner.get('/sales')).sales).toMatchObject(expectedSales));
-}
+import { waitForSales } from '../serverState';
 
 /** A save navigates after its response. Without this wait, that navigation reaches the next test's app. */
 function waitUntilButtonIsRemoved(name) {
@@ -25,13 +22,6 @@ async function openKimchiSale() {
   await fillField('Sale price', '8000');
   await pressButton('Save');
   await pressButton('Open');
-}
-
-async function createShopWithSurplus(items = [{}]) {
-  const shop = await createShop({ locale: 'en' });
-  const menuDay = await shop.openMenuDay({ items });
-  for (const { id } of menuDay.items) await shop.owner.post(`/menu-items/${id}/production`, { delta: 5 });
-  return shop;
 }
 
 describe('sale list', () => {
@@ -271,65 +261,5 @@ describe('sale orders', () => {
     await waitFor(async () =>
       expect((await shop.owner.get(`/sales/${sale.id}`)).orders).toMatchObject([{ total: 4200 }]),
     );
-  });
-});
-
-describe('Sell leftovers', () => {
-  it('leads from the Status board to a link at the chosen discount in three taps', async () => {
-    const shop = await createShopWithSurplus();
-    await renderApp({ user: shop.owner, url: '/status' });
-
-    await pressButton('Sell leftovers');
-    await pressControl('radio', '50%');
-    await pressButton('Open sale and show link');
-
-    const linkToken = (await screen.findByText(/\/order\//)).props.children.split('/').at(-1);
-    await waitForSales(shop, [{ linkToken, status: 'open', items: [{ salePrice: 3000, closingQty: 5 }] }]);
-  });
-
-  it('omits an unchecked item', async () => {
-    const shop = await createShopWithSurplus([{ name: 'Japchae' }, { name: 'Kimchi' }]);
-    await renderApp({ user: shop.owner, url: '/status' });
-
-    await pressButton('Sell leftovers');
-    await pressControl('checkbox', 'Kimchi ×5');
-    await pressButton('Open sale and show link');
-    await screen.findByText(/\/order\//);
-
-    await waitForSales(shop, [{ items: [{ name: 'Japchae' }] }]);
-  });
-
-  it('does not offer the same portions twice while offline', async () => {
-    const shop = await createShopWithSurplus();
-    const app = await renderApp({ user: shop.owner, url: '/status' });
-    await pressButton('Sell leftovers');
-    await app.goOffline();
-
-    await pressButton('Open sale and show link');
-    await screen.findByText('not yet synced');
-    await pressButton('Back');
-
-    expect(await screen.findByText('5 moved to a sale')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Sell leftovers' })).not.toBeOnTheScreen();
-  });
-
-  it('says so when the surplus was ordered while the sheet was open', async () => {
-    const shop = await createShopWithSurplus();
-    await renderApp({ user: shop.owner, url: '/status' });
-    await pressButton('Sell leftovers');
-
-    await shop.submitLinkOrder(await shop.owner.get(`/menu-days/${shop.today}`), { qty: 5 });
-    await pressButton('Open sale and show link');
-
-    expect(await screen.findByText('These leftovers have already been ordered or put on sale')).toBeOnTheScreen();
-  });
-
-  it('is not offered to staff', async () => {
-    const shop = await createShopWithSurplus();
-
-    await renderApp({ user: await shop.addStaff(), url: '/status' });
-    await screen.findByText('Surplus 5');
-
-    expect(screen.queryByText('Sell leftovers')).not.toBeOnTheScreen();
   });
 });

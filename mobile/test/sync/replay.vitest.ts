@@ -110,6 +110,18 @@ it('reports a refused order as saved when it cannot be deleted from storage', as
   expect(await phone.saveMutation(buildNewOrder(phone))).toEqual({ status: 'pending' });
 });
 
+it('sends a mutation whose first attempt got a 401 once the same user has signed in again', async () => {
+  const { phone, shop } = await startShopPhone();
+  await shop.owner.delete('/auth/session');
+  await phone.saveMutation(buildNewOrder(phone));
+
+  const owner = await signIn(shop.owner.email);
+  await phone.signIn(owner);
+  await phone.syncChanges();
+
+  expect((await owner.get(`/days/${shop.today}`)).orders).toHaveLength(1);
+});
+
 describe('a 401 with a pending order', () => {
   async function startSignedOutPhone() {
     const { phone, shop } = await startShopPhone();

@@ -9,9 +9,10 @@ import { QueryObserver } from '@tanstack/react-query';
 import { EMPTY_DIRECTORY } from '@/lib/customer/openCustomerDirectory';
 import { buildDayQuery, buildUncachedDay, getDayQueryKey } from '@/lib/day/dayQuery';
 import { createDataLayer } from '@/lib/sync/createDataLayer';
+import { createMemorySecureStorage } from '@/test/createMemorySecureStorage';
 import { advanceTime, advanceUntil, advanceUntilSettled, virtualClock } from './virtualClock';
 import { createVirtualNetwork } from './virtualNetwork';
-import { createSecureStorage, createVirtualDisk, openVirtualStorage } from './virtualStorage';
+import { createVirtualDisk, openVirtualStorage } from './virtualStorage';
 
 /** Long enough for a poll, a prefetch and the storing of their results. */
 export const REFRESH_DURATION_MS = 20_000;
@@ -53,7 +54,7 @@ export function createPhone(transport?) {
   const hardware = {
     network: createVirtualNetwork(transport),
     disk: createVirtualDisk(),
-    secureStorage: createSecureStorage(),
+    secureStorage: createMemorySecureStorage(),
   };
   let app = startProcess(hardware);
 

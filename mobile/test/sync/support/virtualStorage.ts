@@ -41,12 +41,3 @@ export function openVirtualStorage(disk, isKilled) {
 export function createVirtualDisk() {
   return { rows: new Map(), writtenRows: [], usedBytes: 0, peakBytes: 0, shouldFailWrite: () => false };
 }
-
-export function createSecureStorage() {
-  const values = new Map();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
