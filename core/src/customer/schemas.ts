@@ -32,7 +32,7 @@ export const customerSchema = z.object({
 });
 export type Customer = z.infer<typeof customerSchema>;
 
-export const PREPAID_ENTRY_KINDS = ['top_up', 'bonus', 'order', 'refund', 'adjustment', 'import', 'merge'] as const;
+const PREPAID_ENTRY_KINDS = ['top_up', 'bonus', 'order', 'refund', 'adjustment', 'import', 'merge'] as const;
 
 export const prepaidEntrySchema = z.object({
   id: z.string(),
@@ -74,7 +74,7 @@ export const topUpRequestSchema = z.object({
   method: z.enum(PAYMENT_METHODS),
 });
 
-export const adjustmentRequestSchema = z.object({
+const adjustmentRequestSchema = z.object({
   ...prepaidRequestFields,
   kind: z.literal('adjustment'),
   amount: signedAmountSchema,

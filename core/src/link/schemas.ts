@@ -48,4 +48,3 @@ export const linkOrderReceiptSchema = z.object({
   total: z.int(),
 });
 /** Has the same fields for known and unknown phone numbers, and reveals no prepaid amount. */
-export type LinkOrderReceipt = z.infer<typeof linkOrderReceiptSchema>;

@@ -4,7 +4,7 @@ import type { DishToken, IndexedItem, OrderIssue, OrderIssueReason, QuantityToke
 
 const MAX_CANDIDATES = 12;
 /** The number of tokens that a rule looks ahead or back, which keeps the time linear. */
-export const MAX_TOKEN_DISTANCE = 6;
+const MAX_TOKEN_DISTANCE = 6;
 
 export function isDish(token: Token | undefined): token is DishToken {
   return token?.type === 'dish';
