@@ -1,10 +1,11 @@
+import { normalizeText, normalizeUnicode } from '../validation/normalizeText';
+
 /** Spaces, dashes, dots, brackets, slashes, invisible characters, and the Hangul vowel ㅡ typed as a dash. */
 const PHONE_SEPARATORS = /[\s\p{Pd}\p{Cf}\u2212\u1173.·()/]/gu;
 
 /** Returns domestic digits for a well-formed number. Letters are kept, so that isValidPhone rejects them. */
 export function normalizePhone(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizeUnicode(normalizeText(text), 'NFKC')
     .replace(PHONE_SEPARATORS, '')
     .replace(/^\+820?/, '0');
 }

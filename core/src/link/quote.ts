@@ -1,5 +1,6 @@
 import { calculateSubtotal, getUnitPrice } from '../order/pricing';
 import { calculateDeliveryFee, type DeliveryFeePolicy } from '../store/deliveryFee';
+import { normalizeUnicode } from '../validation/normalizeText';
 import type { LinkItem } from './schemas';
 
 type PriceList = DeliveryFeePolicy & { items: Pick<LinkItem, 'id' | 'price' | 'salePrice'>[] };
@@ -8,7 +9,7 @@ export type Quote = { totalQty: number; subtotal: number; deliveryFee: number; t
 
 /** Blank text is 0. Full-width digits and the counter 개 are accepted. Returns NaN for any other text. */
 export function parseTypedQty(text: string): number {
-  const match = /^(?:(\d+)\s*개?)?$/.exec(text.normalize('NFKC').trim());
+  const match = /^(?:(\d+)\s*개?)?$/.exec(normalizeUnicode(text, 'NFKC').trim());
   return match ? Number(match[1] ?? 0) : NaN;
 }
 
