@@ -1,4 +1,4 @@
-const QUOTED_OR_PLAIN_ALIAS = /\s*"((?:[^"]|"")*)"(?=\s*(?:,|$))|[^,\n]+/g;
+const QUOTED_OR_PLAIN_ALIAS = /[^\S\n]*"((?:[^"]|"")*)"(?=\s*(?:,|$))|[^,\n]+/g;
 
 /** Separates aliases by commas. One that contains a comma or a quotation mark is quoted. */
 export function formatAliasList(aliases: string[]): string {

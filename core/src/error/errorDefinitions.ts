@@ -219,6 +219,10 @@ export const ERROR_DEFINITIONS = {
     en: `The file has more than ${formatNumber(LIMITS.importRows)} rows. Split it into several files`,
     ko: `${formatNumber(LIMITS.importRows)}행까지 가져올 수 있어요. 파일을 나눠 주세요`,
   }),
+  import_too_many_columns: defineError(413, {
+    en: `The list has more than ${LIMITS.importColumns} columns. Delete the columns that you do not need`,
+    ko: `${LIMITS.importColumns}열까지 가져올 수 있어요. 필요 없는 열을 지워 주세요`,
+  }),
   import_too_many_cells: defineError(413, {
     en: `The sheets span more than ${formatNumber(LIMITS.importCells)} cells. Copy the list into a new file`,
     ko: `시트 범위가 ${formatNumber(LIMITS.importCells)}칸을 넘어요. 명단만 새 파일에 복사해 주세요`,

@@ -19,6 +19,7 @@ export const LIMITS = {
   importFileBytes: 5 * 1024 * 1024,
   importUncompressedBytes: 50 * 1024 * 1024,
   importRows: 50_000,
+  importColumns: 500,
   importCells: 10_000_000,
   settlementDays: 366,
   linkOrdersPerPhone: 10,

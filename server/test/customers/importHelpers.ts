@@ -7,7 +7,7 @@ export function buildXlsx(sheets, bookType = 'xlsx') {
   for (const [name, rows] of Object.entries(sheets)) {
     XLSX.utils.book_append_sheet(workbook, XLSX.utils.aoa_to_sheet(rows), name);
   }
-  return XLSX.write(workbook, { type: 'buffer', bookType });
+  return XLSX.write(workbook, { type: 'buffer', bookType, bookSST: true });
 }
 
 export async function createImportShop() {

@@ -32,6 +32,13 @@ it.each([
   ['an empty workbook', buildXlsx({ List: [] }), 'import_file_empty'],
   ['a file without a header', '김가람,01000001001', 'import_header_missing'],
   ['two balance columns', '이름,선불금,잔액\n김,50000,3000', 'import_ambiguous_balance'],
+  ['501 columns', `${'name,'.repeat(501)}\nKim`, 'import_too_many_columns'],
+  ['more empty rows than an Excel sheet has', `name${'\n'.repeat(2 ** 20)}Kim`, 'import_too_many_rows'],
+  [
+    'a shared string that expands past 50 MB',
+    buildXlsx({ List: [['name'], ...Array(2000).fill(['a'.repeat(30_000)])] }),
+    'import_uncompressed_too_large',
+  ],
   ['an .xls file', buildXlsx(SHEETS, 'biff8'), 'import_file_xls'],
   ['a workbook with a password', buildEncryptedWorkbook(), 'import_file_encrypted'],
   ['a truncated workbook', buildXlsx(SHEETS).subarray(0, 2000), 'import_file_unreadable'],

@@ -36,7 +36,7 @@ function recognizeField(header: string): ImportField | undefined {
 function readHeader(cells: string[], rowIndex: number): Header {
   const columns: Column[] = [];
   const ignoredColumns: string[] = [];
-  cells.forEach((cell, index) => {
+  cells.slice(0, LIMITS.importColumns).forEach((cell, index) => {
     const header = normalizeSingleLine(cell);
     const field = recognizeField(header);
     if (field) columns.push({ index, header, field });
@@ -54,6 +54,9 @@ export function findHeader<Sheet extends { rows: string[][] }>(sheets: Sheet[]):
     .filter(({ header }) => header.columns.some(({ field }) => field === 'name' || field === 'aliases'))
     .sort((left, right) => right.header.columns.length - left.header.columns.length);
   if (!bestMatch) throw new DomainError('import_header_missing');
+
+  const headerCells = bestMatch.sheet.rows[bestMatch.header.rowIndex] ?? [];
+  if (headerCells.slice(LIMITS.importColumns).some(Boolean)) throw new DomainError('import_too_many_columns');
 
   const balanceColumns = bestMatch.header.columns.filter(({ field }) => field === 'prepaidBalance');
   if (balanceColumns.length > 1) {

@@ -7,6 +7,9 @@ import { listDataRows, type Table } from './table';
 
 const DELIMITERS = [',', ';', '\t'];
 
+/** The height of an Excel sheet, which can be saved with all its empty rows. */
+const MAX_SHEET_ROW_COUNT = 2 ** 20;
+
 /** Excel reads this first line as the delimiter and gives it no row number. */
 const DELIMITER_DIRECTIVE = /^sep=.\n/i;
 
@@ -28,7 +31,11 @@ export function readCsvTable(content: Buffer): Table {
   }));
   const { sheet, header } = findHeader(previews);
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: sheet.delimiter });
+  const { data, errors } = Papa.parse<string[]>(text.trimEnd(), {
+    delimiter: sheet.delimiter,
+    preview: MAX_SHEET_ROW_COUNT + 1,
+  });
+  if (data.length > MAX_SHEET_ROW_COUNT) throw new DomainError('import_too_many_rows');
   // An unbalanced quotation mark joins the following rows into one cell, so none of them can be trusted.
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) throw new DomainError('import_unbalanced_quote', { rowNumber: (quoteError.row ?? 0) + 1 });
