@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, FormTextField, Notice, Sheet } from '@/components/ui';
-import { useDeleteAccount } from '@/lib/auth/hooks';
+import { useDeleteAccount } from '@/lib/auth/accountHooks';
 import { useZodForm } from '@/lib/form/useZodForm';
 
 type DeleteAccountSheetProps = { account: Account; onClose: () => void };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, FormTextField } from '@/components/ui';
-import { useJoinStore } from '@/lib/auth/hooks';
+import { useJoinStore } from '@/lib/auth/accountHooks';
 import { useZodForm } from '@/lib/form/useZodForm';
 
 const joinFormSchema = redeemInviteRequestSchema.required();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, showToast, Text } from '@/components/ui';
 import { showErrorToast } from '@/lib/api/showErrorToast';
-import { useRequestCode } from '@/lib/auth/hooks';
+import { useRequestCode } from '@/lib/auth/accountHooks';
 import { useCountdown } from '@/lib/auth/useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, FormTextField } from '@/components/ui';
-import { useRequestCode } from '@/lib/auth/hooks';
+import { useRequestCode } from '@/lib/auth/accountHooks';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useCanUsePasskeys } from '@/lib/passkey/hooks';
 

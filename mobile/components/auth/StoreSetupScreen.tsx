@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
 import { Button, SegmentedControl } from '@/components/ui';
-import { useSessionState, useSignOut } from '@/lib/auth/hooks';
+import { useSignOut } from '@/lib/auth/accountHooks';
+import { useSessionState } from '@/lib/auth/hooks';
 
 import { AuthScreen } from './AuthScreen';
 import { CreateStoreForm } from './CreateStoreForm';

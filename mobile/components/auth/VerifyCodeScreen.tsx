@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { Button, TextField } from '@/components/ui';
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
-import { useSignInWithCode } from '@/lib/auth/hooks';
+import { useSignInWithCode } from '@/lib/auth/accountHooks';
 import { useZodForm } from '@/lib/form/useZodForm';
 
 import { AuthScreen } from './AuthScreen';

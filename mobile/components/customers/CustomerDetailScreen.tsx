@@ -12,8 +12,9 @@ import { View } from 'react-native';
 import { Button, IconButton, ListGap, Screen, SectionTitle, Text, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
-import { loadNextPage, useCustomerOrders } from '@/lib/customer/historyHooks';
+import { useCustomerOrders } from '@/lib/customer/historyHooks';
 import { openCustomerPage } from '@/lib/customer/navigation';
+import { loadNextPage } from '@/lib/query/loadNextPage';
 
 import { CustomerOrderCard } from './CustomerOrderCard';
 import { CustomerProfileCard } from './CustomerProfileCard';

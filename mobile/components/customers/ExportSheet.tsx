@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Notice, Sheet, Spinner } from '@/components/ui';
-import { useToday } from '@/lib/day/hooks';
+import { useToday } from '@/lib/day/useToday';
 import { buildCustomerSheet, formatCustomerList } from '@/lib/export/customerExport';
 import { useShareSpreadsheet } from '@/lib/export/useShareSpreadsheet';
 import { useServices } from '@/lib/services/ServicesProvider';

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, ListGap, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
-import { loadNextPage, useLedgerEntries } from '@/lib/customer/historyHooks';
+import { useLedgerEntries } from '@/lib/customer/historyHooks';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { loadNextPage } from '@/lib/query/loadNextPage';
 
 import { LedgerRow } from './LedgerRow';
 import { PageLoadState } from './PageLoadState';

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import { useSelectedDate, useToday } from '@/lib/day/hooks';
+import { useSelectedDate } from '@/lib/day/useSelectedDate';
+import { useToday } from '@/lib/day/useToday';
 
 /** Renders nothing while today is the selected date. */
 export function BackToTodayButton(): ReactElement | null {

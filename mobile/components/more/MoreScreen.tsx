@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertNotice } from '@/components/settings/AlertNotice';
 import { ListGroup, ListRow, Screen, Text } from '@/components/ui';
-import { useMembership, useSignOut } from '@/lib/auth/hooks';
+import { useSignOut } from '@/lib/auth/accountHooks';
+import { useMembership } from '@/lib/auth/hooks';
 
 import { DeviceSettings } from './DeviceSettings';
 import { OwnerLinks } from './OwnerLinks';

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui';
-import { useSelectedDate } from '@/lib/day/hooks';
+import { useSelectedDate } from '@/lib/day/useSelectedDate';
 
 import { LinkRow } from './LinkRow';
 

@@ -6,7 +6,7 @@ import { MenuActionBar } from '@/components/menu/MenuActionBar';
 import { ShareLinkButton } from '@/components/share/ShareLinkButton';
 import { Button, Screen, SegmentedControl } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
-import { useToday } from '@/lib/day/hooks';
+import { useToday } from '@/lib/day/useToday';
 import { useOrderingState } from '@/lib/menu/useOrderingState';
 import type { SaleWithOrders } from '@/lib/sale/cachedSales';
 import { getSaleDate, openNewSaleOrder } from '@/lib/sale/navigation';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipRow, DateField } from '@/components/ui';
-import { useToday } from '@/lib/day/hooks';
+import { useToday } from '@/lib/day/useToday';
 
 type RangePickerProps = { range: DateRange; onChange: (range: DateRange) => void };
 

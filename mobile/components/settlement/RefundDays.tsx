@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui';
-import { useSelectedDate } from '@/lib/day/hooks';
+import { useSelectedDate } from '@/lib/day/useSelectedDate';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 
 type RefundDaysProps = Pick<Settlement, 'days'>;

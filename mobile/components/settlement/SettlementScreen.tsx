@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadState, Notice, Screen } from '@/components/ui';
-import { useToday } from '@/lib/day/hooks';
+import { useToday } from '@/lib/day/useToday';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSettlement } from '@/lib/settlement/hooks';
 

@@ -8,7 +8,8 @@ import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { ClearanceSheet } from '@/components/sales/ClearanceSheet';
 import { Button, DateSwitcher, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
-import { useDay, useSelectedDate } from '@/lib/day/hooks';
+import { useDay } from '@/lib/day/hooks';
+import { useSelectedDate } from '@/lib/day/useSelectedDate';
 
 import { KeepAwake } from './KeepAwake';
 import { StatusBoardList } from './StatusBoardList';

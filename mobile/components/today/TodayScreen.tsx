@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { DateSwitcher, InitialTile, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
-import { useDay, useSelectedDate } from '@/lib/day/hooks';
+import { useDay } from '@/lib/day/hooks';
+import { useSelectedDate } from '@/lib/day/useSelectedDate';
 
 import { DayOverview } from './DayOverview';
 

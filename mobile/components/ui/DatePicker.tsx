@@ -1,6 +1,6 @@
-import { toBusinessDate } from '@chanjang/core';
 import type { ReactElement } from 'react';
 
+import { getToday } from '@/lib/day/useToday';
 import type { DateTimePickerProps } from '@/lib/services/types';
 import { useServices } from '@/lib/services/ServicesProvider';
 
@@ -10,5 +10,5 @@ type DatePickerProps = Omit<DateTimePickerProps, 'mode' | 'value'> & { value: st
 export function DatePicker({ value, ...pickerProps }: DatePickerProps): ReactElement {
   const { DateTimePicker } = useServices();
 
-  return <DateTimePicker {...pickerProps} mode="date" value={value || toBusinessDate(new Date())} />;
+  return <DateTimePicker {...pickerProps} mode="date" value={value || getToday()} />;
 }

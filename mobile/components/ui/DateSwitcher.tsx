@@ -1,4 +1,4 @@
-import { addBusinessDays, toBusinessDate } from '@chanjang/core';
+import { addBusinessDays } from '@chanjang/core';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { getToday } from '@/lib/day/useToday';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 
 import { DatePicker } from './DatePicker';
@@ -20,7 +21,7 @@ type DateSwitcherProps = {
 };
 
 function getRelativeDay(businessDate: string): 'yesterday' | 'today' | 'tomorrow' | null {
-  const today = toBusinessDate(new Date());
+  const today = getToday();
   if (businessDate === today) return 'today';
   if (businessDate === addBusinessDays(today, -1)) return 'yesterday';
   if (businessDate === addBusinessDays(today, 1)) return 'tomorrow';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AmountRow, Button } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useTextActions } from '@/lib/services/useTextActions';
-import { formatReminder } from '@/lib/settlement/formatReminder';
+import { formatReminder } from '@/lib/unpaid/formatReminder';
 
 import { MarkAllPaidSheet } from './MarkAllPaidSheet';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
-import { useUnpaidOrders } from '@/lib/settlement/hooks';
+import { useUnpaidOrders } from '@/lib/unpaid/hooks';
 
 import { NothingUnpaidState } from './NothingUnpaidState';
 import { UnpaidActionBar } from './UnpaidActionBar';

@@ -6,14 +6,16 @@ import { View } from 'react-native';
 import { UnsyncedNotice } from '@/components/settlement/UnsyncedNotice';
 import { AmountRow, ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
-import { useUnpaidBalances } from '@/lib/settlement/hooks';
+import { loadNextPage } from '@/lib/query/loadNextPage';
+import { useUnpaidBalances } from '@/lib/unpaid/hooks';
 
 import { NothingUnpaidState } from './NothingUnpaidState';
 import { UnpaidBalanceCard } from './UnpaidBalanceCard';
 
 export function UnpaidScreen(): ReactElement {
   const { t } = useTranslation('unpaid');
-  const { data, isFetching, error, refetch, fetchNextPage } = useUnpaidBalances();
+  const balancesQuery = useUnpaidBalances();
+  const { data, isFetching, error, refetch } = balancesQuery;
   const refreshProps = usePullToRefresh(refetch);
   const amountOutstanding = data?.pages[0]?.amountOutstanding ?? 0;
 
@@ -32,7 +34,7 @@ export function UnpaidScreen(): ReactElement {
             </View>
           }
           ListEmptyComponent={NothingUnpaidState}
-          onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+          onEndReached={() => loadNextPage(balancesQuery)}
           renderItem={({ item: balance }) => <UnpaidBalanceCard balance={balance} />}
         />
       ) : (

@@ -48,8 +48,3 @@ export function useMostOrderedItems(customerId: string): UseQueryResult<MostOrde
     meta: { topics: ['orders'] },
   });
 }
-
-/** For a list's onEndReached. A page request would cancel a refetch that is in progress. */
-export function loadNextPage({ hasNextPage, isFetching, fetchNextPage }: UseInfiniteQueryResult): void {
-  if (hasNextPage && !isFetching) void fetchNextPage();
-}

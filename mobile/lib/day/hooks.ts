@@ -1,14 +1,12 @@
-import { addBusinessDays, applyPendingMutations, toBusinessDate, toTimestamp, type DaySnapshot } from '@chanjang/core';
+import { applyPendingMutations, type DaySnapshot } from '@chanjang/core';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useMemo, useState } from 'react';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 import { useIsOnline, useUnappliedMutations } from '@/lib/sync/hooks';
 
 import { buildDayQuery, buildUncachedDay } from './dayQuery';
-import { SelectedDateContext } from './SelectedDateContext';
 
 type DayResult = {
   /** With pending mutations applied. Offline, a date that was never fetched has only those. */
@@ -46,47 +44,4 @@ export function useDay(date: string): DayResult {
 export function useIsDayCached(date: string): boolean {
   const { data } = useQuery({ ...buildDayQuery(useApiClient(), date), enabled: false });
   return data !== undefined && !data.isPartial;
-}
-
-function getToday(): string {
-  return toBusinessDate(new Date());
-}
-
-function subscribeToMidnight(onMidnight: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-
-  function scheduleCheck(): void {
-    const nextMidnight = toTimestamp(addBusinessDays(getToday(), 1), '00:00');
-    timer = setTimeout(checkDate, Date.parse(nextMidnight) - Date.now());
-  }
-
-  function checkDate(): void {
-    clearTimeout(timer);
-    scheduleCheck();
-    onMidnight();
-  }
-
-  scheduleCheck();
-  // Timers do not run while the app is suspended.
-  const subscription = AppState.addEventListener('change', checkDate);
-  return () => {
-    clearTimeout(timer);
-    subscription.remove();
-  };
-}
-
-/** Returns the current business date, which changes at midnight in Korea. */
-export function useToday(): string {
-  return useSyncExternalStore(subscribeToMidnight, getToday);
-}
-
-/** Returns the date that the tabs share. While it is today, it moves on at midnight. */
-export function useSelectedDate(): [date: string, setDate: (date: string) => void] {
-  const today = useToday();
-  const selection = use(SelectedDateContext);
-  if (!selection) throw new Error('useSelectedDate must be called below DataProvider.');
-  const [selectedDate, setSelectedDate] = selection;
-  const setDate = useCallback((date: string) => setSelectedDate(date === getToday() ? null : date), [setSelectedDate]);
-
-  return [selectedDate ?? today, setDate];
 }

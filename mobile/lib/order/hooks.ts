@@ -1,7 +1,8 @@
 import { buildStatusMutations, type Order, type OrderStatus } from '@chanjang/core';
 import { useCallback } from 'react';
 
-import { useDay, useSelectedDate } from '@/lib/day/hooks';
+import { useDay } from '@/lib/day/hooks';
+import { useSelectedDate } from '@/lib/day/useSelectedDate';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useSyncEngine } from '@/lib/sync/contexts';
 import { useDispatchMutation } from '@/lib/sync/hooks';

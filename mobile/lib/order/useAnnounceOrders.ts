@@ -6,7 +6,7 @@ import { Vibration } from 'react-native';
 
 import chimeAsset from '@/assets/sounds/new-order.wav';
 import { showToast } from '@/components/ui/showToast';
-import { useToday } from '@/lib/day/hooks';
+import { useToday } from '@/lib/day/useToday';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { joinDetails } from '@/lib/text/joinDetails';
 import { usePreferencesStore } from '@/store/preferencesStore';

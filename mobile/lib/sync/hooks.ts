@@ -1,10 +1,9 @@
 import { selectUnappliedMutations, type Mutation, type MutationInput } from '@chanjang/core';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { showToast } from '@/components/ui/showToast';
-import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { showErrorToast } from '@/lib/api/showErrorToast';
 
 import { useDataLayer, useSyncEngine } from './contexts';
 import type { MutationResult } from './types';
@@ -21,17 +20,11 @@ export function useEnqueueMutation(): (input: MutationInput | MutationInput[]) =
 /** For one-tap actions, which do not wait. A rejection or a storage failure becomes a toast. */
 export function useDispatchMutation(): (input: MutationInput | MutationInput[]) => void {
   const enqueueMutation = useEnqueueMutation();
-  const getErrorMessage = useErrorMessage();
-  // The ref keeps the returned function stable when the language changes.
-  const getErrorMessageRef = useRef(getErrorMessage);
-  useEffect(() => {
-    getErrorMessageRef.current = getErrorMessage;
-  }, [getErrorMessage]);
 
   return useCallback(
     (input) => {
       void enqueueMutation(input).then((result) => {
-        if (result.status === 'rejected') showToast(getErrorMessageRef.current(result.error), { tone: 'danger' });
+        if (result.status === 'rejected') showErrorToast(result.error);
       });
     },
     [enqueueMutation],

@@ -2,6 +2,7 @@ import type { Mutation, MutationInput, OrderConflict } from '@chanjang/core';
 import { z } from 'zod';
 
 import { errorBodySchema } from '@/lib/api/errors';
+import { createMutex } from '@/lib/async/createMutex';
 import { parseStoredValue, readStoredValues, type StorageRow } from '@/lib/storage/keyValueStorage';
 import type { MutationLists, RejectedMutation } from '@/store/mutationQueueStore';
 
@@ -65,7 +66,7 @@ export async function openMutationLog(
 
   const deviceId = header?.deviceId ?? generateId();
   let lastSequence = Math.max(header?.lastSequence ?? 0, entries.at(-1)?.mutation.sequence ?? 0);
-  let previousAppend: Promise<unknown> = Promise.resolve();
+  const runAppend = createMutex();
 
   function buildHeaderRow(): StorageRow {
     return [headerKey, JSON.stringify({ version: FORMAT_VERSION, deviceId, lastSequence })];
@@ -96,9 +97,7 @@ export async function openMutationLog(
 
   async function storePending(mutations: Mutation[]): Promise<Mutation[]> {
     const rows = [buildHeaderRow(), ...mutations.map((mutation) => buildEntryRow({ status: 'pending', mutation }))];
-    const append = previousAppend.then(() => storage.multiSet(rows));
-    previousAppend = Promise.allSettled([append]);
-    await append;
+    await runAppend(() => storage.multiSet(rows));
     return mutations;
   }
 

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useToday } from './hooks';
+import { useToday } from './useToday';
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,0 +1,87 @@
+import type { CreateStoreRequest, RedeemInviteRequest, VerifyCodeRequest } from '@chanjang/core';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/showToast';
+import { ApiError } from '@/lib/api/errors';
+import { useApiClient } from '@/lib/api/useApiClient';
+import { useConfirm } from '@/lib/services/useConfirm';
+import { useDataLayer } from '@/lib/sync/contexts';
+
+import { createStore, redeemInvite, requestSignInCode, verifySignIn } from './api';
+
+export function useRequestCode(): UseMutationResult<void, Error, string> {
+  const apiClient = useApiClient();
+  return useMutation({ mutationFn: (email) => requestSignInCode(apiClient, email) });
+}
+
+export function useSignInWithCode(): UseMutationResult<void, Error, VerifyCodeRequest> {
+  const { apiClient, session } = useDataLayer();
+  // A code is single use, so a retry after a failure of session.signIn reuses the token.
+  const tokenRef = useRef<string>(null);
+
+  return useMutation({
+    mutationFn: async (request) => {
+      tokenRef.current ??= await verifySignIn(apiClient, request);
+      await session.signIn(tokenRef.current);
+    },
+  });
+}
+
+export function useCreateStore(): UseMutationResult<void, Error, CreateStoreRequest> {
+  const { apiClient, session } = useDataLayer();
+
+  return useMutation({
+    mutationFn: async (request) => {
+      await createStore(apiClient, request).catch((error: unknown) => {
+        // An earlier attempt created the store, and its response was lost.
+        const isRepeat = error instanceof ApiError && error.code === 'already_member';
+        if (!isRepeat) throw error;
+      });
+      await session.refreshAccount();
+    },
+  });
+}
+
+export function useJoinStore(): UseMutationResult<void, Error, RedeemInviteRequest> {
+  const { apiClient, session } = useDataLayer();
+
+  return useMutation({
+    mutationFn: async (request) => {
+      await redeemInvite(apiClient, request);
+      await session.refreshAccount();
+    },
+  });
+}
+
+/** The mutation takes the store name that an owner typed as confirmation. */
+export function useDeleteAccount(): UseMutationResult<void, Error, string | undefined> {
+  const { t } = useTranslation('account');
+  const { session } = useDataLayer();
+
+  return useMutation({
+    mutationFn: (storeName) => session.deleteAccount(storeName),
+    onSuccess: () => showToast(t('deletion.completed')),
+  });
+}
+
+/** Returns a function that signs out, after a confirmation if mutations are pending. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation('auth');
+  const requestConfirmation = useConfirm();
+  const { session } = useDataLayer();
+
+  return async () => {
+    const pendingCount = session.store.getState().syncEngine?.queue.store.getState().pending.length ?? 0;
+    const isConfirmed =
+      pendingCount === 0 ||
+      (await requestConfirmation({
+        title: t('signOut.title', { count: pendingCount }),
+        message: t('signOut.message'),
+        confirmLabel: t('signOut.action'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await session.signOut();
+  };
+}
