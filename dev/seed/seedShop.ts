@@ -42,7 +42,7 @@ export async function seedShop(database: Database, createdAt: Date): Promise<Mem
 
   await createStore(
     { database, clock: { now: () => createdAt } },
-    { user, member: null },
+    { user },
     { name: '소담 반찬', regions: REGIONS, defaultDeliveryFee: 3000, locale: 'ko', displayName: '남소담' },
     null,
   );

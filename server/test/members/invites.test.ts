@@ -43,6 +43,26 @@ it('returns the same member when a redemption is repeated', async () => {
   expect((await redeemCode(user, code)).body).toEqual(member);
 });
 
+it('returns the same member to simultaneous redemptions by one user', async () => {
+  const { code } = await createInvite();
+  const user = await signIn();
+
+  const members = await Promise.all([1, 2, 3].map(() => user.post('/invites/redeem', { code })));
+
+  expect(new Set(members.map((member) => member.id)).size).toBe(1);
+});
+
+it('refuses a redemption that reuses an Idempotency-Key with a different body', async () => {
+  const { code } = await createInvite();
+  const user = await signIn();
+  const headers = { 'idempotency-key': 'key-1' };
+  await user.post('/invites/redeem', { code, displayName: 'Jisu' }, headers);
+
+  const response = await user.send('POST', '/invites/redeem', { code, displayName: 'Minji' }, headers);
+
+  expect(response.body.code).toBe('idempotency_key_reused');
+});
+
 it('refuses an expired code', async () => {
   const { code } = await createInvite();
   setTime('2027-03-17T01:00:00Z');

@@ -26,6 +26,15 @@ it('returns the same store for a repeated Idempotency-Key', async () => {
   expect((await createStore()).id).toBe(store.id);
 });
 
+it('returns the same store to simultaneous requests with one Idempotency-Key', async () => {
+  const user = await signIn();
+  const createStore = () => user.post('/stores', { name: 'Sodam', regions: [] }, { 'idempotency-key': 'key-1' });
+
+  const stores = await Promise.all([createStore(), createStore(), createStore()]);
+
+  expect(new Set(stores.map((store) => store.id)).size).toBe(1);
+});
+
 it('answers store_required to a user without a store', async () => {
   const user = await signIn();
 

@@ -68,6 +68,10 @@ export async function upsertUser(executor: Executor, email: string, now: Date): 
   return user.id;
 }
 
+export async function lockUser(transaction: Executor, userId: string): Promise<void> {
+  await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+}
+
 export async function insertSession(executor: Executor, session: Tables['sessions']): Promise<void> {
   await executor.insertInto('sessions').values(session).execute();
 }

@@ -1,16 +1,34 @@
-import { LIMITS, type ImportedRow, type ImportResult, type Locale, type Member, type Store } from '@chanjang/core';
+import {
+  importResultSchema,
+  LIMITS,
+  type ImportedRow,
+  type ImportResult,
+  type Locale,
+  type Member,
+  type Store,
+} from '@chanjang/core';
 import type { Executor } from '../../database/connection';
 import { readSnapshot } from '../../database/readSnapshot';
 import type { Dependencies } from '../../dependencies';
 import { selectCustomers } from '../customers/queries';
 import { getStore } from '../stores/queries';
 import { runStoreTransaction } from '../stores/storeTransaction';
-import { parseRows, type ImportRow } from './parseRows';
+import { findRecordedEntityId, insertIdempotencyRecords, type IdempotencyKey } from '../sync/idempotency';
+import { parseRows, type ImportRow, type ParsedRows } from './parseRows';
 import { planImport, type ImportPlan, type PlannedChange } from './planImport';
 import { listCustomerIdsWithLedger, saveChanges } from './queries';
 import { readTable } from './readTable';
+import type { Table } from './table';
 
-type ImportOptions = { content: Buffer; isDryRun: boolean; locale: Locale };
+type ImportOptions = { content: Buffer; isDryRun: boolean; locale: Locale; idempotencyKey: IdempotencyKey | null };
+
+/** An import writes no single entity, so its idempotency record holds these counts, as JSON, in place of an id. */
+const countsSchema = importResultSchema.pick({
+  createdCount: true,
+  updatedCount: true,
+  unchangedCount: true,
+  openingBalanceTotal: true,
+});
 
 async function loadPlan(executor: Executor, store: Store, rows: ImportRow[]): Promise<ImportPlan> {
   const customers = await selectCustomers(executor, store.id).where('status', '=', 'active').execute();
@@ -29,25 +47,7 @@ function sortByRowNumber<Row extends { rowNumber: number }>(rows: Row[]): Row[] 
   return [...rows].sort((left, right) => left.rowNumber - right.rowNumber);
 }
 
-/** The file is parsed before the store is locked. Repeating an import changes nothing, so it needs no idempotency key. */
-export async function importCustomers(
-  dependencies: Dependencies,
-  { storeId, userId }: Member,
-  { content, isDryRun, locale }: ImportOptions,
-): Promise<ImportResult> {
-  const table = await readTable(content);
-  const { rows, refusedRows } = await parseRows(table);
-
-  const plan = isDryRun
-    ? await readSnapshot(dependencies.database, async (executor) =>
-        loadPlan(executor, await getStore(executor, storeId), rows),
-      )
-    : await runStoreTransaction(dependencies, storeId, async (context) => {
-        const lockedPlan = await loadPlan(context.transaction, context.store, rows);
-        await saveChanges(context, lockedPlan.changes, { by: userId, at: context.now.toISOString() });
-        return lockedPlan;
-      });
-
+function buildResult(table: Table, { rows, refusedRows }: ParsedRows, plan: ImportPlan, locale: Locale): ImportResult {
   const creations = sortByRowNumber(plan.changes.filter((change) => change.isNew));
   const updates = sortByRowNumber(plan.changes.filter((change) => !change.isNew));
   return {
@@ -68,4 +68,41 @@ export async function importCustomers(
     ignoredColumns: table.header.ignoredColumns,
     ignoredSheets: table.ignoredSheets,
   };
+}
+
+/** The file is parsed before the store is locked. A repeated idempotencyKey returns the counts of the first import. */
+export async function importCustomers(
+  dependencies: Dependencies,
+  { storeId, userId }: Member,
+  { content, isDryRun, locale, idempotencyKey }: ImportOptions,
+): Promise<ImportResult> {
+  const table = await readTable(content);
+  const parsedRows = await parseRows(table);
+
+  if (isDryRun) {
+    const plan = await readSnapshot(dependencies.database, async (executor) =>
+      loadPlan(executor, await getStore(executor, storeId), parsedRows.rows),
+    );
+    return buildResult(table, parsedRows, plan, locale);
+  }
+
+  return runStoreTransaction(dependencies, storeId, async (context) => {
+    const recordedCounts = await findRecordedEntityId(context.transaction, storeId, idempotencyKey);
+    const plan = await loadPlan(context.transaction, context.store, parsedRows.rows);
+    if (recordedCounts !== undefined) {
+      const emptyPlan = { ...plan, changes: [], skippedBalances: [] };
+      return {
+        ...buildResult(table, parsedRows, emptyPlan, locale),
+        ...countsSchema.parse(JSON.parse(recordedCounts)),
+      };
+    }
+
+    await saveChanges(context, plan.changes, { by: userId, at: context.now.toISOString() });
+    const result = buildResult(table, parsedRows, plan, locale);
+    if (idempotencyKey) {
+      const entityId = JSON.stringify(countsSchema.parse(result));
+      await insertIdempotencyRecords(context, storeId, [{ ...idempotencyKey, entityId }]);
+    }
+    return result;
+  });
 }

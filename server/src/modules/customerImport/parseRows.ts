@@ -26,6 +26,8 @@ export type ImportRow = {
   prepaidBalance: number;
 };
 
+export type ParsedRows = { rows: ImportRow[]; refusedRows: RefusedRow[] };
+
 function limitLength(value: string, limit: number): string {
   if (value.length > limit) throw new RowRefusal('too_long', { value, limit });
   return value;
@@ -87,7 +89,7 @@ function parseRow({ rowNumber, cells }: TableRow, { header, format }: Table): Im
   };
 }
 
-export async function parseRows(table: Table): Promise<{ rows: ImportRow[]; refusedRows: RefusedRow[] }> {
+export async function parseRows(table: Table): Promise<ParsedRows> {
   const nameColumn = table.header.columns.find(({ field }) => field === 'name');
   const rows: ImportRow[] = [];
   const refusedRows: RefusedRow[] = [];

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { DomainError, importResultSchema, LIMITS } from '@chanjang/core';
 import fastifyMultipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
@@ -5,6 +6,7 @@ import { z } from 'zod';
 import type { App } from '../../app';
 import { getMember } from '../../plugins/authentication';
 import { negotiateLocale } from '../../plugins/locale';
+import { readIdempotencyKey } from '../sync/syncHeaders';
 import { importCustomers } from './importCustomers';
 
 /** Strict, so that a misspelled dryRun is refused instead of saving the file. */
@@ -35,11 +37,14 @@ export async function registerCustomerImportRoutes(app: App): Promise<void> {
       querystring: importQuerySchema,
       response: { 200: importResultSchema },
     },
-    handler: async (request) =>
-      importCustomers(app.dependencies, getMember(request), {
-        content: await readUpload(request),
+    async handler(request) {
+      const content = await readUpload(request);
+      return importCustomers(app.dependencies, getMember(request), {
+        content,
         isDryRun: request.query.dryRun,
         locale: negotiateLocale(request, 'en'),
-      }),
+        idempotencyKey: readIdempotencyKey(request, hash('sha256', content)),
+      });
+    },
   });
 }

@@ -10,8 +10,17 @@ import {
 import type { Dependencies } from '../../dependencies';
 import type { Session } from '../auth/sessions';
 import { runStoreTransaction, type StoreContext } from '../stores/storeTransaction';
+import { findRecordedEntityId, insertIdempotencyRecords, type IdempotencyKey } from '../sync/idempotency';
 import { addMember } from './members';
-import { deleteInvite, getInvite, hasUsedInvite, insertInvite, listUsableInvites, markInviteUsed } from './queries';
+import {
+  deleteInvite,
+  findActiveMember,
+  findInviteStoreId,
+  getInvite,
+  hasUsedInvite,
+  insertInvite,
+  markInviteUsed,
+} from './queries';
 
 const INVITE_LIFETIME_DAYS = 7;
 
@@ -36,18 +45,30 @@ export async function revokeInvite({ transaction, store, publishChange }: StoreC
 /** Repeating a successful redemption returns the same member. */
 export async function redeemInvite(
   dependencies: Dependencies,
-  { user, member }: Session,
+  session: Session,
   { code, displayName }: RedeemInviteRequest,
+  idempotencyKey: IdempotencyKey | null,
 ): Promise<Member> {
-  const { database, clock } = dependencies;
-  if (member && (await hasUsedInvite(database, member, code))) return member;
-  if (member) throw new DomainError('already_member');
+  const { user } = session;
+  const storeId = session.member?.storeId ?? (await findInviteStoreId(dependencies.database, code));
+  if (!storeId) throw new DomainError('invalid_invite');
 
-  const [invite] = await listUsableInvites(database, { code }, clock.now());
-  if (!invite) throw new DomainError('invalid_invite');
-  return runStoreTransaction(dependencies, invite.storeId, async ({ transaction, store, publishChange }) => {
-    if (!(await markInviteUsed(transaction, code, user.id))) throw new DomainError('invalid_invite');
+  return runStoreTransaction(dependencies, storeId, async (context) => {
+    const { transaction, now, publishChange } = context;
+    const recordedMemberId = await findRecordedEntityId(transaction, storeId, idempotencyKey);
+    // A simultaneous request may have added the member since the session was read.
+    const existingMember = await findActiveMember(transaction, user.id);
+    if (existingMember) {
+      const isRepeat =
+        recordedMemberId === existingMember.id || (await hasUsedInvite(transaction, existingMember, code));
+      if (!isRepeat) throw new DomainError('already_member');
+      return existingMember;
+    }
+
+    if (!(await markInviteUsed(transaction, code, user.id, now))) throw new DomainError('invalid_invite');
+    const member = await addMember(transaction, { storeId, user, role: 'staff', displayName });
+    if (idempotencyKey) await insertIdempotencyRecords(context, storeId, [{ ...idempotencyKey, entityId: member.id }]);
     publishChange({ topic: 'store' });
-    return addMember(transaction, { storeId: store.id, user, role: 'staff', displayName });
+    return member;
   });
 }

@@ -38,6 +38,15 @@ export async function getMemberById(executor: Executor, storeId: string, memberI
   return requireRow(await query.executeTakeFirst());
 }
 
+export function findActiveMember(executor: Executor, userId: string): Promise<Member | undefined> {
+  return executor
+    .selectFrom('members')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('active', '=', true)
+    .executeTakeFirst();
+}
+
 export async function updateMemberRow(executor: Executor, memberId: string, fields: Partial<Member>): Promise<void> {
   await executor.updateTable('members').set(fields).where('id', '=', memberId).execute();
 }
@@ -62,29 +71,31 @@ export async function getInvite(executor: Executor, storeId: string, code: strin
   return requireRow(await query.executeTakeFirst());
 }
 
-/** Returns the unused, unexpired invites that match `filter`, newest first. */
-export function listUsableInvites(
-  executor: Executor,
-  filter: { storeId?: string; code?: string },
-  now: Date,
-): Promise<(Invite & { storeId: string })[]> {
+export async function findInviteStoreId(executor: Executor, code: string): Promise<string | undefined> {
+  const invite = await executor.selectFrom('invites').select('storeId').where('code', '=', code).executeTakeFirst();
+  return invite?.storeId;
+}
+
+/** Returns the unused, unexpired invites, newest first. */
+export function listUsableInvites(executor: Executor, storeId: string, now: Date): Promise<Invite[]> {
   return executor
     .selectFrom('invites')
-    .select(['code', 'expiresAt', 'storeId'])
-    .where((eb) => eb.and(filter))
+    .select(['code', 'expiresAt'])
+    .where('storeId', '=', storeId)
     .where('usedBy', 'is', null)
     .where('expiresAt', '>', now.toISOString())
     .orderBy('expiresAt', 'desc')
     .execute();
 }
 
-/** Returns false when the invite has been used or revoked. */
-export async function markInviteUsed(executor: Executor, code: string, userId: string): Promise<boolean> {
+/** Returns false when the invite is used, expired or revoked. */
+export async function markInviteUsed(executor: Executor, code: string, userId: string, now: Date): Promise<boolean> {
   const { numUpdatedRows } = await executor
     .updateTable('invites')
     .set({ usedBy: userId })
     .where('code', '=', code)
     .where('usedBy', 'is', null)
+    .where('expiresAt', '>', now.toISOString())
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }

@@ -12,6 +12,7 @@ import type { App } from '../../app';
 import { getMember, getSession } from '../../plugins/authentication';
 import { RATE_LIMITS } from '../../plugins/rateLimits';
 import { executeMutation, ID_RESPONSE, readId } from '../sync/executeMutation';
+import { readIdempotencyKey } from '../sync/syncHeaders';
 import { createInvite, redeemInvite, revokeInvite } from './invites';
 import { removeMember, renameMember } from './members';
 import { getInvite, getMemberById, listMembers, listUsableInvites } from './queries';
@@ -45,7 +46,7 @@ export function registerMemberRoutes(app: App): void {
     config: { access: 'owner' },
     schema: { response: { 200: z.object({ invites: z.array(inviteSchema) }) } },
     handler: async (request) => ({
-      invites: await listUsableInvites(database, { storeId: getMember(request).storeId }, clock.now()),
+      invites: await listUsableInvites(database, getMember(request).storeId, clock.now()),
     }),
   });
 
@@ -64,6 +65,7 @@ export function registerMemberRoutes(app: App): void {
   app.post('/invites/redeem', {
     config: { access: 'user', rateLimit: RATE_LIMITS.inviteRedemption },
     schema: { body: redeemInviteRequestSchema, response: { 200: memberSchema } },
-    handler: (request) => redeemInvite(app.dependencies, getSession(request), request.body),
+    handler: (request) =>
+      redeemInvite(app.dependencies, getSession(request), request.body, readIdempotencyKey(request)),
   });
 }

@@ -1,28 +1,33 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DomainError, generateLinkToken, type CreateStoreRequest, type Store } from '@chanjang/core';
 import type { Dependencies } from '../../dependencies';
+import { lockUser } from '../auth/queries';
 import type { Session } from '../auth/sessions';
 import { addLink } from '../links/queries';
 import { addMember } from '../members/members';
+import { findActiveMember } from '../members/queries';
 import { findRecordedEntityId, insertIdempotencyRecords, type IdempotencyKey } from '../sync/idempotency';
 import { getStore, insertStore } from './queries';
 
-/** Creates a store whose owner is the user of `session`. */
-export async function createStore(
+/** Creates a store whose owner is `user`. */
+export function createStore(
   { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
-  { user, member }: Pick<Session, 'user' | 'member'>,
+  { user }: Pick<Session, 'user'>,
   request: CreateStoreRequest,
   idempotencyKey: IdempotencyKey | null,
 ): Promise<Store> {
-  if (member) {
-    const isRepeat = (await findRecordedEntityId(database, member.storeId, idempotencyKey)) !== undefined;
-    if (!isRepeat) throw new DomainError('already_member');
-    return getStore(database, member.storeId);
-  }
-
   const now = clock.now();
   const { id = randomUUID(), displayName, ...fields } = request;
   return database.transaction().execute(async (transaction) => {
+    // There is no store to lock yet, so simultaneous requests wait for the row of the user.
+    await lockUser(transaction, user.id);
+    const member = await findActiveMember(transaction, user.id);
+    if (member) {
+      const isRepeat = (await findRecordedEntityId(transaction, member.storeId, idempotencyKey)) !== undefined;
+      if (!isRepeat) throw new DomainError('already_member');
+      return getStore(transaction, member.storeId);
+    }
+
     const linkToken = generateLinkToken(randomBytes);
     const store = await insertStore(transaction, { ...fields, id, linkToken, createdAt: now.toISOString() });
     await addLink(transaction, { token: linkToken, storeId: id, menuId: null });

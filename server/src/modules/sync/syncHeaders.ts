@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { IdempotencyKey } from './idempotency';
 
-export const idempotencyKeySchema = z
+const idempotencyKeySchema = z
   .string()
   .max(255)
   .regex(/^[\x20-\x7E]+$/);
@@ -33,7 +33,8 @@ export function createIdempotencyKey(key: string, content: unknown): Idempotency
   return { key, requestHash: hash('sha256', JSON.stringify(content), 'base64url') };
 }
 
-export function readIdempotencyKey(request: FastifyRequest): IdempotencyKey | null {
+/** Pass `body` for an upload, whose content is not in request.body. */
+export function readIdempotencyKey(request: FastifyRequest, body: unknown = request.body): IdempotencyKey | null {
   const { key } = readSyncHeaders(request);
-  return key === undefined ? null : createIdempotencyKey(key, [request.method, request.url, request.body]);
+  return key === undefined ? null : createIdempotencyKey(key, [request.method, request.url, body]);
 }
