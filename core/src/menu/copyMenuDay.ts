@@ -10,10 +10,10 @@ export function hasItemsFromOtherSource(target: MenuDay, source: MenuDay): boole
 }
 
 /**
- * Appends the items of `source` that `target` lacks, so repeating a copy changes nothing.
- * An empty target also becomes a draft with the cutoff of `source`, shifted to its own date.
+ * Appends the items of `source` that `target` lacks, except deletedItemIds, so repeating a copy changes nothing.
+ * An empty target gets every item, and becomes a draft with the cutoff of `source`, shifted to its own date.
  */
-export function copyMenuItems(source: MenuDay, target: MenuDay): MenuDay {
+export function copyMenuItems(source: MenuDay, target: MenuDay, deletedItemIds: string[] = []): MenuDay {
   const existingItemIds = new Set(target.items.map((item) => item.id));
   const items = source.items
     .map(({ id, name, description, price, closingQty }) => ({
@@ -24,7 +24,7 @@ export function copyMenuItems(source: MenuDay, target: MenuDay): MenuDay {
       closingQty,
     }))
     .filter((item) => !existingItemIds.has(item.id));
-  if (target.items.length > 0) return applyMenuDayChanges(target, { items });
+  if (target.items.length > 0) return applyMenuDayChanges(target, { items, deletedItemIds });
 
   const dayCount = countDaysBetween(source.date, target.date);
   const cutoffAt = source.cutoffAt === null ? target.cutoffAt : addDaysToTimestamp(source.cutoffAt, dayCount);

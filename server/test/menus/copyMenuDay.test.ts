@@ -67,3 +67,19 @@ it('adds a copy that was saved offline to the items of another device', async ()
     items: [{ name: 'Kimchi' }, { name: 'Japchae' }],
   });
 });
+
+it('does not restore a deleted item when the same copy is repeated', async () => {
+  const { shop, sendCopy } = await createSource({ items: [{ name: 'A' }, { name: 'B' }] });
+  const { items } = (await sendCopy()).body;
+  await shop.owner.put('/menu-days/2027-03-10', { deletedItemIds: [items[1].id] });
+
+  expect((await sendCopy()).body.items).toMatchObject([{ name: 'A' }]);
+});
+
+it('copies every item again after all items were deleted', async () => {
+  const { shop, sendCopy } = await createSource({ items: [{ name: 'A' }] });
+  const { items } = (await sendCopy()).body;
+  await shop.owner.put('/menu-days/2027-03-10', { deletedItemIds: [items[0].id] });
+
+  expect((await sendCopy()).body.items).toMatchObject([{ name: 'A' }]);
+});

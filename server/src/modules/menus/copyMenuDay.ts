@@ -8,6 +8,7 @@ import {
   type CopyMenuDayRequest,
 } from '@chanjang/core';
 import type { MutationContext } from '../sync/executeMutation';
+import { listDeletedItemIds } from './itemQueries';
 import { findMenuDay, getMenuDay } from './queries';
 import { saveMenu } from './saveMenu';
 
@@ -24,7 +25,7 @@ export async function copyMenuDay(
   // An offline device may already have sold the copied items, so its copy joins what another device created.
   if (before && !isSavedOffline && hasItemsFromOtherSource(before, source)) throw new DomainError('menu_day_not_empty');
 
-  const after = copyMenuItems(source, before ?? emptyMenuDay);
+  const after = copyMenuItems(source, before ?? emptyMenuDay, await listDeletedItemIds(transaction, emptyMenuDay.id));
   await saveMenu(context, { before, after }, request.linkToken);
   return after.id;
 }

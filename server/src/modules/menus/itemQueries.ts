@@ -58,6 +58,16 @@ export function findItemWithOrders(
     .executeTakeFirst();
 }
 
+export async function listDeletedItemIds(executor: Executor, menuId: string): Promise<string[]> {
+  const items = await executor
+    .selectFrom('menuItems')
+    .select('id')
+    .where('menuId', '=', menuId)
+    .where('isDeleted', 'is', true)
+    .execute();
+  return items.map((item) => item.id);
+}
+
 export async function markItemsDeleted(executor: Executor, itemIds: string[]): Promise<void> {
   await executor.updateTable('menuItems').set({ isDeleted: true, producedQty: 0 }).where('id', 'in', itemIds).execute();
 }
