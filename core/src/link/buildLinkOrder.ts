@@ -4,11 +4,11 @@ import { getOrderingState } from '../menu/schedule';
 import type { Menu } from '../menu/schemas';
 import { assertNoShortages, findStockShortages } from '../menu/stock';
 import { assertValidOrder, buildOrder } from '../order/buildOrder';
+import { isCustomerMismatch } from '../order/customerMismatch';
 import { omitUnitPrices } from '../order/lines';
 import { calculateStockChanges } from '../order/orderEffects';
 import { CUSTOMER_AUTHOR, type Order } from '../order/schemas';
 import type { Store } from '../store/schemas';
-import { toComparisonKey } from '../validation/normalizeText';
 import type { LinkOrderRequest } from './schemas';
 
 type LinkOrderOptions = {
@@ -19,14 +19,6 @@ type LinkOrderOptions = {
   store: Store;
   now: Date;
 };
-
-/** A phone number alone never spends a balance: the name, and the address of a delivery, must match too. */
-function matchesCustomerIdentity(request: LinkOrderRequest, customer: Customer): boolean {
-  const nameKeys = [customer.name, ...customer.aliases].map(toComparisonKey);
-  if (!nameKeys.includes(toComparisonKey(request.name))) return false;
-  if (request.fulfilment === 'pickup') return true;
-  return toComparisonKey(request.address ?? '') === toComparisonKey(customer.address ?? '');
-}
 
 function assertDeliveryAllowed(order: Order, store: Store): void {
   if (!store.isDeliveryEnabled) throw new DomainError('delivery_unavailable');
@@ -40,7 +32,7 @@ export function buildLinkOrder({ orderId, request, menu, customer, store, now }:
   if (getOrderingState(menu, now) !== 'open') throw new DomainError('ordering_closed');
 
   const { fulfilment, address, memo } = request;
-  const hasCustomerMismatch = customer.prepaidBalance > 0 && !matchesCustomerIdentity(request, customer);
+  const hasCustomerMismatch = isCustomerMismatch(request, customer);
   const order = buildOrder({
     request: { id: orderId, source: 'link', fulfilment, address, memo, lines: omitUnitPrices(request.lines) },
     menu,

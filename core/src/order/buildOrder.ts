@@ -10,7 +10,10 @@ import type { CreateOrderRequest } from './requests';
 import type { Authorship, Order, OrderSource } from './schemas';
 import { buildStatusEvent } from './status';
 
-export type OrderCustomer = Pick<Customer, 'id' | 'name' | 'phone' | 'region' | 'address' | 'prepaidBalance'>;
+export type OrderCustomer = Pick<
+  Customer,
+  'id' | 'name' | 'aliases' | 'phone' | 'region' | 'address' | 'prepaidBalance'
+>;
 
 export type BuildOrderOptions = {
   request: Omit<CreateOrderRequest, 'source'> & { id: string; source: OrderSource };

@@ -1,6 +1,7 @@
 import type { MenuItem } from '../menu/schemas';
 import { mergeDefined } from '../validation/mergeDefined';
 import { getCustomerFields, type OrderCustomer } from './buildOrder';
+import { isCustomerMismatch } from './customerMismatch';
 import { applyLineInputs } from './lines';
 import { calculatePrepaidApplied, calculateSubtotal } from './pricing';
 import type { UpdateOrderRequest } from './requests';
@@ -14,14 +15,22 @@ export type OrderEditOptions = {
   editedAt: string;
 };
 
+/** A link order is not flagged while the balance is 0, so its identity is checked again before it first spends one. */
+function checkCustomerMismatch(order: Order, customer: OrderCustomer | null): boolean {
+  if (order.hasCustomerMismatch) return true;
+  if (customer === null || order.submittedName === null || order.prepaidApplied > 0) return false;
+  return isCustomerMismatch({ ...order, name: order.submittedName }, customer);
+}
+
 function recalculatePrepaid(
   order: Order,
   total: number,
   { request, customer }: OrderEditOptions,
 ): Pick<Order, 'prepaidApplied' | 'hasCustomerMismatch'> {
   const isSameCustomer = (customer?.id ?? null) === order.customerId;
-  const keepsPrepaid = isSameCustomer && !request.applyPrepaid && (order.hasCustomerMismatch || total === order.total);
-  if (keepsPrepaid) return { prepaidApplied: order.prepaidApplied, hasCustomerMismatch: order.hasCustomerMismatch };
+  const hasCustomerMismatch = checkCustomerMismatch(order, customer);
+  const keepsPrepaid = isSameCustomer && !request.applyPrepaid && (hasCustomerMismatch || total === order.total);
+  if (keepsPrepaid) return { prepaidApplied: order.prepaidApplied, hasCustomerMismatch };
 
   const availablePrepaid = (customer?.prepaidBalance ?? 0) + (isSameCustomer ? order.prepaidApplied : 0);
   return {

@@ -108,3 +108,15 @@ it('lets staff apply the balance to a mismatched order', async () => {
 
   expect(response.body).toMatchObject({ prepaidApplied: 6000, amountDue: 0, hasCustomerMismatch: false });
 });
+
+it('does not spend a later top-up when an order under another name is edited', async () => {
+  const shop = await createOpenShop();
+  const { id, phone } = await shop.createCustomer({ name: 'Kim' });
+  await shop.submitLinkOrder(shop.menuDay, { name: 'Park', phone });
+  await shop.owner.post(`/customers/${id}/prepaid-entries`, { kind: 'top_up', amount: 50_000, method: 'cash' });
+  const [order] = await shop.listOrders();
+
+  const response = await shop.editOrder(order, { lines: shop.toLines(2) });
+
+  expect(response.body).toMatchObject({ prepaidApplied: 0, hasCustomerMismatch: true });
+});
