@@ -26,12 +26,16 @@ import { registerSettlementRoutes } from './modules/settlement/routes';
 import { registerStoreRoutes } from './modules/stores/routes';
 import { requireSession } from './plugins/authentication';
 import { registerErrorHandlers, sendUrlError } from './plugins/errorHandling';
+import { acceptEmptyJsonBody } from './plugins/jsonBody';
 import { createLoggerOptions, registerRequestLog } from './plugins/logging';
 import { registerOpenApi, registerOpenApiRoute } from './plugins/openApi';
 import { RATE_LIMITS, registerRateLimits } from './plugins/rateLimits';
 import { closeConnectionsOnShutdown } from './plugins/shutdown';
 import { registerValidation } from './plugins/validation';
 import { registerWebRoutes } from './web/routes';
+
+/** Fastify's default is unlimited, which lets an authenticated request wait for its body long after its session ended. */
+const REQUEST_RECEIVE_TIMEOUT_MS = 120_000;
 
 /** Only the routes in this scope answer without a session. */
 async function registerPublicScope(app: App): Promise<void> {
@@ -73,10 +77,12 @@ export function buildServer(dependencies: Dependencies): App {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     frameworkErrors: sendUrlError,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.decorate('dependencies', dependencies);
+  acceptEmptyJsonBody(app);
   registerValidation(app);
   registerErrorHandlers(app);
   registerRequestLog(app);
