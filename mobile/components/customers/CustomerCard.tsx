@@ -12,7 +12,7 @@ type CustomerCardProps = { customer: Customer };
 
 export const CustomerCard = memo(function CustomerCard({ customer }: CustomerCardProps): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
-  const { formatWon } = useFormatters();
+  const { formatBusinessDate, formatWon } = useFormatters();
   const { id, name, phone, region, aliases, prepaidBalance, orderCount, totalSpent, lastOrderAt } = customer;
   const details = joinDetails([phone ? formatPhone(phone) : t('noPhone'), region, ...aliases]);
 
@@ -32,7 +32,7 @@ export const CustomerCard = memo(function CustomerCard({ customer }: CustomerCar
         <View className="flex-row flex-wrap items-center justify-between gap-1">
           <Text variant="caption" color="textMuted">
             {lastOrderAt
-              ? `${toBusinessDate(lastOrderAt)} · ${t('common:orderCount', { count: orderCount })}`
+              ? `${formatBusinessDate(toBusinessDate(lastOrderAt))} · ${t('common:orderCount', { count: orderCount })}`
               : t('noOrders')}
           </Text>
           {prepaidBalance > 0 && (

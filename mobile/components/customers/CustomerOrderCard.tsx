@@ -12,13 +12,13 @@ type CustomerOrderCardProps = { order: Order };
 
 export function CustomerOrderCard({ order }: CustomerOrderCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatWon } = useFormatters();
+  const { formatBusinessDate, formatWon } = useFormatters();
   const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
 
   return (
     <Card onPress={() => openOrderDetail(order)} className="gap-1.5">
       <View className="flex-row items-center gap-2">
-        <Text variant="bodyStrong">{order.businessDate}</Text>
+        <Text variant="bodyStrong">{formatBusinessDate(order.businessDate)}</Text>
         <Text variant="bodyStrong" color="primaryDark" className="flex-1">
           {formatOrderNumber(order)}
         </Text>

@@ -12,7 +12,7 @@ type CustomerProfileCardProps = { customer: Customer; hasContactButtons?: boolea
 
 export function CustomerProfileCard({ customer, hasContactButtons }: CustomerProfileCardProps): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
-  const { formatWon } = useFormatters();
+  const { formatBusinessDate, formatWon } = useFormatters();
   const { name, phone, orderCount, totalSpent, lastOrderAt } = customer;
   const rows = [
     { field: 'region', value: customer.region },
@@ -20,7 +20,7 @@ export function CustomerProfileCard({ customer, hasContactButtons }: CustomerPro
     { field: 'aliases', value: customer.aliases.join(', ') },
     { field: 'note', value: customer.note },
     { field: 'totalSpent', value: `${formatWon(totalSpent)} · ${t('common:orderCount', { count: orderCount })}` },
-    { field: 'lastOrderAt', value: lastOrderAt && toBusinessDate(lastOrderAt) },
+    { field: 'lastOrderAt', value: lastOrderAt && formatBusinessDate(toBusinessDate(lastOrderAt)) },
   ] as const;
 
   return (
@@ -31,7 +31,7 @@ export function CustomerProfileCard({ customer, hasContactButtons }: CustomerPro
           <Text role="heading" variant="title">
             {name}
           </Text>
-          <Text selectable color="textMuted">
+          <Text selectable color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
             {phone ? formatPhone(phone) : t('noPhone')}
           </Text>
         </View>

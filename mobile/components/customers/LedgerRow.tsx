@@ -1,4 +1,4 @@
-import { toBusinessDate, toTimeOfDay, type LedgerEntry } from '@chanjang/core';
+import type { LedgerEntry } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -12,14 +12,14 @@ type LedgerRowProps = { entry: LedgerEntry };
 
 export function LedgerRow({ entry }: LedgerRowProps): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
-  const { formatWon } = useFormatters();
+  const { formatDateTime, formatWon } = useFormatters();
   const { kind, amount, balance, method, orderId, orderNumber, orderDate, note, authorName, createdAt } = entry;
   const titleParts = [
     t(`ledger.kind.${kind}`),
     orderNumber !== null && `#${orderNumber}`,
     method && t(`common:paymentMethod.${method}`),
   ];
-  const captionParts = [`${toBusinessDate(createdAt)} ${toTimeOfDay(createdAt)}`, authorName];
+  const captionParts = [formatDateTime(createdAt), authorName];
 
   const content = (
     <View className="gap-0.5 px-4 py-3">
