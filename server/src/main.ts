@@ -3,6 +3,7 @@ import { createWebhookNotifier } from './adapters/webhookNotifier';
 import { buildServer } from './buildServer';
 import { loadConfig } from './config';
 import { connectDatabase } from './database/connection';
+import { startConnectionWatchdog } from './database/connectionWatchdog';
 import { migrateDatabase } from './database/migrate';
 import { systemClock } from './dependencies';
 import { startJobWorker } from './modules/jobs/jobWorker';
@@ -21,12 +22,14 @@ async function startServer(): Promise<void> {
     config,
     loadWebAssets: () => readWebAssets(new URL('assets/', import.meta.url)),
   });
+  const stopWatchdog = startConnectionWatchdog(database.pool, app.log);
   const stopJobWorker = startJobWorker(app.dependencies, app.log);
   await app.listen({ host: config.host, port: config.port });
 
   async function stopServer(): Promise<void> {
     await Promise.all([app.close(), stopJobWorker()]);
     await database.destroy();
+    await stopWatchdog();
   }
   process.once('SIGTERM', stopServer);
   process.once('SIGINT', stopServer);
