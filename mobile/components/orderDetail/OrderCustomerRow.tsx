@@ -32,7 +32,11 @@ export function OrderCustomerRow({ order }: OrderCustomerRowProps): ReactElement
             </Text>
             <Icon icon={ChevronRight} size={18} color="placeholder" />
           </View>
-          {customerPhone !== null && <Text color="textMuted">{formatPhone(customerPhone)}</Text>}
+          {customerPhone !== null && (
+            <Text color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+              {formatPhone(customerPhone)}
+            </Text>
+          )}
         </View>
       </Pressable>
       {customerPhone !== null && <ContactButtons phone={customerPhone} />}

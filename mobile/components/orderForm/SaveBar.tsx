@@ -37,12 +37,14 @@ export function SaveBar({ preview, saving }: SaveBarProps): ReactElement {
           <Notice tone="warning" title={shortageText} message={t('stock.askOwner')} />
         ))}
       <View className="flex-row items-center gap-3">
-        <View accessible className="flex-1">
+        <View accessible className="min-w-[45%] shrink">
           <Text variant="caption" color="textMuted">
             {t('common:itemCount', { count: sumLineQty(preview.lines) })} ·{' '}
             {t(`common:fulfilment.${preview.fulfilment}`)}
           </Text>
-          <Text variant="title">{formatWon(preview.total)}</Text>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {formatWon(preview.total)}
+          </Text>
           {preview.prepaidApplied > 0 && (
             <Text variant="caption" color="success">
               {t('bill.afterPrepaid', { amount: formatWon(preview.amountDue) })}
@@ -53,7 +55,7 @@ export function SaveBar({ preview, saving }: SaveBarProps): ReactElement {
           label={t('common:action.save')}
           isLoading={saving.submittedForm !== null}
           disabled={saving.isBlockedByStock}
-          className="flex-1"
+          className="grow"
           onPress={saveOrder}
         />
       </View>

@@ -20,7 +20,7 @@ export function ReviewFooter({ readyEntries, isFinished, onSave }: ReviewFooterP
         <Text variant="caption" color="textMuted">
           {t('save.total')}
         </Text>
-        <Text variant="title">
+        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {formatWon(readyEntries.reduce((total, { form }) => total + form.preview.total, 0))}
         </Text>
       </View>

@@ -30,7 +30,9 @@ export function RevenueCard({ settlement }: RevenueCardProps): ReactElement {
               {t(`common:fulfilment.${fulfilment}`)} ·{' '}
               {t('common:orderCount', { count: settlement[fulfilment].orderCount })}
             </Text>
-            <Text variant="bodyStrong">{formatWon(settlement[fulfilment].total)}</Text>
+            <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
+              {formatWon(settlement[fulfilment].total)}
+            </Text>
           </View>
         ))}
       </View>

@@ -26,7 +26,9 @@ export function DayStatsCard({ orders }: DayStatsCardProps): ReactElement {
             </Text>
           )}
         </View>
-        <Text variant="display">{formatWon(revenue)}</Text>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatWon(revenue)}
+        </Text>
       </View>
       <Divider />
       <View className="-mx-4 flex-row">

@@ -38,6 +38,8 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 color={isSelected ? 'text' : 'textMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 className="text-center"
               >
                 {text}

@@ -21,16 +21,18 @@ export function UnpaidBalanceCard({ balance }: UnpaidBalanceCardProps): ReactEle
     >
       <InitialTile name={customerName ?? ''} tone={customerName ? 'primary' : 'neutral'} />
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {customerName || t(customerId ? 'removedCustomer' : 'noCustomer')}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+            {customerName || t(customerId ? 'removedCustomer' : 'noCustomer')}
+          </Text>
+          <Text variant="bodyStrong" color="warning">
+            {formatWon(amountOutstanding)}
+          </Text>
+        </View>
         <Text variant="caption" color="textMuted">
           {t('since', { count: orderCount, date: formatBusinessDate(oldestDate) })}
         </Text>
       </View>
-      <Text variant="bodyStrong" color="warning">
-        {formatWon(amountOutstanding)}
-      </Text>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 export const prepaid = {
   topUp: 'Top up',
-  summary: '{{name}} · balance {{balance}}',
+  summary: 'Balance {{balance}} · {{name}}',
   amount: 'Amount received',
   bonus: 'Bonus',
   bonusHint: 'Added to the balance free of charge.',

@@ -4,7 +4,7 @@ export const unpaid = {
   noCustomer: 'Orders without a customer',
   removedCustomer: 'Deleted customer',
   since_one: '{{count}} order · {{date}}',
-  since_other: '{{count}} orders\nsince {{date}}',
+  since_other: '{{count}} orders since {{date}}',
   empty: { title: 'Everything is paid', message: 'An order appears here until its payment is recorded.' },
   paidShare: '{{amount}} paid',
   copyReminder: 'Copy reminder',

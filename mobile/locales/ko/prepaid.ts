@@ -2,7 +2,7 @@ import type { prepaid as en } from '../en/prepaid';
 
 export const prepaid: typeof en = {
   topUp: '선불금 충전',
-  summary: '{{name}} · 잔액 {{balance}}',
+  summary: '잔액 {{balance}} · {{name}}',
   amount: '받은 금액',
   bonus: '보너스',
   bonusHint: '받은 금액에 더해 덤으로 적립해요.',
