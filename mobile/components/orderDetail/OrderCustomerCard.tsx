@@ -20,8 +20,6 @@ export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps):
     { name: 'address', value: order.fulfilment === 'delivery' ? order.address : null },
     { name: 'memo', value: order.memo },
     { name: 'source', value: joinDetails([t(`common:source.${order.source}`), saleTitle]) },
-    // Until the order is synced, its temporary number is the title of the screen.
-    { name: 'temporaryNumber', value: order.number === null ? null : order.temporaryNumber },
   ] as const;
 
   return (

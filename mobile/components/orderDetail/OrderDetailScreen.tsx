@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
-import { IconButton, LoadState, Screen, StatusBadge, Text, TitledCard } from '@/components/ui';
+import { DetailRow, IconButton, LoadState, Screen, StatusBadge, Text, TitledCard } from '@/components/ui';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useOrder } from '@/lib/order/useOrder';
@@ -73,6 +73,8 @@ export function OrderDetailScreen(): ReactElement {
       )}
       <TitledCard title={t('history.title')}>
         <StatusTimeline events={order.statusEvents} />
+        {/* Until the order is synced, its temporary number is the title of the screen. */}
+        {order.number !== null && <DetailRow label={t('field.temporaryNumber')} value={order.temporaryNumber} />}
       </TitledCard>
     </Screen>
   );

@@ -45,11 +45,7 @@ export function OrderCardSummary({ order }: OrderCardSummaryProps): ReactElement
         <Text numberOfLines={2} className="shrink">
           {formatOrderLines(previewLines)}
         </Text>
-        {hiddenLineCount > 0 && (
-          <Text variant="bodyStrong" color="textMuted">
-            +{hiddenLineCount}
-          </Text>
-        )}
+        {hiddenLineCount > 0 && <Text color="textMuted">{t('moreLines', { count: hiddenLineCount })}</Text>}
       </View>
       <View className="flex-row flex-wrap items-center gap-x-1">
         <Icon {...fulfilmentStyle} size={15} />

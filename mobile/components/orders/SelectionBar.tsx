@@ -1,11 +1,10 @@
 import { listStatusSteps, needsPrinting, type ForwardStatus, type Order } from '@chanjang/core';
-import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CompleteOrdersSheet } from '@/components/payments/CompleteOrdersSheet';
-import { Button, Checkbox, IconButton, showToast } from '@/components/ui';
+import { Button, Checkbox, showToast } from '@/components/ui';
 import { useAdvanceOrders } from '@/lib/order/useAdvanceOrders';
 import type { OrderSelection } from '@/lib/order/useOrderSelection';
 import { usePrintActions } from '@/lib/printer/hooks';
@@ -61,10 +60,9 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
           className="ml-auto shrink"
           onPress={selectUnprinted}
         />
-        <IconButton
-          icon={Printer}
-          tone="neutral"
+        <Button
           label={t('common:action.print')}
+          size="small"
           disabled={selectedOrders.length === 0}
           onPress={printSelection}
         />
@@ -74,7 +72,7 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
           <Button
             key={status}
             label={t(`statusAction.${status}`)}
-            variant={status === 'completed' ? 'primary' : 'tinted'}
+            variant="tinted"
             size="small"
             className="shrink grow"
             disabled={listOrdersBefore(status).length === 0}

@@ -1,4 +1,4 @@
-import { calculatePaymentBalance, formatOrderNumber, type Order } from '@chanjang/core';
+import { calculatePaymentBalance, formatOrderLines, formatOrderNumber, type Order } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,9 +21,7 @@ export function UnpaidOrderCard({ order }: UnpaidOrderCardProps): ReactElement {
         </Text>
         <StatusBadge status={order.status} />
       </View>
-      <Text color="textMuted" numberOfLines={1}>
-        {order.lines.map((line) => line.nameSnapshot).join(', ')}
-      </Text>
+      <Text numberOfLines={2}>{formatOrderLines(order.lines)}</Text>
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         {order.amountPaid > 0 && (
           <Text variant="caption" color="textMuted">

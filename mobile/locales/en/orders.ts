@@ -1,6 +1,7 @@
 export const orders = {
   newOrder: 'New order',
   statusTabs: 'Order status',
+  moreLines: '+{{count}} more',
   unnamedCustomer: 'Guest',
   statusAction: {
     confirmed: 'Confirm',

@@ -27,8 +27,8 @@ export const pasteOrders = {
     changes: 'There is no change or cancellation to handle.',
     skipped: 'No message was skipped.',
   },
-  defaultFulfilment_one: 'Not stated in {{count}} order',
-  defaultFulfilment_other: 'Not stated in {{count}} orders',
+  defaultFulfilment_one: 'Default for {{count}} order',
+  defaultFulfilment_other: 'Default for {{count}} orders',
   card: {
     noSender: 'Unknown sender',
     noCustomer: 'No customer yet',

@@ -3,6 +3,7 @@ import type { orders as en } from '../en/orders';
 export const orders: typeof en = {
   newOrder: '주문 입력',
   statusTabs: '주문 상태',
+  moreLines: '외 {{count}}가지',
   unnamedCustomer: '손님',
   statusAction: {
     confirmed: '주문 접수',

@@ -35,6 +35,6 @@ export const settlement: typeof en = {
     total: '들어온 돈 합계',
   },
   sources: { title: '주문 경로' },
-  items: { title: '많이 팔린 메뉴', name: '메뉴', qty: '수량', amount: '금액' },
+  items: { title: '매출이 높은 메뉴', name: '메뉴', qty: '수량', amount: '금액' },
   export: { summary: '요약', failed: '파일을 공유하지 못했어요. 다시 시도해 주세요.' },
 };
