@@ -14,6 +14,8 @@ import {
   PERMISSION_QUESTION,
   PRAISE,
   QUESTION,
+  QUOTE_OR_GIFT,
+  RECEIPT_REQUEST,
   REMARK,
   REQUEST,
   WISH,
@@ -118,10 +120,16 @@ function classifyUncountedStatement({ text, tokens }: Clause): ClauseIntent {
   return REMARK.test(text) || CLAUSE_ENDING.test(getPredicate(tokens)) ? 'remark' : 'unclear';
 }
 
+function hasNonPurchaseTopic(text: string): boolean {
+  return QUOTE_OR_GIFT.test(text) || (RECEIPT_REQUEST.test(text) && OTHER_TIME.test(text));
+}
+
 export function classifyClause(clause: Clause): ClauseIntent {
   const { text, tokens } = clause;
   if (!tokens.some((token) => isOrderToken(token) || token.type === 'variant')) return 'remark';
-  if (HESITATION.test(text)) return tokens.some(isMenuDish) && tokens.some(isQuantity) ? 'unclear' : 'remark';
+  if (HESITATION.test(text) || hasNonPurchaseTopic(text)) {
+    return tokens.some(isMenuDish) && tokens.some(isQuantity) ? 'unclear' : 'remark';
+  }
   if (isQuestion(clause)) return classifyQuestion(clause);
   const hasQuantity = tokens.some(isQuantity);
   if (!REQUEST.test(text)) return hasQuantity ? classifyCountedStatement(clause) : classifyUncountedStatement(clause);

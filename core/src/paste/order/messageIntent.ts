@@ -5,6 +5,7 @@ import {
   EARLIER_ORDER,
   HANDOVER,
   HANDOVER_CHANGE,
+  MULTIPLIER,
   NEGATION,
   NOTICE,
   ORDER_CONDITION,
@@ -116,4 +117,8 @@ export function findCorrection(tokens: Token[]): Span | undefined {
 /** Returns the words that order by pointing at another order, or that sound like the shop's reply to one. */
 export function findIndirectWording(text: string, hasDishes: boolean): Span | undefined {
   return findPattern(REFERENCE, text) ?? (hasDishes ? findPattern(POSSIBLE_NOTICE, text) : undefined);
+}
+
+export function findMultiplier(text: string): Span | undefined {
+  return findPattern(MULTIPLIER, text);
 }

@@ -12,6 +12,7 @@ import {
   findCorrection,
   findHandoverChange,
   findIndirectWording,
+  findMultiplier,
   isShopNotice,
 } from './messageIntent';
 import { refineDishes } from './refineDishes';
@@ -38,6 +39,8 @@ function interpretMessage({ text, tokens, clauses, binding }: Message, index: Me
   }
 
   const unclearSpan = findCorrection(tokens) ?? findIndirectWording(text, hasDishes);
+  const multiplier = hasDishes ? findMultiplier(text) : undefined;
+  if (multiplier) issues.push(createIssue('unclearQty', multiplier));
   if (condition) issues.push(createIssue('conditional', condition));
   if (unclearSpan) issues.push(createIssue('unclearIntent', unclearSpan));
   return { kind: lines.length > 0 || issues.length > 0 ? 'order' : 'other', lines, issues };

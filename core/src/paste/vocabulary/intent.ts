@@ -36,6 +36,10 @@ export const OTHER_TIME = joinPatterns([
 ]);
 /** Asks for something about a dish, not for the dish: "잡채 자주 해 주세요". */
 export const MENU_SUGGESTION = /자주|또 ?해|[도좀] ?해 ?주|만들어|올려|팔아|알려|메뉴에|레시피|사진|가격/;
+/** Counts dishes that the customer does not buy. */
+export const QUOTE_OR_GIFT = /견적|단가|서비스로|덤으로/;
+/** With OTHER_TIME, asks for the paperwork of an earlier order. */
+export const RECEIPT_REQUEST = /영수증|계산서|명세서|내역/;
 /** Starts a new clause even without punctuation. */
 export const CLAUSE_OPENER =
   /^(?:오늘[은도]|이번[엔에]|근데|그런데|그럼|참$|아참|혹시|어제|지난|저번|항상|늘$|총$|계좌|배달비|today|but$)/;
@@ -56,7 +60,7 @@ export const REMARK = joinPatterns([
 
 /** Ends a review or a story, but not an order, nor "입금했어요" or "늦었네요" after one. */
 export const NARRATIVE_ENDING =
-  /^(?!입금|이체|송금|결제|늦|깜[빡박]).*(?:[았었였했졌렸][어습네는더]|맛있[어네더습]|최고|.[네군]요?$)/;
+  /^(?!입금|이체|송금|결제|늦|깜[빡박]).*(?:[았었였했졌렸놨뒀봤줬셨][어습네는더]|맛있[어네더습]|최고|(?:.[네군]요?|[어아해]서|던데요?|지만|길래)$)/;
 
 /** Only the shop writes these. */
 export const NOTICE = joinPatterns([
@@ -115,6 +119,10 @@ export const REFERENCE = joinPatterns([
 /** Stands in for a quantity. */
 export const VAGUE_AMOUNT =
   /조금|쪼금|쬐끔|약간|많이|넉넉|적당|듬뿍|잔뜩|왕창|남은|남는|있는 ?(?:거|대로|만큼)|만큼|인원|전부|몽땅|(?:^| )다 ?주|\b(?:some|lots?|all|rest)\b/;
+
+/** Multiplies the quantities before it: "2개씩 3집", "이렇게 2세트". */
+export const MULTIPLIER =
+  /(?:씩|[이요]렇게) ?(?:[2-9]|\d\d|[두세네]|다섯) ?(?:집|가구|명|사람|군데|곳|세트|셋트|묶음|일치)/;
 
 export const HEAD_COUNT = /(?:\d|[한두세네섯곱덟홉열]) ?(?:명|사람|식구)(?![란태])/;
 

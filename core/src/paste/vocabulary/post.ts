@@ -26,7 +26,7 @@ export const STOCK_LIMIT = new RegExp(
   'gi',
 );
 /** After a price, a bare count is the closing quantity: "잡채 7,000원 (20팩)". */
-export const TRAILING_COUNT = /^[ ([/,:|-]{0,4}(\d{1,3})(?: ?(?:개|팩|통|봉|병|세트|그릇)[)\] ]{0,2}|[)\]])$/;
+export const TRAILING_COUNT = /^[ ([/,:|-]{0,4}(\d{1,3})(?: ?(?:개|팩|통|봉|병|세트|그릇)[)\] ]{0,2}|[)\]]|[ |]{0,2})$/;
 
 export const LIST_NUMBER =
   /^[^가-힣a-z\d]{0,6}(?:\d{1,3} ?(?:번[.)]?|[)\]]|[.:-](?!\d)|\.(?=\d[가-힣]{2}))|\d{1,2} (?=[가-힣]{2}))/i;
