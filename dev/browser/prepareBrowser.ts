@@ -10,6 +10,8 @@ export function prepareBrowser(): void {
   const style = document.createElement('style');
   style.textContent = `
     body { word-break: keep-all; }
+    /* Unlike a phone, a browser scrolls hidden overflow to a focused input, which shifts an opening sheet. */
+    div[style*='overflow: hidden'] { overflow: clip !important; }
     input, textarea { outline: none; }
     div:has(+ input[role='switch']) { background-color: white !important; }
   `;
