@@ -50,3 +50,10 @@ it('records a repeated payment id once', async () => {
 
   expect((await sendPayment(6000, id)).body.amountPaid).toBe(6000);
 });
+
+it('records a payment on a completed order', async () => {
+  const { shop, order, sendPayment } = await createUnpaidOrder();
+  for (const status of ['confirmed', 'ready', 'completed']) await shop.changeStatus(order, status);
+
+  expect((await sendPayment(6000)).body).toMatchObject({ status: 'completed', amountPaid: 6000 });
+});

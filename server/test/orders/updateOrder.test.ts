@@ -128,3 +128,11 @@ describe('prepaid', () => {
     expect(await shop.getCustomer(otherCustomer)).toMatchObject({ prepaidBalance: 0, orderCount: 1 });
   });
 });
+
+it('refuses to edit a completed order', async () => {
+  const shop = await createOpenShop();
+  const order = await shop.createOrder(shop.menuDay);
+  for (const status of ['confirmed', 'ready', 'completed']) await shop.changeStatus(order, status);
+
+  expect((await shop.editOrder(order, { memo: 'Mild' })).body.code).toBe('order_not_editable');
+});

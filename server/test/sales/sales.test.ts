@@ -151,3 +151,20 @@ describe('GET /sales/:id', () => {
     ]);
   });
 });
+
+it('charges a salePrice of 0', async () => {
+  const shop = await createShop();
+  const sale = await shop.openSale({ items: [{ price: 6000, salePrice: 0 }] });
+
+  expect((await shop.submitLinkOrder(sale)).body.total).toBe(0);
+});
+
+it('starts a new business date at midnight in Korea for a sale without a fulfilmentDate', async () => {
+  const shop = await createShop();
+  const sale = await shop.openSale();
+  setTime('2027-03-10T14:59:59.999Z');
+  await shop.createOrder(sale);
+  setTime('2027-03-10T15:00:00.000Z');
+
+  expect(await shop.createOrder(sale)).toMatchObject({ businessDate: '2027-03-11', number: 1 });
+});
