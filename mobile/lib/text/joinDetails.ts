@@ -1,4 +1,4 @@
 /** Joins the truthy `details` into one line. */
 export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return joinDetails(details);
+  return details.filter(Boolean).join(' · ');
 }
