@@ -124,8 +124,8 @@ export const ERROR_DEFINITIONS = {
     ko: '완료되거나 취소된 주문은 수정할 수 없어요',
   }),
   invalid_status_transition: defineError(409, {
-    en: 'The order cannot move to that status from its current one',
-    ko: '지금 주문 상태에서는 그렇게 바꿀 수 없어요',
+    en: 'The order cannot move to that status. It may already be cancelled or completed',
+    ko: '상태를 바꿀 수 없어요. 이미 취소되거나 완료된 주문인지 확인해 주세요',
   }),
   refund_exceeds_payments: defineError(409, ({ amount = 0 }) => ({
     en: `At most ${formatWon(amount, 'en')} can be refunded`,

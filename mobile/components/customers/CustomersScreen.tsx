@@ -1,10 +1,11 @@
 import type { Customer } from '@chanjang/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
+import { Button, IconButton, ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
@@ -37,10 +38,10 @@ export function CustomersScreen(): ReactElement {
       actions={
         <>
           {isOwner && (
-            <Button
+            <IconButton
+              icon={FileUp}
+              tone="primary"
               label={t('import.action')}
-              variant="tinted"
-              size="small"
               onPress={() => router.navigate('/customers/import')}
             />
           )}

@@ -91,7 +91,7 @@ export const menu: typeof en = {
     action: '지난 메뉴 복사',
     title: '복사할 메뉴 선택',
     explanation: '복사한 뒤에 고칠 수 있어요.',
-    preview: '{{itemNames}} 외 {{hiddenCount}}개',
+    preview: '{{itemNames}} 외 {{hiddenCount}}가지',
     loadMore: '이전 메뉴 더 보기',
     emptyTitle: '지난 메뉴가 없어요',
     emptyMessage: '메뉴를 한 번 만들면 다음부터 복사할 수 있어요.',

@@ -20,7 +20,7 @@ export const sales: typeof en = {
     period: '{{start}} ~ {{end}}',
     longPeriod: '{{start}}부터\n{{end}}까지',
     fulfilment: '{{date}} 수령',
-    moreItems: '외 {{count}}개',
+    moreItems: '외 {{count}}가지',
     noItems: '아직 메뉴가 없어요',
     orderedQty: '{{qty}}개 주문',
   },
