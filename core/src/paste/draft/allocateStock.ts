@@ -5,7 +5,7 @@ import { sumLinesByItem } from '../../order/lines';
 import type { ParsedLine } from '../order/types';
 
 /**
- * Returns the shortages of each draft that has any, by messageKey. `drafts` are the unsaved orders in message order.
+ * Returns the shortages of the drafts that are short, by messageKey. `drafts` are the unsaved orders in message order.
  * A draft that is short still reserves what remains, so a later message never takes stock from an earlier one.
  */
 export function allocateStock(

@@ -1,13 +1,16 @@
-import { CLAUSE_ENDING } from '../vocabulary/grammar';
+import { CLAUSE_ENDING, isFillerWord } from '../vocabulary/grammar';
 import {
   ADDITION_QUESTION,
   CLAUSE_OPENER,
   CONDITION,
+  HANDOVER,
   HESITATION,
   INFORMATION_QUESTION,
   LATER_TIME,
+  MEMO,
   MENU_SUGGESTION,
   NARRATIVE_ENDING,
+  ORDER_CLOSING,
   ORDER_CONDITION,
   OTHER_TIME,
   PAST_PURCHASE,
@@ -91,7 +94,15 @@ function classifyQuestion({ text, tokens }: Clause): ClauseIntent {
   return tokens.some(isDish) ? 'unclear' : 'remark';
 }
 
-function classifyCountedStatement({ text, tokens }: Clause): ClauseIntent {
+/** Returns true when the clause ends in a verb that says nothing about ordering or handover: "두 개 아직 있어요". */
+function hasUnrelatedVerb({ text, tokens }: Clause): boolean {
+  const predicate = getPredicate(tokens);
+  if (!CLAUSE_ENDING.test(predicate) || isFillerWord(predicate) || ORDER_CLOSING.test(predicate)) return false;
+  return findFulfilments(text).length === 0 && !MEMO.test(text) && !HANDOVER.test(text);
+}
+
+function classifyCountedStatement(clause: Clause): ClauseIntent {
+  const { text, tokens } = clause;
   const isOtherTime = OTHER_TIME.test(text);
   if (PAST_PURCHASE.test(text)) {
     // "어제 먹었던 잡채 2개요" and "잡채 2개 주문했어요" may still be orders.
@@ -102,7 +113,7 @@ function classifyCountedStatement({ text, tokens }: Clause): ClauseIntent {
   const hasBareNumber = tokens.some(
     (token, position) => isQuantity(token) && /^\d+$/.test(token.text) && isMenuDish(tokens[position - 1]),
   );
-  const isNarrative = !hasBareNumber && NARRATIVE_ENDING.test(getPredicate(tokens));
+  const isNarrative = !hasBareNumber && (NARRATIVE_ENDING.test(getPredicate(tokens)) || hasUnrelatedVerb(clause));
   if (tokens.some(isMenuDish)) return isOtherTime || isNarrative ? 'unclear' : 'order';
   return (isOtherTime && !tokens.some(isDish)) || isNarrative || REMARK.test(text) ? 'remark' : 'order';
 }

@@ -86,6 +86,8 @@ describe('issues', () => {
     ['잡채 2개 없으면 취소해 주세요', 'conditional'],
     ['잡채 2개 남았나요?', 'unclearIntent'],
     ['잡채 2 배달이나 픽업 다 좋아요', 'unclearFulfilment'],
+    ['냉장고에 잡채 두 개 아직 있어요', 'unclearIntent'],
+    ['잡채 2개는 제 거 아니에요', 'unclearIntent'],
     ['잡채는 빼주세요', 'change'],
     ['아까 픽업이라 했는데 배달로 해주세요', 'change'],
     ['오늘은 못 갈 것 같아요', 'change'],

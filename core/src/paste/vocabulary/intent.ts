@@ -58,6 +58,9 @@ export const REMARK = joinPatterns([
   /[짜달셔써]요|매워|싱거|질[겨기]|[네군]요|더라|던데|\b(?:love|delicious|great|amazing|good|thanks?|looks?)\b/,
 ]);
 
+/** A greeting, a copula or a loosely spelled request, any of which can close an order. */
+export const ORDER_CLOSING =
+  /^(?:감사|고[맙마]|수고|뵐|부탁|주문|신청|예약|추가|주새|사[겠오달]|받을)|(?:입니다|임다|[이랑]요|이에요|예요)$/;
 /** Ends a review or a story, but not an order, nor "입금했어요" or "늦었네요" after one. */
 export const NARRATIVE_ENDING =
   /^(?!입금|이체|송금|결제|늦|깜[빡박]).*(?:[았었였했졌렸놨뒀봤줬셨][어습네는더]|맛있[어네더습]|최고|(?:.[네군]요?|[어아해]서|던데요?|지만|길래)$)/;
