@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, LoadState, Screen } from '@/components/ui';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 
+import { PrepaidCard } from './PrepaidCard';
+
 type CustomerRouteProps = { screen: ComponentType<{ customer: Customer }> };
 
 /** Renders `screen` with the active customer that the route's `id` names, or says why there is none. */
@@ -22,5 +24,10 @@ export function CustomerRoute({ screen: CustomerScreen }: CustomerRouteProps): R
   }
 
   if (customer?.status === 'active') return <CustomerScreen key={customer.id} customer={customer} />;
-  return <Screen title={t('customer')}>{renderState()}</Screen>;
+  return (
+    <Screen title={t('customer')}>
+      {customer && customer.prepaidBalance > 0 && <PrepaidCard customer={customer} />}
+      {renderState()}
+    </Screen>
+  );
 }

@@ -15,11 +15,12 @@ import { CustomerCard } from './CustomerCard';
 import { CustomerFilters } from './CustomerFilters';
 import { ExportSheet } from './ExportSheet';
 import { NoCustomersState } from './NoCustomersState';
+import { RemovedCreditorNotice } from './RemovedCreditorNotice';
 
 export function CustomersScreen(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const { isOwner } = useMembership();
-  const { customers, isLoading, error, refetch } = useCustomerDirectory();
+  const { customers, removedCreditors, isLoading, error, refetch } = useCustomerDirectory();
   const [filter, setFilter] = useState<CustomerFilter>({ search: '', region: null, sort: 'lastOrder' });
   const [isExporting, setIsExporting] = useState(false);
   const filteredCustomers = useFilteredCustomers(customers, filter);
@@ -78,6 +79,13 @@ export function CustomersScreen(): ReactElement {
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           ItemSeparatorComponent={ListGap}
+          ListHeaderComponent={
+            <>
+              {removedCreditors.map((customer) => (
+                <RemovedCreditorNotice key={customer.id} customer={customer} />
+              ))}
+            </>
+          }
           ListEmptyComponent={
             <NoCustomersState
               isFiltered={customers.length > 0}

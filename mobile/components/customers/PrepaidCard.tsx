@@ -22,6 +22,7 @@ export function PrepaidCard({ customer }: PrepaidCardProps): ReactElement {
   const { formatWon } = useFormatters();
   const { isOwner } = useMembership();
   const { data: entries = [], isError } = useLedgerEntries(customer.id);
+  const isActive = customer.status === 'active';
   const [openSheet, setOpenSheet] = useState<'topUp' | 'adjustment' | null>(null);
 
   return (
@@ -40,6 +41,7 @@ export function PrepaidCard({ customer }: PrepaidCardProps): ReactElement {
               variant="tinted"
               size="small"
               className="flex-1"
+              disabled={!isActive}
               onPress={() => setOpenSheet('topUp')}
             />
             {isOwner && (
@@ -56,7 +58,7 @@ export function PrepaidCard({ customer }: PrepaidCardProps): ReactElement {
         {entries.slice(0, RECENT_ENTRY_COUNT).map((entry) => (
           <LedgerRow key={entry.id} entry={entry} />
         ))}
-        {(entries.length > RECENT_ENTRY_COUNT || isError) && (
+        {isActive && (entries.length > RECENT_ENTRY_COUNT || isError) && (
           <ListRow label={t('ledger.title')} onPress={() => openCustomerPage(customer.id, 'ledger')} />
         )}
       </ListGroup>

@@ -13,6 +13,8 @@ import { EMPTY_DIRECTORY } from './openCustomerDirectory';
 type CustomerDirectoryResult = {
   /** Active customers with pending mutations applied, in no particular order. */
   customers: Customer[];
+  /** Anonymized customers to whom a cancellation or a late top-up has given a balance. */
+  removedCreditors: Customer[];
   /** Follows mergedIntoId. The result can be an anonymized or deleted customer. */
   findCustomer: (customerId: string | null | undefined) => Customer | undefined;
   isLoading: boolean;
@@ -46,11 +48,15 @@ export function useCustomerDirectory(): CustomerDirectoryResult {
     () => [...customersById.values()].filter(({ status }) => status === 'active'),
     [customersById],
   );
+  const removedCreditors = useMemo(
+    () => [...customersById.values()].filter(({ status, prepaidBalance }) => status !== 'active' && prepaidBalance > 0),
+    [customersById],
+  );
   const findCustomer = useCallback<CustomerDirectoryResult['findCustomer']>(
     (customerId) => (customerId ? resolveCustomer(customersById, customerId) : undefined),
     [customersById],
   );
   const refetch = useCallback(() => refetchQuery({ cancelRefetch: false }), [refetchQuery]);
 
-  return { customers, findCustomer, isLoading, error, refetch };
+  return { customers, removedCreditors, findCustomer, isLoading, error, refetch };
 }

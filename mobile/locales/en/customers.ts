@@ -25,7 +25,12 @@ export const customers = {
   },
   empty: { title: 'No customers yet', message: 'Customers appear here with their first order.' },
   noMatch: { title: 'No matching customers', message: 'Try another name, number or region.', action: 'Show all' },
-  removed: { title: 'This customer was deleted', message: 'Their orders remain, without personal details.' },
+  removed: {
+    title: 'This customer was deleted',
+    message: 'Their orders remain, without personal details.',
+    balance: 'A deleted customer has a prepaid balance of {{amount}} to refund.',
+    seeBalance: 'See balance',
+  },
   blocked: {
     offline: 'This needs a connection. Try again when you are online.',
     pending: 'This is available once the pending changes are synced.',

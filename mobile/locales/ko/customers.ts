@@ -31,7 +31,12 @@ export const customers: typeof en = {
     message: '다른 이름이나 번호, 지역으로 찾아보세요.',
     action: '전체 보기',
   },
-  removed: { title: '삭제된 고객이에요', message: '주문 내역은 개인정보 없이 남아 있어요.' },
+  removed: {
+    title: '삭제된 고객이에요',
+    message: '주문 내역은 개인정보 없이 남아 있어요.',
+    balance: '삭제된 고객에게 돌려줄 선불금 {{amount}}이 있어요.',
+    seeBalance: '내역 보기',
+  },
   blocked: {
     offline: '인터넷 연결이 필요해요. 연결된 뒤 다시 시도해 주세요.',
     pending: '대기 중인 변경이 전송되면 할 수 있어요.',

@@ -153,6 +153,19 @@ it('says why a customer with a balance cannot be deleted', async () => {
   expect(await screen.findByText(/still has a prepaid balance of 3,000 won/)).toBeOnTheScreen();
 });
 
+it('points out a balance that a cancellation returned to a deleted customer', async () => {
+  const shop = await createShop();
+  const { id } = await shop.createCustomer({ prepaidBalance: 6000 });
+  const order = await shop.createOrder(await shop.openMenuDay(), { customerId: id });
+  await shop.owner.delete(`/customers/${id}`);
+  await shop.owner.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
+  await renderApp({ user: shop.owner, url: '/customers' });
+
+  await pressButton('See balance');
+
+  expect(await screen.findByRole('button', { name: 'Adjust' })).toBeEnabled();
+});
+
 it('disables deletion offline and says why', async () => {
   const { app } = await openCustomer(await createShop());
   await app.goOffline();

@@ -101,3 +101,15 @@ it('refuses while a refund is due', async () => {
 
   expect(response.body).toMatchObject({ code: 'customer_has_refund_due', details: { amount: 6000 } });
 });
+
+it('lets the owner pay out a balance that a cancellation returns to an anonymized customer', async () => {
+  const shop = await createOpenShop();
+  const { id } = await shop.createCustomer({ prepaidBalance: 6000 });
+  const order = await shop.createOrder(shop.menuDay, { customerId: id });
+  await shop.owner.delete(`/customers/${id}`);
+  await shop.changeStatus(order, 'cancelled');
+
+  const customer = await shop.owner.post(`/customers/${id}/prepaid-entries`, { kind: 'adjustment', amount: -6000 });
+
+  expect(customer).toMatchObject({ status: 'anonymized', prepaidBalance: 0 });
+});

@@ -3,6 +3,7 @@ import { assertOwner } from '../../plugins/authentication';
 import { getAuthorship, type MutationContext } from '../sync/executeMutation';
 import { getCustomerForWrite } from './getCustomerForWrite';
 import { addPrepaidEntries, hasPrepaidEntry, type NewPrepaidEntry } from './prepaidLedger';
+import { getCustomer } from './queries';
 
 function buildEntries(customerId: string, request: PrepaidEntryRequest): NewPrepaidEntry[] {
   const { id, kind, amount, note } = request;
@@ -17,8 +18,13 @@ export async function changePrepaidBalance(
   customerId: string,
   request: PrepaidEntryRequest,
 ): Promise<string> {
-  if (request.kind === 'adjustment') assertOwner(context.member);
-  const customer = await getCustomerForWrite(context, customerId);
+  const isAdjustment = request.kind === 'adjustment';
+  if (isAdjustment) assertOwner(context.member);
+  // A cancellation or a late top-up can leave an anonymized customer with a balance, which an adjustment pays out.
+  const isPayout = isAdjustment && request.amount < 0;
+  const customer = isPayout
+    ? await getCustomer(context.transaction, context.store.id, customerId)
+    : await getCustomerForWrite(context, customerId);
   if (request.id && (await hasPrepaidEntry(context, request.id))) return customer.id;
   if (customer.prepaidBalance + request.amount < 0) {
     throw new DomainError('insufficient_balance', { amount: customer.prepaidBalance });
