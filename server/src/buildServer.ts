@@ -26,7 +26,6 @@ import { registerSettlementRoutes } from './modules/settlement/routes';
 import { registerStoreRoutes } from './modules/stores/routes';
 import { requireSession } from './plugins/authentication';
 import { registerErrorHandlers, sendUrlError } from './plugins/errorHandling';
-import { acceptEmptyJsonBody } from './plugins/jsonBody';
 import { createLoggerOptions, registerRequestLog } from './plugins/logging';
 import { registerOpenApi, registerOpenApiRoute } from './plugins/openApi';
 import { RATE_LIMITS, registerRateLimits } from './plugins/rateLimits';
@@ -82,7 +81,6 @@ export function buildServer(dependencies: Dependencies): App {
   }).withTypeProvider<ZodTypeProvider>();
 
   app.decorate('dependencies', dependencies);
-  acceptEmptyJsonBody(app);
   registerValidation(app);
   registerErrorHandlers(app);
   registerRequestLog(app);
