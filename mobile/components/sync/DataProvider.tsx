@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ContextType, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { SelectedDateContext } from '@/lib/day/SelectedDateContext';
 import { getLocale } from '@/lib/i18n/i18n';
@@ -32,8 +33,12 @@ export function DataProvider({ children }: DataProviderProps): ReactElement {
     [selectedDate],
   );
 
+  // Without the shallow comparison, each refetch of an unchanged account would re-render every screen.
+  const sessionState = useStore(
+    session.store,
+    useShallow((state) => state),
+  );
   // Screens and sheets can render once more after sign-out, so memberSession keeps the last member's state.
-  const sessionState = useStore(session.store);
   const [memberSession, setMemberSession] = useState(sessionState);
   if (sessionState.status === 'member' && sessionState !== memberSession) {
     setMemberSession(sessionState);
