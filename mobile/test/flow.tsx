@@ -78,6 +78,7 @@ export async function renderApp({
 
   return {
     services,
+    countRequests: network.countRequests,
     goOffline: () => setOffline(true),
     goOnline: () => setOffline(false),
     /** Keeps writes from reaching the server until the returned function is called. */

@@ -22,8 +22,10 @@ export async function fetchStream(url, { headers, signal }) {
 export async function startTestNetwork() {
   const clientAddress = generateClientAddress();
   const faults = { isOffline: false, isEventStreamBlocked: false, writeDelay: Promise.resolve() };
+  const requestUrls = [];
 
   const server = http.createServer(async (request, response) => {
+    requestUrls.push(request.url);
     if (faults.isOffline || (faults.isEventStreamBlocked && request.url === '/events')) {
       response.destroy();
       return;
@@ -49,6 +51,7 @@ export async function startTestNetwork() {
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     faults,
+    countRequests: (pathPrefix) => requestUrls.filter((url) => url.startsWith(pathPrefix)).length,
     dropConnections: () => server.closeAllConnections(),
     close: () => server.close().closeAllConnections(),
   };

@@ -44,7 +44,6 @@ it('completes 30 orders with their payments in 4 taps', async () => {
   // The oldest order is the last in the list, and so in the queue.
   await waitFor(async () => expect((await shop.owner.get(`/orders/${orders[0].id}`)).status).toBe('completed'), {
     interval: 500,
-    timeout: 120_000,
   });
   expect(await shop.listOrders()).toMatchObject(
     Array(30).fill({ status: 'completed', payments: [{ amount: 6000, method: 'cash' }] }),

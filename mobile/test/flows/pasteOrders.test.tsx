@@ -37,8 +37,7 @@ async function swapStorage(rows = []) {
 
 /** Polls the count only: the poll shares a thread with the app, and a diff of 50 orders is slow. */
 async function waitForOrders(shop, expectedOrders) {
-  const options = { timeout: 150_000, interval: 500 };
-  await waitFor(async () => expect((await shop.listOrders()).length).toBe(expectedOrders.length), options);
+  await waitFor(async () => expect((await shop.listOrders()).length).toBe(expectedOrders.length), { interval: 500 });
   expect(await shop.listOrders()).toMatchObject(expectedOrders);
 }
 
@@ -73,7 +72,7 @@ describe('saving', () => {
     await Clipboard.setStringAsync(FIFTY_ORDERS);
 
     for (const name of TAPS) await pressButton(name);
-    await screen.findByText('Nothing is left to save', {}, { timeout: 90_000 });
+    await screen.findByText('Nothing is left to save');
     await app.goOnline();
 
     await waitForOrders(shop, EXPECTED_ORDERS);

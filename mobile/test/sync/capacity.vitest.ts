@@ -42,6 +42,18 @@ it('replays 500 orders with at most five times the requests and written bytes of
   expect(large.writtenBytes / small.writtenBytes).toBeLessThanOrEqual(5);
 });
 
+it('fetches the day once for 20 orders that are saved one after another', async () => {
+  const { phone } = await startShopPhone();
+  phone.getSessionState().syncEngine.pause();
+  phone.network.planRequest = () => ({ responseDelayMs: 400 });
+  phone.network.requests = [];
+
+  for (let index = 0; index < 20; index += 1) await phone.saveMutation(buildNewOrder(phone));
+  await phone.syncChanges();
+
+  expect(phone.network.requests.filter(({ url }) => url.startsWith('/days/'))).toHaveLength(1);
+});
+
 it('writes nothing to storage while its polls fail', async () => {
   const { phone } = await startShopPhone();
   phone.goOffline();
