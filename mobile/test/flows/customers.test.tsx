@@ -40,7 +40,7 @@ it('sorts the list by last order or total spent', async () => {
 });
 
 it.each([
-  ['history', '2020-01-02'],
+  ['history', 'Jan 2, 2020'],
   ['ledger', 'Balance 8,000 won'],
   ['most-ordered items', '×2'],
 ])('shows a new order in the %s', async (_section, expectedText) => {

@@ -93,7 +93,7 @@ describe('Unpaid', () => {
     await pressButton('Copy reminder');
 
     expect(await Clipboard.getStringAsync()).toContain(
-      '· Mon, Mar 2 #1: 6,000 won\n· Tue, Mar 3 #1: 5,000 won\nTotal: 11,000 won\nAccount: NH 000-00',
+      '· Mar 2, 2026 #1: 6,000 won\n· Mar 3, 2026 #1: 5,000 won\nTotal: 11,000 won\nAccount: NH 000-00',
     );
   });
 });

@@ -23,7 +23,7 @@ it('copies an earlier menu as a draft', async () => {
   await renderApp({ user: shop.owner });
 
   await pressButton('Copy from…');
-  await pressButton('Tue, Mar 4');
+  await pressButton('Mar 4, 2025');
   await screen.findByText('Copied 1 item', { includeHiddenElements: true });
 
   expect(await shop.owner.get(`/menu-days/${shop.today}`)).toMatchObject({
