@@ -22,12 +22,14 @@ export function useStoreRequest<Input = void>(
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
 
-  return useMutation<void, Error, Input>({
+  return useMutation({
     mutationFn: (input) => sendRequest(apiClient, input),
     onSuccess: async () => {
       await invalidateTopics(queryClient, ['store']);
       if (successMessage) showToast(successMessage);
     },
-    onError: hasErrorToast ? showErrorToast : undefined,
+    onError: (error) => {
+      if (hasErrorToast) showErrorToast(error);
+    },
   });
 }

@@ -6,6 +6,7 @@ import { OrderCardSummary } from '@/components/orders/OrderCardSummary';
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
 import { selectOption } from '../pickers';
+import { waitForOrders } from '../serverState';
 
 // Records each render of a row.
 jest.mock('@/components/orders/OrderCardSummary', () => ({
@@ -21,10 +22,6 @@ async function renderOrders(orderFields, appOptions = {}) {
   const app = await renderApp({ user: shop.owner, url: '/orders', ...appOptions });
   await screen.findByLabelText(`All ${orders.length}`);
   return { shop, app, orders };
-}
-
-function waitForStoredOrders(shop, expected) {
-  return waitFor(async () => expect(await shop.listOrders()).toMatchObject(expected));
 }
 
 function listShownNumbers() {
@@ -61,7 +58,7 @@ it('completes the other orders when the server refuses one', async () => {
 
   fireEvent.press(cashButton);
 
-  await waitForStoredOrders(shop, [{ status: 'completed', amountPaid: 6000 }, { status: 'cancelled' }]);
+  await waitForOrders(shop, [{ status: 'completed', amountPaid: 6000 }, { status: 'cancelled' }]);
 });
 
 it('keeps a payment taken offline for an order that another device has cancelled', async () => {
@@ -74,7 +71,7 @@ it('keeps a payment taken offline for an order that another device has cancelled
   await pressButton('Cash');
   await app.goOnline();
 
-  await waitForStoredOrders(shop, [{ status: 'cancelled', amountPaid: 6000 }]);
+  await waitForOrders(shop, [{ status: 'cancelled', amountPaid: 6000 }]);
 });
 
 it('asks before a bulk Complete with nothing outstanding', async () => {
@@ -97,7 +94,7 @@ it.each([
   fireEvent(await screen.findByText('#2'), 'longPress');
   await pressButton(action);
 
-  await waitForStoredOrders(shop, [{ status: 'new' }, { status: expected }]);
+  await waitForOrders(shop, [{ status: 'new' }, { status: expected }]);
 });
 
 it('leaves out a selected order that a filter hides', async () => {
