@@ -89,6 +89,7 @@ it("saves an edit without undoing another phone's edit", async () => {
   await shop.owner.patch(`/customers/${id}`, { note: 'Mild' });
 
   await pressButton('Save');
+  await screen.findByText('Prepaid balance');
 
   await waitFor(async () => expect(await getCustomer()).toMatchObject({ aliases: ['도담맘', '902호'], note: 'Mild' }));
 });
