@@ -1,6 +1,6 @@
-import { applyPendingMutations, calculateSlipHash, toOrderReference, type Store } from '@chanjang/core';
+import { applyPendingMutations, calculateSlipHash, toOrderReference, type Order, type Store } from '@chanjang/core';
 
-import { buildDayQuery, buildUncachedDay, type CachedDay } from '@/lib/day/dayQuery';
+import { buildDayQuery, buildUncachedDay, getDayQueryKey, type CachedDay } from '@/lib/day/dayQuery';
 import { buildListSlip } from '@/lib/slip/buildListSlips';
 import { buildOrderSlip } from '@/lib/slip/buildOrderSlip';
 import type { DataLayer } from '@/lib/sync/createDataLayer';
@@ -12,26 +12,39 @@ import type { PrintJob } from './printerStorage';
 
 type JobContext = { dataLayer: DataLayer; mutationQueue: MutationQueue; store: Store };
 
-async function loadDay({ dataLayer, mutationQueue }: JobContext, date: string): Promise<CachedDay> {
-  const { apiClient, queryClient, connectionStore } = dataLayer;
-  const dayQuery = buildDayQuery(apiClient, date);
-  // A day that a screen shows is already live, so printing from it never waits for the server.
+function getDay({ dataLayer, mutationQueue }: JobContext, date: string): CachedDay {
+  const snapshot = dataLayer.queryClient.getQueryData<CachedDay>(getDayQueryKey(date)) ?? buildUncachedDay(date);
+  return applyPendingMutations(snapshot, mutationQueue.store.getState().overlay);
+}
+
+function findOrder(day: CachedDay, orderId: string): Order | undefined {
+  return day.orders.find(({ id }) => id === orderId);
+}
+
+/** Returns a day that has the content of `job`, or else one that has just been fetched. */
+async function loadDay(context: JobContext, job: PrintJob): Promise<CachedDay> {
+  const { apiClient, queryClient, connectionStore } = context.dataLayer;
+  const dayQuery = buildDayQuery(apiClient, job.date);
+  // A day that a screen shows is already live, so printing from it does not wait for the server.
   const isLive = queryClient.getQueryCache().find({ queryKey: dayQuery.queryKey })?.isActive();
   if (!isLive && connectionStore.getState().isOnline) await queryClient.prefetchQuery(dayQuery);
 
-  const snapshot = queryClient.getQueryData<CachedDay>(dayQuery.queryKey) ?? buildUncachedDay(date);
-  return applyPendingMutations(snapshot, mutationQueue.store.getState().overlay);
+  const day = getDay(context, job.date);
+  if (job.type === 'order' ? findOrder(day, job.orderId) : !day.isPartial) return day;
+
+  // After a restart the stored day can be older than the job, so only the server can tell that an order was discarded.
+  await queryClient.fetchQuery({ ...dayQuery, staleTime: 0 }).catch(() => {
+    throw new PrinterError('dayUnavailable');
+  });
+  return getDay(context, job.date);
 }
 
 /** Builds the slip of `job` from what the device knows now. Resolves to null when the order no longer exists. */
 export async function prepareJob(context: JobContext, job: PrintJob): Promise<PreparedJob | null> {
   const { mutationQueue, store } = context;
-  const day = await loadDay(context, job.date);
-  const order = job.type === 'order' ? day.orders.find(({ id }) => id === job.orderId) : undefined;
-  // A partial day would give an incomplete list, and cannot show that an order no longer exists.
-  if (day.isPartial && !order) throw new PrinterError('dayUnavailable');
-
+  const day = await loadDay(context, job);
   if (job.type !== 'order') return { slip: buildListSlip(job.type, day, store) };
+  const order = findOrder(day, job.orderId);
   if (!order) return null;
   return {
     slip: buildOrderSlip(order, store),

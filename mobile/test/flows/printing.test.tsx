@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { readPrinter, writePrinter } from '@/lib/printer/printerStorage';
+import { readPrinter, writeJobs, writePrinter } from '@/lib/printer/printerStorage';
+import { QUERY_CACHE_KEY } from '@/lib/query/openPersistedCache';
 
 import { createFakePrinterTransport, FAKE_PRINTER } from '../../../dev/fakePrinterTransport';
 import { decodeRasterSlip, decodeTextSlip } from '../decodeEscPos';
@@ -98,6 +99,19 @@ describe('Orders', () => {
     await pressButton('Retry');
 
     expect((await waitForSlips(printer, 2)).map((lines) => lines[2])).toEqual(['#1        Pickup', '#2      Delivery']);
+  });
+
+  it('keeps a waiting slip whose order is newer than the stored day', async () => {
+    const { shop, app } = await renderShop();
+    await waitFor(async () => expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain('김민지'));
+    await app.goOffline();
+    await writeJobs(AsyncStorage, shop.store.id, [{ type: 'order', date: shop.today, orderId: 'newer-order' }]);
+    await app.restart('/printer');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Could not load the orders')).toBeOnTheScreen();
+    expect(screen.getByText('1 slip waiting')).toBeOnTheScreen();
   });
 
   it('discards the slips that wait while Bluetooth is off', async () => {
