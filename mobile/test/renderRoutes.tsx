@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { renderAsync } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
+import { routingQueue } from 'expo-router/build/global-state/routingQueue';
 import { getMockContext, type MockContextConfig } from 'expo-router/testing-library';
 
 import { ServicesProvider } from '@/lib/services/ServicesProvider';
@@ -21,6 +22,8 @@ export async function renderRoutes({
   services = createTestServices(),
   routes = APP_DIRECTORY,
 }: RenderRoutesOptions = {}) {
+  // The router's queue is global, so a navigation that the previous test left in it would reach this app.
+  routingQueue.run({ current: null });
   await renderAsync(
     <ServicesProvider services={services}>
       <ExpoRoot context={getMockContext(routes)} location={url} />
