@@ -31,13 +31,24 @@ it('accepts orders and sends their notifications again without a restart', async
     .toBe('New order #1 · Guest · 1 item · 6,000 won · Pickup');
 });
 
-it('tells an open event stream to refetch, and then sends it new events', async () => {
+it('tells an open event stream to refetch', async () => {
+  const { instance, database, shop } = await startShop();
+  const stream = await openEventStream(instance.url, shop.owner);
+
+  await terminateServerConnections(database);
+
+  await expect.poll(() => stream.events).toContainEqual({ topic: 'orders' });
+});
+
+it('sends new events to an open event stream again', async () => {
   const { instance, database, shop, menuDay } = await startShop();
   const stream = await openEventStream(instance.url, shop.owner);
 
   await terminateServerConnections(database);
-  await expect.poll(() => stream.events).toContainEqual({ topic: 'orders' });
-  await vi.waitFor(() => shop.createOrder(menuDay), 20_000);
 
-  await expect.poll(() => stream.events).toContainEqual({ topic: 'orders', date: shop.today });
+  // An order that precedes the reconnection has no event of its own, so each attempt creates another.
+  await vi.waitFor(async () => {
+    await shop.createOrder(menuDay);
+    expect(stream.events).toContainEqual({ topic: 'orders', date: shop.today });
+  }, 20_000);
 });
