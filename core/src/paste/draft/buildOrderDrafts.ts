@@ -1,3 +1,4 @@
+import { getOrderMenuId } from '../../order/orderFields';
 import { deriveRepeatKey } from '../../id/derivedIds';
 import { parseIndexedMessage } from '../order/parseOrderMessage';
 import { linkDrafts, requireReview } from './linkDrafts';
@@ -41,7 +42,7 @@ function promoteDraft(draft: OrderDraft, thread: PreparedThread): OrderDraft {
 /** Matches a parsed thread against the current customers and orders. It leaves `thread` unchanged, so it can rerun. */
 export function classifyDrafts(thread: ParsedThread, options: ClassifyOptions): OrderDraft[] {
   const { senderIndex, existingOrders, promotedKeys = new Set() } = options;
-  const menuOrders = existingOrders.filter((order) => (order.saleId ?? order.menuDayId) === thread.menuId);
+  const menuOrders = existingOrders.filter((order) => getOrderMenuId(order) === thread.menuId);
   const ordersById = new Map(menuOrders.map((order) => [order.id, order]));
 
   function copyWithRepeats(messageDraft: OrderDraft, messageKey: string): OrderDraft[] {
