@@ -1,4 +1,4 @@
-import { addBusinessDays, deriveMenuDayId, toBusinessDate, toTimestamp, type MenuDay } from '@chanjang/core';
+import { addCalendarDays, deriveMenuDayId, toBusinessDate, toTimestamp, type MenuDay } from '@chanjang/core';
 import type { Database } from '@chanjang/server/src/database/connection';
 import { findMenuDay, getMenuDay } from '@chanjang/server/src/modules/menus/queries';
 import { seedDay } from './seed/seedDay';
@@ -11,10 +11,10 @@ const HISTORY_DAY_COUNT = 14;
 /** Adds whatever is missing of the sample shop, its last two weeks and today. Returns today's menu. */
 export async function seedDatabase(database: Database, now: Date): Promise<MenuDay> {
   const today = toBusinessDate(now);
-  const firstDate = addBusinessDays(today, -HISTORY_DAY_COUNT);
+  const firstDate = addCalendarDays(today, -HISTORY_DAY_COUNT);
   const owner = await seedShop(database, new Date(toTimestamp(firstDate, '08:00')));
 
-  for (let date = firstDate; date <= today; date = addBusinessDays(date, 1)) {
+  for (let date = firstDate; date <= today; date = addCalendarDays(date, 1)) {
     if (await findMenuDay(database, owner.storeId, deriveMenuDayId(owner.storeId, date))) continue;
     const isToday = date === today;
     const lastOrderTime = isToday ? now : new Date(toTimestamp(date, '13:00'));

@@ -1,4 +1,4 @@
-import { addBusinessDays, calculateSalePrice, toBusinessDate, toTimestamp } from '@chanjang/core';
+import { addCalendarDays, calculateSalePrice, toBusinessDate, toTimestamp } from '@chanjang/core';
 import { listSalesOnDate } from '@chanjang/server/src/modules/menus/queries';
 import { createSale } from '@chanjang/server/src/modules/sales/createSale';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
@@ -21,7 +21,7 @@ export async function seedSale(context: MutationContext): Promise<void> {
     title: '김치·곰탕 특가',
     status: 'open',
     startsAt: toTimestamp(today, '00:00'),
-    endsAt: toTimestamp(addBusinessDays(today, 2), '20:00'),
+    endsAt: toTimestamp(addCalendarDays(today, 2), '20:00'),
     notice: '준비한 수량이 다 나가면 일찍 마감해요.',
     items: SALE_ITEMS.map((item) => ({ ...item, salePrice: calculateSalePrice(item.price, DISCOUNT_PERCENT) })),
   });

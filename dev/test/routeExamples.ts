@@ -1,5 +1,5 @@
 import { stringify } from 'node:querystring';
-import { addBusinessDays, toTimestamp } from '@chanjang/core';
+import { addCalendarDays, toTimestamp } from '@chanjang/core';
 import { generateEmail, generatePhone } from './shopFixture';
 
 /**
@@ -88,7 +88,7 @@ export function buildRouteExamples(date, ids) {
       parameter: date,
       body: { status: 'open', cutoffAt: null, notice: 'Pickup from 4', items: [{ ...item, id: menuItemId }] },
     },
-    'POST /menu-days/:id/copy': { parameter: menuDayId, body: { date: addBusinessDays(date, 1) } },
+    'POST /menu-days/:id/copy': { parameter: menuDayId, body: { date: addCalendarDays(date, 1) } },
     'POST /menu-days/:id/replace-link': { parameter: menuDayId },
     'PATCH /menu-items/:id': { parameter: menuItemId, body: { soldOut: false } },
     'POST /menu-items/:id/production': { parameter: menuItemId, body: { delta: 1 } },
@@ -114,7 +114,7 @@ export function buildRouteExamples(date, ids) {
     'PUT /orders/:id/printed': { parameter: orderId, body: { printedHash: '0123abcd' } },
     'DELETE /orders/:id/stock-conflict': { parameter: orderId },
 
-    'GET /settlement': { query: { from: addBusinessDays(date, -30), to: date } },
+    'GET /settlement': { query: { from: addCalendarDays(date, -30), to: date } },
     'GET /unpaid-balances': { query: { limit: 50, cursor: 0 } },
     'GET /unpaid-orders': { query: { customerId, limit: 50 } },
 

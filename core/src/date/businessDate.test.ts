@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { addBusinessDays, countDaysBetween, toBusinessDate, toTimestamp } from './businessDate';
+import { addCalendarDays, countDaysBetween, toBusinessDate, toTimestamp } from './businessDate';
 import { formatDateTime } from './formatDate';
 
 it.each([
@@ -14,7 +14,7 @@ it('converts a time of day in Korea to UTC', () => {
 });
 
 it('adds days across a leap day', () => {
-  expect(addBusinessDays('2028-02-28', 2)).toBe('2028-03-01');
+  expect(addCalendarDays('2028-02-28', 2)).toBe('2028-03-01');
 });
 
 it("counts whole days across a daylight saving change of the device's zone", () => {

@@ -27,7 +27,7 @@ export function addDaysToTimestamp(timestamp: string, dayCount: number): string 
 }
 
 /** Every calendar date is a business date: weekends are not skipped. */
-export function addBusinessDays(businessDate: string, dayCount: number): string {
+export function addCalendarDays(businessDate: string, dayCount: number): string {
   return addDaysToTimestamp(businessDate, dayCount).slice(0, 10);
 }
 

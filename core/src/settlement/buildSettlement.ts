@@ -1,4 +1,4 @@
-import { addBusinessDays, countDaysBetween } from '../date/businessDate';
+import { addCalendarDays, countDaysBetween } from '../date/businessDate';
 import { calculatePaymentBalance } from '../order/payment';
 import { PAYMENT_METHODS, type Order } from '../order/schemas';
 import {
@@ -49,7 +49,7 @@ export function buildSettlement(
   groups: OrderGroup[],
   lists: Pick<Settlement, 'moneyReceived' | 'topItems'>,
 ): Settlement {
-  const dates = Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addBusinessDays(from, index));
+  const dates = Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addCalendarDays(from, index));
   const settlement: Settlement = {
     from,
     to,

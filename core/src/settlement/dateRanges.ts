@@ -1,4 +1,4 @@
-import { addBusinessDays } from '../date/businessDate';
+import { addCalendarDays } from '../date/businessDate';
 import type { DateRange } from './schemas';
 
 export const RANGE_PRESETS = ['today', 'yesterday', 'last7Days', 'thisMonth', 'lastMonth'] as const;
@@ -13,12 +13,12 @@ export function getPresetRange(preset: RangePreset, today: string): DateRange {
     case 'today':
       return { from: today, to: today };
     case 'yesterday':
-      return { from: addBusinessDays(today, -1), to: addBusinessDays(today, -1) };
+      return { from: addCalendarDays(today, -1), to: addCalendarDays(today, -1) };
     case 'last7Days':
-      return { from: addBusinessDays(today, -6), to: today };
+      return { from: addCalendarDays(today, -6), to: today };
     case 'thisMonth':
       return getMonthToDate(today);
     case 'lastMonth':
-      return getMonthToDate(addBusinessDays(getMonthToDate(today).from, -1));
+      return getMonthToDate(addCalendarDays(getMonthToDate(today).from, -1));
   }
 }

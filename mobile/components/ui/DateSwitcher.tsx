@@ -1,4 +1,4 @@
-import { addBusinessDays } from '@chanjang/core';
+import { addCalendarDays } from '@chanjang/core';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -23,8 +23,8 @@ type DateSwitcherProps = {
 function getRelativeDay(businessDate: string): 'yesterday' | 'today' | 'tomorrow' | null {
   const today = getToday();
   if (businessDate === today) return 'today';
-  if (businessDate === addBusinessDays(today, -1)) return 'yesterday';
-  if (businessDate === addBusinessDays(today, 1)) return 'tomorrow';
+  if (businessDate === addCalendarDays(today, -1)) return 'yesterday';
+  if (businessDate === addCalendarDays(today, 1)) return 'tomorrow';
   return null;
 }
 
@@ -40,7 +40,7 @@ export function DateSwitcher({ value, onChange }: DateSwitcherProps): ReactEleme
         icon={ChevronLeft}
         color="textMuted"
         label={t('date.previous')}
-        onPress={() => onChange(addBusinessDays(value, -1))}
+        onPress={() => onChange(addCalendarDays(value, -1))}
       />
       <Pressable
         role="button"
@@ -63,7 +63,7 @@ export function DateSwitcher({ value, onChange }: DateSwitcherProps): ReactEleme
         icon={ChevronRight}
         color="textMuted"
         label={t('date.next')}
-        onPress={() => onChange(addBusinessDays(value, 1))}
+        onPress={() => onChange(addCalendarDays(value, 1))}
       />
       {isPickerOpen && (
         <DatePicker title={t('date.choose')} value={value} onPick={onChange} onClose={() => setIsPickerOpen(false)} />

@@ -1,4 +1,4 @@
-import { addBusinessDays, toBusinessDate, toTimestamp } from '@chanjang/core';
+import { addCalendarDays, toBusinessDate, toTimestamp } from '@chanjang/core';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -10,7 +10,7 @@ function subscribeToMidnight(onMidnight: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
 
   function scheduleCheck(): void {
-    const nextMidnight = toTimestamp(addBusinessDays(getToday(), 1), '00:00');
+    const nextMidnight = toTimestamp(addCalendarDays(getToday(), 1), '00:00');
     timer = setTimeout(checkDate, Date.parse(nextMidnight) - Date.now());
   }
 

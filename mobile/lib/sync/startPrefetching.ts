@@ -1,5 +1,5 @@
 import {
-  addBusinessDays,
+  addCalendarDays,
   getOrderingState,
   isSaleOnDate,
   toBusinessDate,
@@ -30,7 +30,7 @@ type PrefetchOptions = {
 };
 
 function listDatesToPrefetch(today: string, menuDays: MenuDay[], sales: Sale[]): string[] {
-  return Array.from({ length: MAX_DATE_COUNT }, (_, index) => addBusinessDays(today, index)).filter(
+  return Array.from({ length: MAX_DATE_COUNT }, (_, index) => addCalendarDays(today, index)).filter(
     (date, index) =>
       index < UNCONDITIONAL_DATE_COUNT ||
       menuDays.some((menuDay) => menuDay.date === date) ||

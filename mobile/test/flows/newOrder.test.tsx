@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addBusinessDays } from '@chanjang/core';
+import { addCalendarDays } from '@chanjang/core';
 
 import { createShop, renderApp } from '../flow';
 import { doubleTapButton, fillField, pressButton, pressControl } from '../interactions';
@@ -207,7 +207,7 @@ describe('Same as last time', () => {
   async function createShopWithEarlierOrder() {
     const shop = await createShop();
     const customer = await shop.createCustomer();
-    const earlierDay = await shop.openMenuDay({ date: addBusinessDays(shop.today, -1), items: [{}, { name: 'Tofu' }] });
+    const earlierDay = await shop.openMenuDay({ date: addCalendarDays(shop.today, -1), items: [{}, { name: 'Tofu' }] });
     const lines = earlierDay.items.map(({ id }) => ({ menuItemId: id, qty: 2 }));
     await shop.createOrder(earlierDay, { customerId: customer.id, lines });
     await shop.openMenuDay({ items: [{ name: 'Kimchi' }, {}] });

@@ -1,4 +1,4 @@
-import { addBusinessDays } from '@chanjang/core';
+import { addCalendarDays } from '@chanjang/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
 import { Vibration } from 'react-native';
@@ -26,7 +26,7 @@ async function renderListeningApp(shop, options = {}) {
 
 it('announces a link order for tomorrow with a toast, a chime and a vibration', async () => {
   const shop = await createShop();
-  const menuDay = await shop.openMenuDay({ date: addBusinessDays(shop.today, 1) });
+  const menuDay = await shop.openMenuDay({ date: addCalendarDays(shop.today, 1) });
   await renderListeningApp(shop);
 
   await shop.submitLinkOrder(menuDay, { qty: 3 });

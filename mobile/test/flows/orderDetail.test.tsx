@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addBusinessDays } from '@chanjang/core';
+import { addCalendarDays } from '@chanjang/core';
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
@@ -56,7 +56,7 @@ it('keeps the order when the cancellation dialog is declined', async () => {
 
 it("finds another day's order without a date parameter", async () => {
   const shop = await createShop();
-  const order = await shop.createOrder(await shop.openMenuDay({ date: addBusinessDays(shop.today, -3) }));
+  const order = await shop.createOrder(await shop.openMenuDay({ date: addCalendarDays(shop.today, -3) }));
 
   await renderApp({ user: shop.owner, url: `/orders/${order.id}` });
 

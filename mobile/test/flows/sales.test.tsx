@@ -1,4 +1,4 @@
-import { addBusinessDays, addDaysToTimestamp } from '@chanjang/core';
+import { addCalendarDays, addDaysToTimestamp } from '@chanjang/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -239,7 +239,7 @@ describe('sale orders', () => {
   });
 
   it.each([
-    { description: 'a pre-order', getFields: (shop) => ({ fulfilmentDate: addBusinessDays(shop.today, 7) }) },
+    { description: 'a pre-order', getFields: (shop) => ({ fulfilmentDate: addCalendarDays(shop.today, 7) }) },
     {
       description: 'a sale that ended last week',
       getFields: ({ store }) => ({

@@ -1,4 +1,4 @@
-import { addBusinessDays } from '@chanjang/core';
+import { addCalendarDays } from '@chanjang/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { readSheet } from 'read-excel-file/node';
@@ -11,9 +11,9 @@ describe('Settlement', () => {
   /** A 6,000 won pickup order two days ago and a 15,000 won delivery order yesterday. */
   async function renderTwoPastDays() {
     const shop = await createShop();
-    await shop.createOrder(await shop.openMenuDay({ date: addBusinessDays(shop.today, -2) }));
+    await shop.createOrder(await shop.openMenuDay({ date: addCalendarDays(shop.today, -2) }));
     const delivery = { qty: 2, fulfilment: 'delivery', address: '중동 1', deliveryFee: 3000 };
-    await shop.createOrder(await shop.openMenuDay({ date: addBusinessDays(shop.today, -1) }), delivery);
+    await shop.createOrder(await shop.openMenuDay({ date: addCalendarDays(shop.today, -1) }), delivery);
     const app = await renderApp({ user: shop.owner, url: '/settlement' });
     await pressControl('radio', '7 days');
     return { shop, app };
@@ -42,7 +42,7 @@ describe('Settlement', () => {
   it('names the limit for a range of more than 366 days', async () => {
     const { shop } = await renderTwoPastDays();
 
-    await pickDateOrTime('From', addBusinessDays(shop.today, -366));
+    await pickDateOrTime('From', addCalendarDays(shop.today, -366));
 
     expect(await screen.findByText('Choose at most 366 days')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { addBusinessDays } from '@chanjang/core';
+import { addCalendarDays } from '@chanjang/core';
 import { createShop } from '@chanjang/server/test/support/testServer';
 import { describe, expect, it, vi } from 'vitest';
 import { buildNewCustomer, buildNewMenuItem, buildNewOrder } from './support/mutationInputs';
@@ -52,7 +52,7 @@ describe('an offline start after a weekend', () => {
   it('has an earlier menu to copy behind a page of upcoming ones', async () => {
     const shop = await createShop();
     for (let offset = -1; offset <= 11; offset += 1)
-      await shop.openMenuDay({ date: addBusinessDays(shop.today, offset) });
+      await shop.openMenuDay({ date: addCalendarDays(shop.today, offset) });
     const phone = await startPhone(shop.owner);
 
     await restartOfflineOnMonday(phone);

@@ -1,10 +1,10 @@
-import { addBusinessDays } from '@chanjang/core';
+import { addCalendarDays } from '@chanjang/core';
 import { expect, it } from 'vitest';
 import { createOpenShop } from '../support/openShop';
 
 it('counts orders by business date', async () => {
   const shop = await createOpenShop();
-  const tomorrow = addBusinessDays(shop.today, 1);
+  const tomorrow = addCalendarDays(shop.today, 1);
   await shop.createOrder(shop.menuDay);
   await shop.createOrder(shop.menuDay);
   await shop.createOrder(await shop.openMenuDay({ date: tomorrow }));
@@ -14,7 +14,7 @@ it('counts orders by business date', async () => {
 
 it('omits a date more than 31 days ago', async () => {
   const shop = await createOpenShop();
-  await shop.createOrder(await shop.openMenuDay({ date: addBusinessDays(shop.today, -32) }));
+  await shop.createOrder(await shop.openMenuDay({ date: addCalendarDays(shop.today, -32) }));
 
   expect(await shop.owner.get('/order-counts')).toEqual({});
 });

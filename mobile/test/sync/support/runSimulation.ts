@@ -1,4 +1,4 @@
-import { addBusinessDays } from '@chanjang/core';
+import { addCalendarDays } from '@chanjang/core';
 import { createShop } from '@chanjang/server/test/support/testServer';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/createApiClient';
 import { createRandom } from './createRandom';
@@ -53,7 +53,7 @@ async function startShop() {
     clients.push({ phone: await startPhone(user), ownItem: menu.items[index], resultsByStep: new Map() });
   }
   // No phone has the second date in its cache until it has a menu.
-  return { shop, initialOrder, clients, dates: [shop.today, addBusinessDays(shop.today, 10)] };
+  return { shop, initialOrder, clients, dates: [shop.today, addCalendarDays(shop.today, 10)] };
 }
 
 /** The queues drain in the background, where nothing polls. Then each app returns to the foreground. */

@@ -1,4 +1,4 @@
-import { addBusinessDays, menuItemSchema, toTimestamp, type Menu, type MenuDay, type Sale } from '@chanjang/core';
+import { addCalendarDays, menuItemSchema, toTimestamp, type Menu, type MenuDay, type Sale } from '@chanjang/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Executor } from '../../database/connection';
@@ -87,7 +87,7 @@ export async function listSalesOnDate(
         eb.and([
           eb('fulfilmentDate', 'is', null),
           eb('endsAt', '>=', toTimestamp(date, '00:00')),
-          eb('startsAt', '<', toTimestamp(addBusinessDays(date, 1), '00:00')),
+          eb('startsAt', '<', toTimestamp(addCalendarDays(date, 1), '00:00')),
         ]),
       ]),
     )

@@ -1,5 +1,5 @@
 import {
-  addBusinessDays,
+  addCalendarDays,
   createOrderRequestSchema,
   dateParamsSchema,
   idParamsSchema,
@@ -55,7 +55,7 @@ export function registerOrderRoutes(app: App): void {
   app.get('/order-counts', {
     schema: { response: { 200: orderCountsSchema } },
     handler(request) {
-      const fromDate = addBusinessDays(toBusinessDate(clock.now()), -ORDER_COUNT_HISTORY_DAYS);
+      const fromDate = addCalendarDays(toBusinessDate(clock.now()), -ORDER_COUNT_HISTORY_DAYS);
       return countOrdersByDate(database, getMember(request).storeId, fromDate);
     },
   });

@@ -1,5 +1,5 @@
 import {
-  addBusinessDays,
+  addCalendarDays,
   toTimestamp,
   type DateRange,
   type MoneyReceived,
@@ -53,7 +53,7 @@ export async function listMoneyReceived(
   { from, to }: DateRange,
 ): Promise<MoneyReceived[]> {
   const startsAt = toTimestamp(from, '00:00');
-  const endsAt = toTimestamp(addBusinessDays(to, 1), '00:00');
+  const endsAt = toTimestamp(addCalendarDays(to, 1), '00:00');
   const { rows } = await sql<MoneyReceived>`
     select (received_at at time zone interval '+09:00')::date as date, method,
       sum(payment_amount) as payment_amount, sum(top_up_amount) as top_up_amount
