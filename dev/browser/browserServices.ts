@@ -1,7 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 
-import { showToast } from '@/components/ui';
 import type { Services } from '@/lib/services/types';
+import { showToast } from '@/lib/toast/showToast';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { downloadFile } from './downloadFile';

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showToast, Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useRequestCode } from '@/lib/auth/accountHooks';
 import { useCountdown } from '@/lib/auth/useCountdown';
+import { showToast } from '@/lib/toast/showToast';
 
 const RESEND_DELAY_SECONDS = 30;
 

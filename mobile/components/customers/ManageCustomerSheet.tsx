@@ -5,10 +5,11 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice, ListGroup, ListRow, Notice, Sheet, showToast, Spinner } from '@/components/ui';
+import { ErrorNotice, ListGroup, ListRow, Notice, Sheet, Spinner } from '@/components/ui';
 import { openCustomerPage } from '@/lib/customer/navigation';
 import { useBlockedReason, useDeleteCustomer } from '@/lib/customer/ownerHooks';
 import { useConfirm } from '@/lib/services/useConfirm';
+import { showToast } from '@/lib/toast/showToast';
 
 type ManageCustomerSheetProps = { customer: Customer; onClose: () => void };
 

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerRow } from '@/components/orderForm/CustomerRow';
 import { CustomerSearch } from '@/components/orderForm/CustomerSearch';
-import { AmountRow, Button, Card, ErrorNotice, Notice, Screen, SectionTitle, showToast, Text } from '@/components/ui';
+import { AmountRow, Button, Card, ErrorNotice, Notice, Screen, SectionTitle, Text } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useBlockedReason, useMergeCustomers } from '@/lib/customer/ownerHooks';
 import { useConfirm } from '@/lib/services/useConfirm';
+import { showToast } from '@/lib/toast/showToast';
 
 import { CustomerProfileCard } from './CustomerProfileCard';
 

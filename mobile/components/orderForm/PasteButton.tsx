@@ -2,9 +2,10 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showToast } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { appendLine } from '@/lib/orderForm/orderInput';
 import { readClipboard } from '@/lib/services/readClipboard';
+import { showToast } from '@/lib/toast/showToast';
 
 type PasteButtonProps = { text: string; onChange: (text: string) => void };
 

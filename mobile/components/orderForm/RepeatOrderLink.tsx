@@ -3,13 +3,14 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionLink, showToast } from '@/components/ui';
+import { ActionLink } from '@/components/ui';
 import { matchLinesByName } from '@/lib/orderForm/lastOrder';
 import { toQuantities } from '@/lib/orderForm/orderInput';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import { useLastOrder } from '@/lib/orderForm/useLastOrder';
 import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
 import { useIsOnline } from '@/lib/sync/hooks';
+import { showToast } from '@/lib/toast/showToast';
 
 type RepeatOrderLinkProps = { customer: Customer; form: ResolvedOrderForm; onChange: ChangeInput };
 

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CompleteOrdersSheet } from '@/components/payments/CompleteOrdersSheet';
-import { Button, Checkbox, showToast } from '@/components/ui';
+import { Button, Checkbox } from '@/components/ui';
 import { useAdvanceOrders } from '@/lib/order/useAdvanceOrders';
 import type { OrderSelection } from '@/lib/order/useOrderSelection';
 import { usePrintActions } from '@/lib/printer/hooks';
+import { showToast } from '@/lib/toast/showToast';
 
 const BULK_STATUSES = ['confirmed', 'ready', 'completed'] as const;
 

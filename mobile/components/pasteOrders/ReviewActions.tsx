@@ -3,10 +3,11 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, showToast } from '@/components/ui';
+import { Button, IconButton } from '@/components/ui';
 import { useThreadTextError } from '@/lib/pasteOrders/useThreadTextError';
 import { readClipboard } from '@/lib/services/readClipboard';
 import { useConfirm } from '@/lib/services/useConfirm';
+import { showToast } from '@/lib/toast/showToast';
 
 type ReviewActionsProps = {
   menu: Menu;

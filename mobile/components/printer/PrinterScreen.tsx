@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, Screen, showToast, Text } from '@/components/ui';
+import { Button, Screen, Text } from '@/components/ui';
 import { usePrinterErrorToast, usePrinting } from '@/lib/printer/hooks';
 import type { Printer } from '@/lib/printer/printerStorage';
 import { useTestSlip } from '@/lib/printer/useTestSlip';
+import { showToast } from '@/lib/toast/showToast';
 
 import { PrinterErrorNotice } from './PrinterErrorNotice';
 import { PrinterLoadState } from './PrinterLoadState';

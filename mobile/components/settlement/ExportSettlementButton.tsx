@@ -4,9 +4,10 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showToast } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useShareSpreadsheet } from '@/lib/export/useShareSpreadsheet';
 import { buildSettlementSheets } from '@/lib/settlement/buildSettlementSheets';
+import { showToast } from '@/lib/toast/showToast';
 
 type ExportSettlementButtonProps = { settlement: Settlement };
 

@@ -2,13 +2,14 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, showToast } from '@/components/ui';
+import { ListGroup, ListRow } from '@/components/ui';
 import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useMembership } from '@/lib/auth/hooks';
 import type { LinkTarget } from '@/lib/link/api';
 import { useReplaceLink } from '@/lib/link/hooks';
 import { useConfirm } from '@/lib/services/useConfirm';
 import { useIsOnline } from '@/lib/sync/hooks';
+import { showToast } from '@/lib/toast/showToast';
 
 type ReplaceLinkRowProps = {
   target: LinkTarget;

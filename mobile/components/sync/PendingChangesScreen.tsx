@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Card, EmptyState, ListGap, Screen, SectionTitle, showToast } from '@/components/ui';
+import { Card, EmptyState, ListGap, Screen, SectionTitle } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { listChangeRows, type ChangeRow } from '@/lib/pendingChanges/listChangeRows';
 import { useDescribeMutation } from '@/lib/pendingChanges/useDescribeMutation';
 import { useSyncEngine } from '@/lib/sync/contexts';
+import { showToast } from '@/lib/toast/showToast';
 
 import { ChangeSummary } from './ChangeSummary';
 import { OrderConflictCard } from './OrderConflictCard';

@@ -1,10 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { showToast } from '@/lib/toast/showToast';
 import { renderComponent } from '@/test/renderComponent';
 
 import { Sheet } from './Sheet';
-import { showToast } from './showToast';
 import { Text } from './Text';
 
 async function renderSheet({ isDirty = false, isDiscardConfirmed = true } = {}) {

@@ -53,7 +53,6 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { TitledCard } from './TitledCard';
 export { ScreenBannerContext } from './ScreenBannerContext';
-export { showToast } from './showToast';
 export { useDelayedFlag } from './useDelayedFlag';
 export { usePullToRefresh } from './usePullToRefresh';
 export type { Action, Option } from './types';

@@ -2,8 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { BackHandler } from 'react-native';
 
 import { useConfirmDiscard } from '@/lib/form/useConfirmDiscard';
-
-import { registerOpenSheet, type RequestClose } from './openSheets';
+import { registerOpenSheet, type RequestClose } from '@/lib/toast/openSheets';
 
 type SheetDismissal = {
   /** Calls `onClose`, after a confirmation when `isDirty`. Its identity is stable. */

@@ -1,5 +1,5 @@
-import { showToast } from '@/components/ui/showToast';
 import { getLocale } from '@/lib/i18n/i18n';
+import { showToast } from '@/lib/toast/showToast';
 
 import { formatError } from './formatError';
 

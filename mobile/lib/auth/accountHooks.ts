@@ -3,11 +3,11 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/showToast';
 import { ApiError } from '@/lib/api/errors';
 import { useApiClient } from '@/lib/api/useApiClient';
 import { useConfirm } from '@/lib/services/useConfirm';
 import { useDataLayer } from '@/lib/sync/contexts';
+import { showToast } from '@/lib/toast/showToast';
 
 import { createStore, redeemInvite, requestSignInCode, verifySignIn } from './api';
 

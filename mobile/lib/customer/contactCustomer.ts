@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
-import { showToast } from '@/components/ui/showToast';
 import { i18n } from '@/lib/i18n/i18n';
+import { showToast } from '@/lib/toast/showToast';
 
 export function contactCustomer(scheme: 'tel' | 'sms', phone: string): void {
   Linking.openURL(`${scheme}:${phone}`).catch(() =>

@@ -2,9 +2,9 @@ import type { MutationInput } from '@chanjang/core';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/showToast';
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
 import { useEnqueueMutation } from '@/lib/sync/hooks';
+import { showToast } from '@/lib/toast/showToast';
 
 type SubmitOptions = {
   /** Closes the form. It is not called after the form has unmounted, when it would close another screen or sheet. */

@@ -8,10 +8,10 @@ import {
 } from '@chanjang/core';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/showToast';
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
 import { generateId } from '@/lib/id/generateIds';
 import { useEnqueueMutation } from '@/lib/sync/hooks';
+import { showToast } from '@/lib/toast/showToast';
 
 /** With the status 'completed', `method` pays each outstanding amount. */
 type AdvanceOrders = (orders: Order[], status: ForwardStatus, method?: PaymentMethod | null) => Promise<void>;

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Vibration } from 'react-native';
 
 import chimeAsset from '@/assets/sounds/new-order.wav';
-import { showToast } from '@/components/ui/showToast';
 import { useToday } from '@/lib/day/useToday';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { joinDetails } from '@/lib/text/joinDetails';
+import { showToast } from '@/lib/toast/showToast';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
 import { openOrderDetail } from './navigation';

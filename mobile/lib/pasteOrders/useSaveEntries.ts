@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/showToast';
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useEnqueueMutation } from '@/lib/sync/hooks';
+import { showToast } from '@/lib/toast/showToast';
 
 import type { FindCustomer } from './draftCustomers';
 import { correctDraft, type PasteReview, type UpdateReview } from './pasteReview';

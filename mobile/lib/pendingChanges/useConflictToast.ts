@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/showToast';
 import { describeErrorBody } from '@/lib/api/errors';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSyncEngine } from '@/lib/sync/contexts';
+import { showToast } from '@/lib/toast/showToast';
 import type { MutationLists } from '@/store/mutationQueueStore';
 
 import { useDescribeConflict } from './useDescribeConflict';

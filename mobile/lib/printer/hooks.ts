@@ -3,8 +3,8 @@ import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { showToast } from '@/components/ui/showToast';
 import type { ListType } from '@/lib/slip/buildListSlips';
+import { showToast } from '@/lib/toast/showToast';
 
 import type { Printing } from './createPrinting';
 import { getPrinterErrorCode } from './errors';

@@ -1,7 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/showToast';
+import { showToast } from '@/lib/toast/showToast';
 
 import { useServices } from './ServicesProvider';
 

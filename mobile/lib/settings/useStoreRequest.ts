@@ -1,10 +1,10 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { showToast } from '@/components/ui/showToast';
 import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useApiClient } from '@/lib/api/useApiClient';
 import { invalidateTopics } from '@/lib/query/invalidateTopics';
+import { showToast } from '@/lib/toast/showToast';
 
 type SendRequest<Input> = (apiClient: AxiosInstance, input: Input) => Promise<void>;
 

@@ -1,13 +1,14 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import type { NoticeTone } from './Notice';
 import { closeOpenSheets } from './openSheets';
 
-const DURATIONS_MS: Record<NoticeTone, number> = { success: 2500, info: 4000, warning: 6000, danger: 6000 };
+type ToastTone = 'success' | 'info' | 'warning' | 'danger';
+
+const DURATIONS_MS: Record<ToastTone, number> = { success: 2500, info: 4000, warning: 6000, danger: 6000 };
 
 type ToastOptions = {
-  tone?: NoticeTone;
+  tone?: ToastTone;
   detail?: string;
   /** Called after the open sheets have closed, since they would cover a screen that it opens. */
   onPress?: () => void;
