@@ -1,4 +1,4 @@
-import type { Mutation, OrderConflict } from '@chanjang/core';
+import type { Mutation, Conflict } from '@chanjang/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ErrorBody } from '@/lib/api/errors';
@@ -14,21 +14,21 @@ export type MutationLists = {
   /** Refused by the server after they were reported to the user as saved. */
   rejected: RejectedMutation[];
   /** Results of applied mutations that differ from what the device showed, until the user dismisses them. */
-  conflicts: OrderConflict[];
+  conflicts: Conflict[];
 };
 
 type MutationQueueState = MutationLists & {
   /** Appends new mutations, or moves rejected ones to the end of the queue. */
   addPending: (mutations: Mutation[]) => void;
-  markApplied: (mutation: Mutation, conflicts: OrderConflict[]) => void;
+  markApplied: (mutation: Mutation, conflicts: Conflict[]) => void;
   markRejected: (rejections: RejectedMutation[]) => void;
   removeMutations: (mutations: Mutation[]) => void;
-  removeConflicts: (conflicts: OrderConflict[]) => void;
+  removeConflicts: (conflicts: Conflict[]) => void;
 };
 
 export type MutationQueueStore = StoreApi<MutationQueueState>;
 
-function omitConflicts(conflicts: OrderConflict[], omittedConflicts: OrderConflict[]): OrderConflict[] {
+function omitConflicts(conflicts: Conflict[], omittedConflicts: Conflict[]): Conflict[] {
   const ids = new Set(omittedConflicts.map(({ id }) => id));
   return conflicts.filter(({ id }) => !ids.has(id));
 }

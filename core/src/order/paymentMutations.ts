@@ -1,5 +1,6 @@
-import type { MutationInput, OrderReference } from '../sync/mutation';
-import { buildStatusMutations, toOrderReference } from '../sync/orderMutations';
+import type { MutationInput } from '../sync/mutation';
+import { buildStatusMutations } from '../sync/orderMutations';
+import { toOrderReference, type OrderReference } from '../sync/orderRules';
 import { LIMITS } from '../validation/limits';
 import { calculatePaymentBalance } from './payment';
 import type { Order, Payment, PaymentMethod } from './schemas';

@@ -2,7 +2,8 @@ import { applyCustomerEdit, buildCustomer } from '../customer/editCustomer';
 import { combineCustomerProfiles, toMergedRecord } from '../customer/mergeCustomers';
 import type { Customer } from '../customer/schemas';
 import type { Store } from '../store/schemas';
-import type { BalanceChange, Mutation } from './mutation';
+import type { Mutation } from './mutation';
+import type { BalanceChange } from './orderRules';
 
 export type CustomersById = ReadonlyMap<string, Customer>;
 

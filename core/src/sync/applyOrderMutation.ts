@@ -5,7 +5,8 @@ import { getOrderMenuId } from '../order/orderFields';
 import { applyPayment } from '../order/payment';
 import type { Order } from '../order/schemas';
 import { applyStatusChange, canChangeStatus, isFinalStatus } from '../order/status';
-import type { Mutation, OrderReference } from './mutation';
+import type { Mutation } from './mutation';
+import type { OrderReference } from './orderRules';
 
 type ExistingOrderMutation = Extract<Mutation, { order: OrderReference }>;
 

@@ -1,62 +1,71 @@
-import type { CreateCustomerRequest, PrepaidEntryRequest, UpdateCustomerRequest } from '../customer/schemas';
-import type { CreateSaleRequest, SaveMenuDayRequest, UpdateSaleRequest, WithItemIds } from '../menu/requests';
-import type { MenuDay } from '../menu/schemas';
-import type { OrderCustomer } from '../order/buildOrder';
-import type { MarkPrintedRequest } from '../order/printed';
-import type { CreateOrderRequest, OrderStatusRequest, PaymentRequest, UpdateOrderRequest } from '../order/requests';
-import type { Order } from '../order/schemas';
+import { DomainError } from '../error/domainError';
+import type { Conflict } from './conflicts';
+import * as definitions from './definitions';
+import type { EntityLists, EntityReader } from './entities';
+import type { MutationDefinition, MutationMetadata, MutationRoute, RuleContext } from './mutationDefinition';
 
-export type BalanceChange = { customerId: string; amount: number };
+export type MutationType = keyof typeof definitions;
 
-export type OrderReference = Pick<Order, 'id' | 'businessDate' | 'number' | 'temporaryNumber'>;
-
-/**
- * The fields of each mutation type. `body` is sent as it is. The other fields identify the target or record what the
- * device showed, so that each kind of server data can include the mutation without reading any other kind.
- */
-type MutationFields = {
-  /** body.linkToken is the token that the device displays: that of the existing day, or a generated one. */
-  saveMenuDay: { date: string; body: WithItemIds<SaveMenuDayRequest> & { linkToken: string } };
-  copyMenuDay: { source: MenuDay; body: { date: string; linkToken: string } };
-  createSale: { body: WithItemIds<CreateSaleRequest> & { id: string; linkToken: string } };
-  updateSale: { saleId: string; body: WithItemIds<UpdateSaleRequest> };
-  setSoldOut: { menuItemId: string; itemName: string; body: { soldOut: boolean } };
-  addProduction: { menuItemId: string; itemName: string; body: { delta: number } };
-  createOrder: { body: CreateOrderRequest; expectedOrder: Order; balanceChanges: BalanceChange[] };
-  updateOrder: {
-    order: OrderReference;
-    body: UpdateOrderRequest;
-    customer: OrderCustomer | null;
-    /** By the menuItemId of each of body.lines. */
-    itemNames: Record<string, string>;
-    expectedAmountDue: number;
-    balanceChanges: BalanceChange[];
-  };
-  changeOrderStatus: { order: OrderReference; body: OrderStatusRequest; balanceChanges: BalanceChange[] };
-  recordPayment: { order: OrderReference; body: Required<PaymentRequest> };
-  resolveStockConflict: { order: OrderReference; body?: undefined };
-  markPrinted: { order: OrderReference; body: MarkPrintedRequest };
-  createCustomer: { body: CreateCustomerRequest & { id: string } };
-  updateCustomer: { customerId: string; body: UpdateCustomerRequest };
-  addPrepaidEntry: { customerId: string; body: PrepaidEntryRequest & { id: string } };
+type TypeArguments = {
+  [Type in MutationType]: (typeof definitions)[Type] extends MutationDefinition<infer Request, infer DeviceFields>
+    ? { request: Request; deviceFields: DeviceFields }
+    : never;
 };
+type Requests = { [Type in MutationType]: TypeArguments[Type]['request'] };
+type DeviceFields = { [Type in MutationType]: TypeArguments[Type]['deviceFields'] };
 
-export type MutationType = keyof MutationFields;
+export const MUTATION_DEFINITIONS: { [Type in MutationType]: MutationDefinition<Requests[Type], DeviceFields[Type]> } =
+  definitions;
+
+/** A write as the server receives it. */
+export type MutationRequest<Type extends MutationType = MutationType> = {
+  [Key in Type]: { type: Key } & Requests[Key];
+}[Type];
 
 /** A write as a screen describes it. */
 export type MutationInput<Type extends MutationType = MutationType> = {
-  [Key in Type]: { type: Key } & MutationFields[Key];
+  [Key in Type]: { type: Key } & Requests[Key] & DeviceFields[Key];
 }[Type];
 
-export type MutationMetadata = {
-  /** Sent as the Idempotency-Key. */
-  id: string;
-  /** Increases with each mutation of a device. */
-  sequence: number;
-  storeId: string;
-  userId: string;
-  createdAt: string;
-};
-
 /** A write in the queue of a device. */
-export type Mutation<Type extends MutationType = MutationType> = MutationInput<Type> & MutationMetadata;
+export type Mutation<Type extends MutationType = MutationType> = {
+  [Key in Type]: { type: Key } & Requests[Key] & DeviceFields[Key] & MutationMetadata;
+}[Type];
+
+export function getMutationRoute<Type extends MutationType>(request: MutationRequest<Type>): MutationRoute {
+  return MUTATION_DEFINITIONS[request.type].getRoute(request);
+}
+
+/** Returns the entities that `request` creates or changes. Throws a DomainError when a precondition fails. */
+export function applyMutation<Type extends MutationType>(
+  request: MutationRequest<Type>,
+  context: RuleContext,
+): EntityLists {
+  return MUTATION_DEFINITIONS[request.type].applyMutation(request, context);
+}
+
+/** Returns the entities that a device displays as changed while `mutation` is in its queue. */
+export function applyQueuedMutation<Type extends MutationType>(
+  mutation: Mutation<Type>,
+  entities: EntityReader,
+): EntityLists {
+  const definition = MUTATION_DEFINITIONS[mutation.type];
+  try {
+    return definition.applyMutation(mutation, {
+      entities,
+      // The screens offer only the actions of the member's role, and the server checks the role.
+      member: { userId: mutation.userId, role: 'owner' },
+      now: new Date(mutation.createdAt),
+      mutationId: mutation.id,
+      isSavedOffline: true,
+    });
+  } catch (error) {
+    if (!(error instanceof DomainError)) throw error;
+    return definition.getFallbackEntities?.(mutation) ?? {};
+  }
+}
+
+/** `response` is the body with which the server accepted `mutation`. */
+export function listConflicts<Type extends MutationType>(mutation: Mutation<Type>, response: unknown): Conflict[] {
+  return MUTATION_DEFINITIONS[mutation.type].listConflicts?.(mutation, response) ?? [];
+}

@@ -5,11 +5,8 @@ import { calculateBalanceChanges, type OrderChange } from '../order/orderEffects
 import type { CreateOrderRequest } from '../order/requests';
 import type { Order, OrderStatus } from '../order/schemas';
 import { listStatusSteps } from '../order/status';
-import type { BalanceChange, MutationInput, OrderReference } from './mutation';
-
-export function toOrderReference({ id, businessDate, number, temporaryNumber }: OrderReference): OrderReference {
-  return { id, businessDate, number, temporaryNumber };
-}
+import type { MutationInput } from './mutation';
+import { toOrderReference, type BalanceChange } from './orderRules';
 
 function listBalanceChanges(change: OrderChange): BalanceChange[] {
   return [...calculateBalanceChanges([change])].map(([customerId, amount]) => ({ customerId, amount }));

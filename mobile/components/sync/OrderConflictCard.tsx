@@ -1,4 +1,4 @@
-import type { OrderConflict } from '@chanjang/core';
+import type { Conflict } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { useSyncEngine } from '@/lib/sync/contexts';
 
 import { ChangeSummary } from './ChangeSummary';
 
-type OrderConflictCardProps = { conflict: OrderConflict };
+type OrderConflictCardProps = { conflict: Conflict };
 
 export function OrderConflictCard({ conflict }: OrderConflictCardProps): ReactElement {
   const { t } = useTranslation('sync');

@@ -1,11 +1,11 @@
-import type { Mutation, OrderConflict } from '@chanjang/core';
+import type { Mutation, Conflict } from '@chanjang/core';
 
 import { mapBlockingMutations } from '@/lib/sync/rejections';
 import type { MutationLists, RejectedMutation } from '@/store/mutationQueueStore';
 
 export type ChangeRow = { key: string } & (
   | { kind: 'attentionTitle' | 'pendingTitle'; count: number }
-  | { kind: 'conflict'; conflict: OrderConflict }
+  | { kind: 'conflict'; conflict: Conflict }
   | { kind: 'rejection'; rejection: RejectedMutation; blocker: Mutation | undefined }
   | { kind: 'pending'; mutation: Mutation }
 );

@@ -1,4 +1,4 @@
-import { formatOrderNumber, type OrderConflict } from '@chanjang/core';
+import { formatOrderNumber, type Conflict } from '@chanjang/core';
 import Coins from 'lucide-react-native/icons/coins';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { joinDetails } from '@/lib/text/joinDetails';
 
 import type { ChangeDescription } from './describeMutation';
 
-export function useDescribeConflict(): (conflict: OrderConflict) => ChangeDescription {
+export function useDescribeConflict(): (conflict: Conflict) => ChangeDescription {
   const { t } = useTranslation('sync');
   const { formatWon } = useFormatters();
 

@@ -1,10 +1,10 @@
 import {
-  getMutationRoute,
   isCreation,
-  listOrderConflicts,
+  listConflicts,
+  MUTATION_DEFINITIONS,
   type Mutation,
   type MutationInput,
-  type OrderConflict,
+  type Conflict,
 } from '@chanjang/core';
 
 import { ApiError } from '@/lib/api/errors';
@@ -44,7 +44,7 @@ export type MutationQueue = {
   retryMutation: (mutation: Mutation) => Promise<void>;
   /** Deletes applied or rejected mutations. After a storage failure they return at the next start. */
   removeMutations: (mutations: Mutation[]) => Promise<void>;
-  dismissConflicts: (conflicts: OrderConflict[]) => Promise<void>;
+  dismissConflicts: (conflicts: Conflict[]) => Promise<void>;
   /** Stops sending permanently. Pending mutations stay in storage. */
   close: () => void;
 };
@@ -54,7 +54,7 @@ type Caller = { mutations: Mutation[]; resolve: (result: MutationResult) => void
 
 /** Returns `input` with its body normalized as the server will normalize it. Throws a ZodError. */
 function validateInput(input: MutationInput): MutationInput {
-  const body = getMutationRoute(input).bodySchema.parse(input.body, { reportInput: true });
+  const body = MUTATION_DEFINITIONS[input.type].bodySchema.parse(input.body, { reportInput: true });
   return { ...input, body } as MutationInput;
 }
 
@@ -105,7 +105,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     store.getState().removeMutations(mutations);
   }
 
-  async function dismissConflicts(conflicts: OrderConflict[]): Promise<void> {
+  async function dismissConflicts(conflicts: Conflict[]): Promise<void> {
     store.getState().removeConflicts(conflicts);
     await log.removeConflicts(conflicts).catch(logStorageError);
   }
@@ -134,7 +134,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     if (isCreation(mutation)) {
       await requeueMutations(listBlockedMutations(mutation, store.getState().rejected)).catch(logStorageError);
     }
-    const conflicts = listOrderConflicts(mutation, response);
+    const conflicts = listConflicts(mutation, response);
     // If this write fails, the mutation is sent again after a restart, and the server recognizes its key.
     await log.markApplied(mutation, conflicts).catch(logStorageError);
     store.getState().markApplied(mutation, conflicts);

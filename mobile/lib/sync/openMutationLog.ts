@@ -1,4 +1,4 @@
-import type { Mutation, MutationInput, OrderConflict } from '@chanjang/core';
+import type { Mutation, MutationInput, Conflict } from '@chanjang/core';
 import { z } from 'zod';
 
 import { errorBodySchema } from '@/lib/api/errors';
@@ -20,7 +20,7 @@ const entrySchema = z.object({
 });
 type Entry = z.infer<typeof entrySchema>;
 
-const conflictRowSchema = z.object({ version: z.literal(FORMAT_VERSION), conflict: z.custom<OrderConflict>(Boolean) });
+const conflictRowSchema = z.object({ version: z.literal(FORMAT_VERSION), conflict: z.custom<Conflict>(Boolean) });
 
 export type MutationAuthor = Pick<Mutation, 'userId' | 'storeId'>;
 
@@ -33,10 +33,10 @@ export type MutationLog = {
   /** Stores rejected mutations as pending, with their ids and new sequence numbers. */
   requeueMutations: (mutations: Mutation[]) => Promise<Mutation[]>;
   /** The conflicts are stored in the same write, so a restart cannot lose them. */
-  markApplied: (mutation: Mutation, conflicts: OrderConflict[]) => Promise<void>;
+  markApplied: (mutation: Mutation, conflicts: Conflict[]) => Promise<void>;
   markRejected: (rejections: RejectedMutation[]) => Promise<void>;
   removeMutations: (mutations: Mutation[]) => Promise<void>;
-  removeConflicts: (conflicts: OrderConflict[]) => Promise<void>;
+  removeConflicts: (conflicts: Conflict[]) => Promise<void>;
 };
 
 function groupEntries(entries: Entry[]): Omit<MutationLists, 'conflicts'> {
@@ -76,7 +76,7 @@ export async function openMutationLog(
     return [entryKeyPrefix + entry.mutation.id, JSON.stringify({ version: FORMAT_VERSION, ...entry })];
   }
 
-  function buildConflictRow(conflict: OrderConflict): StorageRow {
+  function buildConflictRow(conflict: Conflict): StorageRow {
     return [conflictKeyPrefix + conflict.id, JSON.stringify({ version: FORMAT_VERSION, conflict })];
   }
 

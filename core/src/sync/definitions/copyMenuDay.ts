@@ -1,0 +1,35 @@
+import { DomainError } from '../../error/domainError';
+import { deriveCopiedItemId, deriveMenuDayId } from '../../id/derivedIds';
+import { copyMenuItems, hasItemsFromOtherSource } from '../../menu/copyMenuDay';
+import { assertValidMenu } from '../../menu/editMenu';
+import { copyMenuDayRequestSchema } from '../../menu/requests';
+import type { MenuDay } from '../../menu/schemas';
+import { findOrBuildMenuDay, listItemIds } from '../menuRules';
+import type { MutationDefinition } from '../mutationDefinition';
+
+type Request = {
+  source: MenuDay;
+  body: { date: string; linkToken: string };
+  /** The items that were deleted from the target. Only the server has them. */
+  deletedItemIds?: string[];
+};
+
+export const copyMenuDay: MutationDefinition<Request> = {
+  bodySchema: copyMenuDayRequestSchema,
+  getRoute: ({ source }) => ({ method: 'POST', path: `/menu-days/${source.id}/copy` }),
+  listCreatedIds({ source, body }, storeId) {
+    const menuDayId = deriveMenuDayId(storeId, body.date);
+    return [menuDayId, ...listItemIds(source).map((itemId) => deriveCopiedItemId(menuDayId, itemId))];
+  },
+  listReferencedIds: ({ source }) => [source.id],
+
+  applyMutation({ source, body, deletedItemIds }, { entities, isSavedOffline }) {
+    const target = findOrBuildMenuDay(entities, body.date, body.linkToken);
+    // An offline device may already have sold the copied items, so its copy joins what another device created.
+    if (!isSavedOffline && hasItemsFromOtherSource(target, source)) throw new DomainError('menu_day_not_empty');
+
+    const menuDay = copyMenuItems(source, target, deletedItemIds);
+    assertValidMenu(menuDay);
+    return { menus: [menuDay] };
+  },
+};

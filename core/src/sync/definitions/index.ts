@@ -1,0 +1,15 @@
+export { addPrepaidEntry } from './addPrepaidEntry';
+export { addProduction } from './addProduction';
+export { changeOrderStatus } from './changeOrderStatus';
+export { copyMenuDay } from './copyMenuDay';
+export { createCustomer } from './createCustomer';
+export { createOrder } from './createOrder';
+export { createSale } from './createSale';
+export { markPrinted } from './markPrinted';
+export { recordPayment } from './recordPayment';
+export { resolveStockConflict } from './resolveStockConflict';
+export { saveMenuDay } from './saveMenuDay';
+export { setSoldOut } from './setSoldOut';
+export { updateCustomer } from './updateCustomer';
+export { updateOrder } from './updateOrder';
+export { updateSale } from './updateSale';

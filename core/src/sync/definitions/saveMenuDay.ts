@@ -1,0 +1,21 @@
+import { deriveMenuDayId } from '../../id/derivedIds';
+import { applyMenuDayChanges, assertValidMenu } from '../../menu/editMenu';
+import { saveMenuDayRequestSchema, type SaveMenuDayRequest, type WithItemIds } from '../../menu/requests';
+import { findOrBuildMenuDay, listItemIds } from '../menuRules';
+import type { MutationDefinition } from '../mutationDefinition';
+
+/** body.linkToken is the token that the device displays: that of the existing day, or a generated one. */
+type Request = { date: string; body: WithItemIds<SaveMenuDayRequest> & { linkToken: string } };
+
+export const saveMenuDay: MutationDefinition<Request> = {
+  bodySchema: saveMenuDayRequestSchema,
+  getRoute: ({ date }) => ({ method: 'PUT', path: `/menu-days/${date}` }),
+  listCreatedIds: ({ date, body }, storeId) => [deriveMenuDayId(storeId, date), ...listItemIds(body)],
+  listReferencedIds: () => [],
+
+  applyMutation({ date, body }, { entities }) {
+    const menuDay = applyMenuDayChanges(findOrBuildMenuDay(entities, date, body.linkToken), body);
+    assertValidMenu(menuDay);
+    return { menus: [menuDay] };
+  },
+};

@@ -1,0 +1,22 @@
+import { DomainError } from '../../error/domainError';
+import { assertValidMenu } from '../../menu/editMenu';
+import { updateSaleRequestSchema, type UpdateSaleRequest, type WithItemIds } from '../../menu/requests';
+import { applySaleUpdate } from '../../sale/editSale';
+import { findSourceItems, listItemIds, replaceMenuItems } from '../menuRules';
+import type { MutationDefinition } from '../mutationDefinition';
+
+export const updateSale: MutationDefinition<{ saleId: string; body: WithItemIds<UpdateSaleRequest> }> = {
+  bodySchema: updateSaleRequestSchema,
+  getRoute: ({ saleId }) => ({ method: 'PATCH', path: `/sales/${saleId}` }),
+  listCreatedIds: ({ body }) => listItemIds(body),
+  listReferencedIds: ({ saleId }) => [saleId],
+
+  applyMutation({ saleId, body }, { entities }) {
+    const before = entities.findMenu(saleId);
+    if (before?.kind !== 'sale') throw new DomainError('not_found');
+
+    const { sale, sourceItems } = applySaleUpdate(before, body, findSourceItems(entities, before.items));
+    assertValidMenu(sale);
+    return { menus: [sale, ...replaceMenuItems(entities, sourceItems)] };
+  },
+};

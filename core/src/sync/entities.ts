@@ -1,0 +1,39 @@
+import type { Customer } from '../customer/schemas';
+import { DomainError } from '../error/domainError';
+import type { Menu } from '../menu/schemas';
+import type { Order } from '../order/schemas';
+import type { Store } from '../store/schemas';
+
+/** The lookups that a rule may make. The phone answers from its replica, and the server from the rows that it loaded. */
+export type EntityReader = {
+  store: Store;
+  /** The menu has its items, without the deleted ones. */
+  findMenu: (menuId: string) => Menu | undefined;
+  findMenuByItemId: (menuItemId: string) => Menu | undefined;
+  findOrder: (orderId: string) => Order | undefined;
+  /** Also returns a merged, deleted or anonymized record. */
+  findCustomer: (customerId: string) => Customer | undefined;
+  findCustomerByPhone: (phone: string) => Customer | undefined;
+};
+
+export type EntityLists = { menus?: Menu[]; orders?: Order[]; customers?: Customer[] };
+
+/** Each lookup scans a list, so pass only the entities that one mutation needs. */
+export function createEntityReader(
+  store: Store,
+  { menus = [], orders = [], customers = [] }: EntityLists,
+): EntityReader {
+  return {
+    store,
+    findMenu: (menuId) => menus.find(({ id }) => id === menuId),
+    findMenuByItemId: (menuItemId) => menus.find(({ items }) => items.some(({ id }) => id === menuItemId)),
+    findOrder: (orderId) => orders.find(({ id }) => id === orderId),
+    findCustomer: (customerId) => customers.find(({ id }) => id === customerId),
+    findCustomerByPhone: (phone) => customers.find((customer) => customer.phone === phone),
+  };
+}
+
+export function requireEntity<Entity>(entity: Entity | undefined): Entity {
+  if (entity === undefined) throw new DomainError('not_found');
+  return entity;
+}

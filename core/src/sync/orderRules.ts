@@ -1,0 +1,91 @@
+import type { Customer } from '../customer/schemas';
+import type { Menu } from '../menu/schemas';
+import { applyStockChanges, assertNoShortages, findStockShortages } from '../menu/stock';
+import { omitUnitPrices, type LineInput } from '../order/lines';
+import {
+  calculateBalanceChanges,
+  calculateOrderCountChanges,
+  calculateSpendingChanges,
+  calculateStockChanges,
+  type OrderChange,
+} from '../order/orderEffects';
+import { getOrderMenuId } from '../order/orderFields';
+import type { Order } from '../order/schemas';
+import { getStatusAfterWrite } from './customerRules';
+import { requireEntity, type EntityLists, type EntityReader } from './entities';
+import { assertOwner, type RuleContext } from './mutationDefinition';
+
+/** The request of a mutation that changes an existing order. */
+export type OrderRequest<Body> = { order: { id: string }; body: Body };
+
+export type OrderReference = Pick<Order, 'id' | 'businessDate' | 'number' | 'temporaryNumber'>;
+
+export type BalanceChange = { customerId: string; amount: number };
+
+export function toOrderReference({ id, businessDate, number, temporaryNumber }: OrderReference): OrderReference {
+  return { id, businessDate, number, temporaryNumber };
+}
+
+export function requireOrder(request: { order: { id: string } }, { entities }: RuleContext): Order {
+  return requireEntity(entities.findOrder(request.order.id));
+}
+
+/** Only lines that were saved offline keep the prices that the device displayed. */
+export function selectLinePrices(lines: LineInput[], { isSavedOffline }: RuleContext): LineInput[] {
+  return isSavedOffline ? lines : omitUnitPrices(lines);
+}
+
+/** Checks the quantities that `change` adds. A shortage is rejected, unless it is overridden or was saved offline. */
+export function checkStock(
+  change: OrderChange,
+  { overrideStock }: { overrideStock?: boolean },
+  { entities, member, isSavedOffline }: RuleContext,
+): { hasStockConflict: boolean } {
+  const menuItems = entities.findMenu(getOrderMenuId(change.after))?.items ?? [];
+  const shortages = findStockShortages(menuItems, calculateStockChanges([change]));
+  if (shortages.length === 0) return { hasStockConflict: false };
+  if (overrideStock) {
+    assertOwner(member);
+    return { hasStockConflict: false };
+  }
+  if (!isSavedOffline) assertNoShortages(shortages);
+  return { hasStockConflict: true };
+}
+
+function listChangedMenus(change: OrderChange, entities: EntityReader): Menu[] {
+  const stockChanges = calculateStockChanges([change]);
+  const menu = stockChanges.size > 0 && entities.findMenu(getOrderMenuId(change.after));
+  return menu ? [{ ...menu, items: applyStockChanges(menu.items, stockChanges) }] : [];
+}
+
+function listChangedCustomers(change: OrderChange, entities: EntityReader): Customer[] {
+  const balanceChanges = calculateBalanceChanges([change]);
+  const orderCountChanges = calculateOrderCountChanges([change]);
+  const spendingChanges = calculateSpendingChanges([change]);
+  const customerIds = new Set([...balanceChanges.keys(), ...orderCountChanges.keys(), ...spendingChanges.keys()]);
+  const { createdAt } = change.after;
+
+  return [...customerIds].flatMap((id) => {
+    const customer = entities.findCustomer(id);
+    if (!customer) return [];
+    // Only the server has the earlier orders, so only it can move lastOrderAt back after a cancellation.
+    const isLatestOrder = orderCountChanges.get(id) === 1 && createdAt > (customer.lastOrderAt ?? '');
+    return {
+      ...customer,
+      status: getStatusAfterWrite(customer),
+      prepaidBalance: customer.prepaidBalance + (balanceChanges.get(id) ?? 0),
+      orderCount: customer.orderCount + (orderCountChanges.get(id) ?? 0),
+      totalSpent: customer.totalSpent + (spendingChanges.get(id) ?? 0),
+      lastOrderAt: isLatestOrder ? createdAt : customer.lastOrderAt,
+    };
+  });
+}
+
+/** Returns the order after `change`, with the menu and customers whose stock, balance or statistics it changes. */
+export function applyOrderChange(change: OrderChange, { entities, now }: RuleContext): EntityLists {
+  return {
+    orders: [{ ...change.after, updatedAt: now.toISOString() }],
+    menus: listChangedMenus(change, entities),
+    customers: listChangedCustomers(change, entities),
+  };
+}
