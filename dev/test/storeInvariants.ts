@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { listDailyTotalViolations } from './dailyTotals';
 
 /** Recomputes every stored counter of a store from its source rows, and returns a description of each difference. */
 export async function listInvariantViolations(database, storeId) {
@@ -31,5 +32,5 @@ export async function listInvariantViolations(database, storeId) {
     select 'gap in the order numbers of ' || business_date from orders
     where store_id = ${storeId} group by business_date having max(number) <> count(*)
   `.execute(database);
-  return rows.map((row) => row.violation);
+  return [...rows.map((row) => row.violation), ...(await listDailyTotalViolations(database, storeId))];
 }

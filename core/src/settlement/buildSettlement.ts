@@ -9,23 +9,13 @@ import {
   type SettlementTotals,
 } from './schemas';
 
-/**
- * The sums over orders that share a date, status, fulfilment and source, and are either all overpaid or all not
- * overpaid. The payment balance of such a group equals the sum of the payment balances of its orders.
- */
-export type OrderGroup = Pick<
-  Order,
-  | 'businessDate'
-  | 'status'
-  | 'fulfilment'
-  | 'source'
-  | 'subtotal'
-  | 'deliveryFee'
-  | 'total'
-  | 'prepaidApplied'
-  | 'amountDue'
-  | 'amountPaid'
-> & { orderCount: number };
+/** The sums over any set of orders. A cancelled order counts only in refundDue. */
+export type OrderSums = SettlementTotals & { refundDue: number };
+
+export type OrderGroup = Pick<Order, 'fulfilment' | 'source'> & OrderSums;
+
+/** `days` omits the dates without orders. `groups` covers the whole range. */
+type SettlementRows = Pick<Settlement, 'days' | 'moneyReceived' | 'topItems'> & { groups: OrderGroup[] };
 
 export const SETTLEMENT_TOTAL_FIELDS = settlementTotalsSchema.keyof().options;
 
@@ -40,41 +30,38 @@ const ZERO_TOTALS: SettlementTotals = {
   amountOutstanding: 0,
 };
 
-function addTotals(target: SettlementTotals, addend: SettlementTotals): void {
-  for (const field of SETTLEMENT_TOTAL_FIELDS) target[field] += addend[field];
+function sumTotals(addends: SettlementTotals[]): SettlementTotals {
+  const totals = { ...ZERO_TOTALS };
+  for (const addend of addends) {
+    for (const field of SETTLEMENT_TOTAL_FIELDS) totals[field] += addend[field];
+  }
+  return totals;
 }
 
-export function buildSettlement(
-  { from, to }: DateRange,
-  groups: OrderGroup[],
-  lists: Pick<Settlement, 'moneyReceived' | 'topItems'>,
-): Settlement {
+/** Returns what one order adds to the settlement of its business date. */
+export function calculateOrderSums(order: Order): OrderSums {
+  const balance = calculatePaymentBalance(order);
+  const totals = order.status === 'cancelled' ? ZERO_TOTALS : sumTotals([{ ...order, ...balance, orderCount: 1 }]);
+  return { ...totals, refundDue: balance.refundDue };
+}
+
+export function buildSettlement({ from, to }: DateRange, { groups, days, ...lists }: SettlementRows): Settlement {
   const dates = Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addCalendarDays(from, index));
-  const settlement: Settlement = {
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const orderCountBySource = { link: 0, comment: 0, text: 0, phone: 0, instore: 0 };
+  for (const group of groups) orderCountBySource[group.source] += group.orderCount;
+
+  return {
     from,
     to,
-    pickup: { ...ZERO_TOTALS },
-    delivery: { ...ZERO_TOTALS },
-    overall: { ...ZERO_TOTALS },
-    refundDue: 0,
-    orderCountBySource: { link: 0, comment: 0, text: 0, phone: 0, instore: 0 },
-    days: dates.map((date) => ({ date, ...ZERO_TOTALS, refundDue: 0 })),
+    pickup: sumTotals(groups.filter((group) => group.fulfilment === 'pickup')),
+    delivery: sumTotals(groups.filter((group) => group.fulfilment === 'delivery')),
+    overall: sumTotals(groups),
+    refundDue: groups.reduce((sum, group) => sum + group.refundDue, 0),
+    orderCountBySource,
+    days: dates.map((date) => daysByDate.get(date) ?? { date, ...ZERO_TOTALS, refundDue: 0 }),
     ...lists,
   };
-
-  for (const group of groups) {
-    const day = settlement.days[countDaysBetween(from, group.businessDate)];
-    if (!day) throw new RangeError(`businessDate ${group.businessDate} is outside ${from} to ${to}`);
-    const balance = calculatePaymentBalance(group);
-    settlement.refundDue += balance.refundDue;
-    day.refundDue += balance.refundDue;
-    if (group.status === 'cancelled') continue;
-
-    for (const totals of [settlement.overall, settlement[group.fulfilment], day])
-      addTotals(totals, { ...group, ...balance });
-    settlement.orderCountBySource[group.source] += group.orderCount;
-  }
-  return settlement;
 }
 
 /** Returns the sums for each method that was used. */

@@ -42,7 +42,9 @@ export const settlementSchema = z.object({
   orderCountBySource: z.record(z.enum(ORDER_SOURCES), z.int()),
   days: z.array(settlementTotalsSchema.extend({ date: z.string(), refundDue: z.int() })).describe('One for each date'),
   moneyReceived: z.array(moneyReceivedSchema),
-  topItems: z.array(z.object({ name: z.string(), qty: z.int(), amount: z.int() })).describe('Highest amount first'),
+  topItems: z
+    .array(z.object({ name: z.string(), qty: z.int(), amount: z.int() }))
+    .describe('Every dish that was ordered, highest amount first'),
 });
 export type Settlement = z.infer<typeof settlementSchema>;
 

@@ -5,6 +5,7 @@ import { ACCOUNTS_SQL } from './migrations/001Accounts';
 import { MENUS_SQL } from './migrations/002Menus';
 import { ORDERS_SQL } from './migrations/003Orders';
 import { SYNC_SQL } from './migrations/004Sync';
+import { DAILY_TOTALS_SQL } from './migrations/005DailyTotals';
 
 function toMigration(statements: string): Migration {
   return {
@@ -20,6 +21,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002_menus': toMigration(MENUS_SQL),
   '003_orders': toMigration(ORDERS_SQL),
   '004_sync': toMigration(SYNC_SQL),
+  '005_daily_totals': toMigration(DAILY_TOTALS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

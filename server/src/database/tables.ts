@@ -5,6 +5,7 @@ import type {
   Menu,
   MenuItem,
   Order,
+  OrderGroup,
   OrderLine,
   Passkey,
   Payment,
@@ -50,6 +51,8 @@ type OrderTable = Omit<
   'number' | 'customerName' | 'customerPhone' | 'customerRegion' | 'lines' | 'statusEvents' | 'payments'
 > & { number: number };
 
+type StoreDate = { storeId: string; date: string };
+
 /** `scope` is a store id, or a link token for a public request. */
 type IdempotencyRecordTable = {
   key: string;
@@ -82,6 +85,9 @@ export type Tables = {
   statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;
   payments: Payment & InsertionOrder & { storeId: string; orderId: string };
   prepaidEntries: PrepaidEntry & InsertionOrder & { storeId: string };
+  dailyOrderTotals: StoreDate & OrderGroup;
+  dailyItemTotals: StoreDate & { name: string; qty: number; amount: number };
+  dailyPaymentTotals: StoreDate & Pick<Payment, 'method' | 'amount'> & { paymentCount: number };
   notificationAlerts: { orderId: string; storeId: string; failedAt: string };
   idempotencyRecords: IdempotencyRecordTable;
   devices: { storeId: string; userId: string; id: string; lastAppliedSequence: number };

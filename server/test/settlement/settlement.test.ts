@@ -82,6 +82,29 @@ describe('totals', () => {
       { name: 'Japchae', qty: 3, amount: 19_000 },
     ]);
   });
+
+  it('lists all of 150 ordered dishes', async () => {
+    const shop = await createShop();
+    const menuDay = await shop.openMenuDay({
+      items: Array.from({ length: 150 }, (_, index) => ({ name: `Dish ${index}` })),
+    });
+    const lines = menuDay.items.map((item) => ({ menuItemId: item.id, qty: 1 }));
+    await shop.createOrder(menuDay, { lines: lines.slice(0, 75) });
+    await shop.createOrder(menuDay, { lines: lines.slice(75) });
+
+    expect((await getSettlement(shop)).topItems).toHaveLength(150);
+  });
+
+  it('moves an order from pickup to delivery when it is edited', async () => {
+    const shop = await createOpenShop();
+    const order = await shop.createOrder(shop.menuDay);
+    await shop.editOrder(order, { fulfilment: 'delivery', address: '중동 1', deliveryFee: 3000 });
+
+    expect(await getSettlement(shop)).toMatchObject({
+      pickup: { orderCount: 0, total: 0 },
+      delivery: { orderCount: 1, total: 9000 },
+    });
+  });
 });
 
 describe('money received', () => {
@@ -121,7 +144,7 @@ describe('range', () => {
   it.each([
     ['2028-01-01', '2029-01-01', 'Choose at most 366 days'],
     ['2027-03-10', '2027-03-09', 'The last day cannot be before the first'],
-  ])('refuses %s to %s', async (from, to, expectedMessage) => {
+  ])('rejects %s to %s', async (from, to, expectedMessage) => {
     await expect(getSettlement(await createShop(), from, to)).rejects.toThrow(expectedMessage);
   });
 });

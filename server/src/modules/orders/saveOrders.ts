@@ -10,6 +10,7 @@ import { addPrepaidEntries, type NewPrepaidEntry } from '../customers/prepaidLed
 import { addCustomerStatistics, type StatisticsChange } from '../customers/queries';
 import { enqueueOrderNotifications } from '../notifications/enqueueOrderNotifications';
 import type { StoreContext } from '../stores/storeTransaction';
+import { updateDailyTotals } from './dailyTotals';
 import type { NumberedOrder } from './queries';
 import {
   addOrderedQty,
@@ -40,11 +41,12 @@ function listStatisticsChanges(changes: OrderChange[]): StatisticsChange[] {
   }));
 }
 
-/** Brings stock, prepaid ledgers and customer statistics into agreement with the stored orders. */
+/** Brings stock, prepaid ledgers, customer statistics and daily totals into agreement with the stored orders. */
 async function saveOrderEffects(context: StoreContext, changes: OrderChange[], authorship: Authorship): Promise<void> {
   await addOrderedQty(context.transaction, calculateStockChanges(changes));
   await addPrepaidEntries(context, changes.flatMap(listPrepaidEntries), authorship);
   await addCustomerStatistics(context, listStatisticsChanges(changes));
+  await updateDailyTotals(context.transaction, changes);
   for (const { after } of changes) {
     // The stock of a sale can appear on several dates.
     context.publishChange({ topic: 'orders', date: after.saleId ? undefined : after.businessDate });

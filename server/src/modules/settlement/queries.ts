@@ -1,49 +1,56 @@
 import {
   addCalendarDays,
+  SETTLEMENT_TOTAL_FIELDS,
   toTimestamp,
   type DateRange,
   type MoneyReceived,
   type OrderGroup,
+  type OrderSums,
   type Settlement,
 } from '@chanjang/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 
-const TOP_ITEM_COUNT = 100;
+const ORDER_SUM_COLUMNS = [...SETTLEMENT_TOTAL_FIELDS, 'refundDue'] as const;
 
-function selectOrdersInRange(
+function selectOrderSums(
   executor: Executor,
   storeId: string,
   { from, to }: DateRange,
-): SelectQueryBuilder<Tables, 'orders', object> {
+): SelectQueryBuilder<Tables, 'dailyOrderTotals', OrderSums> {
   return executor
-    .selectFrom('orders')
+    .selectFrom('dailyOrderTotals')
+    .select(({ fn }) => ORDER_SUM_COLUMNS.map((column) => fn.sum<number>(column).as(column)))
     .where('storeId', '=', storeId)
-    .where((eb) => eb.between('businessDate', from, to));
+    .where((eb) => eb.between('date', from, to));
 }
 
 export function listOrderGroups(executor: Executor, storeId: string, range: DateRange): Promise<OrderGroup[]> {
-  const groupColumns = ['businessDate', 'status', 'fulfilment', 'source'] as const;
-  const amountColumns = ['subtotal', 'deliveryFee', 'total', 'prepaidApplied', 'amountDue', 'amountPaid'] as const;
-  return selectOrdersInRange(executor, storeId, range)
-    .select(groupColumns)
-    .select(({ fn }) => amountColumns.map((column) => fn.sum<number>(column).as(column)))
-    .select(({ fn }) => fn.countAll<number>().as('orderCount'))
-    .groupBy([...groupColumns, sql`amount_paid > amount_due`])
+  return selectOrderSums(executor, storeId, range)
+    .select(['fulfilment', 'source'])
+    .groupBy(['fulfilment', 'source'])
     .execute();
 }
 
-/** A dish has a new item on each menu, so lines are grouped by name. */
-export function listTopItems(executor: Executor, storeId: string, range: DateRange): Promise<Settlement['topItems']> {
-  return selectOrdersInRange(executor, storeId, range)
-    .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
-    .select(['nameSnapshot as name', sql<number>`sum(qty)`.as('qty'), sql<number>`sum(unit_price * qty)`.as('amount')])
-    .where('status', '<>', 'cancelled')
-    .groupBy('nameSnapshot')
+export function listDaySums(executor: Executor, storeId: string, range: DateRange): Promise<Settlement['days']> {
+  return selectOrderSums(executor, storeId, range).select('date').groupBy('date').execute();
+}
+
+export function listItemSums(
+  executor: Executor,
+  storeId: string,
+  { from, to }: DateRange,
+): Promise<Settlement['topItems']> {
+  return executor
+    .selectFrom('dailyItemTotals')
+    .select(({ fn }) => ['name', fn.sum<number>('qty').as('qty'), fn.sum<number>('amount').as('amount')])
+    .where('storeId', '=', storeId)
+    .where((eb) => eb.between('date', from, to))
+    .where('qty', '>', 0)
+    .groupBy('name')
     .orderBy('amount', 'desc')
     .orderBy('name')
-    .limit(TOP_ITEM_COUNT)
     .execute();
 }
 
@@ -55,14 +62,15 @@ export async function listMoneyReceived(
   const startsAt = toTimestamp(from, '00:00');
   const endsAt = toTimestamp(addCalendarDays(to, 1), '00:00');
   const { rows } = await sql<MoneyReceived>`
-    select (received_at at time zone interval '+09:00')::date as date, method,
-      sum(payment_amount) as payment_amount, sum(top_up_amount) as top_up_amount
+    select date, method, sum(payment_amount) as payment_amount, sum(top_up_amount) as top_up_amount
     from (
-      select store_id, paid_at as received_at, method, amount::bigint as payment_amount, 0::bigint as top_up_amount from payments
+      select date, method, amount as payment_amount, 0 as top_up_amount from daily_payment_totals
+      where store_id = ${storeId} and date between ${from} and ${to} and payment_count > 0
       union all
-      select store_id, created_at, method, 0::bigint, amount from prepaid_entries where kind = 'top_up'
+      select (created_at at time zone interval '+09:00')::date, method, 0, amount from prepaid_entries
+      where store_id = ${storeId} and created_at >= ${startsAt} and created_at < ${endsAt}
+        and method is not null and kind = 'top_up'
     ) as receipts
-    where store_id = ${storeId} and received_at >= ${startsAt} and received_at < ${endsAt}
     group by date, method
     order by date, method
   `.execute(executor);

@@ -1,0 +1,77 @@
+import { calculateOrderSums, calculateSubtotal, toBusinessDate, type Order, type OrderChange } from '@chanjang/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Executor } from '../../database/connection';
+
+/** `key` holds the primary key columns of a row, and `amounts` the values to add to its other columns. */
+type Addend = { key: Record<string, string>; amounts: Record<string, number> };
+
+type TotalsTable = { name: string; listAddends: (order: Order) => Addend[] };
+
+function listOrderAddends(order: Order): Addend[] {
+  const { storeId, businessDate, fulfilment, source } = order;
+  return [{ key: { storeId, date: businessDate, fulfilment, source }, amounts: calculateOrderSums(order) }];
+}
+
+/** A dish has a new item on each menu, so lines are keyed by name. */
+function listItemAddends({ storeId, businessDate, status, lines }: Order): Addend[] {
+  if (status === 'cancelled') return [];
+  return lines.map((line) => ({
+    key: { storeId, date: businessDate, name: line.nameSnapshot },
+    amounts: { qty: line.qty, amount: calculateSubtotal([line]) },
+  }));
+}
+
+function listPaymentAddends({ storeId, payments }: Order): Addend[] {
+  return payments.map(({ paidAt, method, amount }) => ({
+    key: { storeId, date: toBusinessDate(paidAt), method },
+    amounts: { paymentCount: 1, amount },
+  }));
+}
+
+const TOTALS_TABLES: TotalsTable[] = [
+  { name: 'dailyOrderTotals', listAddends: listOrderAddends },
+  { name: 'dailyItemTotals', listAddends: listItemAddends },
+  { name: 'dailyPaymentTotals', listAddends: listPaymentAddends },
+];
+
+/** Returns one addend for each row that changes: the amounts after the changes minus those before. */
+function listDifferences({ listAddends }: TotalsTable, changes: OrderChange[]): Addend[] {
+  const differences = new Map<string, Addend>();
+
+  function addOrder(order: Order, sign: 1 | -1): void {
+    for (const { key, amounts } of listAddends(order)) {
+      const keyJson = JSON.stringify(key);
+      const sums = differences.get(keyJson)?.amounts ?? {};
+      for (const [column, amount] of Object.entries(amounts)) sums[column] = (sums[column] ?? 0) + sign * amount;
+      differences.set(keyJson, { key, amounts: sums });
+    }
+  }
+
+  for (const { before, after } of changes) {
+    if (before) addOrder(before, -1);
+    addOrder(after, 1);
+  }
+  return [...differences.values()].filter(({ amounts }) => Object.values(amounts).some((amount) => amount !== 0));
+}
+
+/** Returns null when `addends` is empty. */
+function buildUpsert(tableName: string, addends: Addend[]): RawBuilder<unknown> | null {
+  if (!addends[0]) return null;
+  const table = sql.table(tableName);
+  const keyColumns = Object.keys(addends[0].key).map((column) => sql.ref(column));
+  const amountColumns = Object.keys(addends[0].amounts).map((column) => sql.ref(column));
+  const rows = addends.map(({ key, amounts }) => sql`(${sql.join(Object.values({ ...key, ...amounts }))})`);
+  return sql`
+    insert into ${table} (${sql.join([...keyColumns, ...amountColumns])}) values ${sql.join(rows)}
+    on conflict (${sql.join(keyColumns)}) do update
+    set ${sql.join(amountColumns.map((column) => sql`${column} = ${table}.${column} + excluded.${column}`))}
+  `;
+}
+
+/** The only writer of the tables that the settlement reads. It updates all of them in at most one statement. */
+export async function updateDailyTotals(executor: Executor, changes: OrderChange[]): Promise<void> {
+  const upserts = TOTALS_TABLES.flatMap((table) => buildUpsert(table.name, listDifferences(table, changes)) ?? []);
+  if (upserts.length === 0) return;
+  const subqueries = upserts.map((upsert, index) => sql`${sql.id(`upsert${index}`)} as (${upsert})`);
+  await sql`with ${sql.join(subqueries)} select`.execute(executor);
+}
