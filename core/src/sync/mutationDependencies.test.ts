@@ -7,7 +7,7 @@ const listDependentIds = (mutation, candidates) => listDependentMutations(mutati
 it('includes the order of a new sale and the payment of that order', () => {
   const sale = { id: '1', type: 'createSale', body: { id: 'sale' } };
   const order = { id: '2', type: 'createOrder', body: { id: 'order', saleId: 'sale', lines: [] } };
-  const payment = { id: '3', type: 'recordPayment', order: { id: 'order' } };
+  const payment = { id: '3', type: 'recordPayment', order: { id: 'order' }, body: { id: 'payment' } };
 
   expect(listDependentIds(sale, [order, payment])).toEqual(['2', '3']);
 });
