@@ -8,3 +8,6 @@ export const GAP = 12;
 
 /** The `contentContainerStyle` of a FlashList that fills a Screen. */
 export const listContentStyle = { padding: GUTTER } satisfies ViewStyle;
+
+/** Space in dp between the focused input and the keyboard, enough for the field's error. */
+export const FOCUSED_FIELD_MARGIN = 56;

@@ -29,7 +29,7 @@ export function AdjustBalanceSheet({ customer, onClose }: AdjustBalanceSheetProp
   // customer.prepaidBalance includes this adjustment as soon as it is queued.
   const [initialBalance] = useState(customer.prepaidBalance);
   const [chosenDirection, typedAmount] = useWatch({ control, name: ['direction', 'amount'] });
-  const newBalance = initialBalance + SIGNS[chosenDirection] * (typedAmount ?? 0);
+  const newBalance = initialBalance + SIGNS[chosenDirection] * (typedAmount || 0);
 
   async function saveAdjustment({ direction, amount, note }: z.infer<typeof adjustmentFormSchema>): Promise<void> {
     if (newBalance < 0) {

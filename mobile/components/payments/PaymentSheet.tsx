@@ -30,7 +30,7 @@ export function PaymentSheet({ order, kind, onClose }: PaymentSheetProps): React
   const { sign, defaultAmount, maxAmount } = getAmountRules(order, kind);
   const schema = z.object({ amount: z.number().min(1).max(maxAmount) });
   const { control, handleSubmit, formState } = useZodForm(schema, { amount: defaultAmount });
-  const enteredAmount = useWatch({ control, name: 'amount' }) ?? 0;
+  const enteredAmount = useWatch({ control, name: 'amount' }) || 0;
   const { amountOutstanding, refundDue } = calculatePaymentBalance({
     ...order,
     amountPaid: order.amountPaid + sign * enteredAmount,

@@ -31,7 +31,7 @@ export function TopUpSheet({ customer, onClose }: TopUpSheetProps): ReactElement
   // customer.prepaidBalance includes this top-up as soon as it is queued.
   const [initialBalance] = useState(customer.prepaidBalance);
   const [typedAmount, typedBonus] = useWatch({ control, name: ['amount', 'bonus'] });
-  const addedAmount = (typedAmount ?? 0) + (typedBonus ?? 0);
+  const addedAmount = (typedAmount || 0) + (typedBonus || 0);
 
   async function saveTopUp({ amount, bonus, method }: z.infer<typeof topUpFormSchema>): Promise<void> {
     const body = {

@@ -6,14 +6,21 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors } from '@/constants/colors';
 import { inputTextStyle, MAX_FONT_SCALE } from '@/constants/typography';
 
+import { useInputText } from './useInputText';
+
 export type InputHandle = Pick<TextInput, 'focus' | 'blur'>;
 
-export type InputProps = Omit<TextInputProps, 'style' | 'className'> & { ref?: Ref<InputHandle> };
+/** `maxLength` is left out because iOS applies it in the middle of a Hangul syllable. Validate the length instead. */
+export type InputProps = Omit<TextInputProps, 'style' | 'className' | 'maxLength' | 'defaultValue'> & {
+  ref?: Ref<InputHandle>;
+};
 
 /** The borderless input inside TextField and SearchField. In a Sheet it makes the sheet follow the keyboard. */
-export function Input({ ref, ...inputProps }: InputProps): ReactElement {
+export function Input({ ref, value = '', onChangeText, onBlur, ...inputProps }: InputProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<InputHandle>(null);
+  // In a Sheet, `value` arrives one render after the keystroke.
+  const [text, setText] = useInputText(value, { formatValue: String, parseText: String });
   const isInSheet = useBottomSheetInternal(true) !== null;
   const InputComponent = isInSheet ? BottomSheetTextInput : TextInput;
   const hasNumberPad = inputProps.inputMode === 'numeric' || inputProps.inputMode === 'tel';
@@ -28,6 +35,15 @@ export function Input({ ref, ...inputProps }: InputProps): ReactElement {
     <InputComponent
       ref={(input: InputHandle | null | undefined) => {
         inputRef.current = input ?? null;
+      }}
+      value={text}
+      onChangeText={(newText) => {
+        setText(newText);
+        onChangeText?.(newText);
+      }}
+      onBlur={(event) => {
+        setText(value);
+        onBlur?.(event);
       }}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.placeholder}

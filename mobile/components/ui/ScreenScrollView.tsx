@@ -3,12 +3,9 @@ import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { colors } from '@/constants/colors';
-import { GAP, GUTTER } from '@/constants/layout';
+import { FOCUSED_FIELD_MARGIN, GAP, GUTTER } from '@/constants/layout';
 
 import { usePullToRefresh } from './usePullToRefresh';
-
-/** Space in dp below the focused input's caret, enough for the field's error. */
-const DEFAULT_CARET_MARGIN = 56;
 
 type ScreenScrollViewProps = {
   children: ReactNode;
@@ -22,7 +19,7 @@ export function ScreenScrollView({
   children,
   footerHeight,
   bottomInset,
-  caretMargin = DEFAULT_CARET_MARGIN,
+  caretMargin = FOCUSED_FIELD_MARGIN,
   onRefresh,
 }: ScreenScrollViewProps): ReactElement {
   const refreshProps = usePullToRefresh(onRefresh);

@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, ScrollView } from 'react-native';
 
 import { showToast } from '@/lib/toast/showToast';
 import { renderComponent } from '@/test/renderComponent';
@@ -85,5 +85,44 @@ describe('under a toast', () => {
     await pressToast({});
 
     expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+describe('with a focused field at 500–548 dp', () => {
+  const field = { measureLayout: (content, onSuccess) => onSuccess(0, 500, 300, 48) };
+  const { scrollTo } = ScrollView.prototype;
+
+  const focusField = () => fireEventAsync(screen.getByText('Content'), 'focus', { target: field });
+  const resizeViewport = (height) =>
+    fireEventAsync(screen.getByText('Content'), 'layout', { nativeEvent: { layout: { height } } });
+
+  beforeEach(() => scrollTo.mockClear());
+
+  it('scrolls to the field when the keyboard shrinks the viewport', async () => {
+    await renderSheet();
+    await resizeViewport(700);
+    await focusField();
+
+    await resizeViewport(400);
+
+    expect(scrollTo.mock.calls).toEqual([[{ y: 204 }]]);
+  });
+
+  it('scrolls to the field when the keyboard was already open', async () => {
+    await renderSheet();
+    await resizeViewport(400);
+
+    await focusField();
+
+    expect(scrollTo.mock.calls).toEqual([[{ y: 204 }]]);
+  });
+
+  it('does not scroll while the field is visible', async () => {
+    await renderSheet();
+    await resizeViewport(700);
+
+    await focusField();
+
+    expect(scrollTo).not.toHaveBeenCalled();
   });
 });

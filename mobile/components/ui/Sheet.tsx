@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +9,7 @@ import { colors } from '@/constants/colors';
 import { GUTTER } from '@/constants/layout';
 
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { useSheetDismissal } from './useSheetDismissal';
 
@@ -32,8 +28,7 @@ type SheetProps = {
 /**
  * A modal bottom sheet that is open while it is mounted: `{isEditing && <Sheet … />}`.
  *
- * `children` render in a portal, so they see only the contexts of the root layout. Props reach them one render
- * late, which breaks Hangul composition: use Form fields, or hold an input's state in a component inside the sheet.
+ * `children` render in a portal, so they see only the contexts of the root layout.
  */
 export function Sheet({
   title,
@@ -88,7 +83,7 @@ export function Sheet({
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <View
           aria-modal
           onAccessibilityEscape={requestClose}
@@ -108,7 +103,7 @@ export function Sheet({
           </View>
           {children}
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }

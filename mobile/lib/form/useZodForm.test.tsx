@@ -49,3 +49,14 @@ it('leaves a cleared amount blank instead of restoring its default', async () =>
 
   expect(screen.getByLabelText('Price')).toHaveDisplayValue('');
 });
+
+it('does not submit the previous amount while the field holds a fraction', async () => {
+  const onSave = jest.fn();
+  renderComponent(<ItemForm onSave={onSave} />);
+
+  await fireEventAsync.changeText(screen.getByLabelText('Name'), '잡채');
+  await fireEventAsync.changeText(screen.getByLabelText('Price'), '1.5');
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(onSave).not.toHaveBeenCalled();
+});

@@ -1,7 +1,7 @@
 export const ui = {
   loading: 'Loading',
   wonUnit: 'won',
-  digitsOnly: 'Use digits only, {{max}} at most.',
+  digitsOnly: 'Enter a whole number, in digits only.',
   clearField: 'Clear {{label}}',
   tabWithCount: '{{label}}, {{badgeCount}} new',
   stepper: { decrease: 'Decrease {{label}}', increase: 'Increase {{label}}', value: '{{label}}: {{value}}' },

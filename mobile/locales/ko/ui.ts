@@ -3,7 +3,7 @@ import type { ui as en } from '../en/ui';
 export const ui: typeof en = {
   loading: '불러오는 중',
   wonUnit: '원',
-  digitsOnly: '숫자만 {{max}}자리까지 입력할 수 있어요.',
+  digitsOnly: '소수점 없이 숫자만 입력해 주세요.',
   clearField: '{{label}} 지우기',
   tabWithCount: '{{label}}, 새 항목 {{badgeCount}}건',
   stepper: { decrease: '{{label}} 줄이기', increase: '{{label}} 늘리기', value: '{{label}}: {{value}}' },

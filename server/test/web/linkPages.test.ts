@@ -117,6 +117,13 @@ describe('response headers', () => {
     expect(headers['cache-control']).toBe('public, max-age=31536000, immutable');
   });
 
+  it('have no :has() selector, which Chrome 87 and Safari 15.0 lack', async () => {
+    const response = await guest.send('GET', '/assets/0/styles.css');
+
+    expect(response.body).toContain('.delivery-only');
+    expect(response.body).not.toContain(':has(');
+  });
+
   it('keep browsers from caching another version of an asset', async () => {
     const response = await guest.send('GET', '/assets/0/script.js');
 

@@ -49,7 +49,9 @@
     stroke-linejoin: round;
   }
 
-  form:has([name='fulfilment'][value='pickup']:checked) .delivery-only {
+  /* The first selector works without the script, for siblings of the radio buttons. */
+  #pickup:checked ~ .delivery-only,
+  [data-fulfilment='pickup'] .delivery-only {
     display: none;
   }
 

@@ -19,6 +19,11 @@ function clearFieldError(field: EventTarget | null): void {
   }
 }
 
+function renderForm(form: HTMLFormElement, menu: DisplayedMenu): void {
+  form.dataset.fulfilment = String(new FormData(form).get('fulfilment'));
+  renderRunningTotal(form, menu);
+}
+
 export function enhanceOrderForm(form: HTMLFormElement): void {
   const menu: DisplayedMenu = JSON.parse(String(new FormData(form).get('displayedMenu')));
   const submitButton = form.querySelector('[type="submit"]');
@@ -26,11 +31,11 @@ export function enhanceOrderForm(form: HTMLFormElement): void {
 
   if (!form.dataset.rejected) restoreDetails(form);
   form.querySelectorAll<HTMLElement>('[data-max-qty]').forEach(enableStepper);
-  renderRunningTotal(form, menu);
+  renderForm(form, menu);
 
   form.addEventListener('input', (event) => {
     clearFieldError(event.target);
-    renderRunningTotal(form, menu);
+    renderForm(form, menu);
   });
 
   form.addEventListener('submit', (event) => {
@@ -53,7 +58,7 @@ export function enhanceOrderForm(form: HTMLFormElement): void {
 
   // After Back, the browser restores the fields without an input event.
   window.addEventListener('pageshow', () => {
-    renderRunningTotal(form, menu);
+    renderForm(form, menu);
     submitButton?.removeAttribute('aria-busy');
   });
 }

@@ -6,24 +6,34 @@ import { getErrorAttributes, type FormErrors } from './errorAttributes';
 
 type FulfilmentOptionProps = { fulfilment: Fulfilment; hint: string; isSelected: boolean; errors: FormErrors };
 
+const GRID_CELLS: Record<Fulfilment, string> = {
+  pickup: 'col-start-1 row-start-1',
+  delivery: 'col-start-2 row-start-1',
+};
+
+/** The radio button lies over its label instead of inside it, so that sibling selectors can read its state. */
 export function FulfilmentOption({ fulfilment, hint, isSelected, errors }: FulfilmentOptionProps): ReactNode {
   const { text } = usePage();
   return (
-    <label className="flex flex-1 cursor-pointer items-center gap-2 rounded-xl border border-border-strong p-2.5 active:opacity-75 has-[:checked]:border-primary-dark has-[:checked]:bg-primary-tint">
+    <>
       <input
+        id={fulfilment}
         type="radio"
         name="fulfilment"
         value={fulfilment}
         defaultChecked={isSelected}
-        className="size-5 shrink-0 accent-primary-dark"
+        className={`${GRID_CELLS[fulfilment]} relative ml-2.5 size-5 self-center accent-primary-dark`}
         {...(isSelected && getErrorAttributes('fulfilment', errors))}
       />
-      <span>
+      <label
+        htmlFor={fulfilment}
+        className={`${GRID_CELLS[fulfilment]} cursor-pointer rounded-xl border border-border-strong p-2.5 pl-9 active:bg-background [:checked+&]:border-primary-dark [:checked+&]:bg-primary-tint`}
+      >
         <span id={`${fulfilment}-label`} className="block font-bold">
           {text.form.fulfilments[fulfilment]}
         </span>{' '}
         <span className="block text-caption text-text-muted">{hint}</span>
-      </span>
-    </label>
+      </label>
+    </>
   );
 }

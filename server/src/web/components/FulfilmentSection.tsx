@@ -11,7 +11,7 @@ export function FulfilmentSection({ menu, values, errors }: FormSectionProps): R
   const { locale, text } = usePage();
   const { isDeliveryEnabled, defaultDeliveryFee, minDeliverySubtotal, freeDeliveryThreshold } = menu;
   const isDelivery = values.fulfilment === 'delivery';
-  // A refused delivery stays selected, so that it never becomes a pickup without the customer's choice.
+  // A rejected delivery stays selected, so that it never becomes a pickup without the customer's choice.
   const hasDeliveryOption = isDeliveryEnabled || isDelivery;
   const hasFee = defaultDeliveryFee > 0 && freeDeliveryThreshold !== 0;
 
@@ -20,39 +20,48 @@ export function FulfilmentSection({ menu, values, errors }: FormSectionProps): R
       <h2 id="fulfilment-heading" className="heading">
         {text.form.fulfilmentHeading}
       </h2>
-      {hasDeliveryOption && (
-        <div role="radiogroup" aria-labelledby="fulfilment-heading" className="flex gap-2">
-          <FulfilmentOption fulfilment="pickup" hint={text.form.pickupHint} isSelected={!isDelivery} errors={errors} />
-          <FulfilmentOption
-            fulfilment="delivery"
-            hint={hasFee ? `+${formatWon(defaultDeliveryFee, locale)}` : text.form.noFee}
-            isSelected={isDelivery}
-            errors={errors}
-          />
-        </div>
-      )}
-      <FieldError fieldName="fulfilment" errors={errors} />
-      <div className="text-label text-text-muted empty:hidden">
-        {!isDeliveryEnabled && <p>{text.form.pickupOnly}</p>}
-        {isDeliveryEnabled && minDeliverySubtotal > 0 && (
-          <p>{text.form.getMinimum(formatWon(minDeliverySubtotal, locale))}</p>
+      <div role="group" aria-labelledby="fulfilment-heading" className="grid grid-cols-2 gap-x-2 gap-y-3">
+        {hasDeliveryOption && (
+          <>
+            <FulfilmentOption
+              fulfilment="pickup"
+              hint={text.form.pickupHint}
+              isSelected={!isDelivery}
+              errors={errors}
+            />
+            <FulfilmentOption
+              fulfilment="delivery"
+              hint={hasFee ? `+${formatWon(defaultDeliveryFee, locale)}` : text.form.noFee}
+              isSelected={isDelivery}
+              errors={errors}
+            />
+          </>
         )}
-        {isDeliveryEnabled && hasFee && freeDeliveryThreshold !== null && (
-          <p>{text.form.getFreeThreshold(formatWon(freeDeliveryThreshold, locale))}</p>
+        <div className="col-span-2 empty:hidden">
+          <FieldError fieldName="fulfilment" errors={errors} />
+        </div>
+        <div className="col-span-2 text-label text-text-muted empty:hidden">
+          {!isDeliveryEnabled && <p>{text.form.pickupOnly}</p>}
+          {isDeliveryEnabled && minDeliverySubtotal > 0 && (
+            <p>{text.form.getMinimum(formatWon(minDeliverySubtotal, locale))}</p>
+          )}
+          {isDeliveryEnabled && hasFee && freeDeliveryThreshold !== null && (
+            <p>{text.form.getFreeThreshold(formatWon(freeDeliveryThreshold, locale))}</p>
+          )}
+        </div>
+        {hasDeliveryOption && (
+          <div className="delivery-only col-span-2">
+            <TextField
+              name="address"
+              label={text.form.address}
+              placeholder={text.form.addressPlaceholder}
+              autoComplete="street-address"
+              defaultValue={values.address}
+              errors={errors}
+            />
+          </div>
         )}
       </div>
-      {hasDeliveryOption && (
-        <div className="delivery-only">
-          <TextField
-            name="address"
-            label={text.form.address}
-            placeholder={text.form.addressPlaceholder}
-            autoComplete="street-address"
-            defaultValue={values.address}
-            errors={errors}
-          />
-        </div>
-      )}
     </section>
   );
 }
