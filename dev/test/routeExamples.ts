@@ -102,6 +102,7 @@ export function buildRouteExamples(date, ids) {
     },
     'POST /sales/:id/replace-link': { parameter: saleId },
 
+    'GET /changes': { query: { date: addCalendarDays(date, -30) } },
     'GET /days/:date': { parameter: date },
     'GET /status-board': { query: { date } },
     'GET /orders': { query: { date, limit: 50, cursor: 0 } },

@@ -8,6 +8,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { App } from './app';
 import type { Dependencies } from './dependencies';
 import { registerAccountRoutes, registerSignInRoutes } from './modules/auth/routes';
+import { registerChangeRoutes } from './modules/changes/routes';
 import { registerCustomerImportRoutes } from './modules/customerImport/routes';
 import { registerCustomerRoutes } from './modules/customers/routes';
 import { registerDayRoutes } from './modules/days/routes';
@@ -65,6 +66,7 @@ async function registerSessionScope(app: App): Promise<void> {
   app.register(registerCustomerImportRoutes);
   registerDayRoutes(app);
   registerSettlementRoutes(app);
+  registerChangeRoutes(app);
   registerEventRoutes(app);
 }
 

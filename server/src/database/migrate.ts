@@ -6,6 +6,7 @@ import { MENUS_SQL } from './migrations/002Menus';
 import { ORDERS_SQL } from './migrations/003Orders';
 import { SYNC_SQL } from './migrations/004Sync';
 import { DAILY_TOTALS_SQL } from './migrations/005DailyTotals';
+import { REVISIONS_SQL } from './migrations/006Revisions';
 
 function toMigration(statements: string): Migration {
   return {
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003_orders': toMigration(ORDERS_SQL),
   '004_sync': toMigration(SYNC_SQL),
   '005_daily_totals': toMigration(DAILY_TOTALS_SQL),
+  '006_revisions': toMigration(REVISIONS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -13,12 +13,15 @@ import type {
   StatusEvent,
   Store,
 } from '@chanjang/core';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 type WithDefaults<Row, Key extends keyof Row> = Omit<Row, Key> & { [Column in Key]: Generated<Row[Column]> };
 
 /** Preserves insertion order, which timestamps from different devices do not. */
 type InsertionOrder = { sort: GeneratedAlways<number> };
+
+/** The revision of the store when the row last changed. An insert must give it; createRevisionPlugin updates it. */
+type Replicated = { revision: ColumnType<number, number, never> };
 
 type SignInCodeTable = {
   email: string;
@@ -46,7 +49,7 @@ export type MenuTable = Pick<Menu, 'id' | 'storeId' | 'kind' | 'status' | 'linkT
   fulfilmentDate: string | null;
 };
 
-type OrderTable = Omit<
+export type OrderTable = Omit<
   Order,
   'number' | 'customerName' | 'customerPhone' | 'customerRegion' | 'lines' | 'statusEvents' | 'payments'
 > & { number: number };
@@ -69,18 +72,19 @@ export type Tables = {
   signInCodes: SignInCodeTable;
   sessions: { tokenHash: string; userId: string; lastUsedAt: string };
   stores: StoreTable;
+  /** `token` is random, so it differs when a restored database reaches the same revision again. */
+  storeRevisions: { storeId: string; revision: number; token: Generated<string>; createdAt: Generated<string> };
   members: Member;
   invites: Invite & { storeId: string; usedBy: string | null };
   passkeys: Passkey & { userId: string; credentialId: string; publicKey: Uint8Array; signCount: number };
   passkeyChallenges: { challenge: string; userId: string | null; expiresAt: string };
-  menus: MenuTable;
+  menus: MenuTable & Replicated & { isDeleted: Generated<boolean> };
   /** A deleted item keeps its row, because an offline device may already have sold it. */
-  menuItems: MenuItem & { isDeleted: Generated<boolean> };
+  menuItems: MenuItem & Replicated & { storeId: string; isDeleted: Generated<boolean> };
   /** menuId is null for a store link. A revoked token keeps its row, so that a late write cannot add it again. */
   links: { token: string; storeId: string; menuId: string | null; isRevoked: Generated<boolean> };
-  /** `revision` is the revision of the store when the row last changed. */
-  customers: Customer & { revision: number };
-  orders: OrderTable;
+  customers: Customer & Replicated;
+  orders: OrderTable & Replicated;
   orderLines: Omit<OrderLine, 'id'> & { sort: number };
   statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;
   payments: Payment & InsertionOrder & { storeId: string; orderId: string };

@@ -44,11 +44,7 @@ export async function insertCustomers(context: StoreContext, customers: Customer
 /** Leaves prepaidBalance, which changes only through addPrepaidEntries. */
 export async function updateCustomerRow(context: StoreContext, customer: Customer): Promise<void> {
   const { prepaidBalance, ...fields } = customer;
-  await context.transaction
-    .updateTable('customers')
-    .set({ ...fields, revision: context.revision })
-    .where('id', '=', customer.id)
-    .execute();
+  await context.transaction.updateTable('customers').set(fields).where('id', '=', customer.id).execute();
   context.publishChange({ topic: 'customers' });
 }
 

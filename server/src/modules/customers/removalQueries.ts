@@ -26,14 +26,14 @@ export async function anonymizeCustomerRows(executor: Executor, customerId: stri
 
 /** Moves orders and earlier merged records, so mergedIntoId never refers to another merged record. */
 export async function reassignCustomerRows(
-  { transaction, revision }: StoreContext,
+  { transaction }: StoreContext,
   sourceId: string,
   targetId: string,
 ): Promise<void> {
   await transaction.updateTable('orders').set({ customerId: targetId }).where('customerId', '=', sourceId).execute();
   await transaction
     .updateTable('customers')
-    .set({ mergedIntoId: targetId, revision })
+    .set({ mergedIntoId: targetId })
     .where('mergedIntoId', '=', sourceId)
     .execute();
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { SESSION_IDLE_DAYS } from '../auth/sessions';
 
-/** Longer than SESSION_IDLE_DAYS, so a device that can still sign its requests finds the records of its keys. */
+/** Longer than SESSION_IDLE_DAYS, so a device that can still sign its requests finds the records of its keys and cursor. */
 const IDEMPOTENCY_RETENTION_DAYS = 120;
 
 export async function deleteExpiredRecords(executor: Executor, now: Date): Promise<void> {
@@ -20,6 +20,7 @@ export async function deleteExpiredRecords(executor: Executor, now: Date): Promi
   await executor.deleteFrom('invites').where('expiresAt', '<', timestamp).execute();
   await executor.deleteFrom('sessions').where('lastUsedAt', '<', sessionLimit).execute();
   await executor.deleteFrom('idempotencyRecords').where('createdAt', '<', idempotencyLimit).execute();
+  await executor.deleteFrom('storeRevisions').where('createdAt', '<', idempotencyLimit).execute();
 }
 
 /**

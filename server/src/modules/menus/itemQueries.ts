@@ -1,6 +1,7 @@
 import { DomainError, type Dish, type MenuItem } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
+import type { StoreContext } from '../stores/storeTransaction';
 import { MENU_ITEM_COLUMNS } from './queries';
 
 const DISH_HISTORY_DAY_COUNT = 400;
@@ -17,11 +18,14 @@ export async function getMenuItem(executor: Executor, storeId: string, itemId: s
 }
 
 /** Throws 'not_found' when an id belongs to an item of another menu. */
-export async function upsertMenuItems(executor: Executor, items: MenuItem[]): Promise<void> {
+export async function upsertMenuItems(
+  { transaction, store, revision }: StoreContext,
+  items: MenuItem[],
+): Promise<void> {
   if (items.length === 0) return;
-  const savedRows = await executor
+  const savedRows = await transaction
     .insertInto('menuItems')
-    .values(items)
+    .values(items.map((item) => ({ ...item, storeId: store.id, revision })))
     .onConflict((conflict) =>
       conflict
         .column('id')

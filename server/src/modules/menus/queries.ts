@@ -4,13 +4,14 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
 import type { MenuTable, Tables } from '../../database/tables';
+import type { StoreContext } from '../stores/storeTransaction';
 
 export const MENU_ITEM_COLUMNS = menuItemSchema.keyof().options;
 
-type MenuRow = MenuTable & Pick<Menu, 'items'>;
+type MenuRow = MenuTable & Pick<Menu, 'items'> & { revision: number; isDeleted: boolean };
 type MenuQuery = SelectQueryBuilder<Tables, 'menus', MenuRow>;
 
-export function selectMenus(executor: Executor, storeId: string): MenuQuery {
+export function selectMenusWithTombstones(executor: Executor, storeId: string): MenuQuery {
   return executor
     .selectFrom('menus')
     .selectAll()
@@ -27,7 +28,12 @@ export function selectMenus(executor: Executor, storeId: string): MenuQuery {
     .where('storeId', '=', storeId);
 }
 
-export function toMenu({ date, cutoffAt, title, startsAt, endsAt, fulfilmentDate, ...fields }: MenuRow): Menu {
+export function selectMenus(executor: Executor, storeId: string): MenuQuery {
+  return selectMenusWithTombstones(executor, storeId).where('menus.isDeleted', 'is', false);
+}
+
+export function toMenu(row: MenuRow): Menu {
+  const { revision, isDeleted, date, cutoffAt, title, startsAt, endsAt, fulfilmentDate, ...fields } = row;
   if (date !== null) return { ...fields, kind: 'day', date, cutoffAt };
   if (title === null || startsAt === null || endsAt === null) {
     throw new Error(`menu ${fields.id} has neither a date nor a title, startsAt and endsAt`);
@@ -97,8 +103,16 @@ export async function listSalesOnDate(
   return rows.map(toMenu).filter((menu) => menu.kind === 'sale');
 }
 
-export async function upsertMenuRow(executor: Executor, menu: Menu, isNew: boolean): Promise<void> {
+export async function upsertMenuRow(
+  { transaction, revision }: StoreContext,
+  menu: Menu,
+  isNew: boolean,
+): Promise<void> {
   const { items, ...row } = menu;
-  if (isNew) await executor.insertInto('menus').values(row).execute();
-  else await executor.updateTable('menus').set(row).where('id', '=', menu.id).execute();
+  if (isNew)
+    await transaction
+      .insertInto('menus')
+      .values({ ...row, revision })
+      .execute();
+  else await transaction.updateTable('menus').set(row).where('id', '=', menu.id).execute();
 }

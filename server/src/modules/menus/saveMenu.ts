@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { assertValidMenu, DomainError, type Menu, type MenuChanges, type WithItemIds } from '@chanjang/core';
+import {
+  assertValidMenu,
+  DomainError,
+  toBusinessDate,
+  type Menu,
+  type MenuChanges,
+  type WithItemIds,
+} from '@chanjang/core';
 import type { Executor } from '../../database/connection';
 import { addLink } from '../links/queries';
 import type { StoreContext } from '../stores/storeTransaction';
@@ -27,19 +34,22 @@ async function deleteItems(executor: Executor, itemIds: string[]): Promise<void>
  * displayedLinkToken is a token that a device has shown for this menu; it resolves from now on.
  */
 export async function saveMenu(
-  { transaction, publishChange }: StoreContext,
+  context: StoreContext,
   { before, after }: { before: Menu | undefined; after: Menu },
   displayedLinkToken: string = after.linkToken,
 ): Promise<void> {
+  const { transaction, publishChange, now } = context;
   assertValidMenu(after);
   const previousItems = new Set(before?.items);
   const itemIds = new Set(after.items.map((item) => item.id));
   const deletedItemIds = [...previousItems].map((item) => item.id).filter((itemId) => !itemIds.has(itemId));
-  const changedItems = after.items.filter((item) => !previousItems.has(item));
+  // Devices may have evicted a past sale, and new dates can bring it back into their window, so all its items are sent.
+  const isPastSale = before?.kind === 'sale' && toBusinessDate(before.endsAt) < toBusinessDate(now);
+  const changedItems = after.items.filter((item) => isPastSale || !previousItems.has(item));
 
-  await upsertMenuRow(transaction, after, before === undefined);
+  await upsertMenuRow(context, after, before === undefined);
   await deleteItems(transaction, deletedItemIds);
-  await upsertMenuItems(transaction, changedItems);
+  await upsertMenuItems(context, changedItems);
   await addLink(transaction, { token: displayedLinkToken, storeId: after.storeId, menuId: after.id });
   publishChange({ topic: 'menus', date: getChangeDate(after) });
 }

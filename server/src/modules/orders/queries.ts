@@ -1,10 +1,28 @@
-import type { Order, OrderCounts, OrderLine, Payment, StatusEvent } from '@chanjang/core';
+import {
+  orderSchema,
+  type Order,
+  type OrderCounts,
+  type OrderLine,
+  type Payment,
+  type StatusEvent,
+} from '@chanjang/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
 import type { Tables } from '../../database/tables';
 
 export type NumberedOrder = Order & { number: number };
+
+const ORDER_COLUMNS = orderSchema
+  .omit({
+    customerName: true,
+    customerPhone: true,
+    customerRegion: true,
+    lines: true,
+    statusEvents: true,
+    payments: true,
+  })
+  .keyof().options;
 
 /** Inside JSON, PostgreSQL would otherwise write a timestamp in the time zone of the connection. */
 function formatIsoTimestamp(column: string): RawBuilder<string> {
@@ -45,7 +63,8 @@ export function selectOrders(executor: Executor, storeId: string): OrderQuery {
   return executor
     .selectFrom('orders')
     .leftJoinLateral(CUSTOMER.as('customer'), (join) => join.onTrue())
-    .selectAll(['orders', 'customer'])
+    .select(ORDER_COLUMNS)
+    .selectAll('customer')
     .select([LINES.as('lines'), STATUS_EVENTS.as('statusEvents'), PAYMENTS.as('payments')])
     .where('orders.storeId', '=', storeId);
 }

@@ -43,7 +43,7 @@ function listStatisticsChanges(changes: OrderChange[]): StatisticsChange[] {
 
 /** Brings stock, prepaid ledgers, customer statistics and daily totals into agreement with the stored orders. */
 async function saveOrderEffects(context: StoreContext, changes: OrderChange[], authorship: Authorship): Promise<void> {
-  await addOrderedQty(context.transaction, calculateStockChanges(changes));
+  await addOrderedQty(context, calculateStockChanges(changes));
   await addPrepaidEntries(context, changes.flatMap(listPrepaidEntries), authorship);
   await addCustomerStatistics(context, listStatisticsChanges(changes));
   await updateDailyTotals(context.transaction, changes);
@@ -64,7 +64,7 @@ export async function saveNewOrders(
   const orderIds = orders.map((order) => order.id);
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
-  await insertOrderRows(transaction, orders);
+  await insertOrderRows(context, orders);
   await insertOrderLines(transaction, orders);
   await insertStatusEvents(transaction, statusEvents);
   await saveOrderEffects(context, changes, authorship);

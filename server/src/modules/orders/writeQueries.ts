@@ -1,7 +1,8 @@
 import type { Order, Payment, StatusEvent } from '@chanjang/core';
 import { sql } from 'kysely';
 import type { Executor } from '../../database/connection';
-import type { Tables } from '../../database/tables';
+import type { OrderTable } from '../../database/tables';
+import type { StoreContext } from '../stores/storeTransaction';
 import type { NumberedOrder } from './queries';
 
 /** The columns of an order that can identify a person. printedHash could confirm a guessed address. */
@@ -13,14 +14,15 @@ export const ANONYMIZED_ORDER_FIELDS = {
   printedHash: null,
 };
 
-function toOrderRow(order: NumberedOrder): Tables['orders'] {
+function toOrderRow(order: NumberedOrder): OrderTable {
   const { customerName, customerPhone, customerRegion, lines, statusEvents, payments, ...row } = order;
   // A late offline write must not restore the personal data of an anonymized customer.
   return customerName === '' ? { ...row, ...ANONYMIZED_ORDER_FIELDS } : row;
 }
 
-export async function insertOrderRows(executor: Executor, orders: NumberedOrder[]): Promise<void> {
-  await executor.insertInto('orders').values(orders.map(toOrderRow)).execute();
+export async function insertOrderRows({ transaction, revision }: StoreContext, orders: NumberedOrder[]): Promise<void> {
+  const rows = orders.map((order) => ({ ...toOrderRow(order), revision }));
+  await transaction.insertInto('orders').values(rows).execute();
 }
 
 export async function updateOrderRow(executor: Executor, order: NumberedOrder): Promise<void> {
@@ -51,11 +53,11 @@ export async function insertPayments(executor: Executor, order: Order, payments:
   await executor.insertInto('payments').values(rows).execute();
 }
 
-export async function addOrderedQty(executor: Executor, stockChanges: Map<string, number>): Promise<void> {
+export async function addOrderedQty(context: StoreContext, stockChanges: Map<string, number>): Promise<void> {
   if (stockChanges.size === 0) return;
   await sql`
-    update menu_items set ordered_qty = ordered_qty + changes.qty
+    update menu_items set ordered_qty = ordered_qty + changes.qty, revision = ${context.revision}
     from unnest(${[...stockChanges.keys()]}::uuid[], ${[...stockChanges.values()]}::integer[]) as changes (id, qty)
     where menu_items.id = changes.id
-  `.execute(executor);
+  `.execute(context.transaction);
 }

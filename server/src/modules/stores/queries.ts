@@ -12,13 +12,24 @@ export async function getStore(executor: Executor, storeId: string): Promise<Sto
   );
 }
 
-/** Takes the row lock of the store for the rest of the transaction by incrementing its revision. */
+/** Takes the row lock of the store for the rest of the transaction by incrementing and recording its revision. */
 export async function lockStore(transaction: Executor, storeId: string): Promise<Store & { revision: number }> {
   const row = await transaction
-    .updateTable('stores')
-    .set((eb) => ({ revision: eb('revision', '+', 1) }))
-    .where('id', '=', storeId)
-    .returningAll()
+    .with('locked', (query) =>
+      query
+        .updateTable('stores')
+        .set((eb) => ({ revision: eb('revision', '+', 1) }))
+        .where('id', '=', storeId)
+        .returning([...STORE_COLUMNS, 'revision']),
+    )
+    .with('recorded', (query) =>
+      query
+        .insertInto('storeRevisions')
+        .columns(['storeId', 'revision'])
+        .expression(query.selectFrom('locked').select(['id', 'revision'])),
+    )
+    .selectFrom('locked')
+    .selectAll()
     .executeTakeFirst();
   return requireRow(row);
 }

@@ -1,5 +1,6 @@
 import type { ChangeEvent, Store } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
+import { createRevisionPlugin } from '../../database/revisionPlugin';
 import type { Dependencies } from '../../dependencies';
 import { notifyChanges } from '../events/notifyChanges';
 import { lockStore } from './queries';
@@ -28,7 +29,7 @@ export function runStoreTransaction<Result>(
     const { revision, ...store } = await lockStore(transaction, storeId);
     const events: ChangeEvent[] = [];
     const result = await write({
-      transaction,
+      transaction: transaction.withPlugin(createRevisionPlugin(revision)),
       store,
       revision,
       now: clock.now(),
