@@ -29,7 +29,7 @@ const TOTALS_TABLES = [
     keyColumns: ['storeId', 'date', 'name'],
     amountColumns: ['qty', 'amount'],
     query: sql`
-      select store_id, business_date, name_snapshot, sum(qty), sum(unit_price * qty)
+      select store_id, business_date, name_snapshot, sum(qty), sum(coalesce(custom_unit_price, unit_price) * qty)
       from orders join order_lines on order_id = orders.id where status <> 'cancelled' group by 1, 2, 3`,
   },
   {

@@ -24,7 +24,7 @@ export async function listInvariantViolations(database, storeId) {
     union all
     select 'amounts of order ' || number from orders
     where store_id = ${storeId} and (subtotal, amount_paid, case status when 'cancelled' then 0 else prepaid_applied end) <> (
-      (select sum(unit_price * qty) from order_lines where order_id = orders.id),
+      (select sum(coalesce(custom_unit_price, unit_price) * qty) from order_lines where order_id = orders.id),
       (select coalesce(sum(amount), 0) from payments where order_id = orders.id),
       (select coalesce(-sum(amount), 0) from prepaid_entries where order_id = orders.id)
     )

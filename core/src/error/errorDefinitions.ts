@@ -88,6 +88,10 @@ export const ERROR_DEFINITIONS = {
   }),
   invalid_sale_period: defineError(400, getReasonText('endBeforeStart')),
   invalid_sale_price: defineError(400, getReasonText('salePriceAbovePrice')),
+  invalid_bundle_item: defineError(400, {
+    en: 'A bundle has an item that is not on this menu',
+    ko: '묶음에 이 메뉴판에 없는 메뉴가 들어 있어요',
+  }),
   item_has_orders: defineError(409, ({ name }) => ({
     en: `${name} has orders and cannot be deleted. Mark it sold out instead`,
     ko: `${name}: 주문이 있어 삭제할 수 없어요. 대신 품절로 표시해 주세요`,

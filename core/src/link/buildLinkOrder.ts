@@ -5,8 +5,8 @@ import type { Menu } from '../menu/schemas';
 import { assertNoShortages, findStockShortages } from '../menu/stock';
 import { assertValidOrder, buildOrder } from '../order/buildOrder';
 import { isCustomerMismatch } from '../order/customerMismatch';
-import { omitUnitPrices } from '../order/lines';
 import { calculateStockChanges } from '../order/orderEffects';
+import { priceBasket } from '../order/pricing';
 import { CUSTOMER_AUTHOR, type Order } from '../order/schemas';
 import type { Store } from '../store/schemas';
 import type { LinkOrderRequest } from './schemas';
@@ -22,7 +22,7 @@ type LinkOrderOptions = {
 
 function assertDeliveryAllowed(order: Order, store: Store): void {
   if (!store.isDeliveryEnabled) throw new DomainError('delivery_unavailable');
-  if (order.subtotal < store.minDeliverySubtotal) {
+  if (priceBasket(order).netSubtotal < store.minDeliverySubtotal) {
     throw new DomainError('below_delivery_minimum', { amount: store.minDeliverySubtotal });
   }
 }
@@ -32,9 +32,10 @@ export function buildLinkOrder({ orderId, request, menu, customer, store, now }:
   if (getOrderingState(menu, now) !== 'open') throw new DomainError('ordering_closed');
 
   const { fulfilment, address, memo } = request;
+  const lines = request.lines.map(({ menuItemId, qty }) => ({ menuItemId, qty }));
   const hasCustomerMismatch = isCustomerMismatch(request, customer);
   const order = buildOrder({
-    request: { id: orderId, source: 'link', fulfilment, address, memo, lines: omitUnitPrices(request.lines) },
+    request: { id: orderId, source: 'link', fulfilment, address, memo, lines },
     menu,
     customer: hasCustomerMismatch ? { ...customer, prepaidBalance: 0 } : customer,
     store,

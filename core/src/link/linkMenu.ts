@@ -28,5 +28,6 @@ export function toLinkMenu(store: Store, menu: Menu, now: Date): LinkMenu {
     minDeliverySubtotal: store.minDeliverySubtotal,
     freeDeliveryThreshold: store.freeDeliveryThreshold,
     items: isDraft ? [] : menu.items.map(toLinkItem),
+    bundles: isDraft ? [] : menu.bundles,
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ORDERING_STATES } from '../menu/schedule';
-import { menuItemSchema } from '../menu/schemas';
-import { createLinesSchema } from '../order/requests';
+import { bundleSchema, menuItemSchema } from '../menu/schemas';
+import { createLinesSchema, linkLineSchema } from '../order/requests';
 import { FULFILMENTS, orderLineSchema } from '../order/schemas';
 import { storeSchema } from '../store/schemas';
 import { withReason } from '../validation/describeIssue';
@@ -21,6 +21,7 @@ export const linkMenuSchema = storeSchema
     orderingState: z.enum(ORDERING_STATES),
     notice: z.string().nullable(),
     items: z.array(linkItemSchema),
+    bundles: z.array(bundleSchema),
   });
 /** What anyone who has the link may see. */
 export type LinkMenu = z.infer<typeof linkMenuSchema>;
@@ -33,7 +34,10 @@ export const linkOrderRequestSchema = z
     address: addressSchema,
     memo: memoSchema,
     expectedTotal: z.int().min(0).optional().describe('The total that the page displayed'),
-    lines: createLinesSchema(1, LIMITS.linkLineQty).refine((lines) => lines.length > 0, withReason('linesRequired')),
+    lines: createLinesSchema(linkLineSchema, LIMITS.linkLineQty).refine(
+      (lines) => lines.length > 0,
+      withReason('linesRequired'),
+    ),
   })
   .refine(
     (request) => request.fulfilment === 'pickup' || Boolean(request.address),
@@ -45,6 +49,7 @@ export const linkOrderReceiptSchema = z.object({
   number: z.int(),
   lines: z.array(orderLineSchema.pick({ nameSnapshot: true, unitPrice: true, qty: true })),
   deliveryFee: z.int(),
+  discount: z.int(),
   total: z.int(),
 });
 /** Has the same fields for known and unknown phone numbers, and reveals no prepaid amount. */

@@ -11,6 +11,7 @@ export function hasItemsFromOtherSource(target: MenuDay, source: MenuDay): boole
 
 /**
  * Appends the items of `source` that `target` lacks, except deletedItemIds, so repeating a copy changes nothing.
+ * A bundle is copied when `target` lacks all of its items.
  * An empty target gets every item, and becomes a draft with the cutoff of `source`, shifted to its own date.
  */
 export function copyMenuItems(source: MenuDay, target: MenuDay, deletedItemIds: string[] = []): MenuDay {
@@ -24,9 +25,13 @@ export function copyMenuItems(source: MenuDay, target: MenuDay, deletedItemIds: 
       closingQty,
     }))
     .filter((item) => !existingItemIds.has(item.id));
-  if (target.items.length > 0) return applyMenuDayChanges(target, { items, deletedItemIds });
+  const copiedBundles = source.bundles
+    .map((bundle) => ({ ...bundle, menuItemIds: bundle.menuItemIds.map((id) => deriveCopiedItemId(target.id, id)) }))
+    .filter((bundle) => bundle.menuItemIds.every((id) => !existingItemIds.has(id)));
+  const bundles = [...target.bundles, ...copiedBundles];
+  if (target.items.length > 0) return applyMenuDayChanges(target, { items, bundles, deletedItemIds });
 
   const dayCount = countDaysBetween(source.date, target.date);
   const cutoffAt = source.cutoffAt === null ? target.cutoffAt : addDaysToTimestamp(source.cutoffAt, dayCount);
-  return applyMenuDayChanges(target, { items, cutoffAt, status: 'draft' });
+  return applyMenuDayChanges(target, { items, bundles, cutoffAt, status: 'draft' });
 }

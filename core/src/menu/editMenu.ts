@@ -2,8 +2,9 @@ import { DomainError } from '../error/domainError';
 import { deriveMenuDayId } from '../id/derivedIds';
 import { LIMITS } from '../validation/limits';
 import { mergeDefined } from '../validation/mergeDefined';
+import { removeBundleItems } from './bundles';
 import type { CreateSaleRequest, MenuChanges, SaveMenuDayRequest, UpdateSaleRequest, WithItemIds } from './requests';
-import type { Menu, MenuDay, MenuItem, Sale } from './schemas';
+import type { Bundle, Menu, MenuDay, MenuItem, Sale } from './schemas';
 
 const NEW_ITEM_DEFAULTS = {
   description: null,
@@ -33,20 +34,38 @@ function applyItemChanges(menu: Menu, changes: WithItemIds<MenuChanges>): MenuIt
     .map((item, index) => (item.sort === index ? item : { ...item, sort: index }));
 }
 
+function applyBundleChanges(menu: Menu, changes: MenuChanges): Bundle[] {
+  return removeBundleItems(changes.bundles ?? menu.bundles, changes.deletedItemIds ?? []);
+}
+
 export function buildEmptyMenuDay(storeId: string, date: string, linkToken: string): MenuDay {
   const id = deriveMenuDayId(storeId, date);
-  return { kind: 'day', id, storeId, date, linkToken, status: 'draft', cutoffAt: null, notice: null, items: [] };
+  return {
+    kind: 'day',
+    id,
+    storeId,
+    date,
+    linkToken,
+    status: 'draft',
+    cutoffAt: null,
+    notice: null,
+    items: [],
+    bundles: [],
+  };
 }
 
 export function applyMenuDayChanges(menuDay: MenuDay, changes: WithItemIds<SaveMenuDayRequest>): MenuDay {
   const { status, notice, cutoffAt } = changes;
-  return mergeDefined(menuDay, { status, notice, cutoffAt, items: applyItemChanges(menuDay, changes) });
+  const items = applyItemChanges(menuDay, changes);
+  const bundles = applyBundleChanges(menuDay, changes);
+  return mergeDefined(menuDay, { status, notice, cutoffAt, items, bundles });
 }
 
 export function applySaleChanges(sale: Sale, changes: WithItemIds<UpdateSaleRequest>): Sale {
   const { status, notice, title, startsAt, endsAt, fulfilmentDate } = changes;
   const items = applyItemChanges(sale, changes);
-  return mergeDefined(sale, { status, notice, title, startsAt, endsAt, fulfilmentDate, items });
+  const bundles = applyBundleChanges(sale, changes);
+  return mergeDefined(sale, { status, notice, title, startsAt, endsAt, fulfilmentDate, items, bundles });
 }
 
 export function buildSale(
@@ -66,6 +85,7 @@ export function buildSale(
     fulfilmentDate: null,
     notice: null,
     items: [],
+    bundles: [],
   };
   return applySaleChanges(emptySale, request);
 }
@@ -75,6 +95,10 @@ export function assertValidMenu(menu: Menu): void {
   if (menu.items.length > LIMITS.itemsPerMenu) throw new DomainError('too_many_items');
   if (menu.items.some((item) => (item.salePrice ?? 0) > item.price)) throw new DomainError('invalid_sale_price');
   if (menu.kind === 'sale' && menu.endsAt <= menu.startsAt) throw new DomainError('invalid_sale_period');
+
+  const itemIds = new Set(menu.items.map((item) => item.id));
+  const unknownItemId = menu.bundles.flatMap((bundle) => bundle.menuItemIds).find((itemId) => !itemIds.has(itemId));
+  if (unknownItemId) throw new DomainError('invalid_bundle_item', { menuItemId: unknownItemId });
 }
 
 /** Clamps the result, because deltas from two devices can together leave the valid range. */

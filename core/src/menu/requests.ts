@@ -13,7 +13,7 @@ import {
   toOptionalText,
 } from '../validation/fields';
 import { LIMITS } from '../validation/limits';
-import { MENU_STATUSES } from './schemas';
+import { MENU_STATUSES, type Bundle } from './schemas';
 
 export const menuItemInputSchema = z.object({
   id: idSchema.optional(),
@@ -35,6 +35,22 @@ export type MenuItemInput = z.infer<typeof newSaleItemInputSchema>;
 
 const itemIdsSchema = z.array(idSchema).max(LIMITS.itemsPerMenu);
 
+export const bundleInputSchema = z.object({
+  qty: z.number().min(2).max(LIMITS.bundleQty).int(),
+  price: amountSchema,
+  menuItemIds: itemIdsSchema.min(1),
+});
+
+function hasDistinctItems(bundles: Bundle[]): boolean {
+  const itemIds = bundles.flatMap((bundle) => bundle.menuItemIds);
+  return new Set(itemIds).size === itemIds.length;
+}
+
+export const bundlesInputSchema = z
+  .array(bundleInputSchema)
+  .max(LIMITS.bundlesPerMenu)
+  .refine(hasDistinctItems, withReason('itemInSeveralBundles'));
+
 const menuChangesSchema = z
   .object({
     status: z.enum(MENU_STATUSES),
@@ -43,6 +59,7 @@ const menuChangesSchema = z
     items: z.array(saleItemInputSchema).max(LIMITS.itemsPerMenu),
     deletedItemIds: itemIdsSchema,
     sortedItemIds: itemIdsSchema.describe('Listed items come first, in this order'),
+    bundles: bundlesInputSchema.describe('Replaces the list'),
   })
   .partial();
 export type MenuChanges = z.infer<typeof menuChangesSchema>;

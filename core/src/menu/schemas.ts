@@ -20,6 +20,10 @@ export const menuItemSchema = z.object({
 });
 export type MenuItem = z.infer<typeof menuItemSchema>;
 
+export const bundleSchema = z.object({ qty: z.int(), price: z.int(), menuItemIds: z.array(z.string()) });
+/** Any `qty` units of these items for `price`. */
+export type Bundle = z.infer<typeof bundleSchema>;
+
 const menuFields = {
   id: z.string(),
   storeId: z.string(),
@@ -27,6 +31,7 @@ const menuFields = {
   linkToken: z.string(),
   notice: z.string().nullable(),
   items: z.array(menuItemSchema),
+  bundles: z.array(bundleSchema),
 };
 
 export const menuDaySchema = z.object({

@@ -2,10 +2,11 @@ import type { Customer } from '../customer/schemas';
 import { DomainError } from '../error/domainError';
 import { getOrderBusinessDate } from '../menu/schedule';
 import type { Menu } from '../menu/schemas';
-import { calculateDeliveryFee, type DeliveryFeePolicy } from '../store/deliveryFee';
+import type { DeliveryFeePolicy } from '../store/deliveryFee';
 import { LIMITS } from '../validation/limits';
 import { applyLineInputs } from './lines';
-import { calculatePrepaidApplied, calculateSubtotal } from './pricing';
+import { resolveOrderFee } from './orderFee';
+import { calculatePrepaidApplied, priceOrder } from './pricing';
 import type { CreateOrderRequest } from './requests';
 import type { Authorship, Order, OrderSource } from './schemas';
 import { buildStatusEvent } from './status';
@@ -38,10 +39,10 @@ export function getCustomerFields(
 export function buildOrder({ request, menu, customer, store, authorship }: BuildOrderOptions): Order {
   const isDelivery = request.fulfilment === 'delivery';
   const lines = applyLineInputs({ id: request.id, lines: [] }, request.lines, menu.items);
-  const subtotal = calculateSubtotal(lines);
-  const deliveryFee = isDelivery ? (request.deliveryFee ?? calculateDeliveryFee(store, subtotal)) : 0;
-  const total = subtotal + deliveryFee;
-  const prepaidApplied = calculatePrepaidApplied(customer?.prepaidBalance ?? 0, total, 0);
+  const bundles = request.bundles ?? menu.bundles;
+  const { deliveryFee, isDeliveryFeeManual } = resolveOrderFee(request, { lines, bundles }, store);
+  const price = priceOrder({ lines, bundles, deliveryFee, manualDiscount: request.manualDiscount });
+  const prepaidApplied = calculatePrepaidApplied(customer?.prepaidBalance ?? 0, price.total, 0);
   const defaultAddress = isDelivery && customer ? customer.address : null;
 
   return {
@@ -57,11 +58,11 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     source: request.source,
     fulfilment: request.fulfilment,
     address: request.address ?? defaultAddress,
-    subtotal,
-    deliveryFee,
-    total,
+    ...price,
+    isDeliveryFeeManual,
+    bundles,
     prepaidApplied,
-    amountDue: total - prepaidApplied,
+    amountDue: price.total - prepaidApplied,
     amountPaid: 0,
     status: 'new',
     memo: request.memo ?? null,

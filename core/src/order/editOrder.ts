@@ -1,9 +1,11 @@
 import type { MenuItem } from '../menu/schemas';
+import type { DeliveryFeePolicy } from '../store/deliveryFee';
 import { mergeDefined } from '../validation/mergeDefined';
 import { getCustomerFields, type OrderCustomer } from './buildOrder';
 import { isCustomerMismatch } from './customerMismatch';
 import { applyLineInputs } from './lines';
-import { calculatePrepaidApplied, calculateSubtotal } from './pricing';
+import { resolveEditedOrderFee } from './orderFee';
+import { calculatePrepaidApplied, priceOrder } from './pricing';
 import type { UpdateOrderRequest } from './requests';
 import type { Order } from './schemas';
 
@@ -12,6 +14,7 @@ export type OrderEditOptions = {
   menuItems: MenuItem[];
   /** The customer of the order after the edit, with the balance before it. */
   customer: OrderCustomer | null;
+  store: DeliveryFeePolicy;
   editedAt: string;
 };
 
@@ -41,25 +44,22 @@ function recalculatePrepaid(
 
 /** Sets the fields that the request lists and recomputes the amounts. */
 export function applyOrderEdit(order: Order, options: OrderEditOptions): Order {
-  const { request, menuItems, customer, editedAt } = options;
-  const { source, fulfilment, address, memo, rawMessage } = request;
-  const editedOrder = mergeDefined(order, { source, fulfilment, address, memo, rawMessage });
-
+  const { request, menuItems, customer, store, editedAt } = options;
+  const { source, fulfilment = order.fulfilment, address, memo, rawMessage, manualDiscount } = request;
   const lines = applyLineInputs(order, request.lines ?? [], menuItems);
-  const subtotal = calculateSubtotal(lines);
-  const deliveryFee = editedOrder.fulfilment === 'delivery' ? (request.deliveryFee ?? order.deliveryFee) : 0;
-  const total = subtotal + deliveryFee;
-  const prepaid = recalculatePrepaid(order, total, options);
+  const editedOrder = mergeDefined(order, { source, fulfilment, address, memo, rawMessage, manualDiscount, lines });
+
+  const fee = resolveEditedOrderFee(order, { ...request, fulfilment }, editedOrder, store);
+  const price = priceOrder({ ...editedOrder, ...fee });
+  const prepaid = recalculatePrepaid(order, price.total, options);
 
   return {
     ...editedOrder,
     ...getCustomerFields(customer),
     ...prepaid,
-    lines,
-    subtotal,
-    deliveryFee,
-    total,
-    amountDue: total - prepaid.prepaidApplied,
+    ...fee,
+    ...price,
+    amountDue: price.total - prepaid.prepaidApplied,
     submittedName: customer?.id === order.customerId ? order.submittedName : null,
     updatedAt: editedAt,
   };

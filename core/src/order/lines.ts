@@ -1,15 +1,33 @@
 import { DomainError } from '../error/domainError';
 import type { MenuItem } from '../menu/schemas';
+import { mergeDefined } from '../validation/mergeDefined';
 import { getUnitPrice } from './pricing';
 import type { OrderLine } from './schemas';
 
-export type LineInput = { menuItemId: string; qty: number; unitPrice?: number };
+/** The fields of a line that only staff set. */
+export type LineOptions = Pick<OrderLine, 'freeQty' | 'customUnitPrice' | 'note'>;
 
-export function sumLinesByItem(lines: LineInput[]): LineInput[] {
-  const linesByItemId = new Map<string, LineInput>();
+export const DEFAULT_LINE_OPTIONS: LineOptions = { freeQty: 0, customUnitPrice: null, note: null };
+
+/** An undefined field is unchanged. */
+export type LineChange = { menuItemId: string; qty?: number; unitPrice?: number } & Partial<LineOptions>;
+
+export type LineInput = LineChange & { qty: number };
+
+function addOptionalQtys(first: number | undefined, second: number | undefined): number | undefined {
+  return first === undefined ? second : first + (second ?? 0);
+}
+
+export function sumLinesByItem<Line extends LineChange>(lines: Line[]): Line[] {
+  const linesByItemId = new Map<string, Line>();
   for (const line of lines) {
     const earlierLine = linesByItemId.get(line.menuItemId);
-    linesByItemId.set(line.menuItemId, earlierLine ? { ...earlierLine, qty: earlierLine.qty + line.qty } : line);
+    const summedLine = earlierLine && {
+      ...earlierLine,
+      qty: addOptionalQtys(earlierLine.qty, line.qty),
+      freeQty: addOptionalQtys(earlierLine.freeQty, line.freeQty),
+    };
+    linesByItemId.set(line.menuItemId, summedLine ?? line);
   }
   return [...linesByItemId.values()];
 }
@@ -31,7 +49,7 @@ export function getOrderLineId(orderId: string, menuItemId: string): string {
   return `${orderId}:${menuItemId}`;
 }
 
-function buildLine(orderId: string, { menuItemId, qty, unitPrice }: LineInput, menuItems: MenuItem[]): OrderLine {
+function buildEmptyLine(orderId: string, { menuItemId, unitPrice }: LineChange, menuItems: MenuItem[]): OrderLine {
   const item = menuItems.find(({ id }) => id === menuItemId);
   if (!item) throw new DomainError('item_not_found', { menuItemId });
   return {
@@ -40,27 +58,29 @@ function buildLine(orderId: string, { menuItemId, qty, unitPrice }: LineInput, m
     menuItemId,
     nameSnapshot: item.name,
     unitPrice: unitPrice ?? getUnitPrice(item),
-    qty,
+    qty: 0,
+    ...DEFAULT_LINE_OPTIONS,
   };
 }
 
-/** Sets the quantity of each item in `inputs`. An existing line keeps its nameSnapshot and unitPrice. */
+function applyLineChange(line: OrderLine, { qty, freeQty, customUnitPrice, note }: LineChange): OrderLine {
+  const changedLine = mergeDefined(line, { qty, freeQty, customUnitPrice, note });
+  return { ...changedLine, freeQty: Math.min(changedLine.freeQty, changedLine.qty) };
+}
+
+/** Sets the listed fields of each item in `inputs`. An existing line keeps its nameSnapshot and unitPrice. */
 export function applyLineInputs(
   order: { id: string; lines: OrderLine[] },
-  inputs: LineInput[],
+  inputs: LineChange[],
   menuItems: MenuItem[],
 ): OrderLine[] {
   const linesByItemId = new Map(order.lines.map((line) => [line.menuItemId, line]));
   for (const input of sumLinesByItem(inputs)) {
     const line = linesByItemId.get(input.menuItemId);
-    if (input.qty === 0) linesByItemId.delete(input.menuItemId);
-    else if (line) linesByItemId.set(input.menuItemId, { ...line, qty: input.qty });
-    else linesByItemId.set(input.menuItemId, buildLine(order.id, input, menuItems));
+    const qty = input.qty ?? line?.qty ?? 0;
+    if (qty === 0) linesByItemId.delete(input.menuItemId);
+    else
+      linesByItemId.set(input.menuItemId, applyLineChange(line ?? buildEmptyLine(order.id, input, menuItems), input));
   }
   return [...linesByItemId.values()];
-}
-
-/** Discards the prices that a client sent, so that the current prices of the menu apply. */
-export function omitUnitPrices(lines: LineInput[]): LineInput[] {
-  return lines.map(({ menuItemId, qty }) => ({ menuItemId, qty }));
 }

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { bundlesInputSchema } from '../menu/requests';
 import { withReason } from '../validation/describeIssue';
 import {
   addressSchema,
   amountSchema,
+  createLineSchema,
   createTextSchema,
   idSchema,
   memoSchema,
@@ -11,24 +13,54 @@ import {
   toOptionalText,
 } from '../validation/fields';
 import { LIMITS } from '../validation/limits';
-import { sumLinesByItem } from './lines';
+import { sumLinesByItem, type LineChange } from './lines';
 import { FULFILMENTS, ORDER_STATUSES, PAYMENT_METHODS, STAFF_ORDER_SOURCES } from './schemas';
 
 const OFFLINE_ONLY = 'Used only when the request is marked as saved offline';
 
-const lineInputSchema = z.object({
+function createQtySchema(minQty: number, maxQty: number): z.ZodNumber {
+  return z.number().min(minQty).max(maxQty, { abort: true }).int();
+}
+
+export const linkLineSchema = z.object({
   menuItemId: idSchema,
-  qty: z.number(),
+  qty: createQtySchema(1, LIMITS.linkLineQty),
   unitPrice: amountSchema.optional().describe(`The price that the device showed. ${OFFLINE_ONLY}`),
 });
 
+export const lineOptionsSchema = z.object({
+  freeQty: createQtySchema(0, LIMITS.lineQty).optional(),
+  customUnitPrice: amountSchema.nullish(),
+  note: toOptionalText(createLineSchema(LIMITS.memoLength)),
+});
+
+const staffLineSchema = linkLineSchema.extend({ qty: createQtySchema(1, LIMITS.lineQty), ...lineOptionsSchema.shape });
+
+const lineChangeSchema = staffLineSchema.extend({ qty: createQtySchema(0, LIMITS.lineQty).optional() });
+
+/** An order has one line per item, so several lines for an item must agree on the fields that cannot be summed. */
+function canSumLines(lines: LineChange[]): boolean {
+  const variants = lines.map(({ menuItemId, customUnitPrice, note }) =>
+    JSON.stringify([menuItemId, customUnitPrice, note]),
+  );
+  return new Set(variants).size === new Set(lines.map((line) => line.menuItemId)).size;
+}
+
+function hasValidFreeQty({ qty = Infinity, freeQty = 0 }: LineChange): boolean {
+  return freeQty <= qty;
+}
+
 /** maxQty applies to the sum of the lines for one item. */
-export function createLinesSchema(minQty: number, maxQty: number): z.ZodArray<typeof lineInputSchema> {
+export function createLinesSchema<LineSchema extends z.ZodType<LineChange>>(
+  lineSchema: LineSchema,
+  maxQty: number,
+): z.ZodArray<LineSchema> {
   return z
-    .array(lineInputSchema.extend({ qty: z.number().min(minQty).max(maxQty, { abort: true }).int() }))
+    .array(lineSchema.refine(hasValidFreeQty, withReason('freeQtyAboveQty', 'freeQty')))
     .max(LIMITS.linesPerOrder)
+    .refine(canSumLines, withReason('conflictingLines'))
     .superRefine((lines, context) => {
-      if (sumLinesByItem(lines).some((line) => line.qty > maxQty)) {
+      if (sumLinesByItem(lines).some(({ qty = 0 }) => qty > maxQty)) {
         context.addIssue({ code: 'too_big', origin: 'number', maximum: maxQty });
       }
     });
@@ -40,6 +72,13 @@ const orderFieldsSchema = z.object({
   fulfilment: z.enum(FULFILMENTS),
   address: addressSchema,
   deliveryFee: amountSchema.optional(),
+  isDeliveryFeeManual: z
+    .boolean()
+    .optional()
+    .describe(
+      "By default, true for a deliveryFee other than the store's. With false, the store's fee applies unless the request is marked as saved offline",
+    ),
+  manualDiscount: amountSchema.optional().describe('Lowered to what the items cost after free units and bundles'),
   memo: memoSchema,
   rawMessage: toOptionalText(createTextSchema(LIMITS.rawMessageLength)),
   overrideStock: z.boolean().optional(),
@@ -55,14 +94,20 @@ export const createOrderRequestSchema = orderFieldsSchema
     menuDayId: idSchema.nullish(),
     saleId: idSchema.nullish(),
     createdAt: timestampSchema.optional().describe(OFFLINE_ONLY),
-    lines: createLinesSchema(1, LIMITS.lineQty).refine((lines) => lines.length > 0, withReason('linesRequired')),
+    lines: createLinesSchema(staffLineSchema, LIMITS.lineQty).refine(
+      (lines) => lines.length > 0,
+      withReason('linesRequired'),
+    ),
+    bundles: bundlesInputSchema.optional().describe(`The bundles that the device showed. ${OFFLINE_ONLY}`),
   })
   .refine((request) => Boolean(request.menuDayId) !== Boolean(request.saleId), withReason('oneMenuId', 'menuDayId'));
 export type CreateOrderRequest = z.infer<typeof createOrderRequestSchema>;
 
 export const updateOrderRequestSchema = orderFieldsSchema
   .extend({
-    lines: createLinesSchema(0, LIMITS.lineQty).describe('Changed items only; qty 0 removes one'),
+    lines: createLinesSchema(lineChangeSchema, LIMITS.lineQty).describe(
+      'Changed items and fields only; qty 0 removes an item',
+    ),
     applyPrepaid: z.boolean().describe("Clears hasCustomerMismatch and applies the customer's balance"),
   })
   .partial();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bundleSchema } from '../menu/schemas';
 
 export const ORDER_STATUSES = ['new', 'confirmed', 'ready', 'completed', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
@@ -21,8 +22,11 @@ export const orderLineSchema = z.object({
   orderId: z.string(),
   menuItemId: z.string(),
   nameSnapshot: z.string(),
-  unitPrice: z.int(),
+  unitPrice: z.int().describe('The price on the menu when the line was added'),
   qty: z.int(),
+  freeQty: z.int().describe('The part of qty that is free of charge'),
+  customUnitPrice: z.int().nullable().describe('Charged in place of unitPrice'),
+  note: z.string().nullable(),
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
@@ -63,7 +67,12 @@ export const orderSchema = z.object({
   address: z.string().nullable(),
   subtotal: z.int(),
   deliveryFee: z.int(),
-  total: z.int(),
+  isDeliveryFeeManual: z.boolean().describe('Staff typed the fee, so it does not follow the free-delivery threshold'),
+  bundles: z.array(bundleSchema).describe('The bundles of the menu when the order was placed'),
+  manualDiscount: z.int(),
+  discount: z.int().describe('The value of the free units + bundle savings + manualDiscount'),
+  correctionAmount: z.int(),
+  total: z.int().describe('subtotal + deliveryFee - discount - correctionAmount, at least 0'),
   prepaidApplied: z.int().describe('Keeps its value after cancellation, when it has been returned to the balance'),
   amountDue: z.int(),
   amountPaid: z.int().describe('Sum of the payments'),

@@ -23,6 +23,8 @@ const ZERO_TOTALS: SettlementTotals = {
   orderCount: 0,
   subtotal: 0,
   deliveryFee: 0,
+  discount: 0,
+  correctionAmount: 0,
   total: 0,
   prepaidApplied: 0,
   amountDue: 0,

@@ -16,6 +16,8 @@ export const settlementTotalsSchema = z.object({
   orderCount: z.int(),
   subtotal: z.int(),
   deliveryFee: z.int(),
+  discount: z.int(),
+  correctionAmount: z.int(),
   total: z.int(),
   prepaidApplied: z.int(),
   amountDue: z.int(),

@@ -16,7 +16,14 @@ function applyPendingEdit(order: Order, mutation: Mutation<'updateOrder'>, menu:
   const knownItemIds = [...menuItems.map((item) => item.id), ...order.lines.map((line) => line.menuItemId)];
   const lines = mutation.body.lines?.filter((line) => knownItemIds.includes(line.menuItemId));
   const request = { ...mutation.body, lines };
-  return applyOrderEdit(order, { request, menuItems, customer: mutation.customer, editedAt: mutation.createdAt });
+  const store = { defaultDeliveryFee: order.deliveryFee, freeDeliveryThreshold: null };
+  return applyOrderEdit(order, {
+    request,
+    menuItems,
+    store,
+    customer: mutation.customer,
+    editedAt: mutation.createdAt,
+  });
 }
 
 /** A mutation that the server will refuse or ignore leaves the order unchanged. */

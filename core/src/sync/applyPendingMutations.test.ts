@@ -30,6 +30,7 @@ function buildEdit(request) {
     request,
     menuItems: buildTestMenuDay().items,
     customer: null,
+    store: { defaultDeliveryFee: 3000, freeDeliveryThreshold: null },
     editedAt: AUTHORSHIP.at,
   });
 }

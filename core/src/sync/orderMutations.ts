@@ -1,6 +1,6 @@
 import { assertValidOrder, buildOrder, type BuildOrderOptions } from '../order/buildOrder';
 import { applyOrderEdit, type OrderEditOptions } from '../order/editOrder';
-import type { LineInput } from '../order/lines';
+import type { LineChange } from '../order/lines';
 import { calculateBalanceChanges, type OrderChange } from '../order/orderEffects';
 import type { CreateOrderRequest } from '../order/requests';
 import type { Order, OrderStatus } from '../order/schemas';
@@ -13,7 +13,7 @@ function listBalanceChanges(change: OrderChange): BalanceChange[] {
 }
 
 /** Adds the prices that the device shows, which the server honours if the mutation is replayed as saved offline. */
-function addUnitPrices(inputs: LineInput[], order: Order): LineInput[] {
+function addUnitPrices<Line extends LineChange>(inputs: Line[], order: Order): Line[] {
   const unitPrices = new Map(order.lines.map((line) => [line.menuItemId, line.unitPrice]));
   return inputs.map((input) => ({ ...input, unitPrice: unitPrices.get(input.menuItemId) }));
 }
@@ -24,11 +24,23 @@ export function buildCreateOrderMutation(
 ): MutationInput<'createOrder'> {
   const expectedOrder = buildOrder(options);
   assertValidOrder(expectedOrder);
-  const { menuDayId, saleId, customerId, address, deliveryFee, createdAt } = expectedOrder;
+  const { menuDayId, saleId, customerId, address, deliveryFee, isDeliveryFeeManual, bundles, createdAt } =
+    expectedOrder;
   const lines = addUnitPrices(options.request.lines, expectedOrder);
   return {
     type: 'createOrder',
-    body: { ...options.request, menuDayId, saleId, customerId, address, deliveryFee, createdAt, lines },
+    body: {
+      ...options.request,
+      menuDayId,
+      saleId,
+      customerId,
+      address,
+      deliveryFee,
+      isDeliveryFeeManual,
+      bundles,
+      createdAt,
+      lines,
+    },
     expectedOrder,
     balanceChanges: listBalanceChanges({ before: null, after: expectedOrder }),
   };
@@ -42,10 +54,13 @@ export function buildUpdateOrderMutation(order: Order, options: OrderEditOptions
   const changedLines = [...order.lines, ...expectedOrder.lines].filter((line) =>
     request.lines?.some(({ menuItemId }) => menuItemId === line.menuItemId),
   );
+  const { deliveryFee, isDeliveryFeeManual } = expectedOrder;
+  const displayedFee = request.fulfilment === 'delivery' &&
+    order.fulfilment === 'pickup' && { deliveryFee, isDeliveryFeeManual };
   return {
     type: 'updateOrder',
     order: toOrderReference(order),
-    body: { ...request, lines: request.lines && addUnitPrices(request.lines, expectedOrder) },
+    body: { ...request, ...displayedFee, lines: request.lines && addUnitPrices(request.lines, expectedOrder) },
     customer,
     itemNames: Object.fromEntries(changedLines.map((line) => [line.menuItemId, line.nameSnapshot])),
     expectedAmountDue: expectedOrder.amountDue,

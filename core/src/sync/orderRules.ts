@@ -1,7 +1,7 @@
 import type { Customer } from '../customer/schemas';
 import type { Menu } from '../menu/schemas';
 import { applyStockChanges, assertNoShortages, findStockShortages } from '../menu/stock';
-import { omitUnitPrices, type LineInput } from '../order/lines';
+import { omitDevicePrices } from '../order/devicePrices';
 import {
   calculateBalanceChanges,
   calculateOrderCountChanges,
@@ -10,6 +10,7 @@ import {
   type OrderChange,
 } from '../order/orderEffects';
 import { getOrderMenuId } from '../order/orderFields';
+import type { UpdateOrderRequest } from '../order/requests';
 import type { Order } from '../order/schemas';
 import { getStatusAfterWrite } from './customerRules';
 import { requireEntity, type EntityLists, type EntityReader } from './entities';
@@ -30,9 +31,9 @@ export function requireOrder(request: { order: { id: string } }, { entities }: R
   return requireEntity(entities.findOrder(request.order.id));
 }
 
-/** Only lines that were saved offline keep the prices that the device displayed. */
-export function selectLinePrices(lines: LineInput[], { isSavedOffline }: RuleContext): LineInput[] {
-  return isSavedOffline ? lines : omitUnitPrices(lines);
+/** Only a request that was saved offline keeps the prices that the device displayed. */
+export function selectPrices<Body extends UpdateOrderRequest>(body: Body, { isSavedOffline }: RuleContext): Body {
+  return isSavedOffline ? body : omitDevicePrices(body);
 }
 
 /** Checks the quantities that `change` adds. A shortage is rejected, unless it is overridden or was saved offline. */

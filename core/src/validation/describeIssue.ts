@@ -15,6 +15,12 @@ const REASON_MESSAGES = {
   zeroAmount: { en: 'The amount cannot be 0', ko: '0원은 입력할 수 없어요' },
   addressRequired: { en: 'Delivery requires an address', ko: '배달 주소를 입력해 주세요' },
   linesRequired: { en: 'Choose at least one item', ko: '메뉴를 하나 이상 담아 주세요' },
+  freeQtyAboveQty: { en: 'Free units cannot exceed the quantity', ko: '서비스 수량은 주문 수량을 넘을 수 없어요' },
+  conflictingLines: {
+    en: 'Lines for one item must have the same price and note',
+    ko: '같은 메뉴는 가격과 메모가 같아야 해요',
+  },
+  itemInSeveralBundles: { en: 'An item can be in only one bundle', ko: '한 메뉴는 묶음 하나에만 넣을 수 있어요' },
   oneMenuId: { en: 'Send either menuDayId or saleId', ko: '메뉴나 세일 중 하나를 선택해 주세요' },
   salePriceAbovePrice: {
     en: 'The sale price cannot exceed the original price',

@@ -1,6 +1,8 @@
 export const LIMITS = {
   bodyBytes: 256 * 1024,
   itemsPerMenu: 300,
+  bundlesPerMenu: 20,
+  bundleQty: 99,
   stockQty: 99_999,
   linesPerOrder: 100,
   lineQty: 999,

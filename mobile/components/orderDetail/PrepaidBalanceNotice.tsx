@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -14,6 +15,7 @@ type PrepaidBalanceNoticeProps = { order: Order };
 export function PrepaidBalanceNotice({ order }: PrepaidBalanceNoticeProps): ReactElement | null {
   const { t } = useTranslation(['orderDetail', 'common']);
   const { formatWon } = useFormatters();
+  const { store } = useMembership();
   const dispatchMutation = useDispatchMutation();
   const guardDoubleTap = useDoubleTapGuard();
   const customer = useCustomerDirectory().findCustomer(order.customerId) ?? null;
@@ -26,7 +28,7 @@ export function PrepaidBalanceNotice({ order }: PrepaidBalanceNoticeProps): Reac
   function applyBalance(): void {
     const editedAt = new Date().toISOString();
     dispatchMutation(
-      buildUpdateOrderMutation(order, { request: { applyPrepaid: true }, menuItems: [], customer, editedAt }),
+      buildUpdateOrderMutation(order, { request: { applyPrepaid: true }, menuItems: [], customer, store, editedAt }),
     );
   }
 

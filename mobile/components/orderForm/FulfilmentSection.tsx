@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MoneyField, SectionTitle, SegmentedControl, TextField } from '@/components/ui';
-import type { OrderFormValues } from '@/lib/orderForm/resolveOrderForm';
+import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
 import type { FieldErrors } from '@/lib/orderForm/validateOrderForm';
 
-type FulfilmentSectionProps = { values: OrderFormValues; errors: FieldErrors; onChange: ChangeInput };
+type FulfilmentSectionProps = { form: ResolvedOrderForm; errors: FieldErrors; onChange: ChangeInput };
 
-export function FulfilmentSection({ values, errors, onChange }: FulfilmentSectionProps): ReactElement {
+export function FulfilmentSection({ form, errors, onChange }: FulfilmentSectionProps): ReactElement {
   const { t } = useTranslation(['orderForm', 'common']);
+  const { values, preview } = form;
 
   return (
     <>
@@ -34,7 +35,7 @@ export function FulfilmentSection({ values, errors, onChange }: FulfilmentSectio
           <MoneyField
             label={t('field.deliveryFee')}
             placeholder="0"
-            value={values.deliveryFee}
+            value={values.deliveryFee === undefined ? preview.deliveryFee : values.deliveryFee}
             error={errors.deliveryFee}
             onChange={(deliveryFee) => onChange({ deliveryFee })}
             selectTextOnFocus

@@ -145,7 +145,7 @@ export function OrderForm({
         />
       ))}
       <ItemSection form={form} menuChoice={menuChoice} onChange={changeInput} />
-      <FulfilmentSection values={values} errors={fieldErrors} onChange={changeInput} />
+      <FulfilmentSection form={form} errors={fieldErrors} onChange={changeInput} />
       <TextField
         label={t('field.memo')}
         placeholder={t('memoPlaceholder')}

@@ -68,7 +68,7 @@ export function DraftForm({ entry, onChange, onSubmit }: DraftFormProps): ReactE
         onClear={() => changeInput({ customer: { kind: 'none' } })}
       />
       <ItemSection form={form} onChange={changeInput} />
-      <FulfilmentSection values={form.values} errors={errors} onChange={changeInput} />
+      <FulfilmentSection form={form} errors={errors} onChange={changeInput} />
       <TextField
         label={t('field.memo')}
         placeholder={t('memoPlaceholder')}

@@ -15,7 +15,15 @@ import type { CachedDay } from './dayQuery';
 /** The order of the values in an OrderTuple. A stored day is valid only for the same list. */
 export const STORED_ORDER_FIELDS = orderSchema.omit({ lines: true, statusEvents: true }).keyof().options;
 
-type LineTuple = [menuItemId: string, nameSnapshot: string, unitPrice: number, qty: number];
+type LineTuple = [
+  menuItemId: string,
+  nameSnapshot: string,
+  unitPrice: number,
+  qty: number,
+  freeQty: number,
+  customUnitPrice: number | null,
+  note: string | null,
+];
 type EventTuple = [from: StatusEvent['from'], to: StatusEvent['to'], by: string, at: string];
 type OrderTuple = [values: unknown[], lines: LineTuple[], statusEvents: EventTuple[]];
 
@@ -25,13 +33,34 @@ export type StoredDay = Omit<CachedDay, 'orders'> & { orderTuples: OrderTuple[] 
 function encodeOrder(order: Order): OrderTuple {
   return [
     STORED_ORDER_FIELDS.map((field) => order[field]),
-    order.lines.map(({ menuItemId, nameSnapshot, unitPrice, qty }) => [menuItemId, nameSnapshot, unitPrice, qty]),
+    order.lines.map((line) => [
+      line.menuItemId,
+      line.nameSnapshot,
+      line.unitPrice,
+      line.qty,
+      line.freeQty,
+      line.customUnitPrice,
+      line.note,
+    ]),
     order.statusEvents.map(({ from, to, by, at }) => [from, to, by, at]),
   ];
 }
 
-function decodeLine(orderId: string, [menuItemId, nameSnapshot, unitPrice, qty]: LineTuple): OrderLine {
-  return { id: getOrderLineId(orderId, menuItemId), orderId, menuItemId, nameSnapshot, unitPrice, qty };
+function decodeLine(
+  orderId: string,
+  [menuItemId, nameSnapshot, unitPrice, qty, freeQty, customUnitPrice, note]: LineTuple,
+): OrderLine {
+  return {
+    id: getOrderLineId(orderId, menuItemId),
+    orderId,
+    menuItemId,
+    nameSnapshot,
+    unitPrice,
+    qty,
+    freeQty,
+    customUnitPrice,
+    note,
+  };
 }
 
 function decodeOrder([values, lines, statusEvents]: OrderTuple): Order {

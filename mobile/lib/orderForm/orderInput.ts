@@ -4,6 +4,7 @@ import {
   type ParsedOrder,
   sumLinesByItem,
   type Fulfilment,
+  type LineChange,
   type Order,
   type UpdateOrderRequest,
 } from '@chanjang/core';
@@ -22,7 +23,7 @@ export type OrderInput = {
   quantities: Record<string, number>;
   fulfilment?: Fulfilment;
   address?: string;
-  /** Null while the field is blank. */
+  /** Undefined until staff type a fee, and null while the field is blank. */
   deliveryFee?: number | null;
   memo?: string;
   rawMessage?: string;
@@ -61,8 +62,10 @@ export function intersectInputs(input: OrderInput, other: OrderInput): OrderInpu
   return { ...Object.fromEntries(fields), quantities: Object.fromEntries(quantities) };
 }
 
-export function toQuantities(lines: { menuItemId: string; qty: number }[]): OrderInput['quantities'] {
-  return Object.fromEntries(sumLinesByItem(lines).map(({ menuItemId, qty }) => [menuItemId, qty]));
+export function toQuantities(lines: LineChange[]): OrderInput['quantities'] {
+  return Object.fromEntries(
+    sumLinesByItem(lines).flatMap(({ menuItemId, qty }) => (qty === undefined ? [] : [[menuItemId, qty]])),
+  );
 }
 
 export function toLines(quantities: OrderInput['quantities']): ParsedLine[] {
@@ -80,8 +83,7 @@ export function convertOrderToInput(order: Order): OrderInput {
     quantities: toQuantities(order.lines),
     fulfilment: order.fulfilment,
     address: order.address ?? undefined,
-    // The default fee applies when a pickup order becomes a delivery.
-    deliveryFee: order.fulfilment === 'delivery' ? order.deliveryFee : undefined,
+    deliveryFee: order.isDeliveryFeeManual ? order.deliveryFee : undefined,
     memo: order.memo ?? '',
     rawMessage: order.rawMessage ?? '',
   };
@@ -95,7 +97,7 @@ export function convertRequestToInput(request: UpdateOrderRequest): OrderInput {
     quantities: toQuantities(request.lines ?? []),
     fulfilment: request.fulfilment,
     address: toFieldText(request.address),
-    deliveryFee: request.deliveryFee,
+    deliveryFee: request.isDeliveryFeeManual === false ? undefined : request.deliveryFee,
     memo: toFieldText(request.memo),
     rawMessage: toFieldText(request.rawMessage),
   };

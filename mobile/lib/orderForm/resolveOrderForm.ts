@@ -1,11 +1,8 @@
 import {
-  applyLineInputs,
   applyOrderEdit,
   buildCustomer,
   buildOrder,
-  calculateDeliveryFee,
   calculateStockChanges,
-  calculateSubtotal,
   findStockShortages,
   mergeDefined,
   normalizePhone,
@@ -38,7 +35,7 @@ export type OrderFormContext = {
   findCustomer: (customerId: string | null) => Customer | undefined;
 };
 
-export type OrderFormValues = Required<OrderInput>;
+export type OrderFormValues = Required<Omit<OrderInput, 'deliveryFee'>> & Pick<OrderInput, 'deliveryFee'>;
 
 type ResolvedInput = {
   values: OrderFormValues;
@@ -88,9 +85,8 @@ function toLineInputs({ quantities }: OrderInput, menu: Menu): LineInput[] {
 }
 
 function resolveInput(input: OrderInput, context: OrderFormContext): ResolvedInput {
-  const { menu, order, store, ids } = context;
+  const { ids } = context;
   const customer = resolveCustomerChoice(input, context);
-  const lines = applyLineInputs(order ?? { id: ids.orderId, lines: [] }, toLineInputs(input, menu), menu.items);
   const isCreated = context.findCustomer(ids.newCustomerId) !== undefined;
   const defaults: OrderFormValues = {
     source: 'phone',
@@ -98,7 +94,6 @@ function resolveInput(input: OrderInput, context: OrderFormContext): ResolvedInp
     quantities: {},
     fulfilment: 'pickup',
     address: customer?.address ?? '',
-    deliveryFee: calculateDeliveryFee(store, calculateSubtotal(lines)),
     memo: '',
     rawMessage: '',
   };
@@ -114,6 +109,10 @@ function toRequestText(text: string | undefined): string | null | undefined {
   return text === undefined ? undefined : normalizeText(text) || null;
 }
 
+function toFeeFields({ deliveryFee }: OrderInput): Pick<UpdateOrderRequest, 'deliveryFee' | 'isDeliveryFeeManual'> {
+  return deliveryFee === undefined ? {} : { deliveryFee: deliveryFee || 0, isDeliveryFeeManual: true };
+}
+
 export function toCreateOptions(
   { values, customer, menu, store, ids, userId }: OrderFormContext & ResolvedInput,
   now: string,
@@ -125,7 +124,7 @@ export function toCreateOptions(
     lines: toLineInputs(values, menu).filter(({ qty }) => qty > 0),
     fulfilment: values.fulfilment,
     address: values.fulfilment === 'delivery' ? toRequestText(values.address) : null,
-    deliveryFee: values.deliveryFee ?? 0,
+    ...toFeeFields(values),
     memo: toRequestText(values.memo),
     rawMessage: toRequestText(values.rawMessage),
   };
@@ -135,7 +134,7 @@ export function toCreateOptions(
 /** The request lists only the fields that differ from `order`. */
 export function toEditOptions(
   order: Order,
-  { values, customer, menu }: OrderFormContext & ResolvedInput,
+  { values, customer, menu, store }: OrderFormContext & ResolvedInput,
   now: string,
 ): OrderEditOptions {
   const changes = diffInputs(values, convertOrderToInput(order));
@@ -147,11 +146,11 @@ export function toEditOptions(
     lines: lines.length > 0 ? lines : undefined,
     fulfilment: changes.fulfilment,
     address: isDelivery ? toRequestText(changes.address) : undefined,
-    deliveryFee: isDelivery && changes.deliveryFee !== undefined ? (changes.deliveryFee ?? 0) : undefined,
+    ...(isDelivery && toFeeFields(changes)),
     memo: toRequestText(changes.memo),
     rawMessage: toRequestText(changes.rawMessage),
   };
-  return { request, menuItems: menu.items, customer, editedAt: now };
+  return { request, menuItems: menu.items, customer, store, editedAt: now };
 }
 
 /** Fills in the defaults of `input` and computes everything that the form displays. */

@@ -45,6 +45,7 @@ export function describeOrderEdit(
   return joinDetails([
     ...(body.lines ?? []).map(({ menuItemId, qty }) => {
       const name = itemNames[menuItemId] ?? '';
+      if (qty === undefined) return name;
       return qty > 0 ? formatItemQty(name, qty) : t('detail.removedLine', { name });
     }),
     body.customerId !== undefined && describeField('customer', customer?.name ?? null, context),

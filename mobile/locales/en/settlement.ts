@@ -16,6 +16,8 @@ export const settlement = {
     date: 'Date',
     orderCount: 'Orders',
     subtotal: 'Items',
+    discount: 'Discounts',
+    correctionAmount: 'Corrections',
     deliveryFee: 'Delivery fees',
     total: 'Revenue',
     prepaidApplied: 'Prepaid deducted',

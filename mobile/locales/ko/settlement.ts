@@ -12,6 +12,8 @@ export const settlement: typeof en = {
     date: '날짜',
     orderCount: '주문 수',
     subtotal: '메뉴 금액',
+    discount: '할인·서비스',
+    correctionAmount: '정정',
     deliveryFee: '배달비',
     total: '매출',
     prepaidApplied: '선불금 차감',

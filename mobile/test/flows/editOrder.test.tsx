@@ -65,7 +65,7 @@ it('charges the default fee when a pickup becomes a delivery', async () => {
   await waitForSavedOrders(shop, [{ deliveryFee: 3000, total: 9000 }]);
 });
 
-it('keeps the fee when added items pass the free-delivery threshold', async () => {
+it('drops the fee when added items pass the free-delivery threshold', async () => {
   const shop = await createShop();
   await shop.updateStore({ defaultDeliveryFee: 3000, freeDeliveryThreshold: 10_000 });
   await openEditForm(
@@ -76,7 +76,7 @@ it('keeps the fee when added items pass the free-delivery threshold', async () =
   await pressButton('Increase Japchae');
   await pressButton('Save');
 
-  await waitForSavedOrders(shop, [{ subtotal: 12_000, deliveryFee: 3000 }]);
+  await waitForSavedOrders(shop, [{ subtotal: 12_000, deliveryFee: 0 }]);
 });
 
 it('requires an address for a delivery', async () => {

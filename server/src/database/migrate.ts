@@ -7,6 +7,7 @@ import { ORDERS_SQL } from './migrations/003Orders';
 import { SYNC_SQL } from './migrations/004Sync';
 import { DAILY_TOTALS_SQL } from './migrations/005DailyTotals';
 import { REVISIONS_SQL } from './migrations/006Revisions';
+import { PRICES_SQL } from './migrations/007Prices';
 
 function toMigration(statements: string): Migration {
   return {
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004_sync': toMigration(SYNC_SQL),
   '005_daily_totals': toMigration(DAILY_TOTALS_SQL),
   '006_revisions': toMigration(REVISIONS_SQL),
+  '007_prices': toMigration(PRICES_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -1,4 +1,5 @@
 import type {
+  Bundle,
   Customer,
   Invite,
   Member,
@@ -13,7 +14,7 @@ import type {
   StatusEvent,
   Store,
 } from '@chanjang/core';
-import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 type WithDefaults<Row, Key extends keyof Row> = Omit<Row, Key> & { [Column in Key]: Generated<Row[Column]> };
 
@@ -47,12 +48,13 @@ export type MenuTable = Pick<Menu, 'id' | 'storeId' | 'kind' | 'status' | 'linkT
   startsAt: string | null;
   endsAt: string | null;
   fulfilmentDate: string | null;
+  bundles: JSONColumnType<Bundle[]>;
 };
 
 export type OrderTable = Omit<
   Order,
-  'number' | 'customerName' | 'customerPhone' | 'customerRegion' | 'lines' | 'statusEvents' | 'payments'
-> & { number: number };
+  'number' | 'customerName' | 'customerPhone' | 'customerRegion' | 'lines' | 'statusEvents' | 'payments' | 'bundles'
+> & { number: number; bundles: JSONColumnType<Bundle[]> };
 
 type StoreDate = { storeId: string; date: string };
 

@@ -79,6 +79,7 @@ it('reveals no prepaid amount in the response', async () => {
     number: 1,
     lines: [{ nameSnapshot: 'Japchae', unitPrice: 6000, qty: 1 }],
     deliveryFee: 0,
+    discount: 0,
     total: 6000,
   });
 });

@@ -68,6 +68,7 @@ describe('amounts', () => {
       fulfilment: 'delivery',
       address: '중동 1',
       deliveryFee: 0,
+      discount: 0,
     });
 
     expect(response.body.total).toBe(9000);

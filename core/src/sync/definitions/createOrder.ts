@@ -6,7 +6,7 @@ import { listOrderConflicts } from '../conflicts';
 import { requireCustomerForWrite } from '../customerRules';
 import { requireEntity } from '../entities';
 import { getAuthorship, type MutationDefinition } from '../mutationDefinition';
-import { applyOrderChange, checkStock, selectLinePrices, type BalanceChange } from '../orderRules';
+import { applyOrderChange, checkStock, selectPrices, type BalanceChange } from '../orderRules';
 
 type Request = { body: CreateOrderRequest & { id: string } };
 type DeviceFields = { expectedOrder: Order; balanceChanges: BalanceChange[] };
@@ -27,7 +27,7 @@ export const createOrder: MutationDefinition<Request, DeviceFields> = {
     if (entities.findOrder(body.id)) return {};
 
     const order = buildOrder({
-      request: { ...body, lines: selectLinePrices(body.lines, context) },
+      request: selectPrices(body, context),
       menu: requireEntity(entities.findMenu(getOrderMenuId(body))),
       customer: body.customerId ? requireCustomerForWrite(context, body.customerId) : null,
       store: entities.store,

@@ -13,7 +13,7 @@ import {
   applyOrderChange,
   checkStock,
   requireOrder,
-  selectLinePrices,
+  selectPrices,
   type BalanceChange,
   type OrderReference,
   type OrderRequest,
@@ -49,9 +49,10 @@ export const updateOrder: MutationDefinition<OrderRequest<UpdateOrderRequest>, D
     if (isFinalStatus(before.status)) throw new DomainError('order_not_editable');
 
     const editedOrder = applyOrderEdit(before, {
-      request: { ...body, lines: selectLinePrices(body.lines ?? [], context) },
+      request: selectPrices(body, context),
       menuItems: context.entities.findMenu(getOrderMenuId(before))?.items ?? [],
       customer: getCustomerAfterEdit(before, body, context),
+      store: context.entities.store,
       editedAt: context.now.toISOString(),
     });
     assertValidOrder(editedOrder);
@@ -61,7 +62,7 @@ export const updateOrder: MutationDefinition<OrderRequest<UpdateOrderRequest>, D
   },
 
   listConflicts({ body, expectedAmountDue }, response) {
-    const hasLines = body.lines?.some(({ qty }) => qty > 0) ?? false;
+    const hasLines = body.lines?.some(({ qty = 0 }) => qty > 0) ?? false;
     return listOrderConflicts({ amountDue: expectedAmountDue, hasLines }, response);
   },
 };

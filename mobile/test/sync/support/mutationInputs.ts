@@ -35,6 +35,7 @@ export function buildOrderEdit(phone, order, request) {
     request,
     menuItems: listMenus(phone.getDay(order.businessDate)).flatMap(({ items }) => items),
     customer: findCustomer(phone, order.customerId),
+    store: phone.getSessionState().account.store,
     editedAt: new Date().toISOString(),
   });
 }

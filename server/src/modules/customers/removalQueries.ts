@@ -21,6 +21,8 @@ export async function anonymizeCustomerRows(executor: Executor, customerId: stri
     .select('id')
     .where((eb) => eb.or({ id: customerId, mergedIntoId: customerId }));
   await executor.updateTable('orders').set(ANONYMIZED_ORDER_FIELDS).where('customerId', '=', customerId).execute();
+  const orderIds = executor.selectFrom('orders').select('id').where('customerId', '=', customerId);
+  await executor.updateTable('orderLines').set({ note: null }).where('orderId', 'in', orderIds).execute();
   await executor.updateTable('prepaidEntries').set({ note: null }).where('customerId', 'in', recordIds).execute();
 }
 

@@ -1,5 +1,5 @@
 import { addCalendarDays, menuItemSchema, toTimestamp, type Menu, type MenuDay, type Sale } from '@chanjang/core';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
@@ -8,7 +8,7 @@ import type { StoreContext } from '../stores/storeTransaction';
 
 export const MENU_ITEM_COLUMNS = menuItemSchema.keyof().options;
 
-type MenuRow = MenuTable & Pick<Menu, 'items'> & { revision: number; isDeleted: boolean };
+type MenuRow = Selectable<MenuTable> & Pick<Menu, 'items'> & { revision: number; isDeleted: boolean };
 type MenuQuery = SelectQueryBuilder<Tables, 'menus', MenuRow>;
 
 export function selectMenusWithTombstones(executor: Executor, storeId: string): MenuQuery {
@@ -108,7 +108,8 @@ export async function upsertMenuRow(
   menu: Menu,
   isNew: boolean,
 ): Promise<void> {
-  const { items, ...row } = menu;
+  const { items, bundles, ...fields } = menu;
+  const row = { ...fields, bundles: JSON.stringify(bundles) };
   if (isNew)
     await transaction
       .insertInto('menus')

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   assertValidMenu,
   DomainError,
+  removeBundleItems,
   toBusinessDate,
   type Menu,
   type MenuChanges,
@@ -10,7 +11,7 @@ import {
 import type { Executor } from '../../database/connection';
 import { addLink } from '../links/queries';
 import type { StoreContext } from '../stores/storeTransaction';
-import { findItemWithOrders, markItemsDeleted, upsertMenuItems } from './itemQueries';
+import { findItemWithOrders, listDeletedItemIds, markItemsDeleted, upsertMenuItems } from './itemQueries';
 import { upsertMenuRow } from './queries';
 
 export function assignItemIds<Request extends MenuChanges>(request: Request): WithItemIds<Request> {
@@ -29,16 +30,26 @@ async function deleteItems(executor: Executor, itemIds: string[]): Promise<void>
   await markItemsDeleted(executor, itemIds);
 }
 
+/** A device can save a bundle with an item that another device has deleted. */
+async function omitDeletedBundleItems(executor: Executor, menu: Menu): Promise<Menu> {
+  if (menu.bundles.length === 0) return menu;
+  const deletedItemIds = await listDeletedItemIds(executor, menu.id);
+  const absentItemIds = deletedItemIds.filter((itemId) => !menu.items.some((item) => item.id === itemId));
+  return { ...menu, bundles: removeBundleItems(menu.bundles, absentItemIds) };
+}
+
 /**
  * Stores the difference between two states of a menu day or sale. `before` is undefined for a new menu.
  * displayedLinkToken is a token that a device has shown for this menu; it resolves from now on.
  */
 export async function saveMenu(
   context: StoreContext,
-  { before, after }: { before: Menu | undefined; after: Menu },
-  displayedLinkToken: string = after.linkToken,
+  change: { before: Menu | undefined; after: Menu },
+  displayedLinkToken: string = change.after.linkToken,
 ): Promise<void> {
   const { transaction, publishChange, now } = context;
+  const { before } = change;
+  const after = await omitDeletedBundleItems(transaction, change.after);
   assertValidMenu(after);
   const previousItems = new Set(before?.items);
   const itemIds = new Set(after.items.map((item) => item.id));

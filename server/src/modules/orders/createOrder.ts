@@ -4,17 +4,17 @@ import { getCustomerForWrite } from '../customers/getCustomerForWrite';
 import { getAuthorship, type MutationContext } from '../sync/executeMutation';
 import { findOrder, getNextOrderNumber } from './queries';
 import { saveNewOrders } from './saveOrders';
-import { checkStock, prepareLines } from './staffOrderPolicy';
+import { checkStock, prepareRequest } from './staffOrderPolicy';
 
-export async function createOrder(context: MutationContext, request: CreateOrderRequest): Promise<string> {
+export async function createOrder(context: MutationContext, body: CreateOrderRequest): Promise<string> {
   const { transaction, store } = context;
-  if (request.id && (await findOrder(transaction, store.id, request.id))) return request.id;
+  if (body.id && (await findOrder(transaction, store.id, body.id))) return body.id;
 
-  const { menu, lines } = await prepareLines(context, getOrderMenuId(request), request.lines);
+  const { menu, request } = await prepareRequest(context, getOrderMenuId(body), body);
   const customer = request.customerId ? await getCustomerForWrite(context, request.customerId) : null;
   const authorship = getAuthorship(context, request.createdAt);
   const id = request.id ?? randomUUID();
-  const order = buildOrder({ request: { ...request, id, lines }, menu, customer, store, authorship });
+  const order = buildOrder({ request: { ...request, id }, menu, customer, store, authorship });
   assertValidOrder(order);
   const { hasStockConflict } = checkStock(context, menu, { before: null, after: order }, request.overrideStock);
 

@@ -1,4 +1,4 @@
-import { calculateOrderSums, calculateSubtotal, toBusinessDate, type Order, type OrderChange } from '@chanjang/core';
+import { calculateOrderSums, calculateLineAmount, toBusinessDate, type Order, type OrderChange } from '@chanjang/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 
@@ -17,7 +17,7 @@ function listItemAddends({ storeId, businessDate, status, lines }: Order): Adden
   if (status === 'cancelled') return [];
   return lines.map((line) => ({
     key: { storeId, date: businessDate, name: line.nameSnapshot },
-    amounts: { qty: line.qty, amount: calculateSubtotal([line]) },
+    amounts: { qty: line.qty, amount: calculateLineAmount(line) },
   }));
 }
 

@@ -32,7 +32,8 @@ function formatIsoTimestamp(column: string): RawBuilder<string> {
 const LINES = sql<OrderLine[]>`(
   select json_agg(json_build_object(
     'id', order_id || ':' || menu_item_id, 'orderId', order_id, 'menuItemId', menu_item_id,
-    'nameSnapshot', name_snapshot, 'unitPrice', unit_price, 'qty', qty
+    'nameSnapshot', name_snapshot, 'unitPrice', unit_price, 'qty', qty,
+    'freeQty', free_qty, 'customUnitPrice', custom_unit_price, 'note', note
   ) order by sort) from order_lines where order_id = orders.id
 )`;
 

@@ -2,10 +2,10 @@ import {
   assertNoShortages,
   calculateStockChanges,
   findStockShortages,
-  omitUnitPrices,
-  type LineInput,
+  omitDevicePrices,
   type Menu,
   type OrderChange,
+  type UpdateOrderRequest,
 } from '@chanjang/core';
 import { assertOwner } from '../../plugins/authentication';
 import { restoreDeletedItems } from '../menus/itemQueries';
@@ -13,20 +13,20 @@ import { getMenu } from '../menus/queries';
 import type { MutationContext } from '../sync/executeMutation';
 
 /**
- * Loads the menu for a staff order or edit. Lines that were saved offline have been promised to the customer: they keep
- * the prices that the device showed, and an item that was deleted in the meantime is restored.
+ * Loads the menu for a staff order or edit. One that was saved offline has been promised to the customer: it keeps
+ * the prices and bundles that the device showed, and an item that was deleted in the meantime is restored.
  */
-export async function prepareLines(
+export async function prepareRequest<Request extends UpdateOrderRequest>(
   { transaction, store, isSavedOffline }: MutationContext,
   menuId: string,
-  lines: LineInput[],
-): Promise<{ menu: Menu; lines: LineInput[] }> {
+  request: Request,
+): Promise<{ menu: Menu; request: Request }> {
   const menu = await getMenu(transaction, store.id, menuId);
-  if (!isSavedOffline) return { menu, lines: omitUnitPrices(lines) };
+  if (!isSavedOffline) return { menu, request: omitDevicePrices(request) };
 
-  const itemIds = lines.filter((line) => line.qty > 0).map((line) => line.menuItemId);
+  const itemIds = (request.lines ?? []).filter(({ qty = 0 }) => qty > 0).map((line) => line.menuItemId);
   const hasRestoredItems = await restoreDeletedItems(transaction, menu.id, itemIds);
-  return { menu: hasRestoredItems ? await getMenu(transaction, store.id, menuId) : menu, lines };
+  return { menu: hasRestoredItems ? await getMenu(transaction, store.id, menuId) : menu, request };
 }
 
 /** Checks the quantities that `change` adds. A shortage is refused, unless it is overridden or was saved offline. */

@@ -13,7 +13,7 @@ import { getCustomer } from '../customers/queries';
 import { getAuthorship, type MutationContext } from '../sync/executeMutation';
 import { getOrder } from './queries';
 import { saveChangedOrder } from './saveOrders';
-import { checkStock, prepareLines } from './staffOrderPolicy';
+import { checkStock, prepareRequest } from './staffOrderPolicy';
 
 async function getCustomerAfterEdit(
   context: MutationContext,
@@ -28,17 +28,18 @@ async function getCustomerAfterEdit(
 export async function updateOrder(
   context: MutationContext,
   orderId: string,
-  request: UpdateOrderRequest,
+  body: UpdateOrderRequest,
 ): Promise<string> {
   const before = await getOrder(context.transaction, context.store.id, orderId);
   if (isFinalStatus(before.status)) throw new DomainError('order_not_editable');
 
-  const { menu, lines } = await prepareLines(context, getOrderMenuId(before), request.lines ?? []);
+  const { menu, request } = await prepareRequest(context, getOrderMenuId(before), body);
   const authorship = getAuthorship(context);
   const editedOrder = applyOrderEdit(before, {
-    request: { ...request, lines },
+    request,
     menuItems: menu.items,
     customer: await getCustomerAfterEdit(context, before, request),
+    store: context.store,
     editedAt: authorship.at,
   });
   assertValidOrder(editedOrder);

@@ -1,5 +1,5 @@
 import type { Order, Payment, StatusEvent } from '@chanjang/core';
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Executor } from '../../database/connection';
 import type { OrderTable } from '../../database/tables';
 import type { StoreContext } from '../stores/storeTransaction';
@@ -14,8 +14,9 @@ export const ANONYMIZED_ORDER_FIELDS = {
   printedHash: null,
 };
 
-function toOrderRow(order: NumberedOrder): OrderTable {
-  const { customerName, customerPhone, customerRegion, lines, statusEvents, payments, ...row } = order;
+function toOrderRow(order: NumberedOrder): Insertable<OrderTable> {
+  const { customerName, customerPhone, customerRegion, lines, statusEvents, payments, ...fields } = order;
+  const row = { ...fields, bundles: JSON.stringify(order.bundles) };
   // A late offline write must not restore the personal data of an anonymized customer.
   return customerName === '' ? { ...row, ...ANONYMIZED_ORDER_FIELDS } : row;
 }
@@ -30,7 +31,9 @@ export async function updateOrderRow(executor: Executor, order: NumberedOrder): 
 }
 
 export async function insertOrderLines(executor: Executor, orders: Order[]): Promise<void> {
-  const rows = orders.flatMap((order) => order.lines.map(({ id, ...line }, sort) => ({ ...line, sort })));
+  const rows = orders.flatMap(({ lines, customerName }) =>
+    lines.map(({ id, ...line }, sort) => ({ ...line, note: customerName === '' ? null : line.note, sort })),
+  );
   await executor.insertInto('orderLines').values(rows).execute();
 }
 

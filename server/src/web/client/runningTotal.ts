@@ -2,17 +2,17 @@ import { calculateQuote, formatWon, type Quote } from '@chanjang/core';
 import type { DisplayedMenu } from '../orderForm/displayedMenu';
 import { readTypedQtys } from '../orderForm/fieldNames';
 
-function getDeliveryHint(menu: DisplayedMenu, { subtotal, deliveryFee }: Quote): string {
+function getDeliveryHint(menu: DisplayedMenu, { netSubtotal, deliveryFee }: Quote): string {
   const { locale, minDeliverySubtotal, freeDeliveryThreshold } = menu;
-  if (subtotal < minDeliverySubtotal) {
-    const amount = formatWon(minDeliverySubtotal - subtotal, locale);
+  if (netSubtotal < minDeliverySubtotal) {
+    const amount = formatWon(minDeliverySubtotal - netSubtotal, locale);
     return { en: `Add ${amount} to order delivery`, ko: `${amount} 더 담으면 배달할 수 있어요` }[locale];
   }
   if (deliveryFee === 0) return { en: 'Delivery is free', ko: '배달비 무료' }[locale];
 
   const fee = formatWon(deliveryFee, locale);
   if (freeDeliveryThreshold === null) return { en: `Includes ${fee} for delivery`, ko: `배달비 ${fee} 포함` }[locale];
-  const amount = formatWon(freeDeliveryThreshold - subtotal, locale);
+  const amount = formatWon(freeDeliveryThreshold - netSubtotal, locale);
   return { en: `Add ${amount} for free delivery`, ko: `배달비 ${fee} 포함 · ${amount} 더 담으면 무료` }[locale];
 }
 

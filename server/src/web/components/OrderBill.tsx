@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-import { calculateSubtotal, formatWon } from '@chanjang/core';
+import { calculateLineAmount, formatWon } from '@chanjang/core';
 import type { ReactNode } from 'react';
 import { usePage } from '../pageContext';
 import type { PublicOrder } from '../publicOrder';
@@ -17,7 +17,7 @@ export function OrderBill({ order }: OrderBillProps): ReactNode {
             <dt>
               {line.nameSnapshot} <span className="whitespace-nowrap text-text-muted">× {line.qty}</span>
             </dt>
-            <dd className="whitespace-nowrap">{formatWon(calculateSubtotal([line]), locale)}</dd>
+            <dd className="whitespace-nowrap">{formatWon(calculateLineAmount(line), locale)}</dd>
           </div>
         ))}
         {order.fulfilment === 'delivery' && (

@@ -1,4 +1,4 @@
-import { linkMenuSchema, LOCALES, type Locale } from '@chanjang/core';
+import { bundlesInputSchema, linkMenuSchema, LOCALES, type Locale } from '@chanjang/core';
 import { z } from 'zod';
 import type { MenuView } from '../menuView';
 
@@ -11,6 +11,7 @@ const displayedMenuSchema = linkMenuSchema.omit({ notice: true }).extend({
   storePhone: z.string().nullable(),
   locale: z.enum(LOCALES),
   items: z.array(displayedItemSchema),
+  bundles: bundlesInputSchema.default([]),
 });
 
 /**

@@ -64,8 +64,8 @@ function listChangedFields({ values, displayedMenu }: PostedForm, menu: MenuView
     }
   }
 
-  const { subtotal } = calculateQuote(menu, values.typedQtys, true);
-  const hasFeeChanged = calculateDeliveryFee(displayedMenu, subtotal) !== calculateDeliveryFee(menu, subtotal);
+  const { netSubtotal } = calculateQuote(menu, values.typedQtys, true);
+  const hasFeeChanged = calculateDeliveryFee(displayedMenu, netSubtotal) !== calculateDeliveryFee(menu, netSubtotal);
   if (values.fulfilment === 'delivery' && hasFeeChanged) errors.push(['fulfilment', text.feeChanged]);
   return errors;
 }
