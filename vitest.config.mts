@@ -5,21 +5,24 @@ const PRODUCTION_TESTS = 'server/test/production/*.test.ts';
 
 export default defineConfig({
   test: {
-    // Each server test file opens its own connection pool.
-    maxWorkers: 2,
+    // Each worker opens its own connection pools, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     // A zone far from Korea shows that no result depends on the zone of the device or server.
     env: { TZ: 'America/Los_Angeles' },
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000 } },
     projects: [
-      { extends: true, test: { name: 'core', include: ['core/{src,test}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'core', isolate: false, include: ['core/{src,test}/**/*.test.ts'] } },
       {
         extends: true,
         test: {
           name: 'server',
           include: ['server/{src,test}/**/*.test.{ts,tsx}'],
           exclude: [PRODUCTION_TESTS],
+          // Each test creates its own store, so a worker loads the server once for all its files.
+          isolate: false,
+          setupFiles: 'server/test/support/resetClock.ts',
           globalSetup: 'server/test/support/globalSetup.ts',
         },
       },
@@ -29,6 +32,7 @@ export default defineConfig({
         test: {
           name: 'sync',
           include: ['mobile/test/sync/*.vitest.ts'],
+          setupFiles: 'server/test/support/resetClock.ts',
           globalSetup: 'server/test/support/globalSetup.ts',
         },
       },
