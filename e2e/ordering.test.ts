@@ -50,7 +50,7 @@ for (const javaScriptEnabled of [true, false]) {
 
     test('refuses a page loaded before the cutoff and submitted after it', async ({ shop, orderPage }) => {
       await orderPage.fillOrder(await shop.openMenuDay({ cutoffAt: '2999-01-01T00:00:00Z' }));
-      await shop.openMenuDay({ items: [], cutoffAt: new Date().toISOString() });
+      await shop.openMenuDay({ items: [], cutoffAt: shop.store.createdAt });
 
       await orderPage.submitOrder();
 

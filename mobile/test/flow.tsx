@@ -6,6 +6,7 @@ import type { Services } from '@/lib/services/types';
 
 import { createHttpTransport } from '../../dev/test/apiClient';
 import { createShopFixture, readSignInCode, signInUser } from '../../dev/test/shopFixture';
+import { getTestTime } from '../../dev/test/testClock';
 import { createTestServices } from './createTestServices';
 import { renderRoutes } from './renderRoutes';
 import { fetchStream, startTestNetwork } from './testNetwork';
@@ -22,6 +23,13 @@ const openNetworks = [];
 
 jest.setTimeout(180_000);
 configure({ asyncUtilTimeout: 30_000 });
+
+// The phone has the test server's time. jest's fake timers cannot shift a clock that keeps running.
+globalThis.Date = new Proxy(Date, {
+  construct: (target, values, newTarget) =>
+    Reflect.construct(target, values.length === 0 ? [getTestTime()] : values, newTarget),
+  get: (target, key) => (key === 'now' ? getTestTime : target[key]),
+});
 
 // Responses and change events arrive at any time, as on a phone, so React must not expect act() around updates.
 beforeEach(() => {
