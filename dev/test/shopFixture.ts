@@ -46,6 +46,17 @@ export function buildLinkOrderRequest(menu, { qty = 1, ...fields } = {}) {
   };
 }
 
+/** Returns the fields of a menu day or sale with three dishes at 3,500 won each, and any 3 of them for 10,000. */
+export function buildBundleMenuFields() {
+  const items = ['Spinach', 'Radish', 'Sprouts'].map((name) => ({
+    id: randomUUID(),
+    name,
+    price: 3500,
+    salePrice: null,
+  }));
+  return { items, bundles: [{ qty: 3, price: 10_000, menuItemIds: items.map((item) => item.id) }] };
+}
+
 /** Creates a new owner with a new store, and returns functions that add data to it through the API. */
 export async function createShopFixture(transport, storeFields = {}) {
   const guest = createApiClient(transport);

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildTestOrder } from '../../test/builders';
+import { buildTestOrder, buildTestOrderMutation } from '../../test/builders';
 import { formatConfirmationMessage } from './confirmationMessage';
 
 const STORE = { name: '소담', locale: 'ko', bankAccount: '국민 123-45' };
@@ -34,4 +34,17 @@ it('omits the bank account when nothing is outstanding', () => {
   const message = formatConfirmationMessage(buildTestOrder({ amountPaid: 12_000 }), { ...STORE, locale: 'en' });
 
   expect(message.split('\n').slice(-2)).toEqual(['Paid: 12,000 won', 'To pay: 0 won']);
+});
+
+it('lists the options of a line and each deduction before the total', () => {
+  const lines = [{ menuItemId: 'japchae', qty: 3, freeQty: 1, note: '덜 맵게' }];
+  const { expectedOrder } = buildTestOrderMutation({ lines, manualDiscount: 1000 });
+
+  expect(formatConfirmationMessage(expectedOrder, STORE).split('\n').slice(3, 8)).toEqual([
+    'Japchae ×3: 18,000원 (덜 맵게, 서비스 1개 포함)',
+    '서비스: -6,000원',
+    '할인: -1,000원',
+    '',
+    '합계: 11,000원',
+  ]);
 });

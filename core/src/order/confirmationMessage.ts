@@ -1,10 +1,12 @@
 import { formatBusinessDate } from '../date/formatDate';
 import { formatWon } from '../locale/locale';
 import type { Store } from '../store/schemas';
+import { formatLineOptions, listDeductions } from './bill';
 import { formatItemQty } from './lines';
 import { formatOrderNumber, getOrderCustomerName } from './orderFields';
 import { calculatePaymentBalance } from './payment';
-import type { Order } from './schemas';
+import { calculateLineAmount } from './pricing';
+import type { Order, OrderLine } from './schemas';
 
 const TEXTS = {
   en: {
@@ -42,15 +44,20 @@ export function formatConfirmationMessage(order: Order, store: Pick<Store, 'name
     return `${label}: ${formatWon(amount, locale)}`;
   }
 
+  function formatOrderLine(line: OrderLine): string {
+    const text = formatAmountLine(formatItemQty(line.nameSnapshot, line.qty), calculateLineAmount(line));
+    const options = formatLineOptions(line, locale);
+    return options === null ? text : `${text} (${options})`;
+  }
+
   const lines = [
     `[${store.name}] ${texts.formatGreeting(getOrderCustomerName(order))}`,
     `${formatOrderNumber(order)} · ${formatBusinessDate(order.businessDate, locale)} · ${texts[order.fulfilment]}`,
     order.fulfilment === 'delivery' ? order.address : null,
     '',
-    ...order.lines.map((line) =>
-      formatAmountLine(formatItemQty(line.nameSnapshot, line.qty), line.unitPrice * line.qty),
-    ),
+    ...order.lines.map(formatOrderLine),
     order.deliveryFee > 0 ? formatAmountLine(texts.deliveryFee, order.deliveryFee) : null,
+    ...listDeductions(order, locale).map(({ label, amount }) => formatAmountLine(label, amount)),
     '',
     formatAmountLine(texts.total, order.total),
     order.prepaidApplied > 0 ? formatAmountLine(texts.prepaid, order.prepaidApplied) : null,

@@ -7,6 +7,9 @@ const printedOrder = { ...order, printedHash: calculateSlipHash(order) };
 
 it.each([
   { lines: [{ ...order.lines[0], qty: 3 }] },
+  { lines: [{ ...order.lines[0], note: '덜 맵게' }] },
+  { lines: [{ ...order.lines[0], customUnitPrice: 5000 }] },
+  { discount: 1000 },
   { fulfilment: 'pickup' },
   { address: '중동 101동 903호' },
   { memo: null },

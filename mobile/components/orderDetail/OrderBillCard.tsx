@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BillLineRow } from '@/components/orders/BillLineRow';
+import { DeductionRows } from '@/components/orders/DeductionRows';
 import { ActionLink, AmountRow, Divider, Text, TitledCard } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { openOrderEditor } from '@/lib/order/navigation';
@@ -13,6 +15,7 @@ export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
   const { t } = useTranslation(['orderDetail', 'common']);
   const { formatWon } = useFormatters();
   const isCancelled = order.status === 'cancelled';
+  const isDelivery = order.fulfilment === 'delivery';
   const hasPrepaid = order.prepaidApplied > 0;
   const hasPayments = order.amountPaid > 0;
   const editAction = { label: t('common:action.edit'), onPress: () => openOrderEditor(order) };
@@ -23,24 +26,15 @@ export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
       trailing={!isFinalStatus(order.status) && <ActionLink action={editAction} className="-my-2.5" />}
     >
       {order.lines.map((line) => (
-        <View key={line.id} accessible className="flex-row gap-3">
-          <Text variant="bodyStrong" className="flex-1">
-            {line.nameSnapshot}{' '}
-            <Text variant="bodyStrong" color="primaryDark">
-              ×{line.qty}
-            </Text>
-          </Text>
-          <Text>{formatWon(line.unitPrice * line.qty)}</Text>
-        </View>
+        <BillLineRow key={line.id} line={line} />
       ))}
       <Divider />
       <View className="gap-2">
-        {order.fulfilment === 'delivery' && (
-          <>
-            <AmountRow label={t('common:amount.subtotal')} value={order.subtotal} />
-            <AmountRow label={t('common:amount.deliveryFee')} value={order.deliveryFee} />
-          </>
+        {(isDelivery || order.total !== order.subtotal) && (
+          <AmountRow label={t('common:amount.subtotal')} value={order.subtotal} />
         )}
+        {isDelivery && <AmountRow label={t('common:amount.deliveryFee')} value={order.deliveryFee} />}
+        <DeductionRows order={order} />
         <AmountRow variant="strong" label={t('common:amount.total')} value={order.total} />
         {hasPrepaid && !isCancelled && (
           <AmountRow label={t('common:amount.prepaid')} value={-order.prepaidApplied} valueColor="success" />

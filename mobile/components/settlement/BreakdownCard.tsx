@@ -26,6 +26,10 @@ export function BreakdownCard({ settlement }: BreakdownCardProps): ReactElement 
       />
       <AmountRow label={t('field.subtotal')} value={totals.subtotal} />
       <AmountRow label={t('field.deliveryFee')} value={totals.deliveryFee} />
+      {totals.discount > 0 && <AmountRow label={t('field.discount')} value={-totals.discount} />}
+      {totals.correctionAmount > 0 && (
+        <AmountRow label={t('field.correctionAmount')} value={-totals.correctionAmount} />
+      )}
       <AmountRow label={t('field.prepaidApplied')} value={-totals.prepaidApplied} />
       <Divider />
       <AmountRow variant="strong" label={t('field.amountDue')} value={totals.amountDue} />

@@ -1,5 +1,5 @@
-import { calculateSlipHash } from '@chanjang/core';
-import { buildTestOrder } from '@chanjang/core/test/builders';
+import { calculateSlipHash, DEFAULT_LINE_OPTIONS } from '@chanjang/core';
+import { buildTestOrder, buildTestOrderMutation } from '@chanjang/core/test/builders';
 
 import { buildOrderSlip } from './buildOrderSlip';
 import { layOutSlip } from './layOutSlip';
@@ -17,8 +17,8 @@ it("lays out a delivery order in the store's language", () => {
     customerPhone: '01012345678',
     address: '중동 101동 902호',
     lines: [
-      { nameSnapshot: '잡채', unitPrice: 6000, qty: 2 },
-      { nameSnapshot: '국내산 한우 소고기 장조림', unitPrice: 9000, qty: 1 },
+      { ...DEFAULT_LINE_OPTIONS, nameSnapshot: '잡채', unitPrice: 6000, qty: 2 },
+      { ...DEFAULT_LINE_OPTIONS, nameSnapshot: '국내산 한우 소고기 장조림', unitPrice: 9000, qty: 1 },
     ],
     deliveryFee: 3000,
     total: 24_000,
@@ -67,4 +67,18 @@ it.each([
   ['** CANCELLED **', { status: 'cancelled' }],
 ])('marks a slip with %s', (expectedMark, fields) => {
   expect(layOutOrder(fields)[2].trim()).toBe(expectedMark);
+});
+
+it('prints the options of a line and each deduction', () => {
+  const lines = [{ menuItemId: 'japchae', qty: 3, freeQty: 1, customUnitPrice: 5000, note: 'Mild' }];
+  const { expectedOrder } = buildTestOrderMutation({ lines, manualDiscount: 1000 });
+
+  expect(layOutOrder(expectedOrder).slice(4, 10)).toEqual([
+    'Japchae               x3  15,000',
+    '> Mild, 5,000 won each, 1 free',
+    '--------------------------------',
+    'Free items                -5,000',
+    'Discount                  -1,000',
+    'Total                      9,000',
+  ]);
 });

@@ -1,12 +1,15 @@
 import {
+  calculateLineAmount,
   calculatePaymentBalance,
   formatBusinessDate,
+  formatLineOptions,
   formatNumber,
   formatOrderNumber,
   formatPhone,
   formatWon,
   getOrderCustomerName,
   isOrderPrinted,
+  listDeductions,
   type Locale,
   type Order,
   type Store,
@@ -44,13 +47,16 @@ function buildCustomer(order: Order): SlipBlock[] {
   return blocks;
 }
 
-function buildItems({ lines }: Order): SlipBlock[] {
-  const amountLength = formatNumber(Math.max(...lines.map((line) => line.unitPrice * line.qty))).length;
-  return lines.map((line) => ({
-    type: 'row',
-    label: line.nameSnapshot,
-    value: `x${line.qty}  ${formatNumber(line.unitPrice * line.qty).padStart(amountLength)}`,
-  }));
+function buildItems({ lines }: Order, locale: Locale): SlipBlock[] {
+  const amountLength = formatNumber(Math.max(...lines.map(calculateLineAmount))).length;
+  const blocks: SlipBlock[] = [];
+  for (const line of lines) {
+    const amount = formatNumber(calculateLineAmount(line)).padStart(amountLength);
+    blocks.push({ type: 'row', label: line.nameSnapshot, value: `x${line.qty}  ${amount}` });
+    const options = formatLineOptions(line, locale);
+    if (options !== null) blocks.push({ type: 'text', text: `> ${options}`, style: 'bold' });
+  }
+  return blocks;
 }
 
 function buildBill(order: Order, locale: Locale): SlipBlock[] {
@@ -60,6 +66,7 @@ function buildBill(order: Order, locale: Locale): SlipBlock[] {
 
   return [
     ...buildRowUnlessZero(common.amount.deliveryFee, order.deliveryFee),
+    ...listDeductions(order, locale).flatMap(({ label, amount }) => buildRowUnlessZero(label, amount)),
     { type: 'row', label: common.amount.total, value: formatNumber(order.total), style: 'bold' },
     ...buildRowUnlessZero(common.amount.prepaid, -order.prepaidApplied),
     ...buildRowUnlessZero(slip.amountPaid, -order.amountPaid),
@@ -92,7 +99,7 @@ export function buildOrderSlip(order: Order, store: SlipStore): Slip {
     ...buildHeader(order, store),
     ...buildCustomer(order),
     { type: 'rule' },
-    ...buildItems(order),
+    ...buildItems(order, store.locale),
     { type: 'rule' },
     ...buildBill(order, store.locale),
     ...buildBalance(order, store),

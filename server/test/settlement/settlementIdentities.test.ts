@@ -7,6 +7,7 @@ const orderArbitrary = fc.record({
   qty: fc.integer({ min: 1, max: 3 }),
   fulfilment: fc.constantFrom('pickup', 'delivery'),
   deliveryFee: fc.nat(4000),
+  manualDiscount: fc.nat(5000),
   payment: fc.option(fc.integer({ min: 1, max: 25_000 })),
   isSaleOrder: fc.boolean(),
   hasCustomer: fc.boolean(),
@@ -37,7 +38,7 @@ function checkRandomDays(assertDay) {
 it('holds the settlement identities', () =>
   checkRandomDays(({ pickup, delivery, overall, refundDue, moneyReceived }) => {
     for (const totals of [pickup, delivery, overall]) {
-      expect(totals.subtotal + totals.deliveryFee - totals.prepaidApplied).toBe(totals.amountDue);
+      expect(totals.subtotal + totals.deliveryFee - totals.discount - totals.prepaidApplied).toBe(totals.amountDue);
       expect(totals.amountCollected + totals.amountOutstanding).toBe(totals.amountDue);
     }
     for (const field of SETTLEMENT_TOTAL_FIELDS) expect(pickup[field] + delivery[field]).toBe(overall[field]);

@@ -1,4 +1,5 @@
 import { calculateQuote, formatWon, type Quote } from '@chanjang/core';
+import { formatBundleStatus } from '../orderForm/bundleStatus';
 import type { DisplayedMenu } from '../orderForm/displayedMenu';
 import { readTypedQtys } from '../orderForm/fieldNames';
 
@@ -36,10 +37,11 @@ export function renderRunningTotal(form: HTMLFormElement, menu: DisplayedMenu): 
   const quote = calculateQuote(menu, readTypedQtys([...formData]), isDelivery);
   const hasItems = quote.totalQty > 0;
 
-  setText('subtotal', formatWon(quote.subtotal, menu.locale));
+  setText('subtotal', formatWon(quote.netSubtotal, menu.locale));
   setText('delivery-fee', formatWon(quote.deliveryFee, menu.locale));
   setText('total', formatWon(quote.total, menu.locale));
   setText('total-qty', hasItems ? String(quote.totalQty) : '');
   setText('recipient', hasItems && formData.get('name') ? describeRecipient(formData) : '');
+  setText('bundle-status', formatBundleStatus(menu, quote, menu.locale));
   setText('delivery-hint', hasItems && isDelivery && menu.isDeliveryEnabled ? getDeliveryHint(menu, quote) : '');
 }

@@ -1,16 +1,18 @@
 /** @jsxRuntime automatic */
-import { calculateDiscountPercent, parseTypedQty, type LinkItem } from '@chanjang/core';
+import { calculateDiscountPercent, formatBundle, parseTypedQty, type Bundle, type LinkItem } from '@chanjang/core';
 import type { ReactNode } from 'react';
 import { getQtyFieldName } from '../orderForm/fieldNames';
+import { usePage } from '../pageContext';
 import type { FormErrors } from './errorAttributes';
 import { FieldError } from './FieldError';
 import { ItemPrice } from './ItemPrice';
 import { QtyStepper } from './QtyStepper';
 import { StockBadge } from './StockBadge';
 
-type ItemRowProps = { item: LinkItem; typedQty: string; errors: FormErrors };
+type ItemRowProps = { item: LinkItem; bundle?: Bundle; typedQty: string; errors: FormErrors };
 
-export function ItemRow({ item, typedQty, errors }: ItemRowProps): ReactNode {
+export function ItemRow({ item, bundle, typedQty, errors }: ItemRowProps): ReactNode {
+  const { locale } = usePage();
   const hasStepper = !item.soldOut || parseTypedQty(typedQty) !== 0;
   const discountPercent = calculateDiscountPercent(item);
   return (
@@ -23,6 +25,9 @@ export function ItemRow({ item, typedQty, errors }: ItemRowProps): ReactNode {
           </h3>
           <p className="mt-0.5 flex flex-wrap items-center gap-x-1.5">
             <ItemPrice item={item} />
+            {bundle && !item.soldOut && (
+              <span className="badge bg-success-tint text-success">{formatBundle(bundle, locale)}</span>
+            )}
             <StockBadge item={item} />
           </p>
         </div>

@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-import { calculateLineAmount, formatWon } from '@chanjang/core';
+import { calculateLineAmount, formatLineOptions, formatWon, listDeductions } from '@chanjang/core';
 import type { ReactNode } from 'react';
 import { usePage } from '../pageContext';
 import type { PublicOrder } from '../publicOrder';
@@ -16,6 +16,7 @@ export function OrderBill({ order }: OrderBillProps): ReactNode {
           <div key={index} className="flex justify-between gap-3">
             <dt>
               {line.nameSnapshot} <span className="whitespace-nowrap text-text-muted">× {line.qty}</span>
+              <span className="block text-label text-text-muted">{formatLineOptions(line, locale)}</span>
             </dt>
             <dd className="whitespace-nowrap">{formatWon(calculateLineAmount(line), locale)}</dd>
           </div>
@@ -26,6 +27,12 @@ export function OrderBill({ order }: OrderBillProps): ReactNode {
             <dd>{order.deliveryFee === 0 ? text.form.noFee : formatWon(order.deliveryFee, locale)}</dd>
           </div>
         )}
+        {listDeductions(order, locale).map(({ label, amount }) => (
+          <div key={label} className="flex justify-between gap-3 text-success">
+            <dt>{label}</dt>
+            <dd>{formatWon(amount, locale)}</dd>
+          </div>
+        ))}
         <div className="flex items-center justify-between gap-3 rounded-xl bg-primary-tint p-3">
           <dt className="font-bold">{text.form.total}</dt>
           <dd className="text-title font-extrabold text-primary-dark">{formatWon(order.total, locale)}</dd>

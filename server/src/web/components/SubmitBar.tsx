@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 
 type SubmitBarProps = Pick<OrderFormState, 'menu' | 'rejection'>;
 
-/** The script fills in the recipient, the hint, the total and the quantity. */
+/** The script fills in the recipient, the hints, the total and the quantity. */
 export function SubmitBar({ menu, rejection }: SubmitBarProps): ReactNode {
   const { text } = usePage();
   const alertTone = rejection?.isRepeatedOrder ? 'bg-info-tint text-info' : 'bg-danger-tint text-danger';
@@ -22,6 +22,7 @@ export function SubmitBar({ menu, rejection }: SubmitBarProps): ReactNode {
       {menu.isOpen ? (
         <>
           {!rejection && <p id="recipient" className="-mb-1 truncate text-caption text-text-muted empty:hidden" />}
+          <p id="bundle-status" aria-live="polite" className="text-caption font-bold text-success empty:hidden" />
           <p id="delivery-hint" className="text-caption font-bold text-primary-dark empty:hidden" />
           <div className="flex items-center gap-3">
             <p className="hidden min-w-24 js:block">
