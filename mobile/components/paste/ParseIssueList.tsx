@@ -18,26 +18,28 @@ type ParseIssueListProps = {
 
 /** Explains each issue of a parsed message, and offers its candidates as chips. */
 export function ParseIssueList({ text, issues, menuItems, onResolve }: ParseIssueListProps): ReactElement {
-  const { t } = useTranslation('orderForm');
+  const { t } = useTranslation('pasteOrders');
 
   return (
     <View className="gap-2">
       {issues.map((issue) => {
         const issueText = text.slice(issue.start, issue.end);
-        const qty = issue.qty ?? 1;
-        const candidates = issue.candidateItemIds.flatMap((itemId) => menuItems.find(({ id }) => id === itemId) ?? []);
+        const choices = issue.choices.flatMap((line) => {
+          const item = menuItems.find(({ id }) => id === line.menuItemId);
+          return item ? { line, label: formatItemQty(item.name, line.qty) } : [];
+        });
         return (
           <View key={`${issue.reason}:${issue.start}`} className="gap-0.5">
             <Text color="warning">
               <Text variant="bodyStrong">“{issueText}”</Text> {t(`issue.reason.${issue.reason}`)}
             </Text>
             <ChipRow>
-              {candidates.map(({ id, name }) => (
+              {choices.map(({ line, label }) => (
                 <Chip
-                  key={id}
+                  key={`${line.menuItemId}:${line.qty}`}
                   icon={Plus}
-                  label={formatItemQty(name, qty)}
-                  onPress={() => onResolve(issue, { menuItemId: id, qty })}
+                  label={label}
+                  onPress={() => onResolve(issue, line)}
                 />
               ))}
               <Chip

@@ -74,19 +74,6 @@ export const orderForm = {
     changeWithoutOrder: '{{name}} has no order for this day.',
     openCustomer: 'See their orders',
   },
-  issue: {
-    dismiss: 'Dismiss',
-    dismissText: 'Dismiss “{{text}}”',
-    reason: {
-      ambiguousItem: 'Which item is this?',
-      unknownItem: 'This is not on the menu.',
-      unclearQty: 'Check the quantity.',
-      conditional: 'The order has a condition.',
-      unclearIntent: 'Check what the customer means.',
-      unclearFulfilment: 'Pickup or delivery?',
-      change: 'This changes or cancels an order.',
-    },
-  },
   unavailable: {
     noMenu: 'No menu for this day',
     orderTitle: 'This order cannot be edited',

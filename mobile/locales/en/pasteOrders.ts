@@ -37,6 +37,22 @@ export const pasteOrders = {
     overridden: 'Over stock',
     exclude: 'Leave out',
   },
+  issue: {
+    accept: 'Looks right',
+    dismiss: 'Dismiss',
+    dismissText: 'Dismiss “{{text}}”',
+    reason: {
+      ambiguousItem: 'Which item is this?',
+      unknownItem: 'This is not on the menu.',
+      unclearQty: 'Check the quantity.',
+      unknownWords: 'Check these words.',
+      conditional: 'The order has a condition.',
+      otherDay: 'This may be for another day.',
+      unclearFulfilment: 'Pickup or delivery?',
+      existingOrder: 'This customer has already ordered.',
+      change: 'This changes or cancels an order.',
+    },
+  },
   problem: {
     chooseCustomer: 'Which customer is this?',
     newCustomer: 'Someone new',

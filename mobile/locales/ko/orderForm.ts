@@ -76,19 +76,6 @@ export const orderForm: typeof en = {
     changeWithoutOrder: '{{name}} 고객은 이날 주문이 없어요.',
     openCustomer: '주문 내역 보기',
   },
-  issue: {
-    dismiss: '넘어가기',
-    dismissText: '‘{{text}}’ 넘어가기',
-    reason: {
-      ambiguousItem: '어떤 메뉴인가요?',
-      unknownItem: '메뉴에 없어요.',
-      unclearQty: '수량을 확인해 주세요.',
-      conditional: '조건이 붙은 주문이에요.',
-      unclearIntent: '고객의 뜻을 확인해 주세요.',
-      unclearFulfilment: '포장인가요, 배달인가요?',
-      change: '주문 변경 또는 취소 요청이에요.',
-    },
-  },
   unavailable: {
     noMenu: '이날은 메뉴가 없어요',
     orderTitle: '수정할 수 없는 주문이에요',

@@ -39,6 +39,22 @@ export const pasteOrders: typeof en = {
     overridden: '재고 초과',
     exclude: '빼기',
   },
+  issue: {
+    accept: '이대로 맞아요',
+    dismiss: '넘어가기',
+    dismissText: '‘{{text}}’ 넘어가기',
+    reason: {
+      ambiguousItem: '어떤 메뉴인가요?',
+      unknownItem: '메뉴에 없어요.',
+      unclearQty: '수량을 확인해 주세요.',
+      unknownWords: '이 말을 확인해 주세요.',
+      conditional: '조건이 붙은 주문이에요.',
+      otherDay: '다른 날 주문일 수 있어요.',
+      unclearFulfilment: '포장인가요, 배달인가요?',
+      existingOrder: '이미 주문한 고객이에요.',
+      change: '주문 변경 또는 취소 요청이에요.',
+    },
+  },
   problem: {
     chooseCustomer: '어느 고객인가요?',
     newCustomer: '새 고객이에요',

@@ -13,9 +13,7 @@ function hasOnlyDetails({ parsedOrder }: OrderDraft): boolean {
 /** "2개요", without any dish. */
 function hasOnlyQuantity({ parsedOrder: { lines, issues } }: OrderDraft): boolean {
   const [issue] = issues;
-  return (
-    lines.length === 0 && issues.length === 1 && issue?.reason === 'unclearQty' && issue.candidateItemIds.length === 0
-  );
+  return lines.length === 0 && issues.length === 1 && issue?.reason === 'unclearQty' && issue.choices.length === 0;
 }
 
 function containsText(text: string | null, part: string | null): boolean {

@@ -1,5 +1,5 @@
-import { canOmitNamePart, findDishType, listImpliedNames, SYNONYM_GROUPS } from '../vocabulary/food';
-import { isEverydayWord } from '../vocabulary/grammar';
+import { canOmitNamePart, findDishType, listImpliedNames, splitDishName, SYNONYM_GROUPS } from '../vocabulary/food';
+import { STOP_WORDS } from '../vocabulary/grammar';
 
 const MAX_RUN_LENGTH = 8;
 /** First characters that name a dish on their own: 갓 for 갓김치, A for A세트. */
@@ -21,26 +21,30 @@ function listContractions(name: string): string[] {
   if (dishType === null) return [];
   const contractions = /^[국죽탕]$/.test(dishType) ? [dishType] : [];
   if (/^(?:찌개|볶음밥?|말이|냉면|불고기|김밥)$/.test(dishType)) contractions.push(name.charAt(0) + dishType.charAt(0));
-  const ingredients = name.slice(0, -dishType.length);
-  for (let length = 2; length < ingredients.length; length++) {
-    const [mainIngredient, omittedPart] = [ingredients.slice(0, length), ingredients.slice(length)];
-    if (canOmitNamePart(mainIngredient, omittedPart)) contractions.push(mainIngredient + dishType);
+  const ingredients = splitDishName(name.slice(0, -dishType.length));
+  for (let keptCount = 1; keptCount < ingredients.length; keptCount++) {
+    const mainIngredient = ingredients.slice(0, keptCount).join('');
+    const omittedPart = ingredients.slice(keptCount).join('');
+    if (mainIngredient.length > 1 && canOmitNamePart(mainIngredient, omittedPart))
+      contractions.push(mainIngredient + dishType);
   }
-  if (dishType === '초무침') contractions.push(`${ingredients}무침`);
+  if (dishType === '초무침') contractions.push(`${ingredients.join('')}무침`);
   return contractions;
 }
 
-/** baseName has no spaces; `words` are the words of the whole name, without its sizes. */
+/**
+ * Returns the short names of an item. None starts or ends inside a food word, so 연근조림 gives 연근 but not 근조.
+ * baseName has no spaces; `words` are the space-separated words of the name, without its sizes.
+ */
 export function listAbbreviations(baseName: string, words: string[]): string[] {
-  const substrings = (baseName.match(/[가-힣]+/g) ?? []).flatMap((word) => listRuns([...word]));
   const abbreviations = [
     ...listRuns(words),
-    ...substrings.filter((substring) => substring.length > 1),
+    ...[baseName, ...words].flatMap((name) => listRuns(splitDishName(name))).filter((run) => run.length > 1),
     ...listContractions(baseName),
     ...listImpliedNames(baseName),
     ...(DISTINCTIVE_INITIAL.exec(baseName) ?? []),
   ];
-  return abbreviations.filter((abbreviation) => !isEverydayWord(abbreviation) && !/^\d+$/.test(abbreviation));
+  return abbreviations.filter((abbreviation) => !STOP_WORDS.has(abbreviation) && !/^\d+종?$/.test(abbreviation));
 }
 
 /** Returns `names`, which are parts of baseName, and each of them with one word replaced by a synonym. */

@@ -2,34 +2,30 @@ import { normalizePhone } from '../../customer/phone';
 import { LIMITS } from '../../validation/limits';
 import { normalizeSingleLine } from '../../validation/normalizeText';
 import { sliceOriginal, type NormalizedText } from '../text/normalizeWithOffsets';
-import type { Span } from '../text/patterns';
 import { ADDRESS_WORD } from '../vocabulary/details';
 import { MEMO } from '../vocabulary/intent';
-import type { Mention } from './bindQuantities';
+import type { Mention } from './mentions';
+import { getSpan } from './tokens';
 import type { Clause, OrderDetails, Token } from './types';
 
 /** The number of other words, such as a building name, that may stand between two parts of an address. */
 const MAX_ADDRESS_GAP = 2;
 
 function isAddressWord(token: Token | undefined): boolean {
-  return token?.type === 'word' && ADDRESS_WORD.test(token.text) && token.text !== '혹시';
+  return token?.type === 'word' && ADDRESS_WORD.test(token.text);
 }
 
 function findAddressTokens(tokens: Token[]): Token[] {
   let first = tokens.findIndex((token) => token.type === 'address');
   if (first === -1) return [];
   let last = first;
-  for (let position = first + 1; position <= last + MAX_ADDRESS_GAP + 1; position++) {
-    const type = tokens[position]?.type;
-    if (type === 'address') last = position;
+  for (let index = first + 1; index <= last + MAX_ADDRESS_GAP + 1; index++) {
+    const type = tokens[index]?.type;
+    if (type === 'address') last = index;
     else if (type !== 'word' && type !== 'separator') break;
   }
   while (isAddressWord(tokens[first - 1])) first--;
   return tokens.slice(first, last + 1);
-}
-
-function getSpan(tokens: Token[]): Span {
-  return { start: tokens[0]?.start ?? 0, end: tokens.at(-1)?.end ?? 0 };
 }
 
 /** Returns the runs of consecutive tokens that no other field has used. */
@@ -51,7 +47,10 @@ function listUnusedRuns({ tokens }: Clause, usedTokens: Set<Token>): Token[][] {
 
 function isMemo(source: NormalizedText, run: Token[]): boolean {
   const { start, end } = getSpan(run);
-  return run.some(({ type }) => type === 'time' || type === 'doorCode') || MEMO.test(source.text.slice(start, end));
+  return (
+    run.some(({ type }) => type === 'time' || type === 'day' || type === 'doorCode') ||
+    MEMO.test(source.text.slice(start, end))
+  );
 }
 
 function toField(text: string, maxLength: number): string | null {

@@ -15,17 +15,6 @@ function isNegated(text: string, { index, 0: word }: RegExpExecArray): boolean {
   return matchAt(FULFILMENT_NEGATION, text, index + word.length) !== null || ENGLISH_NEGATION.test(precedingText);
 }
 
-/** Finds the 배달 of "배달 말고 픽업할게요". */
-export function findRejectedFulfilment(text: string): Span | undefined {
-  return FULFILMENTS.flatMap((fulfilment) => {
-    const matches = [...text.matchAll(FULFILMENT_WORDS[fulfilment])];
-    return toMentions(
-      fulfilment,
-      matches.find((match) => isNegated(text, match)),
-    );
-  })[0];
-}
-
 /** Returns the first mention of each fulfilment that `text` asks for. Two mentions contradict each other. */
 export function findFulfilments(text: string): FulfilmentMention[] {
   const mentions = FULFILMENTS.flatMap((fulfilment) => {

@@ -1,7 +1,7 @@
 import { appendToGroup } from '../text/appendToGroup';
-import { convertToJamo, foldSyllables } from '../text/hangul';
+import { convertToJamo, foldSyllables, isSyllable } from '../text/hangul';
 import { normalizeWithOffsets } from '../text/normalizeWithOffsets';
-import { isFoodWord, isKnownFood } from '../vocabulary/food';
+import { isKnownFood } from '../vocabulary/food';
 import { addSynonyms, listAbbreviations } from './alternativeNames';
 import type { IndexedItem, NamedItem } from './types';
 import { readVariant } from './variants';
@@ -54,7 +54,7 @@ function addItem(index: MenuIndex, { id, name }: NamedItem): void {
   const words = splitName(text);
   // A leading option stays in the base name: "진미채" is no closer to "매운 진미채" than to "간장 진미채".
   const baseWords = splitName(text.replace(BRACKETED_TEXT, ' ')).filter(
-    (word, position) => position === 0 || toVariantKey(word) === null,
+    (word, wordIndex) => wordIndex === 0 || toVariantKey(word) === null,
   );
   const fullName = words.join('');
   const baseName = baseWords.join('') || fullName;
@@ -62,9 +62,12 @@ function addItem(index: MenuIndex, { id, name }: NamedItem): void {
   const item = { id, fullName, baseName, variants: variantWords.flatMap((word) => toVariantKey(word) ?? []) };
   index.items.push(item);
 
-  const baseNames = addSynonyms([baseName], fullName);
+  // A synonym that only shortens the name is an abbreviation: 콩나물 fits 콩나물국 as well as 콩나물무침.
+  const baseNames = addSynonyms([baseName], fullName).filter(
+    (synonym) => synonym === baseName || !baseName.startsWith(synonym),
+  );
   const dishWords = words.filter((word) => toVariantKey(word) === null);
-  const abbreviations = addSynonyms(listAbbreviations(baseName, dishWords), fullName);
+  const abbreviations = addSynonyms([baseName, ...listAbbreviations(baseName, dishWords)], fullName);
   appendToGroup(index.itemsByFullName, toKey(fullName), item);
   for (const synonym of baseNames) appendToGroup(index.itemsByBaseName, toKey(synonym), item);
   for (const key of [fullName, ...baseNames, ...abbreviations].map(toKey)) {
@@ -73,11 +76,20 @@ function addItem(index: MenuIndex, { id, name }: NamedItem): void {
   }
 
   const wholeParts = abbreviations.filter(
-    (part) =>
-      part.length >= MIN_MISSPELLED_PART_LENGTH &&
-      (words.includes(part) || isFoodWord(part) || (baseName.endsWith(part) && isKnownFood(part))),
+    (part) => part.length >= MIN_MISSPELLED_PART_LENGTH && (words.includes(part) || isKnownFood(part)),
   );
   for (const spelling of new Set([...baseNames, ...wholeParts])) addSpelling(index, spelling);
+}
+
+/** Makes another item's short name ambiguous if this item's name contains it: 두부 may mean 순두부찌개 too. */
+function addContainedKeys({ itemsByKey }: MenuIndex, item: IndexedItem): void {
+  const nameKey = toKey(item.baseName);
+  for (let start = 0; start < nameKey.length; start++) {
+    for (let end = start + 2; end <= nameKey.length && isSyllable(nameKey.charAt(end - 1)); end++) {
+      const items = itemsByKey.get(nameKey.slice(start, end));
+      if (items && !items.includes(item)) items.push(item);
+    }
+  }
 }
 
 export function buildMenuIndex(menuItems: NamedItem[]): MenuIndex {
@@ -90,5 +102,6 @@ export function buildMenuIndex(menuItems: NamedItem[]): MenuIndex {
     spellingsByCharacter: new Map(),
   };
   for (const menuItem of menuItems) addItem(index, menuItem);
+  for (const item of index.items) addContainedKeys(index, item);
   return index;
 }

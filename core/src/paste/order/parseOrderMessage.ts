@@ -1,66 +1,57 @@
 import { isOwnPost } from '../post/postFormat';
 import { normalizeWithOffsets, toOriginalSpan } from '../text/normalizeWithOffsets';
-import { bindQuantities, type Binding } from './bindQuantities';
+import { findSpan } from '../text/patterns';
+import { ADDITION, INFORMATION_QUESTION } from '../vocabulary/intent';
 import { buildLines } from './buildLines';
-import { isInformationQuestion, splitClauses } from './clauses';
+import { readMessage } from './clauses';
 import { extractDetails } from './extractDetails';
 import { findFulfilments } from './fulfilment';
+import { readMentions } from './mentions';
 import { buildMenuIndex, type MenuIndex } from './menuIndex';
-import {
-  findChange,
-  findCondition,
-  findCorrection,
-  findHandoverChange,
-  findIndirectWording,
-  findMultiplier,
-  isShopNotice,
-} from './messageIntent';
-import { refineDishes } from './refineDishes';
-import { tokenizeMessage } from './tokenizeMessage';
-import { createIssue } from './tokens';
-import type { Clause, NamedItem, ParsedOrder, Token } from './types';
+import { findChange, isPlainCourtesy, isSmallTalk } from './messageKind';
+import { listFormIssues, selectLineClauses } from './orderForm';
+import { createIssue, getSpan } from './tokens';
+import type { Message, MessageContext, NamedItem, ParsedOrder } from './types';
 
-type Message = { text: string; tokens: Token[]; clauses: Clause[]; binding: Binding };
-type Interpretation = Pick<ParsedOrder, 'kind' | 'lines' | 'issues'>;
+type Classification = Pick<ParsedOrder, 'kind' | 'issues'>;
+
+const FIRST_MESSAGE: MessageContext = { hasExistingOrder: false };
 
 export function createEmptyParsedOrder(): ParsedOrder {
   const details = { phone: null, phoneSuffix: null, address: null, memo: null };
   return { kind: 'other', lines: [], fulfilment: null, needsReview: false, issues: [], ...details };
 }
 
-function interpretMessage({ text, tokens, clauses, binding }: Message, index: MenuIndex): Interpretation {
-  const { lines, issues } = buildLines(binding, index);
-  const hasDishes = lines.length > 0 || issues.length > 0;
-  const condition = hasDishes ? findCondition(clauses) : undefined;
-  const change = findChange(text, tokens) ?? (hasDishes ? undefined : findHandoverChange(text));
-  // "없으면 취소해 주세요" is part of the condition and changes no earlier order.
-  if (change && !(condition && change.start >= condition.start)) {
-    return { kind: 'change', lines: [], issues: [createIssue('change', change)] };
-  }
+function classifyMessage(message: Message, { hasExistingOrder }: MessageContext): Classification {
+  const change = findChange(message);
+  if (change) return { kind: 'change', issues: [createIssue('change', change)] };
+  if (isPlainCourtesy(message)) return { kind: 'other', issues: [] };
+  if (!hasExistingOrder) return { kind: isSmallTalk(message) ? 'other' : 'order', issues: [] };
 
-  const unclearSpan = findCorrection(tokens) ?? findIndirectWording(text, hasDishes);
-  const multiplier = hasDishes ? findMultiplier(text) : undefined;
-  if (multiplier) issues.push(createIssue('unclearQty', multiplier));
-  if (condition) issues.push(createIssue('conditional', condition));
-  if (unclearSpan) issues.push(createIssue('unclearIntent', unclearSpan));
-  return { kind: lines.length > 0 || issues.length > 0 ? 'order' : 'other', lines, issues };
+  const addition = findSpan(ADDITION, message.text);
+  const kind = addition || isSmallTalk(message) ? 'change' : 'order';
+  return { kind, issues: [createIssue('existingOrder', addition ?? getSpan(message.tokens))] };
 }
 
-/** parseOrderMessage for callers that parse many messages against one menu. */
-export function parseIndexedMessage(originalText: string, index: MenuIndex): ParsedOrder {
-  if (isOwnPost(originalText)) return createEmptyParsedOrder();
+function parseMessage(
+  originalText: string,
+  index: MenuIndex,
+  classify: (message: Message) => Classification,
+): ParsedOrder {
   const source = normalizeWithOffsets(originalText);
-  const { text } = source;
-  const tokens = refineDishes(tokenizeMessage(text, index));
-  const clauses = splitClauses(text, tokens);
-  if (isShopNotice(clauses, tokens)) return createEmptyParsedOrder();
+  const message = readMessage(source.text, index);
+  const { kind, issues } = classify(message);
+  // "픽업 몇 시까지예요?" names a fulfilment without choosing it.
+  if (kind === 'other' && INFORMATION_QUESTION.test(message.text)) return createEmptyParsedOrder();
 
-  const binding = bindQuantities(clauses);
-  const { kind, lines, issues } = interpretMessage({ text, tokens, clauses, binding }, index);
-  if (kind === 'other' && clauses.every(isInformationQuestion)) return createEmptyParsedOrder();
-
-  const [fulfilmentMention, contradiction] = findFulfilments(text);
-  if (contradiction && kind === 'order') issues.push(createIssue('unclearFulfilment', contradiction));
+  const lineClauses = kind === 'order' ? selectLineClauses(message) : [];
+  const mentionList = readMentions(lineClauses);
+  const { lines, issues: lineIssues } = buildLines(mentionList, index);
+  const [fulfilmentMention, contradiction] = findFulfilments(message.text);
+  if (kind === 'order') {
+    issues.push(...lineIssues, ...listFormIssues(message, lineClauses));
+    if (contradiction) issues.push(createIssue('unclearFulfilment', contradiction));
+  }
   return {
     kind,
     lines,
@@ -69,11 +60,17 @@ export function parseIndexedMessage(originalText: string, index: MenuIndex): Par
     issues: issues
       .map((issue) => ({ ...issue, ...toOriginalSpan(source, issue) }))
       .sort((left, right) => left.start - right.start),
-    ...extractDetails(source, clauses, binding.mentions),
+    ...extractDetails(source, message.clauses, mentionList.mentions),
   };
 }
 
+/** parseOrderMessage for callers that parse many messages against one menu. */
+export function parseIndexedMessage(text: string, index: MenuIndex, context = FIRST_MESSAGE): ParsedOrder {
+  if (isOwnPost(text)) return createEmptyParsedOrder();
+  return parseMessage(text, index, (message) => classifyMessage(message, context));
+}
+
 /** menuItems is in menu order, so "3번" is the third item. */
-export function parseOrderMessage(text: string, menuItems: NamedItem[]): ParsedOrder {
-  return parseIndexedMessage(text, buildMenuIndex(menuItems));
+export function parseOrderMessage(text: string, menuItems: NamedItem[], context?: MessageContext): ParsedOrder {
+  return parseIndexedMessage(text, buildMenuIndex(menuItems), context);
 }

@@ -1,7 +1,7 @@
 import { isDigit, isLatinLetter, isSyllable } from '../text/hangul';
 import { findMatchEnd, matchAt } from '../text/patterns';
 import { isFoodName, isKnownFood } from '../vocabulary/food';
-import { isEverydayWord, NOUN_END, PARTICLE } from '../vocabulary/grammar';
+import { NOUN_END, PARTICLE, STOP_WORDS } from '../vocabulary/grammar';
 import { NAME_CHARACTER, type MenuIndex } from './menuIndex';
 import { readQuantity } from './readQuantity';
 import { findCorrectedKeys } from './similarItems';
@@ -23,8 +23,8 @@ function listKeyMatches({ foldedText, index }: Scan, start: number): KeyMatch[] 
   const matches: KeyMatch[] = [];
   let key = '';
   let gapLength = 0;
-  for (let position = start; position < foldedText.length; position++) {
-    const character = foldedText.charAt(position);
+  for (let offset = start; offset < foldedText.length; offset++) {
+    const character = foldedText.charAt(offset);
     if (!NAME_CHARACTER.test(character)) {
       if (key === '' || character === '\n' || ++gapLength > MAX_GAP_LENGTH) break;
       continue;
@@ -32,7 +32,7 @@ function listKeyMatches({ foldedText, index }: Scan, start: number): KeyMatch[] 
     key += character;
     gapLength = 0;
     if (!index.keyPrefixes.has(key)) break;
-    if (index.itemsByKey.has(key)) matches.unshift({ key, end: position + 1 });
+    if (index.itemsByKey.has(key)) matches.unshift({ key, end: offset + 1 });
   }
   return matches;
 }
@@ -53,8 +53,8 @@ export function isFullNameStart(scan: Scan, start: number): boolean {
   return listKeyMatches(scan, start).some(({ key }) => key.length > 1 && getNamedItems(scan.index, key));
 }
 
-function isQuantityStart(scan: Scan, start: number): boolean {
-  return readQuantity(scan.text, start, (position) => findItemEnd(scan, position)) !== null;
+export function isQuantityStart(scan: Scan, start: number): boolean {
+  return readQuantity(scan.text, start, (offset) => findItemEnd(scan, offset)) !== null;
 }
 
 /** Returns true when a noun can end at `end`: 잡채 ends in "잡채두개" and "잡채랑", but not in "잡채밥". */
@@ -82,6 +82,8 @@ function createDishToken(scan: Scan, start: number, end: number, match: DishToke
 /** Reads the longest item name or abbreviation. */
 export function readListedDish(scan: Scan, start: number): DishToken | null {
   for (const { key, end: keyEnd } of listKeyMatches(scan, start)) {
+    // One syllable must be spelled exactly: the 같 of 같이 only sounds like 갓.
+    if (key.length === 1 && !scan.index.itemsByKey.get(key)?.[0]?.fullName.includes(scan.text.charAt(start))) continue;
     const end = findMatchEnd(PLURAL_SUFFIX, scan.text, keyEnd) ?? keyEnd;
     if (getNamedItems(scan.index, key)) {
       if (isNounEnd(scan, end) || isFullNameStart(scan, end)) return createDishToken(scan, start, end, 'exact', [key]);
@@ -116,14 +118,13 @@ function listPhraseEnds(scan: Scan, start: number): number[] {
   return ends;
 }
 
-/** A correctly spelled other dish (참치조림 for 삼치조림) is not a typo, and a short word needs a quantity after it. */
+/** A correctly spelled other dish (참치조림 for 삼치조림) is not a typo, and neither is a short word. */
 export function readMisspelledDish(scan: Scan, start: number): DishToken | null {
   for (const end of listPhraseEnds(scan, start)) {
     const words = scan.text.slice(start, end).split(' ');
     const name = words.join('');
     const isShort = name.length < (isSyllable(name.charAt(0)) ? 3 : 6);
-    if (isShort && !isQuantityStart(scan, end) && !isQuantityStart(scan, end + 1)) continue;
-    if (words.some(isEverydayWord) || isKnownFood(name)) continue;
+    if (isShort || words.some((word) => STOP_WORDS.has(word)) || isKnownFood(name)) continue;
     const keys = findCorrectedKeys(scan.index, name);
     if (keys.length > 0) return createDishToken(scan, start, end, 'misspelled', keys);
   }

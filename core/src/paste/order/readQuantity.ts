@@ -16,22 +16,23 @@ const STANDALONE_NUMERAL = /(?:하나|한나|둘|셋|넷|섯|곱|덟|홉|열|스
 /** Sino-Korean numerals count only with these units: "이인분" and "일개", but not "이 통". */
 const SINO_KOREAN_NUMERAL = /^[일이삼사오]$/;
 
-const UNITS = '개|팩|펙|인분|세트|셋트|봉지|봉다리|그릇|박스|상자|접시|마리|포기|묶음|덩이|덩어리|조각|토막';
+const UNITS = '개|팩|펙|인분|세트|셋트|봉지|봉다리|그릇|박스|상자|접시|마리|포기|묶음|덩이|덩어리|조각|토막|공기';
 /** Units that are also the first syllable of common words. */
-const SHORT_UNITS = '[통봉병줄판장모단알곽캔컵갸게걔계갱]|셋|ㄱㅐ';
+const SHORT_UNITS = '[통봉병줄판장모단알쪽곽캔컵갸게걔계갱]|셋|ㄱㅐ';
 const ENGLISH_UNITS =
   '(?:ea|pcs?|pk|p|x|(?:pack|order|portion|serving|bowl|tub|jar|container|set)s?|box(?:es)?)(?![a-z])';
 const UNIT = new RegExp(` ?(${UNITS}|${ENGLISH_UNITS}|(${SHORT_UNITS}))`, 'y');
 
 const UNCLEAR_NUMBER = /\d{1,3} ?[~-] ?\d{1,2}(?![\d번시])|\d[.,/]\d(?= ?[개팩통봉인])/y;
-const UNCLEAR_NUMERAL = /한 ?두|두 ?세|두어|두서너|서너|너댓|네다섯|대여섯|몇|여러|반/y;
+/** The spellings at index i mean i + 1 or i + 2. */
+const KOREAN_RANGES = splitWords('한두 두세|두어|두서너 서너|세네 너댓|네다섯 대여섯');
+const UNCLEAR_NUMERAL = new RegExp(`${KOREAN_RANGES.join('|')}|한 두|두 세|몇|여러|반`, 'y');
 const UNCLEAR_WORD = new RegExp(
   `(?:어치|절반|반반|반|한 ?근|\\d근)${NOUN_END}|(?:half|few|couple|several|dozen)\\b`,
   'y',
 );
 const PREFIX = /(?:(각각?|each)|(총|합계|합쳐서?|합해서|[이요]렇게|total)|[x×*]) ?/y;
 const EACH_SUFFIX = / ?(?:씩|식(?![가-힣])|식(?=요|주)|each\b|of each\b)/y;
-const LOWER_BOUND_SUFFIX = / ?(?:넘게|이상(?!입|이[에요])|내외|안팎)/y;
 const WORD_END = new RegExp(NOUN_END, 'y');
 
 /** A larger number without a unit is more likely a room number or a weight. */
@@ -108,6 +109,14 @@ export function readQuantity(text: string, start: number, findItemEnd: FindItemE
   const end = eachSuffixEnd ?? count.end;
   const undistributedScope = totalPrefix ? 'total' : 'single';
   const scope = eachPrefix || eachSuffixEnd !== null ? 'each' : undistributedScope;
-  const qty = matchAt(LOWER_BOUND_SUFFIX, text, end) ? null : count.qty;
-  return { type: 'quantity', qty, unit: count.unit, scope, text: text.slice(start, end), start, end };
+  return { type: 'quantity', qty: count.qty, unit: count.unit, scope, text: text.slice(start, end), start, end };
+}
+
+/** Returns both ends of a range such as "2~3개" or "두세 개", and otherwise the one likely quantity. */
+export function listLikelyQtys({ qty, text }: QuantityToken): number[] {
+  if (qty !== null) return [qty];
+  const [, ...bounds] = /([1-9]\d*) ?[~-] ?([1-9]\d*)/.exec(text) ?? [];
+  if (bounds.length > 0) return bounds.map(Number);
+  const lowerBound = KOREAN_RANGES.findIndex((spellings) => new RegExp(spellings).test(text.replace(/ /g, ''))) + 1;
+  return lowerBound > 0 ? [lowerBound, lowerBound + 1] : [1];
 }

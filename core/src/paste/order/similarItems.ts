@@ -36,15 +36,14 @@ export function findCorrectedKeys(index: MenuIndex, name: string): string[] {
   return [...correctedKeys];
 }
 
-/** Returns the items that share the most pairs of syllables or whole words with `name`. */
+/** Returns the items that share the most pairs of syllables, or English words, with `name`. */
 export function findSimilarItems(index: MenuIndex, name: string): IndexedItem[] {
-  const key = foldSyllables(name.slice(0, LIMITS.nameLength));
-  const parts = [...key.split(' '), ...Array.from(key, (_character, start) => key.slice(start, start + 2))];
+  const parts = [...name.slice(0, LIMITS.nameLength).matchAll(/(?=([가-힣]{2}))|([a-z]{3,})/g)];
   const scores = new Map<IndexedItem, number>();
-  for (const part of new Set(parts)) {
-    const items = index.itemsByKey.get(part) ?? [];
+  for (const [, syllablePair, word] of parts) {
+    const items = index.items.filter(({ fullName }) => fullName.includes(syllablePair ?? word ?? ''));
     // A part that few items share, such as an ingredient, says more than a common one, such as 볶음.
-    for (const item of items.slice(0, MAX_SIMILAR_ITEMS)) scores.set(item, (scores.get(item) ?? 0) + 1 / items.length);
+    for (const item of items) scores.set(item, (scores.get(item) ?? 0) + 1 / items.length);
   }
   return [...scores]
     .sort(([, leftScore], [, rightScore]) => rightScore - leftScore)

@@ -1,20 +1,32 @@
 import type { Fulfilment } from '../../order/schemas';
 import type { Span } from '../text/patterns';
 import type { DetailType } from '../vocabulary/details';
+import type { PhraseType } from '../vocabulary/phrases';
 
 export type NamedItem = { id: string; name: string };
 export type ParsedLine = { menuItemId: string; qty: number };
 
 export type OrderIssueReason =
-  'ambiguousItem' | 'unknownItem' | 'unclearQty' | 'conditional' | 'unclearIntent' | 'unclearFulfilment' | 'change';
+  | 'ambiguousItem'
+  | 'unknownItem'
+  | 'unclearQty'
+  | 'unknownWords'
+  | 'conditional'
+  | 'otherDay'
+  | 'unclearFulfilment'
+  | 'existingOrder'
+  | 'change';
 
 /** start and end are offsets into the text that was passed to the parser. */
 export type OrderIssue = Span & {
   reason: OrderIssueReason;
-  /** The items that the text may mean, best first. The text of an issue with candidates adds nothing to `lines`. */
-  candidateItemIds: string[];
-  /** The likely quantity, or null when the text gives none. */
-  qty: number | null;
+  /** The lines that the text may mean, best first, none of which is in `lines`. Without choices, `lines` has the likely reading. */
+  choices: ParsedLine[];
+};
+
+export type MessageContext = {
+  /** The sender already has an order on this menu. */
+  hasExistingOrder: boolean;
 };
 
 export type OrderDetails = {
@@ -64,7 +76,14 @@ export type QuantityToken = TokenBase & {
 };
 
 export type VariantToken = TokenBase & { type: 'variant'; key: string };
-type PlainToken = TokenBase & { type: DetailType | 'word' | 'particle' | 'separator' | 'terminator' };
+/** A 'word' is text that no vocabulary table explains. */
+type PlainToken = TokenBase & { type: DetailType | PhraseType | 'word' | 'particle' | 'separator' | 'terminator' };
 export type Token = DishToken | QuantityToken | VariantToken | PlainToken;
 
-export type Clause = TokenBase & { tokens: Token[] };
+export type Clause = TokenBase & {
+  tokens: Token[];
+  /** The runs of tokens that no order form accounts for. */
+  leftovers: TokenBase[];
+};
+
+export type Message = { text: string; tokens: Token[]; clauses: Clause[] };

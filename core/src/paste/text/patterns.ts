@@ -22,3 +22,9 @@ export function findMatchEnd(stickyPattern: RegExp, text: string, index: number)
   const match = matchAt(stickyPattern, text, index);
   return match ? index + match[0].length : null;
 }
+
+/** Returns the span of the first match of `pattern`, which must have neither the g nor the y flag. */
+export function findSpan(pattern: RegExp, text: string): Span | undefined {
+  const match = pattern.exec(text);
+  return match ? { start: match.index, end: match.index + match[0].length } : undefined;
+}

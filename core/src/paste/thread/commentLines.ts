@@ -45,9 +45,9 @@ export function readControlLine(line: string, now: Date): ControlLine | null {
 /** Returns true when `text` has a dish or a quantity, as opposed to a nickname such as "두부맘 4172". */
 export function hasOrderContent(text: string, index: MenuIndex): boolean {
   const tokens = tokenizeMessage(normalizeWithOffsets(text).text, index);
-  return tokens.some((token, position) => {
+  return tokens.some((token, tokenIndex) => {
     if (isQuantity(token)) return token.unit !== '';
-    return isDish(token) && (token.match === 'exact' || token.match === 'number' || isQuantity(tokens[position + 1]));
+    return isDish(token) && (token.match === 'exact' || token.match === 'number' || isQuantity(tokens[tokenIndex + 1]));
   });
 }
 
