@@ -1,5 +1,5 @@
 import { addCalendarDays, calculateSalePrice, toBusinessDate, toTimestamp } from '@chanjang/core';
-import { listSalesOnDate } from '@chanjang/server/src/modules/menus/queries';
+import { listSalesOnDate } from '@chanjang/server/src/modules/menus/scheduleQueries';
 import { createSale } from '@chanjang/server/src/modules/sales/createSale';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
 

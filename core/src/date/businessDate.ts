@@ -22,6 +22,11 @@ export function toTimestamp(businessDate: string, timeOfDay: string): string {
   return new Date(`${businessDate}T${timeOfDay}:00+09:00`).toISOString();
 }
 
+/** Returns the ISO 8601 timestamp of the last millisecond of businessDate in Korea. */
+export function toLastTimestamp(businessDate: string): string {
+  return new Date(`${businessDate}T23:59:59.999+09:00`).toISOString();
+}
+
 export function addDaysToTimestamp(timestamp: string, dayCount: number): string {
   return new Date(Date.parse(timestamp) + dayCount * millisecondsInDay).toISOString();
 }

@@ -96,6 +96,14 @@ export const ERROR_DEFINITIONS = {
     en: `${name} has orders and cannot be deleted. Mark it sold out instead`,
     ko: `${name}: 주문이 있어 삭제할 수 없어요. 대신 품절로 표시해 주세요`,
   })),
+  renamed_item_has_orders: defineError(409, ({ name }) => ({
+    en: `${name} was ordered in the meantime. Rename it again, and say whether it is the same dish`,
+    ko: `${name}: 그사이 주문이 들어왔어요. 같은 반찬인지 확인하고 이름을 다시 바꿔 주세요`,
+  })),
+  sale_not_deletable: defineError(409, {
+    en: 'The sale has orders and cannot be deleted. Close it instead',
+    ko: '주문이 있어 세일을 삭제할 수 없어요. 대신 마감해 주세요',
+  }),
   menu_day_not_empty: defineError(409, { en: 'That day already has a menu', ko: '그 날짜에는 이미 메뉴가 있어요' }),
   no_surplus: defineError(409, {
     en: 'These leftovers have already been ordered or put on sale',
@@ -142,6 +150,10 @@ export const ERROR_DEFINITIONS = {
     en: `The total is now ${formatWon(amount, 'en')}. Check it and submit again`,
     ko: `주문 금액이 ${formatWon(amount, 'ko')}으로 바뀌었어요. 확인 후 다시 주문해 주세요`,
   })),
+  item_renamed: defineError(409, {
+    en: 'An item has changed. Check it and submit again',
+    ko: '담은 메뉴가 바뀌었어요. 확인 후 다시 주문해 주세요',
+  }),
   delivery_unavailable: defineError(409, {
     en: 'This shop is not delivering now',
     ko: '지금은 배달 주문을 받지 않아요',

@@ -27,7 +27,14 @@ function assertDeliveryAllowed(order: Order, store: Store): void {
   }
 }
 
-/** Computes the order for a link submission, or throws the DomainError that refuses it. */
+function assertItemNamesUnchanged({ lines }: Order, expectedNames: Record<string, string> = {}): void {
+  for (const { menuItemId, nameSnapshot } of lines) {
+    const expectedName = expectedNames[menuItemId] ?? nameSnapshot;
+    if (expectedName !== nameSnapshot) throw new DomainError('item_renamed', { menuItemId, name: nameSnapshot });
+  }
+}
+
+/** Computes the order for a link submission, or throws the DomainError that rejects it. */
 export function buildLinkOrder({ orderId, request, menu, customer, store, now }: LinkOrderOptions): Order {
   if (getOrderingState(menu, now) !== 'open') throw new DomainError('ordering_closed');
 
@@ -43,6 +50,7 @@ export function buildLinkOrder({ orderId, request, menu, customer, store, now }:
   });
 
   assertValidOrder(order);
+  assertItemNamesUnchanged(order, request.expectedItemNames);
   assertNoShortages(findStockShortages(menu.items, calculateStockChanges([{ before: null, after: order }])));
   if (fulfilment === 'delivery') assertDeliveryAllowed(order, store);
   if (request.expectedTotal !== undefined && request.expectedTotal !== order.total) {

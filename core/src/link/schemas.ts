@@ -34,6 +34,10 @@ export const linkOrderRequestSchema = z
     address: addressSchema,
     memo: memoSchema,
     expectedTotal: z.int().min(0).optional().describe('The total that the page displayed'),
+    expectedItemNames: z
+      .record(z.string(), z.string())
+      .optional()
+      .describe('The names that the page displayed, by item id'),
     lines: createLinesSchema(linkLineSchema, LIMITS.linkLineQty).refine(
       (lines) => lines.length > 0,
       withReason('linesRequired'),

@@ -1,4 +1,4 @@
-import { addCalendarDays, toBusinessDate, toTimestamp } from '../date/businessDate';
+import { toBusinessDate, toLastTimestamp } from '../date/businessDate';
 import { deriveCopiedItemId } from '../id/derivedIds';
 import type { MenuDay } from '../menu/schemas';
 import { calculateSurplusQty } from '../menu/stock';
@@ -30,7 +30,6 @@ export function proposeClearance(
 
   const today = toBusinessDate(now);
   const fulfilmentDate = menuDay.date > today ? menuDay.date : today;
-  const nextMidnight = toTimestamp(addCalendarDays(fulfilmentDate, 1), '00:00');
-  const endsAt = new Date(Date.parse(nextMidnight) - 1).toISOString();
+  const endsAt = toLastTimestamp(fulfilmentDate);
   return { id, linkToken, title, status: 'open', startsAt: now.toISOString(), endsAt, fulfilmentDate, items };
 }

@@ -1,10 +1,16 @@
-import type { Sale } from '../menu/schemas';
+import { getOrderingState, hasOrderingPeriodEnded, type OrderingState, type SaleSchedule } from '../menu/schedule';
 
-export const SALE_PHASES = ['scheduled', 'running', 'ended'] as const;
+export const SALE_PHASES = ['draft', 'scheduled', 'running', 'ended'] as const;
 export type SalePhase = (typeof SALE_PHASES)[number];
 
-/** A sale is running exactly while its link accepts orders, so a draft is scheduled until endsAt. */
-export function getSalePhase(sale: Pick<Sale, 'status' | 'startsAt' | 'endsAt'>, now: Date): SalePhase {
-  if (sale.status === 'closed' || now >= new Date(sale.endsAt)) return 'ended';
-  return sale.status === 'draft' || now < new Date(sale.startsAt) ? 'scheduled' : 'running';
+const PHASES_BY_ORDERING_STATE: Record<OrderingState, SalePhase> = {
+  draft: 'draft',
+  scheduled: 'scheduled',
+  open: 'running',
+  closed: 'ended',
+};
+
+/** A draft that was not opened within its period counts as ended. */
+export function getSalePhase(sale: SaleSchedule, now: Date): SalePhase {
+  return hasOrderingPeriodEnded(sale, now) ? 'ended' : PHASES_BY_ORDERING_STATE[getOrderingState(sale, now)];
 }

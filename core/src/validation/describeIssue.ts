@@ -31,6 +31,10 @@ const REASON_MESSAGES = {
     en: `Choose at most ${LIMITS.settlementDays} days`,
     ko: `${LIMITS.settlementDays}일까지 선택할 수 있어요`,
   },
+  endAfterFulfilmentDate: {
+    en: 'Ordering must end by the pickup and delivery date',
+    ko: '수령일까지만 주문을 받을 수 있어요',
+  },
   endBeforeStart: { en: 'The end must be after the start', ko: '종료 시간은 시작 시간보다 뒤여야 해요' },
 } satisfies Record<string, LocalizedText>;
 

@@ -23,8 +23,9 @@ export function SalesScreen(): ReactElement {
   const salesByPhase = useSalesByPhase(sales);
   const refreshProps = usePullToRefresh(refetch);
   const [phase, setPhase] = useState<SalePhase>('running');
+  const hasDraftSegment = salesByPhase.draft.length > 0 || phase === 'draft';
   // Ended sales are paginated, so their number is unknown.
-  const options = SALE_PHASES.map((value) => ({
+  const options = SALE_PHASES.filter((value) => value !== 'draft' || hasDraftSegment).map((value) => ({
     value,
     label: t(`phase.${value}`),
     count: value === 'ended' || isLoading ? undefined : salesByPhase[value].length,

@@ -25,6 +25,10 @@ export const saleFormSchema = z
   .refine(
     ({ startDate, startTime, endDate, endTime }) => `${endDate}T${endTime}` > `${startDate}T${startTime}`,
     withReason('endBeforeStart', 'endTime'),
+  )
+  .refine(
+    ({ endDate, fulfilmentDate }) => fulfilmentDate === null || endDate <= fulfilmentDate,
+    withReason('endAfterFulfilmentDate', 'endDate'),
   );
 export type SaleFormValues = z.infer<typeof saleFormSchema>;
 

@@ -16,6 +16,7 @@ export function useSalesByPhase(sales: Sale[]): Record<SalePhase, Sale[]> {
   }
 
   return {
+    draft: listSales('draft').reverse(),
     scheduled: listSales('scheduled').reverse(),
     running: listSales('running').reverse(),
     ended: listSales('ended'),

@@ -2,8 +2,9 @@ export const sales = {
   title: 'Sales',
   create: 'New sale',
   phaseChoice: 'Sales to show',
-  phase: { scheduled: 'Scheduled', running: 'Running', ended: 'Ended' },
+  phase: { draft: 'Draft', scheduled: 'Scheduled', running: 'Running', ended: 'Ended' },
   empty: {
+    draft: 'No drafts',
     scheduled: 'No scheduled sales',
     running: 'No sale is running',
     ended: 'No ended sales',

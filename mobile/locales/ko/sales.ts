@@ -4,8 +4,9 @@ export const sales: typeof en = {
   title: '세일',
   create: '세일 만들기',
   phaseChoice: '세일 상태',
-  phase: { scheduled: '예정', running: '진행 중', ended: '종료' },
+  phase: { draft: '작성 중', scheduled: '예정', running: '진행 중', ended: '종료' },
   empty: {
+    draft: '작성 중인 세일이 없어요',
     scheduled: '예정된 세일이 없어요',
     running: '진행 중인 세일이 없어요',
     ended: '종료된 세일이 없어요',

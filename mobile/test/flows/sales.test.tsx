@@ -26,19 +26,21 @@ async function openKimchiSale() {
 
 describe('sale list', () => {
   it.each([
+    { segment: 'Draft 1', expected: 'Unopened sale' },
     { segment: 'Scheduled 1', expected: 'Future sale' },
     { segment: 'Running 1', expected: 'Current sale' },
     { segment: 'Ended', expected: 'Past sale' },
   ])('lists only $expected under $segment', async ({ segment, expected }) => {
     const shop = await createShop();
     await shop.openSale({ title: 'Future sale', startsAt: '2999-01-01T00:00:00Z', endsAt: '2999-01-02T00:00:00Z' });
+    await shop.openSale({ title: 'Unopened sale', status: 'draft' });
     await shop.openSale({ title: 'Current sale' });
     await shop.openSale({ title: 'Past sale', startsAt: '2020-01-01T00:00:00Z', endsAt: '2020-01-02T00:00:00Z' });
     await renderApp({ user: shop.owner, url: '/sales' });
 
     await pressControl('radio', segment);
 
-    expect(await screen.findByText(/^(Future|Current|Past) sale$/)).toHaveTextContent(expected);
+    expect(await screen.findByText(/^(Unopened|Future|Current|Past) sale$/)).toHaveTextContent(expected);
   });
 
   it('shows the largest discount on the card', async () => {
@@ -92,7 +94,7 @@ describe('sale editor', () => {
     expect(await screen.findByText('Kimchi week')).toBeOnTheScreen();
   });
 
-  it('refuses an end before the start', async () => {
+  it('rejects an end before the start', async () => {
     const shop = await createShop();
     await renderApp({ user: shop.owner, url: '/sales/new' });
 
@@ -103,7 +105,18 @@ describe('sale editor', () => {
     expect(await screen.findByText('The end must be after the start')).toBeOnTheScreen();
   });
 
-  it('refuses a sale price above the original price', async () => {
+  it('rejects an end after the fulfilment date', async () => {
+    const shop = await createShop();
+    await renderApp({ user: shop.owner, url: '/sales/new' });
+
+    await fillField('Title', 'Kimchi week');
+    await pickDateOrTime('Pickup and delivery date', '2020-01-01');
+    await pressButton('Save and add items');
+
+    expect(await screen.findByText('Ordering must end by the pickup and delivery date')).toBeOnTheScreen();
+  });
+
+  it('rejects a sale price above the original price', async () => {
     const shop = await createShop();
     const sale = await shop.openSale({ status: 'draft' });
     await renderApp({ user: shop.owner, url: `/sales/${sale.id}` });

@@ -3,6 +3,7 @@ import {
   formatDateTime,
   getClosingTime,
   toLinkMenu,
+  type LinkItem,
   type LinkMenu,
   type Locale,
   type Menu,
@@ -40,7 +41,7 @@ export function toMenuView(store: Store, menu: Menu, now: Date, locale: Locale):
 }
 
 /** Has no stock counts, because chat services cache a link preview. */
-export function summarizeItems({ items }: MenuView): string {
+export function summarizeItems(items: LinkItem[]): string {
   const names = items.slice(0, SUMMARY_ITEM_COUNT).map((item) => item.name);
   return names.join(', ') + (items.length > names.length ? ' …' : '');
 }

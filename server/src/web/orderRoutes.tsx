@@ -1,16 +1,18 @@
 /** @jsxRuntime automatic */
-import { DomainError, idSchema } from '@chanjang/core';
+import { DomainError, idSchema, type Locale } from '@chanjang/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../app';
 import { linkParamsSchema, readLinkToken } from '../modules/links/linkRequest';
-import { requireSingleMenu, type LinkAddress, type LinkTarget } from '../modules/links/linkService';
+import { requireSingleMenu, type LinkAddress } from '../modules/links/linkService';
+import { findLinkStore } from '../modules/links/queries';
 import type { LinkRouteOptions } from '../modules/links/routes';
 import { prepareErrorResponse } from '../plugins/errorHandling';
 import { negotiateLocale } from '../plugins/locale';
 import { toMenuView } from './menuView';
-import { createFormValues, parsePostedForm, toLinkSubmission } from './orderForm/formValues';
-import { buildRejectedForm } from './orderForm/rejection';
+import { createFormValues, parsePostedForm } from './orderForm/formValues';
+import { placeFormOrder } from './orderForm/placeFormOrder';
+import { buildRejectedForm, type CurrentMenu } from './orderForm/rejection';
 import { LinkPage } from './pages/LinkPage';
 import { OrderPage } from './pages/OrderPage';
 import { sendPage } from './sendPage';
@@ -19,7 +21,7 @@ import { buildConfirmationPath } from './urls';
 /** A parameter that was damaged in copying is ignored. */
 const orderQuerySchema = z.object({
   menu: idSchema.optional().catch(undefined),
-  round: z.string().max(10).optional().catch(undefined),
+  nonce: z.string().max(10).optional().catch(undefined),
 });
 
 function readLinkAddress(request: FastifyRequest): LinkAddress {
@@ -27,24 +29,28 @@ function readLinkAddress(request: FastifyRequest): LinkAddress {
 }
 
 export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate }: LinkRouteOptions): void {
-  const { clock } = app.dependencies;
+  const { database, clock } = app.dependencies;
 
-  /** Returns null when the database fails. */
-  function findTarget(address: LinkAddress): Promise<LinkTarget | null> {
-    return linkService.getTarget(address).catch((error: unknown) => {
-      if (error instanceof DomainError) throw error;
-      return null;
-    });
+  /** Throws 'not_found' for a token that was never issued. */
+  async function loadCurrentMenu(address: LinkAddress, locale: Locale): Promise<CurrentMenu> {
+    try {
+      const { store, menus } = await linkService.getTarget(address);
+      return { status: 'loaded', menu: toMenuView(store, requireSingleMenu(menus), clock.now(), locale) };
+    } catch (error) {
+      if (!(error instanceof DomainError)) return { status: 'database_unavailable' };
+      const store = error.code === 'not_found' ? await findLinkStore(database, address.token) : undefined;
+      if (!store) throw error;
+      return { status: 'link_revoked', storePhone: store.phone };
+    }
   }
 
   /** An unknown link or an unreadable body throws again here, and gets the error page. */
   async function sendRejectedForm(error: Error, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
     if (request.body === undefined) throw error;
     const address = readLinkAddress(request);
-    const target = await findTarget(address);
     const form = parsePostedForm(request.body);
     const { locale } = form.displayedMenu;
-    const currentMenu = target && toMenuView(target.store, requireSingleMenu(target.menus), clock.now(), locale);
+    const currentMenu = await loadCurrentMenu(address, locale);
     const state = buildRejectedForm(form, currentMenu, prepareErrorResponse(error, reply, locale), locale);
     return sendPage(reply, locale, <OrderPage address={address} {...state} />);
   }
@@ -56,7 +62,7 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
       const { store, menus } = await linkService.getTarget(address);
       const locale = negotiateLocale(request, store.locale);
       const menuViews = menus.map((menu) => toMenuView(store, menu, clock.now(), locale));
-      const values = createFormValues(request.query.round);
+      const values = createFormValues(request.query.nonce);
       return sendPage(
         reply,
         locale,
@@ -72,7 +78,7 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
     errorHandler: sendRejectedForm,
     async handler(request, reply) {
       const address = readLinkAddress(request);
-      const order = await linkService.placeOrder(address, toLinkSubmission(parsePostedForm(request.body)));
+      const order = await placeFormOrder({ database, clock, linkService }, address, parsePostedForm(request.body));
       return reply.redirect(buildConfirmationPath(order.id, address.token), 303);
     },
   });

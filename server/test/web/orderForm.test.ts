@@ -3,7 +3,7 @@ import { createApiClient } from '@chanjang/dev/test/apiClient';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createInjectTransport } from '../support/injectTransport';
 import { createShop, database } from '../support/testServer';
-import { loadOrderForm } from './orderForm';
+import { loadOrderForm, readOrderForm } from './orderForm';
 
 async function openOrderForm(menuFields?) {
   const shop = await createShop();
@@ -97,6 +97,47 @@ describe('POST /order/:token', () => {
     expect((await submitForm()).body).toMatch(/>Japchae<.*No longer on the menu/);
   });
 
+  it('rejects an order for an item that was renamed, and shows the displayed name', async () => {
+    const { shop, menuDay, submitForm } = await openOrderForm({ items: [{ name: '멸치볶음' }] });
+    await shop.openMenuDay({ items: [{ id: menuDay.items[0].id, name: '새우볶음' }] });
+
+    const response = await submitForm();
+
+    expect(response.statusCode).toBe(409);
+    expect(response.body).toMatch(/>새우볶음<.*This item has changed. It was 멸치볶음/);
+  });
+
+  it('accepts a renamed item on the second submission', async () => {
+    const { shop, menuDay, submitForm } = await openOrderForm({ items: [{ name: '멸치볶음' }] });
+    await shop.openMenuDay({ items: [{ id: menuDay.items[0].id, name: '새우볶음' }] });
+    const submitRejectedForm = readOrderForm((await submitForm()).body);
+
+    await submitRejectedForm();
+
+    expect(await shop.listOrders()).toMatchObject([{ lines: [{ nameSnapshot: '새우볶음' }] }]);
+  });
+
+  it('reports only "Ordering closed" for an invalid phone on a closed menu', async () => {
+    const { shop, submitForm } = await openOrderForm();
+    await shop.openMenuDay({ items: [], status: 'closed' });
+
+    const { body } = await submitForm({ phone: '1234' });
+
+    expect(body).toContain('Ordering closed');
+    expect(body).not.toContain('Phone must be');
+  });
+
+  it("keeps what was typed and shows the shop's phone after the link was replaced", async () => {
+    const { shop, menuDay, submitForm } = await openOrderForm();
+    await shop.updateStore({ phone: '0321234567' });
+    await shop.owner.post(`/menu-days/${menuDay.id}/replace-link`, {});
+
+    const response = await submitForm({ qty: '7', name: 'Park' });
+
+    expect(response.statusCode).toBe(404);
+    expect(response.body).toMatch(/value="7".*value="Park".*The shop has replaced this link.*tel:0321234567/);
+  });
+
   it('reports a menu that became a draft as closed, not its items as deleted', async () => {
     const { shop, submitForm } = await openOrderForm();
     await shop.openMenuDay({ items: [], status: 'draft' });
@@ -110,7 +151,7 @@ describe('POST /order/:token', () => {
   it.each([
     [{ isDeliveryEnabled: false }, 'This shop is not delivering now'],
     [{ minDeliverySubtotal: 15_000 }, 'Delivery needs an order of at least 15,000 won'],
-  ])('refuses delivery with %o and keeps the address', async (storeFields, expectedMessage) => {
+  ])('rejects delivery with %o and keeps the address', async (storeFields, expectedMessage) => {
     const { shop, submitForm } = await openOrderForm();
     await shop.updateStore(storeFields);
 

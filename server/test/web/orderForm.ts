@@ -10,9 +10,18 @@ export function getPage({ linkToken }, headers?) {
   return guest.send('GET', `/order/${linkToken}`, undefined, headers);
 }
 
-/** Loads the order page and returns a function that posts its form with `qty` of the first item. */
+/** Returns the href of the first link in `html` that contains `text`. */
+export function findLinkPath(html, text) {
+  const links = [...html.matchAll(/<a href="(.*?)".*?<\/a>/g)];
+  return decodeAttribute(links.find(([linkHtml]) => linkHtml.includes(text))[1]);
+}
+
 export async function loadOrderForm(linkOwner) {
-  const { body: html } = await getPage(linkOwner);
+  return readOrderForm((await getPage(linkOwner)).body);
+}
+
+/** Returns a function that posts the form in `html` with `qty` of the first item. */
+export function readOrderForm(html) {
   const action = decodeAttribute(html.match(/action="(.*?)"/)[1]);
   const qtyFieldName = html.match(/name="(qty\..*?)"/)[1];
   const hiddenInputs = [...html.matchAll(/<input type="hidden" name="(.*?)" value="(.*?)"/g)];

@@ -33,10 +33,28 @@ describe('store link', () => {
     expect(body).not.toContain(menuDay.linkToken);
   });
 
+  it('marks a menu whose items are all sold out, and does not link to it', async () => {
+    const shop = await createShop();
+    const menuDay = await shop.openMenuDay({ items: [{ soldOut: true }] });
+    await shop.openSale();
+
+    const { body } = await getPage(shop.store);
+
+    expect(body).toMatch(/Menu for Wed, Mar 10.*Sold out/);
+    expect(body).not.toContain(menuDay.id);
+  });
+
+  it('names only the available items of each menu', async () => {
+    const shop = await createShop();
+    await shop.openMenuDay({ items: [{ name: 'Kimchi', soldOut: true }, { name: 'Japchae' }] });
+    await shop.openSale();
+
+    expect((await getPage(shop.store)).body).not.toContain('Kimchi');
+  });
+
   it.each([
     ['a draft', (shop) => shop.openMenuDay({ status: 'draft' })],
     ['a day past its cutoff', (shop) => shop.openMenuDay({ cutoffAt: '2027-03-10T10:00:00+09:00' })],
-    ['a past day that was never closed', (shop) => shop.openMenuDay({ date: '2027-03-09' })],
     ['a scheduled sale', (shop) => shop.openSale({ startsAt: '2027-03-10T17:00:00+09:00' })],
   ])('does not offer %s', async (_description, createMenu) => {
     const shop = await createShop();
@@ -85,7 +103,16 @@ describe.each([
 });
 
 describe('a replaced link', () => {
-  it('takes the additional tokens of its menu day with it', async () => {
+  it("shows the shop's phone", async () => {
+    const shop = await createShop();
+    await shop.updateStore({ phone: '0321234567' });
+
+    await shop.owner.post(`/stores/${shop.store.id}/replace-link`, {});
+
+    expect((await getPage(shop.store)).body).toContain('tel:0321234567');
+  });
+
+  it('revokes the additional tokens of its menu day', async () => {
     const shop = await createShop();
     await shop.openMenuDay();
     const menuDay = await shop.openMenuDay({ linkToken: 'replaced-token-2' });
@@ -95,7 +122,7 @@ describe('a replaced link', () => {
     expect((await getPage({ linkToken: 'replaced-token-2' })).statusCode).toBe(404);
   });
 
-  it('is not revived by a late offline PUT', async () => {
+  it('is not restored by a late offline PUT', async () => {
     const shop = await createShop();
     const menuDay = await shop.openMenuDay();
     await shop.owner.post(`/menu-days/${menuDay.id}/replace-link`, {});

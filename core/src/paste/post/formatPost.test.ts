@@ -41,6 +41,10 @@ describe('formatMenuPost', () => {
     ]);
   });
 
+  it('states when a sale starts', () => {
+    expect(formatMenuPost(buildPostInput([{}], SALE_FIELDS))).toContain('⏰ 주문 시작 3월 10일 (수) 오후 5:00');
+  });
+
   it('parses back to the sale prices of a sale', () => {
     const post = formatMenuPost(buildPostInput([{ name: '잡채', price: 7000, salePrice: 5000 }], SALE_FIELDS));
 

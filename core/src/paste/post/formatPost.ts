@@ -14,6 +14,7 @@ const POST_TEXTS = {
     stillAvailable: 'Still available',
     allSoldOut: 'Everything is sold out. Thank you!',
     soldOut: 'Sold out',
+    start: 'Ordering opens',
     cutoff: 'Order by',
     fulfilmentDate: 'Pickup and delivery on',
     formatLimit: (qty: string): string => `limited to ${qty}`,
@@ -24,6 +25,7 @@ const POST_TEXTS = {
     stillAvailable: '아직 주문할 수 있어요',
     allSoldOut: '모두 품절되었어요. 감사합니다!',
     soldOut: '품절',
+    start: '주문 시작',
     cutoff: '주문 마감',
     fulfilmentDate: '픽업·배달',
     formatLimit: (qty: string): string => `${qty}개 한정`,
@@ -50,9 +52,11 @@ function formatItem(item: MenuItem, itemIndex: number, locale: Locale): string {
 
 function formatFooter({ menu, url, locale }: PostInput): string[] {
   const texts = POST_TEXTS[locale];
+  const startsAt = menu.kind === 'sale' ? menu.startsAt : null;
   const closesAt = getClosingTime(menu);
   const fulfilmentDate = menu.kind === 'sale' ? menu.fulfilmentDate : null;
   return [
+    ...markLines(LINE_MARKERS.schedule, startsAt && `${texts.start} ${formatDateTime(startsAt, locale)}`),
     ...markLines(LINE_MARKERS.schedule, closesAt && `${texts.cutoff} ${formatDateTime(closesAt, locale)}`),
     ...markLines(
       LINE_MARKERS.schedule,

@@ -1,6 +1,7 @@
 import { deriveMenuDayId, type DayMenus, type DaySnapshot } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
-import { findMenuDay, listSalesOnDate } from '../menus/queries';
+import { findMenuDay } from '../menus/queries';
+import { listSalesOnDate } from '../menus/scheduleQueries';
 import { listOrdersOnDate } from '../orders/queries';
 
 /** Staff can enter an order for a sale outside its period, so a date can have orders of any sale. */

@@ -1,8 +1,7 @@
-import { DomainError, linkTokenSchema, type Locale } from '@chanjang/core';
+import { DomainError, linkTokenSchema } from '@chanjang/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { negotiateLocale } from '../../plugins/locale';
-import { findLinkLocale } from './queries';
+import { findLinkStore, type LinkStore } from './queries';
 
 export const linkParamsSchema = z.object({ token: z.string() });
 
@@ -13,13 +12,12 @@ export function readLinkToken(request: FastifyRequest): string {
   return result.data;
 }
 
-/** Selects the locale of an error response by Accept-Language, then by the locale of the link's store. */
-export async function negotiateLinkLocale(request: FastifyRequest): Promise<Locale> {
+/** Returns the store of the token in the path, for an error response. */
+export async function findRequestedStore(request: FastifyRequest): Promise<LinkStore | undefined> {
   try {
-    const storeLocale = await findLinkLocale(request.server.dependencies.database, readLinkToken(request));
-    return negotiateLocale(request, storeLocale ?? 'en');
+    return await findLinkStore(request.server.dependencies.database, readLinkToken(request));
   } catch {
     // The error being reported may be a malformed token or an unavailable database.
-    return negotiateLocale(request, 'en');
+    return undefined;
   }
 }

@@ -1,12 +1,13 @@
 import { DomainError, type Menu, type Store } from '@chanjang/core';
 import type { Dependencies } from '../../dependencies';
 import { getMenu } from '../menus/queries';
+import { listOpenMenuIds } from '../menus/scheduleQueries';
 import type { NumberedOrder } from '../orders/queries';
 import { getStore } from '../stores/queries';
 import { runStoreTransaction } from '../stores/storeTransaction';
 import { batchByKey } from './batchByKey';
 import { placeLinkOrders, type LinkSubmission } from './placeLinkOrders';
-import { getLink, listOpenMenuIds, type Link } from './queries';
+import { getLink, type OrderLink } from './queries';
 
 /** 50 orders of 100 lines stay below PostgreSQL's limit of 65,535 parameters in one statement. */
 const MAX_ORDERS_PER_TRANSACTION = 50;
@@ -36,7 +37,7 @@ export function requireSingleMenu<MenuOrId>([menu, ...otherMenus]: MenuOrId[]): 
 export function createLinkService(dependencies: Pick<Dependencies, 'database' | 'clock'>): LinkService {
   const { database, clock } = dependencies;
 
-  async function resolveAddress(addressJson: string): Promise<{ link: Link; menuIds: string[] }> {
+  async function resolveAddress(addressJson: string): Promise<{ link: OrderLink; menuIds: string[] }> {
     const address: LinkAddress = JSON.parse(addressJson);
     const link = await getLink(database, address.token);
     const menuId = link.menuId ?? address.menuId;

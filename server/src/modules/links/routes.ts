@@ -2,15 +2,17 @@ import { linkMenuSchema, linkOrderReceiptSchema, linkOrderRequestSchema, toLinkM
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../../app';
 import { prepareErrorResponse } from '../../plugins/errorHandling';
+import { negotiateLocale } from '../../plugins/locale';
 import { readIdempotencyKey } from '../sync/syncHeaders';
-import { linkParamsSchema, negotiateLinkLocale, readLinkToken } from './linkRequest';
+import { findRequestedStore, linkParamsSchema, readLinkToken } from './linkRequest';
 import { requireSingleMenu, type LinkService } from './linkService';
 
 /** The JSON route and the order form share both, so they count against one rate limit. */
 export type LinkRouteOptions = { linkService: LinkService; limitOrderRate: ReturnType<App['rateLimit']> };
 
 async function sendLinkError(error: Error, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
-  return reply.send(prepareErrorResponse(error, reply, await negotiateLinkLocale(request)));
+  const store = await findRequestedStore(request);
+  return reply.send(prepareErrorResponse(error, reply, negotiateLocale(request, store?.locale ?? 'en')));
 }
 
 export function registerLinkRoutes(app: App, { linkService, limitOrderRate }: LinkRouteOptions): void {

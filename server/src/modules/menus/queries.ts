@@ -1,4 +1,4 @@
-import { addCalendarDays, menuItemSchema, toTimestamp, type Menu, type MenuDay, type Sale } from '@chanjang/core';
+import { menuItemSchema, type Menu, type MenuDay } from '@chanjang/core';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Executor } from '../../database/connection';
@@ -75,32 +75,6 @@ export async function listMenuDays(
     .limit(limit)
     .execute();
   return rows.map(toMenu).filter((menu) => menu.kind === 'day');
-}
-
-/** Returns the sales for which isSaleOnDate holds, and those in includedSaleIds. */
-export async function listSalesOnDate(
-  executor: Executor,
-  storeId: string,
-  date: string,
-  includedSaleIds: string[],
-): Promise<Sale[]> {
-  const rows = await selectMenus(executor, storeId)
-    .where('kind', '=', 'sale')
-    .where((eb) =>
-      eb.or([
-        eb('id', '=', eb.fn.any(eb.val(includedSaleIds))),
-        eb('fulfilmentDate', '=', date),
-        eb.and([
-          eb('fulfilmentDate', 'is', null),
-          eb('endsAt', '>=', toTimestamp(date, '00:00')),
-          eb('startsAt', '<', toTimestamp(addCalendarDays(date, 1), '00:00')),
-        ]),
-      ]),
-    )
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
-  return rows.map(toMenu).filter((menu) => menu.kind === 'sale');
 }
 
 export async function upsertMenuRow(

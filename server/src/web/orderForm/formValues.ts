@@ -2,6 +2,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { calculateQuote, FULFILMENTS, linkOrderRequestSchema, parseTypedQty, type LineInput } from '@chanjang/core';
 import { z } from 'zod';
 import type { LinkSubmission } from '../../modules/links/placeLinkOrders';
+import type { IdempotencyKey } from '../../modules/sync/idempotency';
 import { createIdempotencyKey } from '../../modules/sync/syncHeaders';
 import { displayedMenuFieldSchema, type DisplayedMenu } from './displayedMenu';
 import { readTypedQtys } from './fieldNames';
@@ -11,7 +12,8 @@ const typedTextSchema = z.string().default('');
 const formFieldsSchema = z.object({
   /** Random for each page load. */
   formId: z.string(),
-  round: typedTextSchema,
+  /** Differs between two deliberate orders with the same content. */
+  nonce: typedTextSchema,
   name: typedTextSchema,
   phone: typedTextSchema,
   fulfilment: z.enum(FULFILMENTS).default('pickup'),
@@ -27,8 +29,8 @@ export type FormValues = z.infer<typeof formFieldsSchema> & { typedQtys: Record<
 
 export type PostedForm = { values: FormValues; displayedMenu: DisplayedMenu };
 
-export function createFormValues(round: string | undefined): FormValues {
-  return { ...formFieldsSchema.parse({ formId: randomUUID(), round }), remember: true, typedQtys: {} };
+export function createFormValues(nonce: string | undefined): FormValues {
+  return { ...formFieldsSchema.parse({ formId: randomUUID(), nonce }), remember: true, typedQtys: {} };
 }
 
 /** Throws only for a body that the order page cannot have produced. */
@@ -49,18 +51,23 @@ export function listTypedLines({ typedQtys }: FormValues): LineInput[] {
 
 /**
  * Validates the form. The idempotency key identifies the content of the order, because Back loads the page again with
- * a new formId. The same content from the same formId is a retry and succeeds; from another formId it is refused as
- * 'idempotency_key_reused', and the customer can confirm it under a new `round`.
+ * a new formId. The same content from the same formId is a retry and succeeds; from another formId it is rejected as
+ * 'idempotency_key_reused', and the customer can confirm it under a new `nonce`.
  */
-export function toLinkSubmission({ values, displayedMenu }: PostedForm): LinkSubmission {
+export function toLinkSubmission({
+  values,
+  displayedMenu,
+}: PostedForm): LinkSubmission & { idempotencyKey: IdempotencyKey } {
   const isDelivery = values.fulfilment === 'delivery';
   const content = linkOrderRequestSchema.parse(
     { ...values, address: isDelivery ? values.address : null, lines: listTypedLines(values) },
     { reportInput: true },
   );
-  const contentHash = hash('sha256', JSON.stringify([values.round, content]), 'base64url');
+  const contentHash = hash('sha256', JSON.stringify([values.nonce, content]), 'base64url');
+  const expectedTotal = calculateQuote(displayedMenu, values.typedQtys, isDelivery).total;
+  const expectedItemNames = Object.fromEntries(displayedMenu.items.map((item) => [item.id, item.name]));
   return {
-    request: { ...content, expectedTotal: calculateQuote(displayedMenu, values.typedQtys, isDelivery).total },
+    request: { ...content, expectedTotal, expectedItemNames },
     idempotencyKey: createIdempotencyKey(contentHash, values.formId),
   };
 }

@@ -20,6 +20,12 @@ export type Rejection = { message: string; fieldErrors: FieldErrors; isRepeatedO
 
 export type OrderFormState = { menu: MenuView; values: FormValues; rejection?: Rejection };
 
+/** The menu behind the link at the time of a rejection, or the reason why it cannot be read. */
+export type CurrentMenu =
+  | { status: 'loaded'; menu: MenuView }
+  | { status: 'link_revoked'; storePhone: string | null }
+  | { status: 'database_unavailable' };
+
 type FieldError = [fieldName: string, message: string];
 
 /** Maps the path "lines.<index>.qty" to the quantity field of that line. Any other path is a field name. */
@@ -29,7 +35,7 @@ function getIssueFieldName(path: string, values: FormValues): string {
   return line ? getQtyFieldName(line.menuItemId) : path;
 }
 
-function listRefusedFields(
+function listRejectedFields(
   { code, message, details }: ErrorResponse,
   values: FormValues,
   locale: Locale,
@@ -57,10 +63,12 @@ function listChangedFields({ values, displayedMenu }: PostedForm, menu: MenuView
   for (const { menuItemId } of listTypedLines(values)) {
     const displayedItem = displayedMenu.items.find(({ id }) => id === menuItemId);
     const item = menu.items.find(({ id }) => id === menuItemId);
-    if (!item) {
-      errors.push([getQtyFieldName(menuItemId), text.itemRemoved]);
-    } else if (displayedItem && getUnitPrice(displayedItem) !== getUnitPrice(item)) {
-      errors.push([getQtyFieldName(menuItemId), text.getPriceChanged(formatWon(getUnitPrice(displayedItem), locale))]);
+    const fieldName = getQtyFieldName(menuItemId);
+    if (!item) errors.push([fieldName, text.itemRemoved]);
+    if (!item || !displayedItem) continue;
+    if (displayedItem.name !== item.name) errors.push([fieldName, text.getNameChanged(displayedItem.name)]);
+    if (getUnitPrice(displayedItem) !== getUnitPrice(item)) {
+      errors.push([fieldName, text.getPriceChanged(formatWon(getUnitPrice(displayedItem), locale))]);
     }
   }
 
@@ -87,44 +95,62 @@ function appendRemovedItems(menu: MenuView, { values, displayedMenu }: PostedFor
   return { ...menu, items: [...menu.items, ...removedItems.map((item) => ({ ...item, soldOut: true }))] };
 }
 
-function getSummary({ code, message }: ErrorResponse, hasRefusedFields: boolean, locale: Locale): string {
+function getSummary({ code, message }: ErrorResponse, hasRejectedFields: boolean, locale: Locale): string {
   const text = PAGE_TEXTS[locale].rejection;
   if (code === 'idempotency_key_reused') return text.repeatedOrder;
-  return hasRefusedFields ? text.checkFields : message;
+  return hasRejectedFields ? text.checkFields : message;
 }
 
 /** Returns null while the total is the displayed one. */
 function describeChangedTotal({ values, displayedMenu }: PostedForm, menu: MenuView, locale: Locale): string | null {
   const isDelivery = values.fulfilment === 'delivery';
   const { total } = calculateQuote(menu, values.typedQtys, isDelivery);
-  if (!menu.isOpen || total === calculateQuote(displayedMenu, values.typedQtys, isDelivery).total) return null;
+  if (total === calculateQuote(displayedMenu, values.typedQtys, isDelivery).total) return null;
   return describeError({ code: 'total_changed', details: { amount: total } }, locale);
 }
 
-/** Falls back to what the page displayed when the current menu is unavailable (null) or no longer public. */
-function selectMenu({ displayedMenu }: PostedForm, currentMenu: MenuView | null): MenuView {
-  if (!currentMenu) return restoreMenuView(displayedMenu);
-  return currentMenu.orderingState === 'draft' ? { ...restoreMenuView(displayedMenu), isOpen: false } : currentMenu;
+/** Falls back to what the page displayed when the current menu is unavailable or no longer public. */
+function selectMenu({ displayedMenu }: PostedForm, currentMenu: CurrentMenu): MenuView {
+  const displayedView = restoreMenuView(displayedMenu);
+  switch (currentMenu.status) {
+    case 'loaded':
+      return currentMenu.menu.orderingState === 'draft' ? { ...displayedView, isOpen: false } : currentMenu.menu;
+    case 'link_revoked':
+      return { ...displayedView, isOpen: false, storePhone: currentMenu.storePhone };
+    case 'database_unavailable':
+      return displayedView;
+  }
+}
+
+/** The form cannot be submitted again, so no field is marked. */
+function buildClosedRejection(currentMenu: CurrentMenu, locale: Locale): Rejection {
+  const message =
+    currentMenu.status === 'link_revoked'
+      ? PAGE_TEXTS[locale].rejection.linkRevoked
+      : describeError({ code: 'ordering_closed', details: {} }, locale);
+  return { message, fieldErrors: {}, isRepeatedOrder: false };
 }
 
 /** Returns the form as it was typed, with the current menu and the cause of the rejection. */
 export function buildRejectedForm(
   form: PostedForm,
-  currentMenu: MenuView | null,
+  currentMenu: CurrentMenu,
   error: ErrorResponse,
   locale: Locale,
 ): OrderFormState {
   const { values } = form;
   const menu = selectMenu(form, currentMenu);
-  const isRepeatedOrder = error.code === 'idempotency_key_reused';
-  const refusedFields = listRefusedFields(error, values, locale);
   const formMenu = appendRemovedItems(menu, form);
+  if (!menu.isOpen) return { menu: formMenu, values, rejection: buildClosedRejection(currentMenu, locale) };
+
+  const isRepeatedOrder = error.code === 'idempotency_key_reused';
+  const rejectedFields = listRejectedFields(error, values, locale);
   return {
     menu: formMenu,
-    values: isRepeatedOrder ? { ...values, round: values.formId } : values,
+    values: isRepeatedOrder ? { ...values, nonce: values.formId } : values,
     rejection: {
-      message: describeChangedTotal(form, formMenu, locale) ?? getSummary(error, refusedFields.length > 0, locale),
-      fieldErrors: joinFieldErrors([...refusedFields, ...listChangedFields(form, menu, locale)]),
+      message: describeChangedTotal(form, formMenu, locale) ?? getSummary(error, rejectedFields.length > 0, locale),
+      fieldErrors: joinFieldErrors([...rejectedFields, ...listChangedFields(form, menu, locale)]),
       isRepeatedOrder,
     },
   };

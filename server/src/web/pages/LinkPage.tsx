@@ -14,11 +14,12 @@ type LinkPageProps = { token: string; store: Store; menus: MenuView[]; values: F
 /** Selects the page for the menus behind a link. */
 export function LinkPage({ token, store, menus, values }: LinkPageProps): ReactNode {
   const { messages } = usePage().text;
-  if (menus.length > 1) return <MenuChoicePage token={token} storeName={store.name} menus={menus} />;
+  const { nonce } = values;
+  if (menus.length > 1) return <MenuChoicePage token={token} nonce={nonce} storeName={store.name} menus={menus} />;
 
   const [menu] = menus;
   const isStoreLink = token === store.linkToken;
-  const reloadPath = buildOrderPath({ token });
+  const reloadPath = buildOrderPath({ token }, nonce);
   if (!menu) return <MessagePage icon="clock" store={store} reloadPath={reloadPath} {...messages.nothingOpen} />;
 
   if (menu.orderingState === 'closed') {

@@ -31,7 +31,7 @@ export function OrderPage({ address, menu, values, rejection }: OrderPageProps):
   // The preview of a store link stays in a pinned post long after this menu has closed.
   const preview = address.menuId
     ? { title: menu.storeName }
-    : { title: `${menu.storeName} · ${menu.title}`, description: summarizeItems(menu) };
+    : { title: `${menu.storeName} · ${menu.title}`, description: summarizeItems(menu.items) };
 
   return (
     <Document {...preview}>
@@ -50,7 +50,7 @@ export function OrderPage({ address, menu, values, rejection }: OrderPageProps):
           className="flex flex-1 flex-col"
         >
           <input type="hidden" name="formId" value={values.formId} />
-          <input type="hidden" name="round" value={values.round} />
+          <input type="hidden" name="nonce" value={values.nonce} />
           <input type="hidden" name="displayedMenu" value={serializeDisplayedMenu(menu, locale)} />
           <div className="flex flex-col gap-3 p-4">
             {menu.notice && (

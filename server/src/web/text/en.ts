@@ -48,6 +48,8 @@ export const ENGLISH_TEXT = {
   rejection: {
     checkFields: 'Please check the marked fields',
     repeatedOrder: 'You have already sent this exact order. Order it again only if you need a second one.',
+    linkRevoked: 'The shop has replaced this link, so your order was not sent. Please contact the shop.',
+    getNameChanged: (name: string): string => `This item has changed. It was ${name}`,
     itemRemoved: 'No longer on the menu',
     feeChanged: 'The delivery fee has changed',
     getPriceChanged: (amount: string): string => `The price has changed. It was ${amount}`,

@@ -49,6 +49,8 @@ export const KOREAN_TEXT: PageText = {
   rejection: {
     checkFields: '표시된 곳을 고치고 다시 주문해 주세요',
     repeatedOrder: '똑같은 주문을 이미 보내셨어요. 하나 더 필요할 때만 다시 주문해 주세요.',
+    linkRevoked: '주문 링크가 바뀌어 주문을 보내지 못했어요. 가게로 연락해 주세요.',
+    getNameChanged: (name) => `메뉴가 바뀌었어요 (이전: ${name})`,
     itemRemoved: '메뉴에서 빠졌어요',
     feeChanged: '배달비가 바뀌었어요',
     getPriceChanged: (amount) => `가격이 바뀌었어요 (이전 ${amount})`,
