@@ -13,7 +13,7 @@ import type { Dependencies } from '../../dependencies';
 import { selectCustomers } from '../customers/queries';
 import { getStore } from '../stores/queries';
 import { runStoreTransaction } from '../stores/storeTransaction';
-import { findRecordedEntityId, insertIdempotencyRecords, type IdempotencyKey } from '../sync/idempotency';
+import { runIdempotentWrite, type IdempotencyKey } from '../sync/idempotency';
 import { parseRows, type ImportRow, type ParsedRows } from './parseRows';
 import { planImport, type ImportPlan, type PlannedChange } from './planImport';
 import { listCustomerIdsWithLedger, saveChanges } from './queries';
@@ -22,7 +22,7 @@ import type { Table } from './table';
 
 type ImportOptions = { content: Buffer; isDryRun: boolean; locale: Locale; idempotencyKey: IdempotencyKey | null };
 
-/** An import writes no single entity, so its idempotency record holds these counts, as JSON, in place of an id. */
+/** The fields that the idempotency record of an import keeps. */
 const countsSchema = importResultSchema.pick({
   createdCount: true,
   updatedCount: true,
@@ -87,22 +87,12 @@ export async function importCustomers(
   }
 
   return runStoreTransaction(dependencies, storeId, async (context) => {
-    const recordedCounts = await findRecordedEntityId(context.transaction, storeId, idempotencyKey);
     const plan = await loadPlan(context.transaction, context.store, parsedRows.rows);
-    if (recordedCounts !== undefined) {
-      const emptyPlan = { ...plan, changes: [], skippedBalances: [] };
-      return {
-        ...buildResult(table, parsedRows, emptyPlan, locale),
-        ...countsSchema.parse(JSON.parse(recordedCounts)),
-      };
-    }
-
-    await saveChanges(context, plan.changes, { by: userId, at: context.now.toISOString() });
-    const result = buildResult(table, parsedRows, plan, locale);
-    if (idempotencyKey) {
-      const entityId = JSON.stringify(countsSchema.parse(result));
-      await insertIdempotencyRecords(context, storeId, [{ ...idempotencyKey, entityId }]);
-    }
-    return result;
+    const { counts, isRepeat } = await runIdempotentWrite(context, idempotencyKey, async () => {
+      await saveChanges(context, plan.changes, { by: userId, at: context.now.toISOString() });
+      return { entityId: storeId, counts: countsSchema.parse(buildResult(table, parsedRows, plan, locale)) };
+    });
+    const savedPlan = isRepeat ? { ...plan, changes: [], skippedBalances: [] } : plan;
+    return { ...buildResult(table, parsedRows, savedPlan, locale), ...counts };
   });
 }

@@ -17,13 +17,7 @@ import { getMenu } from '../menus/queries';
 import { getNextOrderNumber, getOrder, type NumberedOrder } from '../orders/queries';
 import { saveNewOrders } from '../orders/saveOrders';
 import type { StoreContext } from '../stores/storeTransaction';
-import {
-  insertIdempotencyRecords,
-  listIdempotencyRecords,
-  matchRecordedEntityId,
-  type IdempotencyKey,
-  type IdempotencyRecord,
-} from '../sync/idempotency';
+import { openIdempotencyLog, type IdempotencyKey } from '../sync/idempotency';
 import { countLinkOrders, type MenuLink } from './queries';
 
 export type LinkSubmission = { request: LinkOrderRequest; idempotencyKey: IdempotencyKey | null };
@@ -34,8 +28,6 @@ type Batch = {
   nextNumber: number;
   customersByPhone: Map<string | null, Customer>;
   orderCountsByCustomerId: Map<string | null, number>;
-  storedRecords: IdempotencyRecord[];
-  newRecords: IdempotencyRecord[];
   newCustomers: Customer[];
   newOrders: NumberedOrder[];
 };
@@ -46,7 +38,6 @@ async function loadBatch(
   submissions: LinkSubmission[],
 ): Promise<Batch> {
   const phones = submissions.map(({ request }) => request.phone);
-  const keys = submissions.flatMap(({ idempotencyKey }) => idempotencyKey?.key ?? []);
   const menu = await getMenu(transaction, store.id, link.menuId);
   const customers = await listCustomersByPhone(transaction, store.id, phones);
   const customerIds = customers.map((customer) => customer.id);
@@ -55,8 +46,6 @@ async function loadBatch(
     nextNumber: await getNextOrderNumber(transaction, store.id, getOrderBusinessDate(menu, now)),
     customersByPhone: new Map(customers.map((customer) => [customer.phone, customer])),
     orderCountsByCustomerId: await countLinkOrders(transaction, menu, customerIds),
-    storedRecords: await listIdempotencyRecords(transaction, link.token, keys),
-    newRecords: [],
     newCustomers: [],
     newOrders: [],
   };
@@ -66,7 +55,7 @@ async function loadBatch(
 function acceptOrder(
   { store, now }: StoreContext,
   batch: Batch,
-  { request, idempotencyKey }: LinkSubmission,
+  request: LinkOrderRequest,
 ): NumberedOrder {
   const { name, phone, address } = request;
   const existingCustomer = batch.customersByPhone.get(phone);
@@ -84,20 +73,7 @@ function acceptOrder(
   batch.orderCountsByCustomerId.set(customer.id, orderCount + 1);
   batch.newOrders.push(order);
   if (!existingCustomer) batch.newCustomers.push(customer);
-  if (idempotencyKey) batch.newRecords.push({ ...idempotencyKey, entityId: order.id });
   return order;
-}
-
-/** Returns the order that an earlier submission with the same key created, or else accepts a new order. */
-async function resolveSubmission(
-  context: StoreContext,
-  batch: Batch,
-  submission: LinkSubmission,
-): Promise<NumberedOrder> {
-  const records = [...batch.storedRecords, ...batch.newRecords];
-  const orderId = submission.idempotencyKey && matchRecordedEntityId(records, submission.idempotencyKey);
-  if (!orderId) return acceptOrder(context, batch, submission);
-  return batch.newOrders.find(({ id }) => id === orderId) ?? getOrder(context.transaction, context.store.id, orderId);
 }
 
 /**
@@ -110,10 +86,13 @@ export async function placeLinkOrders(
   submissions: LinkSubmission[],
 ): Promise<(NumberedOrder | DomainError)[]> {
   const batch = await loadBatch(context, link, submissions);
+  const log = await openIdempotencyLog(context, link.token, submissions.map(({ idempotencyKey }) => idempotencyKey));
   const results: (NumberedOrder | DomainError)[] = [];
-  for (const submission of submissions) {
+  for (const { request, idempotencyKey } of submissions) {
     try {
-      results.push(await resolveSubmission(context, batch, submission));
+      const { entityId } = await log.runOnce(idempotencyKey, () => ({ entityId: acceptOrder(context, batch, request).id }));
+      const newOrder = batch.newOrders.find(({ id }) => id === entityId);
+      results.push(newOrder ?? (await getOrder(context.transaction, context.store.id, entityId)));
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;
       results.push(error);
@@ -122,6 +101,6 @@ export async function placeLinkOrders(
 
   await insertCustomers(context, batch.newCustomers);
   await saveNewOrders(context, batch.newOrders, { by: CUSTOMER_AUTHOR, at: context.now.toISOString() });
-  await insertIdempotencyRecords(context, link.token, batch.newRecords);
+  await log.saveResults();
   return results;
 }

@@ -10,7 +10,7 @@ import {
 import type { Dependencies } from '../../dependencies';
 import type { Session } from '../auth/sessions';
 import { runStoreTransaction, type StoreContext } from '../stores/storeTransaction';
-import { findRecordedEntityId, insertIdempotencyRecords, type IdempotencyKey } from '../sync/idempotency';
+import { runIdempotentWrite, type IdempotencyKey } from '../sync/idempotency';
 import { addMember } from './members';
 import {
   deleteInvite,
@@ -42,33 +42,41 @@ export async function revokeInvite({ transaction, store, publishChange }: StoreC
   return code;
 }
 
-/** Repeating a successful redemption returns the same member. */
+/** Returns the id of the member. Repeating a successful redemption returns the same id. */
+async function addInvitedMember(
+  { transaction, store, now, publishChange }: StoreContext,
+  user: Session['user'],
+  { code, displayName }: RedeemInviteRequest,
+): Promise<string> {
+  // A simultaneous request may have added the member since the session was read.
+  const existingMember = await findActiveMember(transaction, user.id);
+  if (existingMember) {
+    if (!(await hasUsedInvite(transaction, existingMember, code))) throw new DomainError('already_member');
+    return existingMember.id;
+  }
+
+  if (!(await markInviteUsed(transaction, code, user.id, now))) throw new DomainError('invalid_invite');
+  const member = await addMember(transaction, { storeId: store.id, user, role: 'staff', displayName });
+  publishChange({ topic: 'store' });
+  return member.id;
+}
+
 export async function redeemInvite(
   dependencies: Dependencies,
-  session: Session,
-  { code, displayName }: RedeemInviteRequest,
+  { user, member }: Session,
+  request: RedeemInviteRequest,
   idempotencyKey: IdempotencyKey | null,
 ): Promise<Member> {
-  const { user } = session;
-  const storeId = session.member?.storeId ?? (await findInviteStoreId(dependencies.database, code));
+  const storeId = member?.storeId ?? (await findInviteStoreId(dependencies.database, request.code));
   if (!storeId) throw new DomainError('invalid_invite');
 
   return runStoreTransaction(dependencies, storeId, async (context) => {
-    const { transaction, now, publishChange } = context;
-    const recordedMemberId = await findRecordedEntityId(transaction, storeId, idempotencyKey);
-    // A simultaneous request may have added the member since the session was read.
-    const existingMember = await findActiveMember(transaction, user.id);
-    if (existingMember) {
-      const isRepeat =
-        recordedMemberId === existingMember.id || (await hasUsedInvite(transaction, existingMember, code));
-      if (!isRepeat) throw new DomainError('already_member');
-      return existingMember;
-    }
-
-    if (!(await markInviteUsed(transaction, code, user.id, now))) throw new DomainError('invalid_invite');
-    const member = await addMember(transaction, { storeId, user, role: 'staff', displayName });
-    if (idempotencyKey) await insertIdempotencyRecords(context, storeId, [{ ...idempotencyKey, entityId: member.id }]);
-    publishChange({ topic: 'store' });
-    return member;
+    await runIdempotentWrite(context, idempotencyKey, async () => ({
+      entityId: await addInvitedMember(context, user, request),
+    }));
+    // A repeated request finds no member if the owner has removed the user since the first one.
+    const activeMember = await findActiveMember(context.transaction, user.id);
+    if (!activeMember) throw new DomainError('invalid_invite');
+    return activeMember;
   });
 }

@@ -1,12 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DomainError, generateLinkToken, type CreateStoreRequest, type Store } from '@chanjang/core';
+import { requireRow } from '../../database/rows';
 import type { Dependencies } from '../../dependencies';
 import { lockUser } from '../auth/queries';
 import type { Session } from '../auth/sessions';
 import { addLink } from '../links/queries';
 import { addMember } from '../members/members';
 import { findActiveMember } from '../members/queries';
-import { findRecordedEntityId, insertIdempotencyRecords, type IdempotencyKey } from '../sync/idempotency';
+import { runIdempotentWrite, type IdempotencyKey } from '../sync/idempotency';
 import { getStore, insertStore } from './queries';
 
 /** Creates a store whose owner is `user`. */
@@ -22,21 +23,16 @@ export function createStore(
     // There is no store to lock yet, so simultaneous requests wait for the row of the user.
     await lockUser(transaction, user.id);
     const member = await findActiveMember(transaction, user.id);
-    if (member) {
-      const isRepeat = (await findRecordedEntityId(transaction, member.storeId, idempotencyKey)) !== undefined;
-      if (!isRepeat) throw new DomainError('already_member');
-      return getStore(transaction, member.storeId);
-    }
-
-    const linkToken = generateLinkToken(randomBytes);
-    const store = await insertStore(transaction, { ...fields, id, linkToken, createdAt: now.toISOString() });
-    await addLink(transaction, { token: linkToken, storeId: id, menuId: null });
-    await addMember(transaction, { storeId: id, user, role: 'owner', displayName });
-    if (idempotencyKey) {
-      await insertIdempotencyRecords({ transaction, store, now }, store.id, [
-        { ...idempotencyKey, entityId: store.id },
-      ]);
-    }
-    return store;
+    await runIdempotentWrite({ transaction, store: { id: member?.storeId ?? id }, now }, idempotencyKey, async () => {
+      if (member) throw new DomainError('already_member');
+      const linkToken = generateLinkToken(randomBytes);
+      await insertStore(transaction, { ...fields, id, linkToken, createdAt: now.toISOString() });
+      await addLink(transaction, { token: linkToken, storeId: id, menuId: null });
+      await addMember(transaction, { storeId: id, user, role: 'owner', displayName });
+      return { entityId: id };
+    });
+    // The store is read through the membership, because `id` and the key come from the client.
+    const owner = requireRow(await findActiveMember(transaction, user.id));
+    return getStore(transaction, owner.storeId);
   });
 }

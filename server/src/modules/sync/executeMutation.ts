@@ -5,7 +5,7 @@ import type { Executor } from '../../database/connection';
 import { getMember } from '../../plugins/authentication';
 import { runStoreTransaction, type StoreContext } from '../stores/storeTransaction';
 import { recordAppliedSequence } from './devices';
-import { findRecordedEntityId, insertIdempotencyRecords } from './idempotency';
+import { runIdempotentWrite } from './idempotency';
 import { readIdempotencyKey, readSyncHeaders } from './syncHeaders';
 
 export type MutationContext = StoreContext & {
@@ -32,11 +32,9 @@ export function executeMutation<Entity>(
     // Only a queued mutation has a sequence. Its device already shows the change and defers its refetch.
     const publishChange = (event: ChangeEvent): void =>
       context.publishChange(sequence ? { ...event, deviceId } : event);
-    let entityId = await findRecordedEntityId(transaction, store.id, idempotencyKey);
-    if (entityId === undefined) {
-      entityId = await write({ ...context, publishChange, member, isSavedOffline });
-      if (idempotencyKey) await insertIdempotencyRecords(context, store.id, [{ ...idempotencyKey, entityId }]);
-    }
+    const { entityId } = await runIdempotentWrite(context, idempotencyKey, async () => ({
+      entityId: await write({ ...context, publishChange, member, isSavedOffline }),
+    }));
     if (deviceId && sequence) await recordAppliedSequence(transaction, member, deviceId, sequence);
     return readEntity(transaction, store.id, entityId);
   });
