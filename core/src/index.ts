@@ -21,7 +21,7 @@ export * from './error/domainError';
 export * from './error/errorDefinitions';
 export * from './id/derivedIds';
 export * from './id/randomCodes';
-export * from './link/buildLinkOrder';
+export * from './link/applyLinkOrder';
 export * from './link/linkMenu';
 export * from './link/quote';
 export * from './link/schemas';

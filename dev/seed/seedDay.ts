@@ -13,11 +13,10 @@ import { listCustomersByPhone } from '@chanjang/server/src/modules/customers/que
 import { placeLinkOrders } from '@chanjang/server/src/modules/links/placeLinkOrders';
 import { getMenuDay } from '@chanjang/server/src/modules/menus/queries';
 import { saveMenuDay } from '@chanjang/server/src/modules/menus/saveMenuDay';
-import { addProduction } from '@chanjang/server/src/modules/menus/updateMenuItem';
-import { changeOrderStatus } from '@chanjang/server/src/modules/orders/changeOrderStatus';
+import { updateMenuItem } from '@chanjang/server/src/modules/menus/updateMenuItem';
+import { changeOrder, recordPayment } from '@chanjang/server/src/modules/orders/changeOrder';
 import { createOrder } from '@chanjang/server/src/modules/orders/createOrder';
 import { getOrder } from '@chanjang/server/src/modules/orders/queries';
-import { recordPayment } from '@chanjang/server/src/modules/orders/recordPayment';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
 import { CUSTOMERS, DISHES, getCyclicElement, MEMOS } from './sampleData';
 
@@ -67,7 +66,9 @@ async function advanceOrder(
   targetStatus: OrderStatus,
   variant: number,
 ): Promise<void> {
-  for (const status of listStatusSteps('new', targetStatus)) await changeOrderStatus(context, order.id, { status });
+  for (const status of listStatusSteps('new', targetStatus)) {
+    await changeOrder(context, { type: 'changeOrderStatus', order, body: { status } });
+  }
   const isPaid = targetStatus === 'completed' && order.amountDue > 0 && variant % 23 !== 0;
   if (!isPaid) return;
   const method = getCyclicElement(['transfer', 'card', 'transfer', 'cash'] as const, variant);
@@ -96,7 +97,8 @@ export async function seedDay(context: MutationContext, date: string, isOpen: bo
   }
 
   for (const item of (await getMenuDay(transaction, store.id, menuDayId)).items) {
-    await addProduction(context, item.id, isOpen ? (item.sort * 3) % 10 : item.orderedQty);
+    const delta = isOpen ? (item.sort * 3) % 10 : item.orderedQty;
+    await updateMenuItem(context, { type: 'addProduction', menuItemId: item.id, body: { delta } });
   }
   if (!isOpen) await saveMenuDay(context, date, { status: 'closed' });
 }

@@ -11,6 +11,6 @@ export function runSeedMutation<Result>(
   write: (context: MutationContext) => Promise<Result>,
 ): Promise<Result> {
   return runStoreTransaction({ database, clock: { now: () => now } }, member.storeId, (context) =>
-    write({ ...context, member, isSavedOffline: false }),
+    write({ ...context, member, mutationId: null, isSavedOffline: false, isQueued: false }),
   );
 }

@@ -4,8 +4,10 @@ import { getOrderBusinessDate } from '../menu/schedule';
 import type { Menu } from '../menu/schemas';
 import type { DeliveryFeePolicy } from '../store/deliveryFee';
 import { LIMITS } from '../validation/limits';
+import { isCustomerMismatch } from './customerMismatch';
 import { applyLineInputs } from './lines';
 import { resolveOrderFee } from './orderFee';
+import { getMenuIdFields } from './orderFields';
 import { calculatePrepaidApplied, priceOrder } from './pricing';
 import type { CreateOrderRequest } from './requests';
 import type { Authorship, Order, OrderSource } from './schemas';
@@ -16,8 +18,15 @@ export type OrderCustomer = Pick<
   'id' | 'name' | 'aliases' | 'phone' | 'region' | 'address' | 'prepaidBalance'
 >;
 
+export type NewOrderRequest = Omit<CreateOrderRequest, 'source'> & {
+  id: string;
+  source: OrderSource;
+  /** The name that a customer typed. Such an order spends a balance only if it passes the identity check. */
+  submittedName?: string;
+};
+
 export type BuildOrderOptions = {
-  request: Omit<CreateOrderRequest, 'source'> & { id: string; source: OrderSource };
+  request: NewOrderRequest;
   menu: Menu;
   customer: OrderCustomer | null;
   store: DeliveryFeePolicy;
@@ -42,7 +51,11 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
   const bundles = request.bundles ?? menu.bundles;
   const { deliveryFee, isDeliveryFeeManual } = resolveOrderFee(request, { lines, bundles }, store);
   const price = priceOrder({ lines, bundles, deliveryFee, manualDiscount: request.manualDiscount });
-  const prepaidApplied = calculatePrepaidApplied(customer?.prepaidBalance ?? 0, price.total, 0);
+  const { submittedName = null } = request;
+  const hasCustomerMismatch =
+    submittedName !== null && customer !== null && isCustomerMismatch({ ...request, name: submittedName }, customer);
+  const availablePrepaid = customer && !hasCustomerMismatch ? customer.prepaidBalance : 0;
+  const prepaidApplied = calculatePrepaidApplied(availablePrepaid, price.total, 0);
   const defaultAddress = isDelivery && customer ? customer.address : null;
 
   return {
@@ -51,10 +64,9 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     number: null,
     temporaryNumber: request.temporaryNumber ?? null,
     businessDate: getOrderBusinessDate(menu, authorship.at),
-    menuDayId: menu.kind === 'day' ? menu.id : null,
-    saleId: menu.kind === 'sale' ? menu.id : null,
+    ...getMenuIdFields(menu),
     ...getCustomerFields(customer),
-    submittedName: null,
+    submittedName,
     source: request.source,
     fulfilment: request.fulfilment,
     address: request.address ?? defaultAddress,
@@ -68,7 +80,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     memo: request.memo ?? null,
     rawMessage: request.rawMessage ?? null,
     hasStockConflict: false,
-    hasCustomerMismatch: false,
+    hasCustomerMismatch,
     printedHash: null,
     createdBy: authorship.by,
     createdAt: authorship.at,

@@ -1,11 +1,16 @@
 import { findRegion } from '../customer/region';
 import { DomainError } from '../error/domainError';
+import type { Menu } from '../menu/schemas';
 import type { Order } from './schemas';
 
 export function getOrderMenuId(order: { menuDayId?: string | null; saleId?: string | null }): string {
   const menuId = order.menuDayId ?? order.saleId;
   if (!menuId) throw new DomainError('not_found');
   return menuId;
+}
+
+export function getMenuIdFields({ id, kind }: Menu): Pick<Order, 'menuDayId' | 'saleId'> {
+  return { menuDayId: kind === 'day' ? id : null, saleId: kind === 'sale' ? id : null };
 }
 
 /** Returns "#12", or the temporary "P-" number of an order that has not been synced. */

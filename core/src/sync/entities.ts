@@ -33,6 +33,19 @@ export function createEntityReader(
   };
 }
 
+function mergeById<Entity extends { id: string }>(entities: Entity[] = [], changes: Entity[] = []): Entity[] {
+  return [...new Map([...entities, ...changes].map((entity) => [entity.id, entity])).values()];
+}
+
+/** Returns `entities` with each of `changes` added, or in place of its earlier version. */
+export function mergeEntities(entities: EntityLists, changes: EntityLists): Required<EntityLists> {
+  return {
+    menus: mergeById(entities.menus, changes.menus),
+    orders: mergeById(entities.orders, changes.orders),
+    customers: mergeById(entities.customers, changes.customers),
+  };
+}
+
 export function requireEntity<Entity>(entity: Entity | undefined): Entity {
   if (entity === undefined) throw new DomainError('not_found');
   return entity;

@@ -47,13 +47,16 @@ export type MutationDefinition<Request, DeviceFields = unknown> = {
   listConflicts?: (mutation: Request & DeviceFields & MutationMetadata, response: unknown) => Conflict[];
 };
 
-/** A mutation that was saved offline keeps the time that the device displayed, unless that time is after `now`. */
+export function limitToNow(timestamp: string, now: Date): string {
+  return new Date(timestamp) <= now ? timestamp : now.toISOString();
+}
+
+/** A mutation that was saved offline keeps the time that the device displayed. */
 export function getAuthorship(
   { member, now, isSavedOffline }: Pick<RuleContext, 'member' | 'now' | 'isSavedOffline'>,
   deviceTime?: string,
 ): Authorship {
-  const isDeviceTimeUsed = isSavedOffline && deviceTime !== undefined && new Date(deviceTime) <= now;
-  return { by: member.userId, at: isDeviceTimeUsed ? deviceTime : now.toISOString() };
+  return { by: member.userId, at: isSavedOffline && deviceTime ? limitToNow(deviceTime, now) : now.toISOString() };
 }
 
 export function assertOwner({ role }: Pick<Member, 'role'>): void {

@@ -1,7 +1,7 @@
 import type { Customer } from '../customer/schemas';
 import type { Menu } from '../menu/schemas';
 import { applyStockChanges, assertNoShortages, findStockShortages } from '../menu/stock';
-import { omitDevicePrices } from '../order/devicePrices';
+import { omitDevicePrices, type PricedRequest } from '../order/devicePrices';
 import {
   calculateBalanceChanges,
   calculateOrderCountChanges,
@@ -10,7 +10,6 @@ import {
   type OrderChange,
 } from '../order/orderEffects';
 import { getOrderMenuId } from '../order/orderFields';
-import type { UpdateOrderRequest } from '../order/requests';
 import type { Order } from '../order/schemas';
 import { getStatusAfterWrite } from './customerRules';
 import { requireEntity, type EntityLists, type EntityReader } from './entities';
@@ -20,6 +19,8 @@ import { assertOwner, type RuleContext } from './mutationDefinition';
 export type OrderRequest<Body> = { order: { id: string }; body: Body };
 
 export type OrderReference = Pick<Order, 'id' | 'businessDate' | 'number' | 'temporaryNumber'>;
+
+export type OrderEntities = EntityLists & { orders: [Order] };
 
 export type BalanceChange = { customerId: string; amount: number };
 
@@ -32,7 +33,7 @@ export function requireOrder(request: { order: { id: string } }, { entities }: R
 }
 
 /** Only a request that was saved offline keeps the prices that the device displayed. */
-export function selectPrices<Body extends UpdateOrderRequest>(body: Body, { isSavedOffline }: RuleContext): Body {
+export function selectPrices<Body extends PricedRequest>(body: Body, { isSavedOffline }: RuleContext): Body {
   return isSavedOffline ? body : omitDevicePrices(body);
 }
 
@@ -83,7 +84,7 @@ function listChangedCustomers(change: OrderChange, entities: EntityReader): Cust
 }
 
 /** Returns the order after `change`, with the menu and customers whose stock, balance or statistics it changes. */
-export function applyOrderChange(change: OrderChange, { entities, now }: RuleContext): EntityLists {
+export function applyOrderChange(change: OrderChange, { entities, now }: RuleContext): OrderEntities {
   return {
     orders: [{ ...change.after, updatedAt: now.toISOString() }],
     menus: listChangedMenus(change, entities),

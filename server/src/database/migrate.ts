@@ -8,6 +8,7 @@ import { SYNC_SQL } from './migrations/004Sync';
 import { DAILY_TOTALS_SQL } from './migrations/005DailyTotals';
 import { REVISIONS_SQL } from './migrations/006Revisions';
 import { PRICES_SQL } from './migrations/007Prices';
+import { IDEMPOTENCY_COUNTS_SQL } from './migrations/008IdempotencyCounts';
 
 function toMigration(statements: string): Migration {
   return {
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005_daily_totals': toMigration(DAILY_TOTALS_SQL),
   '006_revisions': toMigration(REVISIONS_SQL),
   '007_prices': toMigration(PRICES_SQL),
+  '008_idempotency_counts': toMigration(IDEMPOTENCY_COUNTS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -65,6 +65,7 @@ type IdempotencyRecordTable = {
   storeId: string;
   requestHash: string;
   entityId: string;
+  counts: Record<string, number> | null;
   createdAt: string;
 };
 

@@ -1,4 +1,4 @@
-import { DomainError, type Member } from '@chanjang/core';
+import { assertOwner, DomainError, type Member } from '@chanjang/core';
 import type { FastifyRequest } from 'fastify';
 import type { App } from '../app';
 import { authenticateToken, type Session } from '../modules/auth/sessions';
@@ -18,10 +18,6 @@ export function getMember(request: FastifyRequest): Member {
   const { member } = getSession(request);
   if (!member) throw new DomainError('store_required');
   return member;
-}
-
-export function assertOwner(member: Member): void {
-  if (member.role !== 'owner') throw new DomainError('owner_required');
 }
 
 /** Reads the session and the membership from the database. Throws 'unauthorized' when there is no valid session. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createOpenShop } from '../support/openShop';
+import { SAVED_OFFLINE } from '../support/testServer';
 
 async function createUnpaidOrder() {
   const shop = await createOpenShop();
@@ -56,4 +57,23 @@ it('records a payment on a completed order', async () => {
   for (const status of ['confirmed', 'ready', 'completed']) await shop.changeStatus(order, status);
 
   expect((await sendPayment(6000)).body).toMatchObject({ status: 'completed', amountPaid: 6000 });
+});
+
+it.each([
+  ['an API client', {}, '2027-03-09T01:00:00.000Z', '2027-03-09T01:00:00.000Z'],
+  ['a device that is online', { 'x-mutation-sequence': 1 }, '2027-03-09T01:00:00.000Z', '2027-03-10T01:00:00.000Z'],
+  [
+    'a device that was offline',
+    { 'x-mutation-sequence': 1, ...SAVED_OFFLINE },
+    '2027-03-09T01:00:00.000Z',
+    '2027-03-09T01:00:00.000Z',
+  ],
+  ['a device whose clock is ahead', SAVED_OFFLINE, '2030-01-01T01:00:00.000Z', '2027-03-10T01:00:00.000Z'],
+])('dates the payment of %s', async (_client, headers, paidAt, expectedPaidAt) => {
+  const shop = await createOpenShop();
+  const { id } = await shop.createOrder(shop.menuDay);
+
+  const order = await shop.owner.post(`/orders/${id}/payments`, { amount: 1000, method: 'cash', paidAt }, headers);
+
+  expect(order.payments[0].paidAt).toBe(expectedPaidAt);
 });

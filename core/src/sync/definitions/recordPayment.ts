@@ -1,7 +1,7 @@
 import { DomainError } from '../../error/domainError';
 import { applyPayment } from '../../order/payment';
 import { paymentRequestSchema, type PaymentRequest } from '../../order/requests';
-import type { MutationDefinition } from '../mutationDefinition';
+import { limitToNow, type MutationDefinition } from '../mutationDefinition';
 import { applyOrderChange, requireOrder, type OrderReference, type OrderRequest } from '../orderRules';
 
 type Request = OrderRequest<PaymentRequest & { id: string; paidAt: string }>;
@@ -13,7 +13,8 @@ export const recordPayment: MutationDefinition<Request, { order: OrderReference 
   listReferencedIds: ({ order }) => [order.id],
 
   applyMutation(request, context) {
-    const { id, amount, method, paidAt } = request.body;
+    const { id, amount, method } = request.body;
+    const paidAt = limitToNow(request.body.paidAt, context.now);
     const before = requireOrder(request, context);
     if (before.payments.some((payment) => payment.id === id)) return {};
     if (before.amountPaid + amount < 0) throw new DomainError('refund_exceeds_payments', { amount: before.amountPaid });

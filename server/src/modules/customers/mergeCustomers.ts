@@ -1,5 +1,5 @@
-import { buildMergedCustomer, DomainError, LIMITS, toMergedRecord, type Customer } from '@chanjang/core';
-import { getAuthorship, type MutationContext } from '../sync/executeMutation';
+import { buildMergedCustomer, DomainError, getAuthorship, LIMITS, toMergedRecord, type Customer } from '@chanjang/core';
+import type { MutationContext } from '../sync/executeMutation';
 import { addPrepaidEntries } from './prepaidLedger';
 import { getCustomer, updateCustomerRow } from './queries';
 import { reassignCustomerRows } from './removalQueries';

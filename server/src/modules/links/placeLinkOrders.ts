@@ -1,106 +1,106 @@
 import { randomUUID } from 'node:crypto';
 import {
-  applyStockChanges,
+  applyLinkOrder,
   buildCustomer,
-  buildLinkOrder,
-  calculateStockChanges,
+  createEntityReader,
   CUSTOMER_AUTHOR,
   DomainError,
-  getOrderBusinessDate,
   LIMITS,
+  mergeEntities,
   type Customer,
+  type EntityLists,
   type LinkOrderRequest,
-  type Menu,
 } from '@chanjang/core';
 import { insertCustomers, listCustomersByPhone } from '../customers/queries';
 import { getMenu } from '../menus/queries';
-import { getNextOrderNumber, getOrder, type NumberedOrder } from '../orders/queries';
+import { getOrder, type NumberedOrder } from '../orders/queries';
 import { saveNewOrders } from '../orders/saveOrders';
 import type { StoreContext } from '../stores/storeTransaction';
-import { openIdempotencyLog, type IdempotencyKey } from '../sync/idempotency';
+import { openIdempotencyLog, type IdempotencyKey, type WriteResult } from '../sync/idempotency';
 import { countLinkOrders, type MenuLink } from './queries';
 
 export type LinkSubmission = { request: LinkOrderRequest; idempotencyKey: IdempotencyKey | null };
 
-/** The stored state, advanced in memory by each accepted order, and the rows to insert. */
 type Batch = {
-  menu: Menu;
-  nextNumber: number;
-  customersByPhone: Map<string | null, Customer>;
+  menuId: string;
+  /** The stored menu and customers, with the changes of the orders that have been accepted. */
+  entities: EntityLists;
   orderCountsByCustomerId: Map<string | null, number>;
+  /** As they were before their first order. */
   newCustomers: Customer[];
-  newOrders: NumberedOrder[];
 };
 
 async function loadBatch(
-  { transaction, store, now }: StoreContext,
-  link: MenuLink,
+  { transaction, store }: StoreContext,
+  menuId: string,
   submissions: LinkSubmission[],
 ): Promise<Batch> {
   const phones = submissions.map(({ request }) => request.phone);
-  const menu = await getMenu(transaction, store.id, link.menuId);
+  const menu = await getMenu(transaction, store.id, menuId);
   const customers = await listCustomersByPhone(transaction, store.id, phones);
   const customerIds = customers.map((customer) => customer.id);
-  return {
-    menu,
-    nextNumber: await getNextOrderNumber(transaction, store.id, getOrderBusinessDate(menu, now)),
-    customersByPhone: new Map(customers.map((customer) => [customer.phone, customer])),
-    orderCountsByCustomerId: await countLinkOrders(transaction, menu, customerIds),
-    newCustomers: [],
-    newOrders: [],
-  };
+  const orderCountsByCustomerId = await countLinkOrders(transaction, menu, customerIds);
+  return { menuId, entities: { menus: [menu], customers }, orderCountsByCustomerId, newCustomers: [] };
 }
 
-/** Adds the order to `batch`. A refusal throws before `batch` is modified. */
-function acceptOrder(
-  { store, now }: StoreContext,
-  batch: Batch,
-  request: LinkOrderRequest,
-): NumberedOrder {
+/** Adds the order to `batch`. A rejection throws before `batch` is modified. */
+function acceptOrder({ store, now }: StoreContext, batch: Batch, request: LinkOrderRequest): WriteResult {
   const { name, phone, address } = request;
-  const existingCustomer = batch.customersByPhone.get(phone);
-  const customer = existingCustomer ?? buildCustomer({ id: randomUUID(), name, phone, address }, store);
-  const order = {
-    ...buildLinkOrder({ orderId: randomUUID(), request, menu: batch.menu, customer, store, now }),
-    number: batch.nextNumber,
-  };
+  const knownCustomer = createEntityReader(store, batch.entities).findCustomerByPhone(phone);
+  const customer = knownCustomer ?? buildCustomer({ id: randomUUID(), name, phone, address }, store);
+  const entities = createEntityReader(store, { ...batch.entities, customers: [customer] });
+  const orderId = randomUUID();
+  const changes = applyLinkOrder(
+    { orderId, menuId: batch.menuId, customerId: customer.id, request },
+    { entities, now },
+  );
   const orderCount = batch.orderCountsByCustomerId.get(customer.id) ?? 0;
   if (orderCount >= LIMITS.linkOrdersPerPhone) throw new DomainError('link_order_limit');
 
-  batch.nextNumber += 1;
-  batch.menu.items = applyStockChanges(batch.menu.items, calculateStockChanges([{ before: null, after: order }]));
-  batch.customersByPhone.set(phone, { ...customer, prepaidBalance: customer.prepaidBalance - order.prepaidApplied });
+  batch.entities = mergeEntities(batch.entities, changes);
   batch.orderCountsByCustomerId.set(customer.id, orderCount + 1);
-  batch.newOrders.push(order);
-  if (!existingCustomer) batch.newCustomers.push(customer);
-  return order;
+  if (!knownCustomer) batch.newCustomers.push(customer);
+  return { entityId: orderId };
+}
+
+function catchRejection(error: unknown): DomainError {
+  if (error instanceof DomainError) return error;
+  throw error;
 }
 
 /**
  * Places the submissions for one link in order, with the same results as one transaction each, but with one set of
- * statements and one commit. Returns the order or the refusal for each submission.
+ * statements and one commit. Returns the order or the rejection for each submission.
  */
 export async function placeLinkOrders(
   context: StoreContext,
   link: MenuLink,
   submissions: LinkSubmission[],
 ): Promise<(NumberedOrder | DomainError)[]> {
-  const batch = await loadBatch(context, link, submissions);
-  const log = await openIdempotencyLog(context, link.token, submissions.map(({ idempotencyKey }) => idempotencyKey));
-  const results: (NumberedOrder | DomainError)[] = [];
+  const { transaction, store, now } = context;
+  const batch = await loadBatch(context, link.menuId, submissions);
+  const idempotencyKeys = submissions.map((submission) => submission.idempotencyKey);
+  const log = await openIdempotencyLog(context, link.token, idempotencyKeys);
+
+  const results: (WriteResult | DomainError)[] = [];
   for (const { request, idempotencyKey } of submissions) {
-    try {
-      const { entityId } = await log.runOnce(idempotencyKey, () => ({ entityId: acceptOrder(context, batch, request).id }));
-      const newOrder = batch.newOrders.find(({ id }) => id === entityId);
-      results.push(newOrder ?? (await getOrder(context.transaction, context.store.id, entityId)));
-    } catch (error) {
-      if (!(error instanceof DomainError)) throw error;
-      results.push(error);
-    }
+    results.push(await log.runOnce(idempotencyKey, () => acceptOrder(context, batch, request)).catch(catchRejection));
   }
 
   await insertCustomers(context, batch.newCustomers);
-  await saveNewOrders(context, batch.newOrders, { by: CUSTOMER_AUTHOR, at: context.now.toISOString() });
+  const newOrders = await saveNewOrders(context, batch.entities.orders ?? [], {
+    by: CUSTOMER_AUTHOR,
+    at: now.toISOString(),
+  });
   await log.saveResults();
-  return results;
+
+  const responses: (NumberedOrder | DomainError)[] = [];
+  for (const result of results) {
+    if (result instanceof DomainError) responses.push(result);
+    else
+      responses.push(
+        newOrders.find(({ id }) => id === result.entityId) ?? (await getOrder(transaction, store.id, result.entityId)),
+      );
+  }
+  return responses;
 }

@@ -1,12 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import {
-  buildEmptyMenuDay,
-  copyMenuItems,
-  DomainError,
-  generateLinkToken,
-  hasItemsFromOtherSource,
-  type CopyMenuDayRequest,
-} from '@chanjang/core';
+import { deriveMenuDayId, generateLinkToken, type CopyMenuDayRequest } from '@chanjang/core';
+import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { listDeletedItemIds } from './itemQueries';
 import { findMenuDay, getMenuDay } from './queries';
@@ -17,15 +11,15 @@ export async function copyMenuDay(
   sourceId: string,
   request: CopyMenuDayRequest,
 ): Promise<string> {
-  const { transaction, store, isSavedOffline } = context;
+  const { transaction, store } = context;
+  const targetId = deriveMenuDayId(store.id, request.date);
   const source = await getMenuDay(transaction, store.id, sourceId);
-  const emptyMenuDay = buildEmptyMenuDay(store.id, request.date, request.linkToken ?? generateLinkToken(randomBytes));
-  const before = await findMenuDay(transaction, store.id, emptyMenuDay.id);
+  const before = await findMenuDay(transaction, store.id, targetId);
+  const deletedItemIds = await listDeletedItemIds(transaction, targetId);
 
-  // An offline device may already have sold the copied items, so its copy joins what another device created.
-  if (before && !isSavedOffline && hasItemsFromOtherSource(before, source)) throw new DomainError('menu_day_not_empty');
-
-  const after = copyMenuItems(source, before ?? emptyMenuDay, await listDeletedItemIds(transaction, emptyMenuDay.id));
-  await saveMenu(context, { before, after }, request.linkToken);
-  return after.id;
+  const body = { ...request, linkToken: request.linkToken ?? generateLinkToken(randomBytes) };
+  const rows = { menus: before && [before] };
+  const { menus } = applyRule(context, { type: 'copyMenuDay', source, body, deletedItemIds }, rows);
+  for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
+  return targetId;
 }

@@ -22,7 +22,7 @@ import { copyMenuDay } from './copyMenuDay';
 import { getMenuItem, listDishes } from './itemQueries';
 import { getMenuDay, listMenuDays } from './queries';
 import { saveMenuDay } from './saveMenuDay';
-import { addProduction, setSoldOut } from './updateMenuItem';
+import { updateMenuItem } from './updateMenuItem';
 
 export function registerMenuRoutes(app: App): void {
   const { database } = app.dependencies;
@@ -71,13 +71,22 @@ export function registerMenuRoutes(app: App): void {
   app.patch('/menu-items/:id', {
     schema: { params: idParamsSchema, body: soldOutRequestSchema, response: { 200: menuItemSchema } },
     handler: (request) =>
-      executeMutation(request, (context) => setSoldOut(context, request.params.id, request.body.soldOut), getMenuItem),
+      executeMutation(
+        request,
+        (context) => updateMenuItem(context, { type: 'setSoldOut', menuItemId: request.params.id, body: request.body }),
+        getMenuItem,
+      ),
   });
 
   app.post('/menu-items/:id/production', {
     schema: { params: idParamsSchema, body: productionRequestSchema, response: { 200: menuItemSchema } },
     handler: (request) =>
-      executeMutation(request, (context) => addProduction(context, request.params.id, request.body.delta), getMenuItem),
+      executeMutation(
+        request,
+        (context) =>
+          updateMenuItem(context, { type: 'addProduction', menuItemId: request.params.id, body: request.body }),
+        getMenuItem,
+      ),
   });
 
   app.get('/dishes', {

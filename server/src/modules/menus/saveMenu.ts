@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  assertValidMenu,
   DomainError,
   removeBundleItems,
   toBusinessDate,
@@ -50,7 +49,6 @@ export async function saveMenu(
   const { transaction, publishChange, now } = context;
   const { before } = change;
   const after = await omitDeletedBundleItems(transaction, change.after);
-  assertValidMenu(after);
   const previousItems = new Set(before?.items);
   const itemIds = new Set(after.items.map((item) => item.id));
   const deletedItemIds = [...previousItems].map((item) => item.id).filter((itemId) => !itemIds.has(itemId));

@@ -1,14 +1,21 @@
 import { randomBytes } from 'node:crypto';
-import { applyMenuDayChanges, buildEmptyMenuDay, generateLinkToken, type SaveMenuDayRequest } from '@chanjang/core';
-import type { StoreContext } from '../stores/storeTransaction';
+import { deriveMenuDayId, generateLinkToken, type SaveMenuDayRequest } from '@chanjang/core';
+import { applyRule } from '../sync/applyRule';
+import type { MutationContext } from '../sync/executeMutation';
 import { findMenuDay } from './queries';
 import { assignItemIds, saveMenu } from './saveMenu';
 
-export async function saveMenuDay(context: StoreContext, date: string, request: SaveMenuDayRequest): Promise<string> {
+export async function saveMenuDay(
+  context: MutationContext,
+  date: string,
+  request: SaveMenuDayRequest,
+): Promise<string> {
   const { transaction, store } = context;
-  const emptyMenuDay = buildEmptyMenuDay(store.id, date, request.linkToken ?? generateLinkToken(randomBytes));
-  const before = await findMenuDay(transaction, store.id, emptyMenuDay.id);
-  const after = applyMenuDayChanges(before ?? emptyMenuDay, assignItemIds(request));
-  await saveMenu(context, { before, after }, request.linkToken);
-  return after.id;
+  const menuDayId = deriveMenuDayId(store.id, date);
+  const before = await findMenuDay(transaction, store.id, menuDayId);
+
+  const body = { ...assignItemIds(request), linkToken: request.linkToken ?? generateLinkToken(randomBytes) };
+  const { menus } = applyRule(context, { type: 'saveMenuDay', date, body }, { menus: before && [before] });
+  for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
+  return menuDayId;
 }

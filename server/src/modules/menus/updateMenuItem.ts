@@ -1,24 +1,29 @@
-import { addProducedQty, type MenuItem } from '@chanjang/core';
+import type { Menu, MutationRequest } from '@chanjang/core';
 import type { StoreContext } from '../stores/storeTransaction';
+import { applyRule } from '../sync/applyRule';
+import type { MutationContext } from '../sync/executeMutation';
 import { getMenuItem, updateMenuItemRow } from './itemQueries';
 import { getMenu } from './queries';
 import { getChangeDate } from './saveMenu';
 
-async function updateMenuItem(
-  { transaction, store, publishChange }: StoreContext,
-  itemId: string,
-  getChangedFields: (item: MenuItem) => Partial<MenuItem>,
+/** Stores soldOut, producedQty and movedQty of each item of changedMenus that is not an item of storedMenus. */
+export async function saveItemStock(context: StoreContext, storedMenus: Menu[], changedMenus: Menu[]): Promise<void> {
+  const storedItems = new Set(storedMenus.flatMap((menu) => menu.items));
+  for (const menu of changedMenus) {
+    for (const { id, soldOut, producedQty, movedQty } of menu.items.filter((item) => !storedItems.has(item))) {
+      await updateMenuItemRow(context.transaction, id, { soldOut, producedQty, movedQty });
+    }
+    context.publishChange({ topic: 'menus', date: getChangeDate(menu) });
+  }
+}
+
+export async function updateMenuItem(
+  context: MutationContext,
+  request: MutationRequest<'setSoldOut' | 'addProduction'>,
 ): Promise<string> {
-  const item = await getMenuItem(transaction, store.id, itemId);
-  await updateMenuItemRow(transaction, item.id, getChangedFields(item));
-  publishChange({ topic: 'menus', date: getChangeDate(await getMenu(transaction, store.id, item.menuId)) });
+  const { transaction, store } = context;
+  const item = await getMenuItem(transaction, store.id, request.menuItemId);
+  const menus = [await getMenu(transaction, store.id, item.menuId)];
+  await saveItemStock(context, menus, applyRule(context, request, { menus }).menus);
   return item.id;
-}
-
-export function setSoldOut(context: StoreContext, itemId: string, soldOut: boolean): Promise<string> {
-  return updateMenuItem(context, itemId, () => ({ soldOut }));
-}
-
-export function addProduction(context: StoreContext, itemId: string, delta: number): Promise<string> {
-  return updateMenuItem(context, itemId, (item) => ({ producedQty: addProducedQty(item.producedQty, delta) }));
 }

@@ -1,24 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { assertValidOrder, buildOrder, getOrderMenuId, type CreateOrderRequest } from '@chanjang/core';
-import { getCustomerForWrite } from '../customers/getCustomerForWrite';
-import { getAuthorship, type MutationContext } from '../sync/executeMutation';
-import { findOrder, getNextOrderNumber } from './queries';
+import { getAuthorship, getOrderMenuId, type CreateOrderRequest } from '@chanjang/core';
+import { loadCustomers, saveCustomerStatuses } from '../customers/ruleRows';
+import { applyRule } from '../sync/applyRule';
+import type { MutationContext } from '../sync/executeMutation';
+import { loadOrderMenu } from './loadOrderMenu';
+import { findOrder } from './queries';
 import { saveNewOrders } from './saveOrders';
-import { checkStock, prepareRequest } from './staffOrderPolicy';
 
-export async function createOrder(context: MutationContext, body: CreateOrderRequest): Promise<string> {
-  const { transaction, store } = context;
-  if (body.id && (await findOrder(transaction, store.id, body.id))) return body.id;
+export async function createOrder(context: MutationContext, request: CreateOrderRequest): Promise<string> {
+  if (request.id && (await findOrder(context.transaction, context.store.id, request.id))) return request.id;
+  const menus = [await loadOrderMenu(context, getOrderMenuId(request), request.lines)];
+  const customers = await loadCustomers(context, [request.customerId]);
 
-  const { menu, request } = await prepareRequest(context, getOrderMenuId(body), body);
-  const customer = request.customerId ? await getCustomerForWrite(context, request.customerId) : null;
-  const authorship = getAuthorship(context, request.createdAt);
-  const id = request.id ?? randomUUID();
-  const order = buildOrder({ request: { ...request, id }, menu, customer, store, authorship });
-  assertValidOrder(order);
-  const { hasStockConflict } = checkStock(context, menu, { before: null, after: order }, request.overrideStock);
-
-  const number = await getNextOrderNumber(transaction, store.id, order.businessDate);
-  await saveNewOrders(context, [{ ...order, number, hasStockConflict }], authorship);
-  return order.id;
+  const body = { ...request, id: request.id ?? randomUUID() };
+  const changes = applyRule(context, { type: 'createOrder', body }, { menus, customers });
+  await saveCustomerStatuses(context, customers, changes.customers);
+  await saveNewOrders(context, changes.orders, getAuthorship(context, request.createdAt));
+  return body.id;
 }

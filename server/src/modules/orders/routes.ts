@@ -19,13 +19,9 @@ import type { App } from '../../app';
 import { toPage } from '../../database/rows';
 import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
-import { changeOrderStatus } from './changeOrderStatus';
+import { changeOrder, recordPayment, updateOrder } from './changeOrder';
 import { createOrder } from './createOrder';
-import { markOrderPrinted } from './markOrderPrinted';
 import { countOrdersByDate, getOrder, listOrdersOnDate } from './queries';
-import { recordPayment } from './recordPayment';
-import { resolveStockConflict } from './resolveStockConflict';
-import { updateOrder } from './updateOrder';
 
 const orderListQuerySchema = dateParamsSchema.extend({
   limit: pageLimitSchema,
@@ -37,7 +33,11 @@ export function registerOrderRoutes(app: App): void {
   const response = { 200: orderSchema };
 
   app.get('/orders', {
-    schema: { querystring: orderListQuerySchema, response: { 200: orderListSchema } },
+    schema: {
+      summary: 'List the orders of a business date',
+      querystring: orderListQuerySchema,
+      response: { 200: orderListSchema },
+    },
     async handler(request) {
       const { date, limit, cursor } = request.query;
       const { storeId } = getMember(request);
@@ -48,7 +48,7 @@ export function registerOrderRoutes(app: App): void {
   });
 
   app.get('/orders/:id', {
-    schema: { params: idParamsSchema, response },
+    schema: { summary: 'Read an order', params: idParamsSchema, response },
     handler: (request) => getOrder(database, getMember(request).storeId, request.params.id),
   });
 
@@ -61,37 +61,69 @@ export function registerOrderRoutes(app: App): void {
   });
 
   app.post('/orders', {
-    schema: { body: createOrderRequestSchema, response },
+    schema: { summary: 'Create an order', body: createOrderRequestSchema, response },
     handler: (request) => executeMutation(request, (context) => createOrder(context, request.body), getOrder),
   });
 
   app.patch('/orders/:id', {
-    schema: { params: idParamsSchema, body: updateOrderRequestSchema, response },
+    schema: {
+      summary: 'Change the listed fields of an order',
+      params: idParamsSchema,
+      body: updateOrderRequestSchema,
+      response,
+    },
     handler: (request) =>
       executeMutation(request, (context) => updateOrder(context, request.params.id, request.body), getOrder),
   });
 
   app.patch('/orders/:id/status', {
-    schema: { params: idParamsSchema, body: orderStatusRequestSchema, response },
+    schema: {
+      summary: 'Move an order one status step, or cancel it',
+      params: idParamsSchema,
+      body: orderStatusRequestSchema,
+      response,
+    },
     handler: (request) =>
-      executeMutation(request, (context) => changeOrderStatus(context, request.params.id, request.body), getOrder),
+      executeMutation(
+        request,
+        (context) =>
+          changeOrder(
+            context,
+            { type: 'changeOrderStatus', order: request.params, body: request.body },
+            { deviceTime: request.body.at },
+          ),
+        getOrder,
+      ),
   });
 
   app.post('/orders/:id/payments', {
-    schema: { params: idParamsSchema, body: paymentRequestSchema, response },
+    schema: { summary: 'Record a payment or a refund', params: idParamsSchema, body: paymentRequestSchema, response },
     handler: (request) =>
       executeMutation(request, (context) => recordPayment(context, request.params.id, request.body), getOrder),
   });
 
   app.put('/orders/:id/printed', {
-    schema: { params: idParamsSchema, body: markPrintedRequestSchema, response },
+    schema: {
+      summary: 'Record that the slip of an order was printed',
+      params: idParamsSchema,
+      body: markPrintedRequestSchema,
+      response,
+    },
     handler: (request) =>
-      executeMutation(request, (context) => markOrderPrinted(context, request.params.id, request.body), getOrder),
+      executeMutation(
+        request,
+        (context) => changeOrder(context, { type: 'markPrinted', order: request.params, body: request.body }),
+        getOrder,
+      ),
   });
 
   app.delete('/orders/:id/stock-conflict', {
-    schema: { params: idParamsSchema, response },
+    schema: { summary: 'Mark the stock conflict of an order as resolved', params: idParamsSchema, response },
     handler: (request) =>
-      executeMutation(request, (context) => resolveStockConflict(context, request.params.id), getOrder),
+      executeMutation(
+        request,
+        (context) => changeOrder(context, { type: 'resolveStockConflict', order: request.params }),
+        getOrder,
+      ),
   });
 }

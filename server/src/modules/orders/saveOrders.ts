@@ -4,6 +4,7 @@ import {
   calculateSpendingChanges,
   calculateStockChanges,
   type Authorship,
+  type Order,
   type OrderChange,
 } from '@chanjang/core';
 import { addPrepaidEntries, type NewPrepaidEntry } from '../customers/prepaidLedger';
@@ -11,7 +12,7 @@ import { addCustomerStatistics, type StatisticsChange } from '../customers/queri
 import { enqueueOrderNotifications } from '../notifications/enqueueOrderNotifications';
 import type { StoreContext } from '../stores/storeTransaction';
 import { updateDailyTotals } from './dailyTotals';
-import type { NumberedOrder } from './queries';
+import { getNextOrderNumber, type NumberedOrder } from './queries';
 import {
   addOrderedQty,
   insertOrderLines,
@@ -53,14 +54,27 @@ async function saveOrderEffects(context: StoreContext, changes: OrderChange[], a
   }
 }
 
-/** Every new order, from any source, is stored here. The number of statements does not depend on orders.length. */
+async function assignOrderNumbers({ transaction, store }: StoreContext, orders: Order[]): Promise<NumberedOrder[]> {
+  const nextNumbersByDate = new Map<string, number>();
+  const numberedOrders: NumberedOrder[] = [];
+  for (const order of orders) {
+    const date = order.businessDate;
+    const number = nextNumbersByDate.get(date) ?? (await getNextOrderNumber(transaction, store.id, date));
+    nextNumbersByDate.set(date, number + 1);
+    numberedOrders.push({ ...order, number });
+  }
+  return numberedOrders;
+}
+
+/** Every new order, from any source, is numbered and stored here, with as many statements for many orders as for one. */
 export async function saveNewOrders(
   context: StoreContext,
-  orders: NumberedOrder[],
+  newOrders: Order[],
   authorship: Authorship,
-): Promise<void> {
-  if (orders.length === 0) return;
+): Promise<NumberedOrder[]> {
+  if (newOrders.length === 0) return [];
   const { transaction } = context;
+  const orders = await assignOrderNumbers(context, newOrders);
   const orderIds = orders.map((order) => order.id);
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
@@ -69,6 +83,7 @@ export async function saveNewOrders(
   await insertStatusEvents(transaction, statusEvents);
   await saveOrderEffects(context, changes, authorship);
   await enqueueOrderNotifications(context, orderIds);
+  return orders;
 }
 
 /** Every change to an existing order is stored here. Status events and payments are append-only. */
@@ -77,8 +92,8 @@ export async function saveChangedOrder(
   { before, after }: OrderChange & { before: NumberedOrder },
   authorship: Authorship,
 ): Promise<void> {
-  const { transaction, now } = context;
-  await updateOrderRow(transaction, { ...after, number: before.number, updatedAt: now.toISOString() });
+  const { transaction } = context;
+  await updateOrderRow(transaction, { ...after, number: before.number });
   if (after.lines !== before.lines) await replaceOrderLines(transaction, after);
   await insertStatusEvents(transaction, after.statusEvents.slice(before.statusEvents.length));
   await insertPayments(transaction, after, after.payments.slice(before.payments.length));

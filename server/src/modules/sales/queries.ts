@@ -1,4 +1,12 @@
-import { idSchema, timestampSchema, type Sale, type SaleList } from '@chanjang/core';
+import {
+  DomainError,
+  idSchema,
+  listSourceItemIds,
+  timestampSchema,
+  type Menu,
+  type Sale,
+  type SaleList,
+} from '@chanjang/core';
 import { z } from 'zod';
 import type { Executor } from '../../database/connection';
 import { requireRow, toPage } from '../../database/rows';
@@ -18,6 +26,26 @@ export async function findSale(executor: Executor, storeId: string, saleId: stri
 
 export async function getSale(executor: Executor, storeId: string, saleId: string): Promise<Sale> {
   return requireRow(await findSale(executor, storeId, saleId));
+}
+
+/** Returns the menus of the source items of saleItems. A deleted source is valid, and has no surplus. */
+export async function getSourceMenus(
+  executor: Executor,
+  storeId: string,
+  saleItems: { sourceItemId?: string | null }[],
+): Promise<Menu[]> {
+  const itemIds = listSourceItemIds(saleItems);
+  if (itemIds.length === 0) return [];
+  const items = await executor
+    .selectFrom('menuItems')
+    .select('menuId')
+    .where('storeId', '=', storeId)
+    .where('id', 'in', itemIds)
+    .execute();
+  if (items.length < itemIds.length) throw new DomainError('item_not_found');
+
+  const menuIds = items.map((item) => item.menuId);
+  return (await selectMenus(executor, storeId).where('id', 'in', menuIds).execute()).map(toMenu);
 }
 
 export async function listSales(

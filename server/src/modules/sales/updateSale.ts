@@ -1,19 +1,24 @@
-import { applySaleUpdate, DomainError, listSourceItemIds, type UpdateSaleRequest } from '@chanjang/core';
+import { DomainError, type UpdateSaleRequest } from '@chanjang/core';
 import { assignItemIds, saveMenu } from '../menus/saveMenu';
-import type { StoreContext } from '../stores/storeTransaction';
-import { getSale, hasSaleOrders } from './queries';
-import { listSourceItems, saveSourceItems } from './sourceItems';
+import { saveItemStock } from '../menus/updateMenuItem';
+import { applyRule } from '../sync/applyRule';
+import type { MutationContext } from '../sync/executeMutation';
+import { getSale, getSourceMenus, hasSaleOrders } from './queries';
 
-export async function updateSale(context: StoreContext, saleId: string, request: UpdateSaleRequest): Promise<string> {
+export async function updateSale(
+  context: MutationContext,
+  saleId: string,
+  request: UpdateSaleRequest,
+): Promise<string> {
   const { transaction, store } = context;
   const before = await getSale(transaction, store.id, saleId);
-  const storedItems = await listSourceItems(context, listSourceItemIds(before.items));
-  const { sale, sourceItems } = applySaleUpdate(before, assignItemIds(request), storedItems);
+  const menus = [before, ...(await getSourceMenus(transaction, store.id, before.items))];
+  const isDateChanged = request.fulfilmentDate !== undefined && request.fulfilmentDate !== before.fulfilmentDate;
+  if (isDateChanged && (await hasSaleOrders(transaction, saleId))) throw new DomainError('sale_has_orders');
 
-  if (sale.fulfilmentDate !== before.fulfilmentDate && (await hasSaleOrders(transaction, saleId))) {
-    throw new DomainError('sale_has_orders');
-  }
-  await saveMenu(context, { before, after: sale }, request.linkToken);
-  await saveSourceItems(context, sourceItems);
+  const body = assignItemIds(request);
+  const [sale, ...sourceMenus] = applyRule(context, { type: 'updateSale', saleId, body }, { menus }).menus;
+  if (sale) await saveMenu(context, { before, after: sale }, request.linkToken);
+  await saveItemStock(context, menus, sourceMenus);
   return saleId;
 }

@@ -1,4 +1,4 @@
-import type { Authorship, ChangeEvent, Member } from '@chanjang/core';
+import type { ChangeEvent, Member, RuleContext } from '@chanjang/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Executor } from '../../database/connection';
@@ -8,11 +8,12 @@ import { recordAppliedSequence } from './devices';
 import { runIdempotentWrite } from './idempotency';
 import { readIdempotencyKey, readSyncHeaders } from './syncHeaders';
 
-export type MutationContext = StoreContext & {
-  member: Member;
-  /** The device has already reported the mutation as saved, so it has been promised to the customer. */
-  isSavedOffline: boolean;
-};
+export type MutationContext = StoreContext &
+  Pick<RuleContext, 'mutationId' | 'isSavedOffline'> & {
+    member: Member;
+    /** The request comes from the mutation queue of a device. */
+    isQueued: boolean;
+  };
 
 /**
  * Runs a member's write at most once per Idempotency-Key, in one store transaction.
@@ -26,6 +27,12 @@ export function executeMutation<Entity>(
   const member = getMember(request);
   const idempotencyKey = readIdempotencyKey(request);
   const { deviceId, sequence, isSavedOffline } = readSyncHeaders(request);
+  const requestFields = {
+    member,
+    mutationId: idempotencyKey?.key ?? null,
+    isSavedOffline,
+    isQueued: sequence !== undefined,
+  };
 
   return runStoreTransaction(request.server.dependencies, member.storeId, async (context) => {
     const { transaction, store } = context;
@@ -33,7 +40,7 @@ export function executeMutation<Entity>(
     const publishChange = (event: ChangeEvent): void =>
       context.publishChange(sequence ? { ...event, deviceId } : event);
     const { entityId } = await runIdempotentWrite(context, idempotencyKey, async () => ({
-      entityId: await write({ ...context, publishChange, member, isSavedOffline }),
+      entityId: await write({ ...context, ...requestFields, publishChange }),
     }));
     if (deviceId && sequence) await recordAppliedSequence(transaction, member, deviceId, sequence);
     return readEntity(transaction, store.id, entityId);
@@ -45,9 +52,4 @@ export const ID_RESPONSE = { 200: z.object({ id: z.string() }) };
 /** The `readEntity` of a mutation that leaves no entity to return. */
 export async function readId(_executor: Executor, _storeId: string, entityId: string): Promise<{ id: string }> {
   return { id: entityId };
-}
-
-/** A mutation that was saved offline keeps the time that the device showed. */
-export function getAuthorship({ member, now, isSavedOffline }: MutationContext, deviceTime?: string): Authorship {
-  return { by: member.userId, at: isSavedOffline && deviceTime ? deviceTime : now.toISOString() };
 }

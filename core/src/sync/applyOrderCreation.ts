@@ -1,0 +1,21 @@
+import { assertValidOrder, buildOrder, type NewOrderRequest } from '../order/buildOrder';
+import { getOrderMenuId } from '../order/orderFields';
+import { requireCustomerForWrite } from './customerRules';
+import { requireEntity } from './entities';
+import { getAuthorship, type RuleContext } from './mutationDefinition';
+import { applyOrderChange, checkStock, selectPrices, type OrderEntities } from './orderRules';
+
+/** Creates every order, whoever places it. The server assigns the number when it stores the order. */
+export function applyOrderCreation(request: NewOrderRequest, context: RuleContext): OrderEntities {
+  const { entities } = context;
+  const order = buildOrder({
+    request: selectPrices(request, context),
+    menu: requireEntity(entities.findMenu(getOrderMenuId(request))),
+    customer: request.customerId ? requireCustomerForWrite(context, request.customerId) : null,
+    store: entities.store,
+    authorship: getAuthorship(context, request.createdAt),
+  });
+  assertValidOrder(order);
+  const stockFields = checkStock({ before: null, after: order }, request, context);
+  return applyOrderChange({ before: null, after: { ...order, ...stockFields } }, context);
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import {
+  getAuthorship,
+  getOrderMenuId,
+  type EntityLists,
+  type MutationRequest,
+  type Order,
+  type PaymentRequest,
+  type UpdateOrderRequest,
+} from '@chanjang/core';
+import { loadCustomers, saveCustomerStatuses } from '../customers/ruleRows';
+import { applyRule } from '../sync/applyRule';
+import type { MutationContext } from '../sync/executeMutation';
+import { loadOrderMenu } from './loadOrderMenu';
+import { getOrder } from './queries';
+import { saveChangedOrder } from './saveOrders';
+
+type ChangeOrderOptions = {
+  /** Loads the menus and customers that the rule reads. saveChangedOrder updates their counters without them. */
+  loadRows?: (order: Order) => Promise<EntityLists>;
+  /** The time in the request. Ledger entries get it if the mutation was saved offline. */
+  deviceTime?: string;
+};
+
+/** The use case of every mutation of an existing order. */
+export async function changeOrder(
+  context: MutationContext,
+  request: Extract<MutationRequest, { order: { id: string } }>,
+  { loadRows, deviceTime }: ChangeOrderOptions = {},
+): Promise<string> {
+  const before = await getOrder(context.transaction, context.store.id, request.order.id);
+  const rows = await loadRows?.(before);
+
+  const changes = applyRule(context, request, { ...rows, orders: [before] });
+  await saveCustomerStatuses(context, rows?.customers ?? [], changes.customers);
+  for (const after of changes.orders) {
+    await saveChangedOrder(context, { before, after }, getAuthorship(context, deviceTime));
+  }
+  return before.id;
+}
+
+export function updateOrder(context: MutationContext, orderId: string, body: UpdateOrderRequest): Promise<string> {
+  async function loadRows(order: Order): Promise<EntityLists> {
+    return {
+      menus: [await loadOrderMenu(context, getOrderMenuId(order), body.lines)],
+      customers: await loadCustomers(context, [order.customerId, body.customerId]),
+    };
+  }
+  return changeOrder(context, { type: 'updateOrder', order: { id: orderId }, body }, { loadRows });
+}
+
+/** A phone that is online gets the server's time. Any other client may record a payment of an earlier time. */
+export function recordPayment(context: MutationContext, orderId: string, request: PaymentRequest): Promise<string> {
+  const { isQueued, isSavedOffline, now } = context;
+  const requestedTime = isQueued && !isSavedOffline ? undefined : request.paidAt;
+  const body = { ...request, id: request.id ?? randomUUID(), paidAt: requestedTime ?? now.toISOString() };
+  return changeOrder(context, { type: 'recordPayment', order: { id: orderId }, body });
+}
