@@ -33,6 +33,8 @@ export function createFakePrinterTransport(): FakePrinterTransport {
   const connection: PrinterConnection = {
     async writeBytes(bytes) {
       assertInRange();
+      // A printer ignores NUL bytes.
+      if (bytes.every((byte) => byte === 0)) return;
       slips = [...slips, bytes];
       for (const listener of listeners) listener();
     },

@@ -74,6 +74,8 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     plugins: [
       'expo-router',
       'expo-font',
+      // iOS 27 stops an app without the scene life cycle at launch. Expo SDK 58 enables it by default.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: ['en', 'ko'] }],
@@ -82,7 +84,10 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
         { image: `${imageDirectory}/logo.png`, imageWidth: 128, backgroundColor: palette.primary },
       ],
       '@react-native-community/datetimepicker',
-      ['react-native-ble-plx', { neverForLocation: true, bluetoothAlwaysPermission: BLUETOOTH_USAGE.en }],
+      [
+        'react-native-ble-plx',
+        { neverForLocation: true, modes: ['central'], bluetoothAlwaysPermission: BLUETOOTH_USAGE.en },
+      ],
     ],
   });
 }

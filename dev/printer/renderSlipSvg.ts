@@ -15,6 +15,7 @@ const COMMAND_LENGTHS: Record<string, number> = {
   '1b74': 3,
   '1b52': 3,
   '1b45': 3,
+  '1b4a': 3,
   '1b64': 3,
   '1d21': 3,
   '1d56': 4,
@@ -62,6 +63,8 @@ function drawLines(slipBytes: Uint8Array): Drawing[] {
       const rowCount = bytes.readUInt16LE(6);
       drawings.push(drawImage(bytes.slice(length), bytesPerRow, rowCount));
       length += bytesPerRow * rowCount;
+    } else if (command === '1b4a') {
+      drawings.push({ markup: '', width: 0, height: bytes.readUInt8(2) });
     } else if (command === '1d21') {
       scale = bytes[2] === 0 ? 1 : 2;
     } else if (command === '1b45') {

@@ -1,5 +1,6 @@
 import { BleError, BleErrorCode, fullUUID } from 'react-native-ble-plx';
 
+const DEFAULT_MTU = 23;
 const PRINTER_CHARACTERISTICS = [
   { service: '18f0', uuid: '2af0', isNotifiable: true },
   { service: '18f0', uuid: '2af1', isWritableWithResponse: true },
@@ -15,7 +16,7 @@ export function createBleError(errorCode: BleErrorCode) {
  */
 export function createFakeBleManager({
   state = 'PoweredOn',
-  mtu = 23,
+  mtu = DEFAULT_MTU,
   characteristics = PRINTER_CHARACTERISTICS,
 } = {}) {
   const peripheral = {
@@ -34,10 +35,13 @@ export function createFakeBleManager({
     await peripheral.beforeWrite();
     const chunk = Buffer.from(base64, 'base64');
     if (!peripheral.isConnected) throw createBleError(BleErrorCode.DeviceDisconnected);
-    if (chunk.length > mtu - 3) throw createBleError(BleErrorCode.CharacteristicWriteFailed);
+    if (chunk.length > device.mtu - 3) throw createBleError(BleErrorCode.CharacteristicWriteFailed);
     peripheral.chunks.push(chunk);
-    if (chunk.toString('hex') !== '100404' || peripheral.paperStatus === null) return;
-    for (const monitor of monitors) monitor(null, { value: Buffer.of(peripheral.paperStatus).toString('base64') });
+    if (chunk.toString('hex') === '100404' && peripheral.paperStatus !== null) emitValue(peripheral.paperStatus);
+  }
+
+  function emitValue(...bytes) {
+    for (const monitor of monitors) monitor(null, { value: Buffer.from(bytes).toString('base64') });
   }
 
   function addListener(listeners, listener) {
@@ -45,18 +49,20 @@ export function createFakeBleManager({
     return { remove: () => listeners.delete(listener) };
   }
 
-  const refuseWrite = () => Promise.reject(createBleError(BleErrorCode.CharacteristicWriteFailed));
+  const rejectWrite = () => Promise.reject(createBleError(BleErrorCode.CharacteristicWriteFailed));
   const fakeCharacteristics = characteristics.map(({ service, uuid, ...properties }) => ({
     ...properties,
     serviceUUID: fullUUID(service),
     uuid: fullUUID(uuid),
-    writeWithResponse: jest.fn(properties.isWritableWithResponse ? writeValue : refuseWrite),
-    writeWithoutResponse: jest.fn(properties.isWritableWithoutResponse ? writeValue : refuseWrite),
+    writeWithResponse: jest.fn(properties.isWritableWithResponse ? writeValue : rejectWrite),
+    writeWithoutResponse: jest.fn(properties.isWritableWithoutResponse ? writeValue : rejectWrite),
     monitor: (listener) => addListener(monitors, listener),
   }));
 
   const device = {
-    mtu,
+    mtu: DEFAULT_MTU,
+    requestMTU: jest.fn(async () => Object.assign(device, { mtu })),
+    requestConnectionPriority: jest.fn(async () => device),
     async discoverAllServicesAndCharacteristics() {
       isDiscovered = true;
       return device;
@@ -77,8 +83,9 @@ export function createFakeBleManager({
     },
     startDeviceScan: jest.fn().mockResolvedValue(undefined),
     stopDeviceScan: jest.fn().mockResolvedValue(undefined),
-    connectToDevice: jest.fn(async () => {
+    connectToDevice: jest.fn(async (_deviceId, options) => {
       if (peripheral.isConnected) throw createBleError(BleErrorCode.DeviceAlreadyConnected);
+      if (options?.requestMTU) await device.requestMTU();
       peripheral.isConnected = true;
       isDiscovered = false;
       return device;
@@ -92,8 +99,10 @@ export function createFakeBleManager({
 
   return {
     manager,
+    device,
     peripheral,
     characteristics: fakeCharacteristics,
+    emitValue,
     emitState: (nextState) => stateListeners.forEach((listener) => listener(nextState)),
     emitScanResult: (error, scannedDevice) => manager.startDeviceScan.mock.lastCall[2](error, scannedDevice),
   };

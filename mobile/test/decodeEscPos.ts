@@ -11,19 +11,34 @@ export function decodeTextSlip(bytes: Uint8Array): string[] {
   return execFileSync('iconv', ['-f', 'CP949', '-t', 'UTF-8'], { input }).toString().trimEnd().split('\n');
 }
 
-/** Returns the dot rows of the GS v 0 images that follow ESC @, with '#' for a printed dot. */
+function decodeImage(buffer: Buffer, bytesPerRow: number, rowCount: number): string[] {
+  return Array.from({ length: rowCount }, (_, rowIndex) => {
+    const row = buffer.subarray(rowIndex * bytesPerRow, (rowIndex + 1) * bytesPerRow);
+    const bits = [...row].map((byte) => byte.toString(2).padStart(8, '0'));
+    return bits.join('').replaceAll('0', '.').replaceAll('1', '#');
+  });
+}
+
+/**
+ * Returns the dot rows that GS v 0 prints, with '#' for a dot, and '' for each row that ESC J feeds. As in a printer, an
+ * image consumes its declared number of bytes, whatever they are.
+ */
 export function decodeRasterSlip(bytes: Uint8Array): string[] {
   const buffer = Buffer.from(bytes);
+  const text = buffer.toString('latin1');
   const rows = [];
-  let offset = 2;
-  while (buffer.toString('latin1', offset, offset + 3) === `${GS}v0`) {
-    const bytesPerRow = buffer.readUInt16LE(offset + 4);
-    const rowCount = buffer.readUInt16LE(offset + 6);
-    offset += 8;
-    for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
-      const bits = [...buffer.subarray(offset, offset + bytesPerRow)].map((byte) => byte.toString(2).padStart(8, '0'));
-      rows.push(bits.join('').replaceAll('0', '.').replaceAll('1', '#'));
-      offset += bytesPerRow;
+  let offset = 0;
+  while (offset < buffer.length) {
+    if (text.startsWith(`${GS}v0`, offset)) {
+      const bytesPerRow = buffer.readUInt16LE(offset + 4);
+      const rowCount = buffer.readUInt16LE(offset + 6);
+      rows.push(...decodeImage(buffer.subarray(offset + 8), bytesPerRow, rowCount));
+      offset += 8 + bytesPerRow * rowCount;
+    } else if (text.startsWith(`${ESC}J`, offset)) {
+      rows.push(...Array(buffer[offset + 2]).fill(''));
+      offset += 3;
+    } else {
+      offset += 1;
     }
   }
   return rows;

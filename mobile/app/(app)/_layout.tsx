@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PrintingProvider } from '@/components/printer/PrintingProvider';
+import { PrintServiceProvider } from '@/components/printer/PrintServiceProvider';
 import { stackScreenOptions } from '@/components/shell/stackScreenOptions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ScreenBannerContext } from '@/components/ui';
@@ -23,7 +23,7 @@ export default function AppLayout(): ReactElement {
 
   return (
     <ScreenBannerContext value={banner}>
-      <PrintingProvider>
+      <PrintServiceProvider>
         <Stack screenOptions={stackScreenOptions}>
           <Stack.Screen name="(tabs)" />
           <Stack.Protected guard={isOwner}>
@@ -34,7 +34,7 @@ export default function AppLayout(): ReactElement {
             <Stack.Screen name="customers/import" />
           </Stack.Protected>
         </Stack>
-      </PrintingProvider>
+      </PrintServiceProvider>
     </ScreenBannerContext>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, Card, Icon, Spinner, Text } from '@/components/ui';
-import { useHasPrintStatus, usePrintActions, usePrinting } from '@/lib/printer/hooks';
+import { useHasPrintStatus, usePrintActions, usePrintService } from '@/lib/printer/hooks';
 
 import { PrinterErrorNotice } from './PrinterErrorNotice';
 
@@ -15,7 +15,7 @@ type PrintQueueNoticeProps = { className?: string };
 /** Shows the progress of the print queue, or why its jobs wait. Renders nothing while it is empty. */
 export function PrintQueueNotice({ className }: PrintQueueNoticeProps): ReactElement | null {
   const { t } = useTranslation(['printer', 'common']);
-  const { jobs, isPrinting, errorCode } = useStore(usePrinting().store);
+  const { jobs, isPrinting, errorCode } = useStore(usePrintService().store);
   const { printWaitingJobs, discardJobs } = usePrintActions();
   const hasPrintStatus = useHasPrintStatus();
   const count = jobs.length;

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import { LoadState } from '@/components/ui';
-import { usePrinting } from '@/lib/printer/hooks';
+import { usePrintService } from '@/lib/printer/hooks';
 
 /** Reads the paired printer from storage. */
 export function PrinterLoadState(): ReactElement {
-  const { device } = usePrinting();
+  const { device } = usePrintService();
   const [error, setError] = useState<unknown>(null);
   const loadPrinter = useCallback(() => void device.loadPrinter().catch(setError), [device]);
 

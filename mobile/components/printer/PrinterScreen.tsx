@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Button, Screen, Text } from '@/components/ui';
-import { usePrinterErrorToast, usePrinting } from '@/lib/printer/hooks';
+import { usePrinterErrorToast, usePrintService } from '@/lib/printer/hooks';
 import type { Printer } from '@/lib/printer/printerStorage';
 import { useTestSlip } from '@/lib/printer/useTestSlip';
 import { showToast } from '@/lib/toast/showToast';
@@ -18,7 +18,7 @@ import { ReadabilitySheet } from './ReadabilitySheet';
 
 export function PrinterScreen(): ReactElement {
   const { t } = useTranslation('printer');
-  const { store, device } = usePrinting();
+  const { store, device } = usePrintService();
   const printer = useStore(store, (state) => state.printer);
   const showPrinterError = usePrinterErrorToast();
   const { isPrinting, errorCode, printTestSlip } = useTestSlip();

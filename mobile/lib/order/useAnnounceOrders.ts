@@ -17,7 +17,8 @@ import { openOrderDetail } from './navigation';
 const BURST_DURATION_MS = 5000;
 
 async function playChime(player: AudioPlayer): Promise<void> {
-  await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false });
+  // Android's vibrate mode counts as silent. isOrderSoundEnabled, not the ringer mode, turns the chime off.
+  await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true });
   await player.seekTo(0);
   player.play();
 }

@@ -107,7 +107,7 @@ it('does not list a job that could not be stored', async () => {
   expect(queue.store.getState().jobs).toEqual([]);
 });
 
-it('refuses jobs beyond its byte budget', async () => {
+it('rejects jobs beyond its byte budget', async () => {
   const orderIds = Array.from({ length: 1300 }, (_, index) => String(index).padStart(36, '0'));
 
   await expect(storeJobs(...orderIds)).rejects.toMatchObject({ code: 'queueFull' });

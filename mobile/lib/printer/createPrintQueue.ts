@@ -1,4 +1,5 @@
-import { createMutex } from '@/lib/async/createMutex';
+import pLimit from 'p-limit';
+
 import type { Slip } from '@/lib/slip/types';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { PrinterStore } from '@/store/printerStore';
@@ -21,7 +22,7 @@ type PrintQueueOptions = {
 };
 
 export type PrintQueue = {
-  /** Shows the stored jobs, without printing them. */
+  /** Loads the stored jobs into `store`, without printing them. */
   restoreJobs: () => Promise<void>;
   /** Resolves once `jobs` are stored. A job that is already waiting is not added again. */
   addJobs: (jobs: PrintJob[]) => Promise<void>;
@@ -41,7 +42,7 @@ function appendNewJobs(waitingJobs: PrintJob[], jobs: PrintJob[]): PrintJob[] {
 
 export function createPrintQueue(options: PrintQueueOptions): PrintQueue {
   const { store, storage, storeId, device, prepareJob, isSessionActive } = options;
-  const runWithStorage = createMutex();
+  const runWithStorage = pLimit(1);
   let isLoaded = false;
   let printedCount = 0;
 

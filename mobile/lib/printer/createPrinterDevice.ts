@@ -1,4 +1,5 @@
-import { createMutex } from '@/lib/async/createMutex';
+import pLimit from 'p-limit';
+
 import type * as SlipEncoder from '@/lib/slip/encodeSlip';
 import type { OutputMode, Slip } from '@/lib/slip/types';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
@@ -27,7 +28,7 @@ async function assertPaperLoaded(connection: PrinterConnection): Promise<void> {
 }
 
 export function createPrinterDevice({ store, storage, transport }: PrinterDeviceOptions): PrinterDevice {
-  const runWithBluetooth = createMutex();
+  const runWithBluetooth = pLimit(1);
 
   async function loadPrinter(): Promise<Printer | null> {
     const printer = store.getState().printer ?? (await readPrinter(storage));
@@ -54,7 +55,7 @@ export function createPrinterDevice({ store, storage, transport }: PrinterDevice
     const printer = await loadPrinter();
     if (!printer) throw new PrinterError('notPaired');
     // Loaded on first use, so that start-up evaluates neither the glyph table nor the CP949 tables.
-    const { encodeSlip }: typeof SlipEncoder = require('@/lib/slip/encodeSlip');
+    const { encodeSlip, RECOVERY_BYTES }: typeof SlipEncoder = require('@/lib/slip/encodeSlip');
 
     const connection = await transport.connect(printer.deviceId);
     const printSlip: PrintSlip = async (slip, outputMode = printer.outputMode) => {
@@ -62,6 +63,8 @@ export function createPrinterDevice({ store, storage, transport }: PrinterDevice
       await assertPaperLoaded(connection);
     };
     try {
+      // The previous connection, possibly another phone's, may have ended in the middle of an image.
+      await connection.writeBytes(RECOVERY_BYTES);
       await assertPaperLoaded(connection);
       await printSlips(printSlip, printer);
     } finally {

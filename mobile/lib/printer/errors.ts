@@ -9,6 +9,7 @@ export type PrinterErrorCode =
   | 'notPaired'
   | 'notConnected'
   | 'notAPrinter'
+  | 'interrupted'
   | 'paperOut'
   | 'dayUnavailable'
   | 'queueFull'

@@ -6,21 +6,22 @@ import { useStore } from 'zustand';
 import type { ListType } from '@/lib/slip/buildListSlips';
 import { showToast } from '@/lib/toast/showToast';
 
-import type { Printing } from './createPrinting';
+import type { PrintService } from './createPrintService';
 import { getPrinterErrorCode } from './errors';
 import type { PrintJob } from './printerStorage';
 
-export const PrintingContext = createContext<Printing | null>(null);
+export const PrintServiceContext = createContext<PrintService | null>(null);
 
-export function usePrinting(): Printing {
-  const printing = use(PrintingContext);
-  if (!printing) throw new Error('usePrinting must be called below PrintingProvider, outside the content of a Sheet.');
-  return printing;
+export function usePrintService(): PrintService {
+  const printService = use(PrintServiceContext);
+  if (!printService)
+    throw new Error('usePrintService must be called below PrintServiceProvider, outside the content of a Sheet.');
+  return printService;
 }
 
 /** True while the queue has jobs or an error to show. */
 export function useHasPrintStatus(): boolean {
-  return useStore(usePrinting().store, ({ jobs, errorCode }) => jobs.length > 0 || errorCode !== null);
+  return useStore(usePrintService().store, ({ jobs, errorCode }) => jobs.length > 0 || errorCode !== null);
 }
 
 export function usePrinterErrorToast(): (error: unknown) => void {
@@ -48,7 +49,7 @@ type PrintActions = {
 /** None of the actions rejects. A screen that prints also renders PrintQueueNotice, which shows the waiting jobs. */
 export function usePrintActions(): PrintActions {
   const { t } = useTranslation('printer');
-  const { store, queue } = usePrinting();
+  const { store, queue } = usePrintService();
   const showPrinterError = usePrinterErrorToast();
 
   async function printWaitingJobs(): Promise<void> {

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/lib/services/ServicesProvider';
 
 import { getPrinterErrorCode, type PrinterErrorCode } from './errors';
-import { usePrinting } from './hooks';
+import { usePrintService } from './hooks';
 import type { DiscoveredDevice } from './types';
 
 type PrinterScan = {
@@ -23,7 +23,7 @@ function addDevice(devices: DiscoveredDevice[], device: DiscoveredDevice): Disco
 
 export function usePrinterScan(onPaired: () => void): PrinterScan {
   const { printerTransport } = useServices();
-  const { pairPrinter } = usePrinting().device;
+  const { pairPrinter } = usePrintService().device;
   const [status, setStatus] = useState<PrinterScan['status']>('idle');
   const [devices, setDevices] = useState<DiscoveredDevice[]>([]);
   const [pairingDeviceId, setPairingDeviceId] = useState<string | null>(null);

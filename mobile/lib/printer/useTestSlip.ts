@@ -5,7 +5,7 @@ import { buildTestSlip } from '@/lib/slip/buildTestSlip';
 import type { OutputMode } from '@/lib/slip/types';
 
 import { getPrinterErrorCode, type PrinterErrorCode } from './errors';
-import { usePrinting } from './hooks';
+import { usePrintService } from './hooks';
 
 type TestSlip = {
   isPrinting: boolean;
@@ -16,7 +16,7 @@ type TestSlip = {
 
 export function useTestSlip(): TestSlip {
   const { store } = useMembership();
-  const { device } = usePrinting();
+  const { device } = usePrintService();
   const [isPrinting, setIsPrinting] = useState(false);
   const [errorCode, setErrorCode] = useState<PrinterErrorCode | null>(null);
 

@@ -45,16 +45,24 @@ describe('raster output', () => {
     [58, 384],
     [80, 504],
   ])('fills %i mm paper with %i dots', (paperWidth, expectedDotCount) => {
-    const [row] = decodeRasterSlip(encodeSlip([{ type: 'rule' }], { paperWidth, outputMode: 'raster' }));
+    const [row] = decodeRasterSlip(encodeSlip([{ type: 'rule' }], { paperWidth, outputMode: 'raster' })).filter(
+      Boolean,
+    );
 
     expect(row).toHaveLength(expectedDotCount);
+  });
+
+  it('feeds the paper instead of sending the 26 blank rows of a rule', () => {
+    const rows = decodeRasterSlip(encodeSlip([{ type: 'rule' }], { paperWidth: 58, outputMode: 'raster' }));
+
+    expect(rows.filter((row) => row === '')).toHaveLength(26);
   });
 
   it('draws a glyph at twice its size', () => {
     const rows = decodeRasterSlip(encodeSlip([{ type: 'text', text: '가' }], { paperWidth: 58, outputMode: 'raster' }));
 
     expect(rows.slice(1, 5)).toEqual([
-      '........................',
+      '',
       '############......##....',
       '############......##....',
       '..........##......##....',

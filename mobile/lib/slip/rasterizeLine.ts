@@ -10,8 +10,8 @@ const PIXEL_SIZES: Record<SlipStyle, { scale: number; strokeWidth: number }> = {
   large: { scale: 4, strokeWidth: 5 },
 };
 
-/** `bytes` holds the rows from the top, with the leftmost dot in the highest bit. */
-type Bitmap = { bytesPerRow: number; rowCount: number; bytes: Uint8Array };
+/** `rows` start at the top, and have the leftmost dot in the highest bit. */
+type Bitmap = { bytesPerRow: number; rows: Uint8Array[] };
 
 const glyphCache = new Map<string, number[]>();
 
@@ -54,10 +54,5 @@ export function rasterizeLine({ text, style }: SlipLine): Bitmap {
     left += countColumns(character) * COLUMN_WIDTH;
   }
 
-  const rowCount = GLYPH_HEIGHT * scale;
-  const bytes = new Uint8Array(bytesPerRow * rowCount);
-  rows.forEach((row, y) => {
-    for (let copyIndex = 0; copyIndex < scale; copyIndex += 1) bytes.set(row, (y * scale + copyIndex) * bytesPerRow);
-  });
-  return { bytesPerRow, rowCount, bytes };
+  return { bytesPerRow, rows: rows.flatMap((row) => Array<Uint8Array>(scale).fill(row)) };
 }

@@ -66,6 +66,7 @@ export const printer = {
       message: 'Check that it is on, nearby and not in use by another phone.',
     },
     notAPrinter: { title: 'This device cannot print', message: 'Choose a BLE receipt printer.' },
+    interrupted: { title: 'Printing stopped', message: 'This printer needs the app to stay open. Try again.' },
     paperOut: { title: 'Out of paper', message: 'Load a new roll, then try again.' },
     dayUnavailable: {
       title: 'Could not load the orders',

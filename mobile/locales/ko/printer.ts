@@ -68,6 +68,7 @@ export const printer: typeof en = {
       message: '전원과 거리, 다른 휴대폰에서 쓰는 중인지 확인해 주세요.',
     },
     notAPrinter: { title: '인쇄할 수 없는 기기예요', message: 'BLE 영수증 프린터를 골라 주세요.' },
+    interrupted: { title: '인쇄가 멈췄어요', message: '이 프린터는 앱을 켜 둔 동안만 인쇄해요. 다시 시도해 주세요.' },
     paperOut: { title: '용지가 떨어졌어요', message: '새 용지를 넣고 다시 시도해 주세요.' },
     dayUnavailable: {
       title: '주문을 불러오지 못했어요',

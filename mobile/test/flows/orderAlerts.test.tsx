@@ -36,6 +36,17 @@ it('announces a link order for tomorrow with a toast, a chime and a vibration', 
   expect(player.play).toHaveBeenCalledTimes(1);
 });
 
+it("plays the chime in the phone's silent and vibrate modes", async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  await renderListeningApp(shop);
+
+  await shop.submitLinkOrder(menuDay);
+
+  await screen.findByText(/New order #1/);
+  expect(Audio.setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ playsInSilentMode: true }));
+});
+
 it("opens an order of the same user's other device from its toast", async () => {
   const shop = await createShop();
   const menuDay = await shop.openMenuDay();

@@ -184,7 +184,7 @@ describe('Printer', () => {
     expect(Math.max(...decodeRasterSlip(printer.getSlips()[1]).map((row) => row.length))).toBe(504);
   });
 
-  it('refuses to pair a device that is not a printer', async () => {
+  it('rejects pairing with a device that is not a printer', async () => {
     await renderShop({ url: '/printer', isPaired: false });
     await pressButton('Scan for printers');
 

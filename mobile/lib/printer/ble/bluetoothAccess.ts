@@ -1,8 +1,8 @@
+import pTimeout from 'p-timeout';
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import { State, type BleManager, type Subscription } from 'react-native-ble-plx';
 
 import { PrinterError } from '../errors';
-import { awaitWithTimeout } from './timeouts';
 
 const ANDROID_12_API_LEVEL = 31;
 /** On iOS the state is Unknown for as long as the permission prompt is open. */
@@ -26,7 +26,7 @@ function waitForStableState(manager: BleManager): Promise<State> {
       if (state !== State.Unknown && state !== State.Resetting) resolve(state);
     }, true);
   });
-  return awaitWithTimeout(stableState, STATE_TIMEOUT_MS).finally(() => subscription?.remove());
+  return pTimeout(stableState, { milliseconds: STATE_TIMEOUT_MS }).finally(() => subscription?.remove());
 }
 
 export async function assertPoweredOn(manager: BleManager): Promise<void> {

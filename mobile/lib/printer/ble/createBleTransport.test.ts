@@ -1,10 +1,17 @@
-import { PermissionsAndroid, Platform } from 'react-native';
-import { BleErrorCode } from 'react-native-ble-plx';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import { BleErrorCode, ConnectionPriority } from 'react-native-ble-plx';
 
 import { createBleError, createFakeBleManager } from '@/test/createFakeBleManager';
 
 import { createBleTransport } from './createBleTransport';
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+
+const UNACKNOWLEDGED_CHARACTERISTICS = [{ service: 'ff00', uuid: 'ff02', isWritableWithoutResponse: true }];
 const BYTES = Uint8Array.from({ length: 250 }, (_, index) => index);
 
 function createTransport(options?) {
@@ -30,7 +37,14 @@ function mockAndroid(apiLevel, result) {
     .mockImplementation(async (permissions) => Object.fromEntries(permissions.map((name) => [name, result])));
 }
 
+function moveToBackground() {
+  AppState.currentState = 'background';
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
+}
+
 beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
   jest.useFakeTimers();
   jest.replaceProperty(Platform, 'OS', 'ios');
 });
@@ -162,6 +176,105 @@ describe('connection', () => {
     expect(peripheral.isConnected).toBe(false);
   });
 
+  it('requests high connection priority', async () => {
+    const { transport, device } = createTransport();
+
+    await transport.connect('printer');
+
+    expect(device.requestConnectionPriority).toHaveBeenCalledWith(ConnectionPriority.High);
+  });
+
+  it.each(['requestMTU', 'requestConnectionPriority'])('prints although %s is rejected', async (methodName) => {
+    const { transport, device, peripheral } = createTransport({ mtu: 103 });
+    device[methodName].mockRejectedValue(createBleError(BleErrorCode.OperationStartFailed));
+
+    await (await transport.connect('printer')).writeBytes(BYTES);
+
+    expect([...Buffer.concat(peripheral.chunks)]).toEqual([...BYTES]);
+  });
+});
+
+describe('wake lock', () => {
+  it('is held while the printer is connected', async () => {
+    await createTransport().transport.connect('printer');
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalledWith('printer');
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  });
+
+  it('is released on disconnect', async () => {
+    await (await createTransport().transport.connect('printer')).disconnect();
+
+    expect(deactivateKeepAwake).toHaveBeenCalledWith('printer');
+  });
+
+  it('is released when connecting fails', async () => {
+    await getErrorCode(createTransport({ characteristics: [] }).transport.connect('speaker'));
+
+    expect(deactivateKeepAwake).toHaveBeenCalledWith('printer');
+  });
+});
+
+describe('in the background, where no timer fires', () => {
+  it('stops timer-paced writes and releases the printer', async () => {
+    const { transport, peripheral } = createTransport({ characteristics: UNACKNOWLEDGED_CHARACTERISTICS });
+    const connection = await transport.connect('printer');
+    const onError = jest.fn();
+    connection.writeBytes(BYTES).finally(connection.disconnect).catch(onError);
+    await jest.advanceTimersByTimeAsync(50);
+
+    moveToBackground();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'interrupted' }));
+    expect(peripheral.isConnected).toBe(false);
+  });
+
+  it('continues acknowledged writes after an unanswered status request', async () => {
+    const { transport, peripheral } = createTransport();
+    const connection = await transport.connect('printer');
+
+    moveToBackground();
+    void connection.isPaperOut().then(() => connection.writeBytes(BYTES));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(Buffer.concat(peripheral.chunks)).toHaveLength(253);
+  });
+});
+
+describe('paper status', () => {
+  it.each([
+    ['ff00', 'ff02', 'ff01'],
+    ['e7810a71-73ae-499d-8c15-faa9aef0c3f2', ...Array(2).fill('bef8d6c9-9c21-4c9e-b632-bd58c1009f9f')],
+    ['abcd', 'abce', 'abcf'],
+  ])('is read from service %s', async (service, writeUuid, statusUuid) => {
+    const characteristics = [
+      { service, uuid: writeUuid, isWritableWithResponse: true },
+      { service, uuid: statusUuid, isNotifiable: true },
+    ];
+    const { transport, peripheral } = createTransport({ characteristics });
+    peripheral.paperStatus = 0x72;
+
+    expect(await (await transport.connect('printer')).isPaperOut()).toBe(true);
+  });
+
+  it.each([[[0xff]], [[0x72, 0x01]]])('ignores the notification %j, which is no status byte', async (bytes) => {
+    const { transport, peripheral, emitValue } = createTransport();
+    peripheral.paperStatus = 0x12;
+    peripheral.beforeWrite = async () => emitValue(...bytes);
+
+    expect(await (await transport.connect('printer')).isPaperOut()).toBe(false);
+  });
+
+  it('is requested only once from a printer that does not reply', async () => {
+    const { transport, peripheral } = createTransport();
+    const connection = await transport.connect('printer');
+
+    await getErrorCode(connection.isPaperOut().then(connection.isPaperOut));
+
+    expect(peripheral.chunks).toHaveLength(1);
+  });
+
   it.each([
     [0x72, true],
     [0x12, false],
@@ -191,8 +304,7 @@ describe('write', () => {
   });
 
   it('spaces writes without a response 20 ms apart', async () => {
-    const characteristics = [{ service: 'ff00', uuid: 'ff02', isWritableWithoutResponse: true }];
-    const { transport, peripheral } = createTransport({ characteristics });
+    const { transport, peripheral } = createTransport({ characteristics: UNACKNOWLEDGED_CHARACTERISTICS });
 
     void (await transport.connect('printer')).writeBytes(BYTES);
     await jest.advanceTimersByTimeAsync(50);

@@ -1,14 +1,17 @@
-import type { BleManager, Characteristic } from 'react-native-ble-plx';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import pTimeout from 'p-timeout';
+import { ConnectionPriority, type BleManager, type Characteristic } from 'react-native-ble-plx';
 
+import { PrinterError } from '../errors';
 import type { PrinterConnection } from '../types';
 import { selectCharacteristics, type PrinterCharacteristics } from './characteristics';
-import { awaitWithTimeout, waitForDelay } from './timeouts';
+import { monitorPaperStatus } from './monitorPaperStatus';
 import { toPrinterError } from './toPrinterError';
+import { waitInForeground } from './waitInForeground';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const WRITE_TIMEOUT_MS = 5000;
 const DISCONNECT_TIMEOUT_MS = 2000;
-const STATUS_TIMEOUT_MS = 500;
 /** Without a response there is no flow control. */
 const CHUNK_INTERVAL_MS = 20;
 /** Disconnecting drops the unacknowledged chunks that the phone has not transmitted yet. */
@@ -18,24 +21,31 @@ const ATT_HEADER_BYTES = 3;
 /** Some printers accept a larger MTU and then drop longer writes. */
 const MAX_CHUNK_BYTES = 100;
 
-/** DLE EOT 4 */
-const REQUEST_PAPER_STATUS = Uint8Array.of(0x10, 0x04, 0x04);
-const PAPER_OUT_BITS = 0x72;
+const KEEP_AWAKE_TAG = 'printer';
 
-type Link = PrinterCharacteristics & { mtu: number };
+type GattConnection = PrinterCharacteristics & { mtu: number };
 
-async function establishLink(manager: BleManager, deviceId: string): Promise<Link> {
-  const connectedDevice = await manager.connectToDevice(deviceId, { requestMTU: MAX_CHUNK_BYTES + ATT_HEADER_BYTES });
-  // iOS ignores requestMTU and negotiates after connecting, so `mtu` is read from the result of the discovery.
+/** The priority and the MTU only affect speed, so a printer may reject either request. iOS ignores both. */
+async function connectGatt(manager: BleManager, deviceId: string): Promise<GattConnection> {
+  const connectedDevice = await manager.connectToDevice(deviceId);
+  await connectedDevice.requestConnectionPriority(ConnectionPriority.High).catch(() => undefined);
   const device = await connectedDevice.discoverAllServicesAndCharacteristics();
+  const { mtu } = await device.requestMTU(MAX_CHUNK_BYTES + ATT_HEADER_BYTES).catch(() => device);
   const services = await device.services();
   const characteristics = await Promise.all(services.map((service) => service.characteristics()));
-  return { ...selectCharacteristics(characteristics.flat()), mtu: device.mtu };
+  return { ...selectCharacteristics(characteristics.flat()), mtu };
 }
 
 /** Also cancels a connection attempt. The library rejects when the device is already disconnected. */
-async function closeLink(manager: BleManager, deviceId: string): Promise<void> {
-  await awaitWithTimeout(manager.cancelDeviceConnection(deviceId), DISCONNECT_TIMEOUT_MS).catch(() => undefined);
+async function disconnectGatt(manager: BleManager, deviceId: string): Promise<void> {
+  const disconnection = manager.cancelDeviceConnection(deviceId);
+  await pTimeout(disconnection, { milliseconds: DISCONNECT_TIMEOUT_MS }).catch(() => undefined);
+}
+
+/** Returns the function that releases the lock. Android rejects both calls while the app has no activity. */
+function acquireWakeLock(): () => void {
+  activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
+  return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
 }
 
 async function writeChunk(characteristic: Characteristic, chunk: Uint8Array): Promise<void> {
@@ -44,50 +54,49 @@ async function writeChunk(characteristic: Characteristic, chunk: Uint8Array): Pr
     await characteristic.writeWithResponse(base64);
   } else {
     await characteristic.writeWithoutResponse(base64);
-    await waitForDelay(CHUNK_INTERVAL_MS);
+    if (!(await waitInForeground(CHUNK_INTERVAL_MS))) throw new PrinterError('interrupted');
   }
 }
 
-async function writeBytes({ write, mtu }: Link, bytes: Uint8Array): Promise<void> {
+async function writeBytes({ write, mtu }: GattConnection, bytes: Uint8Array): Promise<void> {
   const chunkLength = Math.min(mtu - ATT_HEADER_BYTES, MAX_CHUNK_BYTES);
   try {
     for (let offset = 0; offset < bytes.length; offset += chunkLength) {
-      await awaitWithTimeout(writeChunk(write, bytes.subarray(offset, offset + chunkLength)), WRITE_TIMEOUT_MS);
+      const chunk = bytes.subarray(offset, offset + chunkLength);
+      await pTimeout(writeChunk(write, chunk), { milliseconds: WRITE_TIMEOUT_MS });
     }
   } catch (error) {
     throw toPrinterError(error);
   }
 }
 
+/** Keeps the screen awake until `disconnect`, because locking it stops the timers that pace the writes. */
 export async function openBleConnection(manager: BleManager, deviceId: string): Promise<PrinterConnection> {
-  let link: Link;
+  const releaseWakeLock = acquireWakeLock();
+
+  async function releasePrinter(): Promise<void> {
+    await disconnectGatt(manager, deviceId);
+    releaseWakeLock();
+  }
+
+  let gatt: GattConnection;
   try {
-    link = await awaitWithTimeout(establishLink(manager, deviceId), CONNECT_TIMEOUT_MS);
+    gatt = await pTimeout(connectGatt(manager, deviceId), { milliseconds: CONNECT_TIMEOUT_MS });
   } catch (error) {
-    await closeLink(manager, deviceId);
+    await releasePrinter();
     throw toPrinterError(error);
   }
-
-  let resolveStatus: ((statusByte: number) => void) | undefined;
-  const statusSubscription = link.status?.monitor((_error, characteristic) => {
-    if (characteristic?.value) resolveStatus?.(atob(characteristic.value).charCodeAt(0));
-  });
-
-  async function isPaperOut(): Promise<boolean> {
-    if (!statusSubscription) return false;
-    const reply = new Promise<number>((resolve) => {
-      resolveStatus = resolve;
-    });
-    await writeBytes(link, REQUEST_PAPER_STATUS);
-    const statusByte = await awaitWithTimeout(reply, STATUS_TIMEOUT_MS).catch(() => 0);
-    return (statusByte & PAPER_OUT_BITS) === PAPER_OUT_BITS;
-  }
+  const paperStatus = monitorPaperStatus(gatt.status, (bytes) => writeBytes(gatt, bytes));
 
   async function closeConnection(): Promise<void> {
-    statusSubscription?.remove();
-    if (!link.write.isWritableWithResponse) await waitForDelay(FLUSH_DELAY_MS);
-    await closeLink(manager, deviceId);
+    paperStatus.unsubscribe();
+    if (!gatt.write.isWritableWithResponse) await waitInForeground(FLUSH_DELAY_MS);
+    await releasePrinter();
   }
 
-  return { writeBytes: (bytes) => writeBytes(link, bytes), isPaperOut, disconnect: closeConnection };
+  return {
+    writeBytes: (bytes) => writeBytes(gatt, bytes),
+    isPaperOut: paperStatus.isPaperOut,
+    disconnect: closeConnection,
+  };
 }

@@ -8,9 +8,9 @@ import { createPrintQueue, type PrintQueue } from './createPrintQueue';
 import { prepareJob } from './prepareJob';
 import type { PrinterTransport } from './types';
 
-export type Printing = { store: PrinterStore; device: PrinterDevice; queue: PrintQueue };
+export type PrintService = { store: PrinterStore; device: PrinterDevice; queue: PrintQueue };
 
-type PrintingOptions = {
+type PrintServiceOptions = {
   dataLayer: DataLayer;
   syncEngine: SyncEngine;
   storeId: string;
@@ -19,7 +19,13 @@ type PrintingOptions = {
 };
 
 /** Returns the printer and the print queue of the member session that `syncEngine` belongs to. */
-export function createPrinting({ dataLayer, syncEngine, storeId, storage, transport }: PrintingOptions): Printing {
+export function createPrintService({
+  dataLayer,
+  syncEngine,
+  storeId,
+  storage,
+  transport,
+}: PrintServiceOptions): PrintService {
   const getSession = dataLayer.session.store.getState;
   const printerStore = createPrinterStore();
   const device = createPrinterDevice({ store: printerStore, storage, transport });
