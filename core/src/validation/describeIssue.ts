@@ -21,6 +21,10 @@ const REASON_MESSAGES = {
     ko: '같은 메뉴는 가격과 메모가 같아야 해요',
   },
   itemInSeveralBundles: { en: 'An item can be in only one bundle', ko: '한 메뉴는 묶음 하나에만 넣을 수 있어요' },
+  bundleWithoutSavings: {
+    en: 'Enter less than the items cost separately',
+    ko: '따로 살 때보다 낮은 가격을 입력해 주세요',
+  },
   oneMenuId: { en: 'Send either menuDayId or saleId', ko: '메뉴나 세일 중 하나를 선택해 주세요' },
   salePriceAbovePrice: {
     en: 'The sale price cannot exceed the original price',

@@ -14,6 +14,7 @@ import { useHasPrintStatus, usePrintActions } from '@/lib/printer/hooks';
 
 import { CopyConfirmationButton } from './CopyConfirmationButton';
 import { OrderActionBar } from './OrderActionBar';
+import { OrderAgainButton } from './OrderAgainButton';
 import { OrderBillCard } from './OrderBillCard';
 import { OrderCustomerCard } from './OrderCustomerCard';
 import { OrderNotFoundState } from './OrderNotFoundState';
@@ -66,6 +67,7 @@ export function OrderDetailScreen(): ReactElement {
       <OrderBillCard order={order} />
       {order.status !== 'cancelled' && <CopyConfirmationButton order={order} />}
       <OrderPaymentsCard order={order} />
+      <OrderAgainButton order={order} />
       {order.rawMessage !== null && (
         <TitledCard title={t('field.rawMessage')}>
           <Text selectable>{order.rawMessage}</Text>

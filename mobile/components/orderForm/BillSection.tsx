@@ -1,18 +1,26 @@
-import { calculateBalanceChanges, calculatePaymentBalance, formatItemQty } from '@chanjang/core';
+import { calculateBalanceChanges, calculatePaymentBalance, priceBasket } from '@chanjang/core';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { BillLineRow } from '@/components/orders/BillLineRow';
+import { DeductionRows } from '@/components/orders/DeductionRows';
 import { TopUpSheet } from '@/components/prepaid/TopUpSheet';
-import { AmountRow, Card, Divider, SectionTitle } from '@/components/ui';
+import { ActionLink, AmountRow, Card, Divider, Text } from '@/components/ui';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
+import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
 
-type BillSectionProps = { form: ResolvedOrderForm };
+import { DiscountSheet } from './DiscountSheet';
+
+type BillSectionProps = { form: ResolvedOrderForm; onChange: ChangeInput };
 
 /** The order as staff read it back to the customer. */
-export function BillSection({ form }: BillSectionProps): ReactElement {
+export function BillSection({ form, onChange }: BillSectionProps): ReactElement {
   const { t } = useTranslation(['orderForm', 'common', 'prepaid']);
   const [isToppingUp, setIsToppingUp] = useState(false);
+  const [isDiscounting, setIsDiscounting] = useState(false);
   const { preview, order } = form;
   const customer = form.customer?.status === 'active' && !form.isNewCustomer ? form.customer : null;
   const balanceChanges = calculateBalanceChanges([{ before: order ?? null, after: preview }]);
@@ -21,17 +29,27 @@ export function BillSection({ form }: BillSectionProps): ReactElement {
 
   return (
     <>
-      <SectionTitle
-        title={t('bill.title')}
-        action={customer ? { label: t('prepaid:topUp'), icon: Wallet, onPress: () => setIsToppingUp(true) } : undefined}
-      />
+      <View className="-mb-2 min-h-11 flex-row items-center gap-4">
+        <Text role="heading" variant="heading" className="flex-1">
+          {t('bill.title')}
+        </Text>
+        {preview.lines.length > 0 && (
+          <ActionLink
+            action={{ label: t('field.discount'), icon: BadgePercent, onPress: () => setIsDiscounting(true) }}
+          />
+        )}
+        {customer && (
+          <ActionLink action={{ label: t('prepaid:topUp'), icon: Wallet, onPress: () => setIsToppingUp(true) }} />
+        )}
+      </View>
       <Card className="gap-2">
-        {preview.lines.map(({ id, nameSnapshot, qty, unitPrice }) => (
-          <AmountRow key={id} label={formatItemQty(nameSnapshot, qty)} value={unitPrice * qty} />
+        {preview.lines.map((line) => (
+          <BillLineRow key={line.id} line={line} />
         ))}
         {preview.fulfilment === 'delivery' && (
           <AmountRow label={t('common:amount.deliveryFee')} value={preview.deliveryFee} />
         )}
+        <DeductionRows order={preview} />
         {preview.lines.length > 0 && <Divider />}
         <AmountRow variant="strong" label={t('common:amount.total')} value={preview.total} />
         {preview.prepaidApplied > 0 && (
@@ -47,6 +65,14 @@ export function BillSection({ form }: BillSectionProps): ReactElement {
           <AmountRow label={t('bill.remainingBalance')} value={remainingBalance} />
         )}
       </Card>
+      {isDiscounting && (
+        <DiscountSheet
+          discount={form.values.discount}
+          netSubtotal={priceBasket(preview).netSubtotal}
+          onChange={(discount) => onChange({ discount })}
+          onClose={() => setIsDiscounting(false)}
+        />
+      )}
       {isToppingUp && customer && <TopUpSheet customer={customer} onClose={() => setIsToppingUp(false)} />}
     </>
   );

@@ -1,5 +1,5 @@
-import { buildSearchPattern, type Menu } from '@chanjang/core';
-import { useCallback, useState, type ReactElement } from 'react';
+import { buildSearchPattern, findItemBundle, type Menu } from '@chanjang/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,19 +23,15 @@ export function ItemSection({ form, menuChoice, onChange }: ItemSectionProps): R
   const { t } = useTranslation('orderForm');
   const [filter, setFilter] = useState('');
   const [isExpanded, setIsExpanded] = useState(false);
-  const changeQty = useCallback(
-    (menuItemId: string, qty: number) => onChange({ quantities: { [menuItemId]: qty } }),
-    [onChange],
-  );
 
-  const { menu, order, customer } = form;
+  const { menu, order, customer, preview } = form;
   const { quantities } = form.values;
   const pattern = buildSearchPattern(filter);
   const matchingItems = menu.items.filter(({ name }) => pattern.test(name));
   const visibleItems = matchingItems.filter(
     ({ id }, index) => isExpanded || index < INITIAL_ROW_COUNT || id in quantities,
   );
-  const hasExcludedItems = Object.values(quantities).filter((qty) => qty > 0).length > form.preview.lines.length;
+  const hasExcludedItems = Object.values(quantities).filter((qty) => qty > 0).length > preview.lines.length;
 
   return (
     <>
@@ -58,9 +54,10 @@ export function ItemSection({ form, menuChoice, onChange }: ItemSectionProps): R
           <ItemQtyRow
             key={item.id}
             item={item}
-            qty={quantities[item.id] ?? 0}
+            line={preview.lines.find(({ menuItemId }) => menuItemId === item.id)}
             savedLine={order?.lines.find(({ menuItemId }) => menuItemId === item.id)}
-            onChange={changeQty}
+            bundle={findItemBundle(preview.bundles, item.id)}
+            onChange={onChange}
           />
         ))}
         {visibleItems.length < matchingItems.length && (

@@ -9,6 +9,7 @@ import { LoadState, Screen } from '@/components/ui';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { getOrderDetailRoute } from '@/lib/order/navigation';
+import { buildOrderAgainInput } from '@/lib/orderForm/orderAgain';
 import { convertOrderToInput, convertRequestToInput, type OrderInput } from '@/lib/orderForm/orderInput';
 import { useRejectedMutationParam } from '@/lib/orderForm/useRejectedMutationParam';
 
@@ -21,7 +22,12 @@ function replaceWithOrderDetail(order: Order): void {
   router.replace(getOrderDetailRoute(order));
 }
 
-export function NewOrderScreen(): ReactElement {
+type NewOrderScreenProps = {
+  /** An order to fill the form from. */
+  sourceOrder?: Order;
+};
+
+export function NewOrderScreen({ sourceOrder }: NewOrderScreenProps): ReactElement {
   const { t } = useTranslation('orderForm');
   const params = useLocalSearchParams<{ menuId?: string; customerId?: string }>();
   const dateParam = useDateParam();
@@ -30,7 +36,8 @@ export function NewOrderScreen(): ReactElement {
   const rejectedOrder = rejectedMutation?.expectedOrder;
   // The date must not move on at midnight while an order is being entered.
   const [date] = useState(rejectedOrder?.businessDate ?? dateParam);
-  const [menuId, setMenuId] = useState(rejectedOrder ? getOrderMenuId(rejectedOrder) : params.menuId);
+  const earlierOrder = rejectedOrder ?? sourceOrder;
+  const [menuId, setMenuId] = useState(earlierOrder ? getOrderMenuId(earlierOrder) : params.menuId);
   const [addition, setAddition] = useState<Addition | null>(null);
   const { day, error, refetch } = useDay(date);
 
@@ -60,13 +67,17 @@ export function NewOrderScreen(): ReactElement {
       />
     );
   }
+
+  const orderAgain = sourceOrder && buildOrderAgainInput(sourceOrder, menu.items);
+  const earlierInput = rejectedOrder ? convertOrderToInput(rejectedOrder) : orderAgain?.input;
   return (
     <OrderForm
+      // Each menu has its own item ids, so sourceOrder is matched again when the menu changes.
+      key={sourceOrder && menu.id}
       day={day}
       menu={menu}
-      initialInput={
-        rejectedOrder ? convertOrderToInput(rejectedOrder) : convertRequestToInput({ customerId: params.customerId })
-      }
+      initialInput={earlierInput ?? convertRequestToInput({ customerId: params.customerId })}
+      missingItemNames={orderAgain?.missingNames}
       rejectedMutation={rejectedMutation}
       menuChoice={{ menus, onChange: setMenuId }}
       onAddToOrder={(orderId, input) => setAddition({ orderId, input })}

@@ -11,10 +11,10 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, Screen, TextField } from '@/components/ui';
+import { ChipGroup, Notice, Screen, TextField } from '@/components/ui';
 import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-import { buildAdditionInput, toQuantities, type OrderInput } from '@/lib/orderForm/orderInput';
+import { buildAdditionInput, type OrderInput } from '@/lib/orderForm/orderInput';
 import { useOrderForm } from '@/lib/orderForm/useOrderForm';
 import { useSaveOrder } from '@/lib/orderForm/useSaveOrder';
 import { joinDetails } from '@/lib/text/joinDetails';
@@ -39,6 +39,8 @@ export type OrderFormProps = {
   /** The order to edit. Without it the form creates one. */
   order?: Order;
   initialInput: OrderInput;
+  /** The items that initialInput would have if they were on `menu`. */
+  missingItemNames?: string[];
   rejectedMutation?: Mutation;
   menuChoice?: MenuChoice;
   /** Continues with `input` as an edit of the customer's other order. */
@@ -51,6 +53,7 @@ export function OrderForm({
   menu,
   order,
   initialInput,
+  missingItemNames = [],
   rejectedMutation,
   menuChoice,
   onAddToOrder,
@@ -89,8 +92,7 @@ export function OrderForm({
   }
 
   function addToOrder(existingOrder: Order): void {
-    const input = { ...controls.input, quantities: toQuantities(preview.lines) };
-    onAddToOrder?.(existingOrder.id, buildAdditionInput(existingOrder, input));
+    onAddToOrder?.(existingOrder.id, buildAdditionInput(existingOrder, controls.input, preview));
   }
 
   return (
@@ -102,9 +104,12 @@ export function OrderForm({
         menu.kind === 'sale' && menu.title,
       ])}
       actions={!order && <PasteButton text={values.rawMessage} onChange={changeMessage} />}
-      footer={<SaveBar preview={preview} saving={saving} />}
+      footer={<SaveBar form={form} saving={saving} />}
       caretMargin={SEARCH_RESULTS_HEIGHT}
     >
+      {missingItemNames.length > 0 && (
+        <Notice tone="warning" message={t('lastOrder.missing', { names: missingItemNames.join(', ') })} />
+      )}
       {preview.source !== 'link' && (
         <ChipGroup
           label={t('field.source')}
@@ -155,7 +160,7 @@ export function OrderForm({
         isOptional
         multiline
       />
-      <BillSection form={form} />
+      <BillSection form={form} onChange={changeInput} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionLink } from '@/components/ui';
-import { matchLinesByName } from '@/lib/orderForm/lastOrder';
+import { matchLinesByName, omitFreeUnits } from '@/lib/orderForm/lastOrder';
 import { toQuantities } from '@/lib/orderForm/orderInput';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import { useLastOrder } from '@/lib/orderForm/useLastOrder';
@@ -23,7 +23,7 @@ export function RepeatOrderLink({ customer, form, onChange }: RepeatOrderLinkPro
 
   function repeatLastOrder(): void {
     if (!lastOrder) return showToast(t('lastOrder.offline'), { tone: 'info' });
-    const { matchedLines, missingNames } = matchLinesByName(lastOrder.lines, form.menu.items);
+    const { matchedLines, missingNames } = matchLinesByName(omitFreeUnits(lastOrder.lines), form.menu.items);
     onChange({ quantities: { ...toQuantities(matchedLines), ...toQuantities(form.preview.lines) } });
 
     const summary = t('lastOrder.summary', { lines: formatOrderLines(lastOrder.lines) });

@@ -1,4 +1,4 @@
-import { sumLineQty, type Order } from '@chanjang/core';
+import { calculatePaymentBalance, formatBundleHint, isSoldOut, sumLineQty } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,20 +8,28 @@ import { useMembership } from '@/lib/auth/hooks';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { formatShortages } from '@/lib/order/formatShortages';
+import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import type { OrderSaving } from '@/lib/orderForm/useSaveOrder';
 
 /** More would push the form off a small screen. Each item's row shows its own shortage. */
 const MAX_LISTED_SHORTAGE_COUNT = 3;
 
-type SaveBarProps = { preview: Order; saving: OrderSaving };
+type SaveBarProps = { form: ResolvedOrderForm; saving: OrderSaving };
 
-export function SaveBar({ preview, saving }: SaveBarProps): ReactElement {
-  const { t } = useTranslation(['orderForm', 'common']);
+export function SaveBar({ form: { preview, menu }, saving }: SaveBarProps): ReactElement {
+  const { t } = useTranslation(['orderForm', 'common', 'pricing']);
   const { isOwner } = useMembership();
   const { formatWon } = useFormatters();
   const locale = useLocale();
   const { errorMessage, shortages, saveOrder } = saving;
   const shortageText = formatShortages(shortages.slice(0, MAX_LISTED_SHORTAGE_COUNT), locale);
+  const bundleHint = formatBundleHint(
+    preview,
+    menu.items.filter((item) => !isSoldOut(item)),
+    locale,
+  );
+  const { amountOutstanding, refundDue } = calculatePaymentBalance(preview);
+  const hasPayments = preview.prepaidApplied > 0 || preview.amountPaid > 0;
 
   return (
     <>
@@ -36,18 +44,25 @@ export function SaveBar({ preview, saving }: SaveBarProps): ReactElement {
         ) : (
           <Notice tone="warning" title={shortageText} message={t('stock.askOwner')} />
         ))}
+      {bundleHint !== null && (
+        <Text aria-live="polite" variant="label" color="success">
+          {bundleHint}
+        </Text>
+      )}
       <View className="flex-row items-center gap-3">
         <View accessible className="min-w-[45%] shrink">
           <Text variant="caption" color="textMuted">
             {t('common:itemCount', { count: sumLineQty(preview.lines) })} ·{' '}
             {t(`common:fulfilment.${preview.fulfilment}`)}
           </Text>
-          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
-            {formatWon(preview.total)}
+          <Text variant="title" color={refundDue > 0 ? 'danger' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+            {formatWon(refundDue || amountOutstanding)}
           </Text>
-          {preview.prepaidApplied > 0 && (
-            <Text variant="caption" color="success">
-              {t('bill.afterPrepaid', { amount: formatWon(preview.amountDue) })}
+          {hasPayments && (
+            <Text variant="caption" color="textMuted">
+              {t(refundDue > 0 ? 'pricing:bar.refundDue' : 'pricing:bar.outstanding', {
+                total: formatWon(preview.total),
+              })}
             </Text>
           )}
         </View>

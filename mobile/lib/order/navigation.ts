@@ -18,3 +18,7 @@ export function openOrderDetail(order: OrderKey): void {
 export function openOrderEditor({ id, businessDate }: OrderKey): void {
   router.navigate({ pathname: '/orders/[id]/edit', params: { id, date: businessDate } });
 }
+
+export function openOrderAgain({ id, businessDate }: OrderKey, date: string): void {
+  router.navigate({ pathname: '/orders/[id]/again', params: { id, sourceDate: businessDate, date } });
+}

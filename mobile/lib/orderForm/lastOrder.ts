@@ -7,6 +7,10 @@ export function findLastOrder(orders: Order[], customerId: string): Order | unde
     .at(0);
 }
 
+export function omitFreeUnits(lines: OrderLine[]): OrderLine[] {
+  return lines.map((line) => ({ ...line, qty: line.qty - line.freeQty, freeQty: 0 })).filter(({ qty }) => qty > 0);
+}
+
 /** Matches the lines of an earlier order to menuItems by name, since each day's items have their own ids. */
 export function matchLinesByName(
   lines: OrderLine[],

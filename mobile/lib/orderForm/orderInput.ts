@@ -6,8 +6,12 @@ import {
   type Fulfilment,
   type LineChange,
   type Order,
+  type OrderLine,
   type UpdateOrderRequest,
 } from '@chanjang/core';
+
+import type { DiscountInput } from './discountInput';
+import { diffLineOptions, mergeLineOptions, toLineOptions, type LineOptionsById } from './lineOptions';
 
 export type CustomerChoice =
   { kind: 'none' } | { kind: 'existing'; id: string } | { kind: 'new'; name: string; phone: string };
@@ -21,6 +25,8 @@ export type OrderInput = {
   customer?: CustomerChoice;
   /** By menu item id. Each quantity is its own field. */
   quantities: Record<string, number>;
+  lineOptions?: LineOptionsById;
+  discount?: DiscountInput;
   fulfilment?: Fulfilment;
   address?: string;
   /** Undefined until staff type a fee, and null while the field is blank. */
@@ -31,7 +37,16 @@ export type OrderInput = {
 
 export const EMPTY_INPUT: OrderInput = { quantities: {} };
 
-const FIELD_NAMES = ['source', 'customer', 'fulfilment', 'address', 'deliveryFee', 'memo', 'rawMessage'] as const;
+const FIELD_NAMES = [
+  'source',
+  'customer',
+  'discount',
+  'fulfilment',
+  'address',
+  'deliveryFee',
+  'memo',
+  'rawMessage',
+] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
 
 export function listDefinedFields(input: OrderInput): FieldName[] {
@@ -39,11 +54,17 @@ export function listDefinedFields(input: OrderInput): FieldName[] {
 }
 
 export function isEmptyInput(input: OrderInput): boolean {
-  return listDefinedFields(input).length === 0 && Object.keys(input.quantities).length === 0;
+  return (
+    listDefinedFields(input).length === 0 && Object.keys({ ...input.quantities, ...input.lineOptions }).length === 0
+  );
 }
 
 export function mergeInputs(base: OrderInput, overrides: Partial<OrderInput>): OrderInput {
-  return { ...mergeDefined(base, overrides), quantities: { ...base.quantities, ...overrides.quantities } };
+  return {
+    ...mergeDefined(base, overrides),
+    quantities: { ...base.quantities, ...overrides.quantities },
+    lineOptions: mergeLineOptions(base.lineOptions, overrides.lineOptions),
+  };
 }
 
 /** Returns the fields of `input` that differ from `base`. A missing quantity equals 0. */
@@ -52,7 +73,8 @@ export function diffInputs(input: OrderInput, base: OrderInput): OrderInput {
     .filter((name) => JSON.stringify(input[name]) !== JSON.stringify(base[name]))
     .map((name) => [name, input[name]]);
   const quantities = Object.entries(input.quantities).filter(([itemId, qty]) => qty !== (base.quantities[itemId] ?? 0));
-  return { ...Object.fromEntries(fields), quantities: Object.fromEntries(quantities) };
+  const lineOptions = diffLineOptions(input.lineOptions, base.lineOptions);
+  return { ...Object.fromEntries(fields), quantities: Object.fromEntries(quantities), lineOptions };
 }
 
 /** Returns the fields of `input` that `other` defines too. */
@@ -81,6 +103,8 @@ export function convertOrderToInput(order: Order): OrderInput {
     source: order.source === 'link' ? undefined : order.source,
     customer: toCustomerChoice(order.customerId),
     quantities: toQuantities(order.lines),
+    lineOptions: toLineOptions(order.lines),
+    discount: { unit: 'won', value: order.manualDiscount },
     fulfilment: order.fulfilment,
     address: order.address ?? undefined,
     deliveryFee: order.isDeliveryFeeManual ? order.deliveryFee : undefined,
@@ -95,6 +119,8 @@ export function convertRequestToInput(request: UpdateOrderRequest): OrderInput {
     source: request.source,
     customer: request.customerId === undefined ? undefined : toCustomerChoice(request.customerId),
     quantities: toQuantities(request.lines ?? []),
+    lineOptions: toLineOptions(request.lines ?? []),
+    discount: request.manualDiscount === undefined ? undefined : { unit: 'won', value: request.manualDiscount },
     fulfilment: request.fulfilment,
     address: toFieldText(request.address),
     deliveryFee: request.isDeliveryFeeManual === false ? undefined : request.deliveryFee,
@@ -116,10 +142,25 @@ export function appendLine(text: string | null | undefined, line: string): strin
   return text ? `${text}\n${line}` : line;
 }
 
-/** Returns the edit that adds the input of an unsaved order to `order`. */
-export function buildAdditionInput(order: Order, input: OrderInput): OrderInput {
-  const addition = {
-    quantities: toQuantities([...order.lines, ...toLines(input.quantities)]),
+function addToSavedLine(line: OrderLine, order: Order): OrderLine {
+  const savedLine = order.lines.find(({ menuItemId }) => menuItemId === line.menuItemId);
+  if (!savedLine) return line;
+  return {
+    ...savedLine,
+    qty: savedLine.qty + line.qty,
+    freeQty: savedLine.freeQty + line.freeQty,
+    customUnitPrice: line.customUnitPrice ?? savedLine.customUnitPrice,
+    note: [savedLine.note, line.note].filter(Boolean).join(', ') || null,
+  };
+}
+
+/** Returns the edit that adds an unsaved order, given as its `input` and `preview`, to `order`. */
+export function buildAdditionInput(order: Order, input: OrderInput, preview: Order): OrderInput {
+  const lines = preview.lines.map((line) => addToSavedLine(line, order));
+  const addition: OrderInput = {
+    quantities: toQuantities(lines),
+    lineOptions: toLineOptions(lines),
+    discount: { unit: 'won', value: order.manualDiscount + preview.manualDiscount },
     fulfilment: input.fulfilment,
     address: input.address,
     deliveryFee: input.deliveryFee,

@@ -1,4 +1,5 @@
 import {
+  applyLineInputs,
   applyOrderEdit,
   buildCustomer,
   buildOrder,
@@ -8,9 +9,10 @@ import {
   normalizePhone,
   normalizeSingleLine,
   normalizeText,
+  priceBasket,
   type buildCreateOrderMutation,
   type Customer,
-  type LineInput,
+  type LineChange,
   type Menu,
   type Order,
   type OrderEditOptions,
@@ -19,6 +21,7 @@ import {
   type UpdateOrderRequest,
 } from '@chanjang/core';
 
+import { calculateManualDiscount, NO_DISCOUNT } from './discountInput';
 import { convertOrderToInput, diffInputs, type OrderInput } from './orderInput';
 
 /** Generated once for a form, so that saving again cannot create a second order or customer. */
@@ -79,9 +82,23 @@ function resolveCustomerChoice({ customer: choice }: OrderInput, context: OrderF
   );
 }
 
-/** Returns the lines in menu order, without items that are not on `menu`. */
-function toLineInputs({ quantities }: OrderInput, menu: Menu): LineInput[] {
-  return menu.items.flatMap(({ id }) => (quantities[id] === undefined ? [] : { menuItemId: id, qty: quantities[id] }));
+/** Returns the fields that `input` has for each line, in menu order, without items that are not on `menu`. */
+function toLineChanges(input: OrderInput, menu: Menu): LineChange[] {
+  const { quantities, lineOptions = {} } = input;
+  return menu.items
+    .filter(({ id }) => id in quantities || id in lineOptions)
+    .map(({ id }) => {
+      const qty = quantities[id];
+      const { freeQty, customUnitPrice, note } = lineOptions[id] ?? {};
+      // The quantity can be lowered after the free units were entered.
+      return { menuItemId: id, qty, freeQty: freeQty && Math.min(freeQty, qty ?? Infinity), customUnitPrice, note };
+    });
+}
+
+function toManualDiscount({ values, menu, order, ids }: OrderFormContext & ResolvedInput): number {
+  const { id, lines, bundles } = order ?? { id: ids.orderId, lines: [], bundles: menu.bundles };
+  const basket = { lines: applyLineInputs({ id, lines }, toLineChanges(values, menu), menu.items), bundles };
+  return calculateManualDiscount(values.discount, priceBasket(basket).netSubtotal);
 }
 
 function resolveInput(input: OrderInput, context: OrderFormContext): ResolvedInput {
@@ -92,6 +109,8 @@ function resolveInput(input: OrderInput, context: OrderFormContext): ResolvedInp
     source: 'phone',
     customer: { kind: 'none' },
     quantities: {},
+    lineOptions: {},
+    discount: NO_DISCOUNT,
     fulfilment: 'pickup',
     address: customer?.address ?? '',
     memo: '',
@@ -114,14 +133,16 @@ function toFeeFields({ deliveryFee }: OrderInput): Pick<UpdateOrderRequest, 'del
 }
 
 export function toCreateOptions(
-  { values, customer, menu, store, ids, userId }: OrderFormContext & ResolvedInput,
+  form: OrderFormContext & ResolvedInput,
   now: string,
 ): Parameters<typeof buildCreateOrderMutation>[0] {
+  const { values, customer, menu, store, ids, userId } = form;
   const request = {
     id: ids.orderId,
     temporaryNumber: ids.temporaryNumber,
     source: values.source,
-    lines: toLineInputs(values, menu).filter(({ qty }) => qty > 0),
+    lines: toLineChanges(values, menu).flatMap(({ qty, ...line }) => (qty ? { ...line, qty } : [])),
+    manualDiscount: toManualDiscount(form),
     fulfilment: values.fulfilment,
     address: values.fulfilment === 'delivery' ? toRequestText(values.address) : null,
     ...toFeeFields(values),
@@ -132,18 +153,16 @@ export function toCreateOptions(
 }
 
 /** The request lists only the fields that differ from `order`. */
-export function toEditOptions(
-  order: Order,
-  { values, customer, menu, store }: OrderFormContext & ResolvedInput,
-  now: string,
-): OrderEditOptions {
+export function toEditOptions(order: Order, form: OrderFormContext & ResolvedInput, now: string): OrderEditOptions {
+  const { values, customer, menu, store } = form;
   const changes = diffInputs(values, convertOrderToInput(order));
-  const lines = toLineInputs(changes, menu);
+  const lines = toLineChanges(changes, menu);
   const isDelivery = values.fulfilment === 'delivery';
   const request: UpdateOrderRequest = {
     source: order.source === 'link' ? undefined : changes.source,
     customerId: changes.customer && (customer?.id ?? null),
     lines: lines.length > 0 ? lines : undefined,
+    manualDiscount: changes.discount && toManualDiscount(form),
     fulfilment: changes.fulfilment,
     address: isDelivery ? toRequestText(changes.address) : undefined,
     ...(isDelivery && toFeeFields(changes)),

@@ -11,6 +11,7 @@ export { orders } from './orders';
 export { pasteOrders } from './pasteOrders';
 export { payments } from './payments';
 export { prepaid } from './prepaid';
+export { pricing } from './pricing';
 export { printer } from './printer';
 export { sales } from './sales';
 export { settings } from './settings';

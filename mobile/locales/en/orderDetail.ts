@@ -23,6 +23,13 @@ export const orderDetail = {
   prepaidReturned: '{{amount}} went back to the prepaid balance.',
   copyConfirmation: 'Copy confirmation message',
   history: { title: 'History', customer: 'Customer', unknownMember: 'Staff' },
+  again: {
+    title: 'Order again',
+    date: 'Date of the new order',
+    continue: 'Continue',
+    openOrder: 'This order stays as it is. To move it to another day, cancel it first.',
+    paidOrder: 'Its payments stay with this order. Record a refund here, and the payment on the new order.',
+  },
   cancel: {
     action: 'Cancel order',
     title: 'Cancel order {{number}}?',

@@ -10,6 +10,7 @@ export const orderForm = {
     menu: 'Menu or sale',
     items: 'Items',
     qty: 'Quantity',
+    discount: 'Discount',
     fulfilment: 'Pickup or delivery',
     address: 'Delivery address',
     deliveryFee: 'Delivery fee',
@@ -55,7 +56,6 @@ export const orderForm = {
     title: 'Amount',
     remainingBalance: 'Balance after this order',
     paid: 'Already paid',
-    afterPrepaid: '{{amount}} after prepaid',
   },
   stock: { override: 'Override', askOwner: 'Lower the quantity, or ask the owner.' },
   problem: {

@@ -25,6 +25,13 @@ export const orderDetail: typeof en = {
   prepaidReturned: '선불금 {{amount}}을 잔액으로 돌려놓았어요.',
   copyConfirmation: '주문 확인 문구 복사',
   history: { title: '진행 기록', customer: '고객', unknownMember: '직원' },
+  again: {
+    title: '다시 주문',
+    date: '새 주문 날짜',
+    continue: '다음',
+    openOrder: '이 주문은 그대로 남아요. 날짜를 옮기려면 먼저 취소해 주세요.',
+    paidOrder: '받은 금액은 이 주문에 남아요. 여기에는 환불을, 새 주문에는 결제를 기록해 주세요.',
+  },
   cancel: {
     action: '주문 취소',
     title: '{{number}} 주문을 취소할까요?',

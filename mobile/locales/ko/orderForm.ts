@@ -12,6 +12,7 @@ export const orderForm: typeof en = {
     menu: '메뉴 또는 세일',
     items: '메뉴',
     qty: '수량',
+    discount: '할인',
     fulfilment: '받는 방법',
     address: '배달 주소',
     deliveryFee: '배달비',
@@ -57,7 +58,6 @@ export const orderForm: typeof en = {
     title: '금액',
     remainingBalance: '주문 후 선불금 잔액',
     paid: '이미 받은 금액',
-    afterPrepaid: '선불금 빼고 {{amount}}',
   },
   stock: { override: '초과해서 저장', askOwner: '수량을 줄이거나 사장님께 요청해 주세요.' },
   problem: {

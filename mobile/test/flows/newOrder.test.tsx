@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addCalendarDays } from '@chanjang/core';
 
 import { createShop, renderApp } from '../flow';
@@ -127,15 +127,16 @@ describe('entering an order', () => {
   it('creates one customer when the order is saved again after a rejection', async () => {
     const shop = await createShop();
     const menuDay = await shop.openMenuDay({ items: [{ closingQty: 1 }] });
-    await renderApp({ user: shop.owner, url: '/orders/new', isEventStreamBlocked: true });
+    const app = await renderApp({ user: shop.owner, url: '/orders/new' });
     await pressButton('New customer');
     await fillField('Name or nickname', 'Park');
     await pressButton('Increase Japchae');
     await screen.findByLabelText('Japchae: 1');
+    const resumeWrites = app.pauseWrites();
+    await pressButton('Save');
     await shop.createOrder(menuDay);
+    resumeWrites();
 
-    // A poll can report the shortage first, which disables Save.
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await pressButton('Override');
 
     await waitForSavedOrders(shop, [{ customerName: null }, { customerName: 'Park' }]);
