@@ -30,6 +30,25 @@ test('says when one more item completes a bundle', async ({ page, shop, orderPag
   await expect(page.getByText('Add 1 more to get 3 for 10,000 won')).toBeVisible();
 });
 
+test.describe('with JavaScript disabled', () => {
+  test.use({ javaScriptEnabled: false });
+
+  test('says on request that one more item completes a bundle, and places no order', async ({
+    page,
+    shop,
+    orderPage,
+  }) => {
+    await orderPage.openLink(await shop.openMenuDay(buildBundleMenuFields()));
+    await chooseDishes(orderPage, ['Spinach', 'Radish']);
+    await orderPage.fillDetails();
+
+    await orderPage.submitOrder('Check the total');
+
+    await expect(page.getByText('Add 1 more to get 3 for 10,000 won')).toBeVisible();
+    expect(await shop.listOrders()).toEqual([]);
+  });
+});
+
 test('applies a bundle to the running total', async ({ shop, orderPage }) => {
   await orderPage.openLink(await shop.openMenuDay(buildBundleMenuFields()));
 

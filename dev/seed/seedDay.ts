@@ -21,6 +21,7 @@ import type { MutationContext } from '@chanjang/server/src/modules/sync/executeM
 import { CUSTOMERS, DISHES, getCyclicElement, MEMOS } from './sampleData';
 
 const ITEMS_PER_DAY = 12;
+const MAX_BUNDLED_PRICE = 4500;
 const ORDER_INTERVAL_MS = 7 * 60_000;
 const OPEN_DAY_STATUSES: OrderStatus[] = ['completed', 'ready', 'confirmed', 'confirmed', 'new'];
 
@@ -82,6 +83,8 @@ export async function seedDay(context: MutationContext, date: string, isOpen: bo
   const items = Array.from({ length: ITEMS_PER_DAY }, (_, index) => getCyclicElement(DISHES, dayIndex * 5 + index));
   const menuDayId = await saveMenuDay(context, date, { status: 'open', cutoffAt: toTimestamp(date, '23:59'), items });
   const menuDay = await getMenuDay(transaction, store.id, menuDayId);
+  const menuItemIds = menuDay.items.filter(({ price }) => price <= MAX_BUNDLED_PRICE).map(({ id }) => id);
+  await saveMenuDay(context, date, { bundles: [{ qty: 3, price: 10_000, menuItemIds }] });
 
   const orderCount = 14 + ((dayIndex * 7) % 11);
   for (let index = 0; index < orderCount; index++) {

@@ -7,7 +7,6 @@ import { ListGroup } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useEditableMenuDay } from '@/lib/menu/useEditableMenuDay';
 
-import { BundleRows } from './BundleRows';
 import { CopyMenuSheet } from './CopyMenuSheet';
 import { CutoffRow } from './CutoffRow';
 import { MenuItemList } from './MenuItemList';
@@ -31,7 +30,6 @@ export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElem
             <CutoffRow menuDay={menuDay} />
             <MenuNoticeRow menu={menuDay} />
             {isOwner && <PastePostRow date={day.date} />}
-            {(isOwner ? menuDay.items : menuDay.bundles).length > 0 && <BundleRows menu={menuDay} />}
           </ListGroup>
         }
         emptyStateAction={{ label: t('copy.action'), icon: Copy, onPress: () => setIsCopying(true) }}

@@ -11,6 +11,7 @@ import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { findDuplicateItemIds } from '@/lib/menu/menuItems';
 
+import { BundleList } from './BundleList';
 import { MenuItemListToolbar } from './MenuItemListToolbar';
 import { MenuItemRow } from './MenuItemRow';
 import { MenuItemSheet } from './MenuItemSheet';
@@ -50,6 +51,7 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             {header}
+            <BundleList menu={menu} />
             {duplicateItemIds.size > 0 && <Notice tone="warning" message={t('duplicate.notice')} />}
             {menu.items.length > 0 && (
               <MenuItemListToolbar

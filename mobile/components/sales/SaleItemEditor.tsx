@@ -4,7 +4,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BundleRows } from '@/components/menu/BundleRows';
 import { MenuItemList } from '@/components/menu/MenuItemList';
 import { MenuNoticeRow } from '@/components/menu/MenuNoticeRow';
 import { ListGroup, ListRow } from '@/components/ui';
@@ -36,7 +35,6 @@ export function SaleItemEditor({ sale, onRefresh }: SaleItemEditorProps): ReactE
               />
             )}
             <MenuNoticeRow menu={sale} />
-            {(isOwner ? sale.items : sale.bundles).length > 0 && <BundleRows menu={sale} />}
           </ListGroup>
         </>
       }

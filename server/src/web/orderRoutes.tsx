@@ -10,9 +10,9 @@ import type { LinkRouteOptions } from '../modules/links/routes';
 import { prepareErrorResponse } from '../plugins/errorHandling';
 import { negotiateLocale } from '../plugins/locale';
 import { toMenuView } from './menuView';
-import { createFormValues, parsePostedForm } from './orderForm/formValues';
+import { createFormValues, parsePostedForm, type PostedForm } from './orderForm/formValues';
 import { placeFormOrder } from './orderForm/placeFormOrder';
-import { buildRejectedForm, type CurrentMenu } from './orderForm/rejection';
+import { appendRemovedItems, buildRejectedForm, type CurrentMenu } from './orderForm/rejection';
 import { LinkPage } from './pages/LinkPage';
 import { OrderPage } from './pages/OrderPage';
 import { sendPage } from './sendPage';
@@ -55,6 +55,18 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
     return sendPage(reply, locale, <OrderPage address={address} {...state} />);
   }
 
+  async function sendQuotedForm(address: LinkAddress, form: PostedForm, reply: FastifyReply): Promise<FastifyReply> {
+    const { locale } = form.displayedMenu;
+    const { store, menus } = await linkService.getTarget(address);
+    const menu = toMenuView(store, requireSingleMenu(menus), clock.now(), locale);
+    if (!menu.isOpen) throw new DomainError('ordering_closed');
+    return sendPage(
+      reply,
+      locale,
+      <OrderPage address={address} menu={appendRemovedItems(menu, form)} values={form.values} />,
+    );
+  }
+
   app.get('/order/:token', {
     schema: { params: linkParamsSchema, querystring: orderQuerySchema },
     async handler(request, reply) {
@@ -78,7 +90,9 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
     errorHandler: sendRejectedForm,
     async handler(request, reply) {
       const address = readLinkAddress(request);
-      const order = await placeFormOrder({ database, clock, linkService }, address, parsePostedForm(request.body));
+      const form = parsePostedForm(request.body);
+      if (form.isQuoteRequest) return sendQuotedForm(address, form, reply);
+      const order = await placeFormOrder({ database, clock, linkService }, address, form);
       return reply.redirect(buildConfirmationPath(order.id, address.token), 303);
     },
   });

@@ -4,11 +4,10 @@ import type { OrderFormState } from '../orderForm/rejection';
 import { usePage } from '../pageContext';
 import { CallButton } from './CallButton';
 import { Icon } from './Icon';
-
-type SubmitBarProps = Pick<OrderFormState, 'menu' | 'rejection'>;
+import { QuoteRow } from './QuoteRow';
 
 /** The script fills in the recipient, the hints, the total and the quantity. */
-export function SubmitBar({ menu, rejection }: SubmitBarProps): ReactNode {
+export function SubmitBar({ menu, values, rejection }: OrderFormState): ReactNode {
   const { text } = usePage();
   const alertTone = rejection?.isRepeatedOrder ? 'bg-info-tint text-info' : 'bg-danger-tint text-danger';
   return (
@@ -40,6 +39,7 @@ export function SubmitBar({ menu, rejection }: SubmitBarProps): ReactNode {
               />
             </button>
           </div>
+          {menu.bundles.length > 0 && <QuoteRow menu={menu} values={values} />}
         </>
       ) : (
         <CallButton phone={menu.storePhone} />

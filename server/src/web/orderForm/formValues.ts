@@ -22,12 +22,20 @@ const formFieldsSchema = z.object({
   remember: z.stringbool().default(false),
 });
 
-const formBodySchema = z.looseObject({ displayedMenu: displayedMenuFieldSchema });
+const formBodySchema = z.looseObject({
+  displayedMenu: displayedMenuFieldSchema,
+  isQuoteRequest: z.stringbool().default(false),
+});
 
 /** The fields exactly as typed. */
 export type FormValues = z.infer<typeof formFieldsSchema> & { typedQtys: Record<string, string> };
 
-export type PostedForm = { values: FormValues; displayedMenu: DisplayedMenu };
+export type PostedForm = {
+  values: FormValues;
+  displayedMenu: DisplayedMenu;
+  /** The customer asked for the total, and no order is placed. */
+  isQuoteRequest: boolean;
+};
 
 export function createFormValues(nonce: string | undefined): FormValues {
   return { ...formFieldsSchema.parse({ formId: randomUUID(), nonce }), remember: true, typedQtys: {} };
@@ -35,9 +43,10 @@ export function createFormValues(nonce: string | undefined): FormValues {
 
 /** Throws only for a body that the order page cannot have produced. */
 export function parsePostedForm(body: unknown): PostedForm {
-  const { displayedMenu, ...fields } = formBodySchema.parse(body);
+  const { displayedMenu, isQuoteRequest, ...fields } = formBodySchema.parse(body);
   return {
     displayedMenu,
+    isQuoteRequest,
     values: { ...formFieldsSchema.parse(fields), typedQtys: readTypedQtys(Object.entries(fields)) },
   };
 }

@@ -88,7 +88,7 @@ function joinFieldErrors(errors: FieldError[]): FieldErrors {
 }
 
 /** Appends, as sold out, the chosen items that have left the menu, so that their quantities stay visible. */
-function appendRemovedItems(menu: MenuView, { values, displayedMenu }: PostedForm): MenuView {
+export function appendRemovedItems(menu: MenuView, { values, displayedMenu }: PostedForm): MenuView {
   const removedItemIds = new Set(listTypedLines(values).map((line) => line.menuItemId));
   for (const item of menu.items) removedItemIds.delete(item.id);
   const removedItems = restoreMenuView(displayedMenu).items.filter((item) => removedItemIds.has(item.id));

@@ -65,7 +65,7 @@ export function OrderPage({ address, menu, values, rejection }: OrderPageProps):
             <RunningBill hasDelivery={menu.isDeliveryEnabled} />
             <p className="px-1 text-caption text-text-muted">{text.form.privacyStatement}</p>
           </div>
-          <SubmitBar menu={menu} rejection={rejection} />
+          <SubmitBar menu={menu} values={values} rejection={rejection} />
         </form>
       </main>
     </Document>

@@ -41,6 +41,7 @@ export const ENGLISH_TEXT = {
     subtotal: 'Items',
     deliveryFee: 'Delivery fee',
     total: 'Total',
+    requestQuote: 'Check the total',
     submit: 'Place order',
     submitRepeat: 'Order it again',
   },

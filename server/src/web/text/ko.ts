@@ -42,6 +42,7 @@ export const KOREAN_TEXT: PageText = {
     subtotal: '메뉴 금액',
     deliveryFee: '배달비',
     total: '합계',
+    requestQuote: '금액 확인',
     submit: '주문하기',
     submitRepeat: '한 번 더 주문',
   },

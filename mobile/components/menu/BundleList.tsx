@@ -4,16 +4,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui';
+import { ListGroup, ListRow } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useLocale } from '@/lib/i18n/useLocale';
 
 import { BundleSheet } from './BundleSheet';
 
-type BundleRowsProps = { menu: Menu };
+type BundleListProps = { menu: Menu };
 
-/** Rows of a ListGroup: the bundles of `menu`, and one that lets the owner add a bundle. */
-export function BundleRows({ menu }: BundleRowsProps): ReactElement {
+/** The bundles of a menu day or a sale. Only the owner adds and edits them. */
+export function BundleList({ menu }: BundleListProps): ReactElement | null {
   const { t } = useTranslation('pricing');
   const locale = useLocale();
   const { isOwner } = useMembership();
@@ -21,28 +21,32 @@ export function BundleRows({ menu }: BundleRowsProps): ReactElement {
   const [editedBundle, setEditedBundle] = useState<Bundle | null>(null);
   const { items, bundles } = menu;
   const hasUnbundledItems = bundles.flatMap((bundle) => bundle.menuItemIds).length < items.length;
+  const canAdd = isOwner && hasUnbundledItems && bundles.length < LIMITS.bundlesPerMenu;
+  if (bundles.length === 0 && !canAdd) return null;
 
   return (
     <>
-      {bundles.map((bundle) => (
-        <ListRow
-          key={bundle.menuItemIds[0]}
-          icon={Boxes}
-          tone="success"
-          label={formatBundle(bundle, locale)}
-          hint={formatBundleItems(bundle, items)}
-          onPress={isOwner ? () => setEditedBundle(bundle) : undefined}
-        />
-      ))}
-      {isOwner && hasUnbundledItems && bundles.length < LIMITS.bundlesPerMenu && (
-        <ListRow
-          icon={Plus}
-          tone="success"
-          label={t('bundle.add')}
-          hint={bundles.length === 0 ? t('bundle.example') : undefined}
-          onPress={() => setIsAdding(true)}
-        />
-      )}
+      <ListGroup>
+        {bundles.map((bundle) => (
+          <ListRow
+            key={bundle.menuItemIds[0]}
+            icon={Boxes}
+            tone="success"
+            label={formatBundle(bundle, locale)}
+            hint={formatBundleItems(bundle, items)}
+            onPress={isOwner ? () => setEditedBundle(bundle) : undefined}
+          />
+        ))}
+        {canAdd && (
+          <ListRow
+            icon={Plus}
+            tone="success"
+            label={t('bundle.add')}
+            hint={bundles.length === 0 ? t('bundle.example') : undefined}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
+      </ListGroup>
       {isAdding && <BundleSheet menu={menu} onClose={() => setIsAdding(false)} />}
       {editedBundle && <BundleSheet menu={menu} bundle={editedBundle} onClose={() => setEditedBundle(null)} />}
     </>
