@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Notifier } from '@chanjang/server/src/modules/notifications/notifier';
+import { ChatRejectedError, type Notifier } from '@chanjang/server/src/modules/notifications/notifier';
 
 export type ChatMessage = { chatId: string; text: string };
 
@@ -22,7 +22,8 @@ export function createFakeNotifier(onSend?: (message: ChatMessage) => void): Fak
     async send(chatId, text) {
       notifier.attempts.push({ chatId, text });
       await sleep(notifier.delayMs);
-      if (notifier.failingChatIds.has(chatId)) throw new Error('the fake notifier is set to fail for this chat');
+      if (notifier.failingChatIds.has(chatId))
+        throw new ChatRejectedError('the fake notifier is set to fail for this chat');
       notifier.messages.push({ chatId, text });
       onSend?.({ chatId, text });
     },

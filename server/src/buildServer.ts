@@ -30,6 +30,7 @@ import { registerErrorHandlers, sendUrlError } from './plugins/errorHandling';
 import { createLoggerOptions, registerRequestLog } from './plugins/logging';
 import { registerOpenApi, registerOpenApiRoute } from './plugins/openApi';
 import { RATE_LIMITS, registerRateLimits } from './plugins/rateLimits';
+import { limitStoreReads } from './plugins/readLimits';
 import { closeConnectionsOnShutdown } from './plugins/shutdown';
 import { registerValidation } from './plugins/validation';
 import { registerWebRoutes } from './web/routes';
@@ -53,6 +54,7 @@ async function registerPublicScope(app: App): Promise<void> {
 
 async function registerSessionScope(app: App): Promise<void> {
   requireSession(app);
+  limitStoreReads(app);
   registerAccountRoutes(app);
   registerPasskeyRoutes(app);
   registerStoreRoutes(app);

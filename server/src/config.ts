@@ -12,6 +12,11 @@ const fingerprintSchema = z
   .toUpperCase()
   .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'expected a SHA-256 fingerprint as 32 colon-separated hexadecimal bytes');
 
+const storeCreatorSchema = z
+  .string()
+  .toLowerCase()
+  .regex(/^(none|[^@\s]*@[^@\s]+)$/, 'expected e-mail addresses, domains such as @example.com, or none');
+
 function splitList(text: string): string[] {
   return text.split(',').map((entry) => entry.trim());
 }
@@ -23,6 +28,7 @@ const environmentSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   AUTH_SECRET: z.string().min(32),
   NOTIFIER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  STORE_CREATORS: z.string().transform(splitList).pipe(z.array(storeCreatorSchema)).optional(),
   IOS_APP_ID: z
     .string()
     .regex(/^\w{10}\.[\w.-]+$/, 'expected <team id>.<bundle id>')
@@ -43,6 +49,8 @@ export type ServerConfig = {
   logLevel: string;
   /** One entry per retry of a failed notification. */
   notificationRetryDelaysMs: number[];
+  /** The e-mail addresses and "@domain" suffixes that may create a store. Everyone may when it is undefined. */
+  storeCreators?: string[];
   /** Passkeys are offered on the platforms whose app is named. */
   iosAppId?: string;
   androidApp?: { packageName: string; certificateFingerprints: string[] };
@@ -81,6 +89,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     logLevel: variables.LOG_LEVEL,
     notifierUrl: variables.NOTIFIER_URL,
     notificationRetryDelaysMs: NOTIFICATION_RETRY_DELAYS_MS,
+    storeCreators: variables.STORE_CREATORS?.filter((entry) => entry !== 'none'),
     iosAppId: variables.IOS_APP_ID,
     androidApp: variables.ANDROID_CERT_FINGERPRINTS && {
       packageName: variables.ANDROID_PACKAGE_NAME,

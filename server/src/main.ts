@@ -1,3 +1,4 @@
+import { setDefaultAutoSelectFamilyAttemptTimeout } from 'node:net';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { createWebhookNotifier } from './adapters/webhookNotifier';
 import { buildServer } from './buildServer';
@@ -9,7 +10,11 @@ import { systemClock } from './dependencies';
 import { startJobWorker } from './modules/jobs/jobWorker';
 import { readWebAssets } from './web/assets';
 
+/** Node's default of 250 ms for each address of a host is shorter than a round trip from Korea to Europe. */
+const CONNECT_ATTEMPT_TIMEOUT_MS = 2000;
+
 async function startServer(): Promise<void> {
+  setDefaultAutoSelectFamilyAttemptTimeout(CONNECT_ATTEMPT_TIMEOUT_MS);
   const config = loadConfig(process.env);
   const database = await connectDatabase(config.databaseUrl);
   await migrateDatabase(database);

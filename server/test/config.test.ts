@@ -18,6 +18,14 @@ it('removes a trailing slash from PUBLIC_URL', () => {
   expect(loadConfig(ENVIRONMENT).publicUrl).toBe('https://orders.example.com');
 });
 
+it.each([
+  ['', undefined],
+  ['none', []],
+  ['Kim@Example.com, @sodam.example', ['kim@example.com', '@sodam.example']],
+])('parses STORE_CREATORS "%s" as %j', (value, expectedCreators) => {
+  expect(loadConfig({ ...ENVIRONMENT, STORE_CREATORS: value }).storeCreators).toEqual(expectedCreators);
+});
+
 it.each(Object.keys(ENVIRONMENT))('names %s when it is missing', (name) => {
   expect(() => loadConfig({ ...ENVIRONMENT, [name]: '' })).toThrow(`${name}: required but not set`);
 });
@@ -27,6 +35,7 @@ it.each([
   ['PORT', 'http'],
   ['PUBLIC_URL', 'orders.example.com'],
   ['SMTP_URL', 'https://mail.example.com'],
+  ['STORE_CREATORS', 'example.com'],
   ['TRUST_PROXY', 'true'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => loadConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);

@@ -11,7 +11,7 @@ export function describeError(error: Pick<ErrorResponse, 'code' | 'details'>, lo
   return ERROR_DEFINITIONS[error.code].getText(error.details)[locale];
 }
 
-/** An expected refusal. The server sends it as an ErrorResponse; the phone shows it with describeError. */
+/** An expected rejection. The server sends it as an ErrorResponse; the phone shows it with describeError. */
 export class DomainError extends Error {
   readonly code: ErrorCode;
   readonly details: ErrorDetails;
@@ -22,4 +22,8 @@ export class DomainError extends Error {
     this.code = code;
     this.details = details;
   }
+}
+
+export function createRateLimitError(retryAfterMs: number): DomainError {
+  return new DomainError('rate_limited', { retryAfterSeconds: Math.ceil(retryAfterMs / 1000) });
 }

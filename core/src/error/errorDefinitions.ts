@@ -1,3 +1,4 @@
+import { formatWait } from '../date/formatWait';
 import { formatNumber, formatWon, type LocalizedText } from '../locale/locale';
 import { getReasonText } from '../validation/describeIssue';
 import { LIMITS } from '../validation/limits';
@@ -16,6 +17,9 @@ export type ErrorDetails = {
   amount?: number;
   limit?: number;
   rowNumber?: number;
+  retryAfterSeconds?: number;
+  remainingAttemptCount?: number;
+  isChatRejected?: boolean;
 };
 
 type ErrorDefinition = { httpStatus: number; getText: (details: ErrorDetails) => LocalizedText };
@@ -45,10 +49,10 @@ export const ERROR_DEFINITIONS = {
     en: `The request is larger than ${formatNumber(limit / 1024)} KB`,
     ko: `${formatNumber(limit / 1024)}KB까지 보낼 수 있어요`,
   })),
-  rate_limited: defineError(429, {
-    en: 'Too many attempts. Try again later',
-    ko: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요',
-  }),
+  rate_limited: defineError(429, ({ retryAfterSeconds }) => ({
+    en: `Too many attempts. Try again ${formatWait(retryAfterSeconds, 'en')}`,
+    ko: `요청이 너무 많아요. ${formatWait(retryAfterSeconds, 'ko')} 다시 시도해 주세요`,
+  })),
   internal_error: defineError(500, { en: 'The server had a problem', ko: '서버에 문제가 생겼어요' }),
   service_unavailable: defineError(503, {
     en: 'The service is unavailable. Try again shortly',
@@ -56,10 +60,24 @@ export const ERROR_DEFINITIONS = {
   }),
 
   // Sign-in and stores
-  invalid_code: defineError(401, { en: 'The code is wrong or has expired', ko: '인증번호가 틀렸거나 만료됐어요' }),
+  invalid_code: defineError(401, ({ remainingAttemptCount }) =>
+    remainingAttemptCount
+      ? {
+          en: `The code is wrong. Attempts left: ${remainingAttemptCount}`,
+          ko: `인증번호가 틀렸어요. ${remainingAttemptCount}번 더 입력할 수 있어요`,
+        }
+      : {
+          en: 'The code is no longer valid. Request a new code',
+          ko: '쓸 수 없는 인증번호예요. 새 인증번호를 받아 주세요',
+        },
+  ),
   mail_failed: defineError(503, {
     en: 'The e-mail could not be sent. Try again',
     ko: '메일을 보내지 못했어요. 다시 시도해 주세요',
+  }),
+  sign_up_restricted: defineError(403, {
+    en: "Ask this server's operator to allow a new store, or join one with an invite code",
+    ko: '새 가게를 만들려면 서버 운영자에게 문의해 주세요. 초대 코드로는 합류할 수 있어요',
   }),
   already_member: defineError(409, { en: 'You already belong to a store', ko: '이미 소속된 가게가 있어요' }),
   invalid_passkey: defineError(400, { en: 'The passkey could not be verified', ko: '패스키를 확인하지 못했어요' }),
@@ -76,10 +94,17 @@ export const ERROR_DEFINITIONS = {
     ko: '이 서버에는 알림 서비스가 설정되어 있지 않아요',
   }),
   chat_not_connected: defineError(409, { en: 'Connect a chat first', ko: '먼저 채팅방을 연결해 주세요' }),
-  notification_failed: defineError(409, {
-    en: 'The test message could not be sent. Check the chat ID',
-    ko: '테스트 메시지를 보내지 못했어요. 채팅방 ID를 확인해 주세요',
-  }),
+  notification_failed: defineError(409, ({ isChatRejected }) =>
+    isChatRejected
+      ? {
+          en: 'The test message could not be sent. Check the chat ID',
+          ko: '테스트 메시지를 보내지 못했어요. 채팅방 ID를 확인해 주세요',
+        }
+      : {
+          en: 'The chat service is unavailable. Try again later',
+          ko: '채팅 서비스에 연결할 수 없어요. 잠시 후 다시 시도해 주세요',
+        },
+  ),
 
   // Menus and sales
   too_many_items: defineError(400, {

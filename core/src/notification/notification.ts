@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatBusinessDate } from '../date/formatDate';
 import { formatWon, type Locale } from '../locale/locale';
 import { getOrderCustomerName } from '../order/orderFields';
 import type { Order } from '../order/schemas';
@@ -18,6 +19,7 @@ const TEXTS = {
     formatQty: (qty: number) => (qty === 1 ? '1 item' : `${qty} items`),
     pickup: 'Pickup',
     delivery: 'Delivery',
+    formatDate: (date: string) => `For ${date}`,
     testMessage: 'New orders will appear in this chat',
   },
   ko: {
@@ -26,11 +28,15 @@ const TEXTS = {
     formatQty: (qty: number) => `${qty}개`,
     pickup: '포장',
     delivery: '배달',
+    formatDate: (date: string) => `받는 날: ${date}`,
     testMessage: '새 주문을 이 채팅방으로 알려 드릴게요',
   },
 };
 
-export type NotificationContent = Pick<Order, 'number' | 'submittedName' | 'customerName' | 'total' | 'fulfilment'> & {
+export type NotificationContent = Pick<
+  Order,
+  'number' | 'businessDate' | 'submittedName' | 'customerName' | 'total' | 'fulfilment'
+> & {
   /** Sum of the quantities of the order's lines. */
   totalQty: number;
   locale: Locale;
@@ -46,6 +52,14 @@ export function formatOrderNotification({ locale, ...order }: NotificationConten
     formatWon(order.total, locale),
     texts[order.fulfilment],
   ].join(' · ');
+}
+
+/** Adds the order's date on a second line unless it is today. */
+export function formatChatNotification(content: NotificationContent, today: string): string {
+  const { businessDate, locale } = content;
+  const orderLine = formatOrderNotification(content);
+  if (businessDate === today) return orderLine;
+  return `${orderLine}\n${TEXTS[locale].formatDate(formatBusinessDate(businessDate, locale, today))}`;
 }
 
 export function formatTestNotification(storeName: string, locale: Locale): string {

@@ -1,5 +1,7 @@
 import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { limitByKey, type KeyedLimiter } from '../limitByKey';
+import { isReadOnlyError } from './errors';
 import type { Tables } from './tables';
 
 const POOL_SIZE = 10;
@@ -16,8 +18,12 @@ const SESSION_SETTINGS_SQL = `
 /** The database or one of its transactions. */
 export type Executor = Kysely<Tables>;
 
-/** `pool` serves the work that is not a Kysely query, such as LISTEN. */
-export type Database = Executor & { pool: pg.Pool };
+export type Database = Executor & {
+  /** Serves the work that is not a Kysely query, such as LISTEN. */
+  pool: pg.Pool;
+  /** Runs one write at a time for each store id, so that the writes of a store use one connection of `pool`. */
+  queueStoreWrite: KeyedLimiter;
+};
 
 /** Rows have the wire format's types: dates and timestamps are ISO 8601 strings, and bigint sums are numbers. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -34,6 +40,22 @@ function createTypeParsers(): pg.CustomTypesConfig {
 /** An 'error' event without a listener ends the process. The affected query rejects, and the pool discards the client. */
 function ignoreConnectionError(): void {}
 
+/**
+ * A session can stay read-only after the database accepts writes again: it keeps its initial settings, and a failover
+ * leaves it on the former primary. The pool discards a client that is ended on release.
+ */
+function discardReadOnlyConnections(pool: pg.Pool): void {
+  const readOnlyClients = new WeakSet<pg.PoolClient>();
+  pool.on('connect', (client) => {
+    client.connection.on('errorMessage', (error: Error) => {
+      if (isReadOnlyError(error)) readOnlyClients.add(client);
+    });
+  });
+  pool.on('release', (_error, client) => {
+    if (readOnlyClients.has(client)) void client.end();
+  });
+}
+
 /** Throws a one-line error that names DATABASE_URL when the database is unreachable. */
 export async function connectDatabase(databaseUrl: string): Promise<Database> {
   const pool = new pg.Pool({
@@ -45,6 +67,7 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  discardReadOnlyConnections(pool);
 
   const dialect = new PostgresDialect({
     pool,
@@ -56,5 +79,5 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
   await sql`select 1`.execute(kysely).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`Cannot connect to PostgreSQL (${error.message || error.code}). Check DATABASE_URL.`);
   });
-  return Object.assign(kysely, { pool });
+  return Object.assign(kysely, { pool, queueStoreWrite: limitByKey(1) });
 }

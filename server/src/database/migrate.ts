@@ -9,6 +9,8 @@ import { DAILY_TOTALS_SQL } from './migrations/005DailyTotals';
 import { REVISIONS_SQL } from './migrations/006Revisions';
 import { PRICES_SQL } from './migrations/007Prices';
 import { IDEMPOTENCY_COUNTS_SQL } from './migrations/008IdempotencyCounts';
+import { SIGN_IN_CLIENTS_SQL } from './migrations/009SignInClients';
+import { PENDING_NOTIFICATIONS_SQL } from './migrations/010PendingNotifications';
 
 function toMigration(statements: string): Migration {
   return {
@@ -28,6 +30,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '006_revisions': toMigration(REVISIONS_SQL),
   '007_prices': toMigration(PRICES_SQL),
   '008_idempotency_counts': toMigration(IDEMPOTENCY_COUNTS_SQL),
+  '009_sign_in_clients': toMigration(SIGN_IN_CLIENTS_SQL),
+  '010_pending_notifications': toMigration(PENDING_NOTIFICATIONS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -24,14 +24,25 @@ type InsertionOrder = { sort: GeneratedAlways<number> };
 /** The revision of the store when the row last changed. An insert must give it; createRevisionPlugin updates it. */
 type Replicated = { revision: ColumnType<number, number, never> };
 
+/** A client hash is the HMAC of an IP address. failedClientHashes has one element for each wrong attempt. */
 type SignInCodeTable = {
+  id: string;
   email: string;
   codeHash: string;
-  attemptCount: number;
-  isUsed: boolean;
-  expiresAt: string;
-  requestCount: number;
-  requestWindowEndsAt: string;
+  clientHash: string;
+  requestedAt: string;
+  /** True from when the mail has been sent until the code is used or replaced. */
+  isActive: Generated<boolean>;
+  failedClientHashes: Generated<string[]>;
+};
+
+type PendingNotificationTable = InsertionOrder & {
+  orderId: string;
+  storeId: string;
+  queuedAt: Generated<string>;
+  nextAttemptAt: Generated<string>;
+  failureCount: Generated<number>;
+  rateLimitCount: Generated<number>;
 };
 
 /** `revision` increases with each write transaction of the store. */
@@ -95,6 +106,7 @@ export type Tables = {
   dailyOrderTotals: StoreDate & OrderGroup;
   dailyItemTotals: StoreDate & { name: string; qty: number; amount: number };
   dailyPaymentTotals: StoreDate & Pick<Payment, 'method' | 'amount'> & { paymentCount: number };
+  pendingNotifications: PendingNotificationTable;
   notificationAlerts: { orderId: string; storeId: string; failedAt: string };
   idempotencyRecords: IdempotencyRecordTable;
   devices: { storeId: string; userId: string; id: string; lastAppliedSequence: number };

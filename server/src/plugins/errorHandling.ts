@@ -40,6 +40,7 @@ export function prepareErrorResponse(error: RequestError, reply: FastifyReply, l
   const { code, details } = toDomainError(error, locale);
   const { httpStatus } = ERROR_DEFINITIONS[code];
   if (httpStatus >= 500) reply.log.error({ err: error }, 'request failed');
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   reply.code(httpStatus);
   return { code, message: describeError({ code, details }, locale), details };
 }

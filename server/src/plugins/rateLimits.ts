@@ -1,12 +1,12 @@
-import { DomainError, LIMITS } from '@chanjang/core';
+import { createRateLimitError, LIMITS } from '@chanjang/core';
 import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import type { App } from '../app';
 import { getSession } from './authentication';
+import { getClientAddress } from './clientAddress';
 
 /** Limits per server process and, by default, per client IP address. A route opts in with `config: { rateLimit }`. */
 export const RATE_LIMITS = {
-  signInCodeRequest: { max: 30, timeWindow: '15 minutes' },
   signInAttempt: { max: 100, timeWindow: '15 minutes' },
   inviteRedemption: {
     max: 10,
@@ -17,5 +17,9 @@ export const RATE_LIMITS = {
 };
 
 export function registerRateLimits(app: App): void {
-  app.register(fastifyRateLimit, { global: false, errorResponseBuilder: () => new DomainError('rate_limited') });
+  app.register(fastifyRateLimit, {
+    global: false,
+    keyGenerator: getClientAddress,
+    errorResponseBuilder: (_request, { ttl }) => createRateLimitError(ttl),
+  });
 }

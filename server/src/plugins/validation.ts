@@ -2,7 +2,7 @@ import type { ZodType } from 'zod';
 import type { App } from '../app';
 
 export function registerValidation(app: App): void {
-  // Many clients send a Content-Type without a body, which Fastify would refuse.
+  // Many clients send a Content-Type without a body, which Fastify would reject.
   app.addHook('onRequest', async ({ headers }) => {
     const hasBody = headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
     if (!hasBody) delete headers['content-type'];

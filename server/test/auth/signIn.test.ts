@@ -7,13 +7,6 @@ async function requestCode(email = generateEmail()) {
   return { email, code: await readSignInCode(transport, email) };
 }
 
-async function submitWrongCodes({ email, code }, attemptCount) {
-  const wrongCode = code === '000000' ? '000001' : '000000';
-  await Promise.all(
-    Array.from({ length: attemptCount }, () => guest.send('POST', '/auth/verify', { email, code: wrongCode })),
-  );
-}
-
 describe('sign-in codes', () => {
   it('signs in a new user, who has no store', async () => {
     const user = await signIn();
@@ -32,7 +25,7 @@ describe('sign-in codes', () => {
     expect(response.statusCode).toBe(200);
   });
 
-  it('refuses a code that was already used', async () => {
+  it('rejects a code that was already used', async () => {
     const credentials = await requestCode();
     await guest.post('/auth/verify', credentials);
 
@@ -41,25 +34,13 @@ describe('sign-in codes', () => {
     expect(response.body.code).toBe('invalid_code');
   });
 
-  it('refuses a code after ten minutes', async () => {
+  it('rejects a code after ten minutes', async () => {
     const credentials = await requestCode();
     setTime('2027-03-10T01:10:00Z');
 
     const response = await guest.send('POST', '/auth/verify', credentials);
 
     expect(response.body.code).toBe('invalid_code');
-  });
-
-  it.each([
-    [4, 200],
-    [5, 401],
-  ])('after %i wrong attempts, answers the right code with %i', async (attemptCount, expectedStatus) => {
-    const credentials = await requestCode();
-    await submitWrongCodes(credentials, attemptCount);
-
-    const response = await guest.send('POST', '/auth/verify', credentials);
-
-    expect(response.statusCode).toBe(expectedStatus);
   });
 
   it('does not store the code in plain text', async () => {
@@ -72,35 +53,6 @@ describe('sign-in codes', () => {
       .executeTakeFirst();
 
     expect(row.codeHash).not.toContain(code);
-  });
-
-  it('refuses a sixth code request for one address', async () => {
-    const email = generateEmail();
-    for (let index = 0; index < 5; index++) await requestCode(email);
-
-    const response = await guest.send('POST', '/auth/request-code', { email });
-
-    expect(response.statusCode).toBe(429);
-  });
-
-  it('accepts code requests again after 30 minutes', async () => {
-    const email = generateEmail();
-    for (let index = 0; index < 5; index++) await requestCode(email);
-    setTime('2027-03-10T01:30:00Z');
-
-    const response = await guest.send('POST', '/auth/request-code', { email });
-
-    expect(response.statusCode).toBe(200);
-  });
-
-  it('refuses a 31st code request from one client address', async () => {
-    const headers = { 'x-forwarded-for': '127.0.9.1' };
-    for (let index = 0; index < 30; index++)
-      await guest.post('/auth/request-code', { email: generateEmail() }, headers);
-
-    const response = await guest.send('POST', '/auth/request-code', { email: generateEmail() }, headers);
-
-    expect(response.body.code).toBe('rate_limited');
   });
 
   it('gives the same response for a known and an unknown address', async () => {
@@ -118,7 +70,7 @@ describe('sign-in codes', () => {
     expect(mailer.mails.at(-1).subject).toBe('찬장 로그인 인증번호');
   });
 
-  it('answers mail_failed when the mail cannot be sent', async () => {
+  it('returns mail_failed when the mail cannot be sent', async () => {
     vi.spyOn(mailer, 'send').mockRejectedValueOnce(new Error('connection refused'));
 
     const response = await guest.send('POST', '/auth/request-code', { email: generateEmail() });

@@ -26,7 +26,7 @@ it('does not save the chat id when the test message fails', async () => {
   expect((await owner.get('/me')).store.notifyChatId).toBeNull();
 });
 
-it('refuses a test message after disconnecting', async () => {
+it('rejects a test message after disconnecting', async () => {
   const { connectChat, owner } = await createShopWithNotifier();
   await connectChat('1001');
   await connectChat(null);
@@ -34,7 +34,7 @@ it('refuses a test message after disconnecting', async () => {
   expect((await owner.send('POST', '/notifications/test', {})).body.code).toBe('chat_not_connected');
 });
 
-it('says that a server without a notifier has no notification service', async () => {
+it('reports that a server without a notifier has no notification service', async () => {
   const { connectChat } = await createShopWithNotifier(null);
 
   expect((await connectChat('1001')).body.message).toBe('This server has no notification service');

@@ -33,7 +33,7 @@ it('rejects with the status, and without the URL, when the service fails', async
 it('rejects when the service does not respond', async () => {
   const { sendMessage } = await startWebhook(() => {}, 200);
 
-  await expect(sendMessage()).rejects.toThrow('canceled');
+  await expect(sendMessage()).rejects.toThrow('NOTIFIER_URL did not respond within 200 ms');
 });
 
 it.each([

@@ -1,14 +1,6 @@
-import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
 import { openEventStream } from '../support/eventStream';
-import { sendBlockedWrite, startShop } from './startShop';
-
-async function terminateServerConnections(database) {
-  await sql`
-    select pg_terminate_backend(pid, 5000) from pg_stat_activity
-    where datname = current_database() and backend_type = 'client backend' and application_name <> 'test'
-  `.execute(database);
-}
+import { sendBlockedWrite, startShop, terminateServerConnections } from './startShop';
 
 it('answers 503 to a request whose connection is terminated', async () => {
   const { database, shop, menuDay } = await startShop();

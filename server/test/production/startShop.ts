@@ -18,12 +18,19 @@ export async function startShop(item = {}) {
   return { deployment, instance, database, shop, menuDay: await shop.openMenuDay({ items: [item] }) };
 }
 
-/** Holds the store lock and sends a write, which stays in flight until releaseLock is called. */
+/** Locks the menu items and sends an order, whose transaction stays open until releaseLock is called. */
 export async function sendBlockedWrite(database, sendWrite) {
   const transaction = await database.startTransaction().execute();
-  await transaction.selectFrom('stores').selectAll().forUpdate().execute();
+  await transaction.selectFrom('menuItems').selectAll().forUpdate().execute();
   const response = sendWrite();
   const waitingQuery = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   await expect.poll(async () => (await waitingQuery.execute(database)).rows).toHaveLength(1);
   return { response, releaseLock: () => transaction.rollback().execute() };
+}
+
+export async function terminateServerConnections(database) {
+  await sql`
+    select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend' and application_name <> 'test'
+  `.execute(database);
 }

@@ -4,58 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Executor } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 
-type NewSignInCode = Pick<Tables['signInCodes'], 'email' | 'codeHash' | 'expiresAt' | 'requestWindowEndsAt'>;
 type SessionRow = { userId: string; email: string; lastUsedAt: string; member: Member | null };
-
-export async function deleteEndedRequestWindow(executor: Executor, email: string, now: Date): Promise<void> {
-  await executor
-    .deleteFrom('signInCodes')
-    .where('email', '=', email)
-    .where('requestWindowEndsAt', '<=', now.toISOString())
-    .execute();
-}
-
-/** Replaces the code of an address. Returns false, changing nothing, once maxRequestCount is reached. */
-export async function upsertSignInCode(
-  executor: Executor,
-  code: NewSignInCode,
-  maxRequestCount: number,
-): Promise<boolean> {
-  const codeFields = { codeHash: code.codeHash, expiresAt: code.expiresAt, attemptCount: 0, isUsed: false };
-  const row = await executor
-    .insertInto('signInCodes')
-    .values({ ...code, ...codeFields, requestCount: 1 })
-    .onConflict((conflict) =>
-      conflict
-        .column('email')
-        .doUpdateSet((eb) => ({ ...codeFields, requestCount: eb('signInCodes.requestCount', '+', 1) }))
-        .where('signInCodes.requestCount', '<', maxRequestCount),
-    )
-    .returning('email')
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
-/** Counts the attempt and consumes a matching code in one statement, so concurrent attempts cannot exceed a limit. */
-export async function consumeSignInCode(
-  executor: Executor,
-  attempt: { email: string; codeHash: string; now: Date },
-  maxAttemptCount: number,
-): Promise<boolean> {
-  const row = await executor
-    .updateTable('signInCodes')
-    .set((eb) => ({
-      attemptCount: eb('attemptCount', '+', 1),
-      isUsed: eb('codeHash', '=', attempt.codeHash).$castTo<boolean>(),
-    }))
-    .where('email', '=', attempt.email)
-    .where('isUsed', '=', false)
-    .where('attemptCount', '<', maxAttemptCount)
-    .where('expiresAt', '>', attempt.now.toISOString())
-    .returning('isUsed')
-    .executeTakeFirst();
-  return row?.isUsed ?? false;
-}
 
 /** Returns the id of the user with this address, creating the user if there is none. */
 export async function upsertUser(executor: Executor, email: string, now: Date): Promise<string> {

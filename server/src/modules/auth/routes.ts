@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import type { App } from '../../app';
 import { getSession } from '../../plugins/authentication';
+import { getClientAddress } from '../../plugins/clientAddress';
 import { negotiateLocale } from '../../plugins/locale';
 import { RATE_LIMITS } from '../../plugins/rateLimits';
 import { verifyPasskey } from '../passkeys/verifyPasskey';
@@ -22,16 +23,22 @@ export function registerSignInRoutes(app: App): void {
   const { dependencies } = app;
 
   app.post('/auth/request-code', {
-    config: { rateLimit: RATE_LIMITS.signInCodeRequest },
-    schema: { body: requestCodeRequestSchema, response: { 200: z.object({}) } },
+    config: { rateLimit: RATE_LIMITS.signInAttempt },
+    schema: {
+      summary: 'Send a sign-in code by e-mail',
+      body: requestCodeRequestSchema,
+      response: { 200: z.object({}) },
+    },
     async handler(request) {
       const { email } = request.body;
-      const mail = buildSignInMail(email, await issueSignInCode(dependencies, email), negotiateLocale(request, 'en'));
-      await dependencies.mailer.send(mail).catch((error: NodeJS.ErrnoException) => {
-        // The message of an SMTP error can quote the recipient's address.
-        request.log.error({ code: error.code }, 'mailer.send failed');
-        throw new DomainError('mail_failed');
-      });
+      const locale = negotiateLocale(request, 'en');
+      await issueSignInCode(dependencies, { email, clientAddress: getClientAddress(request) }, (code) =>
+        dependencies.mailer.send(buildSignInMail(email, code, locale)).catch((error: NodeJS.ErrnoException) => {
+          // The message of an SMTP error can quote the recipient's address.
+          request.log.error({ code: error.code }, 'mailer.send failed');
+          throw new DomainError('mail_failed');
+        }),
+      );
       return {};
     },
   });
@@ -39,12 +46,16 @@ export function registerSignInRoutes(app: App): void {
   app.post('/auth/verify', {
     config: { rateLimit: RATE_LIMITS.signInAttempt },
     schema: {
+      summary: 'Exchange a sign-in code or a passkey assertion for a session token',
       body: z.union([verifyCodeRequestSchema, verifyPasskeyRequestSchema]),
       response: { 200: z.object({ token: z.string() }) },
     },
-    async handler({ body }) {
+    async handler(request) {
+      const { body } = request;
       const userId =
-        'credential' in body ? await verifyPasskey(dependencies, body) : await verifySignInCode(dependencies, body);
+        'credential' in body
+          ? await verifyPasskey(dependencies, body)
+          : await verifySignInCode(dependencies, { ...body, clientAddress: getClientAddress(request) });
       return { token: await createSession(dependencies, userId) };
     },
   });

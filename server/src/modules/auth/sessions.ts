@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { DomainError, type Member } from '@chanjang/core';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
+import { isReadOnlyError } from '../../database/errors';
 import type { Dependencies } from '../../dependencies';
 import { findSession, insertSession, updateSessionUse } from './queries';
 
@@ -24,7 +25,11 @@ export async function authenticateToken({ database, clock }: SessionDependencies
   const session = await findSession(database, tokenHash, subDays(now, SESSION_IDLE_DAYS));
   if (!session) throw new DomainError('unauthorized');
 
-  // Recording use once an hour keeps most requests free of this write.
-  if (new Date(session.lastUsedAt) < subHours(now, 1)) await updateSessionUse(database, tokenHash, now);
+  // Recording use once an hour keeps most requests free of this write. A read-only database still serves reads.
+  if (new Date(session.lastUsedAt) < subHours(now, 1)) {
+    await updateSessionUse(database, tokenHash, now).catch((error: Error) => {
+      if (!isReadOnlyError(error)) throw error;
+    });
+  }
   return { tokenHash, user: { id: session.userId, email: session.email }, member: session.member };
 }

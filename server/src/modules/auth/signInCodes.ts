@@ -1,16 +1,24 @@
-import { createHmac, randomInt } from 'node:crypto';
-import { DomainError, type Locale, type VerifyCodeRequest } from '@chanjang/core';
-import { addMinutes } from 'date-fns/addMinutes';
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import { createRateLimitError, DomainError, type Locale, type VerifyCodeRequest } from '@chanjang/core';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Dependencies, Mail } from '../../dependencies';
-import { consumeSignInCode, deleteEndedRequestWindow, upsertSignInCode, upsertUser } from './queries';
+import { calculateRequestDelayMs, countRemainingAttempts } from './codeLimits';
+import {
+  activateCode,
+  deactivateCodes,
+  deleteCode,
+  insertCode,
+  listActiveCodes,
+  listRelatedCodes,
+  lockEmail,
+  recordFailedAttempt,
+} from './codeQueries';
+import { upsertUser } from './queries';
 
 const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPT_COUNT = 5;
-const REQUEST_WINDOW_MINUTES = 30;
-const MAX_REQUESTS_PER_WINDOW = 5;
 
-function hashCode(authSecret: string, email: string, code: string): string {
-  return createHmac('sha256', authSecret).update(`${email}:${code}`).digest('base64url');
+function computeHmac(authSecret: string, text: string): string {
+  return createHmac('sha256', authSecret).update(text).digest('base64url');
 }
 
 export function buildSignInMail(to: string, code: string, locale: Locale): Mail {
@@ -22,31 +30,58 @@ export function buildSignInMail(to: string, code: string, locale: Locale): Mail 
   return { to, subject: 'Your Chanjang sign-in code', text };
 }
 
-/** Returns a new code, which replaces the previous one. The steps are the same whether or not an account exists. */
-export async function issueSignInCode({ database, clock, config }: Dependencies, email: string): Promise<string> {
+/**
+ * Passes a new code to sendCode. Once sent, it replaces the previous code of the same client. A code that was not sent
+ * is never valid and counts against no limit. The steps are the same whether or not an account exists.
+ */
+export async function issueSignInCode(
+  { database, clock, config }: Dependencies,
+  { email, clientAddress }: { email: string; clientAddress: string },
+  sendCode: (code: string) => Promise<void>,
+): Promise<void> {
   const now = clock.now();
+  const id = randomUUID();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const row = {
-    email,
-    codeHash: hashCode(config.authSecret, email, code),
-    expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES).toISOString(),
-    requestWindowEndsAt: addMinutes(now, REQUEST_WINDOW_MINUTES).toISOString(),
-  };
+  const codeHash = computeHmac(config.authSecret, `${email}:${code}`);
+  const requester = { email, clientHash: computeHmac(config.authSecret, clientAddress) };
 
-  await deleteEndedRequestWindow(database, email, now);
-  const isSaved = await upsertSignInCode(database, row, MAX_REQUESTS_PER_WINDOW);
-  if (!isSaved) throw new DomainError('rate_limited');
-  return code;
+  await database.transaction().execute(async (transaction) => {
+    await lockEmail(transaction, email);
+    const delayMs = calculateRequestDelayMs(await listRelatedCodes(transaction, requester), requester, now);
+    if (delayMs > 0) throw createRateLimitError(delayMs);
+    await insertCode(transaction, { ...requester, id, codeHash, requestedAt: now.toISOString() });
+  });
+  try {
+    await sendCode(code);
+  } catch (error) {
+    await deleteCode(database, id);
+    throw error;
+  }
+  await activateCode(database, requester, id);
 }
 
-/** Returns the id of the user, who is created on first sign-in. */
+/** Returns the id of the user, who is created on first sign-in. Success ends every code of the e-mail address. */
 export async function verifySignInCode(
   { database, clock, config }: Dependencies,
-  { email, code }: VerifyCodeRequest,
+  { email, code, clientAddress }: VerifyCodeRequest & { clientAddress: string },
 ): Promise<string> {
   const now = clock.now();
-  const codeHash = hashCode(config.authSecret, email, code);
-  const isValid = await consumeSignInCode(database, { email, codeHash, now }, MAX_ATTEMPT_COUNT);
-  if (!isValid) throw new DomainError('invalid_code');
+  const codeHash = computeHmac(config.authSecret, `${email}:${code}`);
+  const clientHash = computeHmac(config.authSecret, clientAddress);
+
+  // The rejection is returned, because throwing it would roll back the record of the failed attempt.
+  const rejection = await database.transaction().execute(async (transaction) => {
+    await lockEmail(transaction, email);
+    const activeCodes = await listActiveCodes(transaction, email, subMinutes(now, CODE_LIFETIME_MINUTES));
+    const candidates = activeCodes.filter((row) => countRemainingAttempts(row, clientHash) > 0);
+    if (candidates.some((row) => row.codeHash === codeHash)) {
+      await deactivateCodes(transaction, email);
+      return null;
+    }
+    await recordFailedAttempt(transaction, candidates, clientHash);
+    const remainingAttemptCount = Math.max(0, ...candidates.map((row) => countRemainingAttempts(row, clientHash) - 1));
+    return new DomainError('invalid_code', { remainingAttemptCount });
+  });
+  if (rejection) throw rejection;
   return upsertUser(database, email, now);
 }

@@ -2,7 +2,11 @@ import { DomainError, EVENT_HEARTBEAT_INTERVAL_MS, type ChangeEvent } from '@cha
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../../app';
 import { authenticateRequest, getMember } from '../../plugins/authentication';
+import { limitConcurrentRequests } from '../../plugins/concurrentRequests';
 import { startChangeListener, type ChangeListener } from './changeListener';
+
+/** Allows for the streams that a phone has abandoned on a network change, which stay open until TCP times out. */
+const MAX_STREAMS_PER_USER = 20;
 
 /** A database error is not proof that the session ended. The listener sends a 'store' event after it reconnects. */
 function hasSessionEnded(request: FastifyRequest): Promise<boolean> {
@@ -40,6 +44,7 @@ export function registerEventRoutes(app: App): void {
   app.get('/events', {
     sse: 'only',
     exposeHeadRoute: false,
+    onRequest: limitConcurrentRequests(MAX_STREAMS_PER_USER),
     async handler(request, reply) {
       // Nothing would close a stream whose client left, or whose server began closing, during authentication.
       if (reply.raw.destroyed || isClosing) return;

@@ -3,15 +3,16 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type TaskList } from 'graphile-worker';
 import type { Dependencies } from '../../dependencies';
 import { superviseTask } from '../../superviseTask';
-import { NOTIFICATION_TASK, type NotificationJob } from '../notifications/queries';
-import { sendOrderNotification } from '../notifications/sendOrderNotification';
+import { NOTIFICATION_TASK, scheduleNextAttempts, type NotificationJob } from '../notifications/queueQueries';
+import { sendNextMessage } from '../notifications/sendNextMessage';
 import { deleteExpiredRecords, unlockAbandonedJobs } from './maintenance';
 
-const CONCURRENT_JOB_COUNT = 4;
+const CONCURRENT_JOB_COUNT = 8;
 const POLL_INTERVAL_MS = 1000;
 
 const CRONTAB = `
   * * * * * unlock_abandoned_jobs
+  * * * * * resume_notifications
   17 * * * * delete_expired_records
 `;
 
@@ -19,8 +20,10 @@ const CRONTAB = `
 export function startJobWorker(dependencies: Dependencies, log: FastifyBaseLogger): () => Promise<void> {
   const { database, clock } = dependencies;
   const taskList: TaskList = {
-    [NOTIFICATION_TASK]: (payload) => sendOrderNotification(dependencies, payload as NotificationJob, log),
+    [NOTIFICATION_TASK]: (payload) => sendNextMessage(dependencies, payload as NotificationJob, log),
     unlock_abandoned_jobs: () => unlockAbandonedJobs(database),
+    // A job that fails after its claim schedules no successor.
+    resume_notifications: () => scheduleNextAttempts(database),
     delete_expired_records: () => deleteExpiredRecords(database, clock.now()),
   };
   const logger = new Logger(() => (level, message) => {

@@ -11,11 +11,8 @@ export async function deleteExpiredRecords(executor: Executor, now: Date): Promi
   const sessionLimit = subDays(now, SESSION_IDLE_DAYS).toISOString();
   const idempotencyLimit = subDays(now, IDEMPOTENCY_RETENTION_DAYS).toISOString();
 
-  await executor
-    .deleteFrom('signInCodes')
-    .where('expiresAt', '<', timestamp)
-    .where('requestWindowEndsAt', '<', timestamp)
-    .execute();
+  // An expired code counts against the request limits for a day.
+  await executor.deleteFrom('signInCodes').where('requestedAt', '<', subDays(now, 1).toISOString()).execute();
   await executor.deleteFrom('passkeyChallenges').where('expiresAt', '<', timestamp).execute();
   await executor.deleteFrom('invites').where('expiresAt', '<', timestamp).execute();
   await executor.deleteFrom('sessions').where('lastUsedAt', '<', sessionLimit).execute();
@@ -25,12 +22,12 @@ export async function deleteExpiredRecords(executor: Executor, now: Date): Promi
 
 /**
  * A killed process leaves its running jobs locked, and graphile-worker would release them after four hours.
- * A notification job ends within seconds, so a lock older than 30 seconds has no live owner.
+ * A notification job ends within SEND_TIMEOUT_MS, so a lock older than 50 seconds has no live owner.
  */
 export async function unlockAbandonedJobs(executor: Executor): Promise<void> {
   await sql`
     select graphile_worker.force_unlock_workers(array(
-      select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '30 seconds'
+      select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '50 seconds'
     ))
   `.execute(executor);
 }

@@ -1,22 +1,22 @@
-import { DomainError, formatOrderNotification, type NotificationAlert } from '@chanjang/core';
-import type { Executor } from '../../database/connection';
+import { DomainError, formatChatNotification, toBusinessDate, type NotificationAlert } from '@chanjang/core';
+import type { Dependencies } from '../../dependencies';
 import type { StoreContext } from '../stores/storeTransaction';
 import { enqueueOrderNotifications } from './enqueueOrderNotifications';
 import { deleteAlert, listAlertRows } from './queries';
 
 /** An alert stores only ids, so its text is built from the current order. */
 export async function listAlerts(
-  executor: Executor,
+  { database, clock }: Dependencies,
   storeId: string,
   offset: number,
   limit: number,
 ): Promise<NotificationAlert[]> {
-  const rows = await listAlertRows(executor, storeId, offset, limit);
-  return rows.map(({ orderId, failedAt, businessDate, ...content }) => ({
+  const rows = await listAlertRows(database, storeId, offset, limit);
+  return rows.map(({ orderId, failedAt, ...content }) => ({
     orderId,
     failedAt,
-    businessDate,
-    text: formatOrderNotification(content),
+    businessDate: content.businessDate,
+    text: formatChatNotification(content, toBusinessDate(clock.now())),
   }));
 }
 

@@ -4,46 +4,25 @@ import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
 import type { Tables } from '../../database/tables';
 
-export const NOTIFICATION_TASK = 'send_order_notification';
-
-export type NotificationJob = { storeId: string; orderId: string; failureCount: number };
-
 type AlertRow = Tables['notificationAlerts'];
 
-type ContentRow = NotificationContent & Pick<Store, 'notifyChatId'>;
+export type ContentRow = NotificationContent & Pick<Store, 'notifyChatId'> & Pick<Order, 'status'>;
 
-function selectContent(executor: Executor): SelectQueryBuilder<Tables, 'orders' | 'stores', ContentRow> {
+export function selectContent(executor: Executor): SelectQueryBuilder<Tables, 'orders' | 'stores', ContentRow> {
   return executor
     .selectFrom('orders')
     .innerJoin('stores', 'stores.id', 'orders.storeId')
-    .select(['number', 'submittedName', 'total', 'fulfilment', 'locale', 'notifyChatId'])
+    .select(['number', 'businessDate', 'status', 'submittedName', 'total', 'fulfilment', 'locale', 'notifyChatId'])
     .select([
       sql<string | null>`(select name from customers where id = orders.customer_id)`.as('customerName'),
       sql<number>`(select sum(qty) from order_lines where order_id = orders.id)`.as('totalQty'),
     ]);
 }
 
-export function findNotificationContent(executor: Executor, orderId: string): Promise<ContentRow | undefined> {
-  return selectContent(executor).where('orders.id', '=', orderId).executeTakeFirst();
-}
-
-export async function insertNotificationJobs(executor: Executor, jobs: NotificationJob[], delayMs = 0): Promise<void> {
-  await sql`
-    select count(*) from graphile_worker.add_jobs(array(
-      select json_populate_record(null::graphile_worker.job_spec, json_build_object(
-        'identifier', ${NOTIFICATION_TASK}::text,
-        'payload', payload,
-        'run_at', clock_timestamp() + ${delayMs} * interval '1 millisecond'
-      ))
-      from json_array_elements(${JSON.stringify(jobs)}) as payload
-    ))
-  `.execute(executor);
-}
-
-export async function insertAlert(executor: Executor, alert: AlertRow): Promise<void> {
+export async function insertAlerts(executor: Executor, alerts: AlertRow[]): Promise<void> {
   await executor
     .insertInto('notificationAlerts')
-    .values(alert)
+    .values(alerts)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
@@ -58,11 +37,21 @@ export async function deleteAlert(executor: Executor, storeId: string, orderId: 
   requireRow(alert);
 }
 
+/** Excludes the alerts of cancelled orders, which are never announced. */
+function selectAlerts(
+  executor: Executor,
+  storeId: string,
+): SelectQueryBuilder<Tables, 'orders' | 'stores' | 'notificationAlerts', ContentRow> {
+  return selectContent(executor)
+    .innerJoin('notificationAlerts', 'notificationAlerts.orderId', 'orders.id')
+    .where('notificationAlerts.storeId', '=', storeId)
+    .where('status', '<>', 'cancelled');
+}
+
 export async function countAlerts(executor: Executor, storeId: string): Promise<number> {
-  const { alertCount } = await executor
-    .selectFrom('notificationAlerts')
+  const { alertCount } = await selectAlerts(executor, storeId)
+    .clearSelect()
     .select((eb) => eb.fn.countAll<number>().as('alertCount'))
-    .where('storeId', '=', storeId)
     .executeTakeFirstOrThrow();
   return alertCount;
 }
@@ -72,12 +61,11 @@ export function listAlertRows(
   storeId: string,
   offset: number,
   limit: number,
-): Promise<(ContentRow & Omit<AlertRow, 'storeId'> & Pick<Order, 'businessDate'>)[]> {
-  return selectContent(executor)
-    .innerJoin('notificationAlerts', 'notificationAlerts.orderId', 'orders.id')
-    .select(['orderId', 'failedAt', 'businessDate'])
-    .where('notificationAlerts.storeId', '=', storeId)
+): Promise<(ContentRow & Omit<AlertRow, 'storeId'>)[]> {
+  return selectAlerts(executor, storeId)
+    .select(['orderId', 'failedAt'])
     .orderBy('failedAt', 'desc')
+    .orderBy('number', 'desc')
     .orderBy('orderId')
     .offset(offset)
     .limit(limit)

@@ -19,12 +19,19 @@ export function registerSettlementRoutes(app: App): void {
   const { database } = app.dependencies;
 
   app.get('/settlement', {
-    schema: { querystring: dateRangeSchema, response: { 200: settlementSchema } },
+    config: { isHeavyRead: true },
+    schema: {
+      summary: 'Get the totals of a date range',
+      querystring: dateRangeSchema,
+      response: { 200: settlementSchema },
+    },
     handler: (request) => getSettlement(database, getMember(request).storeId, request.query),
   });
 
   app.get('/unpaid-balances', {
+    config: { isHeavyRead: true },
     schema: {
+      summary: 'List the outstanding amount of each customer',
       querystring: z.object({ limit: pageLimitSchema, cursor: integerCursorSchema }),
       response: { 200: unpaidBalanceListSchema },
     },
@@ -33,6 +40,7 @@ export function registerSettlementRoutes(app: App): void {
 
   app.get('/unpaid-orders', {
     schema: {
+      summary: "List a customer's orders that have an outstanding amount",
       querystring: z.object({
         customerId: idSchema.optional().describe('Omit it for the orders that have no customer'),
         limit: pageLimitSchema,

@@ -12,14 +12,26 @@ export async function getStore(executor: Executor, storeId: string): Promise<Sto
   );
 }
 
-/** Takes the row lock of the store for the rest of the transaction by incrementing and recording its revision. */
-export async function lockStore(transaction: Executor, storeId: string): Promise<Store & { revision: number }> {
-  const row = await transaction
+/**
+ * Takes the row lock of the store for the rest of the transaction by incrementing and recording its revision.
+ * Returns undefined, without waiting, if another transaction has the lock or the store does not exist.
+ */
+export function tryLockStore(
+  transaction: Executor,
+  storeId: string,
+): Promise<(Store & { revision: number }) | undefined> {
+  const unlockedId = transaction
+    .selectFrom('stores')
+    .select('id')
+    .where('id', '=', storeId)
+    .forNoKeyUpdate()
+    .skipLocked();
+  return transaction
     .with('locked', (query) =>
       query
         .updateTable('stores')
         .set((eb) => ({ revision: eb('revision', '+', 1) }))
-        .where('id', '=', storeId)
+        .where('id', '=', unlockedId)
         .returning([...STORE_COLUMNS, 'revision']),
     )
     .with('recorded', (query) =>
@@ -31,7 +43,6 @@ export async function lockStore(transaction: Executor, storeId: string): Promise
     .selectFrom('locked')
     .selectAll()
     .executeTakeFirst();
-  return requireRow(row);
 }
 
 export function insertStore(executor: Executor, store: Insertable<Tables['stores']>): Promise<Store> {

@@ -11,22 +11,33 @@ import { executeMutation } from '../sync/executeMutation';
 import { readIdempotencyKey } from '../sync/syncHeaders';
 import { createStore } from './createStore';
 import { getStore } from './queries';
+import { createSignUpPolicy } from './signUpPolicy';
 import { updateStore, verifyNewChat } from './updateStore';
 
 export function registerStoreRoutes(app: App): void {
   app.post('/stores', {
     config: { access: 'user' },
-    schema: { body: createStoreRequestSchema, response: { 200: storeSchema } },
+    preHandler: createSignUpPolicy(app.dependencies),
+    schema: {
+      summary: 'Create a store that the signed-in user owns',
+      body: createStoreRequestSchema,
+      response: { 200: storeSchema },
+    },
     handler: (request) => createStore(app.dependencies, getSession(request), request.body, readIdempotencyKey(request)),
   });
 
   app.patch('/stores/:id', {
     config: { access: 'owner' },
-    schema: { params: idParamsSchema, body: updateStoreRequestSchema, response: { 200: storeSchema } },
+    schema: {
+      summary: 'Change the settings of the store',
+      params: idParamsSchema,
+      body: updateStoreRequestSchema,
+      response: { 200: storeSchema },
+    },
     async handler(request) {
       if (request.params.id !== getMember(request).storeId) throw new DomainError('not_found');
-      await verifyNewChat(app.dependencies, request.params.id, request.body);
-      return executeMutation(request, (context) => updateStore(context, request.body), getStore);
+      const changes = await verifyNewChat(app.dependencies, request.params.id, request.body);
+      return executeMutation(request, (context) => updateStore(context, changes), getStore);
     },
   });
 }

@@ -5,15 +5,19 @@ import { getStore, updateStoreRow } from './queries';
 import type { StoreContext } from './storeTransaction';
 import { updateCustomerRegions } from './updateCustomerRegions';
 
-/** Sends a test message to a newly connected chat. Runs before updateStore, so the store is not locked meanwhile. */
+/**
+ * Sends a test message to a newly connected chat, and returns `request` with the id that received it. Runs before
+ * updateStore, so the store is not locked meanwhile.
+ */
 export async function verifyNewChat(
   { database, notifier }: Dependencies,
   storeId: string,
   request: UpdateStoreRequest,
-): Promise<void> {
-  if (!request.notifyChatId) return;
+): Promise<UpdateStoreRequest> {
+  if (!request.notifyChatId) return request;
   const store = await getStore(database, storeId);
-  if (request.notifyChatId !== store.notifyChatId) await sendTestNotification(notifier, mergeDefined(store, request));
+  if (request.notifyChatId === store.notifyChatId) return request;
+  return { ...request, notifyChatId: await sendTestNotification(notifier, mergeDefined(store, request)) };
 }
 
 export async function updateStore(
