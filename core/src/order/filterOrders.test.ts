@@ -6,6 +6,11 @@ const ORDERS = [
   buildTestOrder({ number: 1, customerName: '김민지', customerPhone: '01012345678', temporaryNumber: 'P-7KQ2M' }),
   buildTestOrder({
     number: 2,
+    customerId: 'park',
+    total: 16_000,
+    amountDue: 15_000,
+    amountPaid: 13_000,
+    memo: '12시 전에, 땅콩 알레르기',
     customerName: '박서준',
     submittedName: 'Jun Dad',
     source: 'link',
@@ -20,11 +25,14 @@ const ORDERS = [
     amountPaid: 12_000,
     temporaryNumber: 'P-AB3CD',
   }),
-  buildTestOrder({ number: 13, status: 'cancelled', temporaryNumber: null }),
+  buildTestOrder({ number: 13, status: 'cancelled', lines: [{ note: '반으로 잘라서' }], temporaryNumber: null }),
 ];
 
 function listMatchingNumbers(filters) {
-  return filterOrders(ORDERS, { ...EMPTY_ORDER_FILTERS, ...filters }, ['중동', '상동']).map((order) => order.number);
+  const findCustomer = (customerId) => (customerId === 'park' ? { aliases: ['하늘맘'] } : undefined);
+  return filterOrders(ORDERS, { ...EMPTY_ORDER_FILTERS, ...filters }, ['중동', '상동'], findCustomer).map(
+    (order) => order.number,
+  );
 }
 
 it.each([
@@ -39,6 +47,12 @@ it.each([
   ['민지', [1]],
   ['ㄱㅁㅈ', [1]],
   ['jundad', [2]],
+  ['하늘', [2]],
+  ['땅콩알레', [2]],
+  ['16000', [2]],
+  ['15,000원', [2]],
+  ['2,000', [2]],
+  ['반으로', [13]],
   ['(', []],
 ])('matches the query %j to the order numbers %j', (query, expected) => {
   expect(listMatchingNumbers({ query })).toEqual(expected);

@@ -14,6 +14,10 @@ it.each([
   { address: '중동 101동 903호' },
   { memo: null },
   { deliveryFee: 1000 },
+  { customerName: '박서준' },
+  { customerPhone: '01033334444' },
+  { amountPaid: 5000 },
+  { prepaidApplied: 5000, amountDue: 7000 },
 ])('counts an order as unprinted after the edit %j', (fields) => {
   expect(isOrderPrinted({ ...printedOrder, ...fields })).toBe(false);
 });
@@ -24,6 +28,22 @@ it.each([{ number: 7 }, { status: 'ready' }, { amountPaid: 12_000 }, { memo: ' �
     expect(isOrderPrinted({ ...printedOrder, ...fields })).toBe(true);
   },
 );
+
+it.each([
+  ['payment is voided', { amountPaid: 12_000 }],
+  ['prepaid is returned', { prepaidApplied: 12_000, amountDue: 0 }],
+])('counts an order that was printed as paid as unprinted after its %s', (_description, paidFields) => {
+  const printedHash = calculateSlipHash({ ...order, ...paidFields });
+
+  expect(isOrderPrinted({ ...order, printedHash })).toBe(false);
+});
+
+it.each([
+  [{}, true],
+  [{ memo: null }, false],
+])('with a hash of release 1.0.0 and the edit %j, isOrderPrinted is %s', (fields, expected) => {
+  expect(isOrderPrinted({ ...order, ...fields, printedHash: '5ce415ec' })).toBe(expected);
+});
 
 it('gives two orders with the same content different hashes', () => {
   expect(isOrderPrinted({ ...printedOrder, id: 'order-2' })).toBe(false);

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { deriveShortHash } from '../id/derivedIds';
 import { normalizeSingleLine } from '../validation/normalizeText';
+import { getOrderCustomerName } from './orderFields';
+import { calculatePaymentBalance } from './payment';
 import type { Order, OrderLine } from './schemas';
 import { isFinalStatus } from './status';
 
-export const markPrintedRequestSchema = z.object({ printedHash: z.string().regex(/^[\da-f]{8}$/) });
+export const markPrintedRequestSchema = z.object({
+  printedHash: z.string().regex(/^[\da-f]{8}(-[\da-f]{8}-[\da-f]{8})?$/),
+});
 export type MarkPrintedRequest = z.infer<typeof markPrintedRequestSchema>;
 
 function serializeLine({ menuItemId, qty, unitPrice, freeQty, customUnitPrice, note }: OrderLine): string {
@@ -13,24 +17,46 @@ function serializeLine({ menuItemId, qty, unitPrice, freeQty, customUnitPrice, n
   return [menuItemId, qty, unitPrice, ...options].join(':');
 }
 
+/** order.id is a salt: equal values in two orders do not give equal hashes. */
+function hashValues(order: Order, values: unknown[]): string {
+  return deriveShortHash(JSON.stringify([order.id, ...values]));
+}
+
 /**
- * Hashes what the kitchen and the driver read from a slip. The number, status and payments are left out, so that syncing
- * or progressing an order does not outdate its slip. order.id is a salt: equal addresses do not give equal hashes.
+ * The number and status are left out, so that syncing or progressing an order does not outdate its slip.
  * An optional field is hashed only when it is set, so that the stored hashes of orders without it stay valid.
  */
-export function calculateSlipHash(order: Order): string {
+function hashContent(order: Order): string {
   const lines = order.lines.map(serializeLine).sort();
   const address = order.fulfilment === 'delivery' ? order.address : null;
   // An order that is still pending holds its text as typed, and the server normalizes it.
   const texts = [address, order.memo].map((text) => normalizeSingleLine(text ?? ''));
-  const content = [order.id, lines, order.fulfilment, order.deliveryFee, texts];
+  const content: unknown[] = [lines, order.fulfilment, order.deliveryFee, texts];
   if (order.discount > 0) content.push(`discount:${order.discount}`);
-  return deriveShortHash(JSON.stringify(content));
+  return hashValues(order, content);
 }
 
-/** False again once the order has been edited after printing. */
+function hashCustomer(order: Order): string {
+  return hashValues(order, [getOrderCustomerName(order), order.customerPhone]);
+}
+
+/** Returns the hashes of the slip's content, its customer and its amount to collect, joined by hyphens. */
+export function calculateSlipHash(order: Order): string {
+  const { amountOutstanding } = calculatePaymentBalance(order);
+  return [hashContent(order), hashCustomer(order), hashValues(order, [amountOutstanding])].join('-');
+}
+
+/** False again once the slip would mislead. A slip stays valid when the amount that it asks for has been paid. */
 export function isOrderPrinted(order: Order): boolean {
-  return order.printedHash !== null && order.printedHash === calculateSlipHash(order);
+  if (order.printedHash === null) return false;
+  const [contentHash, customerHash, amountHash] = order.printedHash.split('-');
+  if (contentHash !== hashContent(order)) return false;
+  // Release 1.0.0 stored only contentHash.
+  if (customerHash === undefined) return true;
+
+  const { amountOutstanding } = calculatePaymentBalance(order);
+  const isAmountValid = amountOutstanding === 0 || amountHash === hashValues(order, [amountOutstanding]);
+  return isAmountValid && customerHash === hashCustomer(order);
 }
 
 export function needsPrinting(order: Order): boolean {

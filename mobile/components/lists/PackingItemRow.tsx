@@ -1,17 +1,15 @@
-import { formatNumber, FULFILMENTS, type PackingItem } from '@chanjang/core';
+import { formatNumber, type PackingItem } from '@chanjang/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Card, Text } from '@/components/ui';
+import { useLocale } from '@/lib/i18n/useLocale';
+import { formatQtyByFulfilment } from '@/lib/slip/buildListSlips';
 
 type PackingItemRowProps = { item: PackingItem };
 
 export function PackingItemRow({ item }: PackingItemRowProps): ReactElement {
-  const { t } = useTranslation();
-  const breakdown = FULFILMENTS.filter((fulfilment) => item.qtyByFulfilment[fulfilment] > 0)
-    .map((fulfilment) => `${t(`fulfilment.${fulfilment}`)} ${formatNumber(item.qtyByFulfilment[fulfilment])}`)
-    .join(' · ');
+  const locale = useLocale();
 
   return (
     <Card isPadded={false}>
@@ -20,7 +18,7 @@ export function PackingItemRow({ item }: PackingItemRowProps): ReactElement {
           {item.saleTitle !== null && <Badge label={item.saleTitle} tone="accent" />}
           <Text variant="heading">{item.name}</Text>
           <Text variant="caption" color="textMuted">
-            {breakdown}
+            {formatQtyByFulfilment(item, locale)}
           </Text>
         </View>
         <Text variant="figure">{formatNumber(item.qty)}</Text>

@@ -8,6 +8,7 @@ import { ListsButton } from '@/components/lists/ListsButton';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
 import { Button, DateSwitcher, LoadState, Screen, SearchField } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -15,6 +16,7 @@ import { useChangeOrderStatus } from '@/lib/order/hooks';
 import { listOrdersByStatus } from '@/lib/order/orderList';
 import { useOrderSelection } from '@/lib/order/useOrderSelection';
 import { useStatusFilter } from '@/lib/order/useStatusFilter';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 import { NewOrderButton } from './NewOrderButton';
 import { NoOrdersState } from './NoOrdersState';
@@ -31,15 +33,20 @@ export function OrdersScreen(): ReactElement {
   const [statusFilter, setStatusFilter] = useStatusFilter();
   const [filters, setFilters] = useState(EMPTY_ORDER_FILTERS);
   const { day, isFetching, error, refetch } = useDay(date);
+  const { findCustomer } = useCustomerDirectory();
   const changeOrderStatus = useChangeOrderStatus();
 
-  const matchingOrders = useMemo(() => day && filterOrders(day.orders, filters, regions), [day, filters, regions]);
+  const matchingOrders = useMemo(
+    () => day && filterOrders(day.orders, filters, regions, findCustomer),
+    [day, filters, regions, findCustomer],
+  );
   const listedOrders = useMemo(
     () => listOrdersByStatus(matchingOrders ?? [], statusFilter),
     [matchingOrders, statusFilter],
   );
-  const selection = useOrderSelection(listedOrders);
+  const selection = useOrderSelection(day?.orders ?? [], listedOrders);
   const isSelecting = selection.selectedIds !== null;
+  const hiddenLabel = selection.hiddenCount > 0 && t('selection.hidden', { count: selection.hiddenCount });
 
   function clearFilters(): void {
     setFilters(EMPTY_ORDER_FILTERS);
@@ -49,7 +56,7 @@ export function OrdersScreen(): ReactElement {
   return (
     <Screen
       title={isSelecting ? t('selection.title', { count: selection.selectedOrders.length }) : t('common:tab.orders')}
-      subtitle={isSelecting ? formatBusinessDate(date) : undefined}
+      subtitle={isSelecting ? joinDetails([formatBusinessDate(date), hiddenLabel]) : undefined}
       isScrollable={false}
       isBusy={isFetching && day !== undefined}
       actions={

@@ -16,7 +16,7 @@ type SelectionBarProps = { listedOrders: Order[]; selection: OrderSelection };
 
 export function SelectionBar({ listedOrders, selection }: SelectionBarProps): ReactElement {
   const { t } = useTranslation(['orders', 'common', 'printer']);
-  const { selectedOrders, selectOrders, endSelection } = selection;
+  const { selectedIds, selectedOrders, selectOrders, endSelection } = selection;
   const advanceOrders = useAdvanceOrders();
   const { printOrders } = usePrintActions();
   const [isCompleting, setIsCompleting] = useState(false);
@@ -50,7 +50,7 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
       <View className="-mt-1 flex-row items-center">
         <Checkbox
           label={t('common:action.selectAll')}
-          value={selectedOrders.length > 0 && selectedOrders.length === listedOrders.length}
+          value={listedOrders.length > 0 && listedOrders.every((order) => selectedIds?.has(order.id))}
           disabled={listedOrders.length === 0}
           onChange={(isChecked) => selectOrders(isChecked ? listedOrders : [])}
         />

@@ -6,18 +6,23 @@ import { BackHandler } from 'react-native';
 export type OrderSelection = {
   /** Null outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
-  /** Only listed orders, so an action never reaches one that a filter hides. */
+  /** Includes the orders that were selected under an earlier search or filter. */
   selectedOrders: Order[];
-  /** Enters selection mode with exactly `orders` selected. */
+  /** The number of selectedOrders that are not listed. */
+  hiddenCount: number;
+  /** Enters selection mode, and selects exactly `orders` among the listed ones. */
   selectOrders: (orders: Order[]) => void;
   /** Enters selection mode if necessary. Its identity is stable. */
   toggleOrder: (orderId: string) => void;
   endSelection: () => void;
 };
 
-export function useOrderSelection(listedOrders: Order[]): OrderSelection {
+export function useOrderSelection(allOrders: Order[], listedOrders: Order[]): OrderSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const isSelecting = selectedIds !== null;
+  const selectedOrders = allOrders.filter((order) => selectedIds?.has(order.id));
+  const listedIds = new Set(listedOrders.map((order) => order.id));
+  const hiddenOrders = selectedOrders.filter((order) => !listedIds.has(order.id));
 
   const toggleOrder = useCallback((orderId: string) => {
     setSelectedIds((previousIds) => {
@@ -41,8 +46,9 @@ export function useOrderSelection(listedOrders: Order[]): OrderSelection {
 
   return {
     selectedIds,
-    selectedOrders: listedOrders.filter((order) => selectedIds?.has(order.id)),
-    selectOrders: (orders) => setSelectedIds(new Set(orders.map((order) => order.id))),
+    selectedOrders,
+    hiddenCount: hiddenOrders.length,
+    selectOrders: (orders) => setSelectedIds(new Set([...hiddenOrders, ...orders].map((order) => order.id))),
     toggleOrder,
     endSelection: () => setSelectedIds(null),
   };

@@ -6,11 +6,13 @@ import {
   formatOrderNumber,
   formatPhone,
   formatWon,
+  FULFILMENTS,
   sumLineQty,
   type DaySnapshot,
   type DeliveryStop,
   type Locale,
   type Order,
+  type PackingItem,
   type Store,
 } from '@chanjang/core';
 
@@ -32,14 +34,28 @@ function buildHeader(title: string, date: string, store: ListStore): SlipBlock[]
   ];
 }
 
+/** Returns "Pickup 1 · Delivery 2", without a fulfilment whose quantity is 0. */
+export function formatQtyByFulfilment({ qtyByFulfilment }: PackingItem, locale: Locale): string {
+  const labels = resources[locale].common.fulfilment;
+  return FULFILMENTS.filter((fulfilment) => qtyByFulfilment[fulfilment] > 0)
+    .map((fulfilment) => `${labels[fulfilment]} ${formatNumber(qtyByFulfilment[fulfilment])}`)
+    .join(' · ');
+}
+
+function buildPackingItem(item: PackingItem, locale: Locale): SlipBlock[] {
+  const { name, saleTitle, qty } = item;
+  return [
+    { type: 'row', label: saleTitle ? `${name} (${saleTitle})` : name, value: formatNumber(qty), style: 'bold' },
+    { type: 'text', text: `> ${formatQtyByFulfilment(item, locale)}` },
+  ];
+}
+
 function buildPackingListSlip(day: DaySnapshot, store: ListStore): Slip {
   const { packing } = resources[store.locale].lists;
   const { items, orderCount } = buildPackingList(day);
   return [
     ...buildHeader(packing.title, day.date, store),
-    ...items.map(({ name, saleTitle, qty }): SlipBlock => {
-      return { type: 'row', label: saleTitle ? `${name} (${saleTitle})` : name, value: formatNumber(qty) };
-    }),
+    ...items.flatMap((item) => buildPackingItem(item, store.locale)),
     { type: 'rule' },
     { type: 'row', label: packing.totalQty, value: formatNumber(sumLineQty(items)), style: 'bold' },
     { type: 'row', label: packing.orderCount, value: formatNumber(orderCount) },

@@ -14,6 +14,7 @@ export const orders = {
     start: 'Select orders',
     end: 'Close selection',
     title: '{{count}} selected',
+    hidden: 'includes {{count}} not in this list',
   },
   result: {
     confirmed: 'Confirmed {{orders}}',

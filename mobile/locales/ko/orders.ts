@@ -16,6 +16,7 @@ export const orders: typeof en = {
     start: '주문 선택',
     end: '선택 닫기',
     title: '{{count}}건 선택',
+    hidden: '목록에 안 보이는 {{count}}건 포함',
   },
   result: {
     confirmed: '{{orders}} 접수했어요',
