@@ -15,7 +15,7 @@ import { buildStatusEvent } from './status';
 
 export type OrderCustomer = Pick<
   Customer,
-  'id' | 'name' | 'aliases' | 'phone' | 'region' | 'address' | 'prepaidBalance'
+  'id' | 'status' | 'name' | 'aliases' | 'phone' | 'region' | 'address' | 'prepaidBalance'
 >;
 
 export type NewOrderRequest = Omit<CreateOrderRequest, 'source'> & {
@@ -35,12 +35,13 @@ export type BuildOrderOptions = {
 
 export function getCustomerFields(
   customer: OrderCustomer | null,
-): Pick<Order, 'customerId' | 'customerName' | 'customerPhone' | 'customerRegion'> {
+): Pick<Order, 'customerId' | 'customerName' | 'customerPhone' | 'customerRegion' | 'isAnonymized'> {
   return {
     customerId: customer?.id ?? null,
     customerName: customer?.name ?? null,
     customerPhone: customer?.phone ?? null,
     customerRegion: customer?.region ?? null,
+    isAnonymized: customer?.status === 'anonymized' || customer?.status === 'deleted',
   };
 }
 
@@ -80,6 +81,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     memo: request.memo ?? null,
     rawMessage: request.rawMessage ?? null,
     hasStockConflict: false,
+    stockShortfalls: [],
     hasCustomerMismatch,
     printedHash: null,
     createdBy: authorship.by,
@@ -87,15 +89,16 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     updatedAt: authorship.at,
     lines,
     statusEvents: [buildStatusEvent(request.id, null, 'new', authorship)],
+    editEvents: [],
     payments: [],
   };
 }
 
 /** Checks the limits that depend on the menu, the customer or the stored order as well as on the request. */
 export function assertValidOrder(order: Order): void {
-  const isAnonymized = order.customerName === '';
   if (order.lines.length === 0) throw new DomainError('lines_required');
   if (order.lines.length > LIMITS.linesPerOrder) throw new DomainError('too_many_lines');
   if (order.total > LIMITS.orderTotal) throw new DomainError('total_too_large');
-  if (order.fulfilment === 'delivery' && !order.address && !isAnonymized) throw new DomainError('address_required');
+  if (order.fulfilment === 'delivery' && !order.address && !order.isAnonymized)
+    throw new DomainError('address_required');
 }

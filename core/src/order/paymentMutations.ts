@@ -34,5 +34,6 @@ export function buildCompletionMutations(
 ): MutationInput[] {
   const amount = calculatePaymentBalance(order).amountOutstanding;
   const payments = method ? buildPaymentMutations(order, { amount, method, paidAt: at }, generateId) : [];
-  return [...payments, ...buildStatusMutations(order, 'completed', at)];
+  const paidOrder = method ? { ...order, amountPaid: order.amountPaid + amount } : order;
+  return [...payments, ...buildStatusMutations(paidOrder, 'completed', at)];
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { editEventSchema } from '../edit/fieldEdits';
 import { bundleSchema } from '../menu/schemas';
 
 export const ORDER_STATUSES = ['new', 'confirmed', 'ready', 'completed', 'cancelled'] as const;
@@ -49,6 +50,9 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
+const stockShortfallSchema = z.object({ menuItemId: z.string(), name: z.string(), qty: z.int() });
+export type StockShortfall = z.infer<typeof stockShortfallSchema>;
+
 export const orderSchema = z.object({
   id: z.string(),
   storeId: z.string(),
@@ -61,6 +65,7 @@ export const orderSchema = z.object({
   customerName: z.string().nullable().describe('Current name of the customer; empty once anonymized'),
   customerPhone: z.string().nullable(),
   customerRegion: z.string().nullable(),
+  isAnonymized: z.boolean().describe('The customer was removed, and the order has no personal data'),
   submittedName: z.string().nullable().describe('The name typed on the order page'),
   source: z.enum(ORDER_SOURCES),
   fulfilment: z.enum(FULFILMENTS),
@@ -80,6 +85,7 @@ export const orderSchema = z.object({
   memo: z.string().nullable(),
   rawMessage: z.string().nullable(),
   hasStockConflict: z.boolean(),
+  stockShortfalls: z.array(stockShortfallSchema).describe('The quantities that were saved offline beyond the stock'),
   hasCustomerMismatch: z.boolean(),
   printedHash: z.string().nullable().describe('Hash of the content of the last printed slip'),
   createdBy: z.string(),
@@ -87,6 +93,7 @@ export const orderSchema = z.object({
   updatedAt: z.string(),
   lines: z.array(orderLineSchema),
   statusEvents: z.array(statusEventSchema),
+  editEvents: z.array(editEventSchema).describe('One for each field that an edit changed, oldest first'),
   payments: z.array(paymentSchema),
 });
 export type Order = z.infer<typeof orderSchema>;

@@ -1,8 +1,9 @@
 import { assertValidOrder, buildOrder, type NewOrderRequest } from '../order/buildOrder';
+import { listStaffPriceEdits } from '../order/orderEdits';
 import { getOrderMenuId } from '../order/orderFields';
 import { requireCustomerForWrite } from './customerRules';
 import { requireEntity } from './entities';
-import { getAuthorship, type RuleContext } from './mutationDefinition';
+import { buildEditEvents, getAuthorship, type RuleContext } from './mutationDefinition';
 import { applyOrderChange, checkStock, selectPrices, type OrderEntities } from './orderRules';
 
 /** Creates every order, whoever places it. The server assigns the number when it stores the order. */
@@ -16,6 +17,7 @@ export function applyOrderCreation(request: NewOrderRequest, context: RuleContex
     authorship: getAuthorship(context, request.createdAt),
   });
   assertValidOrder(order);
-  const stockFields = checkStock({ before: null, after: order }, request, context);
-  return applyOrderChange({ before: null, after: { ...order, ...stockFields } }, context);
+  const stockConflict = checkStock({ before: null, after: order }, request, context);
+  const editEvents = buildEditEvents(listStaffPriceEdits(order), context, order.createdAt);
+  return applyOrderChange({ before: null, after: { ...order, ...stockConflict, editEvents } }, context);
 }

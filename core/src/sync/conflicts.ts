@@ -1,37 +1,70 @@
-import { getOrderCustomerName } from '../order/orderFields';
-import { orderSchema, type Order } from '../order/schemas';
-import { toOrderReference, type OrderReference } from './orderRules';
+import type { FieldEdit } from '../edit/fieldEdits';
+import type { PaymentBalance } from '../order/payment';
+import type { Order, OrderStatus, StockShortfall } from '../order/schemas';
+import type { EntityReader } from './entities';
+import type { OrderReference } from './orderRules';
 
-type Difference = { kind: 'stock' } | { kind: 'amountDue' | 'total'; expectedAmount: number; actualAmount: number };
+type AmountDifference = { expectedAmount: number; actualAmount: number };
 
-/** A difference between an entity as the device displayed it and as the server stored it. */
-export type Conflict = Difference & {
+type OrderDifferences = {
+  /** Release 1.0.0 stored no shortfalls. */
+  stock: { shortfalls?: StockShortfall[] };
+  amountDue: AmountDifference;
+  total: AmountDifference;
+  /** Each `from` is a value that the device replaced without having displayed it. */
+  overwrite: { edits: FieldEdit[] };
+  /** The device completed or cancelled the order while it displayed each `from`, and the server had `to`. */
+  finalStatus: { status: OrderStatus; edits: FieldEdit[]; balance: PaymentBalance };
+  /** The server stored the order without these values, because its customer had been removed. */
+  customerRemoved: Partial<Record<'name' | 'phone' | 'address' | 'memo', string | null>>;
+  /** The server no longer has the order, as after a restored backup. */
+  missingOrder: { missingOrder: Order };
+};
+
+type CustomerDifferences = {
+  customerOverwrite: { edits: FieldEdit[] };
+  /** The phone number of a new customer belonged to existingName, whose record received the new details. */
+  customerMerged: { existingName: string };
+  removedCustomerTopUp: { amount: number };
+};
+
+type ToUnion<FieldsByKind> = { [Kind in keyof FieldsByKind]: { kind: Kind } & FieldsByKind[Kind] }[keyof FieldsByKind];
+
+export type OrderDifference = ToUnion<OrderDifferences>;
+
+type ConflictFields = {
   /** A later conflict with the same id replaces an earlier one. */
   id: string;
-  order: OrderReference;
+  /** The sequence of the mutation that had the conflict. */
+  sequence?: number;
   customerName: string | null;
 };
 
-type Expectation = { amountDue: number; total?: number; hasLines: boolean };
+export type OrderConflict = ConflictFields & OrderDifference & { order: OrderReference };
+export type CustomerConflict = ConflictFields & ToUnion<CustomerDifferences> & { customerId: string };
 
-function listDifferences({ amountDue, total, hasLines }: Expectation, order: Order): Difference[] {
-  const differences: Difference[] = order.hasStockConflict && hasLines ? [{ kind: 'stock' }] : [];
-  if (order.amountDue !== amountDue) {
-    differences.push({ kind: 'amountDue', expectedAmount: amountDue, actualAmount: order.amountDue });
-  } else if (total !== undefined && order.total !== total) {
-    differences.push({ kind: 'total', expectedAmount: total, actualAmount: order.total });
+/** A difference between an entity as the device displayed it and as the server stored it. Devices store conflicts. */
+export type Conflict = OrderConflict | CustomerConflict;
+
+/** Whether the cause of `conflict` is gone, or the personal data that it holds has been removed from the store. */
+export function hasConflictEnded(
+  conflict: Conflict,
+  entities: Pick<EntityReader, 'findOrder' | 'findCustomer'>,
+  lastAppliedSequence: number,
+): boolean {
+  // Until then, `entities` may lack the other device's write that caused the conflict.
+  if ((conflict.sequence ?? 0) > lastAppliedSequence) return false;
+
+  switch (conflict.kind) {
+    case 'stock':
+      return entities.findOrder(conflict.order.id)?.hasStockConflict === false;
+    case 'overwrite':
+      return entities.findOrder(conflict.order.id)?.isAnonymized === true;
+    case 'customerOverwrite': {
+      const status = entities.findCustomer(conflict.customerId)?.status;
+      return status === 'deleted' || status === 'anonymized';
+    }
+    default:
+      return false;
   }
-  return differences;
-}
-
-export function listOrderConflicts(expectation: Expectation, response: unknown): Conflict[] {
-  const order = orderSchema.safeParse(response).data;
-  if (!order) return [];
-
-  return listDifferences(expectation, order).map((difference) => ({
-    ...difference,
-    id: `${order.id}:${difference.kind}`,
-    order: toOrderReference(order),
-    customerName: getOrderCustomerName(order),
-  }));
 }

@@ -67,5 +67,6 @@ export function applyQueuedMutation<Type extends MutationType>(
 
 /** `response` is the body with which the server accepted `mutation`. */
 export function listConflicts<Type extends MutationType>(mutation: Mutation<Type>, response: unknown): Conflict[] {
-  return MUTATION_DEFINITIONS[mutation.type].listConflicts?.(mutation, response) ?? [];
+  const conflicts = MUTATION_DEFINITIONS[mutation.type].listConflicts?.(mutation, response) ?? [];
+  return conflicts.map((conflict) => ({ ...conflict, sequence: mutation.sequence }));
 }

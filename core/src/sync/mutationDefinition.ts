@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { EditEvent, FieldEdit } from '../edit/fieldEdits';
 import { DomainError } from '../error/domainError';
 import type { Authorship } from '../order/schemas';
 import type { Member } from '../store/schemas';
@@ -57,6 +58,14 @@ export function getAuthorship(
   deviceTime?: string,
 ): Authorship {
   return { by: member.userId, at: isSavedOffline && deviceTime ? limitToNow(deviceTime, now) : now.toISOString() };
+}
+
+export function buildEditEvents(
+  edits: FieldEdit[],
+  { member, now, mutationId }: Pick<RuleContext, 'member' | 'now' | 'mutationId'>,
+  at: string = now.toISOString(),
+): EditEvent[] {
+  return edits.map((edit) => ({ ...edit, by: member.userId, at, mutationId }));
 }
 
 export function assertOwner({ role }: Pick<Member, 'role'>): void {

@@ -1,11 +1,14 @@
+import { toDisplayedValue } from '../edit/fieldEdits';
 import { assertValidOrder, buildOrder, type BuildOrderOptions } from '../order/buildOrder';
 import { applyOrderEdit, type OrderEditOptions } from '../order/editOrder';
 import type { LineChange } from '../order/lines';
+import { listOrderEdits } from '../order/orderEdits';
 import { calculateBalanceChanges, type OrderChange } from '../order/orderEffects';
 import type { CreateOrderRequest } from '../order/requests';
 import type { Order, OrderStatus } from '../order/schemas';
-import { listStatusSteps } from '../order/status';
+import { isFinalStatus, listStatusSteps } from '../order/status';
 import type { MutationInput } from './mutation';
+import { toDisplayedOrder } from './orderConflicts';
 import { toOrderReference, type BalanceChange } from './orderRules';
 
 function listBalanceChanges(change: OrderChange): BalanceChange[] {
@@ -64,6 +67,7 @@ export function buildUpdateOrderMutation(order: Order, options: OrderEditOptions
     customer,
     itemNames: Object.fromEntries(changedLines.map((line) => [line.menuItemId, line.nameSnapshot])),
     expectedAmountDue: expectedOrder.amountDue,
+    displayedValues: listOrderEdits(order, expectedOrder).map(toDisplayedValue),
     balanceChanges: listBalanceChanges({ before: order, after: expectedOrder }),
   };
 }
@@ -78,6 +82,7 @@ export function buildStatusMutations(
     type: 'changeOrderStatus',
     order: toOrderReference(order),
     body: { status, at },
+    displayedOrder: isFinalStatus(status) ? toDisplayedOrder(order) : undefined,
     balanceChanges: listBalanceChanges({ before: order, after: { ...order, status } }),
   }));
 }

@@ -1,6 +1,7 @@
 import type { Customer } from '../customer/schemas';
 import type { Menu } from '../menu/schemas';
 import { applyStockChanges, assertNoShortages, findStockShortages } from '../menu/stock';
+import { anonymizeOrder } from '../order/anonymizeOrder';
 import { omitDevicePrices, type PricedRequest } from '../order/devicePrices';
 import {
   calculateBalanceChanges,
@@ -11,6 +12,7 @@ import {
 } from '../order/orderEffects';
 import { getOrderMenuId } from '../order/orderFields';
 import type { Order } from '../order/schemas';
+import { buildStockConflict, type StockConflict } from '../order/stockConflict';
 import { getStatusAfterWrite } from './customerRules';
 import { requireEntity, type EntityLists, type EntityReader } from './entities';
 import { assertOwner, type RuleContext } from './mutationDefinition';
@@ -37,21 +39,31 @@ export function selectPrices<Body extends PricedRequest>(body: Body, { isSavedOf
   return isSavedOffline ? body : omitDevicePrices(body);
 }
 
-/** Checks the quantities that `change` adds. A shortage is rejected, unless it is overridden or was saved offline. */
+/**
+ * Checks the quantities that `change` adds. A shortage is rejected, unless it is overridden or was saved offline.
+ * Returns the order's stock conflict after the change: a removed quantity lowers the shortfall of its item.
+ */
 export function checkStock(
   change: OrderChange,
   { overrideStock }: { overrideStock?: boolean },
   { entities, member, isSavedOffline }: RuleContext,
-): { hasStockConflict: boolean } {
-  const menuItems = entities.findMenu(getOrderMenuId(change.after))?.items ?? [];
-  const shortages = findStockShortages(menuItems, calculateStockChanges([change]));
-  if (shortages.length === 0) return { hasStockConflict: false };
-  if (overrideStock) {
-    assertOwner(member);
-    return { hasStockConflict: false };
-  }
-  if (!isSavedOffline) assertNoShortages(shortages);
-  return { hasStockConflict: true };
+): StockConflict {
+  const stockChanges = calculateStockChanges([change]);
+  const getAddedQty = (menuItemId: string): number => stockChanges.get(menuItemId) ?? 0;
+  const shortages = findStockShortages(entities.findMenu(getOrderMenuId(change.after))?.items ?? [], stockChanges);
+  if (overrideStock && shortages.length > 0) assertOwner(member);
+  if (!overrideStock && !isSavedOffline) assertNoShortages(shortages);
+
+  const earlierShortfalls = change.after.stockShortfalls.map((shortfall) => ({
+    ...shortfall,
+    qty: shortfall.qty + Math.min(0, getAddedQty(shortfall.menuItemId)),
+  }));
+  const newShortfalls = shortages.map(({ menuItemId, name, remainingQty }) => ({
+    menuItemId,
+    name,
+    qty: getAddedQty(menuItemId) - remainingQty,
+  }));
+  return buildStockConflict(overrideStock ? earlierShortfalls : [...earlierShortfalls, ...newShortfalls]);
 }
 
 function listChangedMenus(change: OrderChange, entities: EntityReader): Menu[] {
@@ -85,8 +97,10 @@ function listChangedCustomers(change: OrderChange, entities: EntityReader): Cust
 
 /** Returns the order after `change`, with the menu and customers whose stock, balance or statistics it changes. */
 export function applyOrderChange(change: OrderChange, { entities, now }: RuleContext): OrderEntities {
+  // A late offline write must not restore the personal data of a removed customer.
+  const order = change.after.isAnonymized ? anonymizeOrder(change.after) : change.after;
   return {
-    orders: [{ ...change.after, updatedAt: now.toISOString() }],
+    orders: [{ ...order, updatedAt: now.toISOString() }],
     menus: listChangedMenus(change, entities),
     customers: listChangedCustomers(change, entities),
   };

@@ -13,6 +13,8 @@ export const LIMITS = {
   addressLength: 200,
   descriptionLength: 200,
   memoLength: 500,
+  /** A note that a new customer with a known phone number has extended. Nothing that was typed is cut. */
+  combinedNoteLength: 5000,
   rawMessageLength: 5000,
   regionsPerStore: 100,
   aliasesPerCustomer: 50,

@@ -1,4 +1,4 @@
-import { describeError, type Customer } from '@chanjang/core';
+import { buildUpdateCustomerMutation, describeError, type Customer } from '@chanjang/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
 
     await submitMutation(
       initialCustomer
-        ? { type: 'updateCustomer', customerId: id, body: buildUpdateRequest(initialCustomer, values, store.regions) }
+        ? buildUpdateCustomerMutation(initialCustomer, buildUpdateRequest(initialCustomer, values, store.regions))
         : { type: 'createCustomer', body: { ...values, id } },
       { successMessage: t('common:result.saved'), onSaved: () => closeForm(id) },
     );

@@ -17,10 +17,10 @@ import { OrderActionBar } from './OrderActionBar';
 import { OrderAgainButton } from './OrderAgainButton';
 import { OrderBillCard } from './OrderBillCard';
 import { OrderCustomerCard } from './OrderCustomerCard';
+import { OrderHistory } from './OrderHistory';
 import { OrderNotFoundState } from './OrderNotFoundState';
 import { OrderPaymentsCard } from './OrderPaymentsCard';
 import { PrepaidBalanceNotice } from './PrepaidBalanceNotice';
-import { StatusTimeline } from './StatusTimeline';
 import { StockConflictNotice } from './StockConflictNotice';
 
 export function OrderDetailScreen(): ReactElement {
@@ -74,7 +74,7 @@ export function OrderDetailScreen(): ReactElement {
         </TitledCard>
       )}
       <TitledCard title={t('history.title')}>
-        <StatusTimeline events={order.statusEvents} />
+        <OrderHistory order={order} />
         {/* Until the order is synced, its temporary number is the title of the screen. */}
         {order.number !== null && <DetailRow label={t('field.temporaryNumber')} value={order.temporaryNumber} />}
       </TitledCard>

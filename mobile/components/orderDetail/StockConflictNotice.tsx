@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
+import { formatShortfalls } from '@/lib/pendingChanges/describeConflict';
+import { useDescriptionContext } from '@/lib/pendingChanges/useDescriptionContext';
 import { useDispatchMutation } from '@/lib/sync/hooks';
 
 type StockConflictNoticeProps = { order: Order };
@@ -11,12 +13,13 @@ type StockConflictNoticeProps = { order: Order };
 export function StockConflictNotice({ order }: StockConflictNoticeProps): ReactElement {
   const { t } = useTranslation(['orderDetail', 'orders']);
   const dispatchMutation = useDispatchMutation();
+  const shortfallText = formatShortfalls(order.stockShortfalls, useDescriptionContext());
 
   return (
     <Notice
       tone="danger"
       title={t('orders:flag.stockConflict')}
-      message={t('stockConflict.message')}
+      message={`${shortfallText}\n${t('stockConflict.message')}`.trim()}
       action={{
         label: t('stockConflict.resolve'),
         icon: Check,

@@ -37,7 +37,7 @@ export function OrderCardSummary({ order }: OrderCardSummaryProps): ReactElement
           {formatOrderNumber(order)}
         </Text>
         <Text variant="heading" numberOfLines={1} className="flex-1">
-          {getOrderCustomerName(order) ?? t('unnamedCustomer')}
+          {getOrderCustomerName(order) ?? t(order.isAnonymized ? 'removedCustomer' : 'unnamedCustomer')}
         </Text>
         <StatusBadge status={order.status} />
       </View>

@@ -1,43 +1,65 @@
-import type { Conflict } from '@chanjang/core';
+import {
+  buildOrderRestoreRequest,
+  buildUpdateOrderMutation,
+  isFinalStatus,
+  listMenus,
+  type FieldEdit,
+  type MutationInput,
+  type Order,
+  type OrderConflict,
+} from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Card } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { useDay } from '@/lib/day/hooks';
 import { openOrderDetail } from '@/lib/order/navigation';
-import { useDescribeConflict } from '@/lib/pendingChanges/useDescribeConflict';
-import { useSyncEngine } from '@/lib/sync/contexts';
+import { useDispatchMutation } from '@/lib/sync/hooks';
 
-import { ChangeSummary } from './ChangeSummary';
+import { ConflictCard } from './ConflictCard';
 
-type OrderConflictCardProps = { conflict: Conflict };
+type OrderConflictCardProps = { conflict: OrderConflict };
 
 export function OrderConflictCard({ conflict }: OrderConflictCardProps): ReactElement {
   const { t } = useTranslation('sync');
-  const { queue } = useSyncEngine();
-  const describeConflict = useDescribeConflict();
-  const description = describeConflict(conflict);
+  const { store } = useMembership();
+  const { findCustomer } = useCustomerDirectory();
+  const dispatchMutation = useDispatchMutation();
+  const { day } = useDay(conflict.order.businessDate);
+  const currentOrder = day?.orders.find(({ id }) => id === conflict.order.id);
+  const openAction = { label: t('conflict.openOrder'), onPress: () => openOrderDetail(conflict.order) };
 
+  function buildRestoreMutation(order: Order, edits: FieldEdit[]): MutationInput {
+    const request = buildOrderRestoreRequest(edits);
+    const { customerId = order.customerId } = request;
+    return buildUpdateOrderMutation(order, {
+      request,
+      menuItems: day ? listMenus(day).flatMap((menu) => menu.items) : [],
+      customer: findCustomer(customerId) ?? null,
+      store,
+      editedAt: new Date().toISOString(),
+    });
+  }
+
+  if (conflict.kind === 'missingOrder') return <ConflictCard conflict={conflict} />;
+  if (conflict.kind === 'stock') {
+    const resolveConflict = (): void => dispatchMutation({ type: 'resolveStockConflict', order: conflict.order });
+    return (
+      <ConflictCard
+        conflict={{ ...conflict, shortfalls: currentOrder?.stockShortfalls ?? conflict.shortfalls }}
+        openAction={openAction}
+        resolveAction={currentOrder && { label: t('conflict.resolve'), onPress: resolveConflict }}
+      />
+    );
+  }
+
+  const isEditable = currentOrder !== undefined && !isFinalStatus(currentOrder.status);
   return (
-    <Card className="gap-3">
-      <ChangeSummary {...description} tone="warning" />
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          label={t('conflict.dismiss')}
-          accessibilityLabel={`${t('conflict.dismiss')}: ${description.title}`}
-          onPress={() => queue.dismissConflicts([conflict])}
-        />
-        <Button
-          size="small"
-          className="flex-1"
-          label={t('conflict.openOrder')}
-          accessibilityLabel={`${t('conflict.openOrder')}: ${description.title}`}
-          onPress={() => openOrderDetail(conflict.order)}
-        />
-      </View>
-    </Card>
+    <ConflictCard
+      conflict={conflict}
+      openAction={openAction}
+      buildRestoreMutation={isEditable ? (edits) => buildRestoreMutation(currentOrder, edits) : undefined}
+    />
   );
 }

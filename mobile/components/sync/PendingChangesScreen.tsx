@@ -8,12 +8,14 @@ import { useStore } from 'zustand';
 import { Card, EmptyState, ListGap, Screen, SectionTitle } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { describeMutation } from '@/lib/pendingChanges/describeMutation';
 import { listChangeRows, type ChangeRow } from '@/lib/pendingChanges/listChangeRows';
-import { useDescribeMutation } from '@/lib/pendingChanges/useDescribeMutation';
+import { useDescriptionContext } from '@/lib/pendingChanges/useDescriptionContext';
 import { useSyncEngine } from '@/lib/sync/contexts';
 import { showToast } from '@/lib/toast/showToast';
 
 import { ChangeSummary } from './ChangeSummary';
+import { CustomerConflictCard } from './CustomerConflictCard';
 import { OrderConflictCard } from './OrderConflictCard';
 import { RejectedChangeCard } from './RejectedChangeCard';
 
@@ -21,7 +23,7 @@ export function PendingChangesScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const { formatDateTime } = useFormatters();
   const { queue } = useSyncEngine();
-  const describeChange = useDescribeMutation();
+  const descriptionContext = useDescriptionContext();
   const rows = listChangeRows(useStore(queue.store));
 
   async function sendChanges(): Promise<void> {
@@ -34,9 +36,14 @@ export function PendingChangesScreen(): ReactElement {
       case 'attentionTitle':
         return <SectionTitle title={t('list.needsAttention')} count={row.count} />;
       case 'conflict':
-        return <OrderConflictCard conflict={row.conflict} />;
+        // A card has state, which the list must not recycle for another conflict.
+        return 'order' in row.conflict ? (
+          <OrderConflictCard key={row.key} conflict={row.conflict} />
+        ) : (
+          <CustomerConflictCard key={row.key} conflict={row.conflict} />
+        );
       case 'rejection':
-        return <RejectedChangeCard rejection={row.rejection} blocker={row.blocker} describeChange={describeChange} />;
+        return <RejectedChangeCard rejection={row.rejection} blocker={row.blocker} />;
       case 'pendingTitle':
         return (
           <SectionTitle
@@ -49,7 +56,7 @@ export function PendingChangesScreen(): ReactElement {
         return (
           <Card>
             <ChangeSummary
-              {...describeChange(row.mutation)}
+              {...describeMutation(row.mutation, descriptionContext)}
               tone="neutral"
               time={formatDateTime(row.mutation.createdAt)}
             />

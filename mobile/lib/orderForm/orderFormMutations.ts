@@ -1,17 +1,32 @@
-import { buildCreateOrderMutation, buildUpdateOrderMutation, type MutationInput } from '@chanjang/core';
+import {
+  buildCreateOrderMutation,
+  buildUpdateCustomerMutation,
+  buildUpdateOrderMutation,
+  type DisplayedValue,
+  type MutationInput,
+} from '@chanjang/core';
 
 import { toCreateOptions, toEditOptions, type ResolvedOrderForm } from './resolveOrderForm';
 
-type SaveOptions = { now: string; overrideStock?: true };
+type SaveOptions = {
+  now: string;
+  /** By default, the current values of form.order. */
+  displayedValues?: DisplayedValue[];
+  overrideStock?: true;
+};
 
-function buildOrderMutations(form: ResolvedOrderForm, { now, overrideStock }: SaveOptions): MutationInput[] {
+function buildOrderMutations(
+  form: ResolvedOrderForm,
+  { now, displayedValues, overrideStock }: SaveOptions,
+): MutationInput[] {
   if (!form.order) {
     const options = toCreateOptions(form, now);
     return [buildCreateOrderMutation({ ...options, request: { ...options.request, overrideStock } })];
   }
   const options = toEditOptions(form.order, form, now);
   if (Object.values(options.request).every((value) => value === undefined)) return [];
-  return [buildUpdateOrderMutation(form.order, { ...options, request: { ...options.request, overrideStock } })];
+  const mutation = buildUpdateOrderMutation(form.order, { ...options, request: { ...options.request, overrideStock } });
+  return [{ ...mutation, displayedValues: displayedValues ?? mutation.displayedValues }];
 }
 
 /** Returns no mutations for an edit that changes nothing. Throws a DomainError past a limit. */
@@ -32,5 +47,5 @@ export function buildAddressMutation({ findCustomer, order, preview }: ResolvedO
   const customer = findCustomer(preview.customerId);
   if (customer?.status !== 'active' || customer.address !== null) return null;
   if (preview.source === 'link' || preview.fulfilment !== 'delivery' || preview.address === order?.address) return null;
-  return { type: 'updateCustomer', customerId: customer.id, body: { address: preview.address } };
+  return buildUpdateCustomerMutation(customer, { address: preview.address });
 }

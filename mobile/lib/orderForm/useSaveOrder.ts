@@ -12,6 +12,7 @@ import { useDispatchMutation } from '@/lib/sync/hooks';
 
 import { buildAddressMutation, buildSaveMutations } from './orderFormMutations';
 import type { ResolvedOrderForm } from './resolveOrderForm';
+import { useDisplayedValues } from './useDisplayedValues';
 import { findFieldErrors, isCustomerMissing, VALIDATED_FIELDS, type FieldErrors } from './validateOrderForm';
 
 type SaveOrderOptions = {
@@ -62,6 +63,7 @@ export function useSaveOrder({ form, hasOpenIssues, rejectedMutation, onSaved }:
   const saveError = JSON.stringify(lastForm?.values) === JSON.stringify(form.values) ? submitError : null;
   const serverShortages = saveError instanceof ApiError ? saveError.details.shortages : undefined;
   const { shortages } = submittedForm ?? form;
+  const displayedValues = useDisplayedValues(submittedForm ?? form);
 
   function findValidationMessage(): string | null {
     const invalidField = VALIDATED_FIELDS.find((name) => fieldErrors[name]);
@@ -75,7 +77,7 @@ export function useSaveOrder({ form, hasOpenIssues, rejectedMutation, onSaved }:
   async function saveOrder(options?: { overrideStock: true }): Promise<void> {
     setHasAttempted(true);
     if (isSubmitting || findValidationMessage() !== null) return;
-    const mutations = buildSaveMutations(form, { ...options, now: new Date().toISOString() });
+    const mutations = buildSaveMutations(form, { ...options, displayedValues, now: new Date().toISOString() });
     setLastForm(form);
     const isSaved = await submitMutation(mutations, { onSaved: () => onSaved(form.preview) });
     if (!isSaved) return;

@@ -1,27 +1,11 @@
-import { formatItemQty, formatOrderLines, formatPhone, type Mutation, type Order } from '@chanjang/core';
-import type { TFunction } from 'i18next';
+import { formatItemQty, formatOrderLines, type Mutation, type Order } from '@chanjang/core';
 
-import type { Formatters } from '@/lib/i18n/useFormatters';
 import { joinDetails } from '@/lib/text/joinDetails';
 
-export type DescriptionContext = Formatters & {
-  t: TFunction<['sync', 'common']>;
-  getCustomerName: (customerId: string) => string;
-};
+import { listFieldTexts } from './describeEdit';
+import type { DescriptionContext } from './useDescriptionContext';
 
-type FieldName =
-  | 'customer'
-  | 'phone'
-  | 'region'
-  | 'address'
-  | 'alias'
-  | 'memo'
-  | 'notice'
-  | 'cutoff'
-  | 'start'
-  | 'end'
-  | 'deliveryFee'
-  | 'bonus';
+type FieldName = 'notice' | 'cutoff' | 'start' | 'end' | 'bonus';
 
 /** An undefined `value` is unchanged and has no description; null is a cleared field. */
 export function describeField(
@@ -37,23 +21,15 @@ export function describeNewOrder(order: Order, { t, formatWon }: DescriptionCont
   return joinDetails([order.customerName, lines, formatWon(order.total), t(`common:fulfilment.${order.fulfilment}`)]);
 }
 
-export function describeOrderEdit(
-  { body, customer, itemNames }: Mutation<'updateOrder'>,
-  context: DescriptionContext,
-): string {
-  const { t, formatWon } = context;
+export function describeOrderEdit({ body, itemNames }: Mutation<'updateOrder'>, context: DescriptionContext): string {
+  const { t } = context;
   return joinDetails([
-    ...(body.lines ?? []).map(({ menuItemId, qty }) => {
+    ...(body.lines ?? []).flatMap(({ menuItemId, qty, ...lineOptions }) => {
       const name = itemNames[menuItemId] ?? '';
-      if (qty === undefined) return name;
-      return qty > 0 ? formatItemQty(name, qty) : t('detail.removedLine', { name });
+      if (qty === 0) return t('detail.removedLine', { name });
+      return [qty === undefined ? name : formatItemQty(name, qty), ...listFieldTexts(lineOptions, context)];
     }),
-    body.customerId !== undefined && describeField('customer', customer?.name ?? null, context),
-    body.source && t(`common:source.${body.source}`),
-    body.fulfilment && t(`common:fulfilment.${body.fulfilment}`),
-    describeField('address', body.address, context),
-    body.deliveryFee !== undefined && describeField('deliveryFee', formatWon(body.deliveryFee), context),
-    describeField('memo', body.memo, context),
+    ...listFieldTexts(body, context),
     body.applyPrepaid && t('detail.applyPrepaid'),
   ]);
 }
@@ -77,11 +53,5 @@ export function describeMenuChanges(
 }
 
 export function describeCustomerFields(body: Mutation<'updateCustomer'>['body'], context: DescriptionContext): string {
-  return joinDetails([
-    describeField('phone', body.phone && formatPhone(body.phone), context),
-    describeField('alias', body.addedAlias ?? body.aliases?.join(', '), context),
-    describeField('region', body.region, context),
-    describeField('address', body.address, context),
-    describeField('memo', body.note, context),
-  ]);
+  return joinDetails(listFieldTexts({ ...body, name: undefined, aliases: body.addedAlias ?? body.aliases }, context));
 }

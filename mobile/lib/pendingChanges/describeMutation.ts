@@ -17,8 +17,8 @@ import {
   describeMenuChanges,
   describeNewOrder,
   describeOrderEdit,
-  type DescriptionContext,
 } from './describeFields';
+import type { DescriptionContext } from './useDescriptionContext';
 
 export type ChangeDescription = { icon: LucideIcon; title: string; detail?: string };
 

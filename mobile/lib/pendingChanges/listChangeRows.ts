@@ -6,7 +6,7 @@ import type { MutationLists, RejectedMutation } from '@/store/mutationQueueStore
 export type ChangeRow = { key: string } & (
   | { kind: 'attentionTitle' | 'pendingTitle'; count: number }
   | { kind: 'conflict'; conflict: Conflict }
-  | { kind: 'rejection'; rejection: RejectedMutation; blocker: Mutation | undefined }
+  | { kind: 'rejection'; rejection: RejectedMutation; blocker: RejectedMutation | undefined }
   | { kind: 'pending'; mutation: Mutation }
 );
 
@@ -18,7 +18,8 @@ export function listChangeRows({ rejected, conflicts, pending }: MutationLists):
   const blockersById = mapBlockingMutations(rejected);
   const rejectionRows = rejected.map((rejection): ChangeRow => {
     const { id } = rejection.mutation;
-    return { key: id, kind: 'rejection', rejection, blocker: blockersById.get(id) };
+    const blocker = rejected.find(({ mutation }) => mutation === blockersById.get(id));
+    return { key: id, kind: 'rejection', rejection, blocker };
   });
   const conflictRows = conflicts.map((conflict): ChangeRow => ({ key: conflict.id, kind: 'conflict', conflict }));
   const pendingRows = pending.map((mutation): ChangeRow => ({ key: mutation.id, kind: 'pending', mutation }));

@@ -8,7 +8,8 @@ import { useSyncEngine } from '@/lib/sync/contexts';
 import { showToast } from '@/lib/toast/showToast';
 import type { MutationLists } from '@/store/mutationQueueStore';
 
-import { useDescribeConflict } from './useDescribeConflict';
+import { describeConflict } from './describeConflict';
+import { useDescriptionContext } from './useDescriptionContext';
 
 function findAddedEntry<Entry>(entries: Entry[], previousEntries: Entry[]): Entry | undefined {
   const previousSet = new Set(previousEntries);
@@ -19,7 +20,7 @@ function findAddedEntry<Entry>(entries: Entry[], previousEntries: Entry[]): Entr
 export function useConflictToast(): void {
   const { t } = useTranslation('sync');
   const locale = useLocale();
-  const describeConflict = useDescribeConflict();
+  const descriptionContext = useDescriptionContext();
   const { queue } = useSyncEngine();
 
   const showAddedEntry = useEffectEvent((lists: MutationLists, previousLists: MutationLists) => {
@@ -30,7 +31,7 @@ export function useConflictToast(): void {
 
     const conflict = findAddedEntry(lists.conflicts, previousLists.conflicts);
     if (!conflict) return;
-    const { title, detail } = describeConflict(conflict);
+    const { title, detail } = describeConflict(conflict, descriptionContext);
     showToast(title, { tone: 'warning', detail, onPress });
   });
 

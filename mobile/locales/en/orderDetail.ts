@@ -22,7 +22,7 @@ export const orderDetail = {
   amountLeft: 'Left to collect',
   prepaidReturned: '{{amount}} went back to the prepaid balance.',
   copyConfirmation: 'Copy confirmation message',
-  history: { title: 'History', customer: 'Customer', unknownMember: 'Staff' },
+  history: { title: 'History', edited: 'Edited', customer: 'Customer', unknownMember: 'Staff' },
   again: {
     title: 'Order again',
     date: 'Date of the new order',

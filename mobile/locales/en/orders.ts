@@ -3,6 +3,7 @@ export const orders = {
   statusTabs: 'Order status',
   moreLines: '+{{count}} more',
   unnamedCustomer: 'Guest',
+  removedCustomer: 'Deleted customer',
   statusAction: {
     confirmed: 'Confirm',
     ready: 'Mark ready',

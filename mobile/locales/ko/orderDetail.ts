@@ -24,7 +24,7 @@ export const orderDetail: typeof en = {
   amountLeft: '더 받을 금액',
   prepaidReturned: '선불금 {{amount}}을 잔액으로 돌려놓았어요.',
   copyConfirmation: '주문 확인 문구 복사',
-  history: { title: '진행 기록', customer: '고객', unknownMember: '직원' },
+  history: { title: '진행 기록', edited: '수정', customer: '고객', unknownMember: '직원' },
   again: {
     title: '다시 주문',
     date: '새 주문 날짜',

@@ -5,6 +5,7 @@ export const orders: typeof en = {
   statusTabs: '주문 상태',
   moreLines: '외 {{count}}가지',
   unnamedCustomer: '손님',
+  removedCustomer: '삭제된 고객',
   statusAction: {
     confirmed: '주문 접수',
     ready: '준비 완료',

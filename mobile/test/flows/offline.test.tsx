@@ -126,14 +126,33 @@ describe('a rejected change', () => {
     expect(app.services.showConfirmation).toHaveBeenCalledTimes(1);
   });
 
-  it('is pending again after Retry', async () => {
-    const app = await rejectStatusChange();
+  it('offers no Retry when it can never succeed', async () => {
+    await rejectStatusChange();
+
     await pressButton('1 change needs attention');
+
+    expect(await screen.findByRole('button', { name: 'Open: Order #1: Confirmed' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Retry/ })).not.toBeOnTheScreen();
+  });
+
+  it('is applied by Retry once its cause is gone', async () => {
+    const shop = await createShop();
+    const customer = await shop.createCustomer();
+    const app = await renderApp({ user: shop.owner, url: `/customers/${customer.id}/edit` });
+    await screen.findByDisplayValue('Kim');
     await app.goOffline();
+    await fillField(/^Phone/, '01011112222');
+    await pressButton('Save');
+    await screen.findByText('Offline – 1 change pending');
+    const phoneOwner = await shop.createCustomer({ name: 'Lee', phone: '01011112222' });
+    await app.goOnline();
+    await pressButton('1 change needs attention');
+    await shop.owner.delete(`/customers/${phoneOwner.id}`);
 
-    await pressButton('Retry: Order #1: Confirmed');
+    await pressButton('Retry: Kim: customer details');
 
-    expect(await screen.findByText('Offline – 1 change pending')).toBeOnTheScreen();
+    await screen.findByText('Everything is synced');
+    expect((await shop.owner.get(`/customers/${customer.id}`)).phone).toBe('01011112222');
   });
 
   it('is corrected in the order form through Edit', async () => {

@@ -11,6 +11,7 @@ import { PRICES_SQL } from './migrations/007Prices';
 import { IDEMPOTENCY_COUNTS_SQL } from './migrations/008IdempotencyCounts';
 import { SIGN_IN_CLIENTS_SQL } from './migrations/009SignInClients';
 import { PENDING_NOTIFICATIONS_SQL } from './migrations/010PendingNotifications';
+import { CONFLICTS_SQL } from './migrations/011Conflicts';
 
 function toMigration(statements: string): Migration {
   return {
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008_idempotency_counts': toMigration(IDEMPOTENCY_COUNTS_SQL),
   '009_sign_in_clients': toMigration(SIGN_IN_CLIENTS_SQL),
   '010_pending_notifications': toMigration(PENDING_NOTIFICATIONS_SQL),
+  '011_conflicts': toMigration(CONFLICTS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

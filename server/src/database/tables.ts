@@ -1,6 +1,7 @@
 import type {
   Bundle,
   Customer,
+  EditEvent,
   Invite,
   Member,
   Menu,
@@ -62,10 +63,19 @@ export type MenuTable = Pick<Menu, 'id' | 'storeId' | 'kind' | 'status' | 'linkT
   bundles: JSONColumnType<Bundle[]>;
 };
 
+type OrderJsonColumn = 'bundles' | 'editEvents' | 'stockShortfalls';
+
 export type OrderTable = Omit<
   Order,
-  'number' | 'customerName' | 'customerPhone' | 'customerRegion' | 'lines' | 'statusEvents' | 'payments' | 'bundles'
-> & { number: number; bundles: JSONColumnType<Bundle[]> };
+  | 'number'
+  | 'customerName'
+  | 'customerPhone'
+  | 'customerRegion'
+  | 'lines'
+  | 'statusEvents'
+  | 'payments'
+  | OrderJsonColumn
+> & { number: number } & { [Column in OrderJsonColumn]: JSONColumnType<Order[Column]> };
 
 type StoreDate = { storeId: string; date: string };
 
@@ -97,7 +107,8 @@ export type Tables = {
   menuItems: MenuItem & Replicated & { storeId: string; isDeleted: Generated<boolean> };
   /** menuId is null for a store link. A revoked token keeps its row, so that a late write cannot add it again. */
   links: { token: string; storeId: string; menuId: string | null; isRevoked: Generated<boolean> };
-  customers: Customer & Replicated;
+  /** lastEdits holds the latest edit of each field, so that a device can see what its own edit replaced. */
+  customers: Customer & Replicated & { lastEdits: JSONColumnType<Record<string, EditEvent>, never> };
   orders: OrderTable & Replicated;
   orderLines: Omit<OrderLine, 'id'> & { sort: number };
   statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;

@@ -1,4 +1,4 @@
-import { prepaidEntryRequestSchema, type PrepaidEntryRequest } from '../../customer/schemas';
+import { customerSchema, prepaidEntryRequestSchema, type PrepaidEntryRequest } from '../../customer/schemas';
 import { DomainError } from '../../error/domainError';
 import { getStatusAfterWrite, requireCustomer, requireCustomerForWrite } from '../customerRules';
 import { assertOwner, type MutationDefinition } from '../mutationDefinition';
@@ -24,5 +24,11 @@ export const addPrepaidEntry: MutationDefinition<Request> = {
     const prepaidBalance = customer.prepaidBalance + body.amount + bonus;
     if (prepaidBalance < 0) throw new DomainError('insufficient_balance', { amount: customer.prepaidBalance });
     return { customers: [{ ...customer, status: getStatusAfterWrite(customer), prepaidBalance }] };
+  },
+
+  listConflicts({ id, body }, response) {
+    const customer = customerSchema.safeParse(response).data;
+    if (!customer || customer.status === 'active' || body.amount < 0) return [];
+    return [{ id, kind: 'removedCustomerTopUp', customerId: customer.id, customerName: null, amount: body.amount }];
   },
 };

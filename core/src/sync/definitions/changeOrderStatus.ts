@@ -1,7 +1,9 @@
 import { DomainError } from '../../error/domainError';
 import { orderStatusRequestSchema, type OrderStatusRequest } from '../../order/requests';
-import { applyStatusChange, canChangeStatus, hasReachedStatus } from '../../order/status';
+import { applyStatusChange, canChangeStatus, hasReachedStatus, isFinalStatus } from '../../order/status';
+import { buildStockConflict } from '../../order/stockConflict';
 import { getAuthorship, type MutationDefinition } from '../mutationDefinition';
+import { findFinalStatusDifference, listOrderConflicts, type DisplayedOrder } from '../orderConflicts';
 import {
   applyOrderChange,
   requireOrder,
@@ -10,7 +12,12 @@ import {
   type OrderRequest,
 } from '../orderRules';
 
-type DeviceFields = { order: OrderReference; balanceChanges: BalanceChange[] };
+type DeviceFields = {
+  order: OrderReference;
+  /** Set for a final status, which locks the order. */
+  displayedOrder?: DisplayedOrder;
+  balanceChanges: BalanceChange[];
+};
 
 export const changeOrderStatus: MutationDefinition<OrderRequest<OrderStatusRequest>, DeviceFields> = {
   bodySchema: orderStatusRequestSchema,
@@ -23,6 +30,16 @@ export const changeOrderStatus: MutationDefinition<OrderRequest<OrderStatusReque
     const before = requireOrder(request, context);
     if (hasReachedStatus(before, status)) return {};
     if (!canChangeStatus(before.status, status)) throw new DomainError('invalid_status_transition');
-    return applyOrderChange({ before, after: applyStatusChange(before, status, getAuthorship(context, at)) }, context);
+
+    const order = applyStatusChange(before, status, getAuthorship(context, at));
+    return applyOrderChange(
+      { before, after: isFinalStatus(status) ? { ...order, ...buildStockConflict([]) } : order },
+      context,
+    );
   },
+
+  listConflicts: ({ id, displayedOrder }, response) =>
+    displayedOrder
+      ? listOrderConflicts(id, response, (order) => [findFinalStatusDifference(order, displayedOrder)])
+      : [],
 };

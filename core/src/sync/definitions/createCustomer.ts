@@ -1,6 +1,9 @@
+import { buildMergedCustomer } from '../../customer/buildMergedCustomer';
 import { buildCustomer } from '../../customer/editCustomer';
-import { combineCustomerProfiles, toMergedRecord } from '../../customer/mergeCustomers';
-import { createCustomerRequestSchema, type CreateCustomerRequest } from '../../customer/schemas';
+import { toMergedRecord } from '../../customer/mergeCustomers';
+import { createCustomerRequestSchema, customerSchema, type CreateCustomerRequest } from '../../customer/schemas';
+import { DomainError } from '../../error/domainError';
+import { LIMITS } from '../../validation/limits';
 import type { MutationDefinition } from '../mutationDefinition';
 
 /** A known phone number yields the existing customer. body.id then resolves to that customer too. */
@@ -17,6 +20,18 @@ export const createCustomer: MutationDefinition<{ body: CreateCustomerRequest & 
     const customer = buildCustomer(body, entities.store);
     const phoneOwner = customer.phone && entities.findCustomerByPhone(customer.phone);
     if (!phoneOwner) return { customers: [customer] };
-    return { customers: [combineCustomerProfiles(phoneOwner, customer), toMergedRecord(customer, phoneOwner.id)] };
+
+    const mergedCustomer = buildMergedCustomer(phoneOwner, customer, entities.store.locale);
+    if ((mergedCustomer.note ?? '').length > LIMITS.combinedNoteLength) throw new DomainError('combined_note_too_long');
+    return { customers: [mergedCustomer, toMergedRecord(customer, phoneOwner.id)] };
+  },
+
+  listConflicts({ id, body }, response) {
+    const customer = customerSchema.safeParse(response).data;
+    if (!customer || customer.id === body.id) return [];
+    if (customer.name === body.name && (!body.address || customer.address === body.address)) return [];
+    return [
+      { id, kind: 'customerMerged', customerId: customer.id, customerName: body.name, existingName: customer.name },
+    ];
   },
 };

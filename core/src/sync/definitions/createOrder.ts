@@ -2,8 +2,8 @@ import { getOrderMenuId } from '../../order/orderFields';
 import { createOrderRequestSchema, type CreateOrderRequest } from '../../order/requests';
 import type { Order } from '../../order/schemas';
 import { applyOrderCreation } from '../applyOrderCreation';
-import { listOrderConflicts } from '../conflicts';
 import type { MutationDefinition } from '../mutationDefinition';
+import { findAmountDifference, findStockDifference, listOrderConflicts } from '../orderConflicts';
 import type { BalanceChange } from '../orderRules';
 
 type Request = { body: CreateOrderRequest & { id: string } };
@@ -21,5 +21,13 @@ export const createOrder: MutationDefinition<Request, DeviceFields> = {
   ],
   applyMutation: ({ body }, context) => (context.entities.findOrder(body.id) ? {} : applyOrderCreation(body, context)),
   getFallbackEntities: ({ expectedOrder }) => ({ orders: [expectedOrder] }),
-  listConflicts: ({ expectedOrder }, response) => listOrderConflicts({ ...expectedOrder, hasLines: true }, response),
+
+  listConflicts({ id, expectedOrder }, response) {
+    const { customerName: name, customerPhone: phone, address, memo, amountDue, total } = expectedOrder;
+    return listOrderConflicts(id, response, (order) => [
+      findStockDifference(order, expectedOrder.lines),
+      findAmountDifference(order, 'amountDue', amountDue) ?? findAmountDifference(order, 'total', total),
+      order.isAnonymized ? { kind: 'customerRemoved', name, phone, address, memo } : null,
+    ]);
+  },
 };

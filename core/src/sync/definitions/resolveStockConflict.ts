@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { buildStockConflict } from '../../order/stockConflict';
 import type { MutationDefinition } from '../mutationDefinition';
 import { applyOrderChange, requireOrder, type OrderReference } from '../orderRules';
 
@@ -12,6 +13,6 @@ export const resolveStockConflict: MutationDefinition<Request, { order: OrderRef
 
   applyMutation(request, context) {
     const before = requireOrder(request, context);
-    return applyOrderChange({ before, after: { ...before, hasStockConflict: false } }, context);
+    return applyOrderChange({ before, after: { ...before, ...buildStockConflict([]) } }, context);
   },
 };

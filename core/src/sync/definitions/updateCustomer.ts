@@ -1,10 +1,14 @@
+import { editedCustomerSchema } from '../../customer/customerEdits';
 import { applyCustomerEdit } from '../../customer/editCustomer';
 import { updateCustomerRequestSchema, type UpdateCustomerRequest } from '../../customer/schemas';
+import { listOverwrites, type DisplayedValue } from '../../edit/fieldEdits';
 import { DomainError } from '../../error/domainError';
 import { requireCustomer } from '../customerRules';
 import type { MutationDefinition } from '../mutationDefinition';
 
-export const updateCustomer: MutationDefinition<{ customerId: string; body: UpdateCustomerRequest }> = {
+type Request = { customerId: string; body: UpdateCustomerRequest };
+
+export const updateCustomer: MutationDefinition<Request, { displayedValues?: DisplayedValue[] }> = {
   bodySchema: updateCustomerRequestSchema,
   getRoute: ({ customerId }) => ({ method: 'PATCH', path: `/customers/${customerId}` }),
   listCreatedIds: () => [],
@@ -17,5 +21,13 @@ export const updateCustomer: MutationDefinition<{ customerId: string; body: Upda
     const phoneOwner = body.phone && entities.findCustomerByPhone(body.phone);
     if (phoneOwner && phoneOwner.id !== customer.id) throw new DomainError('phone_in_use', { name: phoneOwner.name });
     return { customers: [applyCustomerEdit(customer, body, entities.store.regions)] };
+  },
+
+  listConflicts({ id, displayedValues }, response) {
+    const customer = editedCustomerSchema.safeParse(response).data;
+    if (!customer || !displayedValues) return [];
+    const edits = listOverwrites(customer.editEvents, id, displayedValues);
+    if (edits.length === 0) return [];
+    return [{ id, kind: 'customerOverwrite', customerId: customer.id, customerName: customer.name, edits }];
   },
 };

@@ -1,14 +1,16 @@
 import type { Customer } from '../../customer/schemas';
+import type { DisplayedValue } from '../../edit/fieldEdits';
 import { DomainError } from '../../error/domainError';
 import { assertValidOrder, type OrderCustomer } from '../../order/buildOrder';
 import { applyOrderEdit } from '../../order/editOrder';
+import { listOrderEdits } from '../../order/orderEdits';
 import { getOrderMenuId } from '../../order/orderFields';
 import { updateOrderRequestSchema, type UpdateOrderRequest } from '../../order/requests';
 import type { Order } from '../../order/schemas';
 import { isFinalStatus } from '../../order/status';
-import { listOrderConflicts } from '../conflicts';
 import { requireCustomer, requireCustomerForWrite } from '../customerRules';
-import type { MutationDefinition, RuleContext } from '../mutationDefinition';
+import { buildEditEvents, type MutationDefinition, type RuleContext } from '../mutationDefinition';
+import { findAmountDifference, findOverwrite, findStockDifference, listOrderConflicts } from '../orderConflicts';
 import {
   applyOrderChange,
   checkStock,
@@ -25,6 +27,8 @@ type DeviceFields = {
   /** By the menuItemId of each of body.lines. */
   itemNames: Record<string, string>;
   expectedAmountDue: number;
+  /** Missing in a mutation of release 1.0.0. */
+  displayedValues?: DisplayedValue[];
   balanceChanges: BalanceChange[];
 };
 
@@ -56,13 +60,30 @@ export const updateOrder: MutationDefinition<OrderRequest<UpdateOrderRequest>, D
       editedAt: context.now.toISOString(),
     });
     assertValidOrder(editedOrder);
-    const { hasStockConflict } = checkStock({ before, after: editedOrder }, body, context);
-    const after = { ...editedOrder, hasStockConflict: before.hasStockConflict || hasStockConflict };
-    return applyOrderChange({ before, after }, context);
+    const stockConflict = checkStock({ before, after: editedOrder }, body, context);
+    const editEvents = [...before.editEvents, ...buildEditEvents(listOrderEdits(before, editedOrder), context)];
+    return applyOrderChange({ before, after: { ...editedOrder, ...stockConflict, editEvents } }, context);
   },
 
-  listConflicts({ body, expectedAmountDue }, response) {
-    const hasLines = body.lines?.some(({ qty = 0 }) => qty > 0) ?? false;
-    return listOrderConflicts({ amountDue: expectedAmountDue, hasLines }, response);
-  },
+  listConflicts: ({ id, body, customer, expectedAmountDue, displayedValues }, response) =>
+    listOrderConflicts(id, response, (order) => {
+      const increases = order.editEvents.filter(
+        ({ mutationId, field, from, to }) => mutationId === id && field === 'qty' && Number(to) > Number(from),
+      );
+      const isCustomerRemoved = order.isAnonymized && customer?.status === 'active';
+      return [
+        findStockDifference(order, increases),
+        displayedValues ? findOverwrite(order, id, displayedValues) : null,
+        findAmountDifference(order, 'amountDue', expectedAmountDue),
+        isCustomerRemoved
+          ? {
+              kind: 'customerRemoved',
+              name: customer.name,
+              phone: customer.phone,
+              address: body.address,
+              memo: body.memo,
+            }
+          : null,
+      ];
+    }),
 };

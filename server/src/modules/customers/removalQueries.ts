@@ -1,6 +1,5 @@
-import type { Order } from '@chanjang/core';
+import { ANONYMIZED_ORDER_FIELDS, type Order } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
-import { ANONYMIZED_ORDER_FIELDS } from '../orders/writeQueries';
 import type { StoreContext } from '../stores/storeTransaction';
 
 export function listOrderAmounts(

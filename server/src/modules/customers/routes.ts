@@ -4,6 +4,7 @@ import {
   customerListSchema,
   customerSchema,
   DomainError,
+  editedCustomerSchema,
   idParamsSchema,
   idSchema,
   ledgerPageSchema,
@@ -20,6 +21,7 @@ import { executeMutation } from '../sync/executeMutation';
 import { readWithSequence } from '../sync/readWithSequence';
 import { changePrepaidBalance } from './changePrepaidBalance';
 import { createCustomer } from './createCustomer';
+import { getEditedCustomer } from './editHistory';
 import { customerChangeCursorSchema, listCustomerChanges } from './listCustomerChanges';
 import { listCustomerOrders } from './listCustomerOrders';
 import { customerListQuerySchema, listCustomers } from './listCustomers';
@@ -86,9 +88,18 @@ export function registerCustomerRoutes(app: App): void {
   });
 
   app.patch('/customers/:id', {
-    schema: { params: idParamsSchema, body: updateCustomerRequestSchema, response },
+    schema: {
+      summary: 'Change the listed fields of a customer',
+      params: idParamsSchema,
+      body: updateCustomerRequestSchema,
+      response: { 200: editedCustomerSchema },
+    },
     handler: (request) =>
-      executeMutation(request, (context) => updateCustomer(context, request.params.id, request.body), getCustomer),
+      executeMutation(
+        request,
+        (context) => updateCustomer(context, request.params.id, request.body),
+        getEditedCustomer,
+      ),
   });
 
   app.delete('/customers/:id', {

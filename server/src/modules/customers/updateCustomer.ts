@@ -1,6 +1,7 @@
-import type { UpdateCustomerRequest } from '@chanjang/core';
+import { buildEditEvents, listCustomerEdits, requireEntity, type UpdateCustomerRequest } from '@chanjang/core';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
+import { recordCustomerEdits } from './editHistory';
 import { loadCustomers, saveCustomerProfiles } from './ruleRows';
 
 export async function updateCustomer(
@@ -11,6 +12,11 @@ export async function updateCustomer(
   const customers = await loadCustomers(context, [customerId], body.phone);
   const changes = applyRule(context, { type: 'updateCustomer', customerId, body }, { customers });
   await saveCustomerProfiles(context, customers, changes.customers);
+  for (const after of changes.customers) {
+    const before = requireEntity(customers.find(({ id }) => id === after.id));
+    const events = buildEditEvents(listCustomerEdits(before, after, body), context);
+    await recordCustomerEdits(context.transaction, after.id, events);
+  }
   // Orders of any date show the customer's name, phone and region.
   context.publishChange({ topic: 'orders' });
   return customerId;

@@ -12,6 +12,7 @@ import { addLink } from '../links/queries';
 import type { StoreContext } from '../stores/storeTransaction';
 import { findItemWithOrders, listDeletedItemIds, markItemsDeleted, upsertMenuItems } from './itemQueries';
 import { upsertMenuRow } from './queries';
+import { updateStockConflicts } from './stockConflicts';
 
 export function assignItemIds<Request extends MenuChanges>(request: Request): WithItemIds<Request> {
   return { ...request, items: request.items?.map((item) => ({ ...item, id: item.id ?? randomUUID() })) };
@@ -59,6 +60,7 @@ export async function saveMenu(
   await upsertMenuRow(context, after, before === undefined);
   await deleteItems(transaction, deletedItemIds);
   await upsertMenuItems(context, changedItems);
+  await updateStockConflicts(context, after.id);
   await addLink(transaction, { token: displayedLinkToken, storeId: after.storeId, menuId: after.id });
   publishChange({ topic: 'menus', date: getChangeDate(after) });
 }

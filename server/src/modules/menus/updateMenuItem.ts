@@ -5,6 +5,7 @@ import type { MutationContext } from '../sync/executeMutation';
 import { getMenuItem, updateMenuItemRow } from './itemQueries';
 import { getMenu } from './queries';
 import { getChangeDate } from './saveMenu';
+import { updateStockConflicts } from './stockConflicts';
 
 /** Stores soldOut, producedQty and movedQty of each item of changedMenus that is not an item of storedMenus. */
 export async function saveItemStock(context: StoreContext, storedMenus: Menu[], changedMenus: Menu[]): Promise<void> {
@@ -13,6 +14,7 @@ export async function saveItemStock(context: StoreContext, storedMenus: Menu[], 
     for (const { id, soldOut, producedQty, movedQty } of menu.items.filter((item) => !storedItems.has(item))) {
       await updateMenuItemRow(context.transaction, id, { soldOut, producedQty, movedQty });
     }
+    await updateStockConflicts(context, menu.id);
     context.publishChange({ topic: 'menus', date: getChangeDate(menu) });
   }
 }

@@ -3,12 +3,14 @@ import {
   calculateOrderCountChanges,
   calculateSpendingChanges,
   calculateStockChanges,
+  getOrderMenuId,
   type Authorship,
   type Order,
   type OrderChange,
 } from '@chanjang/core';
 import { addPrepaidEntries, type NewPrepaidEntry } from '../customers/prepaidLedger';
 import { addCustomerStatistics, type StatisticsChange } from '../customers/queries';
+import { updateStockConflicts } from '../menus/stockConflicts';
 import { enqueueOrderNotifications } from '../notifications/enqueueOrderNotifications';
 import type { StoreContext } from '../stores/storeTransaction';
 import { updateDailyTotals } from './dailyTotals';
@@ -98,4 +100,6 @@ export async function saveChangedOrder(
   await insertStatusEvents(transaction, after.statusEvents.slice(before.statusEvents.length));
   await insertPayments(transaction, after, after.payments.slice(before.payments.length));
   await saveOrderEffects(context, [{ before, after }], authorship);
+  const returnsStock = [...calculateStockChanges([{ before, after }]).values()].some((addedQty) => addedQty < 0);
+  if (returnsStock) await updateStockConflicts(context, getOrderMenuId(after));
 }

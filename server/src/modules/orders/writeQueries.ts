@@ -5,20 +5,14 @@ import type { OrderTable } from '../../database/tables';
 import type { StoreContext } from '../stores/storeTransaction';
 import type { NumberedOrder } from './queries';
 
-/** The columns of an order that can identify a person. printedHash could confirm a guessed address. */
-export const ANONYMIZED_ORDER_FIELDS = {
-  submittedName: null,
-  address: null,
-  memo: null,
-  rawMessage: null,
-  printedHash: null,
-};
-
 function toOrderRow(order: NumberedOrder): Insertable<OrderTable> {
   const { customerName, customerPhone, customerRegion, lines, statusEvents, payments, ...fields } = order;
-  const row = { ...fields, bundles: JSON.stringify(order.bundles) };
-  // A late offline write must not restore the personal data of an anonymized customer.
-  return customerName === '' ? { ...row, ...ANONYMIZED_ORDER_FIELDS } : row;
+  return {
+    ...fields,
+    bundles: JSON.stringify(order.bundles),
+    editEvents: JSON.stringify(order.editEvents),
+    stockShortfalls: JSON.stringify(order.stockShortfalls),
+  };
 }
 
 export async function insertOrderRows({ transaction, revision }: StoreContext, orders: NumberedOrder[]): Promise<void> {
@@ -31,9 +25,7 @@ export async function updateOrderRow(executor: Executor, order: NumberedOrder): 
 }
 
 export async function insertOrderLines(executor: Executor, orders: Order[]): Promise<void> {
-  const rows = orders.flatMap(({ lines, customerName }) =>
-    lines.map(({ id, ...line }, sort) => ({ ...line, note: customerName === '' ? null : line.note, sort })),
-  );
+  const rows = orders.flatMap(({ lines }) => lines.map(({ id, ...line }, sort) => ({ ...line, sort })));
   await executor.insertInto('orderLines').values(rows).execute();
 }
 
