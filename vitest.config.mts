@@ -32,7 +32,9 @@ export default defineConfig({
         test: {
           name: 'sync',
           include: ['mobile/test/sync/*.vitest.ts'],
-          setupFiles: 'server/test/support/resetClock.ts',
+          isolate: false,
+          restoreMocks: true,
+          setupFiles: 'mobile/test/sync/support/resetClock.ts',
           globalSetup: 'server/test/support/globalSetup.ts',
         },
       },

@@ -103,10 +103,8 @@ export function buildRouteExamples(date, ids) {
     'POST /sales/:id/replace-link': { parameter: saleId },
 
     'GET /changes': { query: { date: addCalendarDays(date, -30) } },
-    'GET /days/:date': { parameter: date },
     'GET /status-board': { query: { date } },
     'GET /orders': { query: { date, limit: 50, cursor: 0 } },
-    'GET /order-counts': {},
     'GET /orders/:id': { parameter: orderId },
     'POST /orders': { body: { ...orderFields, menuDayId, temporaryNumber: 'P-7KQ2M', createdAt: timestamp } },
     'PATCH /orders/:id': { parameter: orderId, body: orderFields },
@@ -119,7 +117,6 @@ export function buildRouteExamples(date, ids) {
     'GET /unpaid-balances': { query: { limit: 50, cursor: 0 } },
     'GET /unpaid-orders': { query: { customerId, limit: 50 } },
 
-    'GET /customer-changes': { query: { limit: 500, cursor: '0.00000000-0000-0000-0000-000000000000' } },
     'GET /customers/:id': { parameter: customerId },
     'GET /customers/:id/orders': { parameter: customerId, query: { limit: 50 } },
     'GET /customers/:id/prepaid-entries': { parameter: customerId, query: { limit: 50, cursor: 2 ** 40 } },

@@ -107,7 +107,7 @@ export async function createShopFixture(transport, storeFields = {}) {
       guest.send('POST', `/link/${menu.linkToken}`, buildLinkOrderRequest(menu, fields), headers),
 
     async listOrders(date = today) {
-      return (await owner.get(`/days/${date}`)).orders;
+      return (await owner.get(`/orders?date=${date}&limit=500`)).orders;
     },
 
     /** Returns the API client of a new staff member, with the Member as `member`. */

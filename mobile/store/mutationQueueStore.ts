@@ -1,4 +1,4 @@
-import type { Mutation, Conflict } from '@chanjang/core';
+import type { Conflict, Mutation } from '@chanjang/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ErrorBody } from '@/lib/api/errors';
@@ -9,9 +9,9 @@ export type RejectedMutation = { mutation: Mutation; error: ErrorBody };
 export type MutationLists = {
   /** Not yet answered by the server. */
   pending: Mutation[];
-  /** What screens apply on top of server data: applied mutations that a cache may still lack, then `pending`. */
+  /** What the replica applies on top of server data: applied mutations that its stored rows may still lack, then `pending`. */
   overlay: Mutation[];
-  /** Refused by the server after they were reported to the user as saved. */
+  /** Rejected by the server after they were reported to the user as saved. */
   rejected: RejectedMutation[];
   /** Results of applied mutations that differ from what the device showed, until the user dismisses them. */
   conflicts: Conflict[];
@@ -21,8 +21,11 @@ type MutationQueueState = MutationLists & {
   /** Appends new mutations, or moves rejected ones to the end of the queue. */
   addPending: (mutations: Mutation[]) => void;
   markApplied: (mutation: Mutation, conflicts: Conflict[]) => void;
+  /** Makes applied mutations pending again, at their positions in the overlay. */
+  markPending: (mutations: Mutation[]) => void;
   markRejected: (rejections: RejectedMutation[]) => void;
   removeMutations: (mutations: Mutation[]) => void;
+  addConflicts: (conflicts: Conflict[]) => void;
   removeConflicts: (conflicts: Conflict[]) => void;
 };
 
@@ -31,6 +34,10 @@ export type MutationQueueStore = StoreApi<MutationQueueState>;
 function omitConflicts(conflicts: Conflict[], omittedConflicts: Conflict[]): Conflict[] {
   const ids = new Set(omittedConflicts.map(({ id }) => id));
   return conflicts.filter(({ id }) => !ids.has(id));
+}
+
+function mergeConflicts(conflicts: Conflict[], newConflicts: Conflict[]): Conflict[] {
+  return newConflicts.length > 0 ? [...omitConflicts(conflicts, newConflicts), ...newConflicts] : conflicts;
 }
 
 function omitMutations(
@@ -57,14 +64,20 @@ export function createMutationQueueStore(initialLists: MutationLists): MutationQ
     markApplied: (mutation, newConflicts) =>
       set(({ pending, conflicts }) => ({
         pending: pending.filter(({ id }) => id !== mutation.id),
-        conflicts: newConflicts.length > 0 ? [...omitConflicts(conflicts, newConflicts), ...newConflicts] : conflicts,
+        conflicts: mergeConflicts(conflicts, newConflicts),
       })),
+    markPending: (mutations) =>
+      set(({ pending, overlay }) => {
+        const pendingMutations = new Set([...pending, ...mutations]);
+        return { pending: overlay.filter((mutation) => pendingMutations.has(mutation)) };
+      }),
     markRejected: (rejections) =>
       set((state) => {
         const mutations = rejections.map(({ mutation }) => mutation);
         return { ...omitMutations(state, mutations), rejected: [...state.rejected, ...rejections] };
       }),
     removeMutations: (mutations) => set((state) => omitMutations(state, mutations)),
+    addConflicts: (conflicts) => set((state) => ({ conflicts: mergeConflicts(state.conflicts, conflicts) })),
     removeConflicts: (conflicts) => set((state) => ({ conflicts: omitConflicts(state.conflicts, conflicts) })),
   }));
 }

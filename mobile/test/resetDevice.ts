@@ -3,9 +3,10 @@ import { timeoutManager } from '@tanstack/react-query';
 import * as Clipboard from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
 
+import { serverClock } from '@/lib/clock/serverClock';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
-// The query persister's throttle cannot be cancelled, and its timer must not keep a jest worker running.
+// The garbage collection timer of an unused query must not keep a jest worker running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
@@ -16,6 +17,7 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   jest.mocked(getLocales).mockReturnValue([{ languageCode: 'en' }]);
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  serverClock.store.setState(serverClock.store.getInitialState());
   await AsyncStorage.clear();
   await Clipboard.setStringAsync('');
 });

@@ -20,5 +20,5 @@ export function waitForSales(shop, expectedSales) {
 
 /** Includes merged and deleted records. */
 export async function listCustomers(shop) {
-  return (await shop.owner.get('/customer-changes')).customers;
+  return (await shop.owner.get('/changes')).customers;
 }

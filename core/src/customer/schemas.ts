@@ -82,11 +82,3 @@ const adjustmentRequestSchema = z.object({
 
 export const prepaidEntryRequestSchema = z.discriminatedUnion('kind', [topUpRequestSchema, adjustmentRequestSchema]);
 export type PrepaidEntryRequest = z.infer<typeof prepaidEntryRequestSchema>;
-
-export const customerChangesSchema = z.object({
-  customers: z.array(customerSchema).describe('Changed since the cursor, including those that are no longer active'),
-  cursor: z.string().describe('Position after the last customer; send it with the next request'),
-  hasMore: z.boolean(),
-  lastAppliedSequence: z.int(),
-});
-export type CustomerChanges = z.infer<typeof customerChangesSchema>;

@@ -1,15 +1,8 @@
-import { z } from 'zod';
-import { menuDaySchema, saleSchema, type Menu } from '../menu/schemas';
-import { orderSchema } from '../order/schemas';
+import type { Menu, MenuDay, Sale } from '../menu/schemas';
+import type { Order } from '../order/schemas';
 
-export const daySnapshotSchema = z.object({
-  date: z.string(),
-  menuDay: menuDaySchema.nullable(),
-  sales: z.array(saleSchema),
-  orders: z.array(orderSchema).describe('In number order'),
-  lastAppliedSequence: z.int().describe("The requesting device's last mutation that this data includes"),
-});
-export type DaySnapshot = z.infer<typeof daySnapshotSchema>;
+/** `orders` is in number order. */
+export type DaySnapshot = { date: string; menuDay: MenuDay | null; sales: Sale[]; orders: Order[] };
 
 export type DayMenus = Pick<DaySnapshot, 'menuDay' | 'sales'>;
 

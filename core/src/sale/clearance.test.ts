@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { applyPendingMutations, buildStatusBoard, calculateRemainingQty, proposeClearance } from '..';
-import { AUTHORSHIP, buildTestMenuDay, DATE, STORE_ID } from '../../test/builders';
+import {
+  applyQueuedMutation,
+  buildStatusBoard,
+  calculateRemainingQty,
+  createEntityReader,
+  mergeEntities,
+  proposeClearance,
+} from '..';
+import { AUTHORSHIP, buildTestMenuDay, STORE_ID } from '../../test/builders';
 
 const OPTIONS = {
   id: 'sale-1',
@@ -19,15 +26,16 @@ function buildDayWithSurplus() {
 
 function buildBoardWithPendingClearances(saleIds) {
   const menuDay = buildDayWithSurplus();
-  const mutations = saleIds.map((id, index) => ({
-    type: 'createSale',
-    storeId: STORE_ID,
-    sequence: index + 1,
-    body: proposeClearance(menuDay, { ...OPTIONS, id }),
-  }));
-  return buildStatusBoard(
-    applyPendingMutations({ date: DATE, menuDay, sales: [], orders: [], lastAppliedSequence: 0 }, mutations),
-  );
+  let entities = { menus: [menuDay] };
+  for (const id of saleIds) {
+    const mutation = {
+      type: 'createSale',
+      createdAt: AUTHORSHIP.at,
+      body: proposeClearance(menuDay, { ...OPTIONS, id }),
+    };
+    entities = mergeEntities(entities, applyQueuedMutation(mutation, createEntityReader({ id: STORE_ID }, entities)));
+  }
+  return buildStatusBoard({ menuDay: entities.menus[0], sales: entities.menus.slice(1) });
 }
 
 describe('proposeClearance', () => {

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { daySnapshotSchema } from '../day/daySnapshot';
 import { saleSchema } from '../menu/schemas';
 import { orderSchema } from '../order/schemas';
 
-const { lastAppliedSequence } = daySnapshotSchema.shape;
+const lastAppliedSequence = z.int().describe("The requesting device's last mutation that this data includes");
 
 export const saleListSchema = z.object({
   sales: z.array(saleSchema).describe('Latest endsAt first'),

@@ -11,8 +11,8 @@ export const CHANGE_TOPICS = ['orders', 'menus', 'customers', 'store'] as const;
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 
 /**
- * Names what to refetch. The data of a server-sent "change" event is an array of these.
- * 'orders' and 'menus' affect the DaySnapshot of `date`, or of any date when `date` is absent.
+ * Names what has changed. The data of a server-sent "change" event is an array of these.
+ * 'orders' and 'menus' concern the business date `date`, or any date when it is absent.
  * `deviceId` is the device whose queued mutation caused the change.
  */
 export type ChangeEvent = { topic: ChangeTopic; date?: string; deviceId?: string };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
-import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { useCustomer } from '@/lib/customer/hooks';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useDispatchMutation } from '@/lib/sync/hooks';
@@ -18,7 +18,7 @@ export function PrepaidBalanceNotice({ order }: PrepaidBalanceNoticeProps): Reac
   const { store } = useMembership();
   const dispatchMutation = useDispatchMutation();
   const guardDoubleTap = useDoubleTapGuard();
-  const customer = useCustomerDirectory().findCustomer(order.customerId) ?? null;
+  const customer = useCustomer(order.customerId) ?? null;
   if (!customer) return null;
 
   const canApplyBalance = customer.prepaidBalance > 0 && calculatePaymentBalance(order).amountOutstanding > 0;

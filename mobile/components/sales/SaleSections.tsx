@@ -8,7 +8,7 @@ import { Button, Screen, SegmentedControl } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useToday } from '@/lib/day/useToday';
 import { useOrderingState } from '@/lib/menu/useOrderingState';
-import type { SaleWithOrders } from '@/lib/sale/cachedSales';
+import type { SaleWithOrders } from '@/lib/sale/hooks';
 import { getSaleDate, openNewSaleOrder } from '@/lib/sale/navigation';
 
 import { SaleItemEditor } from './SaleItemEditor';

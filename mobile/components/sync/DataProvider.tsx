@@ -4,11 +4,11 @@ import { useEffect, useMemo, useState, type ContextType, type ReactElement, type
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { serverClock } from '@/lib/clock/serverClock';
 import { SelectedDateContext } from '@/lib/day/SelectedDateContext';
 import { getLocale } from '@/lib/i18n/i18n';
 import { generateId } from '@/lib/id/generateIds';
 import { useServices } from '@/lib/services/ServicesProvider';
-import { systemClock } from '@/lib/sync/clock';
 import { DataLayerContext, MemberSessionContext } from '@/lib/sync/contexts';
 import { createDataLayer } from '@/lib/sync/createDataLayer';
 
@@ -18,7 +18,7 @@ type DataProviderProps = { children: ReactNode };
 export function DataProvider({ children }: DataProviderProps): ReactElement {
   const { apiUrl, fetch, secureStorage } = useServices();
   const [dataLayer] = useState(() =>
-    createDataLayer({ apiUrl, fetch, secureStorage, storage: AsyncStorage, clock: systemClock, generateId, getLocale }),
+    createDataLayer({ apiUrl, fetch, secureStorage, storage: AsyncStorage, clock: serverClock, generateId, getLocale }),
   );
   const { session, queryClient } = dataLayer;
 

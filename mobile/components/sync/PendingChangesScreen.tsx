@@ -27,7 +27,7 @@ export function PendingChangesScreen(): ReactElement {
   const rows = listChangeRows(useStore(queue.store));
 
   async function sendChanges(): Promise<void> {
-    await queue.sendPending();
+    await queue.sendPendingMutations();
     if (queue.store.getState().pending.length > 0) showToast(t('list.stillPending'), { tone: 'info' });
   }
 

@@ -1,8 +1,8 @@
 import type { Account } from '@chanjang/core';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
+import pLimit from 'p-limit';
 
-import { createMutex } from '@/lib/async/createMutex';
 import { logStorageError, throwStorageError } from '@/lib/storage/keyValueStorage';
 import { openSyncEngine } from '@/lib/sync/openSyncEngine';
 import type { Device } from '@/lib/sync/types';
@@ -38,7 +38,7 @@ export function createSession(device: Device, options: SessionOptions): Session 
   const store = createSessionStore();
   let currentToken: string | null = null;
   // Transitions run one at a time, so that a 401 cannot interleave with a sign-in.
-  const runTransition = createMutex();
+  const runTransition = pLimit(1);
 
   function closeSyncEngine(): void {
     store.getState().syncEngine?.close();
@@ -57,8 +57,8 @@ export function createSession(device: Device, options: SessionOptions): Session 
     let { syncEngine } = previous;
     if (member?.id !== previous.account?.member?.id) {
       closeSyncEngine();
-      const author = member && { userId: member.userId, storeId: member.storeId };
-      syncEngine = author && (await openSyncEngine(device, { ...options, token, author }));
+      const membership = member && account.store && { userId: member.userId, store: account.store };
+      syncEngine = membership && (await openSyncEngine(device, { ...options, ...membership, token }));
     }
 
     const sharedAccount = replaceEqualDeep(previous.account, account);

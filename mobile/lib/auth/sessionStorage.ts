@@ -1,25 +1,30 @@
 import type { Account } from '@chanjang/core';
 import { z } from 'zod';
 
-import { DIRECTORY_KEYS } from '@/lib/customer/directoryStorage';
 import { PASTE_REVIEWS_KEY } from '@/lib/pasteOrders/reviewStorage';
 import { PRINT_QUEUE_KEY } from '@/lib/printer/printerStorage';
-import { QUERY_CACHE_KEY } from '@/lib/query/openPersistedCache';
 import { parseStoredValue } from '@/lib/storage/keyValueStorage';
+import { clearStoredReplica } from '@/lib/sync/openReplica';
 import type { Device } from '@/lib/sync/types';
+import { upgradeStore } from '@/lib/sync/upgrade/upgradeEntities';
 
 export const TOKEN_KEY = 'session-token';
 const ACCOUNT_KEY = 'account';
-const FORMAT_VERSION = 1;
+/** Version 1 holds a store of release 1.0.0. */
+const FORMAT_VERSION = 2;
 
-const storedAccountSchema = z.object({ version: z.literal(FORMAT_VERSION), account: z.custom<Account>(Boolean) });
+const storedAccountSchema = z
+  .object({ version: z.literal([1, FORMAT_VERSION]), account: z.custom<Account>(Boolean) })
+  .transform(({ version, account }) =>
+    version === 1 ? { ...account, store: account.store && upgradeStore(account.store) } : account,
+  );
 
 export async function readSession({
   secureStorage,
   storage,
 }: Device): Promise<{ token: string | null; account?: Account }> {
   const [token, accountText] = await Promise.all([secureStorage.getItem(TOKEN_KEY), storage.getItem(ACCOUNT_KEY)]);
-  return { token, account: parseStoredValue(accountText, storedAccountSchema)?.account };
+  return { token, account: parseStoredValue(accountText, storedAccountSchema) ?? undefined };
 }
 
 /** The previous account is removed first, so that `token` is never restored with another user's account. */
@@ -36,7 +41,8 @@ export async function writeAccount({ storage }: Device, account: Account): Promi
 export async function clearSession({ secureStorage, storage }: Device): Promise<void> {
   await Promise.all([
     secureStorage.removeItem(TOKEN_KEY),
-    storage.multiRemove([ACCOUNT_KEY, QUERY_CACHE_KEY, PRINT_QUEUE_KEY, PASTE_REVIEWS_KEY, ...DIRECTORY_KEYS]),
+    storage.multiRemove([ACCOUNT_KEY, PRINT_QUEUE_KEY, PASTE_REVIEWS_KEY]),
+    clearStoredReplica(storage),
   ]);
 }
 

@@ -2,7 +2,6 @@ import {
   DomainError,
   LIMITS,
   type Customer,
-  type CustomerChanges,
   type ImportResult,
   type LedgerPage,
   type MostOrderedItems,
@@ -16,12 +15,6 @@ import type { PickedFile } from '@/lib/services/types';
 const UPLOAD_TIMEOUT_MS = 180_000;
 
 export type PageParams = { limit: number; cursor?: string };
-
-/** Without `cursor`, the page starts at the store's first customer. */
-export async function fetchCustomerChanges(apiClient: AxiosInstance, cursor?: string): Promise<CustomerChanges> {
-  const params = { cursor, limit: LIMITS.pageSize };
-  return (await apiClient.get<CustomerChanges>('/customer-changes', { params })).data;
-}
 
 export async function fetchCustomerOrders(
   apiClient: AxiosInstance,

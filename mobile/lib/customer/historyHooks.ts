@@ -9,6 +9,13 @@ import { fetchCustomerOrders, fetchLedgerPage, fetchMostOrderedItems, type PageP
 const PAGE_SIZE = 20;
 const FIRST_PAGE: PageParams = { limit: PAGE_SIZE };
 
+export const customerKeys = {
+  orders: (customerId: string) => ['customers', customerId, 'orders'] as const,
+  recentOrders: (customerId: string) => ['customers', customerId, 'recentOrders'] as const,
+  ledger: (customerId: string) => ['customers', customerId, 'ledger'] as const,
+  mostOrderedItems: (customerId: string) => ['customers', customerId, 'mostOrderedItems'] as const,
+};
+
 function getNextPageParam({ nextCursor }: { nextCursor: string | null }): PageParams | null {
   return nextCursor === null ? null : { limit: PAGE_SIZE, cursor: nextCursor };
 }
@@ -16,7 +23,7 @@ function getNextPageParam({ nextCursor }: { nextCursor: string | null }): PagePa
 export function useCustomerOrders(customerId: string): UseInfiniteQueryResult<Order[]> {
   const apiClient = useApiClient();
   return useInfiniteQuery({
-    queryKey: ['customer', customerId, 'orders'],
+    queryKey: customerKeys.orders(customerId),
     queryFn: ({ pageParam }) => fetchCustomerOrders(apiClient, customerId, pageParam),
     initialPageParam: FIRST_PAGE,
     getNextPageParam: (page) => getNextPageParam(page),
@@ -29,7 +36,7 @@ export function useCustomerOrders(customerId: string): UseInfiniteQueryResult<Or
 export function useLedgerEntries(customerId: string): UseInfiniteQueryResult<LedgerEntry[]> {
   const apiClient = useApiClient();
   return useInfiniteQuery({
-    queryKey: ['customer', customerId, 'ledger'],
+    queryKey: customerKeys.ledger(customerId),
     queryFn: ({ pageParam }) => fetchLedgerPage(apiClient, customerId, pageParam),
     initialPageParam: FIRST_PAGE,
     getNextPageParam: (page) => getNextPageParam(page),
@@ -42,7 +49,7 @@ export function useLedgerEntries(customerId: string): UseInfiniteQueryResult<Led
 export function useMostOrderedItems(customerId: string): UseQueryResult<MostOrderedItems> {
   const apiClient = useApiClient();
   return useQuery({
-    queryKey: ['customer', customerId, 'mostOrderedItems'],
+    queryKey: customerKeys.mostOrderedItems(customerId),
     queryFn: () => fetchMostOrderedItems(apiClient, customerId),
     enabled: useIsFocused(),
     meta: { topics: ['orders'] },

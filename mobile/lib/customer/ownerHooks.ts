@@ -1,9 +1,9 @@
 import type { Customer, ImportResult } from '@chanjang/core';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiClient } from '@/lib/api/useApiClient';
-import { invalidateTopics } from '@/lib/query/invalidateTopics';
+import { useSyncEngine } from '@/lib/sync/contexts';
 import type { PickedFile } from '@/lib/services/types';
 import { useIsOnline, usePendingMutations } from '@/lib/sync/hooks';
 
@@ -19,8 +19,8 @@ export function useBlockedReason(): string | null {
 }
 
 function useRefetchCustomerData(): () => void {
-  const queryClient = useQueryClient();
-  return () => void invalidateTopics(queryClient, ['customers', 'orders']);
+  const { refreshTopics } = useSyncEngine();
+  return () => void refreshTopics(['customers', 'orders']);
 }
 
 /** The mutation takes the id of the record to merge into targetId. */

@@ -1,47 +1,44 @@
-import { applyPendingMutations, type DaySnapshot } from '@chanjang/core';
-import { useQuery } from '@tanstack/react-query';
+import type { DaySnapshot } from '@chanjang/core';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { useApiClient } from '@/lib/api/useApiClient';
-import { useIsOnline, useUnappliedMutations } from '@/lib/sync/hooks';
+import { useIsOnline } from '@/lib/sync/hooks';
+import { usePullStatus, useReplica, type PullStatus } from '@/lib/sync/replicaHooks';
 
-import { buildDayQuery, buildUncachedDay } from './dayQuery';
+import { selectDaySales, selectMenuDay } from './selectDay';
 
-type DayResult = {
-  /** With pending mutations applied. Offline, a date that was never fetched has only those. */
+type DayResult = PullStatus & {
+  /** With the queue applied. Offline, a date that the replica lacks has only what the device knows of it. */
   day: DaySnapshot | undefined;
   isLoading: boolean;
-  isFetching: boolean;
-  /** The error of the last fetch. `day` still holds cached data, if there is any. */
-  error: Error | null;
-  refetch: () => Promise<unknown>;
 };
 
-export function useDay(date: string): DayResult {
-  const isFocused = useIsFocused();
-  const { data, isLoading, isFetching, error, refetch } = useQuery({
-    ...buildDayQuery(useApiClient(), date),
-    // The day of an unfocused screen stays current for offline use, without re-rendering that screen.
-    notifyOnChangeProps: isFocused ? undefined : [],
-  });
-  const mutations = useUnappliedMutations(data?.lastAppliedSequence ?? 0);
-  const isOnline = useIsOnline();
-
-  // The date stays usable from reconnection until its first response, so an open form is not unmounted.
-  const [uncachedDate, setUncachedDate] = useState<string | null>(null);
-  if (!data && !isOnline && uncachedDate !== date) setUncachedDate(date);
-
-  const day = useMemo(() => {
-    const snapshot = data ?? (uncachedDate === date ? buildUncachedDay(date) : undefined);
-    return snapshot && applyPendingMutations(snapshot, mutations);
-  }, [data, date, mutations, uncachedDate]);
-
-  return { day, isLoading: isLoading && !day, isFetching, error, refetch };
+/** Whether the device has all of the date's data, as of its last pull. */
+export function useIsDayCached(date: string): boolean {
+  return useReplica((replica) => replica.hasDate(date));
 }
 
-/** Whether the device has all of the date's data, as of its last fetch. */
-export function useIsDayCached(date: string): boolean {
-  const { data } = useQuery({ ...buildDayQuery(useApiClient(), date), enabled: false });
-  return data !== undefined && !data.isPartial;
+/** Adds a date before the offline window to the replica. */
+export function useDay(date: string): DayResult {
+  const isCached = useIsDayCached(date);
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const { isFetching, error, refetch } = usePullStatus(date);
+  const menuDay = useReplica((replica) => selectMenuDay(replica, date));
+  const sales = useReplica(useShallow((replica) => selectDaySales(replica, date)));
+  const orders = useReplica((replica) => replica.orders.listBy('businessDate', date));
+  const day = useMemo(() => ({ date, menuDay, sales, orders }), [date, menuDay, sales, orders]);
+
+  const needsPull = !isCached && isFocused && !error;
+  useEffect(() => {
+    if (needsPull) void refetch();
+  }, [needsPull, refetch]);
+
+  // A date stays displayed while it is pulled after a reconnection or an eviction, so an open form is not unmounted.
+  const [displayedDate, setDisplayedDate] = useState<string | null>(null);
+  const isDisplayed = isCached || !isOnline || displayedDate === date;
+  if (isDisplayed && displayedDate !== date) setDisplayedDate(date);
+
+  return { day: isDisplayed ? day : undefined, isLoading: !isDisplayed && !error, isFetching, error, refetch };
 }

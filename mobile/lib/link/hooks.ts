@@ -1,18 +1,18 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useApiClient } from '@/lib/api/useApiClient';
-import { invalidateTopics } from '@/lib/query/invalidateTopics';
+import { useSyncEngine } from '@/lib/sync/contexts';
 
 import { replaceLink, type LinkTarget } from './api';
 
-/** The mutation stays pending until the queries that hold the revoked token have been refetched. */
+/** The mutation stays pending until the device has the new token. */
 export function useReplaceLink(target: LinkTarget): UseMutationResult<void, Error, void> {
   const apiClient = useApiClient();
-  const queryClient = useQueryClient();
+  const { refreshTopics } = useSyncEngine();
   const topic = target.kind === 'store' ? 'store' : 'menus';
 
   return useMutation({
     mutationFn: () => replaceLink(apiClient, target),
-    onSuccess: () => invalidateTopics(queryClient, [topic]),
+    onSuccess: () => refreshTopics([topic]),
   });
 }

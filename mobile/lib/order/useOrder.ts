@@ -4,8 +4,11 @@ import { useQuery } from '@tanstack/react-query';
 import { ApiError } from '@/lib/api/errors';
 import { useApiClient } from '@/lib/api/useApiClient';
 import { useDay } from '@/lib/day/hooks';
+import { useReplica } from '@/lib/sync/replicaHooks';
 
 import { fetchOrder } from './api';
+
+const orderKeys = { date: (orderId: string) => ['orders', orderId, 'date'] as const };
 
 type OrderResult = {
   order: Order | undefined;
@@ -16,25 +19,22 @@ type OrderResult = {
   refetch: () => Promise<unknown>;
 };
 
-function findOrder(day: DaySnapshot | undefined, orderId: string): Order | undefined {
-  return day?.orders.find((order) => order.id === orderId);
-}
-
-/** Reads an order from its day, with pending mutations. If expectedDate lacks it, the server supplies its date. */
+/** Reads an order from the replica. If expectedDate lacks it, the server supplies the date to add. */
 export function useOrder(orderId: string, expectedDate: string): OrderResult {
   const apiClient = useApiClient();
-  const expectedDay = useDay(expectedDate);
-  const needsLookup = !expectedDay.isLoading && !findOrder(expectedDay.day, orderId);
+  const order = useReplica(({ orders }) => orders.find(orderId));
+  const { isLoading } = useDay(order?.businessDate ?? expectedDate);
+  const needsLookup = !order && !isLoading;
   const dateLookup = useQuery({
-    queryKey: ['orderDate', orderId],
+    queryKey: orderKeys.date(orderId),
     queryFn: async () => (await fetchOrder(apiClient, orderId)).businessDate,
     enabled: needsLookup,
     meta: { topics: [] },
   });
-  const { day, isFetching, error, refetch } = useDay(dateLookup.data ?? expectedDate);
+  const { day, isFetching, error, refetch } = useDay(order?.businessDate ?? dateLookup.data ?? expectedDate);
 
   return {
-    order: findOrder(day, orderId),
+    order,
     day,
     isFetching,
     isNotFound: dateLookup.error instanceof ApiError && [400, 404].includes(dateLookup.error.status),

@@ -37,7 +37,7 @@ export function createPrintService({
     isSessionActive: () => getSession().syncEngine === syncEngine,
     prepareJob: async (job) => {
       const store = getSession().account?.store;
-      return store ? prepareJob({ dataLayer, mutationQueue: syncEngine.queue, store }, job) : null;
+      return store ? prepareJob({ syncEngine, store }, job) : null;
     },
   });
   return { store: printerStore, device, queue };

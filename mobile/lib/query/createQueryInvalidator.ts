@@ -1,7 +1,7 @@
 import type { ChangeEvent } from '@chanjang/core';
 import type { Query, QueryClient } from '@tanstack/react-query';
 
-import type { Clock } from '@/lib/sync/clock';
+import type { Clock } from '@/lib/clock/clock';
 
 import { isQueryAffected } from './queryMeta';
 

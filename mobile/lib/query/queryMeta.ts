@@ -3,10 +3,6 @@ import type { ChangeEvent, ChangeTopic } from '@chanjang/core';
 type LiveQueryMeta = {
   /** The query is refetched on a change to one of these. */
   topics: readonly ChangeTopic[];
-  /** Changes to other dates are ignored. */
-  date?: string;
-  /** The sync engine keeps the query current for offline use. It is never dropped for being outdated. */
-  isPrefetched?: boolean;
 };
 
 declare module '@tanstack/react-query' {
@@ -16,6 +12,5 @@ declare module '@tanstack/react-query' {
 }
 
 export function isQueryAffected(meta: LiveQueryMeta | undefined, events: ChangeEvent[]): boolean {
-  if (!meta) return false;
-  return events.some(({ topic, date }) => meta.topics.includes(topic) && (!date || !meta.date || date === meta.date));
+  return events.some(({ topic }) => meta?.topics.includes(topic));
 }

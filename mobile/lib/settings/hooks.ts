@@ -7,6 +7,8 @@ import { useMembership } from '@/lib/auth/hooks';
 import { fetchAlerts, updateStore } from './api';
 import { useStoreRequest, type StoreRequestOptions } from './useStoreRequest';
 
+const alertKeys = { list: () => ['notificationAlerts'] as const };
+
 export function useUpdateStore(options?: StoreRequestOptions): UseMutationResult<void, Error, UpdateStoreRequest> {
   const { store } = useMembership();
   return useStoreRequest((apiClient, request) => updateStore(apiClient, store.id, request), options);
@@ -15,7 +17,7 @@ export function useUpdateStore(options?: StoreRequestOptions): UseMutationResult
 export function useAlerts(): UseQueryResult<NotificationAlert[]> {
   const apiClient = useApiClient();
   return useQuery({
-    queryKey: ['notificationAlerts'],
+    queryKey: alertKeys.list(),
     queryFn: () => fetchAlerts(apiClient),
     // The text of an alert contains the customer's name, which anonymizing removes.
     meta: { topics: ['store', 'customers'] },

@@ -1,9 +1,9 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useApiClient } from '@/lib/api/useApiClient';
-import { invalidateTopics } from '@/lib/query/invalidateTopics';
+import { useSyncEngine } from '@/lib/sync/contexts';
 import { showToast } from '@/lib/toast/showToast';
 
 type SendRequest<Input> = (apiClient: AxiosInstance, input: Input) => Promise<void>;
@@ -20,12 +20,12 @@ export function useStoreRequest<Input = void>(
   { successMessage, hasErrorToast = false }: StoreRequestOptions = {},
 ): UseMutationResult<void, Error, Input> {
   const apiClient = useApiClient();
-  const queryClient = useQueryClient();
+  const { refreshTopics } = useSyncEngine();
 
   return useMutation({
     mutationFn: (input) => sendRequest(apiClient, input),
     onSuccess: async () => {
-      await invalidateTopics(queryClient, ['store']);
+      await refreshTopics(['store']);
       if (successMessage) showToast(successMessage);
     },
     onError: (error) => {

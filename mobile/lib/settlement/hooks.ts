@@ -6,11 +6,13 @@ import { useApiClient } from '@/lib/api/useApiClient';
 
 import { fetchSettlement } from './api';
 
+const settlementKeys = { range: ({ from, to }: DateRange) => ['settlement', from, to] as const };
+
 export function useSettlement(range: DateRange, isEnabled: boolean): UseQueryResult<Settlement> {
   const apiClient = useApiClient();
   const isFocused = useIsFocused();
   return useQuery({
-    queryKey: ['settlement', range.from, range.to],
+    queryKey: settlementKeys.range(range),
     queryFn: () => fetchSettlement(apiClient, range),
     enabled: isEnabled && isFocused,
     // A top-up is a change to a customer.

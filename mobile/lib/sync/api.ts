@@ -1,5 +1,11 @@
-import { getMutationRoute, SYNC_HEADERS, type Mutation } from '@chanjang/core';
+import { getMutationRoute, SYNC_HEADERS, type ChangePage, type Mutation } from '@chanjang/core';
 import type { AxiosInstance } from 'axios';
+
+export type ChangeQuery = { cursor?: string | null; date?: string };
+
+export async function fetchChanges(apiClient: AxiosInstance, params: ChangeQuery): Promise<ChangePage> {
+  return (await apiClient.get<ChangePage>('/changes', { params })).data;
+}
 
 export async function sendMutation(
   apiClient: AxiosInstance,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { ApiError, NetworkError } from '@/lib/api/errors';
+import { systemClock } from '@/lib/clock/clock';
 import { createMemoryStorage } from '@/test/createMemoryStorage';
 
-import { systemClock } from './clock';
 import { createMutationQueue } from './createMutationQueue';
 import { openMutationLog } from './openMutationLog';
 
@@ -32,7 +32,7 @@ async function openQueue({
     clock: systemClock,
     isOnline: () => isOnline,
     sendMutation,
-    onApplied: jest.fn(),
+    onSent: jest.fn(),
   });
   const listSent = () => sendMutation.mock.calls.map(([mutation]) => mutation);
   return { ...queue, storage, sendMutation, listSent };
@@ -78,17 +78,19 @@ describe('enqueueMutation', () => {
     expect(await queue.enqueueMutation(buildInput(1))).toEqual({ status: 'pending' });
   });
 
-  it('resolves to pending after 1.5 s behind a stalled request', async () => {
-    const queue = await openQueue({ send: stallRequest });
+  it('resolves to pending when the request of an earlier mutation fails', async () => {
+    const queue = await openQueue({
+      send: () => new Promise((resolve) => setTimeout(resolve, 10_000)).then(failRequest),
+    });
     void queue.enqueueMutation(buildInput(1));
 
     const result = queue.enqueueMutation(buildInput(2));
-    await jest.advanceTimersByTimeAsync(1500);
+    await jest.advanceTimersByTimeAsync(10_000);
 
     expect(await result).toEqual({ status: 'pending' });
   });
 
-  it('drops a refused mutation and the rest of its array', async () => {
+  it('drops a rejected mutation and the rest of its array', async () => {
     const queue = await openQueue();
     queue.sendMutation.mockResolvedValueOnce({}).mockRejectedValueOnce(buildApiError(409));
 
@@ -154,11 +156,11 @@ describe('sending', () => {
     expect(queue.store.getState().rejected).toHaveLength(1);
   });
 
-  it('continues after a refused mutation', async () => {
+  it('continues after a rejected mutation', async () => {
     const queue = await openQueue({ storage: await createStorageWithPending([1, 2, 3]) });
     queue.sendMutation.mockRejectedValueOnce(buildApiError(409));
 
-    await queue.sendPending();
+    await queue.sendPendingMutations();
 
     expect(listDeltas(queue.listSent())).toEqual([1, 2, 3]);
   });
@@ -167,7 +169,7 @@ describe('sending', () => {
     const queue = await openQueue({ storage: await createStorageWithPending(Array(500).fill(1)) });
     queue.storage.multiSet.mockClear();
 
-    await queue.sendPending();
+    await queue.sendPendingMutations();
 
     expect(queue.storage.multiSet.mock.calls.flatMap(([rows]) => rows)).toHaveLength(500);
   });
@@ -189,7 +191,7 @@ describe('after a restart', () => {
   it('marks a restored mutation as saved offline', async () => {
     const queue = await openQueue({ storage: await createStorageWithPending([1]) });
 
-    await queue.sendPending();
+    await queue.sendPendingMutations();
 
     expect(queue.sendMutation).toHaveBeenCalledWith(expect.anything(), true);
   });
@@ -197,14 +199,14 @@ describe('after a restart', () => {
   it("does not send another user's mutations", async () => {
     const queue = await openQueue({ storage: await createStorageWithPending([1]), userId: 'other' });
 
-    await queue.sendPending();
+    await queue.sendPendingMutations();
 
     expect(queue.listSent()).toEqual([]);
   });
 
   it('still lists a rejected mutation with its reason', async () => {
     const storage = await createStorageWithPending([1]);
-    await (await openQueue({ storage, send: () => Promise.reject(buildApiError(409)) })).sendPending();
+    await (await openQueue({ storage, send: () => Promise.reject(buildApiError(409)) })).sendPendingMutations();
 
     const { store } = await openQueue({ storage });
 

@@ -2,24 +2,21 @@ import {
   isCreation,
   listConflicts,
   MUTATION_DEFINITIONS,
+  type Conflict,
   type Mutation,
   type MutationInput,
-  type Conflict,
 } from '@chanjang/core';
 
 import { ApiError } from '@/lib/api/errors';
+import { calculateBackoffMs, type CancelTimer, type Clock } from '@/lib/clock/clock';
 import { logStorageError, throwStorageError } from '@/lib/storage/keyValueStorage';
 import { createMutationQueueStore, type MutationQueueStore } from '@/store/mutationQueueStore';
 
-import { calculateBackoffMs, type CancelTimer, type Clock } from './clock';
 import type { MutationLog } from './openMutationLog';
 import { buildRejections, listBlockedMutations } from './rejections';
 import type { MutationResult } from './types';
 
-/** How long a caller waits for earlier mutations before its own resolve to 'pending'. */
-const BACKLOG_TIMEOUT_MS = 1500;
 const MAX_INTERNAL_ERROR_COUNT = 5;
-const LONG_REPLAY_COUNT = 10;
 
 type MutationQueueOptions = {
   log: MutationLog;
@@ -27,30 +24,39 @@ type MutationQueueOptions = {
   isOnline: () => boolean;
   /** Resolves to the response body. */
   sendMutation: (mutation: Mutation, isSavedOffline: boolean) => Promise<unknown>;
-  onApplied: (mutation: Mutation, response: unknown) => void;
+  /** Called when the queue stops sending, if the server has applied or rejected any mutation since it started. */
+  onSent: () => void;
 };
 
 export type MutationQueue = {
   store: MutationQueueStore;
-  /** Validates, stores and sends. Never rejects: invalid input and a storage failure are 'rejected' results. */
+  /**
+   * Validates, stores and sends. While the server answers, it waits for the result, also behind earlier mutations.
+   * Never rejects: invalid input and a storage failure are 'rejected' results.
+   */
   enqueueMutation: (input: MutationInput | MutationInput[]) => Promise<MutationResult>;
   /** Sends the pending mutations now, without waiting for the backoff. */
-  sendPending: () => Promise<void>;
-  /** False when the queue is empty or waits for a retry. */
-  isSending: () => boolean;
-  /** Whether the queue is sending without failures and has more than LONG_REPLAY_COUNT mutations left. */
-  isInLongReplay: () => boolean;
+  sendPendingMutations: () => Promise<void>;
+  /** Returns the mutations that the server has acknowledged and that are still in the overlay. */
+  listAppliedMutations: () => Mutation[];
+  /**
+   * Call it once a pull that began after the acknowledgement of `mutations` is stored. It deletes those up to
+   * lastAppliedSequence, and sends the others again, since a restored backup has undone them.
+   */
+  settleAppliedMutations: (mutations: Mutation[], lastAppliedSequence: number) => Promise<void>;
   /** Appends a rejected mutation, and those that it blocks, to the queue. Rejects with a StorageError. */
   retryMutation: (mutation: Mutation) => Promise<void>;
   /** Deletes applied or rejected mutations. After a storage failure they return at the next start. */
   removeMutations: (mutations: Mutation[]) => Promise<void>;
+  /** Rejects with a StorageError. */
+  addConflicts: (conflicts: Conflict[]) => Promise<void>;
   dismissConflicts: (conflicts: Conflict[]) => Promise<void>;
   /** Stops sending permanently. Pending mutations stay in storage. */
   close: () => void;
 };
 
 /** An enqueueMutation call that has not resolved. A pending mutation without one was reported as saved. */
-type Caller = { mutations: Mutation[]; resolve: (result: MutationResult) => void; cancelBacklogTimer: CancelTimer };
+type Caller = { mutations: Mutation[]; resolve: (result: MutationResult) => void };
 
 /** Returns `input` with its body normalized as the server will normalize it. Throws a ZodError. */
 function validateInput(input: MutationInput): MutationInput {
@@ -58,13 +64,13 @@ function validateInput(input: MutationInput): MutationInput {
   return { ...input, body } as MutationInput;
 }
 
-function isRefusal({ status }: ApiError): boolean {
+function isRejection({ status }: ApiError): boolean {
   return status < 500 && ![401, 408, 429].includes(status);
 }
 
 /** Returns a queue that sends the mutations of `log` one at a time, in sequence order. */
 export function createMutationQueue(options: MutationQueueOptions): MutationQueue {
-  const { log, clock, isOnline, sendMutation, onApplied } = options;
+  const { log, clock, isOnline, sendMutation, onSent } = options;
   const store = createMutationQueueStore(log.initialLists);
   const callers = new Set<Caller>();
   const requeueingIds = new Set<string>();
@@ -81,7 +87,6 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
 
   function resolveCaller(caller: Caller, result: MutationResult): void {
     callers.delete(caller);
-    caller.cancelBacklogTimer();
     caller.resolve(result);
   }
 
@@ -90,19 +95,34 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   }
 
   function waitForResult(mutations: Mutation[]): Promise<MutationResult> {
-    return new Promise((resolve) => {
-      const cancelBacklogTimer = clock.startTimer(
-        () => resolveCaller(caller, { status: 'pending' }),
-        BACKLOG_TIMEOUT_MS,
-      );
-      const caller: Caller = { mutations, resolve, cancelBacklogTimer };
-      callers.add(caller);
-    });
+    return new Promise((resolve) => callers.add({ mutations, resolve }));
   }
 
   async function removeMutations(mutations: Mutation[]): Promise<void> {
     await log.removeMutations(mutations).catch(logStorageError);
     store.getState().removeMutations(mutations);
+  }
+
+  function listAppliedMutations(): Mutation[] {
+    const { overlay, pending } = store.getState();
+    const pendingMutations = new Set(pending);
+    return overlay.filter((mutation) => !pendingMutations.has(mutation));
+  }
+
+  async function settleAppliedMutations(mutations: Mutation[], lastAppliedSequence: number): Promise<void> {
+    const includedMutations = mutations.filter(({ sequence }) => sequence <= lastAppliedSequence);
+    const undoneMutations = mutations.filter(({ sequence }) => sequence > lastAppliedSequence);
+    if (undoneMutations.length > 0) {
+      store.getState().markPending(undoneMutations);
+      void sendPendingMutations();
+    }
+    if (includedMutations.length > 0) await removeMutations(includedMutations);
+  }
+
+  async function addConflicts(conflicts: Conflict[]): Promise<void> {
+    if (conflicts.length === 0) return;
+    await log.addConflicts(conflicts).catch(throwStorageError);
+    store.getState().addConflicts(conflicts);
   }
 
   async function dismissConflicts(conflicts: Conflict[]): Promise<void> {
@@ -126,7 +146,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   async function retryMutation(mutation: Mutation): Promise<void> {
     const blockedMutations = listBlockedMutations(mutation, store.getState().rejected);
     await requeueMutations([mutation, ...blockedMutations]).catch(throwStorageError);
-    void sendPending();
+    void sendPendingMutations();
   }
 
   async function handleApplied(mutation: Mutation, response: unknown, caller?: Caller): Promise<void> {
@@ -138,7 +158,6 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     // If this write fails, the mutation is sent again after a restart, and the server recognizes its key.
     await log.markApplied(mutation, conflicts).catch(logStorageError);
     store.getState().markApplied(mutation, conflicts);
-    onApplied(mutation, response);
     if (caller?.mutations.at(-1) === mutation) resolveCaller(caller, { status: 'applied', response });
   }
 
@@ -160,14 +179,13 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   /** Resolves to false when `mutation` is still pending. */
   async function attemptMutation(mutation: Mutation): Promise<boolean> {
     const caller = findCaller(mutation);
-    caller?.cancelBacklogTimer();
     let response: unknown;
     try {
       response = await sendMutation(mutation, caller === undefined);
     } catch (error) {
       if (isClosed || !(error instanceof ApiError)) return false;
       if (error.status === 500) internalErrorCount += 1;
-      if (!isRefusal(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT) return false;
+      if (!isRejection(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT) return false;
       // A mutation that is still pending in storage is sent after a restart, so it must not be reported as rejected.
       await handleRejected(mutation, error, caller).catch(logStorageError);
       return !store.getState().pending.includes(mutation);
@@ -179,23 +197,27 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
 
   function scheduleRetry(): void {
     failureCount += 1;
-    cancelRetryTimer = clock.startTimer(sendPending, calculateBackoffMs(failureCount));
+    cancelRetryTimer = clock.startTimer(sendPendingMutations, calculateBackoffMs(failureCount));
     resolveCallersAsPending();
   }
 
-  async function sendPending(): Promise<void> {
+  async function sendPendingMutations(): Promise<void> {
     if (isSending) return;
     isSending = true;
     cancelRetryTimer?.();
 
+    let hasSentMutations = false;
     let [mutation] = store.getState().pending;
     while (mutation && !isClosed && (await attemptMutation(mutation))) {
+      hasSentMutations = true;
       failureCount = 0;
       internalErrorCount = 0;
       [mutation] = store.getState().pending;
     }
     isSending = false;
-    if (mutation && !isClosed) scheduleRetry();
+    if (isClosed) return;
+    if (hasSentMutations) onSent();
+    if (mutation) scheduleRetry();
   }
 
   async function enqueueMutation(input: MutationInput | MutationInput[]): Promise<MutationResult> {
@@ -210,9 +232,9 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
 
     store.getState().addPending(mutations);
     // After a failure the retry timer sends the queue, so new mutations do not defeat the backoff.
-    if (isClosed || failureCount > 0) return { status: 'pending' };
+    if (isClosed || (failureCount > 0 && !isSending)) return { status: 'pending' };
     const serverResult = isOnline() ? waitForResult(mutations) : null;
-    void sendPending();
+    void sendPendingMutations();
     return serverResult ?? { status: 'pending' };
   }
 
@@ -225,11 +247,12 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   return {
     store,
     enqueueMutation,
-    sendPending,
-    isSending: () => isSending,
-    isInLongReplay: () => isSending && failureCount === 0 && store.getState().pending.length > LONG_REPLAY_COUNT,
+    sendPendingMutations,
+    listAppliedMutations,
+    settleAppliedMutations,
     retryMutation,
     removeMutations,
+    addConflicts,
     dismissConflicts,
     close: closeQueue,
   };

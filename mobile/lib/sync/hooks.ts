@@ -1,7 +1,6 @@
-import { selectUnappliedMutations, type Mutation, type MutationInput } from '@chanjang/core';
+import type { Mutation, MutationInput } from '@chanjang/core';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { showErrorToast } from '@/lib/api/showErrorToast';
 
@@ -34,19 +33,6 @@ export function useDispatchMutation(): (input: MutationInput | MutationInput[]) 
 /** Returns the mutations that the server has not answered yet, in the order in which they are sent. */
 export function usePendingMutations(): Mutation[] {
   return useStoreWhileFocused(useSyncEngine().queue.store, (state) => state.pending);
-}
-
-/** Returns the mutations to show on top of server data, once filtered by selectUnappliedMutations. */
-export function useOverlayMutations(): Mutation[] {
-  return useStoreWhileFocused(useSyncEngine().queue.store, (state) => state.overlay);
-}
-
-/** Returns the overlay's mutations after lastAppliedSequence. Pruning earlier ones causes no re-render. */
-export function useUnappliedMutations(lastAppliedSequence: number): Mutation[] {
-  return useStoreWhileFocused(
-    useSyncEngine().queue.store,
-    useShallow((state) => selectUnappliedMutations(state.overlay, lastAppliedSequence)),
-  );
 }
 
 /** Returns the number of entries under "Needs attention". */

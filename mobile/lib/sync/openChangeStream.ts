@@ -2,8 +2,8 @@ import { EVENT_HEARTBEAT_INTERVAL_MS, type ChangeEvent } from '@chanjang/core';
 import { createParser } from 'eventsource-parser';
 
 import { REQUEST_TIMEOUT_MS, toBearerHeader } from '@/lib/api/createApiClient';
+import { calculateBackoffMs, type CancelTimer } from '@/lib/clock/clock';
 
-import { calculateBackoffMs, type CancelTimer } from './clock';
 import type { Device } from './types';
 
 const HEARTBEAT_TIMEOUT_MS = EVENT_HEARTBEAT_INTERVAL_MS + 5000;

@@ -1,19 +1,22 @@
-import type { Mutation, MutationInput, Conflict } from '@chanjang/core';
+import type { Conflict, Mutation, MutationInput } from '@chanjang/core';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { errorBodySchema } from '@/lib/api/errors';
-import { createMutex } from '@/lib/async/createMutex';
 import { parseStoredValue, readStoredValues, type StorageRow } from '@/lib/storage/keyValueStorage';
 import type { MutationLists, RejectedMutation } from '@/store/mutationQueueStore';
 
 import type { Device } from './types';
+import { upgradeMutation } from './upgrade/upgradeEntities';
 
 const FORMAT_VERSION = 1;
+/** An entry of version 1 holds entities of release 1.0.0. */
+const ENTRY_VERSION = 2;
 
 const headerSchema = z.object({ version: z.literal(FORMAT_VERSION), deviceId: z.string(), lastSequence: z.int() });
 
 const entrySchema = z.object({
-  version: z.literal(FORMAT_VERSION),
+  version: z.literal([1, ENTRY_VERSION]),
   status: z.enum(['pending', 'applied', 'rejected']),
   mutation: z.custom<Mutation>(Boolean),
   error: errorBodySchema.optional(),
@@ -22,7 +25,7 @@ type Entry = z.infer<typeof entrySchema>;
 
 const conflictRowSchema = z.object({ version: z.literal(FORMAT_VERSION), conflict: z.custom<Conflict>(Boolean) });
 
-export type MutationAuthor = Pick<Mutation, 'userId' | 'storeId'>;
+type MutationAuthor = Pick<Mutation, 'userId' | 'storeId'>;
 
 export type MutationLog = {
   /** Owns the sequence numbers. It is stored in one row with the last of them, so neither outlives the other. */
@@ -36,8 +39,13 @@ export type MutationLog = {
   markApplied: (mutation: Mutation, conflicts: Conflict[]) => Promise<void>;
   markRejected: (rejections: RejectedMutation[]) => Promise<void>;
   removeMutations: (mutations: Mutation[]) => Promise<void>;
+  addConflicts: (conflicts: Conflict[]) => Promise<void>;
   removeConflicts: (conflicts: Conflict[]) => Promise<void>;
 };
+
+function upgradeEntry(entry: Entry): Entry {
+  return entry.version === 1 ? { ...entry, mutation: upgradeMutation(entry.mutation) } : entry;
+}
 
 function groupEntries(entries: Entry[]): Omit<MutationLists, 'conflicts'> {
   return {
@@ -60,20 +68,20 @@ export async function openMutationLog(
   const conflictKeyPrefix = `conflicts/${author.userId}/${author.storeId}/`;
 
   const header = parseStoredValue(await storage.getItem(headerKey), headerSchema);
-  const entries = await readStoredValues(storage, entryKeyPrefix, entrySchema);
+  const entries = (await readStoredValues(storage, entryKeyPrefix, entrySchema)).map(upgradeEntry);
   entries.sort((first, second) => first.mutation.sequence - second.mutation.sequence);
   const conflicts = (await readStoredValues(storage, conflictKeyPrefix, conflictRowSchema)).map((row) => row.conflict);
 
   const deviceId = header?.deviceId ?? generateId();
   let lastSequence = Math.max(header?.lastSequence ?? 0, entries.at(-1)?.mutation.sequence ?? 0);
-  const runAppend = createMutex();
+  const runAppend = pLimit(1);
 
   function buildHeaderRow(): StorageRow {
     return [headerKey, JSON.stringify({ version: FORMAT_VERSION, deviceId, lastSequence })];
   }
 
   function buildEntryRow(entry: Omit<Entry, 'version'>): StorageRow {
-    return [entryKeyPrefix + entry.mutation.id, JSON.stringify({ version: FORMAT_VERSION, ...entry })];
+    return [entryKeyPrefix + entry.mutation.id, JSON.stringify({ version: ENTRY_VERSION, ...entry })];
   }
 
   function buildConflictRow(conflict: Conflict): StorageRow {
@@ -113,6 +121,7 @@ export async function openMutationLog(
       storage.multiSet([buildEntryRow({ status: 'applied', mutation }), ...newConflicts.map(buildConflictRow)]),
     markRejected: (rejections) =>
       storage.multiSet(rejections.map((rejection) => buildEntryRow({ status: 'rejected', ...rejection }))),
+    addConflicts: (newConflicts) => storage.multiSet(newConflicts.map(buildConflictRow)),
     removeConflicts: (oldConflicts) => storage.multiRemove(oldConflicts.map(({ id }) => conflictKeyPrefix + id)),
     removeMutations: (mutations) => storage.multiRemove(mutations.map(({ id }) => entryKeyPrefix + id)),
   };

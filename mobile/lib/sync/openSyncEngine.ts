@@ -1,36 +1,41 @@
-import { listMutationChanges } from '@chanjang/core';
-import { QueryObserver, type QueryClient } from '@tanstack/react-query';
+import { CHANGE_TOPICS, type ChangeEvent, type ChangeTopic, type Store } from '@chanjang/core';
+import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { fetchCustomerChanges } from '@/lib/customer/api';
-import { buildDirectoryQuery } from '@/lib/customer/directoryQuery';
-import { openCustomerDirectory, type CustomerDirectory } from '@/lib/customer/openCustomerDirectory';
 import { createQueryInvalidator } from '@/lib/query/createQueryInvalidator';
-import { openPersistedCache } from '@/lib/query/openPersistedCache';
+import { isQueryAffected } from '@/lib/query/queryMeta';
 import { throwStorageError } from '@/lib/storage/keyValueStorage';
 import type { ConnectionStore } from '@/store/connectionStore';
 
-import { sendMutation } from './api';
-import { createChangeScheduler } from './createChangeScheduler';
+import { fetchChanges, sendMutation } from './api';
 import { createMutationQueue, type MutationQueue } from './createMutationQueue';
-import { openMutationLog, type MutationAuthor } from './openMutationLog';
-import { pruneOverlay } from './pruneOverlay';
+import { createPuller, type Puller } from './createPuller';
+import { openMutationLog } from './openMutationLog';
+import { openReplica } from './openReplica';
+import type { Replica } from './replica/createReplica';
 import { startLiveUpdates } from './startLiveUpdates';
-import { startPrefetching } from './startPrefetching';
 import type { Device } from './types';
+
+/** What the queue can change. */
+const QUEUE_EVENTS = CHANGE_TOPICS.filter((topic) => topic !== 'store').map((topic) => ({ topic }));
 
 type SyncEngineOptions = {
   apiClient: AxiosInstance;
   queryClient: QueryClient;
   connectionStore: ConnectionStore;
   token: string;
-  author: MutationAuthor;
+  userId: string;
+  store: Store;
 };
 
 export type SyncEngine = {
   deviceId: string;
+  connectionStore: ConnectionStore;
   queue: MutationQueue;
-  directory: CustomerDirectory;
+  replica: Replica;
+  puller: Puller;
+  /** For a write that bypasses the queue. Resolves when the replica and the active queries of `topics` are refreshed. */
+  refreshTopics: (topics: ChangeTopic[]) => Promise<void>;
   /** Sends pending mutations and restarts live updates. Call it in the foreground and when the network returns. */
   resume: () => void;
   /** Stops live updates. The queue keeps sending for as long as the app runs. */
@@ -38,76 +43,85 @@ export type SyncEngine = {
   close: () => void;
 };
 
-/** Restores the queue and caches of one user in one store. It makes no request before `resume`. */
+/** Restores the queue and the replica of one user in one store. It makes no request before `resume`. */
 export async function openSyncEngine(device: Device, options: SyncEngineOptions): Promise<SyncEngine> {
-  const { storage, clock } = device;
-  const { apiClient, queryClient, connectionStore, token, author } = options;
+  const { clock } = device;
+  const { apiClient, queryClient, connectionStore, token, userId, store } = options;
 
-  const log = await openMutationLog(device, author).catch(throwStorageError);
+  const log = await openMutationLog(device, { userId, storeId: store.id }).catch(throwStorageError);
   const { deviceId } = log;
-  const invalidator = createQueryInvalidator(queryClient, clock);
-  const scheduleChanges = createChangeScheduler({
-    deviceId,
-    clock,
-    isSending: () => queue.isSending(),
-    invalidateChanged: invalidator.invalidateChanged,
-  });
-  const queue: MutationQueue = createMutationQueue({
+  const queue = createMutationQueue({
     log,
     clock,
     isOnline: () => connectionStore.getState().isOnline,
     sendMutation: (mutation, isSavedOffline) => sendMutation(apiClient, mutation, isSavedOffline),
-    onApplied: (mutation) => scheduleChanges(listMutationChanges(mutation).map((event) => ({ ...event, deviceId }))),
+    onSent: () => refreshChanged(QUEUE_EVENTS),
   });
-  const [directory, closePersistedCache] = await Promise.all([
-    openCustomerDirectory({
-      storage,
-      scope: { storeId: author.storeId, deviceId },
-      fetchChanges: (cursor) => fetchCustomerChanges(apiClient, cursor),
-    }),
-    openPersistedCache(device, {
-      queryClient,
-      deviceId,
-      onStored: (storedQueries) => pruneOverlay({ queue, queryClient, apiClient, clock }, storedQueries),
-    }),
-  ]);
-
-  // The directory is needed offline, so it is refreshed whether or not a screen shows it.
-  const directoryObserver = new QueryObserver(queryClient, buildDirectoryQuery(directory));
+  const replicaOptions = { deviceId, store, queueStore: queue.store };
+  const { replica, storage } = await openReplica(device, replicaOptions).catch(throwStorageError);
+  const puller = createPuller({
+    fetchChanges: (query) => fetchChanges(apiClient, query),
+    clock,
+    queue,
+    replica,
+    storage,
+  });
+  const invalidator = createQueryInvalidator(queryClient, clock);
   const unsubscribeFromConnection = connectionStore.subscribe((state, previousState) => {
-    if (state.isOnline && !previousState.isOnline) void queue.sendPending();
+    if (state.isOnline && !previousState.isOnline) void queue.sendPendingMutations();
   });
-  let stopFunctions: (() => void)[] = [];
+  let stopLiveUpdates: (() => void) | undefined;
 
-  function pauseEngine(): void {
-    for (const stop of stopFunctions) stop();
-    stopFunctions = [];
+  function refreshChanged(events: ChangeEvent[]): void {
+    if (events.length === 0) return;
+    void puller.pullChanges();
+    invalidator.invalidateChanged(events);
+  }
+
+  function refreshAll(): void {
+    void puller.pullChanges();
+    invalidator.invalidateAll();
+  }
+
+  async function refreshTopics(topics: ChangeTopic[]): Promise<void> {
+    const events = topics.map((topic) => ({ topic }));
+    await Promise.all([
+      puller.pullChanges(),
+      queryClient.invalidateQueries({ predicate: ({ meta }) => isQueryAffected(meta, events) }),
+    ]);
   }
 
   function resumeEngine(): void {
-    pauseEngine();
-    stopFunctions = [
-      startLiveUpdates(device, {
-        token,
-        invalidator,
-        connectionStore,
-        onChanges: scheduleChanges,
-        // Polling a growing day would make a replay quadratic.
-        isPollingSuspended: queue.isInLongReplay,
-      }),
-      directoryObserver.subscribe(() => undefined),
-      startPrefetching({ apiClient, queryClient, connectionStore, clock }),
-    ];
-    void queue.sendPending();
+    stopLiveUpdates?.();
+    stopLiveUpdates = startLiveUpdates(device, {
+      token,
+      connectionStore,
+      hasPullFailed: () => puller.store.getState().error !== null,
+      refreshAll,
+      // This device already displays its own changes, and onSent pulls them once, however long the queue was.
+      onChanges: (events) => refreshChanged(events.filter((event) => event.deviceId !== deviceId)),
+      onHeartbeat: invalidator.invalidateFailed,
+    });
+    void puller.pullChanges();
+    void queue.sendPendingMutations();
   }
 
   function closeEngine(): void {
-    pauseEngine();
+    stopLiveUpdates?.();
     unsubscribeFromConnection();
-    closePersistedCache();
-    directory.close();
+    puller.close();
     queue.close();
   }
 
-  return { deviceId, queue, directory, resume: resumeEngine, pause: pauseEngine, close: closeEngine };
+  return {
+    deviceId,
+    connectionStore,
+    queue,
+    replica,
+    puller,
+    refreshTopics,
+    resume: resumeEngine,
+    pause: () => stopLiveUpdates?.(),
+    close: closeEngine,
+  };
 }

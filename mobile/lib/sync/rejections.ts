@@ -5,7 +5,7 @@ import type { RejectedMutation } from '@/store/mutationQueueStore';
 
 const MISSING_ENTITY_CODES = ['not_found', 'item_not_found'];
 
-/** What the server would answer to a mutation that refers to an entity whose creation it refused. */
+/** What the server would answer to a mutation that refers to an entity whose creation it rejected. */
 const NOT_FOUND_ERROR: ErrorBody = {
   code: 'not_found',
   message: describeError({ code: 'not_found', details: {} }, 'en'),

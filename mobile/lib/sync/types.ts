@@ -1,9 +1,8 @@
 import type { Locale } from '@chanjang/core';
 
+import type { ServerClock } from '@/lib/clock/serverClock';
 import type { Services } from '@/lib/services/types';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
-
-import type { Clock } from './clock';
 
 export type MutationResult =
   { status: 'applied'; response: unknown } | { status: 'pending' } | { status: 'rejected'; error: Error };
@@ -11,7 +10,7 @@ export type MutationResult =
 /** All that the data layer uses of a device, so that several data layers can run in one process. */
 export type Device = Pick<Services, 'apiUrl' | 'fetch' | 'secureStorage'> & {
   storage: KeyValueStorage;
-  clock: Clock;
+  clock: ServerClock;
   generateId: () => string;
   getLocale: () => Locale;
 };

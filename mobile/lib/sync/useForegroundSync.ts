@@ -13,21 +13,21 @@ export function useForegroundSync(): void {
   const syncEngine = useSyncEngine();
 
   useEffect(() => {
-    function followAppState(): void {
+    function updateEngineForAppState(): void {
       if (AppState.currentState === 'background') syncEngine.pause();
       else syncEngine.resume();
     }
 
-    followAppState();
+    updateEngineForAppState();
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       // iOS is 'inactive' on its way to the background and under a system sheet.
-      if (appState !== 'inactive') followAppState();
+      if (appState !== 'inactive') updateEngineForAppState();
     });
 
     let previousType: string | undefined;
     const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
       if (isConnected === false) connectionStore.setState({ isOnline: false });
-      else if (previousType !== undefined && type !== previousType) followAppState();
+      else if (previousType !== undefined && type !== previousType) updateEngineForAppState();
       previousType = type;
     });
 

@@ -1,11 +1,4 @@
-import {
-  applyMutations,
-  calculatePaymentBalance,
-  selectUnappliedMutations,
-  type Order,
-  type UnpaidBalanceList,
-  type UnpaidOrderList,
-} from '@chanjang/core';
+import type { Order, UnpaidBalanceList } from '@chanjang/core';
 import {
   useInfiniteQuery,
   useQuery,
@@ -14,17 +7,28 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useApiClient } from '@/lib/api/useApiClient';
-import { useOverlayMutations } from '@/lib/sync/hooks';
+import { compareOrders, getPaymentState } from '@/lib/sync/replica/entityTables';
+import { useDisplayedOrders, useReplica } from '@/lib/sync/replicaHooks';
 
 import { fetchUnpaidBalances, fetchUnpaidOrders } from './api';
+
+const unpaidKeys = {
+  balances: () => ['unpaid', 'balances'] as const,
+  orders: (customerId: string | undefined) => ['unpaid', 'orders', customerId ?? null] as const,
+};
+
+type UnpaidOrdersResult = Pick<UseQueryResult, 'isFetching' | 'error' | 'dataUpdatedAt' | 'refetch'> & {
+  data: Order[] | undefined;
+};
 
 export function useUnpaidBalances(): UseInfiniteQueryResult<InfiniteData<UnpaidBalanceList>> {
   const apiClient = useApiClient();
   return useInfiniteQuery({
-    queryKey: ['unpaidBalances'],
+    queryKey: unpaidKeys.balances(),
     queryFn: ({ pageParam }) => fetchUnpaidBalances(apiClient, pageParam),
     initialPageParam: '0',
     getNextPageParam: (page) => page.nextCursor,
@@ -33,26 +37,33 @@ export function useUnpaidBalances(): UseInfiniteQueryResult<InfiniteData<UnpaidB
   });
 }
 
-/** Returns the orders that are unpaid once pending mutations are applied, oldest first. */
-export function useUnpaidOrders(customerId: string | undefined): UseQueryResult<Order[]> {
-  const apiClient = useApiClient();
-  const mutations = useOverlayMutations();
-  const selectUnpaidOrders = useCallback(
-    ({ orders, lastAppliedSequence }: UnpaidOrderList) =>
-      applyMutations({ menus: [], orders }, selectUnappliedMutations(mutations, lastAppliedSequence))
-        .orders.filter((order) => order.customerId === (customerId ?? null))
-        .filter((order) => calculatePaymentBalance(order).amountOutstanding > 0)
-        .sort((first, second) =>
-          (first.businessDate + first.createdAt).localeCompare(second.businessDate + second.createdAt),
-        ),
-    [customerId, mutations],
-  );
+function isUnpaidOrderOf(order: Order, customerId: string | undefined): boolean {
+  return order.customerId === (customerId ?? null) && getPaymentState(order) === 'outstanding';
+}
 
-  return useQuery({
-    queryKey: ['unpaidOrders', customerId ?? null],
+/** Returns the unpaid orders with the queue applied, oldest first. Without the server, those of the replica. */
+export function useUnpaidOrders(customerId: string | undefined): UnpaidOrdersResult {
+  const apiClient = useApiClient();
+  const { data, isFetched, isFetching, error, dataUpdatedAt, refetch } = useQuery({
+    queryKey: unpaidKeys.orders(customerId),
     queryFn: () => fetchUnpaidOrders(apiClient, customerId),
-    select: selectUnpaidOrders,
     enabled: useIsFocused(),
     meta: { topics: ['orders'] },
   });
+  const serverOrders = useDisplayedOrders(data);
+  const replicaOrders = useReplica(
+    useShallow(({ orders }) =>
+      orders.listBy('paymentState', 'outstanding').filter((order) => isUnpaidOrderOf(order, customerId)),
+    ),
+  );
+  const orders = useMemo(
+    () =>
+      [...new Set([...serverOrders, ...replicaOrders])]
+        .filter((order) => isUnpaidOrderOf(order, customerId))
+        .sort(compareOrders),
+    [serverOrders, replicaOrders, customerId],
+  );
+
+  const isAvailable = data !== undefined || (isFetched && orders.length > 0);
+  return { data: isAvailable ? orders : undefined, isFetching, error, dataUpdatedAt, refetch };
 }

@@ -7,7 +7,7 @@ async function renderEmptyDay(options = {}) {
   const shop = await createShop();
   const app = await renderApp({ user: shop.owner, ...options });
   await screen.findByText('No menu for this day');
-  await waitFor(async () => expect(await AsyncStorage.getItem('query-cache')).toContain('menuDay'));
+  await waitFor(async () => expect(await AsyncStorage.getItem('replica')).not.toBeNull());
   return { shop, app };
 }
 

@@ -60,9 +60,9 @@ it('opens the list of pending changes from the banner', async () => {
   expect(await screen.findByText('Japchae ×1 · 6,000 won · Pickup')).toBeOnTheScreen();
 });
 
-it('creates a menu and enters an order offline on a date that was never fetched', async () => {
+it('creates a menu and enters an order offline on a date without one', async () => {
   const { shop, app } = await openNewOrder();
-  await waitFor(async () => expect(await AsyncStorage.getItem('query-cache')).toContain('menuDays'));
+  await waitFor(async () => expect(await AsyncStorage.getItem('replica')).not.toBeNull());
   await app.goOffline();
   await app.restart('/menu?date=2099-01-01');
 

@@ -38,7 +38,7 @@ it('acceptance check 6: cancelling returns the balance to 10,000 and raises the 
   await pressButton('Cancel order');
 
   await waitForOrders(shop, [{ status: 'cancelled' }]);
-  expect((await shop.owner.get('/customer-changes')).customers).toMatchObject([{ prepaidBalance: 10_000 }]);
+  expect((await shop.owner.get('/changes')).customers).toMatchObject([{ prepaidBalance: 10_000 }]);
   await pressButton('Back');
   await pressControl('tab', 'Status');
   expect(await screen.findByLabelText('Remaining 10')).toBeOnTheScreen();

@@ -48,10 +48,10 @@ it('shows an error beside a wrong code', async () => {
 it('returns to sign-in and clears cached data on a 401', async () => {
   const shop = await createShop();
   await renderApp({ user: shop.owner });
-  await waitFor(async () => expect(await AsyncStorage.getItem('query-cache')).toContain('menuDay'));
+  await waitFor(async () => expect(await AsyncStorage.getItem('replica')).not.toBeNull());
 
   await shop.owner.delete('/auth/session');
 
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
-  expect((await AsyncStorage.getAllKeys()).filter((key) => /^(account|customers|query-cache)/.test(key))).toEqual([]);
+  expect((await AsyncStorage.getAllKeys()).filter((key) => /^(account|replica)/.test(key))).toEqual([]);
 });

@@ -170,6 +170,6 @@ it('ends with one customer and both orders when two offline phones create the sa
 
   await syncInOrder(phones);
 
-  const { customers } = await shop.owner.get('/customer-changes');
+  const { customers } = await shop.owner.get('/changes');
   expect(customers.filter(({ status }) => status === 'active')).toMatchObject([{ orderCount: 2 }]);
 });

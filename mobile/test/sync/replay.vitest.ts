@@ -14,12 +14,12 @@ it('applies a mutation once when the response is lost after the commit', async (
   expect(await readProducedQty()).toBe(3);
 });
 
-it('counts a mutation once when a refetch arrives between its commit and its response', async () => {
-  const { phone, shop, item } = await startShopPhone();
+it('counts a mutation once when a pull arrives between its commit and its response', async () => {
+  const { phone, item } = await startShopPhone();
   planWrites(phone, [{ responseDelayMs: 9000 }]);
 
   void phone.getQueue().enqueueMutation(buildProduction(item, 3));
-  await advanceUntil(() => phone.getQueryData(['day', shop.today]).lastAppliedSequence === 1);
+  await advanceUntil(() => phone.getCheckpoint().lastAppliedSequence === 1);
 
   expect(phone.getQueueState().pending).toHaveLength(1);
   expect(phone.getDay().menuDay.items[0].producedQty).toBe(3);
@@ -37,6 +37,14 @@ it.each(['dropRequest', 'captivePortal', 'rateLimited', 'unavailable'])(
     expect(await shop.listOrders()).toHaveLength(1);
   },
 );
+
+it('checks the stock of an online order that waits 4 s for earlier writes', async () => {
+  const { phone, item } = await startShopPhone({ closingQty: 0 });
+  planWrites(phone, [{ responseDelayMs: 2000 }, { responseDelayMs: 2000 }]);
+  void phone.getQueue().enqueueMutation([buildProduction(item, 1), buildProduction(item, 1)]);
+
+  expect(await phone.saveMutation(buildNewOrder(phone))).toMatchObject({ status: 'rejected', error: { status: 409 } });
+});
 
 it('sends at once on a return to the foreground', async () => {
   const { phone, shop } = await startShopPhone();
@@ -102,7 +110,7 @@ describe('a restart', () => {
   });
 });
 
-it('reports a refused order as saved when it cannot be deleted from storage', async () => {
+it('reports a rejected order as saved when it cannot be deleted from storage', async () => {
   const { phone } = await startShopPhone({ closingQty: 0 });
   vi.spyOn(console, 'warn').mockImplementation(() => undefined);
   phone.disk.shouldFailWrite = () => phone.getQueueState().pending.length > 0;
@@ -119,7 +127,7 @@ it('sends a mutation whose first attempt got a 401 once the same user has signed
   await phone.signIn(owner);
   await phone.syncChanges();
 
-  expect((await owner.get(`/days/${shop.today}`)).orders).toHaveLength(1);
+  expect((await owner.get(`/orders?date=${shop.today}`)).orders).toHaveLength(1);
 });
 
 describe('a 401 with a pending order', () => {
@@ -131,7 +139,7 @@ describe('a 401 with a pending order', () => {
     await shop.owner.delete('/auth/session');
     phone.network.isOffline = false;
     await advanceUntil(() => phone.getSessionState().status === 'signedOut');
-    const listOrders = async () => (await staff.get(`/days/${shop.today}`)).orders;
+    const listOrders = async () => (await staff.get(`/orders?date=${shop.today}`)).orders;
     return { phone, shop, staff, listOrders };
   }
 

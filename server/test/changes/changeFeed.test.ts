@@ -70,6 +70,17 @@ describe('after a cursor', () => {
     });
   });
 
+  it('has a customer whose statistics an order changed', async () => {
+    const shop = await createOpenShop();
+    const customer = await shop.createCustomer({ name: 'A' });
+    await shop.createCustomer({ name: 'B' });
+    const { cursor } = await pullChanges(shop.owner);
+
+    await shop.createOrder(shop.menuDay, { customerId: customer.id });
+
+    expect((await pullChanges(shop.owner, { cursor })).customers).toMatchObject([{ name: 'A', orderCount: 1 }]);
+  });
+
   it('has a tombstone for a deleted item', async () => {
     const shop = await createOpenShop({ items: [{}, { name: 'Kimchi' }] });
     const { cursor } = await pullChanges(shop.owner);

@@ -69,30 +69,3 @@ describe('prepaid entries', () => {
     expect((await sendEntry({ kind: 'adjustment', amount: 500 }, (shop) => shop.addStaff())).statusCode).toBe(403);
   });
 });
-
-describe('GET /customer-changes', () => {
-  it('continues a full page at its cursor', async () => {
-    const shop = await createShop();
-    for (const name of ['A', 'B', 'C']) await shop.createCustomer({ name });
-
-    const { cursor } = await shop.owner.get('/customer-changes?limit=2');
-
-    expect(await shop.owner.get(`/customer-changes?limit=2&cursor=${cursor}`)).toMatchObject({
-      customers: [{ name: 'C' }],
-      hasMore: false,
-    });
-  });
-
-  it('lists a customer again after an order changed the statistics', async () => {
-    const shop = await createOpenShop();
-    const customer = await shop.createCustomer({ name: 'A' });
-    await shop.createCustomer({ name: 'B' });
-    const { cursor } = await shop.owner.get('/customer-changes');
-
-    await shop.createOrder(shop.menuDay, { customerId: customer.id });
-
-    expect((await shop.owner.get(`/customer-changes?cursor=${cursor}`)).customers).toMatchObject([
-      { name: 'A', orderCount: 1 },
-    ]);
-  });
-});

@@ -62,11 +62,11 @@ it('answers 404 for a deleted customer who had no orders', async () => {
 it('reports a deletion to devices', async () => {
   const shop = await createOpenShop();
   const { id } = await shop.createCustomer();
-  const { cursor } = await shop.owner.get('/customer-changes');
+  const { cursor } = await shop.owner.get('/changes');
 
   await shop.owner.delete(`/customers/${id}`);
 
-  const { customers } = await shop.owner.get(`/customer-changes?cursor=${cursor}`);
+  const { customers } = await shop.owner.get(`/changes?cursor=${cursor}`);
   expect(customers).toMatchObject([{ id, status: 'deleted', name: '' }]);
 });
 

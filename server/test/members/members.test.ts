@@ -23,7 +23,7 @@ describe('removal', () => {
 
     await removeStaff();
 
-    expect((await staff.send('GET', '/days/2027-03-10')).statusCode).toBe(401);
+    expect((await staff.send('GET', '/changes')).statusCode).toBe(401);
   });
 
   it('closes the event stream of a removed member', async () => {

@@ -38,5 +38,5 @@ it('returns the same store to simultaneous requests with one Idempotency-Key', a
 it('answers store_required to a user without a store', async () => {
   const user = await signIn();
 
-  expect((await user.send('GET', '/days/2027-03-10')).body.code).toBe('store_required');
+  expect((await user.send('GET', '/changes')).body.code).toBe('store_required');
 });

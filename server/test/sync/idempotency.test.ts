@@ -53,18 +53,18 @@ describe('lastAppliedSequence', () => {
     const shop = await createOpenShop();
     for (const sequence of sequences)
       await shop.createOrder(shop.menuDay, {}, { ...DEVICE, 'x-mutation-sequence': sequence });
-    return (headers) => shop.owner.get(`/days/${shop.today}`, headers);
+    return (headers) => shop.owner.get('/changes', headers);
   }
 
   it('is the highest sequence that the device has applied', async () => {
-    const getDay = await applySequences([7, 5]);
+    const getChanges = await applySequences([7, 5]);
 
-    expect((await getDay(DEVICE)).lastAppliedSequence).toBe(7);
+    expect((await getChanges(DEVICE)).lastAppliedSequence).toBe(7);
   });
 
   it('is 0 for another device', async () => {
-    const getDay = await applySequences([7]);
+    const getChanges = await applySequences([7]);
 
-    expect((await getDay({ 'x-device-id': randomUUID() })).lastAppliedSequence).toBe(0);
+    expect((await getChanges({ 'x-device-id': randomUUID() })).lastAppliedSequence).toBe(0);
   });
 });

@@ -1,6 +1,6 @@
 import { ScanMode, type BleManager } from 'react-native-ble-plx';
 
-import { systemClock, type CancelTimer } from '@/lib/sync/clock';
+import { systemClock, type CancelTimer } from '@/lib/clock/clock';
 
 import type { DiscoveredDevice, PrinterTransport } from '../types';
 import { assertPoweredOn, requestAndroidPermissions } from './bluetoothAccess';

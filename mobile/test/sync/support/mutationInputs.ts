@@ -5,13 +5,13 @@ import {
   generateLinkToken,
   generateTemporaryNumber,
   listMenus,
-  resolveCustomer,
   toOrderReference,
 } from '@chanjang/core';
 import { buildOrderRequest } from '@chanjang/dev/test/shopFixture';
+import { resolveCustomer } from '@/lib/sync/replica/entityTables';
 
 function findCustomer(phone, customerId) {
-  return resolveCustomer(phone.getCustomersById(), customerId) ?? null;
+  return resolveCustomer(phone.getReplica(), customerId) ?? null;
 }
 
 /** By default, a pickup order for one of the first item of today's menu, as `phone` shows it. */
@@ -26,7 +26,7 @@ export function buildNewOrder(phone, { menu = phone.getDay().menuDay, customerId
     menu,
     customer: findCustomer(phone, customerId),
     store,
-    authorship: { by: member.userId, at: new Date().toISOString() },
+    authorship: { by: member.userId, at: phone.getCurrentTime() },
   });
 }
 
@@ -36,12 +36,12 @@ export function buildOrderEdit(phone, order, request) {
     menuItems: listMenus(phone.getDay(order.businessDate)).flatMap(({ items }) => items),
     customer: findCustomer(phone, order.customerId),
     store: phone.getSessionState().account.store,
-    editedAt: new Date().toISOString(),
+    editedAt: phone.getCurrentTime(),
   });
 }
 
-export function buildPayment(order, amount) {
-  const body = { id: randomUUID(), amount, method: 'cash', paidAt: new Date().toISOString() };
+export function buildPayment(order, amount, paidAt = new Date().toISOString()) {
+  const body = { id: randomUUID(), amount, method: 'cash', paidAt };
   return { type: 'recordPayment', order: toOrderReference(order), body };
 }
 

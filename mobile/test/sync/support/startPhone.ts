@@ -1,44 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import {
-  applyCustomerMutations,
-  applyPendingMutations,
-  selectUnappliedMutations,
-  toBusinessDate,
-} from '@chanjang/core';
-import { QueryObserver } from '@tanstack/react-query';
-import { EMPTY_DIRECTORY } from '@/lib/customer/openCustomerDirectory';
-import { buildDayQuery, buildUncachedDay, getDayQueryKey } from '@/lib/day/dayQuery';
+import { toBusinessDate } from '@chanjang/core';
+import { createServerClock } from '@/lib/clock/serverClock';
+import { selectDay } from '@/lib/day/selectDay';
 import { createDataLayer } from '@/lib/sync/createDataLayer';
 import { createMemorySecureStorage } from '@/test/createMemorySecureStorage';
 import { advanceTime, advanceUntil, advanceUntilSettled, virtualClock } from './virtualClock';
 import { createVirtualNetwork } from './virtualNetwork';
 import { createVirtualDisk, openVirtualStorage } from './virtualStorage';
 
-/** Long enough for a poll, a prefetch and the storing of their results. */
-export const REFRESH_DURATION_MS = 20_000;
+/** Long enough for a poll and the storing of its result. */
+export const REFRESH_DURATION_MS = 6000;
 const STARTUP_DURATION_MS = 3000;
 
-const getToday = () => toBusinessDate(new Date());
-
-/** Starts the app's data layer with the Today screen's query. It has no event stream, so it polls. */
-function startProcess({ network, disk, secureStorage }) {
+/** Starts the app's data layer. It has no event stream, so it polls. */
+function startProcess({ network, disk, secureStorage, deviceClock }) {
   let isKilled = false;
+  const clock = createServerClock({ ...virtualClock, now: () => new Date(Date.now() + deviceClock.errorMs) });
   const dataLayer = createDataLayer({
     apiUrl: '',
     fetch: () => Promise.reject(new Error('no event stream')),
     secureStorage,
     storage: openVirtualStorage(disk, () => isKilled),
-    clock: virtualClock,
+    clock,
     generateId: randomUUID,
     getLocale: () => 'en',
   });
-  const { apiClient, queryClient, session } = dataLayer;
+  const { apiClient, session } = dataLayer;
   apiClient.defaults.adapter = (config) => (isKilled ? new Promise(() => undefined) : network.sendRequest(config));
 
   session.store.subscribe(({ syncEngine }, previousState) => {
-    if (!syncEngine || syncEngine === previousState.syncEngine) return;
-    syncEngine.resume();
-    new QueryObserver(queryClient, buildDayQuery(apiClient, getToday())).subscribe(() => undefined);
+    if (syncEngine !== previousState.syncEngine) syncEngine?.resume();
   });
 
   function killProcess() {
@@ -46,7 +37,7 @@ function startProcess({ network, disk, secureStorage }) {
     session.store.getState().syncEngine?.close();
   }
 
-  return { ...dataLayer, killProcess };
+  return { ...dataLayer, clock, killProcess };
 }
 
 /** Returns a phone with empty storage. By default it talks to the shared test server. */
@@ -55,6 +46,7 @@ export function createPhone(transport?) {
     network: createVirtualNetwork(transport),
     disk: createVirtualDisk(),
     secureStorage: createMemorySecureStorage(),
+    deviceClock: { errorMs: 0 },
   };
   let app = startProcess(hardware);
 
@@ -63,32 +55,33 @@ export function createPhone(transport?) {
     getSessionState: () => app.session.store.getState(),
     getQueue: () => phone.getSessionState().syncEngine.queue,
     getQueueState: () => phone.getQueue().store.getState(),
-    getQueryData: (queryKey) => app.queryClient.getQueryData(queryKey),
-    fetchDay: (date) => advanceUntilSettled(app.queryClient.query(buildDayQuery(app.apiClient, date))),
+    getReplica: () => phone.getSessionState().syncEngine.replica,
+    getCheckpoint: () => phone.getReplica().store.getState().checkpoint,
+    /** The time that a screen puts into a mutation. */
+    getCurrentTime: () => app.clock.now().toISOString(),
+    pullChanges: (date?) => advanceUntilSettled(phone.getSessionState().syncEngine.puller.pullChanges(date)),
     signIn: ({ token }) => advanceUntilSettled(app.session.signIn(token)),
     signOut: () => advanceUntilSettled(app.session.signOut()),
     saveMutation: (input) => advanceUntilSettled(phone.getQueue().enqueueMutation(input)),
 
     /** Returns the day as a screen shows it. */
-    getDay(date = getToday()) {
-      const snapshot = phone.getQueryData(getDayQueryKey(date)) ?? buildUncachedDay(date);
-      return applyPendingMutations(snapshot, phone.getQueueState().overlay);
-    },
+    getDay: (date = toBusinessDate(phone.getCurrentTime())) => selectDay(phone.getReplica(), date),
 
     /** Returns the customers as a screen shows them, merged records included. */
-    getCustomersById() {
-      const { syncEngine, account } = phone.getSessionState();
-      const { customersById, lastAppliedSequence } = syncEngine.directory.store.getState().snapshot ?? EMPTY_DIRECTORY;
-      const mutations = selectUnappliedMutations(phone.getQueueState().overlay, lastAppliedSequence);
-      return applyCustomerMutations(customersById, mutations, account.store);
-    },
+    getCustomersById: () =>
+      new Map(
+        phone
+          .getReplica()
+          .customers.listAll()
+          .map((customer) => [customer.id, customer]),
+      ),
 
     goOffline() {
       hardware.network.isOffline = true;
       app.connectionStore.setState({ isOnline: false });
     },
 
-    /** Reconnects, and advances the clock until the queue is empty and the caches are current. */
+    /** Reconnects, and advances the clock until the queue is empty and the replica is current. */
     async syncChanges() {
       hardware.network.isOffline = false;
       await advanceUntil(() => phone.getQueueState().pending.length === 0);

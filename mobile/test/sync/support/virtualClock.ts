@@ -1,9 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import { INITIAL_TIME, setTime } from '@chanjang/server/test/support/serverClock';
 import { timeoutManager } from '@tanstack/react-query';
-import { beforeEach, vi } from 'vitest';
+import { vi } from 'vitest';
 
-/** The initial time of the test server. */
-const START_TIME = '2027-03-10T01:00:00.000Z';
 const TIMEOUT_MS = 30 * 60_000;
 
 /** In order of dueTime. */
@@ -18,6 +17,12 @@ export function scheduleTask(run, delayMs) {
   };
 }
 
+/** Sets the time of the test server and of every phone. */
+export function setVirtualTime(time) {
+  vi.setSystemTime(time);
+  setTime(time);
+}
+
 export const virtualClock = {
   now: () => new Date(),
   startTimer: (callback, delayMs) => scheduleTask(() => void callback(), delayMs),
@@ -29,7 +34,7 @@ export async function advanceUntil(isDone) {
   while (!isDone()) {
     const task = tasks.shift();
     if (!task || task.dueTime > deadline) throw new Error(`${isDone} is false after ${TIMEOUT_MS} virtual ms`);
-    vi.setSystemTime(Math.max(task.dueTime, Date.now()));
+    setVirtualTime(Math.max(task.dueTime, Date.now()));
     await task.run();
     await setImmediate();
   }
@@ -54,8 +59,8 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-beforeEach(() => {
+export function resetVirtualClock() {
   tasks = [];
   vi.useFakeTimers({ toFake: ['Date'] });
-  vi.setSystemTime(START_TIME);
-});
+  setVirtualTime(INITIAL_TIME);
+}

@@ -30,7 +30,8 @@ export function openVirtualStorage(disk, isKilled) {
   }
 
   return {
-    getAllKeys: async () => [...rows.keys()],
+    // Like AsyncStorage, it answers after the writes that were requested before it.
+    getAllKeys: () => new Promise((resolve) => scheduleTask(() => resolve([...rows.keys()]), WRITE_DELAY_MS)),
     getItem: async (key) => rows.get(key) ?? null,
     multiGet: async (keys) => keys.map((key) => [key, rows.get(key) ?? null]),
     multiSet: (newRows) => scheduleWrite(() => newRows.forEach(writeRow)),

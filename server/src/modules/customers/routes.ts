@@ -1,6 +1,5 @@
 import {
   createCustomerRequestSchema,
-  customerChangesSchema,
   customerListSchema,
   customerSchema,
   DomainError,
@@ -18,11 +17,9 @@ import { z } from 'zod';
 import type { App } from '../../app';
 import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
-import { readWithSequence } from '../sync/readWithSequence';
 import { changePrepaidBalance } from './changePrepaidBalance';
 import { createCustomer } from './createCustomer';
 import { getEditedCustomer } from './editHistory';
-import { customerChangeCursorSchema, listCustomerChanges } from './listCustomerChanges';
 import { listCustomerOrders } from './listCustomerOrders';
 import { customerListQuerySchema, listCustomers } from './listCustomers';
 import { listLedgerEntries } from './listLedgerEntries';
@@ -35,15 +32,6 @@ import { updateCustomer } from './updateCustomer';
 export function registerCustomerRoutes(app: App): void {
   const { database } = app.dependencies;
   const response = { 200: customerSchema };
-
-  app.get('/customer-changes', {
-    schema: {
-      querystring: z.object({ cursor: customerChangeCursorSchema, limit: pageLimitSchema }),
-      response: { 200: customerChangesSchema },
-    },
-    handler: (request) =>
-      readWithSequence(request, (executor, storeId) => listCustomerChanges(executor, storeId, request.query)),
-  });
 
   app.get('/customers', {
     schema: { querystring: customerListQuerySchema, response: { 200: customerListSchema } },

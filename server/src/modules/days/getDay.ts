@@ -1,8 +1,7 @@
-import { deriveMenuDayId, type DayMenus, type DaySnapshot } from '@chanjang/core';
+import { deriveMenuDayId, type DayMenus } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
 import { findMenuDay } from '../menus/queries';
 import { listSalesOnDate } from '../menus/scheduleQueries';
-import { listOrdersOnDate } from '../orders/queries';
 
 /** Staff can enter an order for a sale outside its period, so a date can have orders of any sale. */
 async function listOrderedSaleIds(executor: Executor, storeId: string, date: string): Promise<string[]> {
@@ -20,13 +19,4 @@ export async function getDayMenus(executor: Executor, storeId: string, date: str
   const menuDay = await findMenuDay(executor, storeId, deriveMenuDayId(storeId, date));
   const sales = await listSalesOnDate(executor, storeId, date, await listOrderedSaleIds(executor, storeId, date));
   return { menuDay: menuDay ?? null, sales };
-}
-
-export async function getDay(
-  executor: Executor,
-  storeId: string,
-  date: string,
-): Promise<Omit<DaySnapshot, 'lastAppliedSequence'>> {
-  const menus = await getDayMenus(executor, storeId, date);
-  return { date, ...menus, orders: await listOrdersOnDate(executor, storeId, { date }) };
 }

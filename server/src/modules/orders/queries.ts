@@ -1,11 +1,4 @@
-import {
-  orderSchema,
-  type Order,
-  type OrderCounts,
-  type OrderLine,
-  type Payment,
-  type StatusEvent,
-} from '@chanjang/core';
+import { orderSchema, type Order, type OrderLine, type Payment, type StatusEvent } from '@chanjang/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
@@ -90,23 +83,6 @@ export function listOrdersOnDate(
     .orderBy('orders.number')
     .limit(limit)
     .execute();
-}
-
-export async function countOrdersByDate(executor: Executor, storeId: string, fromDate: string): Promise<OrderCounts> {
-  // Steps backwards through the index from the last order of one date to that of the previous date.
-  const { rows } = await sql<{ businessDate: string; orderCount: number }>`
-    with recursive last_orders (business_date, order_count) as (
-      select 'infinity'::date, 0
-      union all
-      select previous.* from last_orders, lateral (
-        select business_date, number from orders
-        where store_id = ${storeId} and business_date < last_orders.business_date and business_date >= ${fromDate}
-        order by business_date desc, number desc limit 1
-      ) as previous
-    )
-    select * from last_orders where order_count > 0
-  `.execute(executor);
-  return Object.fromEntries(rows.map((row) => [row.businessDate, row.orderCount]));
 }
 
 /** Call under the store lock. A rolled-back order leaves no gap, because there is no separate counter. */

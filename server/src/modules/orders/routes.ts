@@ -1,18 +1,14 @@
 import {
-  addCalendarDays,
   createOrderRequestSchema,
   dateParamsSchema,
   idParamsSchema,
   integerCursorSchema,
   markPrintedRequestSchema,
-  ORDER_COUNT_HISTORY_DAYS,
-  orderCountsSchema,
   orderListSchema,
   orderSchema,
   orderStatusRequestSchema,
   pageLimitSchema,
   paymentRequestSchema,
-  toBusinessDate,
   updateOrderRequestSchema,
 } from '@chanjang/core';
 import type { App } from '../../app';
@@ -21,7 +17,7 @@ import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
 import { changeOrder, recordPayment, updateOrder } from './changeOrder';
 import { createOrder } from './createOrder';
-import { countOrdersByDate, getOrder, listOrdersOnDate } from './queries';
+import { getOrder, listOrdersOnDate } from './queries';
 
 const orderListQuerySchema = dateParamsSchema.extend({
   limit: pageLimitSchema,
@@ -29,7 +25,7 @@ const orderListQuerySchema = dateParamsSchema.extend({
 });
 
 export function registerOrderRoutes(app: App): void {
-  const { database, clock } = app.dependencies;
+  const { database } = app.dependencies;
   const response = { 200: orderSchema };
 
   app.get('/orders', {
@@ -50,14 +46,6 @@ export function registerOrderRoutes(app: App): void {
   app.get('/orders/:id', {
     schema: { summary: 'Read an order', params: idParamsSchema, response },
     handler: (request) => getOrder(database, getMember(request).storeId, request.params.id),
-  });
-
-  app.get('/order-counts', {
-    schema: { response: { 200: orderCountsSchema } },
-    handler(request) {
-      const fromDate = addCalendarDays(toBusinessDate(clock.now()), -ORDER_COUNT_HISTORY_DAYS);
-      return countOrdersByDate(database, getMember(request).storeId, fromDate);
-    },
   });
 
   app.post('/orders', {

@@ -1,0 +1,36 @@
+import { listCreatedIds, type ChangePage, type Mutation, type Order } from '@chanjang/core';
+
+import type { MutationQueue } from './createMutationQueue';
+import type { Replica } from './replica/createReplica';
+
+type DownloadedPull = {
+  /** The replica before the pull. */
+  replica: Replica;
+  queue: MutationQueue;
+  pages: ChangePage[];
+  isSnapshot: boolean;
+  /** The mutations that the server had acknowledged when the pull began. */
+  appliedMutations: Mutation[];
+};
+
+/** Returns the orders that the server once had, that it lacks after `pages`, and that the queue will not send again. */
+export function listMissingOrders({ replica, queue, pages, isSnapshot, appliedMutations }: DownloadedPull): Order[] {
+  const lastAppliedSequence = pages.at(-1)?.lastAppliedSequence ?? 0;
+  const settledMutations = new Set(appliedMutations.filter(({ sequence }) => sequence <= lastAppliedSequence));
+  const isServerOrder = ({ id }: Order): boolean => replica.serverRows.findEntity('orders', id) !== undefined;
+
+  // After a restore, a later mutation can take lastAppliedSequence past one that was undone before any pull.
+  const acknowledgedOrders = [...settledMutations]
+    .flatMap((mutation) => (mutation.type === 'createOrder' ? mutation.expectedOrder : []))
+    .filter((order) => !isServerOrder(order))
+    .map((order) => replica.orders.find(order.id) ?? order);
+  const expectedOrders = [...acknowledgedOrders, ...(isSnapshot ? replica.orders.listAll().filter(isServerOrder) : [])];
+  if (expectedOrders.length === 0) return [];
+
+  const remainingMutations = queue.store.getState().overlay.filter((mutation) => !settledMutations.has(mutation));
+  const existingIds = new Set([
+    ...pages.flatMap((page) => page.orders.map(({ id }) => id)),
+    ...remainingMutations.flatMap(listCreatedIds),
+  ]);
+  return expectedOrders.filter(({ id }) => !existingIds.has(id));
+}

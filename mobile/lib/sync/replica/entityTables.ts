@@ -1,0 +1,87 @@
+import {
+  calculatePaymentBalance,
+  type ChangedRows,
+  type Customer,
+  type EntityReader,
+  type Menu,
+  type Order,
+  type RowType,
+  type Store,
+} from '@chanjang/core';
+
+import { createTable, type Table } from './createTable';
+
+/** Items are rows of their own on the server and in storage, and part of their menu everywhere else. */
+export type EntityType = Exclude<RowType, 'menuItems'>;
+export type Entities = { [Type in EntityType]: Type extends 'menus' ? Menu : ChangedRows[Type][number] };
+
+/** What screens display: the server's entities with the queue applied. */
+export type EntityTables = {
+  stores: Table<Store>;
+  /** In order of date or startsAt. */
+  menus: Table<Menu, 'kind' | 'date' | 'itemId'>;
+  /** In order of business date and number, and then of entry on this device. */
+  orders: Table<Order, 'businessDate' | 'customerId' | 'saleId' | 'paymentState'>;
+  customers: Table<Customer, 'status' | 'phone'>;
+};
+
+export function getPaymentState(order: Order): 'outstanding' | 'refundDue' | 'settled' {
+  const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
+  if (amountOutstanding > 0) return 'outstanding';
+  return refundDue > 0 ? 'refundDue' : 'settled';
+}
+
+function compareTexts(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+function compareMenus(first: Menu, second: Menu): number {
+  const getSortKey = (menu: Menu): string => (menu.kind === 'day' ? menu.date : menu.startsAt + menu.id);
+  return compareTexts(getSortKey(first), getSortKey(second));
+}
+
+export function compareOrders(first: Order, second: Order): number {
+  const getNumber = (order: Order): number => order.number ?? Number.MAX_SAFE_INTEGER;
+  return compareTexts(first.businessDate, second.businessDate) || getNumber(first) - getNumber(second);
+}
+
+export function createEntityTables(): EntityTables {
+  return {
+    stores: createTable({}),
+    menus: createTable(
+      {
+        kind: (menu) => [menu.kind],
+        date: (menu) => (menu.kind === 'day' ? [menu.date] : []),
+        itemId: (menu) => menu.items.map((item) => item.id),
+      },
+      compareMenus,
+    ),
+    orders: createTable(
+      {
+        businessDate: (order) => [order.businessDate],
+        customerId: (order) => [order.customerId],
+        saleId: (order) => [order.saleId],
+        paymentState: (order) => [getPaymentState(order)],
+      },
+      compareOrders,
+    ),
+    customers: createTable({ status: (customer) => [customer.status], phone: (customer) => [customer.phone] }),
+  };
+}
+
+export function createTableReader({ menus, orders, customers }: EntityTables, store: Store): EntityReader {
+  return {
+    store,
+    findMenu: menus.find,
+    findMenuByItemId: (menuItemId) => menus.listBy('itemId', menuItemId)[0],
+    findOrder: orders.find,
+    findCustomer: customers.find,
+    findCustomerByPhone: (phone) => customers.listBy('phone', phone)[0],
+  };
+}
+
+/** Returns the customer with customerId or, for a merged record, the customer that it was merged into. */
+export function resolveCustomer(tables: EntityTables, customerId: string | null | undefined): Customer | undefined {
+  const customer = customerId ? tables.customers.find(customerId) : undefined;
+  return customer?.mergedIntoId ? resolveCustomer(tables, customer.mergedIntoId) : customer;
+}

@@ -1,0 +1,52 @@
+// A new required field of an entity is a type error here. Give it the value that the database migration gives it.
+import type { Customer, Menu, MenuItem, Mutation, Order, OrderLine, Payment, Store } from '@chanjang/core';
+
+import type { CustomerV1, MenuItemV1, MenuV1, OrderLineV1, OrderV1, PaymentV1, StoreV1 } from './version1';
+
+export function upgradeStore(store: StoreV1): Store {
+  return store;
+}
+
+function upgradeMenuItem(item: MenuItemV1): MenuItem {
+  return item;
+}
+
+export function upgradeMenu(menu: MenuV1): Menu {
+  return { ...menu, items: menu.items.map(upgradeMenuItem), bundles: [] };
+}
+
+function upgradeOrderLine(line: OrderLineV1): OrderLine {
+  return { ...line, freeQty: 0, customUnitPrice: null, note: null };
+}
+
+function upgradePayment(payment: PaymentV1): Payment {
+  return payment;
+}
+
+export function upgradeOrder(order: OrderV1): Order {
+  return {
+    ...order,
+    lines: order.lines.map(upgradeOrderLine),
+    payments: order.payments.map(upgradePayment),
+    bundles: [],
+    manualDiscount: 0,
+    discount: 0,
+    correctionAmount: 0,
+    isDeliveryFeeManual: false,
+    editEvents: [],
+    stockShortfalls: [],
+    isAnonymized: order.customerName === '',
+  };
+}
+
+export function upgradeCustomer(customer: CustomerV1): Customer {
+  return customer;
+}
+
+/** Leaves `body` unchanged, since the server may have recorded its hash under the mutation's idempotency key. */
+export function upgradeMutation(mutation: Mutation): Mutation {
+  if (mutation.type === 'createOrder') return { ...mutation, expectedOrder: upgradeOrder(mutation.expectedOrder) };
+  if (mutation.type !== 'copyMenuDay') return mutation;
+  const source = upgradeMenu(mutation.source);
+  return source.kind === 'day' ? { ...mutation, source } : mutation;
+}

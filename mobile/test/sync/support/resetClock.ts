@@ -1,0 +1,4 @@
+import { beforeEach } from 'vitest';
+import { resetVirtualClock } from './virtualClock';
+
+beforeEach(resetVirtualClock);
