@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { stackScreenOptions } from '@/components/shell/stackScreenOptions';
 import { ErrorState } from '@/components/ui';
+import { useDataLayer } from '@/lib/auth/contexts';
 import { useSessionState } from '@/lib/auth/hooks';
-import { useDataLayer } from '@/lib/sync/contexts';
 
 /** The root navigator. The routes that exist depend on the session, so no screen navigates after signing in or out. */
 export function AuthGate(): ReactElement | null {

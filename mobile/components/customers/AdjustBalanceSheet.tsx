@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { AmountRow, Button, ErrorNotice, FormChipGroup, FormMoneyField, FormTextField, Sheet } from '@/components/ui';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useLocale } from '@/lib/i18n/useLocale';
@@ -42,7 +43,7 @@ export function AdjustBalanceSheet({ customer, onClose }: AdjustBalanceSheetProp
       kind: 'adjustment',
       amount: SIGNS[direction] * amount,
       note,
-      createdAt: new Date().toISOString(),
+      createdAt: getCurrentTime().toISOString(),
     } as const;
     await submitMutation(
       { type: 'addPrepaidEntry', customerId: customer.id, body },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useCustomer } from '@/lib/customer/hooks';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -26,7 +27,7 @@ export function PrepaidBalanceNotice({ order }: PrepaidBalanceNoticeProps): Reac
   const applyAction = { label: t('balance.apply'), onPress: () => guardDoubleTap(applyBalance) };
 
   function applyBalance(): void {
-    const editedAt = new Date().toISOString();
+    const editedAt = getCurrentTime().toISOString();
     dispatchMutation(
       buildUpdateOrderMutation(order, { request: { applyPrepaid: true }, menuItems: [], customer, store, editedAt }),
     );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/ui';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useThreadTextError } from '@/lib/pasteOrders/useThreadTextError';
 import { readClipboard } from '@/lib/services/readClipboard';
 import { useConfirm } from '@/lib/services/useConfirm';
@@ -37,7 +38,7 @@ export function ReviewActions({ menu, openDrafts, onReplaceText, onDiscard }: Re
     const textError = findTextError(text);
     if (textError) return showToast(textError, { tone: 'warning' });
 
-    const messageKeys = new Set(splitThread(text, menu, new Date()).map(({ messageKey }) => messageKey));
+    const messageKeys = new Set(splitThread(text, menu, getCurrentTime()).map(({ messageKey }) => messageKey));
     const droppedDrafts = openDrafts.filter(({ messageKey }) => !messageKeys.has(messageKey));
     if (await confirmDrop('replace', droppedDrafts.length)) onReplaceText(text);
   }

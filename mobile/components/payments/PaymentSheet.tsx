@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ErrorNotice, FormMoneyField, Notice, Sheet } from '@/components/ui';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -39,7 +40,7 @@ export function PaymentSheet({ order, kind, onClose }: PaymentSheetProps): React
   const hasPreview = !isSubmitting && enteredAmount <= maxAmount;
 
   async function recordPayment(amount: number, method: PaymentMethod): Promise<void> {
-    const payment = { amount: sign * amount, method, paidAt: new Date().toISOString() };
+    const payment = { amount: sign * amount, method, paidAt: getCurrentTime().toISOString() };
     const successMessage = t(`${kind}Form.recorded`, { amount: formatWon(amount) });
     await submitMutation(buildPaymentMutations(order, payment, generateId), { successMessage, onSaved: onClose });
   }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 
 import { AmountRow, Button, Chip, ChipRow, ErrorNotice, FormChipGroup, FormMoneyField, Sheet } from '@/components/ui';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -40,7 +41,7 @@ export function TopUpSheet({ customer, onClose }: TopUpSheetProps): ReactElement
       amount,
       bonus: bonus ?? undefined,
       method,
-      createdAt: new Date().toISOString(),
+      createdAt: getCurrentTime().toISOString(),
     } as const;
     await submitMutation(
       { type: 'addPrepaidEntry', customerId: customer.id, body },

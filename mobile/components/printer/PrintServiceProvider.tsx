@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { useDataLayer } from '@/lib/auth/contexts';
 import { useMembership } from '@/lib/auth/hooks';
 import { createPrintService } from '@/lib/printer/createPrintService';
 import { PrintServiceContext } from '@/lib/printer/hooks';
 import { useServices } from '@/lib/services/ServicesProvider';
-import { useDataLayer, useSyncEngine } from '@/lib/sync/contexts';
+import { useSyncEngine } from '@/lib/sync/contexts';
 
 type PrintServiceProviderProps = { children: ReactNode };
 

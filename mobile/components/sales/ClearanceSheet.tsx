@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button, ErrorNotice, Field, SegmentedControl, Sheet } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { createLinkToken, generateId } from '@/lib/id/generateIds';
 import { openShareLink } from '@/lib/link/navigation';
@@ -39,7 +40,7 @@ export function ClearanceSheet({ menuDay, onClose }: ClearanceSheetProps): React
     const title = t('clearance.saleTitle', { lng: store.locale });
     const body = proposeClearance(
       { ...menuDay, items: selectedItems },
-      { id: generateId(), linkToken: createLinkToken(), title, discountPercent, now: new Date() },
+      { id: generateId(), linkToken: createLinkToken(), title, discountPercent, now: getCurrentTime() },
     );
     if (!body) return;
 

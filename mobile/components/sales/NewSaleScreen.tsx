@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/lib/auth/hooks';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { createLinkToken, generateId } from '@/lib/id/generateIds';
 import { getSaleRoute } from '@/lib/sale/navigation';
 import { getDefaultSaleFields, toSaleFields } from '@/lib/sale/saleForm';
@@ -15,7 +16,7 @@ export function NewSaleScreen(): ReactElement {
   const { t } = useTranslation('sales');
   const { store, isOwner } = useMembership();
   const [sale] = useState(() =>
-    buildSale(store.id, { ...getDefaultSaleFields(new Date()), id: generateId(), linkToken: createLinkToken() }),
+    buildSale(store.id, { ...getDefaultSaleFields(getCurrentTime()), id: generateId(), linkToken: createLinkToken() }),
   );
   const { id, linkToken } = sale;
 

@@ -4,13 +4,15 @@ import { useEffect, useMemo, useState, type ContextType, type ReactElement, type
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { ApiClientContext } from '@/lib/api/useApiClient';
+import { DataLayerContext, MemberAccountContext } from '@/lib/auth/contexts';
+import { createDataLayer } from '@/lib/auth/createDataLayer';
 import { serverClock } from '@/lib/clock/serverClock';
 import { SelectedDateContext } from '@/lib/day/SelectedDateContext';
 import { getLocale } from '@/lib/i18n/i18n';
 import { generateId } from '@/lib/id/generateIds';
 import { useServices } from '@/lib/services/ServicesProvider';
-import { DataLayerContext, MemberSessionContext } from '@/lib/sync/contexts';
-import { createDataLayer } from '@/lib/sync/createDataLayer';
+import { SyncEngineContext } from '@/lib/sync/contexts';
 
 type DataProviderProps = { children: ReactNode };
 
@@ -20,7 +22,7 @@ export function DataProvider({ children }: DataProviderProps): ReactElement {
   const [dataLayer] = useState(() =>
     createDataLayer({ apiUrl, fetch, secureStorage, storage: AsyncStorage, clock: serverClock, generateId, getLocale }),
   );
-  const { session, queryClient } = dataLayer;
+  const { apiClient, queryClient, session } = dataLayer;
 
   useEffect(() => {
     void session.restore();
@@ -47,11 +49,15 @@ export function DataProvider({ children }: DataProviderProps): ReactElement {
 
   return (
     <DataLayerContext value={dataLayer}>
-      <QueryClientProvider client={queryClient}>
-        <MemberSessionContext value={memberSession}>
-          <SelectedDateContext value={dateSelection}>{children}</SelectedDateContext>
-        </MemberSessionContext>
-      </QueryClientProvider>
+      <ApiClientContext value={apiClient}>
+        <QueryClientProvider client={queryClient}>
+          <MemberAccountContext value={memberSession.account}>
+            <SyncEngineContext value={memberSession.syncEngine}>
+              <SelectedDateContext value={dateSelection}>{children}</SelectedDateContext>
+            </SyncEngineContext>
+          </MemberAccountContext>
+        </QueryClientProvider>
+      </ApiClientContext>
     </DataLayerContext>
   );
 }

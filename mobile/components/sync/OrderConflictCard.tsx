@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/lib/auth/hooks';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { openOrderDetail } from '@/lib/order/navigation';
@@ -38,7 +39,7 @@ export function OrderConflictCard({ conflict }: OrderConflictCardProps): ReactEl
       menuItems: day ? listMenus(day).flatMap((menu) => menu.items) : [],
       customer: findCustomer(customerId) ?? null,
       store,
-      editedAt: new Date().toISOString(),
+      editedAt: getCurrentTime().toISOString(),
     });
   }
 

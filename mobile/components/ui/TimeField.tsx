@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useServices } from '@/lib/services/ServicesProvider';
 
@@ -20,7 +21,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
   const { formatTime } = useFormatters();
   const { DateTimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const now = new Date();
+  const now = getCurrentTime();
 
   return (
     <Field {...fieldProps}>

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PaymentMethodButtons } from '@/components/payments/PaymentMethodButtons';
 import { AmountRow, ErrorNotice, Sheet } from '@/components/ui';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { generateId } from '@/lib/id/generateIds';
@@ -23,7 +24,7 @@ export function MarkAllPaidSheet({ orders, onClose }: MarkAllPaidSheetProps): Re
   const { amountOutstanding } = summarizeOrders(orders);
 
   async function payOrders(method: PaymentMethod): Promise<void> {
-    const paidAt = new Date().toISOString();
+    const paidAt = getCurrentTime().toISOString();
     const payments = orders.flatMap((order) => {
       const amount = calculatePaymentBalance(order).amountOutstanding;
       return buildPaymentMutations(order, { amount, method, paidAt }, generateId);

@@ -1,7 +1,10 @@
 import type { AxiosInstance } from 'axios';
+import { createContext, use } from 'react';
 
-import { useDataLayer } from '@/lib/sync/contexts';
+export const ApiClientContext = createContext<AxiosInstance | null>(null);
 
 export function useApiClient(): AxiosInstance {
-  return useDataLayer().apiClient;
+  const apiClient = use(ApiClientContext);
+  if (!apiClient) throw new Error('useApiClient must be called below DataProvider.');
+  return apiClient;
 }

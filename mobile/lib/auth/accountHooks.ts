@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/lib/api/errors';
 import { useApiClient } from '@/lib/api/useApiClient';
 import { useConfirm } from '@/lib/services/useConfirm';
-import { useDataLayer } from '@/lib/sync/contexts';
 import { showToast } from '@/lib/toast/showToast';
 
 import { createStore, redeemInvite, requestSignInCode, verifySignIn } from './api';
+import { useDataLayer } from './contexts';
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
   const apiClient = useApiClient();

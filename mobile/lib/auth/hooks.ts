@@ -3,8 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { use, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { MemberSessionContext, useDataLayer } from '@/lib/sync/contexts';
 import type { SessionState } from '@/store/sessionStore';
+
+import { MemberAccountContext, useDataLayer } from './contexts';
 
 type Membership = Account & { member: Member; store: Store; isOwner: boolean };
 
@@ -14,7 +15,7 @@ export function useSessionState(): SessionState {
 
 /** For screens of the (app) group. It works offline, and keeps its last value during sign-out. */
 export function useMembership(): Membership {
-  const account = use(MemberSessionContext)?.account;
+  const account = use(MemberAccountContext);
 
   return useMemo(() => {
     if (!account?.member || !account.store)

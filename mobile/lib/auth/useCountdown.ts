@@ -1,6 +1,8 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
+import { systemClock } from '@/lib/clock/clock';
+
 /** Counts by the clock, so the time that the user spends in the mail app is included. */
 export function useCountdown(durationSeconds: number): { remainingSeconds: number; restartCountdown: () => void } {
   const [startTime, setStartTime] = useState(Date.now);
@@ -10,14 +12,14 @@ export function useCountdown(durationSeconds: number): { remainingSeconds: numbe
   useEffect(() => {
     if (!isRunning) return undefined;
     const timer = setInterval(
-      () => setElapsedSeconds(Math.round((Date.now() - startTime) / millisecondsInSecond)),
+      () => setElapsedSeconds(Math.round((systemClock.now().getTime() - startTime) / millisecondsInSecond)),
       millisecondsInSecond,
     );
     return () => clearInterval(timer);
   }, [isRunning, startTime]);
 
   function restartCountdown(): void {
-    setStartTime(Date.now());
+    setStartTime(systemClock.now().getTime());
     setElapsedSeconds(0);
   }
 

@@ -1,6 +1,8 @@
 import { formatBusinessDate, formatDateTime, formatTime, formatWon, toBusinessDate } from '@chanjang/core';
 import { useMemo } from 'react';
 
+import { getCurrentTime } from '@/lib/clock/serverClock';
+
 import { useLocale } from './useLocale';
 
 export type Formatters = {
@@ -17,9 +19,9 @@ export function useFormatters(): Formatters {
   return useMemo<Formatters>(
     () => ({
       formatWon: (amount) => formatWon(amount, locale),
-      formatBusinessDate: (businessDate) => formatBusinessDate(businessDate, locale, toBusinessDate(new Date())),
+      formatBusinessDate: (businessDate) => formatBusinessDate(businessDate, locale, toBusinessDate(getCurrentTime())),
       formatTime: (timestamp) => formatTime(timestamp, locale),
-      formatDateTime: (timestamp) => formatDateTime(timestamp, locale, toBusinessDate(new Date())),
+      formatDateTime: (timestamp) => formatDateTime(timestamp, locale, toBusinessDate(getCurrentTime())),
     }),
     [locale],
   );

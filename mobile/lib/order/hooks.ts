@@ -1,6 +1,7 @@
 import { buildStatusMutations, type Order, type OrderStatus } from '@chanjang/core';
 import { useCallback } from 'react';
 
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useDay } from '@/lib/day/hooks';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
@@ -21,7 +22,7 @@ export function useChangeOrderStatus(): ChangeOrderStatus {
   const guardDoubleTap = useDoubleTapGuard();
   return useCallback(
     (order, status) =>
-      guardDoubleTap(() => dispatchMutation(buildStatusMutations(order, status, new Date().toISOString()))),
+      guardDoubleTap(() => dispatchMutation(buildStatusMutations(order, status, getCurrentTime().toISOString()))),
     [dispatchMutation, guardDoubleTap],
   );
 }

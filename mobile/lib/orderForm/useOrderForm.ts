@@ -2,6 +2,7 @@ import type { Menu, Order } from '@chanjang/core';
 import { useCallback, useState } from 'react';
 
 import { useMembership } from '@/lib/auth/hooks';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { createTemporaryNumber, generateId } from '@/lib/id/generateIds';
 
@@ -89,7 +90,7 @@ export function useOrderForm({ menu, order, initialInput, rejectedOrder }: Order
   }
 
   return {
-    form: resolveOrderForm(input, context, new Date().toISOString()),
+    form: resolveOrderForm(input, context, getCurrentTime().toISOString()),
     input,
     review,
     conflicts,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/lib/api/errors';
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { logStorageError } from '@/lib/storage/keyValueStorage';
@@ -77,7 +78,7 @@ export function useSaveOrder({ form, hasOpenIssues, rejectedMutation, onSaved }:
   async function saveOrder(options?: { overrideStock: true }): Promise<void> {
     setHasAttempted(true);
     if (isSubmitting || findValidationMessage() !== null) return;
-    const mutations = buildSaveMutations(form, { ...options, displayedValues, now: new Date().toISOString() });
+    const mutations = buildSaveMutations(form, { ...options, displayedValues, now: getCurrentTime().toISOString() });
     setLastForm(form);
     const isSaved = await submitMutation(mutations, { onSaved: () => onSaved(form.preview) });
     if (!isSaved) return;

@@ -2,9 +2,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { ApiClientContext } from '@/lib/api/useApiClient';
 import { createQueryClient } from '@/lib/query/createQueryClient';
 import { ServicesProvider } from '@/lib/services/ServicesProvider';
-import { DataLayerContext } from '@/lib/sync/contexts';
 
 import { useCanUsePasskeys } from './hooks';
 
@@ -15,9 +15,9 @@ function getCanUsePasskeys({ isSupported, passkeyPlatforms }) {
   queryClient.setQueryData(['signInMethods'], { passkeyPlatforms });
   const wrapper = ({ children }) => (
     <ServicesProvider services={{ authenticator: { isSupported: () => isSupported } }}>
-      <DataLayerContext value={{ queryClient }}>
+      <ApiClientContext value={{}}>
         <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-      </DataLayerContext>
+      </ApiClientContext>
     </ServicesProvider>
   );
   return renderHook(useCanUsePasskeys, { wrapper }).result.current;

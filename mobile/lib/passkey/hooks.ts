@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 import { verifySignIn } from '@/lib/auth/api';
+import { useDataLayer } from '@/lib/auth/contexts';
 import { useServices } from '@/lib/services/ServicesProvider';
-import { useDataLayer } from '@/lib/sync/contexts';
 
 import {
   fetchPasskeys,

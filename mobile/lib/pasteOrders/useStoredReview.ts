@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDataLayer } from '@/lib/auth/contexts';
 import { useMembership } from '@/lib/auth/hooks';
 import { StorageError } from '@/lib/storage/keyValueStorage';
-import { useDataLayer } from '@/lib/sync/contexts';
 import { showToast } from '@/lib/toast/showToast';
 
 import type { PasteReview } from './pasteReview';

@@ -1,5 +1,5 @@
+import type { DataLayer } from '@/lib/auth/createDataLayer';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
-import type { DataLayer } from '@/lib/sync/createDataLayer';
 import type { SyncEngine } from '@/lib/sync/openSyncEngine';
 import { createPrinterStore, type PrinterStore } from '@/store/printerStore';
 

@@ -1,13 +1,14 @@
 import { getSalePhase, type Sale, type SalePhase } from '@chanjang/core';
 import { useSyncExternalStore } from 'react';
 
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { subscribeToClock } from '@/lib/menu/subscribeToClock';
 
 /** Renders the caller again when a sale starts or ends. `sales` is latest endsAt first; each group is nearest first. */
 export function useSalesByPhase(sales: Sale[]): Record<SalePhase, Sale[]> {
   // Snapshots are compared by identity, so this one is a string.
   const snapshot = useSyncExternalStore(subscribeToClock, () =>
-    sales.map((sale) => getSalePhase(sale, new Date())).join(','),
+    sales.map((sale) => getSalePhase(sale, getCurrentTime())).join(','),
   );
   const phases = snapshot.split(',');
 

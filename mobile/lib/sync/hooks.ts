@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { showErrorToast } from '@/lib/api/showErrorToast';
 
-import { useDataLayer, useSyncEngine } from './contexts';
+import { useSyncEngine } from './contexts';
 import type { MutationResult } from './types';
 import { useStoreWhileFocused } from './useStoreWhileFocused';
 
@@ -41,5 +41,5 @@ export function useAttentionCount(): number {
 }
 
 export function useIsOnline(): boolean {
-  return useStore(useDataLayer().connectionStore, (state) => state.isOnline);
+  return useStore(useSyncEngine().connectionStore, (state) => state.isOnline);
 }

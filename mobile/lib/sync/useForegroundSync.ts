@@ -2,14 +2,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useDataLayer, useSyncEngine } from './contexts';
+import { useSyncEngine } from './contexts';
 
 // By default NetInfo requests a Google URL every minute on iOS. The app uses only the connection state.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Runs the sync engine while the app is in the foreground, and resumes it when the phone joins a network. */
 export function useForegroundSync(): void {
-  const { connectionStore } = useDataLayer();
   const syncEngine = useSyncEngine();
 
   useEffect(() => {
@@ -26,7 +25,7 @@ export function useForegroundSync(): void {
 
     let previousType: string | undefined;
     const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
-      if (isConnected === false) connectionStore.setState({ isOnline: false });
+      if (isConnected === false) syncEngine.connectionStore.setState({ isOnline: false });
       else if (previousType !== undefined && type !== previousType) updateEngineForAppState();
       previousType = type;
     });
@@ -36,5 +35,5 @@ export function useForegroundSync(): void {
       unsubscribeFromNetwork();
       syncEngine.pause();
     };
-  }, [connectionStore, syncEngine]);
+  }, [syncEngine]);
 }

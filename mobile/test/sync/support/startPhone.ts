@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { toBusinessDate } from '@chanjang/core';
+import { createDataLayer } from '@/lib/auth/createDataLayer';
 import { createServerClock } from '@/lib/clock/serverClock';
 import { selectDay } from '@/lib/day/selectDay';
-import { createDataLayer } from '@/lib/sync/createDataLayer';
 import { createMemorySecureStorage } from '@/test/createMemorySecureStorage';
 import { advanceTime, advanceUntil, advanceUntilSettled, virtualClock } from './virtualClock';
 import { createVirtualNetwork } from './virtualNetwork';

@@ -2,11 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { createApiClient } from '@/lib/api/createApiClient';
-import { createSession, type Session } from '@/lib/auth/createSession';
 import { createQueryClient } from '@/lib/query/createQueryClient';
+import type { Device } from '@/lib/sync/types';
 import { createConnectionStore, type ConnectionStore } from '@/store/connectionStore';
 
-import type { Device } from './types';
+import { createSession, type Session } from './createSession';
 
 export type DataLayer = {
   apiClient: AxiosInstance;
