@@ -49,7 +49,15 @@ export function buildDevServer(options: DevServerOptions): App {
     clock = systemClock,
     config,
   } = options;
-  const app = buildServer({ database, mailer, notifier, clock, config: { ...DEV_CONFIG, ...config }, loadWebAssets });
+  const app = buildServer({
+    database,
+    mailer,
+    notifier,
+    clock,
+    config: { ...DEV_CONFIG, ...config },
+    loadWebAssets,
+    fileTasksUrl: new URL('fileTasks.mjs', import.meta.url),
+  });
   app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 600 });
   // Authentication precedes the CORS hook, and a browser hides a 401 that lacks this header.
   app.addHook('onError', async (_request, reply) => {

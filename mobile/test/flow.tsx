@@ -95,6 +95,10 @@ export async function renderApp({
       network.faults.writeDelay = new Promise((resolve) => (resumeWrites = resolve));
       return resumeWrites;
     },
+    /** The server applies the next write, but its response does not arrive. */
+    loseNextWriteResponse() {
+      network.faults.losesWriteResponse = true;
+    },
     /** Discards all state in memory. Storage and the state of the network stay. */
     async restart(restartUrl = url) {
       await screen.unmountAsync();

@@ -21,7 +21,12 @@ export async function fetchStream(url, { headers, signal }) {
 /** Starts one phone's network: a local proxy to the test server that can drop connections and delay writes. */
 export async function startTestNetwork() {
   const clientAddress = generateClientAddress();
-  const faults = { isOffline: false, isEventStreamBlocked: false, writeDelay: Promise.resolve() };
+  const faults = {
+    isOffline: false,
+    isEventStreamBlocked: false,
+    losesWriteResponse: false,
+    writeDelay: Promise.resolve(),
+  };
   const requestUrls = [];
 
   const server = http.createServer(async (request, response) => {
@@ -39,6 +44,11 @@ export async function startTestNetwork() {
       agent: false,
     });
     upstream.on('response', (upstreamResponse) => {
+      if (faults.losesWriteResponse && request.method !== 'GET') {
+        faults.losesWriteResponse = false;
+        response.destroy();
+        return;
+      }
       response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
       pipeline(upstreamResponse, response, () => upstream.destroy());
     });

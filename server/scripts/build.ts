@@ -12,9 +12,10 @@ await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
 // @chanjang/core is a development dependency, so it is bundled and the output needs no workspace.
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/fileTasks.ts'],
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

@@ -13,6 +13,7 @@ import { registerCustomerImportRoutes } from './modules/customerImport/routes';
 import { registerCustomerRoutes } from './modules/customers/routes';
 import { registerDayRoutes } from './modules/days/routes';
 import { registerEventRoutes } from './modules/events/routes';
+import { registerFileHandling } from './modules/files/registerFileHandling';
 import { registerHealthRoutes } from './modules/health/routes';
 import { registerLinkRoutes } from './modules/links/routes';
 import { createLinkService } from './modules/links/linkService';
@@ -91,6 +92,7 @@ export function buildServer(dependencies: Dependencies): App {
   registerRateLimits(app);
   registerOpenApi(app);
   closeConnectionsOnShutdown(app);
+  registerFileHandling(app);
   app.register(fastifyAccepts);
   app.register(fastifyHelmet);
   app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });

@@ -19,6 +19,8 @@ export type Dependencies = {
   notifier: Notifier | null;
   clock: Clock;
   config: ServerConfig;
+  /** The module that the file worker loads: fileTasks as JavaScript. */
+  fileTasksUrl: URL;
   /** Called once, when the first customer page is requested. */
   loadWebAssets: () => Promise<WebAssets>;
 };

@@ -25,6 +25,7 @@ async function startServer(): Promise<void> {
     notifier: config.notifierUrl ? createWebhookNotifier(config.notifierUrl) : null,
     clock: systemClock,
     config,
+    fileTasksUrl: new URL('fileTasks.js', import.meta.url),
     loadWebAssets: () => readWebAssets(new URL('assets/', import.meta.url)),
   });
   const stopWatchdog = startConnectionWatchdog(database.pool, app.log);

@@ -2,6 +2,7 @@ import type { Store } from '../store/schemas';
 import { LIMITS } from '../validation/limits';
 import { mergeDefined } from '../validation/mergeDefined';
 import { toComparisonKey } from '../validation/normalizeText';
+import { listPhones, toPhoneFields } from './phone';
 import { findRegion } from './region';
 import type { CreateCustomerRequest, Customer, UpdateCustomerRequest } from './schemas';
 
@@ -18,7 +19,11 @@ export function applyCustomerEdit(customer: Customer, request: UpdateCustomerReq
   const region = findRegion(request.address ?? null, regions) ?? customer.region;
   const editedCustomer = mergeDefined({ ...customer, region }, fields);
   const aliases = addedAlias ? [...editedCustomer.aliases, addedAlias] : editedCustomer.aliases;
-  return { ...editedCustomer, aliases: deduplicateAliases(aliases, editedCustomer.name) };
+  return {
+    ...editedCustomer,
+    ...toPhoneFields(listPhones(editedCustomer)),
+    aliases: deduplicateAliases(aliases, editedCustomer.name),
+  };
 }
 
 export function buildCustomer(
@@ -32,6 +37,7 @@ export function buildCustomer(
     mergedIntoId: null,
     name: request.name,
     phone: request.phone ?? null,
+    otherPhones: [],
     aliases: deduplicateAliases(request.aliases ?? [], request.name),
     region: request.region ?? findRegion(request.address ?? null, store.regions),
     address: request.address ?? null,

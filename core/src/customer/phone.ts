@@ -18,3 +18,18 @@ export function isValidPhone(phone: string): boolean {
 export function formatPhone(phone: string): string {
   return phone.replace(/^(02|\d{3})(\d{3,4})(\d{4})$/, '$1-$2-$3');
 }
+
+export function formatPhoneList(phones: string[]): string {
+  return phones.map(formatPhone).join(', ');
+}
+
+/** Returns every number that identifies a customer, the primary one first. */
+export function listPhones({ phone, otherPhones = [] }: { phone?: string | null; otherPhones?: string[] }): string[] {
+  return phone ? [phone, ...otherPhones] : otherPhones;
+}
+
+/** The inverse of listPhones. It removes repeated numbers. */
+export function toPhoneFields(phones: string[]): { phone: string | null; otherPhones: string[] } {
+  const [phone = null, ...otherPhones] = new Set(phones);
+  return { phone, otherPhones };
+}

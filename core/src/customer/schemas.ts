@@ -8,6 +8,7 @@ import {
   memoSchema,
   nameSchema,
   optionalPhoneSchema,
+  phoneSchema,
   signedAmountSchema,
   timestampSchema,
   toOptionalText,
@@ -21,6 +22,7 @@ export const customerSchema = z.object({
   mergedIntoId: z.string().nullable(),
   name: z.string().describe('Empty unless status is active'),
   phone: z.string().nullable(),
+  otherPhones: z.array(z.string()).describe('Each identifies the customer as phone does'),
   aliases: z.array(z.string()),
   region: z.string().nullable(),
   address: z.string().nullable(),
@@ -60,7 +62,10 @@ export type CreateCustomerRequest = z.infer<typeof createCustomerRequestSchema>;
 
 export const updateCustomerRequestSchema = createCustomerRequestSchema
   .omit({ id: true })
-  .extend({ addedAlias: nameSchema.describe('Appended to the aliases, so two devices do not overwrite each other') })
+  .extend({
+    otherPhones: z.array(phoneSchema).max(LIMITS.otherPhonesPerCustomer),
+    addedAlias: nameSchema.describe('Appended to the aliases, so two devices do not overwrite each other'),
+  })
   .partial();
 export type UpdateCustomerRequest = z.infer<typeof updateCustomerRequestSchema>;
 

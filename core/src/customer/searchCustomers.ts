@@ -1,9 +1,9 @@
 import { buildSearchPattern } from '../search/searchPattern';
 import { normalizeSingleLine } from '../validation/normalizeText';
-import { normalizePhone } from './phone';
+import { listPhones, normalizePhone } from './phone';
 import type { Customer } from './schemas';
 
-type SearchableCustomer = Pick<Customer, 'name' | 'aliases' | 'phone' | 'lastOrderAt'>;
+type SearchableCustomer = Pick<Customer, 'name' | 'aliases' | 'phone' | 'otherPhones' | 'lastOrderAt'>;
 type Matcher = (customer: SearchableCustomer) => boolean;
 
 /** Splits "김민지 010-1234" into its name and its phone digits. Either can be empty. */
@@ -35,9 +35,11 @@ function buildMatchers(query: string): Matcher[] {
   if (phone === '') return nameMatchers;
   const namePattern = buildSearchPattern(name);
   return [
-    (customer) => Boolean(customer.phone?.endsWith(phone)) && hasMatchingName(customer, namePattern),
+    (customer) =>
+      listPhones(customer).some((digits) => digits.endsWith(phone)) && hasMatchingName(customer, namePattern),
     ...nameMatchers,
-    (customer) => Boolean(customer.phone?.includes(phone)) && hasMatchingName(customer, namePattern),
+    (customer) =>
+      listPhones(customer).some((digits) => digits.includes(phone)) && hasMatchingName(customer, namePattern),
   ];
 }
 

@@ -1,4 +1,5 @@
 import { formatWait } from '../date/formatWait';
+import type { ImportLayout } from '../customer/importSchemas';
 import { formatNumber, formatWon, type LocalizedText } from '../locale/locale';
 import { getReasonText } from '../validation/describeIssue';
 import { LIMITS } from '../validation/limits';
@@ -20,6 +21,7 @@ export type ErrorDetails = {
   retryAfterSeconds?: number;
   remainingAttemptCount?: number;
   isChatRejected?: boolean;
+  layout?: ImportLayout;
 };
 
 type ErrorDefinition = { httpStatus: number; getText: (details: ErrorDetails) => LocalizedText };
@@ -216,33 +218,38 @@ export const ERROR_DEFINITIONS = {
   }),
 
   // Customer import
+  too_many_uploads: defineError(429, {
+    en: 'Other files are still being processed. Try again in a minute',
+    ko: '다른 파일을 처리하고 있어요. 1분 뒤에 다시 시도해 주세요',
+  }),
   import_file_missing: defineError(400, {
     en: 'Send the whole file in the multipart field "file"',
     ko: '파일을 받지 못했어요. 다시 선택해 주세요',
   }),
   import_file_empty: defineError(400, {
-    en: 'The file is empty: it has no customers',
-    ko: '파일에 고객이 한 명도 없어요',
+    en: 'The file is empty: it has no rows to import',
+    ko: '파일에 가져올 내용이 없어요',
   }),
   import_file_unreadable: defineError(400, {
-    en: 'The file is damaged, or is not an .xlsx or CSV file',
-    ko: '파일이 손상됐거나 .xlsx, CSV 파일이 아니에요',
-  }),
-  import_file_xls: defineError(400, {
-    en: 'The old .xls format cannot be read. Save the file as .xlsx',
-    ko: '예전 .xls 형식은 읽을 수 없어요. .xlsx 파일로 저장해 주세요',
+    en: 'The file is damaged, or is not an .xlsx, .xls or CSV file',
+    ko: '파일이 손상됐거나 엑셀, CSV 파일이 아니에요',
   }),
   import_file_encrypted: defineError(400, {
     en: 'The file has a password. Save a copy without one',
     ko: '암호가 걸린 파일이에요. 암호를 풀고 다시 저장해 주세요',
   }),
+  import_wrong_password: defineError(400, { en: 'The password of the file is wrong', ko: '파일 암호가 맞지 않아요' }),
   import_header_missing: defineError(400, {
-    en: 'No header row with a name column was found. Put a row such as "Name, Phone, Address" above the customers',
-    ko: '이름 열이 있는 제목 행을 찾지 못했어요. 명단 위에 "이름, 전화번호, 주소" 같은 행을 넣어 주세요',
+    en: 'No header row with a name column was found. Choose the column that has the names',
+    ko: '이름 열이 있는 제목 행을 찾지 못했어요. 이름이 적힌 열을 골라 주세요',
   }),
   import_ambiguous_balance: defineError(400, ({ name }) => ({
-    en: `Several columns could be the prepaid balance: ${name}. Keep one and rename the others`,
-    ko: `선불금 잔액으로 보이는 열이 여러 개예요: ${name}. 하나만 남기고 열 이름을 바꿔 주세요`,
+    en: `Several columns could be the prepaid balance: ${name}. Choose one of them`,
+    ko: `선불금 잔액으로 보이는 열이 여러 개예요: ${name}. 하나만 골라 주세요`,
+  })),
+  import_repeated_columns: defineError(400, ({ name }) => ({
+    en: `The column "${name}" appears twice. If two lists stand side by side, move one below the other`,
+    ko: `"${name}" 열이 두 번 나와요. 명단이 좌우로 나뉘어 있다면 위아래로 이어 붙여 주세요`,
   })),
   import_unbalanced_quote: defineError(400, ({ rowNumber }) => ({
     en: `Row ${rowNumber} has a misplaced or unclosed quotation mark`,
@@ -263,6 +270,14 @@ export const ERROR_DEFINITIONS = {
   import_too_many_columns: defineError(413, {
     en: `The list has more than ${LIMITS.importColumns} columns. Delete the columns that you do not need`,
     ko: `${LIMITS.importColumns}열까지 가져올 수 있어요. 필요 없는 열을 지워 주세요`,
+  }),
+  import_file_too_complex: defineError(413, {
+    en: 'The file needs too much time or memory. Copy only the list into a new file, or split it',
+    ko: '파일이 너무 복잡해서 읽지 못했어요. 필요한 표만 새 파일에 복사하거나 파일을 나눠 주세요',
+  }),
+  import_too_many_customers: defineError(413, {
+    en: 'The store has too many customers for another import',
+    ko: '등록된 고객이 너무 많아 더 가져올 수 없어요',
   }),
   import_too_many_cells: defineError(413, {
     en: `The sheets span more than ${formatNumber(LIMITS.importCells)} cells. Copy the list into a new file`,

@@ -1,3 +1,4 @@
+import { listPhones } from '../customer/phone';
 import type { Customer } from '../customer/schemas';
 import { DomainError } from '../error/domainError';
 import type { Menu } from '../menu/schemas';
@@ -29,7 +30,7 @@ export function createEntityReader(
     findMenuByItemId: (menuItemId) => menus.find(({ items }) => items.some(({ id }) => id === menuItemId)),
     findOrder: (orderId) => orders.find(({ id }) => id === orderId),
     findCustomer: (customerId) => customers.find(({ id }) => id === customerId),
-    findCustomerByPhone: (phone) => customers.find((customer) => customer.phone === phone),
+    findCustomerByPhone: (phone) => customers.find((customer) => listPhones(customer).includes(phone)),
   };
 }
 

@@ -18,6 +18,7 @@ export const LIMITS = {
   rawMessageLength: 5000,
   regionsPerStore: 100,
   aliasesPerCustomer: 50,
+  otherPhonesPerCustomer: 20,
   pageSize: 500,
   pastedThreadLength: 200_000,
   importFileBytes: 5 * 1024 * 1024,

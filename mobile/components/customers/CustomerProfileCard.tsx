@@ -1,4 +1,4 @@
-import { formatPhone, toBusinessDate, type Customer } from '@chanjang/core';
+import { formatPhone, formatPhoneList, toBusinessDate, type Customer } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +15,7 @@ export function CustomerProfileCard({ customer, hasContactButtons }: CustomerPro
   const { formatBusinessDate, formatWon } = useFormatters();
   const { name, phone, orderCount, totalSpent, lastOrderAt } = customer;
   const rows = [
+    { field: 'otherPhones', value: formatPhoneList(customer.otherPhones) },
     { field: 'region', value: customer.region },
     { field: 'address', value: customer.address },
     { field: 'aliases', value: customer.aliases.join(', ') },

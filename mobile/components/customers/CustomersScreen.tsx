@@ -15,12 +15,12 @@ import { CustomerCard } from './CustomerCard';
 import { CustomerFilters } from './CustomerFilters';
 import { ExportSheet } from './ExportSheet';
 import { NoCustomersState } from './NoCustomersState';
-import { RemovedCreditorNotice } from './RemovedCreditorNotice';
+import { AnonymizedBalanceNotice } from './AnonymizedBalanceNotice';
 
 export function CustomersScreen(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const { isOwner } = useMembership();
-  const { customers, removedCreditors, isLoading, error, refetch } = useCustomerDirectory();
+  const { customers, anonymizedWithBalance, isLoading, error, refetch } = useCustomerDirectory();
   const [filter, setFilter] = useState<CustomerFilter>({ search: '', region: null, sort: 'lastOrder' });
   const [isExporting, setIsExporting] = useState(false);
   const filteredCustomers = useFilteredCustomers(customers, filter);
@@ -81,8 +81,8 @@ export function CustomersScreen(): ReactElement {
           ItemSeparatorComponent={ListGap}
           ListHeaderComponent={
             <>
-              {removedCreditors.map((customer) => (
-                <RemovedCreditorNotice key={customer.id} customer={customer} />
+              {anonymizedWithBalance.map((customer) => (
+                <AnonymizedBalanceNotice key={customer.id} customer={customer} />
               ))}
             </>
           }

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Notice, Screen } from '@/components/ui';
-import { useBlockedReason, usePreviewImport, useSaveImport } from '@/lib/customer/ownerHooks';
+import { useBlockedReason } from '@/lib/customer/ownerHooks';
+import { useCustomerImport } from '@/lib/customerImport/useCustomerImport';
 import { useServices } from '@/lib/services/ServicesProvider';
 
 import { ImportIntroduction } from './ImportIntroduction';
@@ -15,54 +16,44 @@ export function ImportCustomersScreen(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const { pickFile } = useServices();
   const blockedReason = useBlockedReason();
-  const preview = usePreviewImport();
-  const save = useSaveImport();
-  const picker = useMutation({
-    mutationFn: pickFile,
-    onSuccess: (file) => {
-      if (!file) return;
-      save.reset();
-      preview.mutate(file);
-    },
-  });
-  const changeCount = preview.isSuccess ? preview.data.createdCount + preview.data.updatedCount : 0;
-  const result = save.data ?? preview.data;
+  const customerImport = useCustomerImport();
+  const { upload, result, layout, error, isPreviewing, isSaving, isSaved, canSave } = customerImport;
+  const picker = useMutation({ mutationFn: pickFile, onSuccess: (file) => file && customerImport.selectFile(file) });
+  const changeCount = result ? result.createdCount + result.updatedCount : 0;
+  // An answer that changes no customer is still saved, so that its question does not return.
+  const hasChanges = changeCount > 0 || upload?.options.answers !== undefined;
 
-  const footer = save.isSuccess ? (
+  const footer = isSaved ? (
     <Button label={t('common:action.done')} onPress={() => router.back()} />
   ) : (
     <>
-      {blockedReason === null ? (
-        <ErrorNotice error={picker.error ?? preview.error ?? save.error} />
-      ) : (
-        <Notice message={blockedReason} />
-      )}
-      {preview.isSuccess && changeCount > 0 && (
+      {blockedReason === null ? <ErrorNotice error={picker.error ?? error} /> : <Notice message={blockedReason} />}
+      {hasChanges && (
         <Button
-          label={t('import.submit', { count: changeCount, qty: formatNumber(changeCount) })}
-          isLoading={save.isPending}
-          disabled={blockedReason !== null}
-          onPress={() => save.mutate(preview.variables)}
+          label={
+            changeCount > 0
+              ? t('import.submit', { count: changeCount, qty: formatNumber(changeCount) })
+              : t('common:action.save')
+          }
+          isLoading={isSaving || isPreviewing}
+          disabled={blockedReason !== null || !canSave}
+          onPress={customerImport.saveImport}
         />
       )}
       <Button
-        label={t(preview.isSuccess ? 'import.chooseAnother' : 'import.choose')}
-        variant={changeCount > 0 ? 'secondary' : 'primary'}
-        size={changeCount > 0 ? 'small' : 'large'}
-        isLoading={picker.isPending || preview.isPending}
-        disabled={blockedReason !== null || save.isPending}
+        label={t(layout ? 'import.chooseAnother' : 'import.choose')}
+        variant={layout ? 'secondary' : 'primary'}
+        size={hasChanges ? 'small' : 'large'}
+        isLoading={picker.isPending || (isPreviewing && !hasChanges)}
+        disabled={blockedReason !== null || isSaving}
         onPress={() => picker.mutate()}
       />
     </>
   );
 
   return (
-    <Screen title={t('import.title')} subtitle={preview.variables?.name} isScrollable={!result} footer={footer}>
-      {result ? (
-        <ImportReport key={String(save.isSuccess)} result={result} isSaved={save.isSuccess} />
-      ) : (
-        <ImportIntroduction />
-      )}
+    <Screen title={t('import.title')} subtitle={upload?.file.name} isScrollable={!layout} footer={footer}>
+      {layout ? <ImportReport key={String(isSaved)} customerImport={customerImport} /> : <ImportIntroduction />}
     </Screen>
   );
 }

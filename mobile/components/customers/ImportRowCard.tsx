@@ -1,5 +1,5 @@
 import { formatPhone, type ImportResult } from '@chanjang/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,11 +8,11 @@ import type { Tone } from '@/constants/colors';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { joinDetails } from '@/lib/text/joinDetails';
 
-export type ReportRow = ImportResult['errors' | 'skippedBalances' | 'createdRows'][number];
+export type ReportRow = ImportResult['errors' | 'skippedBalances' | 'createdRows' | 'updatedRows'][number];
 
-type ImportRowCardProps = { row: ReportRow };
+type ImportRowCardProps = { row: ReportRow; children?: ReactNode };
 
-export function ImportRowCard({ row }: ImportRowCardProps): ReactElement {
+export function ImportRowCard({ row, children }: ImportRowCardProps): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const { formatWon } = useFormatters();
 
@@ -24,6 +24,12 @@ export function ImportRowCard({ row }: ImportRowCardProps): ReactElement {
     }
     const phone = row.phone ? formatPhone(row.phone) : t('noPhone');
     const balance = row.openingBalance > 0 && `${t('common:amount.prepaid')} ${formatWon(row.openingBalance)}`;
+    if ('changes' in row) {
+      const changeLines = row.changes.map(
+        ({ field, from, to }) => `${t(`field.${field}`)}: ${from ?? '—'} → ${to ?? '—'}`,
+      );
+      return { tone: 'neutral', description: [...changeLines, balance].filter(Boolean).join('\n') };
+    }
     const firstLine = joinDetails([phone, balance]);
     return { tone: 'neutral', description: row.address ? `${firstLine}\n${row.address}` : firstLine };
   }
@@ -38,6 +44,7 @@ export function ImportRowCard({ row }: ImportRowCardProps): ReactElement {
         <Badge tone={tone} label={t('import.row', { rowNumber: row.rowNumber })} />
       </View>
       <Text color="textMuted">{description}</Text>
+      {children}
     </Card>
   );
 }

@@ -1,18 +1,5 @@
-import {
-  DomainError,
-  LIMITS,
-  type Customer,
-  type ImportResult,
-  type LedgerPage,
-  type MostOrderedItems,
-  type OrderList,
-} from '@chanjang/core';
+import type { Customer, LedgerPage, MostOrderedItems, OrderList } from '@chanjang/core';
 import type { AxiosInstance } from 'axios';
-
-import type { PickedFile } from '@/lib/services/types';
-
-/** Covers 5 MB on a slow mobile connection, and saving 50,000 rows. */
-const UPLOAD_TIMEOUT_MS = 180_000;
 
 export type PageParams = { limit: number; cursor?: string };
 
@@ -42,14 +29,4 @@ export async function mergeCustomers(apiClient: AxiosInstance, targetId: string,
 
 export async function deleteCustomer(apiClient: AxiosInstance, customerId: string): Promise<Customer> {
   return (await apiClient.delete<Customer>(`/customers/${customerId}`)).data;
-}
-
-export async function uploadCustomerFile(
-  apiClient: AxiosInstance,
-  { byteCount = 0, formValue }: PickedFile,
-  params: { dryRun: boolean },
-): Promise<ImportResult> {
-  if (byteCount > LIMITS.importFileBytes) throw new DomainError('import_file_too_large');
-  const config = { params, timeout: UPLOAD_TIMEOUT_MS };
-  return (await apiClient.postForm<ImportResult>('/customers/import', { file: formValue }, config)).data;
 }

@@ -9,7 +9,7 @@ type CustomerLists = {
   /** Active customers with the queue applied, in no particular order. */
   customers: Customer[];
   /** Anonymized customers to whom a cancellation or a late top-up has given a balance. */
-  removedCreditors: Customer[];
+  anonymizedWithBalance: Customer[];
   /** Follows mergedIntoId. The result can be an anonymized or deleted customer. It changes with either list. */
   findCustomer: (customerId: string | null | undefined) => Customer | undefined;
 };
@@ -40,7 +40,7 @@ export function useCustomerDirectory(): CustomerDirectoryResult {
   const lists = useMemo<CustomerLists>(
     () => ({
       customers,
-      removedCreditors: anonymizedCustomers.filter(({ prepaidBalance }) => prepaidBalance > 0),
+      anonymizedWithBalance: anonymizedCustomers.filter(({ prepaidBalance }) => prepaidBalance > 0),
       findCustomer: (customerId) => resolveCustomer(replica, customerId),
     }),
     [replica, customers, anonymizedCustomers],

@@ -1,13 +1,12 @@
-import type { Customer, ImportResult } from '@chanjang/core';
+import type { Customer } from '@chanjang/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 import { useSyncEngine } from '@/lib/sync/contexts';
-import type { PickedFile } from '@/lib/services/types';
 import { useIsOnline, usePendingMutations } from '@/lib/sync/hooks';
 
-import { deleteCustomer, mergeCustomers, uploadCustomerFile } from './api';
+import { deleteCustomer, mergeCustomers } from './api';
 
 /** Returns why merge, deletion and import are unavailable, or null. They are not queued, and must not overtake the queue. */
 export function useBlockedReason(): string | null {
@@ -18,7 +17,7 @@ export function useBlockedReason(): string | null {
   return hasPendingMutations ? t('blocked.pending') : null;
 }
 
-function useRefetchCustomerData(): () => void {
+export function useRefetchCustomerData(): () => void {
   const { refreshTopics } = useSyncEngine();
   return () => void refreshTopics(['customers', 'orders']);
 }
@@ -41,15 +40,4 @@ export function useDeleteCustomer(onDeleted: () => void): UseMutationResult<Cust
       onDeleted();
     },
   });
-}
-
-export function usePreviewImport(): UseMutationResult<ImportResult, Error, PickedFile> {
-  const apiClient = useApiClient();
-  return useMutation({ mutationFn: (file) => uploadCustomerFile(apiClient, file, { dryRun: true }) });
-}
-
-export function useSaveImport(): UseMutationResult<ImportResult, Error, PickedFile> {
-  const apiClient = useApiClient();
-  const onSuccess = useRefetchCustomerData();
-  return useMutation({ mutationFn: (file) => uploadCustomerFile(apiClient, file, { dryRun: false }), onSuccess });
 }

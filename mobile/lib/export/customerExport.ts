@@ -1,4 +1,11 @@
-import { formatAliasList, formatPhone, IMPORT_FIELDS, toBusinessDate, type Customer } from '@chanjang/core';
+import {
+  formatAliasList,
+  formatPhoneList,
+  IMPORT_FIELDS,
+  listPhones,
+  toBusinessDate,
+  type Customer,
+} from '@chanjang/core';
 
 import { i18n } from '@/lib/i18n/i18n';
 
@@ -12,7 +19,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 function buildRow(customer: Customer): SpreadsheetCell[] {
   const cells = {
     ...customer,
-    phone: customer.phone && formatPhone(customer.phone),
+    phone: formatPhoneList(listPhones(customer)) || null,
     aliases: formatAliasList(customer.aliases) || null,
     lastOrderAt: customer.lastOrderAt && toBusinessDate(customer.lastOrderAt),
   };
@@ -26,8 +33,10 @@ export function buildCustomerSheet(customers: Customer[]): SpreadsheetSheet {
 }
 
 export function formatCustomerList(customers: Customer[]): string {
-  const lines = customers.map(({ name, phone, region, address }) =>
-    [name, phone && formatPhone(phone), region, address].filter(Boolean).join(' / '),
+  const lines = customers.map((customer) =>
+    [customer.name, formatPhoneList(listPhones(customer)), customer.region, customer.address]
+      .filter(Boolean)
+      .join(' / '),
   );
   return `${BYTE_ORDER_MARK}${lines.join('\n')}\n`;
 }

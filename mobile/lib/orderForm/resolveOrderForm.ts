@@ -5,6 +5,7 @@ import {
   buildOrder,
   calculateStockChanges,
   findStockShortages,
+  listPhones,
   mergeDefined,
   normalizePhone,
   normalizeSingleLine,
@@ -56,7 +57,7 @@ export type ResolvedOrderForm = OrderFormContext &
 
 export function findCustomerByPhone(customers: Customer[], phoneText: string): Customer | undefined {
   const phone = normalizePhone(phoneText);
-  return customers.find((customer) => customer.phone === phone);
+  return customers.find((customer) => listPhones(customer).includes(phone));
 }
 
 function resolveCustomerChoice({ customer: choice }: OrderInput, context: OrderFormContext): Customer | null {

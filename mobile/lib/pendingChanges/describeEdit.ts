@@ -25,6 +25,7 @@ const VALUE_FORMATTERS: Record<DescribedField, FormatValue> = {
   customerId: (value, { getCustomerName }) => getCustomerName(String(value)),
   name: String,
   phone: (value) => formatPhone(String(value)),
+  otherPhones: (value) => formatPhone(String(value)),
   aliases: String,
   source: (value, { t }) => t(`common:source.${z.enum(ORDER_SOURCES).parse(value)}`),
   fulfilment: (value, { t }) => t(`common:fulfilment.${z.enum(FULFILMENTS).parse(value)}`),

@@ -104,6 +104,7 @@ export const sync = {
     prepaidApplied: 'Prepaid',
     amountPaid: 'Received',
     phone: 'Phone',
+    otherPhones: 'Other numbers',
     region: 'Region',
     address: 'Address',
     aliases: 'Nickname',

@@ -104,6 +104,7 @@ export const sync: typeof en = {
     prepaidApplied: '선불금',
     amountPaid: '받은 금액',
     phone: '전화번호',
+    otherPhones: '다른 번호',
     region: '지역',
     address: '주소',
     aliases: '닉네임',

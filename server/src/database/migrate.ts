@@ -12,6 +12,8 @@ import { IDEMPOTENCY_COUNTS_SQL } from './migrations/008IdempotencyCounts';
 import { SIGN_IN_CLIENTS_SQL } from './migrations/009SignInClients';
 import { PENDING_NOTIFICATIONS_SQL } from './migrations/010PendingNotifications';
 import { CONFLICTS_SQL } from './migrations/011Conflicts';
+import { CUSTOMER_IMPORTS_SQL } from './migrations/012CustomerImports';
+import { OTHER_PHONES_SQL } from './migrations/013OtherPhones';
 
 function toMigration(statements: string): Migration {
   return {
@@ -34,6 +36,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '009_sign_in_clients': toMigration(SIGN_IN_CLIENTS_SQL),
   '010_pending_notifications': toMigration(PENDING_NOTIFICATIONS_SQL),
   '011_conflicts': toMigration(CONFLICTS_SQL),
+  '012_customer_imports': toMigration(CUSTOMER_IMPORTS_SQL),
+  '013_other_phones': toMigration(OTHER_PHONES_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -108,7 +108,13 @@ export type Tables = {
   /** menuId is null for a store link. A revoked token keeps its row, so that a late write cannot add it again. */
   links: { token: string; storeId: string; menuId: string | null; isRevoked: Generated<boolean> };
   /** lastEdits holds the latest edit of each field, so that a device can see what its own edit replaced. */
-  customers: Customer & Replicated & { lastEdits: JSONColumnType<Record<string, EditEvent>, never> };
+  customers: Customer &
+    Replicated & {
+      lastEdits: JSONColumnType<Record<string, EditEvent>, never>;
+      predatesImportRecords: Generated<boolean>;
+    };
+  /** `values` holds the cells of an imported row, and is null once its customer has been deleted. */
+  importRecords: { storeId: string; rowKey: string; customerId: string; values: object | null };
   orders: OrderTable & Replicated;
   orderLines: Omit<OrderLine, 'id'> & { sort: number };
   statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;

@@ -1,13 +1,19 @@
-import XLSX from 'xlsx';
+import { readFileSync } from 'node:fs';
 import { createShop } from '../support/testServer';
 
-/** `sheets` maps each sheet name to its rows. */
-export function buildXlsx(sheets, bookType = 'xlsx') {
-  const workbook = XLSX.utils.book_new();
-  for (const [name, rows] of Object.entries(sheets)) {
-    XLSX.utils.book_append_sheet(workbook, XLSX.utils.aoa_to_sheet(rows), name);
-  }
-  return XLSX.write(workbook, { type: 'buffer', bookType, bookSST: true });
+export function buildCsv(...rows) {
+  return ['name,phone,address,balance', ...rows].join('\n');
+}
+
+export function readFixture(name) {
+  return readFileSync(new URL(`fixtures/${name}`, import.meta.url));
+}
+
+export function buildUpload(content, options?) {
+  const form = new FormData();
+  if (options) form.append('options', JSON.stringify(options));
+  form.append('file', new Blob([content]), 'customers');
+  return form;
 }
 
 export async function createImportShop() {
@@ -15,12 +21,12 @@ export async function createImportShop() {
   return {
     ...shop,
 
-    /** Resolves to the response body, also for a refused file. */
+    /** Resolves to the response body, also for a rejected file. */
     async importFile(content, query = '', headers?) {
-      const form = new FormData();
-      form.append('file', new Blob([content]), 'customers');
-      return (await shop.owner.send('POST', `/customers/import${query}`, form, headers)).body;
+      return (await shop.owner.send('POST', `/customers/import${query}`, buildUpload(content), headers)).body;
     },
+
+    importWithOptions: (content, options) => shop.owner.post('/customers/import', buildUpload(content, options)),
 
     /** Resolves to the customers in order of phone number, name and address. */
     async listCustomers() {

@@ -25,7 +25,7 @@ it('does not restore a deleted customer for a repeated key', async () => {
   expect(await shop.listCustomers()).toEqual([]);
 });
 
-it('refuses the same key with a different file', async () => {
+it('rejects the same key with a different file', async () => {
   const shop = await createShopAfterImport();
 
   expect((await shop.importFile('name\nLee', '', HEADERS)).code).toBe('idempotency_key_reused');

@@ -1,5 +1,5 @@
 import { listInvariantViolations } from '@chanjang/dev/test/storeInvariants';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createOpenShop } from '../support/openShop';
 import { database, SAVED_OFFLINE } from '../support/testServer';
 
@@ -46,16 +46,72 @@ it('takes the phone number of the source when the target has none', async () => 
   expect((await mergeRecords()).phone).toBe('01000001002');
 });
 
-it('keeps a second phone number and address in the note', async () => {
-  const { mergeRecords } = await createDuplicates(
-    { address: '중동 1', note: 'Mild' },
-    { phone: '01000001002', address: '상동 2' },
-  );
+it('keeps a second address in the note', async () => {
+  const { mergeRecords } = await createDuplicates({ address: '중동 1', note: 'Mild' }, { address: '상동 2' });
 
-  expect((await mergeRecords()).note).toBe('Mild\nOther phone: 010-0000-1002\nOther address: 상동 2');
+  expect((await mergeRecords()).note).toBe('Mild\nOther address: 상동 2');
 });
 
-it('refuses to cut off notes that are too long together', async () => {
+it('lists the prepaid entries of both records with one running balance', async () => {
+  const { shop, target, mergeRecords } = await createDuplicates({ prepaidBalance: 7000 }, { prepaidBalance: 9000 });
+  await mergeRecords();
+
+  expect((await shop.owner.get(`/customers/${target.id}/prepaid-entries`)).entries).toMatchObject([
+    { kind: 'top_up', amount: 9000, balance: 16_000 },
+    { kind: 'top_up', amount: 7000, balance: 7000 },
+  ]);
+});
+
+describe('the phone number of the source', () => {
+  const phone = '01000001002';
+
+  async function createMergedCustomer() {
+    const { shop, mergeRecords } = await createDuplicates({ prepaidBalance: 7000 }, { phone });
+    return { shop, customer: await mergeRecords() };
+  }
+
+  it('is stored in otherPhones', async () => {
+    const { customer } = await createMergedCustomer();
+
+    expect(customer).toMatchObject({ otherPhones: [phone], note: null });
+  });
+
+  it('finds the customer in a search', async () => {
+    const { shop, customer } = await createMergedCustomer();
+
+    expect((await shop.owner.get('/customers?search=0000-1002')).customers).toMatchObject([{ id: customer.id }]);
+  });
+
+  it('spends the balance of the customer in a link order', async () => {
+    const { shop, customer } = await createMergedCustomer();
+
+    await shop.submitLinkOrder(shop.menuDay, { name: '도담맘', phone });
+
+    expect((await shop.owner.get('/customers')).customers).toMatchObject([{ id: customer.id, prepaidBalance: 1000 }]);
+  });
+
+  it('yields the customer when staff create one with it', async () => {
+    const { shop, customer } = await createMergedCustomer();
+
+    expect((await shop.createCustomer({ phone })).id).toBe(customer.id);
+  });
+
+  it.each([{ phone }, { otherPhones: [phone] }])('cannot be given to another customer as %j', async (edit) => {
+    const { shop } = await createMergedCustomer();
+    const { id } = await shop.createCustomer();
+
+    expect((await shop.owner.send('PATCH', `/customers/${id}`, edit)).body.code).toBe('phone_in_use');
+  });
+
+  it('is cleared when the customer is deleted', async () => {
+    const { shop, target, mergeRecords } = await createDuplicates({}, { phone });
+    await mergeRecords();
+
+    expect((await shop.owner.delete(`/customers/${target.id}`)).otherPhones).toEqual([]);
+  });
+});
+
+it('rejects notes that exceed the length limit together', async () => {
   const { mergeRecords } = await createDuplicates({ note: 'a'.repeat(300) }, { note: 'b'.repeat(300) });
 
   expect((await mergeRecords()).code).toBe('combined_note_too_long');

@@ -1,6 +1,7 @@
 import { readSignInCode } from '@chanjang/dev/test/shopFixture';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
+import { buildXlsx } from '../files/workbooks';
 import { startShop } from './startShop';
 
 it('serves the order page with its stylesheet', async () => {
@@ -38,4 +39,12 @@ it('logs no code, token, phone number or address, even for a database error', as
   ];
   expect(instance.log).toContain('refuse_every_row');
   expect(secrets.filter((secret) => instance.log.replace(/"(time|pid)":\d+/g, '').includes(secret))).toEqual([]);
+});
+
+it('reads an uploaded workbook in its worker', async () => {
+  const { shop } = await startShop();
+  const form = new FormData();
+  form.append('file', new Blob([buildXlsx({ List: [['name'], ['Kim']] })]), 'customers.xlsx');
+
+  expect((await shop.owner.post('/customers/import', form)).createdCount).toBe(1);
 });

@@ -5,10 +5,11 @@ import { connectDatabase } from '../../src/database/connection';
 import { migrateDatabase } from '../../src/database/migrate';
 import { createInjectTransport } from './injectTransport';
 
-/** Creates a database for one test file, for tests that run jobs or affect every store. */
-export async function createIsolatedDatabase() {
+/** Creates a database for one test file, for tests that run jobs or affect every store. `dump` precedes the migrations. */
+export async function createIsolatedDatabase(dump?) {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   const database = await connectDatabase(databaseUrl);
+  if (dump) await database.pool.query(dump);
   await migrateDatabase(database);
   afterAll(async () => {
     await database.destroy();

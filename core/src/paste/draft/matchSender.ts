@@ -1,11 +1,14 @@
-import { normalizePhone } from '../../customer/phone';
+import { listPhones, normalizePhone } from '../../customer/phone';
 import type { Customer } from '../../customer/schemas';
 import { toComparisonKey } from '../../validation/normalizeText';
 import type { OrderDetails } from '../order/types';
 import { appendToGroup } from '../text/appendToGroup';
 import { PHONE } from '../vocabulary/details';
 
-export type MatchableCustomer = Pick<Customer, 'id' | 'status' | 'name' | 'phone' | 'aliases' | 'prepaidBalance'>;
+export type MatchableCustomer = Pick<
+  Customer,
+  'id' | 'status' | 'name' | 'phone' | 'otherPhones' | 'aliases' | 'prepaidBalance'
+>;
 
 export type SenderIndex = Record<'byName' | 'byPhone' | 'byPhoneSuffix', Map<string, MatchableCustomer[]>>;
 
@@ -31,9 +34,11 @@ export function buildSenderIndex(customers: MatchableCustomer[]): SenderIndex {
   for (const customer of customers) {
     if (customer.status !== 'active') continue;
     for (const name of [customer.name, ...customer.aliases]) appendToGroup(index.byName, toNameKey(name), customer);
-    if (customer.phone === null) continue;
-    appendToGroup(index.byPhone, customer.phone, customer);
-    appendToGroup(index.byPhoneSuffix, customer.phone.slice(-4), customer);
+    const phones = listPhones(customer);
+    for (const phone of phones) appendToGroup(index.byPhone, phone, customer);
+    for (const suffix of new Set(phones.map((phone) => phone.slice(-4)))) {
+      appendToGroup(index.byPhoneSuffix, suffix, customer);
+    }
   }
   return index;
 }

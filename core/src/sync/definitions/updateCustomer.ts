@@ -1,5 +1,6 @@
 import { editedCustomerSchema } from '../../customer/customerEdits';
 import { applyCustomerEdit } from '../../customer/editCustomer';
+import { listPhones } from '../../customer/phone';
 import { updateCustomerRequestSchema, type UpdateCustomerRequest } from '../../customer/schemas';
 import { listOverwrites, type DisplayedValue } from '../../edit/fieldEdits';
 import { DomainError } from '../../error/domainError';
@@ -18,8 +19,10 @@ export const updateCustomer: MutationDefinition<Request, { displayedValues?: Dis
     const customer = requireCustomer(entities, customerId);
     if (customer.status !== 'active') throw new DomainError('customer_removed');
 
-    const phoneOwner = body.phone && entities.findCustomerByPhone(body.phone);
-    if (phoneOwner && phoneOwner.id !== customer.id) throw new DomainError('phone_in_use', { name: phoneOwner.name });
+    const phoneOwner = listPhones(body)
+      .map(entities.findCustomerByPhone)
+      .find((owner) => owner && owner.id !== customer.id);
+    if (phoneOwner) throw new DomainError('phone_in_use', { name: phoneOwner.name });
     return { customers: [applyCustomerEdit(customer, body, entities.store.regions)] };
   },
 

@@ -1,5 +1,6 @@
 import {
   calculatePaymentBalance,
+  listPhones,
   type ChangedRows,
   type Customer,
   type EntityReader,
@@ -65,7 +66,7 @@ export function createEntityTables(): EntityTables {
       },
       compareOrders,
     ),
-    customers: createTable({ status: (customer) => [customer.status], phone: (customer) => [customer.phone] }),
+    customers: createTable({ status: (customer) => [customer.status], phone: (customer) => listPhones(customer) }),
   };
 }
 

@@ -40,7 +40,7 @@ export function upgradeOrder(order: OrderV1): Order {
 }
 
 export function upgradeCustomer(customer: CustomerV1): Customer {
-  return customer;
+  return { ...customer, otherPhones: [] };
 }
 
 /** Leaves `body` unchanged, since the server may have recorded its hash under the mutation's idempotency key. */

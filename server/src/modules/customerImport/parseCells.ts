@@ -1,5 +1,5 @@
 import { isValidPhone, LIMITS, normalizePhone } from '@chanjang/core';
-import { RowRefusal } from './rowRefusal';
+import { RowRejection } from './rowRejection';
 
 const NO_BALANCE = /^(\p{Pd}*|없음|x|none)$/iu;
 const NO_PHONE = /^(\p{Pd}*|없음|모름|x|none|null|n\/?a)$/iu;
@@ -37,12 +37,12 @@ function restorePhonePrefix(text: string): string {
 export function parsePhoneCell(cell: string): string[] {
   const text = unwrapDigits(cell);
   if (NO_PHONE.test(text)) return [];
-  if (ROUNDED_NUMBER.test(text)) throw new RowRefusal('rounded_phone', { value: cell });
+  if (ROUNDED_NUMBER.test(text)) throw new RowRejection('rounded_phone', { value: cell });
 
   const singlePhone = restorePhonePrefix(text.replace(/,/g, ''));
   if (isValidPhone(singlePhone)) return [singlePhone];
   const phones = text.split(/[,;/\n]/).map((part) => restorePhonePrefix(part.trim()));
-  if (!phones.every(isValidPhone)) throw new RowRefusal('invalid_phone', { value: cell });
+  if (!phones.every(isValidPhone)) throw new RowRejection('invalid_phone', { value: cell });
   return phones;
 }
 
@@ -63,7 +63,7 @@ export function parseAmountCell(cell: string): number {
   const text = unwrapDigits(cell).replace(CURRENCY, '').trim();
   if (NO_BALANCE.test(text)) return 0;
   const amount = readAmount(text.replace(/^-/, ''));
-  if (amount === null) throw new RowRefusal('invalid_amount', { value: cell });
-  if (text.startsWith('-') || amount > LIMITS.amount) throw new RowRefusal('amount_out_of_range', { value: cell });
+  if (amount === null) throw new RowRejection('invalid_amount', { value: cell });
+  if (text.startsWith('-') || amount > LIMITS.amount) throw new RowRejection('amount_out_of_range', { value: cell });
   return amount;
 }

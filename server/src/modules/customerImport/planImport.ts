@@ -1,97 +1,101 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
-  appendToNote,
   buildCustomer,
-  deduplicateAliases,
-  findRegion,
-  formatOtherPhone,
   LIMITS,
-  toComparisonKey,
+  listPhones,
   type Customer,
+  type ImportFieldChange,
   type ImportResult,
   type Store,
 } from '@chanjang/core';
-import { createCustomerMatcher } from './createCustomerMatcher';
-import { iterateBatches } from './iterateBatches';
-import type { ImportRow } from './parseRows';
-import { RowRefusal, type RefusedRow } from './rowRefusal';
+import { applyRow, omitFilledFields, omitImportedValues } from './applyRow';
+import { getRowKey, type ImportRecord, type ImportRow, type RowValues } from './importRow';
+import { listFieldChanges } from './listFieldChanges';
+import type { ResolvedRow, RowAction } from './resolveRows';
+import { RowRejection, type RejectedRow } from './rowRejection';
+import type { StoredCustomer } from './snapshot';
 
-type StoredState = { store: Store; customers: Customer[]; customerIdsWithLedger: Set<string> };
-
-export type PlannedChange = { rowNumber: number; customer: Customer; isNew: boolean; openingBalance: number };
+/** fieldChanges is null for a new customer. */
+export type PlannedChange = {
+  rowNumber: number;
+  customer: Customer;
+  fieldChanges: ImportFieldChange[] | null;
+  openingBalance: number;
+};
 
 export type ImportPlan = {
   changes: PlannedChange[];
-  refusedRows: RefusedRow[];
+  unchangedCount: number;
+  records: ImportRecord[];
+  rejectedRows: RejectedRow[];
   skippedBalances: ImportResult['skippedBalances'];
 };
 
-/** A new name replaces the stored one, which becomes an alias. A name that the customer already has changes nothing. */
-function combineNames(customer: Customer, row: ImportRow): Pick<Customer, 'name' | 'aliases'> {
-  const storedNames = [...customer.aliases, customer.name];
-  const storedKeys = storedNames.map(toComparisonKey);
-  const name = storedKeys.includes(toComparisonKey(row.name)) ? customer.name : row.name;
-  const newAliases = row.aliases.filter((alias) => !storedKeys.includes(toComparisonKey(alias)));
-  return { name, aliases: deduplicateAliases([...storedNames, ...newAliases], name) };
+/** Returns the values last imported under rowKey or, for a new key, all that were imported for `customer`. */
+function listImportedValues({ records }: StoredCustomer, rowKey: string): RowValues[] {
+  const rowRecords = records.filter((record) => record.rowKey === rowKey);
+  return (rowRecords.length > 0 ? rowRecords : records).flatMap(({ values }) => values ?? []);
 }
 
-function selectRegion(customer: Customer, { region, address }: ImportRow, regions: string[]): string | null {
-  if (region) return regions.find((name) => toComparisonKey(name) === toComparisonKey(region)) ?? region;
-  return address === customer.address ? customer.region : (findRegion(address, regions) ?? customer.region);
-}
+/** Computes the writes of each row, without writing anything. */
+export function planImport(resolvedRows: ResolvedRow[], store: Store, storedCustomers: StoredCustomer[]): ImportPlan {
+  const plan: ImportPlan = { changes: [], unchangedCount: 0, records: [], rejectedRows: [], skippedBalances: [] };
+  const storedPhones = new Set(storedCustomers.flatMap(listPhones));
+  const assignedPhones = new Set([...storedPhones, ...resolvedRows.flatMap(({ row }) => row.phone ?? [])]);
+  // Several rows can describe one customer, and each continues from the result of the last.
+  const plannedCustomersById = new Map<string, Customer>();
 
-function applyRow(customer: Customer, row: ImportRow, store: Store): Customer {
-  const phone = customer.phone ?? row.phone;
-  const otherPhoneLines = [row.phone, ...row.otherPhones].map((otherPhone) =>
-    otherPhone && otherPhone !== phone ? formatOtherPhone(otherPhone, store.locale) : null,
-  );
-  const note = appendToNote(customer.note, [row.note, ...otherPhoneLines]);
-  if (note && note.length > LIMITS.memoLength) throw new RowRefusal('combined_note_too_long');
-
-  return {
-    ...customer,
-    ...combineNames(customer, row),
-    phone,
-    region: selectRegion(customer, row, store.regions),
-    address: row.address ?? customer.address,
-    note,
-  };
-}
-
-/** Decides what each row does, without writing anything. */
-export async function planImport(
-  rows: ImportRow[],
-  { store, customers, customerIdsWithLedger }: StoredState,
-): Promise<ImportPlan> {
-  const matcher = createCustomerMatcher(customers, rows);
-  const plan: ImportPlan = { changes: [], refusedRows: [], skippedBalances: [] };
-
-  function planRow(row: ImportRow): void {
-    const { rowNumber, name, prepaidBalance } = row;
-    const storedCustomer = matcher.findCustomer(row);
-    const isNew = storedCustomer === undefined;
-    const customer = applyRow(storedCustomer ?? buildCustomer({ id: randomUUID(), name }, store), row, store);
-    matcher.recordRow(row, customer, isNew);
-
-    const openingBalance = customerIdsWithLedger.has(customer.id) ? 0 : prepaidBalance;
-    if (openingBalance !== prepaidBalance) {
-      plan.skippedBalances.push({ rowNumber, name, amount: prepaidBalance, currentBalance: customer.prepaidBalance });
+  function applyAction(row: ImportRow, action: RowAction): Customer {
+    if (action.type === 'create') {
+      if (row.phone && storedPhones.has(row.phone)) throw new RowRejection('phone_in_use');
+      return applyRow(buildCustomer({ id: randomUUID(), name: row.name }, store), row, store, assignedPhones);
     }
-    if (openingBalance > 0 || !isDeepStrictEqual(customer, storedCustomer)) {
-      plan.changes.push({ rowNumber, customer, isNew, openingBalance });
+    const customer = plannedCustomersById.get(action.customer.id) ?? action.customer;
+    const edit = omitImportedValues(row, listImportedValues(action.customer, getRowKey(store.id, row)));
+    if (action.type === 'keep') return applyRow(customer, omitFilledFields(edit, customer), store, assignedPhones);
+    const phone = (action.replacesPhone && row.phone) || customer.phone;
+    return applyRow({ ...customer, phone }, edit, store, assignedPhones);
+  }
+
+  function planRow(row: ImportRow, action: RowAction): void {
+    const { rowNumber, prepaidBalance, ...values } = row;
+    const stored = action.type === 'create' ? null : action.customer;
+    if (stored && stored.status !== 'active') {
+      plan.records.push({ rowKey: getRowKey(store.id, row), customerId: stored.id, values: null });
+      plan.unchangedCount += 1;
+      return;
+    }
+
+    const previous = stored && (plannedCustomersById.get(stored.id) ?? stored);
+    const isRecorded = stored?.records.some((record) => isDeepStrictEqual(record.values, values));
+    const customer = previous && isRecorded ? previous : applyAction(row, action);
+    if ((customer.note ?? '').length > LIMITS.memoLength) throw new RowRejection('combined_note_too_long');
+    for (const phone of customer.otherPhones) assignedPhones.add(phone);
+    if (!isRecorded) plan.records.push({ rowKey: getRowKey(store.id, row), customerId: customer.id, values });
+
+    const currentBalance = customer.prepaidBalance;
+    const openingBalance = stored?.hasLedger || currentBalance > 0 ? 0 : prepaidBalance;
+    if (openingBalance !== prepaidBalance) {
+      plan.skippedBalances.push({ rowNumber, name: row.name, amount: prepaidBalance, currentBalance });
+    }
+
+    const fieldChanges = previous && listFieldChanges(previous, customer);
+    if (fieldChanges?.length === 0 && openingBalance === 0) {
+      plan.unchangedCount += 1;
+    } else {
+      plan.changes.push({ rowNumber, customer, fieldChanges, openingBalance });
+      plannedCustomersById.set(customer.id, { ...customer, prepaidBalance: currentBalance + openingBalance });
     }
   }
 
-  const rowsWithPhoneFirst = [...rows.filter((row) => row.phone), ...rows.filter((row) => !row.phone)];
-  for await (const batch of iterateBatches(rowsWithPhoneFirst)) {
-    for (const row of batch) {
-      try {
-        planRow(row);
-      } catch (error) {
-        if (!(error instanceof RowRefusal)) throw error;
-        plan.refusedRows.push({ rowNumber: row.rowNumber, name: row.name, refusal: error });
-      }
+  for (const { row, action, question } of resolvedRows) {
+    try {
+      if (action) planRow(row, action);
+      else if (question) throw new RowRejection(question.code);
+    } catch (error) {
+      if (!(error instanceof RowRejection)) throw error;
+      plan.rejectedRows.push({ rowNumber: row.rowNumber, name: row.name, rejection: error });
     }
   }
   return plan;

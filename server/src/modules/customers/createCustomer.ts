@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateCustomerRequest } from '@chanjang/core';
+import { listPhones, type CreateCustomerRequest } from '@chanjang/core';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { loadCustomers, saveCustomerProfiles } from './ruleRows';
 
 export async function createCustomer(context: MutationContext, request: CreateCustomerRequest): Promise<string> {
-  const customers = await loadCustomers(context, [request.id], request.phone);
+  const customers = await loadCustomers(context, [request.id], listPhones(request));
   const body = { ...request, id: request.id ?? randomUUID() };
   const changes = applyRule(context, { type: 'createCustomer', body }, { customers });
   await saveCustomerProfiles(context, customers, changes.customers);

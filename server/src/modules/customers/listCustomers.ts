@@ -32,8 +32,9 @@ export const customerListQuerySchema = z.object({
 function buildSearchCondition(search: string): RawBuilder<boolean> {
   const names = sql`lower(replace(array_to_string(array_prepend(name, aliases), chr(10)), ' ', ''))`;
   const matchesName = sql<boolean>`strpos(${names}, ${toComparisonKey(search)}) > 0`;
+  const phones = sql`array_to_string(array_prepend(phone, other_phones), chr(10))`;
   const digits = normalizePhone(search);
-  return /^\d+$/.test(digits) ? sql`(${matchesName} or strpos(phone, ${digits}) > 0)` : matchesName;
+  return /^\d+$/.test(digits) ? sql`(${matchesName} or strpos(${phones}, ${digits}) > 0)` : matchesName;
 }
 
 export async function listCustomers(

@@ -2,9 +2,12 @@ import { prepaidEntrySchema, type LedgerPage } from '@chanjang/core';
 import { sql } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { toPage } from '../../database/rows';
-import { getCustomer } from './queries';
+import { getCustomer, selectRecordIds } from './queries';
 
-/** Returns the newest entries first. `cursor` is the `sort` of the last entry of the previous page. */
+/**
+ * Returns the newest entries first, including those of merged records. The two entries of a merge add up to 0 and are
+ * omitted. `cursor` is the `sort` of the last entry of the previous page.
+ */
 export async function listLedgerEntries(
   executor: Executor,
   storeId: string,
@@ -24,7 +27,8 @@ export async function listLedgerEntries(
       sql<number | null>`(select number from orders where id = order_id)`.as('orderNumber'),
       sql<string | null>`(select business_date from orders where id = order_id)`.as('orderDate'),
     ])
-    .where('customerId', '=', customer.id)
+    .where('customerId', 'in', selectRecordIds(executor, customer.id))
+    .where('kind', '<>', 'merge')
     .where('sort', '<', cursor)
     .orderBy('sort', 'desc')
     .limit(limit + 1)

@@ -13,22 +13,19 @@ export async function addPrepaidEntries(
   { by, at }: Authorship,
 ): Promise<void> {
   if (entries.length === 0) return;
-  const rows = entries.map((entry) => ({
-    ...entry,
-    id: entry.id ?? randomUUID(),
-    storeId: store.id,
-    createdBy: by,
-    createdAt: at,
-  }));
-  await transaction.insertInto('prepaidEntries').values(rows).execute();
+  const rows = entries.map((entry) => ({ ...entry, id: entry.id ?? randomUUID() }));
   await sql`
-    update customers set prepaid_balance = prepaid_balance + changes.amount, revision = ${revision}
-    from (
-      select customer_id, sum(amount) as amount from prepaid_entries
-      where id = any(${rows.map((row) => row.id)}::uuid[])
-      group by customer_id
-    ) as changes
-    where customers.id = changes.customer_id
+    with new_entries as (
+      insert into prepaid_entries (id, customer_id, kind, amount, method, order_id, note, store_id, created_by, created_at)
+      select entries.*, ${store.id}::uuid, ${by}, ${at}::timestamptz
+      from json_to_recordset(${JSON.stringify(rows)}::json)
+        as entries (id uuid, "customerId" uuid, kind text, amount bigint, method text, "orderId" uuid, note text)
+      returning customer_id, amount
+    )
+    update customers set
+      prepaid_balance = prepaid_balance + (select sum(amount) from new_entries where customer_id = customers.id),
+      revision = ${revision}
+    where id = any(${rows.map((row) => row.customerId)}::uuid[])
   `.execute(transaction);
   publishChange({ topic: 'customers' });
 }

@@ -28,12 +28,33 @@ export async function getCustomer(executor: Executor, storeId: string, customerI
   return requireRow(await findCustomer(executor, storeId, customerId));
 }
 
-export function listCustomersByPhone(executor: Executor, storeId: string, phones: string[]): Promise<Customer[]> {
-  return selectCustomers(executor, storeId)
-    .where((eb) => eb('phone', '=', eb.fn.any(eb.val(phones))))
-    .execute();
+/** Selects customerId and the ids of the records that were merged into it. */
+export function selectRecordIds(
+  executor: Executor,
+  customerId: string,
+): SelectQueryBuilder<Tables, 'customers', { id: string }> {
+  return executor
+    .selectFrom('customers')
+    .select('id')
+    .where((eb) => eb.or({ id: customerId, mergedIntoId: customerId }));
 }
 
+/**
+ * The condition on the store is outside the materialized query. With the stale statistics after an import, PostgreSQL
+ * would otherwise scan all customers of the store. The comparison with '{}' is the condition of the partial index.
+ */
+export function listCustomersByPhone(executor: Executor, storeId: string, phones: string[]): Promise<Customer[]> {
+  const hasPhone = sql<boolean>`phone = any(${phones}) or (other_phones && ${phones} and other_phones <> '{}')`;
+  return executor
+    .with(
+      (cte) => cte('phoneOwners').materialized(),
+      (query) => query.selectFrom('customers').select(CUSTOMER_COLUMNS).where(hasPhone),
+    )
+    .selectFrom('phoneOwners')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .execute();
+}
 export async function insertCustomers(context: StoreContext, customers: Customer[]): Promise<void> {
   if (customers.length === 0) return;
   const rows = customers.map((customer) => ({ ...customer, revision: context.revision }));

@@ -1,6 +1,7 @@
 import { ANONYMIZED_ORDER_FIELDS, type Order } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
 import type { StoreContext } from '../stores/storeTransaction';
+import { selectRecordIds } from './queries';
 
 export function listOrderAmounts(
   executor: Executor,
@@ -13,15 +14,13 @@ export function listOrderAmounts(
     .execute();
 }
 
-/** Clears the personal data in orders and ledger entries, including the entries of records merged into customerId. */
+/** Clears the personal data in orders, ledger entries and import records, also those of records merged into customerId. */
 export async function anonymizeCustomerRows(executor: Executor, customerId: string): Promise<void> {
-  const recordIds = executor
-    .selectFrom('customers')
-    .select('id')
-    .where((eb) => eb.or({ id: customerId, mergedIntoId: customerId }));
+  const recordIds = selectRecordIds(executor, customerId);
   await executor.updateTable('orders').set(ANONYMIZED_ORDER_FIELDS).where('customerId', '=', customerId).execute();
   const orderIds = executor.selectFrom('orders').select('id').where('customerId', '=', customerId);
   await executor.updateTable('orderLines').set({ note: null }).where('orderId', 'in', orderIds).execute();
+  await executor.updateTable('importRecords').set({ values: null }).where('customerId', 'in', recordIds).execute();
   await executor.updateTable('prepaidEntries').set({ note: null }).where('customerId', 'in', recordIds).execute();
 }
 

@@ -4,7 +4,7 @@ import { anonymizeEditHistory } from './editHistory';
 import { getCustomer, updateCustomerRow } from './queries';
 import { anonymizeCustomerRows, listOrderAmounts } from './removalQueries';
 
-const EMPTY_PROFILE = { name: '', phone: null, aliases: [], region: null, address: null, note: null };
+const EMPTY_PROFILE = { name: '', phone: null, otherPhones: [], aliases: [], region: null, address: null, note: null };
 
 /**
  * Deletes a customer who has no orders, and anonymizes any other. The row remains without personal data in both cases,

@@ -2,14 +2,14 @@ import type { Customer } from '@chanjang/core';
 import type { StoreContext } from '../stores/storeTransaction';
 import { insertCustomers, listCustomersByPhone, selectCustomers, updateCustomerRow } from './queries';
 
-/** Returns the records with customerIds, the customers that those were merged into, and the owner of `phone`. */
+/** Returns the records with customerIds, the customers that those were merged into, and the owners of `phones`. */
 export async function loadCustomers(
   context: StoreContext,
   customerIds: (string | null | undefined)[],
-  phone?: string | null,
+  phones: string[] = [],
 ): Promise<Customer[]> {
   const { transaction, store } = context;
-  const phoneOwners = phone ? await listCustomersByPhone(transaction, store.id, [phone]) : [];
+  const phoneOwners = phones.length > 0 ? await listCustomersByPhone(transaction, store.id, phones) : [];
   const ids = customerIds.flatMap((id) => id ?? []);
   if (ids.length === 0) return phoneOwners;
 

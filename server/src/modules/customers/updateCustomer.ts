@@ -1,4 +1,10 @@
-import { buildEditEvents, listCustomerEdits, requireEntity, type UpdateCustomerRequest } from '@chanjang/core';
+import {
+  buildEditEvents,
+  listCustomerEdits,
+  listPhones,
+  requireEntity,
+  type UpdateCustomerRequest,
+} from '@chanjang/core';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { recordCustomerEdits } from './editHistory';
@@ -9,7 +15,7 @@ export async function updateCustomer(
   customerId: string,
   body: UpdateCustomerRequest,
 ): Promise<string> {
-  const customers = await loadCustomers(context, [customerId], body.phone);
+  const customers = await loadCustomers(context, [customerId], listPhones(body));
   const changes = applyRule(context, { type: 'updateCustomer', customerId, body }, { customers });
   await saveCustomerProfiles(context, customers, changes.customers);
   for (const after of changes.customers) {

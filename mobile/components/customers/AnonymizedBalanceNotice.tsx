@@ -6,9 +6,9 @@ import { Notice } from '@/components/ui';
 import { openCustomer } from '@/lib/customer/navigation';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 
-type RemovedCreditorNoticeProps = { customer: Customer };
+type AnonymizedBalanceNoticeProps = { customer: Customer };
 
-export function RemovedCreditorNotice({ customer }: RemovedCreditorNoticeProps): ReactElement {
+export function AnonymizedBalanceNotice({ customer }: AnonymizedBalanceNoticeProps): ReactElement {
   const { t } = useTranslation('customers');
   const { formatWon } = useFormatters();
 

@@ -1,8 +1,8 @@
 import { ERROR_DEFINITIONS, formatWon, LIMITS, type LocalizedText } from '@chanjang/core';
 
-type RefusalDetails = { value?: string; limit?: number; rowNumber?: number };
+type RejectionDetails = { value?: string; limit?: number; rowNumber?: number };
 
-const REFUSAL_TEXTS = {
+const REJECTION_TEXTS = {
   name_required: () => ({ en: 'The name is empty', ko: '이름이 비어 있어요' }),
   not_a_customer: () => ({
     en: 'This looks like a total or a remark, not a customer',
@@ -41,6 +41,10 @@ const REFUSAL_TEXTS = {
     en: `The balance "${value}" must be from 0 to ${formatWon(LIMITS.amount, 'en')}`,
     ko: `"${value}": 잔액은 0원부터 ${formatWon(LIMITS.amount, 'ko')}까지 가능해요`,
   }),
+  phone_in_use: () => ({
+    en: 'Another customer already has this phone number',
+    ko: '다른 고객이 이미 쓰고 있는 전화번호예요',
+  }),
   duplicate_phone: ({ rowNumber }) => ({
     en: `Row ${rowNumber} has the same phone number. Combine the two rows, with their balances`,
     ko: `${rowNumber}행과 전화번호가 같은 고객이에요. 잔액까지 한 행으로 합쳐 주세요`,
@@ -49,29 +53,41 @@ const REFUSAL_TEXTS = {
     en: `Row ${rowNumber} has the same name. Combine the two rows, or add a phone number or address to each`,
     ko: `${rowNumber}행과 이름이 같아요. 한 행으로 합치거나 각각 전화번호나 주소를 적어 주세요`,
   }),
-  possible_duplicate: ({ value }) => ({
-    en: `A customer with this name lives at "${value}". Add a phone number to show who this is`,
-    ko: `이름이 같은 고객(${value})이 이미 있어요. 누구인지 알 수 있게 전화번호를 적어 주세요`,
+
+  // Questions. The row is rejected until the question has an answer.
+  different_phone: () => ({
+    en: 'A customer with this name has another phone number',
+    ko: '이름이 같고 전화번호가 다른 고객이 있어요',
   }),
-  ambiguous_name: () => ({
-    en: 'Several customers have this name. Add a phone number or address',
-    ko: '이름이 같은 고객이 여러 명이에요. 전화번호나 주소를 적어 주세요',
+  different_name: () => ({
+    en: 'A customer with another name has the same address or opening balance',
+    ko: '이름은 다르지만 주소나 이월 잔액이 같은 고객이 있어요',
   }),
-} satisfies Record<string, (details: RefusalDetails) => LocalizedText>;
+  different_values: () => ({
+    en: 'The details in the app differ, and may be newer than the file',
+    ko: '앱에 저장된 내용과 달라요. 앱에서 고친 내용일 수 있어요',
+  }),
+  possible_duplicate: () => ({ en: 'A customer with this name already exists', ko: '이름이 같은 고객이 이미 있어요' }),
+  ambiguous_name: () => ({ en: 'Several customers have this name', ko: '이름이 같은 고객이 여러 명이에요' }),
+  deleted_customer: () => ({
+    en: 'This looks like a customer who was imported earlier and then deleted',
+    ko: '전에 가져왔다가 삭제한 고객으로 보여요',
+  }),
+} satisfies Record<string, (details: RejectionDetails) => LocalizedText>;
 
 export function abbreviateValue(value: string): string {
   return value.length > LIMITS.nameLength ? `${value.slice(0, LIMITS.nameLength)}…` : value;
 }
 
 /** Thrown to skip one row. It is not an Error, since a file can have 50,000 of them and needs no stack traces. */
-export class RowRefusal {
-  readonly code: keyof typeof REFUSAL_TEXTS;
+export class RowRejection {
+  readonly code: keyof typeof REJECTION_TEXTS;
   readonly text: LocalizedText;
 
-  constructor(code: RowRefusal['code'], { value = '', ...details }: RefusalDetails = {}) {
+  constructor(code: RowRejection['code'], { value = '', ...details }: RejectionDetails = {}) {
     this.code = code;
-    this.text = REFUSAL_TEXTS[code]({ ...details, value: abbreviateValue(value) });
+    this.text = REJECTION_TEXTS[code]({ ...details, value: abbreviateValue(value) });
   }
 }
 
-export type RefusedRow = { rowNumber: number; name: string; refusal: RowRefusal };
+export type RejectedRow = { rowNumber: number; name: string; rejection: RowRejection };

@@ -1,0 +1,47 @@
+import { DomainError, LIMITS } from '@chanjang/core';
+import { detectFileFormat } from './fileFormat';
+import { readCsv } from './readCsv';
+import { HEADER_SEARCH_ROW_COUNT, type FindHeader, type Sheet, type Table, type TableRow } from './table';
+
+/** A Buffer arrives in the worker as a plain Uint8Array. */
+export type TableFile = { content: Uint8Array; password?: string };
+
+function hasValue(cells: string[]): boolean {
+  return cells.some((cell) => cell.trim() !== '');
+}
+
+/** Returns the rows below the header, without empty rows and repeats of the header. */
+function listDataRows(sheet: Sheet, headerIndex: number): TableRow[] {
+  const headerCells = sheet.rows[headerIndex];
+  const rows: TableRow[] = [];
+  for (const [rowIndex, cells] of sheet.rows.entries()) {
+    if (rowIndex < headerIndex || !hasValue(cells)) continue;
+    if (hasValue(cells.slice(LIMITS.importColumns))) throw new DomainError('import_too_many_columns');
+    if (headerCells?.every((headerCell, index) => headerCell === (cells[index] ?? ''))) continue;
+    if (rows.length === LIMITS.importRows) throw new DomainError('import_too_many_rows');
+    rows.push({ rowNumber: rowIndex + 1, cells, mergedCells: sheet.mergedRows[rowIndex] });
+  }
+  return rows;
+}
+
+/** Loads the workbook libraries on demand, since a thread for a CSV file starts faster without them. */
+async function readWorkbookSheets(content: Buffer, password: string | undefined): Promise<Sheet[]> {
+  const { readWorkbook } = await import('./readWorkbook');
+  return readWorkbook(content, password);
+}
+
+/** Returns the cells of one sheet as text. It blocks its thread for seconds, so call it only from a file task. */
+export async function readTable(file: TableFile, findHeader: FindHeader): Promise<Table> {
+  const content = Buffer.from(file.content);
+  if (content.length === 0) throw new DomainError('import_file_empty');
+  const format = detectFileFormat(content);
+  const sheets = format === 'csv' ? [readCsv(content, findHeader)] : await readWorkbookSheets(content, file.password);
+
+  const { sheetIndex, rowIndex } = findHeader(sheets.map(({ rows }) => rows.slice(0, HEADER_SEARCH_ROW_COUNT)));
+  const sheet = sheets[sheetIndex];
+  const rows = sheet ? listDataRows(sheet, rowIndex) : [];
+  if (rows.length === 0) throw new DomainError('import_file_empty');
+
+  const ignoredSheets = sheets.filter((other) => other !== sheet && other.rows.some(hasValue)).map(({ name }) => name);
+  return { format, headerCells: sheet?.rows[rowIndex] ?? [], rows, ignoredSheets };
+}
