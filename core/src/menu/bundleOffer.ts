@@ -1,5 +1,5 @@
 import { formatWon, type Locale } from '../locale/locale';
-import { getUnitPrice, listBundleUnitPrices, priceBasket, type Basket } from '../order/pricing';
+import { calculateBundleSavings, getUnitPrice, listBundleUnitPrices, type Basket } from '../order/pricing';
 import type { Bundle, MenuItem } from './schemas';
 
 type PricedItem = Pick<MenuItem, 'id' | 'price' | 'salePrice'>;
@@ -27,12 +27,12 @@ export function formatBundleOffer(bundle: Bundle, items: Pick<MenuItem, 'id' | '
 /** True when one more of availableItems would fill a group of `bundle` and save money. */
 function isOneUnitShort(bundle: Bundle, { lines }: Basket, availableItems: PricedItem[]): boolean {
   if ((listBundleUnitPrices(lines, bundle).length + 1) % bundle.qty !== 0) return false;
-  const bundles = [bundle];
-  const { bundleSavings } = priceBasket({ lines, bundles });
-  return availableItems
+  const [highestPricedLine] = availableItems
     .filter(({ id }) => bundle.menuItemIds.includes(id))
     .map((item) => ({ menuItemId: item.id, unitPrice: getUnitPrice(item), qty: 1 }))
-    .some((addedLine) => priceBasket({ lines: [...lines, addedLine], bundles }).bundleSavings > bundleSavings);
+    .sort((first, second) => second.unitPrice - first.unitPrice);
+  if (!highestPricedLine) return false;
+  return calculateBundleSavings([...lines, highestPricedLine], bundle) > calculateBundleSavings(lines, bundle);
 }
 
 /** Returns null unless one more unit completes a bundle of `basket`. */

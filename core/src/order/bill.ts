@@ -5,7 +5,7 @@ import type { Order, OrderLine } from './schemas';
 /** A row of a bill. `amount` is negative. */
 type Deduction = { label: string; amount: number };
 
-export const DEDUCTION_LABELS = {
+const DEDUCTION_LABELS = {
   freeAmount: { en: 'Free items', ko: '서비스' },
   bundleSavings: { en: 'Bundle savings', ko: '묶음 할인' },
   manualDiscount: { en: 'Discount', ko: '할인' },

@@ -40,8 +40,12 @@ export function formatItemQty(name: string, qty: number): string {
   return `${name} ×${qty}`;
 }
 
-export function formatOrderLines(lines: Pick<OrderLine, 'nameSnapshot' | 'qty'>[]): string {
-  return lines.map((line) => formatItemQty(line.nameSnapshot, line.qty)).join(', ');
+export function appendLineNote(text: string, note?: string | null): string {
+  return note ? `${text} (${note})` : text;
+}
+
+export function formatOrderLines(lines: { nameSnapshot: string; qty: number; note?: string | null }[]): string {
+  return lines.map((line) => appendLineNote(formatItemQty(line.nameSnapshot, line.qty), line.note)).join(', ');
 }
 
 /** An order has at most one line per item. */

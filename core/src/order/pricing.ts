@@ -30,7 +30,7 @@ export function getUnitPrice(item: Pick<MenuItem, 'price' | 'salePrice'>): numbe
   return item.salePrice ?? item.price;
 }
 
-export function getLineUnitPrice(line: PricedLine): number {
+function getLineUnitPrice(line: PricedLine): number {
   return line.customUnitPrice ?? line.unitPrice;
 }
 
@@ -50,7 +50,7 @@ export function listBundleUnitPrices(lines: PricedLine[], bundle: Bundle): numbe
 }
 
 /** Each full group of bundle.qty units costs the lower of bundle.price and its own sum. */
-function calculateBundleSavings(lines: PricedLine[], bundle: Bundle): number {
+export function calculateBundleSavings(lines: PricedLine[], bundle: Bundle): number {
   const unitPrices = listBundleUnitPrices(lines, bundle);
   let savings = 0;
   for (let start = 0; start + bundle.qty <= unitPrices.length; start += bundle.qty) {

@@ -14,6 +14,7 @@ export function BundleItemsField({ control, items }: BundleItemsFieldProps): Rea
   const { t } = useTranslation('pricing');
   const { formatWon } = useFormatters();
   const { field, fieldState } = useController({ control, name: 'menuItemIds' });
+  const itemsByPrice = [...items].sort((first, second) => getUnitPrice(first) - getUnitPrice(second));
   const areSelected = (itemIds: string[]): boolean => itemIds.every((itemId) => field.value.includes(itemId));
 
   function toggleItems(itemIds: string[]): void {
@@ -36,7 +37,7 @@ export function BundleItemsField({ control, items }: BundleItemsFieldProps): Rea
         ))}
       </ChipRow>
       <View className="flex-row flex-wrap">
-        {items.map((item) => (
+        {itemsByPrice.map((item) => (
           <View key={item.id} className="w-1/2 pr-2">
             <Checkbox
               label={`${item.name} ${formatNumber(getUnitPrice(item))}`}

@@ -45,6 +45,7 @@ export function describeMenuChanges(
     ...(body.items ?? []).map(({ name, price, salePrice }) => `${name} ${formatWon(salePrice ?? price)}`),
     body.deletedItemIds && t('detail.deletedItems', { count: body.deletedItemIds.length }),
     body.sortedItemIds && t('detail.sortedItems'),
+    body.bundles && t('detail.bundles'),
     describeField('notice', body.notice, context),
     'cutoffAt' in body && describeField('cutoff', body.cutoffAt && formatDateTime(body.cutoffAt), context),
     'startsAt' in body && describeField('start', body.startsAt && formatDateTime(body.startsAt), context),

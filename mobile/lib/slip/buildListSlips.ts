@@ -1,4 +1,5 @@
 import {
+  appendLineNote,
   buildDeliveryList,
   buildPackingList,
   formatBusinessDate,
@@ -23,7 +24,7 @@ type ListStore = Pick<Store, 'name' | 'locale' | 'regions'>;
 
 /** Has no space before a quantity, so that word wrapping keeps it beside its item. */
 function formatCompactLines({ lines }: Order): string {
-  return lines.map((line) => `${line.nameSnapshot}×${line.qty}`).join(', ');
+  return lines.map((line) => appendLineNote(`${line.nameSnapshot}×${line.qty}`, line.note)).join(', ');
 }
 
 function buildHeader(title: string, date: string, store: ListStore): SlipBlock[] {

@@ -86,6 +86,7 @@ export const sync = {
     applyPrepaid: 'Prepaid balance applied',
     deletedItems_one: '{{count}} item deleted',
     deletedItems_other: '{{count}} items deleted',
+    bundles: 'Bundles changed',
     sortedItems: 'Items reordered',
     copiedFrom: 'Copied from {{date}}',
   },

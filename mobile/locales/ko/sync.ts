@@ -86,6 +86,7 @@ export const sync: typeof en = {
     applyPrepaid: '선불금 사용',
     deletedItems_one: '메뉴 {{count}}개 삭제',
     deletedItems_other: '메뉴 {{count}}개 삭제',
+    bundles: '묶음 할인 변경',
     sortedItems: '순서 변경',
     copiedFrom: '{{date}} 메뉴에서 복사',
   },

@@ -17,12 +17,13 @@ const DATABASE_DUMP = readFileSync(new URL('fixtures/release-1.0.0/database.sql'
 /** The route of the recorded day has been removed. */
 const { '/days/2027-03-10': RECORDED_DAY, ...RECORDED_RESPONSES } = recordedResponses;
 
-async function restoreServer() {
+/** setupSql runs on the schema of release 1.0.0, before the migrations. */
+async function restoreServer(setupSql = '') {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   onTestFinished(dropDatabase);
   const database = await connectDatabase(databaseUrl);
   onTestFinished(() => database.destroy());
-  await database.pool.query(DATABASE_DUMP);
+  await database.pool.query(DATABASE_DUMP + setupSql);
   await migrateDatabase(database);
   const { transport } = buildServerForTest({ database, clock: serverClock });
   return { transport, owner: createApiClient(transport, device.secureStore['session-token']) };
@@ -51,6 +52,15 @@ it('answers from a database of release 1.0.0 as that release did', async () => {
   );
 
   expect(Object.fromEntries(responses)).toMatchObject(RECORDED_RESPONSES);
+});
+
+it.each([
+  [3000, false],
+  [2000, true],
+])("migrates a fee of 3,000 under a store's fee of %i to isDeliveryFeeManual %s", async (storeFee, expected) => {
+  const { owner } = await restoreServer(`update stores set default_delivery_fee = ${storeFee}`);
+
+  expect((await owner.get(`/orders/${RECORDED_DAY.orders[0].id}`)).isDeliveryFeeManual).toBe(expected);
 });
 
 it('has the menu and orders of a database of release 1.0.0 in the change feed', async () => {

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createOpenShop } from '../support/openShop';
+import { SAVED_OFFLINE } from '../support/testServer';
 
 const DELIVERY = { fulfilment: 'delivery', address: '중동 1' };
 
@@ -72,4 +73,14 @@ it('keeps delivery free when manualDiscount takes the total below the threshold'
   const order = await shop.createOrder(shop.menuDay, { ...DELIVERY, qty: 3 });
 
   expect((await shop.editOrder(order, { manualDiscount: 1000 })).body).toMatchObject({ deliveryFee: 0, total: 17_000 });
+});
+
+it.each([
+  [SAVED_OFFLINE, 2000],
+  [{}, 3000],
+])('with the headers %o, replaces an outdated automatic fee of 2,000 with %i', async (headers, expectedFee) => {
+  const shop = await createDeliveryShop();
+  const fields = { ...DELIVERY, deliveryFee: 2000, isDeliveryFeeManual: false };
+
+  expect((await shop.createOrder(shop.menuDay, fields, headers)).deliveryFee).toBe(expectedFee);
 });
