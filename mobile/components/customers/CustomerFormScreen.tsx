@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorNotice, FormSelect, FormTextField, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import {
+  buildCustomerFormSchema,
   buildUpdateRequest,
-  customerFormSchema,
   getDefaultValues,
   type CustomerFormValues,
 } from '@/lib/customer/customerForm';
@@ -31,7 +31,7 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
   const regionOptions = useRegionOptions(customers);
   const [initialCustomer] = useState(customer);
   const { control, handleSubmit, setError, formState } = useZodForm(
-    customerFormSchema,
+    buildCustomerFormSchema(initialCustomer),
     getDefaultValues(initialCustomer),
   );
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();

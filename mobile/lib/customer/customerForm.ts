@@ -1,9 +1,12 @@
 import {
   createCustomerRequestSchema,
+  createTextSchema,
   findRegion,
   formatAliasList,
   formatPhone,
+  LIMITS,
   parseAliasList,
+  toOptionalText,
   type Customer,
   type UpdateCustomerRequest,
 } from '@chanjang/core';
@@ -21,8 +24,14 @@ const aliasListSchema = z.string().transform((text, context) => {
   return data;
 });
 
-export const customerFormSchema = createCustomerRequestSchema.omit({ id: true }).extend({ aliases: aliasListSchema });
+const customerFormSchema = createCustomerRequestSchema.omit({ id: true }).extend({ aliases: aliasListSchema });
 export type CustomerFormValues = z.infer<typeof customerFormSchema>;
+
+/** A note that a sync has extended past the limit does not block an edit of the other fields. */
+export function buildCustomerFormSchema(customer: Customer | undefined): typeof customerFormSchema {
+  const maxNoteLength = Math.max(LIMITS.memoLength, customer?.note?.length ?? 0);
+  return customerFormSchema.extend({ note: toOptionalText(createTextSchema(maxNoteLength)) });
+}
 
 export function getDefaultValues(customer: Customer | undefined): z.input<typeof customerFormSchema> {
   return {

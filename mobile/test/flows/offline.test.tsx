@@ -141,7 +141,7 @@ describe('a rejected change', () => {
     const app = await renderApp({ user: shop.owner, url: `/customers/${customer.id}/edit` });
     await screen.findByDisplayValue('Kim');
     await app.goOffline();
-    await fillField(/^Phone/, '01011112222');
+    await fillField('Phone', '01011112222');
     await pressButton('Save');
     await screen.findByText('Offline – 1 change pending');
     const phoneOwner = await shop.createCustomer({ name: 'Lee', phone: '01011112222' });

@@ -5,7 +5,7 @@ import { createOpenShop } from '../support/openShop';
 import { listInvariantViolations } from '@chanjang/dev/test/storeInvariants';
 import { database } from '../support/testServer';
 
-/** Each operation resolves to its last response. The server may refuse any of them. */
+/** Each operation resolves to its last response. The server may reject any of them. */
 const OPERATIONS = {
   create: ({ shop, customer, quantities, headers }) => {
     const fields = { customerId: customer.id, lines: shop.toLines(...quantities.map((qty) => qty || null)) };
@@ -47,6 +47,7 @@ it(
   'keeps stock, balances and statistics equal to their source rows after any sequence of writes',
   { timeout: 300_000 },
   async () => {
+    const acceptedOperations = new Set();
     const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 15, maxLength: 30 }), async (steps) => {
       const shop = await createOpenShop({ items: [{ closingQty: 12 }, { name: 'Kimchi', price: 3500 }] });
       const customers = [await shop.createCustomer({ prepaidBalance: 10_000 }), await shop.createCustomer()];
@@ -60,6 +61,7 @@ it(
           customer: customers[step.customerIndex],
         };
         const response = await OPERATIONS[step.operation]({ ...step, ...targets });
+        if (response.statusCode === 200) acceptedOperations.add(step.operation);
 
         expect(response.statusCode).toBeLessThan(500);
         expect(await listInvariantViolations(database, shop.store.id)).toEqual([]);
@@ -67,5 +69,6 @@ it(
     });
 
     await fc.assert(property, { seed: 20_270_310, numRuns: 25 });
+    expect(acceptedOperations).toEqual(new Set(Object.keys(OPERATIONS)));
   },
 );

@@ -27,19 +27,21 @@ export async function getEditedCustomer(
   return { ...customer, editEvents: Object.values(lastEdits) };
 }
 
-/**
- * Clears the personal data in the edits of customerId, of the records that were merged into it, and of its orders,
- * including the orders that an edit has moved to another customer.
- */
-export async function anonymizeEditHistory(executor: Executor, customerId: string): Promise<void> {
+/** Covers customerId and the records that were merged into it, and returns their ids. */
+export async function clearCustomerEdits(executor: Executor, customerId: string): Promise<string[]> {
   const records = await executor
     .updateTable('customers')
     .set({ lastEdits: '{}' })
     .where((eb) => eb.or({ id: customerId, mergedIntoId: customerId }))
     .returning('id')
     .execute();
+  return records.map(({ id }) => id);
+}
 
-  const reassignments = records.map(({ id }) => JSON.stringify([{ field: 'customerId', from: id }]));
+/** Clears the personal data in the edits of customerId and of its orders, also those that now have another customer. */
+export async function anonymizeEditHistory(executor: Executor, customerId: string): Promise<void> {
+  const recordIds = await clearCustomerEdits(executor, customerId);
+  const reassignments = recordIds.map((id) => JSON.stringify([{ field: 'customerId', from: id }]));
   const orders = await executor
     .selectFrom('orders')
     .select(['id', 'editEvents'])

@@ -1,5 +1,6 @@
 import { buildMergedCustomer, DomainError, getAuthorship, LIMITS, toMergedRecord, type Customer } from '@chanjang/core';
 import type { MutationContext } from '../sync/executeMutation';
+import { clearCustomerEdits } from './editHistory';
 import { addPrepaidEntries } from './prepaidLedger';
 import { getCustomer, updateCustomerRow } from './queries';
 import { reassignCustomerRows } from './removalQueries';
@@ -30,6 +31,7 @@ export async function mergeCustomers(context: MutationContext, targetId: string,
   // The source releases its phone number first, since a phone number is unique in a store.
   await updateCustomerRow(context, toMergedRecord(source, target.id));
   await updateCustomerRow(context, mergedCustomer);
+  await clearCustomerEdits(transaction, source.id);
   await transferBalance(context, source, target);
   await reassignCustomerRows(context, source.id, target.id);
   context.publishChange({ topic: 'orders' });

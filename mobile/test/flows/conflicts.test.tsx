@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { createShop, renderApp } from '../flow';
+import { fillField, pressButton, pressControl } from '../interactions';
+import { waitForOrders } from '../serverState';
+
+const OVERWRITE_TITLE = 'Order #1: your edit replaced another change';
+
+/** The user types a quantity and a memo. Another device saves both fields, and then the user saves. */
+async function saveOverOtherForm() {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay({ items: [{}, { name: 'Kimchi' }] });
+  const order = await shop.createOrder(menuDay);
+  await renderApp({ user: shop.owner, url: `/orders/${order.id}/edit?date=${shop.today}` });
+  await pressButton('Increase Japchae');
+  await fillField('Memo', 'Mild');
+  const lines = menuDay.items.map(({ id }) => ({ menuItemId: id, qty: 5 }));
+  await shop.owner.patch(`/orders/${order.id}`, { lines, memo: '땅콩 알레르기' });
+  await screen.findByLabelText('Kimchi: 5');
+  await pressButton('Save');
+  await screen.findByText(OVERWRITE_TITLE);
+  return shop;
+}
+
+describe('an edit that replaces what another open form saved', () => {
+  it("is in the order's history, after the other edit", async () => {
+    await saveOverOtherForm();
+
+    expect(await screen.findByText(/Memo: None → 땅콩 알레르기/)).toBeOnTheScreen();
+    expect(screen.getByText(/Memo: 땅콩 알레르기 → Mild/)).toBeOnTheScreen();
+  });
+
+  it('is undone by Restore in the selected fields', async () => {
+    const shop = await saveOverOtherForm();
+    await screen.findByText('History');
+    await pressButton('1 change needs attention');
+    await screen.findByText('Other phone: 땅콩 알레르기');
+
+    await pressControl('checkbox', 'Restore: Japchae · Quantity');
+    await pressButton(`Restore: ${OVERWRITE_TITLE}`);
+
+    await screen.findByText('Everything is synced');
+    await waitForOrders(shop, [{ memo: '땅콩 알레르기', lines: [{ qty: 2 }, { qty: 5 }] }]);
+  });
+});
