@@ -102,7 +102,7 @@ export async function createShopFixture(transport, storeFields = {}) {
 
     createOrder: (menu, fields?, headers?) => owner.post('/orders', buildOrderRequest(menu, fields), headers),
 
-    /** Resolves to the response, also for a refused order. */
+    /** Resolves to the response, also for a rejected order. */
     submitLinkOrder: (menu, fields?, headers?) =>
       guest.send('POST', `/link/${menu.linkToken}`, buildLinkOrderRequest(menu, fields), headers),
 

@@ -49,7 +49,7 @@ export type Conflict = OrderConflict | CustomerConflict;
 /** Whether the cause of `conflict` is gone, or the personal data that it holds has been removed from the store. */
 export function hasConflictEnded(
   conflict: Conflict,
-  entities: Pick<EntityReader, 'findOrder' | 'findCustomer'>,
+  entities: EntityReader,
   lastAppliedSequence: number,
 ): boolean {
   // Until then, `entities` may lack the other device's write that caused the conflict.

@@ -3,17 +3,12 @@ import { assertValidOrder, buildOrder, type BuildOrderOptions } from '../order/b
 import { applyOrderEdit, type OrderEditOptions } from '../order/editOrder';
 import type { LineChange } from '../order/lines';
 import { listOrderEdits } from '../order/orderEdits';
-import { calculateBalanceChanges, type OrderChange } from '../order/orderEffects';
 import type { CreateOrderRequest } from '../order/requests';
 import type { Order, OrderStatus } from '../order/schemas';
 import { isFinalStatus, listStatusSteps } from '../order/status';
 import type { MutationInput } from './mutation';
 import { toDisplayedOrder } from './orderConflicts';
-import { toOrderReference, type BalanceChange } from './orderRules';
-
-function listBalanceChanges(change: OrderChange): BalanceChange[] {
-  return [...calculateBalanceChanges([change])].map(([customerId, amount]) => ({ customerId, amount }));
-}
+import { toOrderReference } from './orderRules';
 
 /** Adds the prices that the device shows, which the server honours if the mutation is replayed as saved offline. */
 function addUnitPrices<Line extends LineChange>(inputs: Line[], order: Order): Line[] {
@@ -45,7 +40,6 @@ export function buildCreateOrderMutation(
       lines,
     },
     expectedOrder,
-    balanceChanges: listBalanceChanges({ before: null, after: expectedOrder }),
   };
 }
 
@@ -68,7 +62,6 @@ export function buildUpdateOrderMutation(order: Order, options: OrderEditOptions
     itemNames: Object.fromEntries(changedLines.map((line) => [line.menuItemId, line.nameSnapshot])),
     expectedAmountDue: expectedOrder.amountDue,
     displayedValues: listOrderEdits(order, expectedOrder).map(toDisplayedValue),
-    balanceChanges: listBalanceChanges({ before: order, after: expectedOrder }),
   };
 }
 
@@ -83,6 +76,5 @@ export function buildStatusMutations(
     order: toOrderReference(order),
     body: { status, at },
     displayedOrder: isFinalStatus(status) ? toDisplayedOrder(order) : undefined,
-    balanceChanges: listBalanceChanges({ before: order, after: { ...order, status } }),
   }));
 }

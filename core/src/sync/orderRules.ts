@@ -24,8 +24,6 @@ export type OrderReference = Pick<Order, 'id' | 'businessDate' | 'number' | 'tem
 
 export type OrderEntities = EntityLists & { orders: [Order] };
 
-export type BalanceChange = { customerId: string; amount: number };
-
 export function toOrderReference({ id, businessDate, number, temporaryNumber }: OrderReference): OrderReference {
   return { id, businessDate, number, temporaryNumber };
 }

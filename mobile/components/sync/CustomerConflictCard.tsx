@@ -2,7 +2,7 @@ import { buildUpdateCustomerMutation, toRestoredFields, type CustomerConflict } 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { useCustomer } from '@/lib/customer/hooks';
 import { openCustomer } from '@/lib/customer/navigation';
 
 import { ConflictCard } from './ConflictCard';
@@ -11,7 +11,7 @@ type CustomerConflictCardProps = { conflict: CustomerConflict };
 
 export function CustomerConflictCard({ conflict }: CustomerConflictCardProps): ReactElement {
   const { t } = useTranslation('sync');
-  const customer = useCustomerDirectory().findCustomer(conflict.customerId);
+  const customer = useCustomer(conflict.customerId);
   const isEditable = customer?.status === 'active';
 
   return (

@@ -1,8 +1,8 @@
 import {
   buildOrderRestoreRequest,
   buildUpdateOrderMutation,
+  getOrderMenuId,
   isFinalStatus,
-  listMenus,
   type FieldEdit,
   type MutationInput,
   type Order,
@@ -13,10 +13,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/lib/auth/hooks';
 import { getCurrentTime } from '@/lib/clock/serverClock';
-import { useCustomerDirectory } from '@/lib/customer/hooks';
-import { useDay } from '@/lib/day/hooks';
 import { openOrderDetail } from '@/lib/order/navigation';
+import { useSyncEngine } from '@/lib/sync/contexts';
 import { useDispatchMutation } from '@/lib/sync/hooks';
+import { resolveCustomer } from '@/lib/sync/replica/entityTables';
+import { useReplica } from '@/lib/sync/replicaHooks';
 
 import { ConflictCard } from './ConflictCard';
 
@@ -25,10 +26,9 @@ type OrderConflictCardProps = { conflict: OrderConflict };
 export function OrderConflictCard({ conflict }: OrderConflictCardProps): ReactElement {
   const { t } = useTranslation('sync');
   const { store } = useMembership();
-  const { findCustomer } = useCustomerDirectory();
+  const { replica } = useSyncEngine();
   const dispatchMutation = useDispatchMutation();
-  const { day } = useDay(conflict.order.businessDate);
-  const currentOrder = day?.orders.find(({ id }) => id === conflict.order.id);
+  const currentOrder = useReplica(({ orders }) => orders.find(conflict.order.id));
   const openAction = { label: t('conflict.openOrder'), onPress: () => openOrderDetail(conflict.order) };
 
   function buildRestoreMutation(order: Order, edits: FieldEdit[]): MutationInput {
@@ -36,8 +36,8 @@ export function OrderConflictCard({ conflict }: OrderConflictCardProps): ReactEl
     const { customerId = order.customerId } = request;
     return buildUpdateOrderMutation(order, {
       request,
-      menuItems: day ? listMenus(day).flatMap((menu) => menu.items) : [],
-      customer: findCustomer(customerId) ?? null,
+      menuItems: replica.menus.find(getOrderMenuId(order))?.items ?? [],
+      customer: resolveCustomer(replica, customerId) ?? null,
       store,
       editedAt: getCurrentTime().toISOString(),
     });

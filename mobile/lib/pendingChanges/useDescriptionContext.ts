@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useFormatters, type Formatters } from '@/lib/i18n/useFormatters';
+import { useSyncEngine } from '@/lib/sync/contexts';
+import { resolveCustomer } from '@/lib/sync/replica/entityTables';
 
 export type DescriptionContext = Formatters & {
   t: TFunction<['sync', 'common']>;
@@ -13,7 +14,7 @@ export type DescriptionContext = Formatters & {
 export function useDescriptionContext(): DescriptionContext {
   const { t } = useTranslation(['sync', 'common']);
   const formatters = useFormatters();
-  const { findCustomer } = useCustomerDirectory();
+  const { replica } = useSyncEngine();
 
-  return { ...formatters, t, getCustomerName: (customerId) => findCustomer(customerId)?.name || t('field.customerId') };
+  return { ...formatters, t, getCustomerName: (customerId) => resolveCustomer(replica, customerId)?.name || t('field.customerId') };
 }

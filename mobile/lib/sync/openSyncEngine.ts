@@ -1,4 +1,4 @@
-import { CHANGE_TOPICS, type ChangeEvent, type ChangeTopic, type Store } from '@chanjang/core';
+import { CHANGE_TOPICS, hasConflictEnded, type ChangeEvent, type ChangeTopic, type Store } from '@chanjang/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
@@ -13,6 +13,7 @@ import { createPuller, type Puller } from './createPuller';
 import { openMutationLog } from './openMutationLog';
 import { openReplica } from './openReplica';
 import type { Replica } from './replica/createReplica';
+import { createTableReader } from './replica/entityTables';
 import { startLiveUpdates } from './startLiveUpdates';
 import type { Device } from './types';
 
@@ -70,7 +71,15 @@ export async function openSyncEngine(device: Device, options: SyncEngineOptions)
   const unsubscribeFromConnection = connectionStore.subscribe((state, previousState) => {
     if (state.isOnline && !previousState.isOnline) void queue.sendPendingMutations();
   });
+  replica.store.subscribe(({ checkpoint }) => dismissEndedConflicts(checkpoint?.lastAppliedSequence ?? 0));
   let stopLiveUpdates: (() => void) | undefined;
+
+  function dismissEndedConflicts(lastAppliedSequence: number): void {
+    const entities = createTableReader(replica, store);
+    const { conflicts } = queue.store.getState();
+    const endedConflicts = conflicts.filter((conflict) => hasConflictEnded(conflict, entities, lastAppliedSequence));
+    if (endedConflicts.length > 0) void queue.dismissConflicts(endedConflicts);
+  }
 
   function refreshChanged(events: ChangeEvent[]): void {
     if (events.length === 0) return;

@@ -41,6 +41,35 @@ describe('a queued order', () => {
   });
 });
 
+describe('a stock conflict', () => {
+  async function createStockConflict() {
+    const { phone, shop, menu } = await startShopPhone({ closingQty: 1 });
+    phone.goOffline();
+    await phone.saveMutation(buildNewOrder(phone));
+    await shop.submitLinkOrder(menu);
+    await phone.syncChanges();
+    return { phone, shop, order: phone.getQueueState().conflicts[0].order };
+  }
+
+  it('ends when another device cancels the order', async () => {
+    const { phone, shop, order } = await createStockConflict();
+    await shop.owner.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
+
+    await phone.syncChanges();
+
+    expect(phone.getQueueState().conflicts).toEqual([]);
+  });
+
+  it('ends as soon as it is resolved on the order, also offline', async () => {
+    const { phone, order } = await createStockConflict();
+    phone.goOffline();
+
+    await phone.saveMutation({ type: 'resolveStockConflict', order });
+
+    expect(phone.getQueueState().conflicts).toEqual([]);
+  });
+});
+
 it('reports a higher total that the balance covers', async () => {
   const shop = await createShop();
   const { items } = await shop.openMenuDay();

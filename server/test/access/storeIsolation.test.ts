@@ -3,7 +3,7 @@ import { buildOrderRequest } from '@chanjang/dev/test/shopFixture';
 import { expect, it } from 'vitest';
 import { createPopulatedShop } from '../support/populatedShop';
 
-// Every request in this file is refused or has no effect, so the tests can share the two shops.
+// Every request in this file is rejected or has no effect, so the tests can share the two shops.
 const shop = await createPopulatedShop();
 const otherShop = await createPopulatedShop();
 const otherIds = otherShop.ids;

@@ -20,7 +20,7 @@ it('does not delay a key while another key is busy', async () => {
 it('rejects only the call whose result is an Error', async () => {
   const submit = batchByKey(async (_key, inputs) => inputs, 10);
 
-  const results = await Promise.allSettled([1, new Error('refused'), 3].map((input) => submit('key', input)));
+  const results = await Promise.allSettled([1, new Error('rejected'), 3].map((input) => submit('key', input)));
 
   expect(results.map((result) => result.status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
 });

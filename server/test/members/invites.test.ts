@@ -52,7 +52,7 @@ it('returns the same member to simultaneous redemptions by one user', async () =
   expect(new Set(members.map((member) => member.id)).size).toBe(1);
 });
 
-it('refuses a redemption that reuses an Idempotency-Key with a different body', async () => {
+it('rejects a redemption that reuses an Idempotency-Key with a different body', async () => {
   const { code } = await createInvite();
   const user = await signIn();
   const headers = { 'idempotency-key': 'key-1' };
@@ -63,28 +63,28 @@ it('refuses a redemption that reuses an Idempotency-Key with a different body', 
   expect(response.body.code).toBe('idempotency_key_reused');
 });
 
-it('refuses an expired code', async () => {
+it('rejects an expired code', async () => {
   const { code } = await createInvite();
   setTime('2027-03-17T01:00:00Z');
 
   expect((await redeemCode(await signIn(), code)).body.code).toBe('invalid_invite');
 });
 
-it('refuses a revoked code', async () => {
+it('rejects a revoked code', async () => {
   const { code, owner } = await createInvite();
   await owner.delete(`/invites/${code}`);
 
   expect((await redeemCode(await signIn(), code)).body.code).toBe('invalid_invite');
 });
 
-it('refuses a member of another store', async () => {
+it('rejects a member of another store', async () => {
   const { code } = await createInvite();
   const otherShop = await createShop();
 
   expect((await redeemCode(otherShop.owner, code)).body.code).toBe('already_member');
 });
 
-it('refuses even a valid code after ten wrong ones from any addresses', async () => {
+it('rejects even a valid code after ten wrong ones from any addresses', async () => {
   const { code } = await createInvite();
   const user = await signIn();
   for (let index = 0; index < 10; index++) await redeemCode(user, '000000');

@@ -62,7 +62,7 @@ describe('removal', () => {
     expect((await user.send('GET', '/me')).statusCode).toBe(200);
   });
 
-  it('refuses to remove the owner', async () => {
+  it('rejects a request to remove the owner', async () => {
     const { owner } = await createShop();
     const { member } = await owner.get('/me');
 
@@ -87,7 +87,7 @@ describe('account', () => {
     expect((await owner.get('/members')).members).toMatchObject([{ role: 'owner' }]);
   });
 
-  it("refuses to delete the owner's account with a wrong store name", async () => {
+  it("rejects a request to delete the owner's account with a wrong store name", async () => {
     const { owner } = await createShop();
 
     expect((await owner.send('DELETE', '/me?storeName=Other')).body.code).toBe('store_name_mismatch');

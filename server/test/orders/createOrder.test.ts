@@ -45,7 +45,7 @@ describe('amounts', () => {
     expect(order).toMatchObject({ address: '상동 7', deliveryFee: 2500 });
   });
 
-  it('refuses a total above 100,000,000 won', async () => {
+  it('rejects a total above 100,000,000 won', async () => {
     const shop = await createOpenShop({ item: { price: 10_000_000 } });
 
     await expect(shop.createOrder(shop.menuDay, { qty: 999 })).rejects.toThrow('at most 100,000,000 won');
@@ -53,7 +53,7 @@ describe('amounts', () => {
 });
 
 describe('stock', () => {
-  it('refuses a shortage without an override', async () => {
+  it('rejects a shortage without an override', async () => {
     const shop = await createOpenShop({ item: { closingQty: 2 } });
 
     await expect(shop.createOrder(shop.menuDay, { qty: 3 })).rejects.toThrow('Only 2 left');
@@ -107,13 +107,13 @@ describe('requests', () => {
     expect((await shop.createOrder(await shop.openMenuDay({ date: '2027-03-11' }))).number).toBe(1);
   });
 
-  it('refuses delivery without an address', async () => {
+  it('rejects delivery without an address', async () => {
     const shop = await createOpenShop();
 
     await expect(shop.createOrder(shop.menuDay, { fulfilment: 'delivery' })).rejects.toThrow('address_required');
   });
 
-  it('refuses an item of another menu day', async () => {
+  it('rejects an item of another menu day', async () => {
     const shop = await createOpenShop();
     const otherMenuDay = await shop.openMenuDay({ date: '2027-03-11' });
 

@@ -24,7 +24,7 @@ it.each([
   [[], 'ready'],
   [['cancelled'], 'confirmed'],
   [['confirmed', 'ready', 'completed'], 'cancelled'],
-])('after the steps %j, refuses %s', async (statuses, status) => {
+])('after the steps %j, rejects %s', async (statuses, status) => {
   const { shop, order } = await createOrderWithSteps(statuses);
 
   expect(await shop.changeStatus(order, status)).toMatchObject({

@@ -37,7 +37,7 @@ it('records a refund on a cancelled order', async () => {
   expect((await sendPayment(-6000)).body.amountPaid).toBe(0);
 });
 
-it('refuses a refund above the amount paid', async () => {
+it('rejects a refund above the amount paid', async () => {
   const { sendPayment } = await createUnpaidOrder();
   await sendPayment(1000);
 

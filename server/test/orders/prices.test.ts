@@ -83,7 +83,7 @@ describe('line options', () => {
   it.each([
     [[{ qty: 1, freeQty: 2 }], 'lines.0.freeQty: Free units cannot exceed the quantity'],
     [[{ qty: 1 }, { qty: 1, customUnitPrice: 1000 }], 'lines: Lines for one item must have the same price and note'],
-  ])('are refused for the lines %j', async (lineFields, expectedMessage) => {
+  ])('are rejected for the lines %j', async (lineFields, expectedMessage) => {
     const shop = await createBundleShop();
     const request = buildOrderRequest(shop.menuDay, { lines: lineFields.map(shop.buildLine) });
 

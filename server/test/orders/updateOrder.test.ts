@@ -22,7 +22,7 @@ describe('lines', () => {
     expect((await shop.getItem()).orderedQty).toBe(0);
   });
 
-  it('refuses to remove the last line', async () => {
+  it('rejects a request to remove the last line', async () => {
     const shop = await createOpenShop();
     const order = await shop.createOrder(shop.menuDay);
 
@@ -76,7 +76,7 @@ describe('fields', () => {
     expect((await shop.editOrder(order, { memo: ' ' })).body.memo).toBeNull();
   });
 
-  it('cannot revive a cancelled order', async () => {
+  it('leaves the status of a cancelled order unchanged', async () => {
     const shop = await createOpenShop();
     const order = await shop.createOrder(shop.menuDay);
     await shop.changeStatus(order, 'cancelled');
@@ -111,7 +111,7 @@ describe('prepaid', () => {
     expect((await shop.editOrder(order, { lines: shop.toLines(3) })).body.prepaidApplied).toBe(12_000);
   });
 
-  it('leaves prepaid alone when the total does not change', async () => {
+  it('keeps prepaidApplied when the total does not change', async () => {
     const { shop, customer, order } = await createPrepaidOrder({ prepaidBalance: 1000, qty: 1 });
     await topUp(shop, customer);
 
@@ -129,7 +129,7 @@ describe('prepaid', () => {
   });
 });
 
-it('refuses to edit a completed order', async () => {
+it('rejects a request to edit a completed order', async () => {
   const shop = await createOpenShop();
   const order = await shop.createOrder(shop.menuDay);
   for (const status of ['confirmed', 'ready', 'completed']) await shop.changeStatus(order, status);

@@ -23,21 +23,21 @@ describe('Idempotency-Key', () => {
     expect((await newSession.post('/orders', buildOrderRequest(shop.menuDay), KEY)).number).toBe(1);
   });
 
-  it('refuses the same key with a different request', async () => {
+  it('rejects the same key with a different request', async () => {
     const shop = await createOpenShop();
     await shop.createOrder(shop.menuDay, {}, KEY);
 
     await expect(shop.createOrder(shop.menuDay, { qty: 2 }, KEY)).rejects.toThrow('idempotency_key_reused');
   });
 
-  it('keeps the keys of two stores apart', async () => {
+  it('scopes a key to its store', async () => {
     const [shop, otherShop] = [await createOpenShop(), await createOpenShop()];
     await otherShop.createOrder(otherShop.menuDay, {}, KEY);
 
     expect((await shop.createOrder(shop.menuDay, {}, KEY)).storeId).toBe(shop.store.id);
   });
 
-  it('does not record the key of a refused request', async () => {
+  it('does not record the key of a rejected request', async () => {
     const shop = await createOpenShop({ item: { soldOut: true } });
     await shop.owner.send('POST', '/orders', buildOrderRequest(shop.menuDay), KEY);
     await shop.owner.patch(`/menu-items/${shop.menuDay.items[0].id}`, { soldOut: false });

@@ -29,13 +29,13 @@ it("uses the server's price and time for an order that was not saved offline", a
   expect(order).toMatchObject({ total: 6000, createdAt: '2027-03-10T01:00:00.000Z' });
 });
 
-it('accepts and flags an order that finds stock short', async () => {
+it('accepts and flags an order that exceeds the stock', async () => {
   const shop = await createOpenShop({ item: { closingQty: 2 } });
 
   expect((await shop.createOrder(shop.menuDay, { qty: 3 }, SAVED_OFFLINE)).hasStockConflict).toBe(true);
 });
 
-it('accepts and flags an edit that finds stock short', async () => {
+it('accepts and flags an edit that exceeds the stock', async () => {
   const shop = await createOpenShop({ item: { closingQty: 2 } });
   const order = await shop.createOrder(shop.menuDay);
 
@@ -60,7 +60,7 @@ it('restores an ordered item that was deleted in the meantime, as sold out', asy
   expect(await shop.getItem()).toMatchObject({ name: 'Japchae', orderedQty: 1, soldOut: true });
 });
 
-it('does not revive a cancelled order', async () => {
+it('rejects an edit of a cancelled order', async () => {
   const shop = await createOpenShop();
   const order = await shop.createOrder(shop.menuDay);
   await shop.changeStatus(order, 'cancelled');

@@ -7,7 +7,6 @@ import { findFinalStatusDifference, listOrderConflicts, type DisplayedOrder } fr
 import {
   applyOrderChange,
   requireOrder,
-  type BalanceChange,
   type OrderReference,
   type OrderRequest,
 } from '../orderRules';
@@ -16,7 +15,6 @@ type DeviceFields = {
   order: OrderReference;
   /** Set for a final status, which locks the order. */
   displayedOrder?: DisplayedOrder;
-  balanceChanges: BalanceChange[];
 };
 
 export const changeOrderStatus: MutationDefinition<OrderRequest<OrderStatusRequest>, DeviceFields> = {

@@ -4,10 +4,9 @@ import type { Order } from '../../order/schemas';
 import { applyOrderCreation } from '../applyOrderCreation';
 import type { MutationDefinition } from '../mutationDefinition';
 import { findAmountDifference, findStockDifference, listOrderConflicts } from '../orderConflicts';
-import type { BalanceChange } from '../orderRules';
 
 type Request = { body: CreateOrderRequest & { id: string } };
-type DeviceFields = { expectedOrder: Order; balanceChanges: BalanceChange[] };
+type DeviceFields = { expectedOrder: Order };
 
 export const createOrder: MutationDefinition<Request, DeviceFields> = {
   bodySchema: createOrderRequestSchema,

@@ -16,7 +16,6 @@ import {
   checkStock,
   requireOrder,
   selectPrices,
-  type BalanceChange,
   type OrderReference,
   type OrderRequest,
 } from '../orderRules';
@@ -29,7 +28,6 @@ type DeviceFields = {
   expectedAmountDue: number;
   /** Missing in a mutation of release 1.0.0. */
   displayedValues?: DisplayedValue[];
-  balanceChanges: BalanceChange[];
 };
 
 function getCustomerAfterEdit(order: Order, { customerId }: UpdateOrderRequest, context: RuleContext): Customer | null {
