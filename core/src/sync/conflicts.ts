@@ -47,11 +47,7 @@ export type CustomerConflict = ConflictFields & ToUnion<CustomerDifferences> & {
 export type Conflict = OrderConflict | CustomerConflict;
 
 /** Whether the cause of `conflict` is gone, or the personal data that it holds has been removed from the store. */
-export function hasConflictEnded(
-  conflict: Conflict,
-  entities: EntityReader,
-  lastAppliedSequence: number,
-): boolean {
+export function hasConflictEnded(conflict: Conflict, entities: EntityReader, lastAppliedSequence: number): boolean {
   // Until then, `entities` may lack the other device's write that caused the conflict.
   if ((conflict.sequence ?? 0) > lastAppliedSequence) return false;
 

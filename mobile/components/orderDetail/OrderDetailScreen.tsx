@@ -22,6 +22,7 @@ import { OrderNotFoundState } from './OrderNotFoundState';
 import { OrderPaymentsCard } from './OrderPaymentsCard';
 import { PrepaidBalanceNotice } from './PrepaidBalanceNotice';
 import { StockConflictNotice } from './StockConflictNotice';
+import { UnsentOrderNotice } from './UnsentOrderNotice';
 
 export function OrderDetailScreen(): ReactElement {
   const { t } = useTranslation(['orderDetail', 'common']);
@@ -61,6 +62,7 @@ export function OrderDetailScreen(): ReactElement {
       isBusy={isFetching}
       onRefresh={refetch}
     >
+      {order.number === null && <UnsentOrderNotice order={order} />}
       {order.hasStockConflict && <StockConflictNotice order={order} />}
       {isOpen && <PrepaidBalanceNotice order={order} />}
       <OrderCustomerCard order={order} saleTitle={day?.sales.find((sale) => sale.id === order.saleId)?.title} />

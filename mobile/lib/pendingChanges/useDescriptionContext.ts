@@ -16,5 +16,9 @@ export function useDescriptionContext(): DescriptionContext {
   const formatters = useFormatters();
   const { replica } = useSyncEngine();
 
-  return { ...formatters, t, getCustomerName: (customerId) => resolveCustomer(replica, customerId)?.name || t('field.customerId') };
+  return {
+    ...formatters,
+    t,
+    getCustomerName: (customerId) => resolveCustomer(replica, customerId)?.name || t('field.customerId'),
+  };
 }

@@ -19,6 +19,7 @@ export const sync = {
     emptyTitle: 'Everything is synced',
     emptyMessage: 'Changes that you make offline wait here until they are sent.',
   },
+  unsentOrder: { message: 'This order could not be sent. Only this phone has it.', action: 'See why' },
   discard: {
     title: 'Discard this change?',
     message: '“{{title}}” will never be synced. This cannot be undone.',

@@ -21,6 +21,7 @@ export const sync: typeof en = {
     emptyTitle: '모두 반영됐어요',
     emptyMessage: '오프라인에서 바꾼 내용은 보낼 때까지 여기에 모여요.',
   },
+  unsentOrder: { message: '보내지 못한 주문이에요. 이 휴대폰에만 있어요.', action: '이유 보기' },
   discard: {
     title: '이 변경을 버릴까요?',
     message: '‘{{title}}’ 내용은 반영되지 않아요. 되돌릴 수 없어요.',

@@ -4,12 +4,7 @@ import { applyStatusChange, canChangeStatus, hasReachedStatus, isFinalStatus } f
 import { buildStockConflict } from '../../order/stockConflict';
 import { getAuthorship, type MutationDefinition } from '../mutationDefinition';
 import { findFinalStatusDifference, listOrderConflicts, type DisplayedOrder } from '../orderConflicts';
-import {
-  applyOrderChange,
-  requireOrder,
-  type OrderReference,
-  type OrderRequest,
-} from '../orderRules';
+import { applyOrderChange, requireOrder, type OrderReference, type OrderRequest } from '../orderRules';
 
 type DeviceFields = {
   order: OrderReference;
