@@ -70,6 +70,7 @@ export function buildRouteExamples(date, ids) {
         freeDeliveryThreshold: 30_000,
       },
     },
+    'DELETE /stores/:id': { parameter: storeId },
     'POST /stores/:id/replace-link': { parameter: storeId },
     'GET /members': {},
     'DELETE /members/:id': { parameter: memberId },

@@ -25,6 +25,10 @@ export const accountSchema = z.object({
   memberNames: z.record(z.string(), z.string()).describe('Display names by user id, removed members included'),
   hasNotifier: z.boolean().describe('false when the server has no notification service'),
   notificationAlertCount: z.int(),
+  isStoreDiscardable: z.boolean().describe('The user owns a store without orders or prepaid balances'),
   publicUrl: z.string().describe('Origin of order links'),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+/** Why a 401 has the reason 'membership_revoked'. */
+export type RevocationCause = 'member_removed' | 'store_deleted' | 'account_deleted';

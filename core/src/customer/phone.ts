@@ -14,9 +14,10 @@ export function isValidPhone(phone: string): boolean {
   return /^\d{9,11}$/.test(phone);
 }
 
-/** Inserts hyphens: 010-1234-5678, 02-123-4567. */
+/** Inserts hyphens: 010-1234-5678, 02-123-4567, 0507-1234-5678, 1588-1234. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^(02|\d{3})(\d{3,4})(\d{4})$/, '$1-$2-$3');
+  if (phone.length === 8) return phone.replace(/^(\d{4})(\d{4})$/, '$1-$2');
+  return phone.replace(/^(02|050\d|\d{3})(\d{3,4})(\d{4})$/, '$1-$2-$3');
 }
 
 export function formatPhoneList(phones: string[]): string {

@@ -1,5 +1,6 @@
 import { formatWait } from '../date/formatWait';
 import type { ImportLayout } from '../customer/importSchemas';
+import type { RevocationCause } from '../auth/schemas';
 import { formatNumber, formatWon, type LocalizedText } from '../locale/locale';
 import { getReasonText } from '../validation/describeIssue';
 import { LIMITS } from '../validation/limits';
@@ -21,6 +22,8 @@ export type ErrorDetails = {
   retryAfterSeconds?: number;
   remainingAttemptCount?: number;
   isChatRejected?: boolean;
+  reason?: 'membership_revoked';
+  cause?: RevocationCause;
   layout?: ImportLayout;
 };
 
@@ -88,6 +91,14 @@ export const ERROR_DEFINITIONS = {
     ko: '초대 코드가 틀렸거나 이미 사용됐거나 만료됐어요',
   }),
   owner_not_removable: defineError(409, { en: 'The owner cannot be removed', ko: '사장님은 내보낼 수 없어요' }),
+  display_name_taken: defineError(409, {
+    en: 'A current or former member of this store has this name. Choose another',
+    ko: '이 가게에서 다른 사람이 쓰거나 썼던 이름이에요. 다른 이름을 입력해 주세요',
+  }),
+  store_in_use: defineError(409, {
+    en: 'A store with orders or prepaid balances cannot be discarded',
+    ko: '주문이나 선불금이 있는 가게는 없앨 수 없어요',
+  }),
   store_name_mismatch: defineError(400, { en: 'The store name does not match', ko: '가게 이름이 일치하지 않아요' }),
 
   // Notifications

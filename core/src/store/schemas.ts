@@ -1,13 +1,8 @@
 import { z } from 'zod';
+import { isValidPhone, normalizePhone } from '../customer/phone';
 import { LOCALES } from '../locale/locale';
-import {
-  amountSchema,
-  createLineSchema,
-  idSchema,
-  nameSchema,
-  optionalPhoneSchema,
-  toOptionalText,
-} from '../validation/fields';
+import { withReason } from '../validation/describeIssue';
+import { amountSchema, createLineSchema, idSchema, nameSchema, toOptionalText } from '../validation/fields';
 import { LIMITS } from '../validation/limits';
 
 export const storeSchema = z.object({
@@ -44,6 +39,22 @@ const regionsSchema = z
   .max(LIMITS.regionsPerStore)
   .overwrite((regions) => [...new Set(regions)]);
 
+/** A nationwide number such as 1588-1234, or a 12-digit virtual number such as 0507-1234-5678. */
+const BUSINESS_PHONE_PATTERN = /^(1[568]\d{6}|050\d{9})$/;
+
+const storePhoneSchema = z
+  .string()
+  .overwrite(normalizePhone)
+  .refine(
+    (phone) => phone === '' || isValidPhone(phone) || BUSINESS_PHONE_PATTERN.test(phone),
+    withReason('storePhone'),
+  );
+
+const freeDeliveryThresholdSchema = amountSchema
+  .nullable()
+  .overwrite((amount) => (amount === 0 ? null : amount))
+  .describe('0 or null turns free delivery off. For delivery that is always free, set defaultDeliveryFee to 0');
+
 export const createStoreRequestSchema = z.object({
   id: idSchema.optional(),
   name: nameSchema,
@@ -62,11 +73,11 @@ export const updateStoreRequestSchema = createStoreRequestSchema
       .max(LIMITS.regionsPerStore)
       .describe('Sent with regions. The customers of each old name move to the new one'),
     notifyChatId: toOptionalText(chatIdSchema),
-    phone: optionalPhoneSchema,
+    phone: toOptionalText(storePhoneSchema),
     bankAccount: toOptionalText(createLineSchema(LIMITS.descriptionLength)),
     isDeliveryEnabled: z.boolean(),
     minDeliverySubtotal: amountSchema,
-    freeDeliveryThreshold: amountSchema.nullable(),
+    freeDeliveryThreshold: freeDeliveryThresholdSchema,
   })
   .partial();
 export type UpdateStoreRequest = z.infer<typeof updateStoreRequestSchema>;

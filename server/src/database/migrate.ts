@@ -14,6 +14,7 @@ import { PENDING_NOTIFICATIONS_SQL } from './migrations/010PendingNotifications'
 import { CONFLICTS_SQL } from './migrations/011Conflicts';
 import { CUSTOMER_IMPORTS_SQL } from './migrations/012CustomerImports';
 import { OTHER_PHONES_SQL } from './migrations/013OtherPhones';
+import { REVOKED_SESSIONS_SQL } from './migrations/014RevokedSessions';
 
 function toMigration(statements: string): Migration {
   return {
@@ -38,6 +39,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011_conflicts': toMigration(CONFLICTS_SQL),
   '012_customer_imports': toMigration(CUSTOMER_IMPORTS_SQL),
   '013_other_phones': toMigration(OTHER_PHONES_SQL),
+  '014_revoked_sessions': toMigration(REVOKED_SESSIONS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

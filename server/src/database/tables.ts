@@ -13,6 +13,7 @@ import type {
   Payment,
   PrepaidEntry,
   StatusEvent,
+  RevocationCause,
   Store,
 } from '@chanjang/core';
 import type { ColumnType, Generated, GeneratedAlways, JSONColumnType } from 'kysely';
@@ -94,6 +95,7 @@ type IdempotencyRecordTable = {
 export type Tables = {
   users: { id: string; email: string; createdAt: string };
   signInCodes: SignInCodeTable;
+  revokedSessions: { tokenHash: string; cause: RevocationCause };
   sessions: { tokenHash: string; userId: string; lastUsedAt: string };
   stores: StoreTable;
   /** `token` is random, so it differs when a restored database reaches the same revision again. */

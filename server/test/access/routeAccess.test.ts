@@ -29,6 +29,7 @@ const PUBLIC_PAGE_ROUTES = [
 
 const OWNER_ROUTES = [
   'PATCH /stores/:id',
+  'DELETE /stores/:id',
   'POST /stores/:id/replace-link',
   'GET /members',
   'DELETE /members/:id',

@@ -1,17 +1,14 @@
 import { DomainError, toComparisonKey } from '@chanjang/core';
+import type { Executor } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
-import { listMembers } from '../members/queries';
-import { deleteStoreRow } from '../stores/queries';
-import { runStoreTransaction, type StoreContext } from '../stores/storeTransaction';
-import { deleteUser, deleteUserSessions } from './queries';
+import { deleteStore } from '../stores/deleteStore';
+import { runStoreTransaction } from '../stores/storeTransaction';
+import { deleteUser, revokeUserSessions } from './queries';
 import type { Session } from './sessions';
 
-async function deleteStore({ transaction, store }: StoreContext, typedStoreName: string): Promise<void> {
-  if (toComparisonKey(typedStoreName) !== toComparisonKey(store.name)) throw new DomainError('store_name_mismatch');
-  const members = await listMembers(transaction, store.id);
-  const activeUserIds = members.filter((member) => member.active).map((member) => member.userId);
-  await deleteUserSessions(transaction, activeUserIds);
-  await deleteStoreRow(transaction, store.id);
+async function revokeAndDeleteUser(transaction: Executor, user: Session['user']): Promise<void> {
+  await revokeUserSessions(transaction, user.id, 'account_deleted');
+  await deleteUser(transaction, user);
 }
 
 /** Deletes the user. An owner must confirm with the name of the store, which is deleted with all its data. */
@@ -20,10 +17,16 @@ export function deleteAccount(
   { user, member }: Session,
   typedStoreName = '',
 ): Promise<void> {
-  if (!member) return deleteUser(dependencies.database, user);
+  if (!member) {
+    return dependencies.database.transaction().execute((transaction) => revokeAndDeleteUser(transaction, user));
+  }
   return runStoreTransaction(dependencies, member.storeId, async (context) => {
-    if (member.role === 'owner') await deleteStore(context, typedStoreName);
-    await deleteUser(context.transaction, user);
-    context.publishChange({ topic: 'store' });
+    const { transaction, store, publishChange } = context;
+    if (member.role === 'owner') {
+      if (toComparisonKey(typedStoreName) !== toComparisonKey(store.name)) throw new DomainError('store_name_mismatch');
+      await deleteStore(context);
+    }
+    await revokeAndDeleteUser(transaction, user);
+    publishChange({ topic: 'store' });
   });
 }

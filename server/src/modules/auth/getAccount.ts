@@ -2,7 +2,7 @@ import type { Account } from '@chanjang/core';
 import type { Dependencies } from '../../dependencies';
 import { listMembers } from '../members/queries';
 import { countAlerts } from '../notifications/queries';
-import { getStore } from '../stores/queries';
+import { getStore, isStoreInUse } from '../stores/queries';
 import type { Session } from './sessions';
 
 export async function getAccount(
@@ -10,7 +10,8 @@ export async function getAccount(
   { user, member }: Session,
 ): Promise<Account> {
   const account = { user, member, publicUrl: config.publicUrl, hasNotifier: notifier !== null };
-  if (!member) return { ...account, store: null, memberNames: {}, notificationAlertCount: 0 };
+  if (!member)
+    return { ...account, store: null, memberNames: {}, notificationAlertCount: 0, isStoreDiscardable: false };
 
   const isOwner = member.role === 'owner';
   const store = await getStore(database, member.storeId);
@@ -20,5 +21,6 @@ export async function getAccount(
     store: isOwner ? store : { ...store, notifyChatId: null },
     memberNames: Object.fromEntries(members.map(({ userId, displayName }) => [userId, displayName])),
     notificationAlertCount: isOwner ? await countAlerts(database, member.storeId) : 0,
+    isStoreDiscardable: isOwner && !(await isStoreInUse(database, member.storeId)),
   };
 }

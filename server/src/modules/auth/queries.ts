@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Member } from '@chanjang/core';
+import type { Member, RevocationCause } from '@chanjang/core';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Executor } from '../../database/connection';
 import type { Tables } from '../../database/tables';
@@ -54,8 +54,19 @@ export async function deleteSession(executor: Executor, tokenHash: string): Prom
   await executor.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 
-export async function deleteUserSessions(executor: Executor, userIds: string[]): Promise<void> {
-  await executor.deleteFrom('sessions').where('userId', 'in', userIds).execute();
+/** A revoked session holds no user id and never expires, so a device learns `cause` however long it was offline. */
+export async function revokeUserSessions(executor: Executor, userId: string, cause: RevocationCause): Promise<void> {
+  const sessions = await executor.deleteFrom('sessions').where('userId', '=', userId).returning('tokenHash').execute();
+  if (sessions.length === 0) return;
+  await executor
+    .insertInto('revokedSessions')
+    .values(sessions.map(({ tokenHash }) => ({ tokenHash, cause })))
+    .execute();
+}
+
+export async function findRevocationCause(executor: Executor, tokenHash: string): Promise<RevocationCause | undefined> {
+  const query = executor.selectFrom('revokedSessions').select('cause').where('tokenHash', '=', tokenHash);
+  return (await query.executeTakeFirst())?.cause;
 }
 
 /** Sessions, passkeys and memberships are deleted by cascade. */

@@ -4,7 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { isReadOnlyError } from '../../database/errors';
 import type { Dependencies } from '../../dependencies';
-import { findSession, insertSession, updateSessionUse } from './queries';
+import { findRevocationCause, findSession, insertSession, updateSessionUse } from './queries';
 
 export const SESSION_IDLE_DAYS = 90;
 
@@ -23,7 +23,10 @@ export async function authenticateToken({ database, clock }: SessionDependencies
   const now = clock.now();
   const tokenHash = hash('sha256', token);
   const session = await findSession(database, tokenHash, subDays(now, SESSION_IDLE_DAYS));
-  if (!session) throw new DomainError('unauthorized');
+  if (!session) {
+    const cause = await findRevocationCause(database, tokenHash);
+    throw new DomainError('unauthorized', cause ? { reason: 'membership_revoked', cause } : {});
+  }
 
   // Recording use once an hour keeps most requests free of this write. A read-only database still serves reads.
   if (new Date(session.lastUsedAt) < subHours(now, 1)) {

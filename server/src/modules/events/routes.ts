@@ -8,17 +8,17 @@ import { startChangeListener, type ChangeListener } from './changeListener';
 /** Allows for the streams that a phone has abandoned on a network change, which stay open until TCP times out. */
 const MAX_STREAMS_PER_USER = 20;
 
-/** A database error is not proof that the session ended. The listener sends a 'store' event after it reconnects. */
-function hasSessionEnded(request: FastifyRequest): Promise<boolean> {
+/** A database error is not proof that access has ended. The listener sends a 'store' event after it reconnects. */
+function hasAccessEnded(request: FastifyRequest): Promise<boolean> {
   return authenticateRequest(request).then(
-    () => false,
+    ({ member }) => member?.id !== getMember(request).id,
     (error) => error instanceof DomainError,
   );
 }
 
 async function streamChanges(listener: ChangeListener, request: FastifyRequest, { sse }: FastifyReply): Promise<void> {
   async function sendEvents(events: ChangeEvent[]): Promise<void> {
-    if (events.some((event) => event.topic === 'store') && (await hasSessionEnded(request))) sse.close();
+    if (events.some((event) => event.topic === 'store') && (await hasAccessEnded(request))) sse.close();
     if (sse.isConnected) await sse.send({ event: 'change', data: events });
   }
 

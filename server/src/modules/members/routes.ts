@@ -22,7 +22,10 @@ export function registerMemberRoutes(app: App): void {
 
   app.get('/members', {
     config: { access: 'owner' },
-    schema: { response: { 200: z.object({ members: z.array(memberWithEmailSchema) }) } },
+    schema: {
+      summary: 'List the active members',
+      response: { 200: z.object({ members: z.array(memberWithEmailSchema) }) },
+    },
     async handler(request) {
       const members = await listMembers(database, getMember(request).storeId);
       return { members: members.filter((member) => member.active) };
@@ -31,20 +34,28 @@ export function registerMemberRoutes(app: App): void {
 
   app.delete('/members/:id', {
     config: { access: 'owner' },
-    schema: { params: idParamsSchema, response: { 200: memberSchema } },
+    schema: {
+      summary: 'Remove a member and revoke their sessions',
+      params: idParamsSchema,
+      response: { 200: memberSchema },
+    },
     handler: (request) =>
       executeMutation(request, (context) => removeMember(context, request.params.id), getMemberById),
   });
 
   app.patch('/me', {
-    schema: { body: updateProfileRequestSchema, response: { 200: memberSchema } },
+    schema: {
+      summary: "Change the signed-in member's display name",
+      body: updateProfileRequestSchema,
+      response: { 200: memberSchema },
+    },
     handler: (request) =>
       executeMutation(request, (context) => renameMember(context, request.body.displayName), getMemberById),
   });
 
   app.get('/invites', {
     config: { access: 'owner' },
-    schema: { response: { 200: z.object({ invites: z.array(inviteSchema) }) } },
+    schema: { summary: 'List the unused invites', response: { 200: z.object({ invites: z.array(inviteSchema) }) } },
     handler: async (request) => ({
       invites: await listUsableInvites(database, getMember(request).storeId, clock.now()),
     }),
@@ -52,19 +63,23 @@ export function registerMemberRoutes(app: App): void {
 
   app.post('/invites', {
     config: { access: 'owner' },
-    schema: { response: { 200: inviteSchema } },
+    schema: { summary: 'Create an invite', response: { 200: inviteSchema } },
     handler: (request) => executeMutation(request, createInvite, getInvite),
   });
 
   app.delete('/invites/:code', {
     config: { access: 'owner' },
-    schema: { params: z.object({ code: inviteCodeSchema }), response: ID_RESPONSE },
+    schema: { summary: 'Revoke an invite', params: z.object({ code: inviteCodeSchema }), response: ID_RESPONSE },
     handler: (request) => executeMutation(request, (context) => revokeInvite(context, request.params.code), readId),
   });
 
   app.post('/invites/redeem', {
     config: { access: 'user', rateLimit: RATE_LIMITS.inviteRedemption },
-    schema: { body: redeemInviteRequestSchema, response: { 200: memberSchema } },
+    schema: {
+      summary: 'Join a store with an invite code or a whole invite message',
+      body: redeemInviteRequestSchema,
+      response: { 200: memberSchema },
+    },
     handler: (request) =>
       redeemInvite(app.dependencies, getSession(request), request.body, readIdempotencyKey(request)),
   });

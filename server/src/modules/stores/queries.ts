@@ -53,6 +53,17 @@ export async function updateStoreRow(executor: Executor, { id, ...fields }: Stor
   await executor.updateTable('stores').set(fields).where('id', '=', id).execute();
 }
 
+/** True when the store has an order, or owes a customer a prepaid balance. */
+export async function isStoreInUse(executor: Executor, storeId: string): Promise<boolean> {
+  const orders = executor.selectFrom('orders').select('id').where('storeId', '=', storeId);
+  const prepaidCustomers = executor
+    .selectFrom('customers')
+    .select('id')
+    .where('storeId', '=', storeId)
+    .where('prepaidBalance', '>', 0);
+  return (await orders.unionAll(prepaidCustomers).limit(1).executeTakeFirst()) !== undefined;
+}
+
 /** All data of the store is deleted by cascade. */
 export async function deleteStoreRow(executor: Executor, storeId: string): Promise<void> {
   await executor.deleteFrom('stores').where('id', '=', storeId).execute();

@@ -7,11 +7,13 @@ import {
 } from '@chanjang/core';
 import type { App } from '../../app';
 import { getMember, getSession } from '../../plugins/authentication';
-import { executeMutation } from '../sync/executeMutation';
+import { executeMutation, ID_RESPONSE } from '../sync/executeMutation';
 import { readIdempotencyKey } from '../sync/syncHeaders';
 import { createStore } from './createStore';
+import { discardStore } from './deleteStore';
 import { getStore } from './queries';
 import { createSignUpPolicy } from './signUpPolicy';
+import { runStoreTransaction } from './storeTransaction';
 import { updateStore, verifyNewChat } from './updateStore';
 
 export function registerStoreRoutes(app: App): void {
@@ -38,6 +40,21 @@ export function registerStoreRoutes(app: App): void {
       if (request.params.id !== getMember(request).storeId) throw new DomainError('not_found');
       const changes = await verifyNewChat(app.dependencies, request.params.id, request.body);
       return executeMutation(request, (context) => updateStore(context, changes), getStore);
+    },
+  });
+
+  app.delete('/stores/:id', {
+    config: { access: 'owner' },
+    schema: {
+      summary: 'Discard a store that has no orders and no prepaid balances',
+      params: idParamsSchema,
+      response: ID_RESPONSE,
+    },
+    async handler(request) {
+      const { id } = request.params;
+      if (id !== getMember(request).storeId) throw new DomainError('not_found');
+      await runStoreTransaction(app.dependencies, id, discardStore);
+      return { id };
     },
   });
 }

@@ -13,7 +13,7 @@ export function FulfilmentSection({ menu, values, errors }: FormSectionProps): R
   const isDelivery = values.fulfilment === 'delivery';
   // A rejected delivery stays selected, so that it never becomes a pickup without the customer's choice.
   const hasDeliveryOption = isDeliveryEnabled || isDelivery;
-  const hasFee = defaultDeliveryFee > 0 && freeDeliveryThreshold !== 0;
+  const hasFee = defaultDeliveryFee > 0;
 
   return (
     <section className="card space-y-3">
