@@ -1,5 +1,5 @@
 import { formatWon, type Locale } from '../locale/locale';
-import { calculateBundleSavings, getUnitPrice, listBundleUnitPrices, type Basket } from '../order/pricing';
+import { calculateBundleSavings, getUnitPrice, listBundleUnits, type Basket } from '../order/pricing';
 import type { Bundle, MenuItem } from './schemas';
 
 type PricedItem = Pick<MenuItem, 'id' | 'price' | 'salePrice'>;
@@ -26,7 +26,8 @@ export function formatBundleOffer(bundle: Bundle, items: Pick<MenuItem, 'id' | '
 
 /** True when one more of availableItems would fill a group of `bundle` and save money. */
 function isOneUnitShort(bundle: Bundle, { lines }: Basket, availableItems: PricedItem[]): boolean {
-  if ((listBundleUnitPrices(lines, bundle).length + 1) % bundle.qty !== 0) return false;
+  const unitCount = listBundleUnits(lines, bundle).reduce((count, { qty }) => count + qty, 0);
+  if ((unitCount + 1) % bundle.qty !== 0) return false;
   const [highestPricedLine] = availableItems
     .filter(({ id }) => bundle.menuItemIds.includes(id))
     .map((item) => ({ menuItemId: item.id, unitPrice: getUnitPrice(item), qty: 1 }))

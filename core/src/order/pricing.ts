@@ -39,22 +39,27 @@ export function calculateLineAmount(line: PricedLine): number {
   return getLineUnitPrice(line) * line.qty;
 }
 
-/** Returns one price for each unit that counts towards `bundle`, highest first. */
-export function listBundleUnitPrices(lines: PricedLine[], bundle: Bundle): number[] {
+/** Returns the units that count towards `bundle`, highest unitPrice first. */
+export function listBundleUnits(lines: PricedLine[], bundle: Bundle): Pick<PricedLine, 'unitPrice' | 'qty'>[] {
   return lines
-    .filter(
-      ({ menuItemId, customUnitPrice = null }) => customUnitPrice === null && bundle.menuItemIds.includes(menuItemId),
-    )
-    .sort((first, second) => second.unitPrice - first.unitPrice)
-    .flatMap(({ unitPrice, qty, freeQty = 0 }) => Array<number>(qty - freeQty).fill(unitPrice));
+    .filter(({ menuItemId }) => bundle.menuItemIds.includes(menuItemId))
+    .filter(({ customUnitPrice = null }) => customUnitPrice === null)
+    .map(({ unitPrice, qty, freeQty = 0 }) => ({ unitPrice, qty: qty - freeQty }))
+    .sort((first, second) => second.unitPrice - first.unitPrice);
 }
 
 /** Each full group of bundle.qty units costs the lower of bundle.price and its own sum. */
 export function calculateBundleSavings(lines: PricedLine[], bundle: Bundle): number {
-  const unitPrices = listBundleUnitPrices(lines, bundle);
   let savings = 0;
-  for (let start = 0; start + bundle.qty <= unitPrices.length; start += bundle.qty) {
-    savings += Math.max(0, sumAmounts(unitPrices.slice(start, start + bundle.qty)) - bundle.price);
+  let group = { qty: 0, amount: 0 };
+  for (const { unitPrice, qty } of listBundleUnits(lines, bundle)) {
+    for (let index = 0; index < qty; index++) {
+      group.qty += 1;
+      group.amount += unitPrice;
+      if (group.qty < bundle.qty) continue;
+      savings += Math.max(0, group.amount - bundle.price);
+      group = { qty: 0, amount: 0 };
+    }
   }
   return savings;
 }
