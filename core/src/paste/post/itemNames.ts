@@ -1,6 +1,6 @@
 import { LIMITS } from '../../validation/limits';
 import { findDishType, isDishType, isFoodName } from '../vocabulary/food';
-import { FEE_OR_OFFER_LABEL, GROUP_HEADING, ITEM_LABEL, NON_ITEM_NAME, SENTENCE, SIZE_ONLY } from '../vocabulary/post';
+import { DESCRIPTION, DISTRICT_LABEL, GROUP_HEADING, ITEM_LABEL, NON_ITEM_NAME, SENTENCE, SIZE_ONLY } from '../vocabulary/post';
 
 /** Emoji, bullets and every other character that is not used in names. */
 const DECORATION = /[^가-힣a-zA-Z\dÀ-ɏ一-鿿()&+,./·'%:~\- ]|\.{2,}|·{2,}|-{2,}/g;
@@ -45,13 +45,17 @@ export function endsWithFoodWord(label: string): boolean {
   );
 }
 
+export function isGroupHeading(label: string): boolean {
+  return GROUP_HEADING.test(label);
+}
+
 export function isNonItemLabel(label: string): boolean {
-  return FEE_OR_OFFER_LABEL.test(label) || (NON_ITEM_NAME.test(label) && !endsWithFoodWord(label));
+  return DISTRICT_LABEL.test(label) || (NON_ITEM_NAME.test(label) && !endsWithFoodWord(label));
 }
 
 /** Takes the name out of "국: 미역국", "잡채 - 당면 듬뿍" or "새로 담갔어요 오늘은 파김치가". */
 function removeProse(label: string): string {
-  const parts = label.split(DESCRIPTION_SEPARATOR).filter((part) => !GROUP_HEADING.test(part));
+  const parts = label.split(DESCRIPTION_SEPARATOR).filter((part) => !isGroupHeading(part));
   const [firstPart = label, secondPart = ''] = parts;
   const part = SIZE_ONLY.test(secondPart) ? `${firstPart} ${secondPart}` : (parts.find(hasFoodWord) ?? firstPart);
   const name = trimPunctuation(part.split(SENTENCE).at(-1) ?? '').replace(NAME_INTRODUCTION, '');
@@ -65,6 +69,21 @@ function splitAtSpaces(name: string): string[] {
   const words = name.split(' ');
   const isList = words.every((word) => isFoodName(word) && !isDishType(word)) && words.filter(findDishType).length > 1;
   return isList ? words : [name];
+}
+
+/** Returns undefined for text that only gives a size or a count, such as "(20팩)". */
+export function toDescription(label: string): string | undefined {
+  const text = trimPunctuation(label.replace(/^\(([^()]*)\)$/, '$1'));
+  return /[가-힣a-z]{2}/i.test(text) && !/^\d+ ?[가-힣]{1,2}$|^(?:입니다|이에요|이요)$/.test(text) ? text : undefined;
+}
+
+/** Splits "멸치볶음(땅콩 포함)" or "잡채 - 당면 듬뿍" into the label of the name and the description. */
+export function splitDescription(label: string): { name: string; description?: string } {
+  const [note = '', noteText = ''] = / ?\(([^()]*)\)$/.exec(label) ?? [];
+  if (DESCRIPTION.test(noteText)) return { name: label.slice(0, -note.length), description: noteText };
+  const [name = '', comment = ''] = label.split(DESCRIPTION_SEPARATOR);
+  const isComment = endsWithFoodWord(name) && !isGroupHeading(name) && !SIZE_ONLY.test(comment);
+  return { name: label, description: isComment ? toDescription(comment) : undefined };
 }
 
 /** Returns the item names in a label from cleanLabel. */

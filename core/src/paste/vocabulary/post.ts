@@ -49,7 +49,7 @@ export const NON_PRICE_SUFFIX =
 
 /** A heading over dishes, not a dish. */
 export const GROUP_HEADING =
-  /^(?:(?:오늘의?|아래|이하|모든|기본|전) ?)?(?:전 ?품목|품목|전부|모두|각|개당|팩당|[1한] ?팩|균일가?|밑?반찬|메뉴|메인|요리|(?:나물|국|찌개|탕|김치|볶음|조림|무침|젓갈)(?=[류들은는종반]|[^가-힣]|$)|마른|일품|코너|짜리|종류|all|everything|each|sides?|dishes|soups|mains|items|menu|today's|[류들은는 /&·,]){0,8}$/i;
+  /^(?:(?:오늘의?|아래|이하|이상|위의?|모든|기본|전) ?)?(?:전 ?품목|품목|전부|모두|각|개당|팩당|[1한] ?팩|균일가?|밑?반찬|메뉴|메인|요리|(?:나물|국|찌개|탕|김치|볶음|조림|무침|젓갈)(?=[류들은는종반]|[^가-힣]|$)|마른|일품|코너|아무 ?거나|골라(?: ?담[기아]|서)?|짜리|종류|all|everything|each|sides?|dishes|soups|mains|items|menu|today's|[류들은는 /&·,]){0,8}$/i;
 
 export const SIZE_ONLY =
   /^\(?(?:특?[대중소]자?|특|[大中小SML]|small|medium|large|regular|보통|곱빼기|순한맛|매운맛|반 ?(?:마리|포기|판)|한 ?(?:마리|포기|판)|[\d.]{1,5} ?(?:kg|g|ml|l|키로|인분?|개입?|마리|팩|장|줄|구))\)?$/i;
@@ -58,8 +58,25 @@ export const SENTENCE = /(?:(?<!마)요|죠|니[다당])(?![가-힣])|\b(?:we|is
 
 /** A heading in the shop's own words: "전류", "유아반찬 (200g)". */
 export const CATEGORY_LABEL = /(?:류|반찬|메뉴|코너|요리|이유식|유아식)(?: ?\([^()]*\))?$/;
-/** A district with a delivery fee, or a mix-and-match offer such as "반찬 3팩". */
-export const FEE_OR_OFFER_LABEL =
-  /^[가-힣]{1,4}\d?(?<!우|봄|[규텐츠케])[동읍]$|(?:^| )(?:반찬|나물|아무거나|골라 ?담기) ?\d[팩개]$/;
+/** A district with a delivery fee. */
+export const DISTRICT_LABEL = /^[가-힣]{1,4}\d?(?<!우|봄|[규텐츠케])[동읍]$/;
 /** Several sizes before as many prices: "잡채 (대/소) 9,000/5,000". */
 export const SIZE_LIST = /\(([대중소](?:[/,] ?[대중소]){1,2})\)$/;
+
+/** A price for several dishes: "모두 6,000원". */
+export const SHARED_PRICE = /모두|전부|각|균일|[개팩]당|\b(?:all|each)\b/i;
+/** A dish without a fixed price, with its name. */
+export const MARKET_PRICE = /[^,/\d원]{0,40}(?:[시싯]가|시세|가격 ?(?:문의|변동|미정))(?![가-힣])/;
+
+/** Precedes the price of "3팩 10,000원" and captures the count. */
+export const BUNDLE_COUNT = /(?<!\d)([2-9]|[1-9]\d) ?(?:팩|개|가지|통|봉|for)(?:에| ?(?:구매|주문) ?시| ?묶음| ?골라서?)?[ :=]{0,3}$/;
+export const PACK_SIZE_LABEL = /(?<![\d,])(?:[2-9]|\d\d) ?(?:팩|개|통|봉)(?! ?한정)/;
+
+/** An allergen, an origin or a warning. */
+export const DESCRIPTION = /포함|함유|들어[가갑있]|알[레러]르?[기지]|원산지|(?:국내?|중국|미국|호주|러시아|수입)산\)?$|매워요|맵지|contains/i;
+export const DESCRIPTION_MARKER = /^[ㄴ└→:*-]/;
+
+/** Information for customers, as opposed to a greeting or a heading. */
+export const NOTICE_LINE = /^(?:※|📢)|공지|안내|픽업|배[달송]|택배|휴무|쉽니다|계좌|입금|예금주|\b(?:pick ?up|deliver\w*)\b/i;
+export const CUTOFF_PHRASE = /마감(?! ?(?:세일|할인|특가))|주문[^,]{0,20}까지|까지[^,]{0,10}주문|\borders? (?:close|by)\b/i;
+export const REMAINING_STOCK = /남[음았은]|잔여|재고|\d left\b/i;
