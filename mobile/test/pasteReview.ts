@@ -35,20 +35,36 @@ export function startReview(text: string, { customers = [], ...contextFields } =
     isOwner: true,
     locale: 'en',
     orders: [],
+    requestedMenus: [],
     senderIndex: buildSenderIndex(customers),
     findCustomer: (customerId) => customers.find(({ id }) => id === customerId),
     ...contextFields,
   };
+
+  function getThread() {
+    const thread = prepareThread({
+      text: review.text,
+      menu: context.menu,
+      date: DATE,
+      storeName: 'Sodam',
+      now: new Date(DATE),
+    });
+    return { ...thread, messageDrafts: thread.messages.map((message) => parseThreadMessage(message, thread)) };
+  }
 
   return {
     context,
     getReview: () => review,
     updateReview: (fields) => (review = { ...review, ...fields }),
     correctEntry: ({ draft }, changes) => (review = correctDraft(review, draft, changes)),
-    getGroups() {
-      const thread = prepareThread({ text: review.text, menu: context.menu, storeName: 'Sodam', now: new Date(DATE) });
-      const messageDrafts = thread.messages.map((message) => parseThreadMessage(message, thread));
-      return reviewThread({ ...thread, messageDrafts }, review, context);
-    },
+    getThread,
+    getGroups: () => reviewThread(getThread(), review, context),
   };
+}
+
+/** Returns a review in which the user has made the sender's second message a separate order. */
+export function startReviewOfTwoOrders(text: string, options = {}) {
+  const review = startReview(text, options);
+  review.correctEntry(review.getGroups().changes[0], { isPromoted: true });
+  return review;
 }

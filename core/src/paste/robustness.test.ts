@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { buildTestMenuDay } from '../../test/builders';
-import { buildOrderDrafts, parseMenuPost, parseOrderMessage } from '../index';
+import { classifyText } from '../../test/classifyText';
+import { parseMenuPost, parseOrderMessage } from '../index';
 
 const RUN_OPTIONS = { seed: 20270310, numRuns: 1000 };
 const FRAGMENTS = [
@@ -92,9 +93,8 @@ it('returns drafts with distinct keys for any thread and menu', () => {
   fc.assert(
     fc.property(textArbitrary, itemsArbitrary, (text, items) => {
       const menu = { ...buildTestMenuDay(), items };
-      const now = new Date('2027-03-10T03:00:00Z');
 
-      const drafts = buildOrderDrafts({ text, menu, customers: [], existingOrders: [], storeName: '찬방', now });
+      const drafts = classifyText(text, menu);
 
       expect(new Set(drafts.map(({ messageKey }) => messageKey)).size).toBe(drafts.length);
     }),

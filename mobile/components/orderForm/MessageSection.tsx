@@ -1,7 +1,8 @@
-import { formatOrderLines, type OrderIssue, type ParsedLine } from '@chanjang/core';
+import { formatOrderLines } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactOffer } from '@/components/paste/ContactOffer';
 import { HighlightedMessage } from '@/components/paste/HighlightedMessage';
 import { ParseIssueList } from '@/components/paste/ParseIssueList';
 import { Card, Divider, Notice, TextField } from '@/components/ui';
@@ -14,10 +15,9 @@ type MessageSectionProps = {
   review: MessageReview;
   error?: string;
   onChange: (text: string) => void;
-  onResolveIssue: (issue: OrderIssue, line: ParsedLine | null) => void;
 };
 
-export function MessageSection({ form, review, error, onChange, onResolveIssue }: MessageSectionProps): ReactElement {
+export function MessageSection({ form, review, error, onChange }: MessageSectionProps): ReactElement {
   const { t } = useTranslation(['orderForm', 'common']);
   const { parsedOrder, openIssues } = review;
   const { menu, values } = form;
@@ -42,6 +42,7 @@ export function MessageSection({ form, review, error, onChange, onResolveIssue }
       {parsedLines.length > 0 && (
         <Notice tone="success" message={joinDetails([formatOrderLines(parsedLines), fulfilmentLabel])} />
       )}
+      {parsedOrder && <ContactOffer order={form.preview} details={parsedOrder} />}
       {openIssues.length > 0 && (
         <Card className="gap-3">
           <HighlightedMessage text={values.rawMessage} issues={openIssues} />
@@ -50,7 +51,7 @@ export function MessageSection({ form, review, error, onChange, onResolveIssue }
             text={values.rawMessage}
             issues={openIssues}
             menuItems={menu.items}
-            onResolve={onResolveIssue}
+            onResolve={review.resolveIssues}
           />
         </Card>
       )}

@@ -5,8 +5,6 @@ import {
   type Menu,
   type Mutation,
   type Order,
-  type OrderIssue,
-  type ParsedLine,
 } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -86,11 +84,6 @@ export function OrderForm({
   const isChangeRequest = review.parsedOrder?.kind === 'change';
   const hasMessageField = controls.hasMessage || preview.source === 'comment' || preview.source === 'text';
 
-  function resolveIssue(issue: OrderIssue, line: ParsedLine | null): void {
-    review.closeIssue(issue);
-    if (line) changeInput({ quantities: { [line.menuItemId]: (values.quantities[line.menuItemId] ?? 0) + line.qty } });
-  }
-
   function addToOrder(existingOrder: Order): void {
     onAddToOrder?.(existingOrder.id, buildAdditionInput(existingOrder, controls.input, preview));
   }
@@ -120,13 +113,7 @@ export function OrderForm({
         />
       )}
       {hasMessageField && (
-        <MessageSection
-          form={form}
-          review={review}
-          error={fieldErrors.rawMessage}
-          onChange={changeMessage}
-          onResolveIssue={resolveIssue}
-        />
+        <MessageSection form={form} review={review} error={fieldErrors.rawMessage} onChange={changeMessage} />
       )}
       <MessageConflictNotice
         conflicts={controls.conflicts}

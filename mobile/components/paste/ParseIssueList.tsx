@@ -1,4 +1,5 @@
-import { formatItemQty, type MenuItem, type OrderIssue, type ParsedLine } from '@chanjang/core';
+import { formatItemQty, type MenuItem, type OrderIssue, type OrderIssueReason, type ParsedLine } from '@chanjang/core';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,45 +13,57 @@ type ParseIssueListProps = {
   /** The unresolved issues. */
   issues: OrderIssue[];
   menuItems: Pick<MenuItem, 'id' | 'name'>[];
-  /** `line` is the chosen candidate with the likely quantity, or null when the issue is dismissed. */
-  onResolve: (issue: OrderIssue, line: ParsedLine | null) => void;
+  /** `line` is the chosen line, or null when `issues` are closed without adding one. */
+  onResolve: (issues: OrderIssue[], line: ParsedLine | null) => void;
 };
 
-/** Explains each issue of a parsed message, and offers its candidates as chips. */
+/** Offers the choices of each issue that has some. One tap accepts the reading behind all the others. */
 export function ParseIssueList({ text, issues, menuItems, onResolve }: ParseIssueListProps): ReactElement {
   const { t } = useTranslation('pasteOrders');
+  const getIssueText = ({ start, end }: OrderIssue): string => text.slice(start, end).trim();
+  const choiceIssues = issues.filter(({ choices }) => choices.length > 0);
+  const wordingIssues = issues.filter(({ choices }) => choices.length === 0);
+  const wordingReasons = [...new Set(wordingIssues.map(({ reason }) => reason))];
+
+  function renderReason(reason: OrderIssueReason, quotedIssues: OrderIssue[]): ReactElement {
+    const quotes = quotedIssues.filter((issue) => issue.reason === reason).map((issue) => `“${getIssueText(issue)}”`);
+    return (
+      <Text key={reason} color="warning">
+        <Text variant="bodyStrong">{quotes.join(' ')}</Text> {t(`issue.reason.${reason}`)}
+      </Text>
+    );
+  }
 
   return (
     <View className="gap-2">
-      {issues.map((issue) => {
-        const issueText = text.slice(issue.start, issue.end);
-        const choices = issue.choices.flatMap((line) => {
-          const item = menuItems.find(({ id }) => id === line.menuItemId);
-          return item ? { line, label: formatItemQty(item.name, line.qty) } : [];
-        });
-        return (
-          <View key={`${issue.reason}:${issue.start}`} className="gap-0.5">
-            <Text color="warning">
-              <Text variant="bodyStrong">“{issueText}”</Text> {t(`issue.reason.${issue.reason}`)}
-            </Text>
-            <ChipRow>
-              {choices.map(({ line, label }) => (
-                <Chip
-                  key={`${line.menuItemId}:${line.qty}`}
-                  icon={Plus}
-                  label={label}
-                  onPress={() => onResolve(issue, line)}
-                />
-              ))}
+      {choiceIssues.map((issue) => (
+        <View key={`${issue.reason}:${issue.start}`} className="gap-0.5">
+          {renderReason(issue.reason, [issue])}
+          <ChipRow>
+            {issue.choices.map((line) => (
               <Chip
-                label={t('issue.dismiss')}
-                accessibilityLabel={t('issue.dismissText', { text: issueText })}
-                onPress={() => onResolve(issue, null)}
+                key={`${line.menuItemId}:${line.qty}`}
+                icon={Plus}
+                label={formatItemQty(menuItems.find(({ id }) => id === line.menuItemId)?.name ?? '', line.qty)}
+                onPress={() => onResolve([issue], line)}
               />
-            </ChipRow>
-          </View>
-        );
-      })}
+            ))}
+            <Chip
+              label={t('issue.dismiss')}
+              accessibilityLabel={t('issue.dismissText', { text: getIssueText(issue) })}
+              onPress={() => onResolve([issue], null)}
+            />
+          </ChipRow>
+        </View>
+      ))}
+      {wordingIssues.length > 0 && (
+        <View className="gap-0.5">
+          {wordingReasons.map((reason) => renderReason(reason, wordingIssues))}
+          <ChipRow>
+            <Chip icon={Check} label={t('issue.accept')} onPress={() => onResolve(wordingIssues, null)} />
+          </ChipRow>
+        </View>
+      )}
     </View>
   );
 }

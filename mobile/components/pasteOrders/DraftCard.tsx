@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ContactOffer } from '@/components/paste/ContactOffer';
 import { ParseIssueList } from '@/components/paste/ParseIssueList';
 import { Button, Card } from '@/components/ui';
 import type { FindCustomer } from '@/lib/pasteOrders/draftCustomers';
@@ -12,6 +13,7 @@ import type { OrderEntry } from '@/lib/pasteOrders/reviewEntries';
 import { DraftProblems } from './DraftProblems';
 import { DraftSummary } from './DraftSummary';
 import { OriginalMessage } from './OriginalMessage';
+import { RequestedDayNotice } from './RequestedDayNotice';
 import { SenderCandidates } from './SenderCandidates';
 
 type DraftCardProps = {
@@ -30,12 +32,13 @@ export function DraftCard({ entry, findCustomer, onCorrect, onEdit }: DraftCardP
     <Card className="gap-3">
       <OriginalMessage draft={draft} issues={openIssues} />
       <DraftSummary entry={entry} isNewCustomer={form.customer !== null && !findCustomer(form.customer.id)} />
+      <RequestedDayNotice entry={entry} onMove={(isMoved) => onCorrect({ isMoved, isPromoted: entry.isPromoted })} />
       {openIssues.length > 0 && (
         <ParseIssueList
           text={draft.text}
           issues={openIssues}
           menuItems={form.menu.items}
-          onResolve={(issue, line) => onCorrect(buildIssueChanges(issue, line, form.values.quantities))}
+          onResolve={(issues, line) => onCorrect(buildIssueChanges(issues, line, form.values.quantities))}
         />
       )}
       {form.customer === null && (
@@ -45,6 +48,7 @@ export function DraftCard({ entry, findCustomer, onCorrect, onEdit }: DraftCardP
           onChoose={(customer) => onCorrect({ input: { customer } })}
         />
       )}
+      <ContactOffer key={draft.messageKey} order={form.preview} details={draft.parsedOrder} />
       <DraftProblems entry={entry} onCorrect={onCorrect} />
       <View className="flex-row gap-2">
         <Button

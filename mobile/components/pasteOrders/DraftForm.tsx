@@ -57,7 +57,7 @@ export function DraftForm({ entry, onChange, onSubmit }: DraftFormProps): ReactE
           text={draft.text}
           issues={openIssues}
           menuItems={form.menu.items}
-          onResolve={(issue, line) => applyChanges(buildIssueChanges(issue, line, form.values.quantities))}
+          onResolve={(issues, line) => applyChanges(buildIssueChanges(issues, line, form.values.quantities))}
         />
       )}
       <CustomerSection

@@ -18,7 +18,7 @@ export function DraftProblems({ entry, onCorrect }: DraftProblemsProps): ReactEl
   const { t } = useTranslation(['pasteOrders', 'orderForm']);
   const { isOwner } = useMembership();
   const locale = useLocale();
-  const { form, openIssues, warnings, fieldErrors, shortages, refusalMessage } = entry;
+  const { form, openIssues, warnings, fieldErrors, shortages, rejectionMessage } = entry;
   const shortageText = formatShortages(shortages, locale);
   const overrideAction = {
     label: t('orderForm:stock.override'),
@@ -32,12 +32,12 @@ export function DraftProblems({ entry, onCorrect }: DraftProblemsProps): ReactEl
 
   return (
     <>
-      {refusalMessage !== undefined && (
+      {rejectionMessage !== undefined && (
         <Notice
           tone="danger"
-          title={t('problem.refused')}
-          message={refusalMessage}
-          action={{ label: t('problem.includeAgain'), onPress: () => onCorrect({ refusalMessage: undefined }) }}
+          title={t('problem.rejected')}
+          message={rejectionMessage}
+          action={{ label: t('problem.includeAgain'), onPress: () => onCorrect({ rejectionMessage: undefined }) }}
         />
       )}
       {form.preview.lines.length === 0 && openIssues.length === 0 && (

@@ -1,17 +1,19 @@
-import { deriveRepeatKey, formatOrderLines, formatOrderNumber, type Order, type OrderDraft } from '@chanjang/core';
-import type { ReactElement } from 'react';
+import { deriveRepeatKey, formatOrderLines, formatOrderNumber, type OrderDraft } from '@chanjang/core';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionLink, Badge, Button, Card, ListGroup, ListRow, StatusBadge, Text } from '@/components/ui';
+import { ActionLink, Badge, Card, ListGroup, ListRow, StatusBadge, Text } from '@/components/ui';
 import { openOrderDetail } from '@/lib/order/navigation';
 import type { CorrectionChanges } from '@/lib/pasteOrders/pasteReview';
-import type { MessageEntry, OrderEntry } from '@/lib/pasteOrders/reviewEntries';
+import type { MessageLinks } from '@/lib/pasteOrders/proposeChanges';
+import type { MessageEntry } from '@/lib/pasteOrders/reviewEntries';
 
 import { OriginalMessage } from './OriginalMessage';
 
 const REASON_TONES = {
   change: 'info',
+  applied: 'success',
   handled: 'neutral',
   excluded: 'warning',
   alreadySaved: 'success',
@@ -21,45 +23,43 @@ const REASON_TONES = {
 
 type MessageCardProps = {
   entry: MessageEntry;
-  linkedOrders: Order[];
-  linkedEntries: OrderEntry[];
+  links: MessageLinks;
   onCorrect: (draft: OrderDraft, changes: CorrectionChanges) => void;
   onEdit: (messageKey: string) => void;
+  children: ReactNode;
 };
 
-function getReason({ draft: { status }, isExcluded }: MessageEntry): keyof typeof REASON_TONES {
-  if (status === 'clear' || status === 'needsReview') return 'excluded';
-  return status === 'change' && isExcluded ? 'handled' : status;
-}
-
 /** A change or a skipped message, with the orders that it concerns. */
-export function MessageCard({ entry, linkedOrders, linkedEntries, onCorrect, onEdit }: MessageCardProps): ReactElement {
+export function MessageCard({ entry, links, onCorrect, onEdit, children }: MessageCardProps): ReactElement {
   const { t } = useTranslation(['pasteOrders', 'orderForm']);
-  const { draft } = entry;
-  const reason = getReason(entry);
+  const { draft, reason } = entry;
   const isSaved = reason === 'alreadySaved';
-  const hasLinks = linkedOrders.length > 0 || linkedEntries.length > 0;
+  const hasLinks = links.orders.length > 0 || links.entries.length > 0;
 
   function promoteMessage(): void {
-    const messageKey = isSaved ? deriveRepeatKey(draft.messageKey) : draft.messageKey;
+    const messageKey = draft.linkedOrderIds.includes(draft.messageKey)
+      ? deriveRepeatKey(draft.messageKey)
+      : draft.messageKey;
     onCorrect({ ...draft, messageKey }, { isPromoted: true });
     onEdit(messageKey);
   }
 
-  const action = entry.isExcluded
-    ? { label: t('message.restore'), onPress: () => onCorrect(draft, { isExcluded: false }) }
-    : { label: t(isSaved ? 'message.repeat' : 'message.promote'), onPress: promoteMessage };
+  const promoteKey = hasLinks ? 'message.separate' : 'message.promote';
+  const action =
+    reason === 'excluded' || reason === 'handled'
+      ? { label: t('message.restore'), onPress: () => onCorrect(draft, { isExcluded: false }) }
+      : { label: t(isSaved ? 'message.repeat' : promoteKey), onPress: promoteMessage };
 
   return (
     <Card className="gap-3">
       <View className="-my-2.5 flex-row flex-wrap items-center justify-between gap-x-2">
         <Badge tone={REASON_TONES[reason]} label={t(`reason.${reason}`)} />
-        <ActionLink action={action} />
+        {reason !== 'applied' && <ActionLink action={action} />}
       </View>
       <OriginalMessage draft={draft} issues={reason === 'change' ? draft.parsedOrder.issues : []} />
       {hasLinks && (
         <ListGroup>
-          {linkedOrders.map((order) => (
+          {links.orders.map((order) => (
             <ListRow
               key={order.id}
               label={t('orderForm:existingOrder.open', { number: formatOrderNumber(order) })}
@@ -68,7 +68,7 @@ export function MessageCard({ entry, linkedOrders, linkedEntries, onCorrect, onE
               onPress={() => openOrderDetail(order)}
             />
           ))}
-          {linkedEntries.map(({ draft: { messageKey }, form }) => (
+          {links.entries.map(({ draft: { messageKey }, form }) => (
             <ListRow
               key={messageKey}
               label={t('message.openDraft')}
@@ -78,19 +78,12 @@ export function MessageCard({ entry, linkedOrders, linkedEntries, onCorrect, onE
           ))}
         </ListGroup>
       )}
-      {reason === 'change' && (
-        <>
-          <Text variant="caption" color="textMuted">
-            {t(hasLinks ? 'message.notApplied' : 'message.noOrder')}
-          </Text>
-          <Button
-            label={t('message.markHandled')}
-            variant="secondary"
-            size="small"
-            onPress={() => onCorrect(draft, { isExcluded: true })}
-          />
-        </>
+      {reason === 'change' && !hasLinks && (
+        <Text variant="caption" color="textMuted">
+          {t('message.noOrder')}
+        </Text>
       )}
+      {children}
     </Card>
   );
 }

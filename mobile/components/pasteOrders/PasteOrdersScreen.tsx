@@ -39,7 +39,6 @@ export function PasteOrdersScreen(): ReactElement {
   }
   return (
     <PasteOrdersSteps
-      orders={day.orders}
       menus={menus}
       initialReview={initialReview ?? createReview(date, firstMenu.id)}
       storeReview={storeReview}

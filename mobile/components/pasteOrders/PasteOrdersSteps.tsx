@@ -1,18 +1,18 @@
-import type { Menu, Order } from '@chanjang/core';
+import type { Menu } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 
 import { MenuChips } from '@/components/menu/MenuChips';
-import { createReview, type PasteReview } from '@/lib/pasteOrders/pasteReview';
+import { clearReview, type PasteReview } from '@/lib/pasteOrders/pasteReview';
 import type { StoreReview } from '@/lib/pasteOrders/useStoredReview';
 
 import { MenuMissingStep } from './MenuMissingStep';
 import { ThreadReview } from './ThreadReview';
 import { ThreadTextStep } from './ThreadTextStep';
 
-type PasteOrdersStepsProps = { menus: Menu[]; orders: Order[]; initialReview: PasteReview; storeReview: StoreReview };
+type PasteOrdersStepsProps = { menus: Menu[]; initialReview: PasteReview; storeReview: StoreReview };
 
 /** Holds the review, and shows the text box until it has a text. */
-export function PasteOrdersSteps({ menus, orders, initialReview, storeReview }: PasteOrdersStepsProps): ReactElement {
+export function PasteOrdersSteps({ menus, initialReview, storeReview }: PasteOrdersStepsProps): ReactElement {
   const [review, setReview] = useState(initialReview);
   const menu = menus.find(({ id }) => id === review.menuId);
   const menuChips = (
@@ -20,14 +20,15 @@ export function PasteOrdersSteps({ menus, orders, initialReview, storeReview }: 
   );
 
   function replaceText(text: string): void {
-    const pastedReview = { ...review, text, pastedAt: new Date().toISOString() };
+    const pastedReview = { ...review, text, pastedAt: new Date().toISOString(), savedKeys: [] };
     setReview(pastedReview);
     storeReview(pastedReview);
   }
 
   function discardReview(): void {
-    setReview(createReview(review.date, review.menuId));
-    storeReview(null);
+    const clearedReview = clearReview(review);
+    setReview(clearedReview);
+    storeReview(clearedReview);
   }
 
   // Another menu must not stand in for the chosen one, because its prices differ.
@@ -37,7 +38,6 @@ export function PasteOrdersSteps({ menus, orders, initialReview, storeReview }: 
     <ThreadReview
       review={review}
       menu={menu}
-      orders={orders}
       menuChips={menuChips}
       storeReview={storeReview}
       onUpdate={setReview}

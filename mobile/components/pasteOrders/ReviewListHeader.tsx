@@ -5,22 +5,26 @@ import { View } from 'react-native';
 
 import { ChipGroup, Notice, Text } from '@/components/ui';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
-import { listOpenDrafts, type ReviewGroup, type ReviewGroups } from '@/lib/pasteOrders/reviewEntries';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import type { PasteReview } from '@/lib/pasteOrders/pasteReview';
+import {
+  findEarlierOrders,
+  listOpenDrafts,
+  type ReviewGroup,
+  type ReviewGroups,
+} from '@/lib/pasteOrders/reviewEntries';
 
 type ReviewListHeaderProps = {
   group: ReviewGroup;
   groups: ReviewGroups;
   defaultFulfilment: Fulfilment;
-  onFulfilmentChange: (fulfilment: Fulfilment) => void;
+  onChange: (fields: Partial<Pick<PasteReview, 'defaultFulfilment' | 'sinceDate'>>) => void;
 };
 
-export function ReviewListHeader({
-  group,
-  groups,
-  defaultFulfilment,
-  onFulfilmentChange,
-}: ReviewListHeaderProps): ReactElement {
+export function ReviewListHeader({ group, groups, defaultFulfilment, onChange }: ReviewListHeaderProps): ReactElement {
   const { t } = useTranslation(['pasteOrders', 'common']);
+  const { formatBusinessDate } = useFormatters();
+  const earlierOrders = findEarlierOrders(groups);
   const directory = useCustomerDirectory();
   const defaultedCount = [...groups.ready, ...groups.needsReview].filter((entry) => entry.isFulfilmentDefault).length;
   const fulfilmentLabel = t('defaultFulfilment', { count: defaultedCount });
@@ -36,7 +40,15 @@ export function ReviewListHeader({
           className="mb-3"
         />
       )}
-      {listOpenDrafts(groups).length === 0 && (
+      {earlierOrders && (
+        <Notice
+          tone="warning"
+          message={t('earlier.message', { count: earlierOrders.count, date: formatBusinessDate(earlierOrders.date) })}
+          action={{ label: t('earlier.include'), onPress: () => onChange({ sinceDate: earlierOrders.date }) }}
+          className="mb-3"
+        />
+      )}
+      {!earlierOrders && listOpenDrafts(groups).length === 0 && (
         <Notice
           tone={hasSavedMessages ? 'success' : 'info'}
           title={t(hasSavedMessages ? 'finished.title' : 'finished.noOrders')}
@@ -53,7 +65,7 @@ export function ReviewListHeader({
             label={fulfilmentLabel}
             options={FULFILMENTS.map((value) => ({ value, label: t(`common:fulfilment.${value}`) }))}
             value={defaultFulfilment}
-            onChange={onFulfilmentChange}
+            onChange={(fulfilment) => onChange({ defaultFulfilment: fulfilment })}
           />
         </View>
       )}

@@ -1,4 +1,4 @@
-import type { Menu, Order, OrderDraft, ParsedThread } from '@chanjang/core';
+import type { Menu, OrderDraft, ParsedThread } from '@chanjang/core';
 import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
@@ -9,17 +9,20 @@ import { listContentStyle } from '@/constants/layout';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import {
+  clearReview,
   correctDraft,
   type CorrectionChanges,
   type PasteReview,
   type UpdateReview,
 } from '@/lib/pasteOrders/pasteReview';
+import { proposeChanges } from '@/lib/pasteOrders/proposeChanges';
 import { listOpenDrafts, type ReviewEntry, type ReviewGroup } from '@/lib/pasteOrders/reviewEntries';
 import { reviewThread } from '@/lib/pasteOrders/reviewThread';
 import { useReviewContext } from '@/lib/pasteOrders/useReviewContext';
 import type { SaveOrders } from '@/lib/pasteOrders/useSaveEntries';
 import type { StoreReview } from '@/lib/pasteOrders/useStoredReview';
 
+import { ChangeActions } from './ChangeActions';
 import { DraftCard } from './DraftCard';
 import { DraftSheet } from './DraftSheet';
 import { GroupTabs } from './GroupTabs';
@@ -35,7 +38,6 @@ export type ReviewStepProps = {
   review: PasteReview;
   thread: ParsedThread;
   menu: Menu;
-  orders: Order[];
   menuChips: ReactElement;
   storeReview: StoreReview;
   onUpdate: UpdateReview;
@@ -45,18 +47,18 @@ export type ReviewStepProps = {
 };
 
 export function ReviewStep(props: ReviewStepProps): ReactElement {
-  const { review, thread, menu, orders, menuChips, storeReview, onUpdate, onReplaceText, onDiscard, onSave } = props;
+  const { review, thread, menu, menuChips, storeReview, onUpdate, onReplaceText, onDiscard, onSave } = props;
   const { t } = useTranslation('pasteOrders');
   const { formatBusinessDate } = useFormatters();
   const [chosenGroup, setChosenGroup] = useState<ReviewGroup | null>(null);
   const [editedKey, setEditedKey] = useState<string | null>(null);
   const guardDoubleTap = useDoubleTapGuard();
-  const context = useReviewContext(menu, orders);
+  const context = useReviewContext(menu, thread);
   const groups = useMemo(() => reviewThread(thread, review, context), [thread, review, context]);
 
   const openDrafts = listOpenDrafts(groups);
   const isFinished = openDrafts.length === 0;
-  useEffect(() => storeReview(isFinished ? null : review), [storeReview, isFinished, review]);
+  useEffect(() => storeReview(isFinished ? clearReview(review) : review), [storeReview, isFinished, review]);
 
   const group = chosenGroup ?? GROUP_PRIORITY.find((name) => groups[name].length > 0) ?? 'skipped';
   const orderEntries = [...groups.ready, ...groups.needsReview];
@@ -66,28 +68,39 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
     onUpdate((previousReview) => correctDraft(previousReview, draft, changes));
   }
 
-  /** A corrected card can leave the list, and a second tap must not reach the card that takes its position. */
+  /** A corrected card can leave the list, and a second tap must not reach the card that replaces it. */
   function applyCardChanges(draft: OrderDraft, changes: CorrectionChanges): void {
     void guardDoubleTap(() => applyChanges(draft, changes));
   }
 
   function renderEntry(entry: ReviewEntry): ReactElement {
     const { draft } = entry;
-    return entry.kind === 'order' ? (
-      <DraftCard
-        entry={entry}
-        findCustomer={context.findCustomer}
-        onCorrect={(changes) => applyCardChanges(draft, changes)}
-        onEdit={() => setEditedKey(draft.messageKey)}
-      />
-    ) : (
-      <MessageCard
-        entry={entry}
-        linkedOrders={orders.filter(({ id }) => draft.linkedOrderIds.includes(id))}
-        linkedEntries={orderEntries.filter((other) => draft.linkedDraftKeys.includes(other.draft.messageKey))}
-        onCorrect={applyCardChanges}
-        onEdit={setEditedKey}
-      />
+    if (entry.kind === 'order') {
+      return (
+        <DraftCard
+          entry={entry}
+          findCustomer={context.findCustomer}
+          onCorrect={(changes) => applyCardChanges(draft, changes)}
+          onEdit={() => setEditedKey(draft.messageKey)}
+        />
+      );
+    }
+    const links = {
+      orders: draft.linkedOrderIds.flatMap((orderId) => context.orders.find(({ id }) => id === orderId) ?? []),
+      entries: orderEntries.filter((other) => draft.linkedDraftKeys.includes(other.draft.messageKey)),
+    };
+    return (
+      <MessageCard entry={entry} links={links} onCorrect={applyCardChanges} onEdit={setEditedKey}>
+        {entry.reason === 'change' && (
+          <ChangeActions
+            key={draft.messageKey}
+            draft={draft}
+            proposals={proposeChanges(draft, links, thread, context)}
+            onCorrect={applyCardChanges}
+            guardDoubleTap={guardDoubleTap}
+          />
+        )}
+      </MessageCard>
     );
   }
 
@@ -126,9 +139,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
             group={group}
             groups={groups}
             defaultFulfilment={review.defaultFulfilment}
-            onFulfilmentChange={(defaultFulfilment) =>
-              onUpdate((previousReview) => ({ ...previousReview, defaultFulfilment }))
-            }
+            onChange={(fields) => onUpdate((previousReview) => ({ ...previousReview, ...fields }))}
           />
         }
         ListEmptyComponent={

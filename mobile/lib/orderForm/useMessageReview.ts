@@ -5,6 +5,7 @@ import {
   type Customer,
   type MenuItem,
   type OrderIssue,
+  type ParsedLine,
   type ParsedOrder,
 } from '@chanjang/core';
 import { useMemo, useState } from 'react';
@@ -18,8 +19,16 @@ export type MessageReview = {
   /** The fields that the message states. */
   input: OrderInput;
   openIssues: OrderIssue[];
-  closeIssue: (issue: OrderIssue) => void;
+  /** Closes `issues`, and adds the chosen `line`, if any, to `input`. */
+  resolveIssues: (issues: OrderIssue[], line: ParsedLine | null) => void;
 };
+
+/** An answer holds only for the text and the issues that it was given for. */
+type Answer = { text: string; issueKeys: string[]; line: ParsedLine | null };
+
+function getIssueKey(issue: OrderIssue): string {
+  return JSON.stringify(issue);
+}
 
 function chooseCustomerByPhone(customers: Customer[], phone: string): CustomerChoice {
   const customer = findCustomerByPhone(customers, phone);
@@ -36,21 +45,27 @@ function convertMessageToInput(parsedOrder: ParsedOrder, customers: Customer[]):
 
 /** Parses `text` and tracks which of its issues the user has reviewed. Text past the length limit is not parsed. */
 export function useMessageReview(text: string, menuItems: MenuItem[], customers: Customer[]): MessageReview {
-  const [closedIssueKeys, setClosedIssueKeys] = useState<string[]>([]);
+  const [answers, setAnswers] = useState<Answer[]>([]);
   const parsedOrder = useMemo(() => {
     const { length } = text.trim();
     return length === 0 || length > LIMITS.rawMessageLength ? null : parseOrderMessage(text, menuItems);
   }, [text, menuItems]);
-  const input = useMemo(
-    () => (parsedOrder ? convertMessageToInput(parsedOrder, customers) : EMPTY_INPUT),
-    [parsedOrder, customers],
-  );
-  const getIssueKey = ({ reason, start, end }: OrderIssue): string => `${reason}:${start}:${text.slice(start, end)}`;
+  const currentAnswers = useMemo(() => {
+    const issueKeys = new Set(parsedOrder?.issues.map(getIssueKey));
+    return answers.filter((answer) => answer.text === text && answer.issueKeys.every((key) => issueKeys.has(key)));
+  }, [answers, parsedOrder, text]);
+  const input = useMemo(() => {
+    if (!parsedOrder) return EMPTY_INPUT;
+    const lines = [...parsedOrder.lines, ...currentAnswers.flatMap(({ line }) => line ?? [])];
+    return convertMessageToInput({ ...parsedOrder, lines }, customers);
+  }, [parsedOrder, currentAnswers, customers]);
+  const closedKeys = new Set(currentAnswers.flatMap(({ issueKeys }) => issueKeys));
 
   return {
     parsedOrder,
     input,
-    openIssues: parsedOrder?.issues.filter((issue) => !closedIssueKeys.includes(getIssueKey(issue))) ?? [],
-    closeIssue: (issue) => setClosedIssueKeys((keys) => [...keys, getIssueKey(issue)]),
+    openIssues: parsedOrder?.issues.filter((issue) => !closedKeys.has(getIssueKey(issue))) ?? [],
+    resolveIssues: (issues, line) =>
+      setAnswers([...currentAnswers, { text, issueKeys: issues.map(getIssueKey), line }]),
   };
 }

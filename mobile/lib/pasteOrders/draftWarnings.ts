@@ -1,11 +1,11 @@
-import { getOrderMenuId, type Order, type OrderDraft } from '@chanjang/core';
+import { getOrderMenuId, toBusinessDate, type Order, type OrderDraft } from '@chanjang/core';
 
 import { isEmptyInput } from '@/lib/orderForm/orderInput';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 
 import type { DraftCorrection } from './pasteReview';
 
-/** A doubt that the user can dismiss. `key` identifies its cause, so a new cause warns again. */
+/** A possible problem that the user can dismiss. `key` identifies its cause, so a new cause warns again. */
 export type DraftWarning = { key: string } & (
   | { reason: 'duplicateOrder'; order: Order }
   | { reason: 'duplicateDraft' | 'changedLater'; text: string }
@@ -15,7 +15,14 @@ export type DraftWarning = { key: string } & (
 type WarningLister = (draft: OrderDraft, form: ResolvedOrderForm, correction: DraftCorrection) => DraftWarning[];
 
 function getMessageIdentity({ customerId, rawMessage }: Order): string {
-  return `${customerId}:${rawMessage}`;
+  // Later lines may be follow-ups and applied changes.
+  return `${customerId}:${rawMessage?.split('\n')[0]}`;
+}
+
+function findCustomerOrder(orders: Order[], { menu, customer }: ResolvedOrderForm): Order | undefined {
+  return orders.find(
+    (order) => order.customerId === customer?.id && getOrderMenuId(order) === menu.id && order.status !== 'cancelled',
+  );
 }
 
 function listCorrectionWarnings(
@@ -43,7 +50,16 @@ export function createWarningLister(linkableDrafts: OrderDraft[], orders: Order[
 
   return (draft, form, correction) => {
     const linkedOrders = draft.linkedOrderIds.map((orderId) => ordersById.get(orderId));
-    const orderWarnings = [...linkedOrders, otherMenuOrders.get(getMessageIdentity(form.preview))]
+    const otherMenuOrder = correction.isMoved
+      ? findCustomerOrder(orders, form)
+      : otherMenuOrders.get(getMessageIdentity(form.preview));
+    // A regular writes the same text every day, so an order that is older than the message is no duplicate.
+    const isOlder =
+      !correction.isMoved &&
+      otherMenuOrder &&
+      draft.date !== null &&
+      toBusinessDate(otherMenuOrder.createdAt) < draft.date;
+    const orderWarnings = [...linkedOrders, isOlder ? undefined : otherMenuOrder]
       .filter((order) => order !== undefined)
       .map((order): DraftWarning => ({ reason: 'duplicateOrder', key: order.id, order }));
     const draftWarnings = draft.linkedDraftKeys

@@ -1,4 +1,4 @@
-import type { Fulfilment, OrderDraft, OrderIssue, ParsedLine } from '@chanjang/core';
+import type { Fulfilment, OrderDraft, OrderIssue, ParsedLine, ThreadDecisions } from '@chanjang/core';
 
 import { EMPTY_INPUT, mergeInputs, type CustomerChoice, type OrderInput } from '@/lib/orderForm/orderInput';
 
@@ -13,8 +13,12 @@ export type DraftCorrection = {
   isPromoted?: boolean;
   isExcluded?: boolean;
   isStockOverridden?: boolean;
-  /** Why the last save was refused. */
-  refusalMessage?: string;
+  /** The sender's later messages whose changes are part of `input`. */
+  appliedChanges?: Pick<OrderDraft, 'messageKey' | 'text'>[];
+  /** The order goes on the menu of the draft's requestedDate. */
+  isMoved?: boolean;
+  /** Why the last save was rejected. */
+  rejectionMessage?: string;
 };
 
 export type CorrectionChanges = Partial<Omit<DraftCorrection, 'input'>> & { input?: Partial<OrderInput> };
@@ -32,6 +36,10 @@ export type PasteReview = {
   corrections: Record<string, DraftCorrection>;
   /** By getSenderKey. */
   customerChoices: Record<string, CustomerChoice>;
+  /** Earlier days' messages count from this date on. */
+  sinceDate?: string;
+  /** The messageKeys that were saved from this `text`. */
+  savedKeys?: string[];
 };
 
 export type UpdateReview = (update: (review: PasteReview) => PasteReview) => void;
@@ -41,6 +49,15 @@ export const EMPTY_CORRECTION: DraftCorrection = { input: EMPTY_INPUT, closedKey
 /** Returns a review into which nothing has been pasted yet. */
 export function createReview(date: string, menuId: string): PasteReview {
   return { date, menuId, text: '', pastedAt: '', defaultFulfilment: 'pickup', corrections: {}, customerChoices: {} };
+}
+
+/** Drops the text and all personal data, and keeps the decisions that apply when the thread is pasted again. */
+export function clearReview({ date, menuId, pastedAt, sinceDate, corrections }: PasteReview): PasteReview {
+  const exclusions = Object.entries(corrections)
+    .filter(([, { isExcluded }]) => isExcluded)
+    .flatMap(([messageKey, { appliedChanges = [] }]) => [{ messageKey }, ...appliedChanges])
+    .map(({ messageKey }) => [messageKey, { ...EMPTY_CORRECTION, isExcluded: true }]);
+  return { ...createReview(date, menuId), pastedAt, sinceDate, corrections: Object.fromEntries(exclusions) };
 }
 
 /** A message without a sender shares its key with no other. */
@@ -59,31 +76,43 @@ export function listOpenIssues(issues: OrderIssue[], { closedKeys, input }: Draf
     .filter(({ reason }) => reason !== 'unclearFulfilment' || input.fulfilment === undefined);
 }
 
-export function listPromotedKeys(corrections: PasteReview['corrections']): Set<string> {
-  return new Set(Object.keys(corrections).filter((messageKey) => corrections[messageKey]?.isPromoted));
+export function collectDecisions({ corrections, customerChoices, sinceDate, savedKeys }: PasteReview): ThreadDecisions {
+  const listKeys = (flag: 'isPromoted' | 'isExcluded'): string[] =>
+    Object.keys(corrections).filter((messageKey) => corrections[messageKey]?.[flag]);
+  return {
+    promotedKeys: new Set(listKeys('isPromoted')),
+    excludedKeys: new Set(listKeys('isExcluded')),
+    savedKeys: new Set(savedKeys),
+    sinceDate: sinceDate ?? null,
+    findChosenCustomerId(draft) {
+      const choice = customerChoices[getSenderKey(draft)];
+      return choice?.kind === 'existing' ? choice.id : undefined;
+    },
+  };
 }
 
-/** Closes `issue` and adds the chosen `line`, if any, to `quantities`. */
+/** Closes `issues` and adds the chosen `line`, if any, to `quantities`. */
 export function buildIssueChanges(
-  issue: OrderIssue,
+  issues: OrderIssue[],
   line: ParsedLine | null,
   quantities: OrderInput['quantities'],
 ): CorrectionChanges {
-  const closedKeys = [getIssueKey(issue)];
+  const closedKeys = issues.map(getIssueKey);
   if (!line) return { closedKeys };
   return { closedKeys, input: { quantities: { [line.menuItemId]: (quantities[line.menuItemId] ?? 0) + line.qty } } };
 }
 
-/** Any change clears the last refusal, and a changed quantity clears a stock override. */
+/** Any change clears the last rejection, and a changed quantity clears a stock override. */
 export function mergeCorrection(correction: DraftCorrection, changes: CorrectionChanges): DraftCorrection {
   const hasQtyChanges = Object.keys(changes.input?.quantities ?? {}).length > 0;
   return {
     ...correction,
-    refusalMessage: undefined,
+    rejectionMessage: undefined,
     isStockOverridden: correction.isStockOverridden && !hasQtyChanges,
     ...changes,
     input: mergeInputs(correction.input, changes.input ?? {}),
     closedKeys: [...correction.closedKeys, ...(changes.closedKeys ?? [])],
+    appliedChanges: [...(correction.appliedChanges ?? []), ...(changes.appliedChanges ?? [])],
   };
 }
 
@@ -91,7 +120,9 @@ export function mergeCorrection(correction: DraftCorrection, changes: Correction
 export function correctDraft(review: PasteReview, draft: OrderDraft, changes: CorrectionChanges): PasteReview {
   const { corrections, customerChoices } = review;
   const { customer, ...input } = changes.input ?? {};
-  const correction = mergeCorrection(corrections[draft.messageKey] ?? EMPTY_CORRECTION, { ...changes, input });
+  // Corrections name the items of one menu, so they do not follow a draft to another.
+  const previousCorrection = changes.isMoved === undefined ? corrections[draft.messageKey] : undefined;
+  const correction = mergeCorrection(previousCorrection ?? EMPTY_CORRECTION, { ...changes, input });
   const textLength = changes.input ? draft.text.length : correction.textLength;
   return {
     ...review,

@@ -1,4 +1,4 @@
-import { addDaysToTimestamp } from '@chanjang/core';
+import { addDaysToTimestamp, toBusinessDate } from '@chanjang/core';
 import { z } from 'zod';
 
 import {
@@ -20,11 +20,14 @@ const storedReviewsSchema = z.object({
   reviews: z.array(z.custom<PasteReview>(Boolean)),
 });
 
-/** Returns the member's unfinished reviews that were pasted at most MAX_AGE_DAYS before `now`. */
+/** Returns the member's reviews whose paste or date is at most MAX_AGE_DAYS before `now`. */
 export async function readReviews(storage: KeyValueStorage, memberId: string, now: string): Promise<PasteReview[]> {
   const storedValue = parseStoredValue(await storage.getItem(PASTE_REVIEWS_KEY), storedReviewsSchema);
   if (storedValue?.memberId !== memberId) return [];
-  return storedValue.reviews.filter(({ pastedAt }) => addDaysToTimestamp(pastedAt, MAX_AGE_DAYS) >= now);
+  const oldestTimestamp = addDaysToTimestamp(now, -MAX_AGE_DAYS);
+  return storedValue.reviews.filter(
+    ({ pastedAt, date }) => pastedAt >= oldestTimestamp || date > toBusinessDate(oldestTimestamp),
+  );
 }
 
 /** Stores the `candidates`, given in order of priority, that fit the budget. */

@@ -1,8 +1,11 @@
 import { deriveRepeatKey } from '@chanjang/core';
 
-import { buildTestCustomer, MENU, startReview } from '@/test/pasteReview';
+import { buildTestCustomer, MENU, startReview, startReviewOfTwoOrders } from '@/test/pasteReview';
 
-const NAMESAKES = [
+import { clearReview } from './pasteReview';
+import { findEarlierOrders } from './reviewEntries';
+
+const SAME_NAME_CUSTOMERS = [
   buildTestCustomer({ id: 'first', name: '김민지', phone: '01011112222' }),
   buildTestCustomer({ id: 'second', name: '김민지', phone: '01033334444' }),
 ];
@@ -23,13 +26,15 @@ it('sorts messages into the four groups', () => {
 
 describe('customers', () => {
   it("gives an unknown sender's messages one new customer, with the phone number of any of them", () => {
-    const [first, second] = listPreviews(startReview('가은: 잡채 1\n가은: 김치찌개 1 010-5555-6666').getGroups().ready);
+    const [first, second] = listPreviews(
+      startReviewOfTwoOrders('가은: 잡채 1\n가은: 김치찌개 1 010-5555-6666').getGroups().ready,
+    );
 
     expect(first).toMatchObject({ customerId: second.customerId, customerPhone: '01055556666' });
   });
 
-  it('keeps namesakes with different phone numbers apart', () => {
-    const { ready } = startReview('가은: 잡채 1 010-1111-2222\n가은: 김치찌개 1 010-5555-6666').getGroups();
+  it('keeps senders with one name and different phone numbers apart', () => {
+    const { ready } = startReviewOfTwoOrders('가은: 잡채 1 010-1111-2222\n가은: 김치찌개 1 010-5555-6666').getGroups();
 
     expect(new Set(listPreviews(ready).map(({ customerId }) => customerId)).size).toBe(2);
   });
@@ -43,7 +48,7 @@ describe('customers', () => {
   });
 
   it("applies a chosen customer to the sender's other drafts", () => {
-    const review = startReview('김민지: 잡채 1\n김민지: 김치찌개 2', { customers: NAMESAKES });
+    const review = startReviewOfTwoOrders('김민지: 잡채 1\n김민지: 김치찌개 2', { customers: SAME_NAME_CUSTOMERS });
 
     review.correctEntry(review.getGroups().needsReview[0], { input: { customer: { kind: 'existing', id: 'second' } } });
 
@@ -53,7 +58,7 @@ describe('customers', () => {
   it("spends prepaid in message order across one customer's drafts", () => {
     const customers = [buildTestCustomer({ id: 'gaeun', name: '가은', prepaidBalance: 10_000 })];
 
-    const { ready } = startReview('가은: 잡채 1\n가은: 김치찌개 1', { customers }).getGroups();
+    const { ready } = startReviewOfTwoOrders('가은: 잡채 1\n가은: 김치찌개 1', { customers }).getGroups();
 
     expect(listPreviews(ready)).toMatchObject([{ prepaidApplied: 6000 }, { prepaidApplied: 4000 }]);
   });
@@ -192,4 +197,52 @@ describe('turning a skipped message into an order', () => {
 
     expect(listPreviews(review.getGroups().needsReview)).toMatchObject([{ id: messageKey, total: 12_000 }]);
   });
+});
+
+it('keeps left-out and handled messages skipped when a cleared review gets the thread again', () => {
+  const text = '가은: 잡채 2\n나래: 취소할게요';
+  const review = startReview(text);
+  const { ready, changes } = review.getGroups();
+  for (const entry of [...ready, ...changes]) review.correctEntry(entry, { isExcluded: true });
+
+  review.updateReview({ ...clearReview(review.getReview()), text });
+
+  expect(review.getGroups().skipped).toMatchObject([{ reason: 'excluded' }, { reason: 'handled' }]);
+});
+
+it('applies a correction that release 1.0.0 stored', () => {
+  const review = startReview('가은: 찌개 2개');
+  const { messageKey } = review.getGroups().needsReview[0].draft;
+  const correction = { input: { quantities: { 'bean-stew': 2 } }, closedKeys: ['ambiguousItem:0:5'], textLength: 5 };
+
+  review.updateReview({ corrections: { [messageKey]: correction } });
+
+  expect(listPreviews(review.getGroups().ready)).toMatchObject([{ total: 14_000 }]);
+});
+
+describe("the previous evening's messages", () => {
+  const THREAD = '2027. 3. 9. 21:00, 가은 : 잡채 2\n2027. 3. 9. 21:05, 나래 : 감사합니다';
+
+  it('are counted when they read as orders', () => {
+    expect(findEarlierOrders(startReview(THREAD).getGroups())).toEqual({ date: '2027-03-09', count: 1 });
+  });
+
+  it('are included from sinceDate on', () => {
+    const review = startReview(THREAD);
+
+    review.updateReview({ sinceDate: '2027-03-09' });
+
+    expect(listSenders(review.getGroups().ready)).toEqual(['가은']);
+  });
+});
+
+it('moves an order to the menu of the day that it asks for', () => {
+  const items = [{ ...MENU.items[0], id: 'next-japchae', price: 6500 }];
+  const review = startReview('가은: 내일 잡채 2개요', {
+    requestedMenus: [{ ...MENU, id: 'next', date: '2027-03-11', items }],
+  });
+
+  review.correctEntry(review.getGroups().needsReview[0], { isMoved: true });
+
+  expect(listPreviews(review.getGroups().ready)).toMatchObject([{ businessDate: '2027-03-11', total: 13_000 }]);
 });

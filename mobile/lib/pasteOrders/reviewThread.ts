@@ -3,6 +3,8 @@ import {
   classifyDrafts,
   LIMITS,
   normalizePhone,
+  parseOrderMessage,
+  type MenuDay,
   type OrderDraft,
   type ParsedThread,
 } from '@chanjang/core';
@@ -20,15 +22,16 @@ import { findFieldErrors } from '@/lib/orderForm/validateOrderForm';
 import { createCustomerProposer, createCustomerTracker, deriveNewCustomerId } from './draftCustomers';
 import { createWarningLister } from './draftWarnings';
 import {
+  collectDecisions,
   EMPTY_CORRECTION,
   listOpenIssues,
   getSenderKey,
-  listPromotedKeys,
   type DraftCorrection,
   type PasteReview,
 } from './pasteReview';
 import {
   groupEntries,
+  type MessageReason,
   type OrderEntry,
   type ReviewContext,
   type ReviewEntry,
@@ -40,9 +43,10 @@ import {
 const MAX_OPEN_ISSUE_COUNT = 10;
 
 function buildDraftInput({ parsedOrder, text }: OrderDraft, correction: DraftCorrection): OrderInput {
+  const texts = [text, ...(correction.appliedChanges ?? []).map((change) => change.text)];
   const messageInput = {
     ...convertParsedOrderToInput(parsedOrder),
-    rawMessage: text.slice(0, LIMITS.rawMessageLength),
+    rawMessage: texts.join('\n').slice(0, LIMITS.rawMessageLength),
   };
   return mergeInputs(messageInput, correction.input);
 }
@@ -65,21 +69,44 @@ function resolveDraftForm(draft: OrderDraft, input: OrderInput, context: ReviewC
   return resolveOrderForm(input, { menu, store, userId, ids, customers: [], findCustomer }, new Date().toISOString());
 }
 
+function findRequestedMenu({ requestedDate }: OrderDraft, { requestedMenus }: ReviewContext): MenuDay | undefined {
+  return requestedMenus.find(({ date }) => date === requestedDate);
+}
+
+/** Reads the draft against the menu of the day that it asks for. */
+function moveDraft(draft: OrderDraft, context: ReviewContext): OrderDraft {
+  const menu = findRequestedMenu(draft, context);
+  if (!menu) return draft;
+  const parsedOrder = parseOrderMessage(draft.text, menu.items);
+  const issues = parsedOrder.issues.filter(({ reason }) => reason !== 'otherDay');
+  return { ...draft, parsedOrder: { ...parsedOrder, issues } };
+}
+
+function getMessageReason({ status }: OrderDraft, { isExcluded }: DraftCorrection, isApplied: boolean): MessageReason {
+  if (isApplied) return 'applied';
+  if (status === 'order') return 'excluded';
+  return status === 'change' && isExcluded ? 'handled' : status;
+}
+
 /** Applies the user's corrections and the live data to a thread. Stock and prepaid are spent in message order. */
 export function reviewThread(thread: ParsedThread, review: PasteReview, context: ReviewContext): ReviewGroups {
-  const { menu, orders, senderIndex } = context;
+  const { menu, requestedMenus, orders, senderIndex } = context;
   const getCorrection = (draft: OrderDraft): DraftCorrection =>
     review.corrections[draft.messageKey] ?? EMPTY_CORRECTION;
-  const isOrder = (draft: OrderDraft): boolean =>
-    (draft.status === 'clear' || draft.status === 'needsReview') && !getCorrection(draft).isExcluded;
+  const isOrder = (draft: OrderDraft): boolean => draft.status === 'order' && !getCorrection(draft).isExcluded;
+  const appliedChanges = Object.values(review.corrections).flatMap((correction) => correction.appliedChanges ?? []);
+  const appliedKeys = new Set(appliedChanges.map(({ messageKey }) => messageKey));
+  const getReason = (draft: OrderDraft): MessageReason =>
+    getMessageReason(draft, getCorrection(draft), appliedKeys.has(draft.messageKey));
 
-  const promotedKeys = listPromotedKeys(review.corrections);
-  const drafts = classifyDrafts(thread, { senderIndex, existingOrders: orders, promotedKeys });
+  const drafts = classifyDrafts(thread, { senderIndex, existingOrders: orders, ...collectDecisions(review) }).map(
+    (draft) => (getCorrection(draft).isMoved ? moveDraft(draft, context) : draft),
+  );
   const orderDrafts = drafts.filter(isOrder);
-  const changeDrafts = drafts.filter(({ status }) => status === 'change');
+  const changeDrafts = drafts.filter((draft) => getReason(draft) === 'change');
   const shortagesByKey = allocateStock(
     orderDrafts.map((draft) => ({ ...draft, lines: toLines(buildDraftInput(draft, getCorrection(draft)).quantities) })),
-    menu.items,
+    [menu, ...requestedMenus].flatMap(({ items }) => items),
   );
   const proposeCustomer = createCustomerProposer(
     drafts.filter((draft) => isOrder(draft) || draft.status === 'alreadySaved'),
@@ -96,12 +123,15 @@ export function reviewThread(thread: ParsedThread, review: PasteReview, context:
       customer: matchKnownPhone(review.customerChoices[getSenderKey(draft)] ?? proposeCustomer(draft), context),
       fulfilment: statedInput.fulfilment ?? review.defaultFulfilment,
     };
-    const form = resolveDraftForm(draft, input, { ...context, findCustomer });
+    const requestedMenu = findRequestedMenu(draft, context);
+    const draftMenu = correction.isMoved && requestedMenu ? requestedMenu : menu;
+    const form = resolveDraftForm(draft, input, { ...context, menu: draftMenu, findCustomer });
     return {
       kind: 'order',
       draft,
       input,
       form,
+      requestedMenu,
       isPromoted: correction.isPromoted === true,
       isFulfilmentDefault: statedInput.fulfilment === undefined,
       openIssues: listOpenIssues(draft.parsedOrder.issues, correction).slice(0, MAX_OPEN_ISSUE_COUNT),
@@ -109,7 +139,7 @@ export function reviewThread(thread: ParsedThread, review: PasteReview, context:
       fieldErrors: findFieldErrors(form, context.locale),
       shortages: shortagesByKey.get(draft.messageKey) ?? [],
       isStockOverridden: context.isOwner && correction.isStockOverridden === true,
-      refusalMessage: correction.refusalMessage,
+      rejectionMessage: correction.rejectionMessage,
     };
   }
 
@@ -120,8 +150,7 @@ export function reviewThread(thread: ParsedThread, review: PasteReview, context:
       if (isReady(entry)) recordOrder(entry.form);
       entries.push(entry);
     } else {
-      const isExcluded = draft.status !== 'alreadySaved' && getCorrection(draft).isExcluded === true;
-      entries.push({ kind: 'message', draft, isExcluded });
+      entries.push({ kind: 'message', draft, reason: getReason(draft) });
     }
   }
   return groupEntries(entries);

@@ -1,4 +1,4 @@
-import { buildTestCustomer, startReview } from '@/test/pasteReview';
+import { buildTestCustomer, startReview, startReviewOfTwoOrders } from '@/test/pasteReview';
 
 import { saveEntries } from './saveEntries';
 
@@ -15,17 +15,17 @@ async function listSavedArrays(review, results = []) {
 }
 
 it('creates a new customer with the first of their orders only', async () => {
-  expect(await listSavedArrays(startReview('가은: 잡채 1\n가은: 김치찌개 1'))).toMatchObject([
+  expect(await listSavedArrays(startReviewOfTwoOrders('가은: 잡채 1\n가은: 김치찌개 1'))).toMatchObject([
     [{ type: 'createCustomer' }, { type: 'createOrder' }],
     [{ type: 'createOrder' }],
   ]);
 });
 
-it('leaves the prepaid of a refused order for the next one', async () => {
+it('leaves the prepaid of a rejected order for the next one', async () => {
   const customers = [buildTestCustomer({ id: 'gaeun', name: '가은', prepaidBalance: 10_000 })];
-  const review = startReview('가은: 잡채 1\n가은: 김치찌개 1', { customers });
+  const review = startReviewOfTwoOrders('가은: 잡채 1\n가은: 김치찌개 1', { customers });
 
-  const arrays = await listSavedArrays(review, [{ status: 'rejected', error: new Error('refused') }]);
+  const arrays = await listSavedArrays(review, [{ status: 'rejected', error: new Error('rejected') }]);
 
   expect(arrays[1]).toMatchObject([{ expectedOrder: { prepaidApplied: 7000 } }]);
 });
@@ -33,7 +33,7 @@ it('leaves the prepaid of a refused order for the next one', async () => {
 it('saves no alias for a match that the user did not confirm', async () => {
   const customers = [buildTestCustomer({ id: 'gaeun', name: '김가은', phone: '01011112222' })];
 
-  const arrays = await listSavedArrays(startReview('도담맘 2222: 잡채 1', { customers }));
+  const arrays = await listSavedArrays(startReview('김가은 2222: 잡채 1', { customers }));
 
   expect(arrays).toMatchObject([[{ type: 'createOrder', body: { customerId: 'gaeun' } }]]);
 });

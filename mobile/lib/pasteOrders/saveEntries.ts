@@ -9,7 +9,7 @@ import { createCustomerTracker, toCustomerName, type FindCustomer } from './draf
 import { getSenderKey, type PasteReview } from './pasteReview';
 import type { OrderEntry } from './reviewEntries';
 
-export type DraftRefusal = { draft: OrderDraft; error: unknown };
+export type DraftRejection = { draft: OrderDraft; error: unknown };
 
 type SaveEntriesOptions = Pick<PasteReview, 'customerChoices'> & {
   findCustomer: FindCustomer;
@@ -24,22 +24,31 @@ function buildAliasMutation({ sender }: OrderDraft, { customer }: ResolvedOrderF
   return isKnown ? null : { type: 'updateCustomer', customerId: customer.id, body: { addedAlias } };
 }
 
+/** A new customer keeps the address with which they sign a pickup order. */
+function buildSignatureMutation(
+  { parsedOrder: { address } }: OrderDraft,
+  form: ResolvedOrderForm,
+): MutationInput | null {
+  if (!form.customer || !form.isNewCustomer || form.preview.fulfilment !== 'pickup' || address === null) return null;
+  return { type: 'updateCustomer', customerId: form.customer.id, body: { address } };
+}
+
 /**
  * Enqueues one array for each order, and waits for its result before the next: an order that waited behind the others
  * would count as saved offline, and the server would accept it without stock.
  */
-export async function saveEntries(entries: OrderEntry[], options: SaveEntriesOptions): Promise<DraftRefusal[]> {
+export async function saveEntries(entries: OrderEntry[], options: SaveEntriesOptions): Promise<DraftRejection[]> {
   const { findCustomer, recordOrder } = createCustomerTracker(options.findCustomer);
 
   async function saveEntry({ draft, input, form: reviewedForm, isStockOverridden }: OrderEntry): Promise<void> {
     const now = new Date().toISOString();
     const ids = { ...reviewedForm.ids, temporaryNumber: createTemporaryNumber() };
-    // The form is resolved again because a refused order has spent no prepaid.
+    // The form is resolved again because a rejected order has spent no prepaid.
     const form = resolveOrderForm(input, { ...reviewedForm, ids, findCustomer }, now);
     const isSenderConfirmed = getSenderKey(draft) in options.customerChoices;
     const mutations = [
       ...buildSaveMutations(form, { now, overrideStock: isStockOverridden || undefined }),
-      buildAddressMutation(form),
+      buildAddressMutation(form) ?? buildSignatureMutation(draft, form),
       isSenderConfirmed ? buildAliasMutation(draft, form) : null,
     ];
     const result = await options.enqueueMutation(mutations.filter((mutation) => mutation !== null));
@@ -47,10 +56,10 @@ export async function saveEntries(entries: OrderEntry[], options: SaveEntriesOpt
     recordOrder(form);
   }
 
-  const refusals: DraftRefusal[] = [];
+  const rejections: DraftRejection[] = [];
   for (const [index, entry] of entries.entries()) {
     options.onProgress(index);
-    await saveEntry(entry).catch((error: unknown) => refusals.push({ draft: entry.draft, error }));
+    await saveEntry(entry).catch((error: unknown) => rejections.push({ draft: entry.draft, error }));
   }
-  return refusals;
+  return rejections;
 }

@@ -24,7 +24,7 @@ function parseNextBatch(thread: ParsedThread): ParsedThread {
 
 /** Parses one batch after each render, so the screen can show `progress`. `thread` is null until all are parsed. */
 export function useParsedThread(
-  { text, pastedAt }: PasteReview,
+  { text, date, pastedAt }: PasteReview,
   menu: Menu,
   storeName: string,
 ): { thread: ParsedThread | null; progress: Progress } {
@@ -37,11 +37,11 @@ export function useParsedThread(
     if (thread && isComplete(thread)) return;
     const timer = setTimeout(() => {
       const now = new Date(pastedAt);
-      const startedThread = thread ?? { ...prepareThread({ text, menu, storeName, now }), messageDrafts: [] };
+      const startedThread = thread ?? { ...prepareThread({ text, menu, date, storeName, now }), messageDrafts: [] };
       setState({ inputKey, thread: parseNextBatch(startedThread) });
     });
     return () => clearTimeout(timer);
-  }, [thread, inputKey, text, menu, storeName, pastedAt]);
+  }, [thread, inputKey, text, menu, date, storeName, pastedAt]);
 
   return {
     thread: thread && isComplete(thread) ? thread : null,

@@ -27,15 +27,17 @@ export function useSaveEntries(
 
   async function saveAndReport(entries: OrderEntry[], findCustomer: FindCustomer): Promise<void> {
     const onProgress = (doneCount: number): void => setProgress({ doneCount, totalCount: entries.length });
-    const refusals = await saveEntries(entries, { customerChoices, findCustomer, enqueueMutation, onProgress });
-    for (const { draft, error } of refusals) {
-      updateReview((review) => correctDraft(review, draft, { refusalMessage: getErrorMessage(error) }));
+    const messageKeys = entries.map(({ draft }) => draft.messageKey);
+    updateReview((review) => ({ ...review, savedKeys: [...(review.savedKeys ?? []), ...messageKeys] }));
+    const rejections = await saveEntries(entries, { customerChoices, findCustomer, enqueueMutation, onProgress });
+    for (const { draft, error } of rejections) {
+      updateReview((review) => correctDraft(review, draft, { rejectionMessage: getErrorMessage(error) }));
     }
     setProgress(null);
 
-    const savedMessage = t('save.saved', { count: entries.length - refusals.length });
-    if (refusals.length === 0) showToast(savedMessage);
-    else showToast(t('save.refused', { count: refusals.length }), { tone: 'warning', detail: savedMessage });
+    const savedMessage = t('save.saved', { count: entries.length - rejections.length });
+    if (rejections.length === 0) showToast(savedMessage);
+    else showToast(t('save.rejected', { count: rejections.length }), { tone: 'warning', detail: savedMessage });
   }
 
   return {

@@ -10,8 +10,7 @@ import { showToast } from '@/lib/toast/showToast';
 import type { PasteReview } from './pasteReview';
 import { readReviews, writeReviews } from './reviewStorage';
 
-/** Null removes the stored review. */
-export type StoreReview = (review: PasteReview | null) => void;
+export type StoreReview = (review: PasteReview) => void;
 
 type StoredReviewResult = {
   /** The review as it was when the screen opened. Undefined until it has been read, and null when there is none. */
@@ -21,7 +20,7 @@ type StoredReviewResult = {
   storeReview: StoreReview;
 };
 
-/** Reads and writes the unfinished review of one date. */
+/** Reads and writes the review of one date. */
 export function useStoredReview(date: string): StoredReviewResult {
   const { t } = useTranslation('pasteOrders');
   const { session } = useDataLayer();
@@ -41,7 +40,7 @@ export function useStoredReview(date: string): StoredReviewResult {
       // The screen is still mounted for a moment after a sign-out has cleared the storage.
       if (!reviews || session.getToken() === null) return;
       const otherReviews = reviews.filter((otherReview) => otherReview.date !== date);
-      writeReviews(AsyncStorage, memberId, review ? [review, ...otherReviews] : otherReviews).catch(() =>
+      writeReviews(AsyncStorage, memberId, [review, ...otherReviews]).catch(() =>
         showToast(t('error.notStored'), { tone: 'warning' }),
       );
     },

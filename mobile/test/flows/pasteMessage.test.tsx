@@ -57,7 +57,18 @@ it('adds the candidate that the user chooses for an ambiguous item', async () =>
   expect(screen.getByLabelText('김치찌개: 0')).toBeOnTheScreen();
 });
 
-it('refuses to save while an issue is unreviewed', async () => {
+it('drops a chosen candidate when the message is replaced', async () => {
+  const { shop } = await createSideDishShop();
+  await renderApp({ user: shop.owner, url: '/orders/new' });
+  await pasteMessage('찌개 2개 주세요');
+  await pressButton('된장찌개 ×2');
+
+  await fillField('Original message', '멸치볶음 1개');
+
+  expect(await screen.findByLabelText('된장찌개: 0')).toBeOnTheScreen();
+});
+
+it('does not save while an issue is unreviewed', async () => {
   const { shop, customer } = await createSideDishShop();
   await renderApp({ user: shop.owner, url: `/orders/new?customerId=${customer.id}` });
   await pasteMessage('진미채 1개 찌개 2개 주세요');

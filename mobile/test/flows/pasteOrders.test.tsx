@@ -69,7 +69,7 @@ describe('saving', () => {
     expect(await screen.findByText('Offline – 1 change pending')).toBeOnTheScreen();
   });
 
-  it('keeps a refused draft with its reason and saves the others', async () => {
+  it('keeps a rejected draft with its reason and saves the others', async () => {
     const shop = await createShopWithMenu();
     await openReview(shop, '가은: 김치찌개 2\n나래: 잡채 1', { isEventStreamBlocked: true });
     const saveButton = await screen.findByLabelText('Save 2 orders');

@@ -63,6 +63,34 @@ describe('reviewing', () => {
     expect(await screen.findByText('History')).toBeOnTheScreen();
   });
 
+  it('applies a change to the saved order in one tap', async () => {
+    const shop = await createShopWithMenu();
+    await shop.createOrder(shop.menu, { customerId: (await shop.createCustomer({ name: '가은' })).id });
+    await openReview(shop, '가은: 잡채 말고 된장찌개 2개로 주세요');
+
+    await pressButton('Apply');
+
+    await waitForOrders(shop, [{ lines: [{ nameSnapshot: '된장찌개', qty: 2 }] }]);
+  });
+
+  it('accepts a reading with several marked words in one tap', async () => {
+    await openReview(await createShopWithMenu(), '가은: 엄마가 잡채 2개 사오래요');
+
+    await pressButton('Looks right');
+
+    expect(await screen.findByLabelText('Ready 1')).toBeOnTheScreen();
+  });
+
+  it("saves a message's phone number to a customer who has none", async () => {
+    const shop = await createShopWithMenu();
+    await shop.createCustomer({ name: '가은', phone: null });
+    await openReview(shop, '가은: 잡채 1 010-5555-6666');
+
+    await pressButton('Save number 010-5555-6666');
+
+    await waitFor(async () => expect(await listCustomers(shop)).toMatchObject([{ phone: '01055556666' }]));
+  });
+
   it('leaves out one draft when a double tap lands on two cards', async () => {
     await openReview(await createShopWithMenu(), '가은: 잡채 1\n나래: 잡채 2');
     const buttons = await screen.findAllByLabelText(/^Leave out/);

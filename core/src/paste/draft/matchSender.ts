@@ -59,7 +59,7 @@ function toMatch(customers: MatchableCustomer[]): SenderMatch {
   return customer && customers.length === 1 ? { kind: 'match', customerId: customer.id } : toCandidates(customers);
 }
 
-/** Returns a match only when the name and the phone digits that the message gives do not contradict each other. */
+/** A match needs a whole name, a whole phone number, or a part of each, and nothing that contradicts it. */
 export function matchSender(
   message: { sender: string | null },
   parsedOrder: Pick<OrderDetails, 'phone' | 'phoneSuffix'>,
@@ -75,14 +75,10 @@ export function matchSender(
 
   const byBoth = byDigits.filter((customer) => byName.includes(customer));
   if (byBoth.length > 0) return toMatch(byBoth);
-  if (byName.length === 0) {
-    // A new customer can share four digits with a known one, and must not spend that customer's balance.
-    return !phone && byDigits.some(({ prepaidBalance }) => prepaidBalance > 0)
-      ? toCandidates(byDigits)
-      : toMatch(byDigits);
-  }
-  // Digits inside a saved alias were confirmed together with it.
-  const hasNewDigits = byWholeName ? parsedOrder.phoneSuffix !== null : Boolean(phone ?? suffix);
-  const isContradicted = hasNewDigits && (byDigits.length > 0 || byName.some((customer) => customer.phone !== null));
+  // "표미래 친구" is not 표미래, and a new customer can share four digits with a known one.
+  if (!byWholeName) return phone && byName.length === 0 ? toMatch(byDigits) : toCandidates([...byName, ...byDigits]);
+  // Digits inside a saved alias were confirmed together with it, so only the message's own digits can contradict it.
+  const isContradicted =
+    parsedOrder.phoneSuffix !== null && (byDigits.length > 0 || byName.some((customer) => customer.phone !== null));
   return isContradicted ? toCandidates([...byName, ...byDigits]) : toMatch(byName);
 }

@@ -3,28 +3,18 @@ import type { ParsedOrder } from '../order/types';
 import type { ThreadMessage } from '../thread/types';
 import type { SenderMatch } from './matchSender';
 
-export type DraftStatus = 'clear' | 'needsReview' | 'change' | 'alreadySaved' | 'earlierDay' | 'notOrder';
+/** A 'change' is any message, other than courtesy, from a sender who already has an order. */
+export type DraftStatus = 'order' | 'change' | 'alreadySaved' | 'earlierDay' | 'notOrder';
 
-export type DraftReviewReason =
-  /** parsedOrder.issues is not empty. */
-  | 'messageIssues'
-  /** senderMatch has candidates. */
-  | 'ambiguousSender'
-  /** The message has neither a sender nor a phone number. */
-  | 'missingSender'
-  /** The customer has another order or draft with the same lines. */
-  | 'possibleDuplicate'
-  /** A later message in the thread cancels or changes this one. */
-  | 'changedLater';
-
-/** Plain JSON, so an unfinished review can be stored. messageKey is the id of the order to save. */
+/** messageKey is the id of the order to save. */
 export type OrderDraft = ThreadMessage & {
   status: DraftStatus;
-  reviewReasons: DraftReviewReason[];
   /** The result for `text`, which includes the sender's follow-up messages. */
   parsedOrder: ParsedOrder;
+  /** The business date that the message asks for, when that is not the menu's. */
+  requestedDate: string | null;
   senderMatch: SenderMatch;
-  /** The saved orders that this message is, changes or may duplicate. */
+  /** The saved orders that this message is part of, changes or may duplicate, oldest first. */
   linkedOrderIds: string[];
   /** The messageKeys of the unsaved drafts that this message changes, is changed by or may duplicate. */
   linkedDraftKeys: string[];
@@ -32,5 +22,14 @@ export type OrderDraft = ThreadMessage & {
 
 export type ExistingOrder = Pick<
   Order,
-  'id' | 'menuDayId' | 'saleId' | 'customerId' | 'status' | 'fulfilment' | 'address' | 'memo' | 'rawMessage'
+  | 'id'
+  | 'menuDayId'
+  | 'saleId'
+  | 'businessDate'
+  | 'createdAt'
+  | 'customerId'
+  | 'source'
+  | 'status'
+  | 'fulfilment'
+  | 'rawMessage'
 > & { lines: ParsedOrder['lines'] };

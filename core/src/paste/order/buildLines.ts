@@ -1,12 +1,13 @@
 import { sumLineQty } from '../../order/lines';
 import { LIMITS } from '../../validation/limits';
+import { matchAt } from '../text/patterns';
 import { isDifferentDish } from '../vocabulary/food';
 import type { Mention, MentionList } from './mentions';
 import type { MenuIndex } from './menuIndex';
 import { listLikelyQtys } from './readQuantity';
 import { findSimilarItems } from './similarItems';
 import { createIssue, hasToken } from './tokens';
-import type { IndexedItem, OrderIssue, ParsedLine, QuantityToken } from './types';
+import type { DishToken, IndexedItem, OrderIssue, ParsedLine, QuantityToken, VariantToken } from './types';
 
 /** Units that count pieces or servings, of which one pack may hold several. */
 const PIECE_UNIT = /^(?:인분|마리|포기|조각|토막|덩이|덩어리|박스|상자|묶음|[알장쪽판모단]|pcs?|servings?)$/;
@@ -14,9 +15,14 @@ const PIECE_UNIT = /^(?:인분|마리|포기|조각|토막|덩이|덩어리|박�
 const MIN_PIECE_COUNT = 10;
 const PIECE_DISH =
   /메추리알|(?:계란|달걀|새우|전복)장|(?:동그랑땡|만두|완자|떡갈비|튀김|꼬치|전병|말이|전|dumplings?)$/;
+/** After a dish without a quantity, these refer to some other amount than one: "잡채 다 주세요", "잡채만 주세요". */
+const OPEN_AMOUNT = /[만은는]| ?(?:다|더|모두)(?![가-힣])/y;
 
 /** Returns the items that have every variant of the mention, among all sizes of its dish. */
-export function selectItems({ dish, variants }: Mention, index: MenuIndex): IndexedItem[] {
+export function selectItems(
+  { dish, variants }: { dish: Pick<DishToken, 'items' | 'relatedItems'>; variants: VariantToken[] },
+  index: MenuIndex,
+): IndexedItem[] {
   if (variants.length === 0) return dish.items;
   const hasVariants = (item: IndexedItem): boolean => variants.every(({ key }) => item.variants.includes(key));
   const baseNames = new Set(dish.items.map((item) => item.baseName));
@@ -67,6 +73,7 @@ function isQtyAmbiguous(
   hasQuantities: boolean,
 ): boolean {
   if (quantity) return quantity.start < dish.start && quantity.unit === '' && !/^[a-z]/.test(dish.text);
+  if (matchAt(OPEN_AMOUNT, clause.text, dish.end - clause.start)) return true;
   return hasQuantities && !(dish.match === 'exact' && next?.clause !== clause && hasToken(clause, 'request'));
 }
 

@@ -1,5 +1,5 @@
 import { ADDRESS_WORD } from '../vocabulary/details';
-import { CLAUSE_ENDING, ORDER_PARTICLE } from '../vocabulary/grammar';
+import { ADVERBIAL_ENDING, CLAUSE_ENDING, ORDER_PARTICLE, PURPOSE_ENDING } from '../vocabulary/grammar';
 import { QUALIFIER, TRAILING_QUALIFIER } from '../vocabulary/intent';
 import { findFulfilments } from './fulfilment';
 import type { MenuIndex } from './menuIndex';
@@ -9,7 +9,7 @@ import { getSpan, hasToken, isLineToken, isQuantity } from './tokens';
 import type { Clause, Message, Token } from './types';
 
 /** A signature ends with one of these: "도담 4172", "한빛 203동 1504호". */
-const SIGNATURE_TYPES: Token['type'][] = ['phone', 'phoneSuffix', 'address'];
+export const SIGNATURE_TYPES: Token['type'][] = ['phone', 'phoneSuffix', 'address'];
 const HANDOVER_TYPES: Token['type'][] = ['note', 'time', 'address', 'request'];
 
 function splitClauses(tokens: Token[]): Token[][] {
@@ -37,11 +37,15 @@ function isLeftover(token: Token, previous: Token | undefined): boolean {
   return !choosesVariant && !ORDER_PARTICLE.test(token.text);
 }
 
-/** The order form has two slots for free text: a building's name, and the "운동 끝나고" of "2개 운동 끝나고 갈게요". */
+/** The order form has three slots for free text: a building's name, a dish's purpose and the manner of the handover. */
 function fitsFreeTextSlot(text: string, next: Token | undefined, isInHandover: boolean): boolean {
-  if (text.split(' ').some((word) => QUALIFIER.test(word)) || TRAILING_QUALIFIER.test(text)) return false;
+  if ([text, ...text.split(' ')].some((word) => QUALIFIER.test(word)) || TRAILING_QUALIFIER.test(text)) return false;
   if (next?.type === 'address' && ADDRESS_WORD.test(text)) return true;
-  return isInHandover && next !== undefined && HANDOVER_TYPES.includes(next.type);
+  if (next?.type === 'dish') return PURPOSE_ENDING.test(text);
+  if (!isInHandover || !next || !HANDOVER_TYPES.includes(next.type)) return false;
+  // A bare noun directly before 배달 or 주세요 may be an unknown dish.
+  const isBeforeVerb = next.type === 'request' || findFulfilments(next.text).length > 0;
+  return !isBeforeVerb || ADVERBIAL_ENDING.test(text) || ADDRESS_WORD.test(text);
 }
 
 /** Returns the offset after which the clause only says how the order is handed over, or Infinity. */

@@ -2,6 +2,7 @@ import { findSpan, type Span } from '../text/patterns';
 import { DAY } from '../vocabulary/details';
 import { CLAUSE_ENDING } from '../vocabulary/grammar';
 import {
+  ACKNOWLEDGEMENT,
   CONDITION,
   EXPLANATION,
   HANDOVER_TOPIC,
@@ -9,10 +10,10 @@ import {
   QUALIFIER,
   REFERENCE,
   REMARK,
-  SHOP_REPLY,
   TRAILING_QUALIFIER,
   WISH,
 } from '../vocabulary/intent';
+import { SIGNATURE_TYPES } from './clauses';
 import { findFulfilments } from './fulfilment';
 import { createIssue, getSpan, hasToken, isDish, isLineToken, isQuantity } from './tokens';
 import type { Clause, Message, OrderIssue } from './types';
@@ -73,30 +74,32 @@ export function selectLineClauses({ text, clauses }: Message): Clause[] {
   });
 }
 
-/** Returns the leftovers of a clause without lines that may qualify the order. A reason or a signature has none. */
-function listQualifiers(clause: Clause, order: OrderShape): Clause['leftovers'] {
-  const { leftovers, tokens } = clause;
-  const followsOrder = clause.start > order.start;
-  const hasHandoverTopic = HANDOVER_TOPIC.test(clause.text) || (order.hasFulfilment && hasToken(clause, 'time'));
-  const isHandoverNote = hasHandoverTopic && order.isRequested && order.isCounted;
-  if (hasToken(clause, 'request', 'permission') && !isHandoverNote) return leftovers;
-  // A single word may be an unknown dish.
-  const isSingleWord = tokens.filter(({ type }) => type !== 'terminator').length === 1;
+/** Returns true when a clause without lines cannot affect the order, although it has unknown words. */
+function isUnrelatedClause(clause: Clause, order: OrderShape): boolean {
+  const { text, tokens, leftovers } = clause;
+  const hasLeftover = (pattern: RegExp): boolean => leftovers.some((leftover) => pattern.test(leftover.text));
+  if (hasLeftover(QUALIFIER)) return false;
+  const isHandoverNote = HANDOVER_TOPIC.test(text) || (order.hasFulfilment && hasToken(clause, 'time'));
+  if (isHandoverNote && order.isRequested && order.isCounted) return true;
+  if (hasToken(clause, 'request', 'permission')) return false;
 
-  return leftovers.filter(({ text }) => {
-    if (QUALIFIER.test(text)) return true;
-    if (isHandoverNote) return false;
-    if (followsOrder && (isQuestion(clause) || TRAILING_QUALIFIER.test(text))) return true;
-    if (hasToken(clause, 'phone', 'phoneSuffix', 'address') || (!followsOrder && SELF_INTRODUCTION.test(text)))
-      return false;
+  const isSignature = hasToken(clause, ...SIGNATURE_TYPES);
+  const isRemark = hasLeftover(EXPLANATION) || REMARK.test(text);
+  if (clause.start > order.start) {
+    if (isQuestion(clause) || hasLeftover(TRAILING_QUALIFIER)) return false;
     // A list that asks for nothing may be part of a story, and so may "저는 잡채요".
-    if (!order.isRequested || (followsOrder && !order.isCounted)) return true;
-    const needsEvidence = followsOrder || !order.isCounted || (isSingleWord && !CLAUSE_ENDING.test(text));
-    return needsEvidence && !EXPLANATION.test(text) && !REMARK.test(text);
-  });
+    return isSignature || (isRemark && order.isRequested && order.isCounted);
+  }
+  // A single word may be an unknown dish.
+  const isSentence = hasLeftover(CLAUSE_ENDING) || tokens.filter(({ type }) => type !== 'terminator').length > 1;
+  return (
+    isSignature ||
+    hasLeftover(SELF_INTRODUCTION) ||
+    (order.isRequested && (isRemark || (isSentence && order.isCounted)))
+  );
 }
 
-function listDoubtfulText({ text, tokens, clauses }: Message, lineClauses: Clause[]): Clause['leftovers'] {
+function listUnmatchedText({ text, tokens, clauses }: Message, lineClauses: Clause[]): Clause['leftovers'] {
   const lineClauseSet = new Set(lineClauses);
   const order: OrderShape = {
     ...getSpan(lineClauses),
@@ -109,23 +112,24 @@ function listDoubtfulText({ text, tokens, clauses }: Message, lineClauses: Claus
     tokens.filter(isDish).length === 1 &&
     lineClauses.some((clause) => isOrderClause(clause) && isRequestClause(clause) && hasToken(clause, 'quantity'));
 
-  const doubtfulText = clauses.flatMap((clause) => {
+  const unmatchedText = clauses.flatMap((clause) => {
     const isCounted = hasToken(clause, 'quantity');
-    if (!lineClauseSet.has(clause) || (hasTopicDish && !isCounted)) return listQualifiers(clause, order);
+    if (!lineClauseSet.has(clause) || (hasTopicDish && !isCounted))
+      return isUnrelatedClause(clause, order) ? [] : clause.leftovers;
     if (clause.leftovers.length > 0 || isOrderClause(clause)) return clause.leftovers;
     // A line with only a dish relies on a quantity or a request in another line.
     const isListEntry = !isCounted && !isQuestion(clause) && (order.isCounted || order.isRequested);
     return isListEntry ? [] : [clause];
   });
-  return doubtfulText.length === 0 && lineClauses.length === 0 ? clauses.slice(0, 1) : doubtfulText;
+  return unmatchedText.length === 0 && lineClauses.length === 0 ? clauses.slice(0, 1) : unmatchedText;
 }
 
 /** Returns an issue for each part of the message that the order form does not account for. */
 export function listFormIssues(message: Message, lineClauses: Clause[]): OrderIssue[] {
-  const issues = listDoubtfulText(message, lineClauses).map((span) =>
+  const issues = listUnmatchedText(message, lineClauses).map((span) =>
     createIssue(CONDITION.test(span.text) ? 'conditional' : 'unknownWords', span),
   );
-  const indirectWording = [REFERENCE, SHOP_REPLY, NOTICE]
+  const indirectWording = [REFERENCE, ACKNOWLEDGEMENT, NOTICE]
     .map((pattern) => findSpan(pattern, message.text))
     .find(Boolean);
   if (indirectWording && issues.length === 0) issues.push(createIssue('unknownWords', indirectWording));

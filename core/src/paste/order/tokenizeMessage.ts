@@ -99,8 +99,10 @@ function readPhrase(scan: Scan, start: number, remainingDepth = MAX_ATTACHED_PHR
   const isPhraseEnd = ({ end }: Token): boolean => {
     const nextCharacter = scan.text.charAt(end);
     if (!isSyllable(nextCharacter)) return !(isLatinLetter(nextCharacter) && isLatinLetter(scan.text.charAt(end - 1)));
-    if (end - start > 1 && (isItemStart(scan, end) || isQuantityStart(scan, end))) return true;
-    return remainingDepth > 0 && readPhrase(scan, end, remainingDepth - 1) !== null;
+    const nextPhrase = remainingDepth > 0 ? readPhrase(scan, end, remainingDepth - 1) : null;
+    // Phrases of one syllable also spell other words: 나와요 is not 나, 와 and 요.
+    if (end - start === 1) return nextPhrase?.type === 'request';
+    return nextPhrase !== null || isItemStart(scan, end) || isQuantityStart(scan, end);
   };
   return listPhrases(scan.text, start).find(isPhraseEnd) ?? null;
 }

@@ -1,6 +1,14 @@
 import { LIMITS } from '../../validation/limits';
 import { findDishType, isDishType, isFoodName } from '../vocabulary/food';
-import { DESCRIPTION, DISTRICT_LABEL, GROUP_HEADING, ITEM_LABEL, NON_ITEM_NAME, SENTENCE, SIZE_ONLY } from '../vocabulary/post';
+import {
+  DESCRIPTION,
+  DISTRICT_LABEL,
+  GROUP_HEADING,
+  ITEM_LABEL,
+  NON_ITEM_NAME,
+  SENTENCE,
+  SIZE_ONLY,
+} from '../vocabulary/post';
 
 /** Emoji, bullets and every other character that is not used in names. */
 const DECORATION = /[^가-힣a-zA-Z\dÀ-ɏ一-鿿()&+,./·'%:~\- ]|\.{2,}|·{2,}|-{2,}/g;

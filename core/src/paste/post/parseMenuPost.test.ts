@@ -52,7 +52,9 @@ it.each([
   '모두 4,000원\n멸치볶음\n※ 땅콩 포함',
   '모두 4,000원\n멸치볶음 (땅콩 포함)',
 ])('reads the description in %j', (text) => {
-  expect(parseMenuPost(text).items).toEqual([{ name: '멸치볶음', price: 4000, closingQty: null, description: '땅콩 포함' }]);
+  expect(parseMenuPost(text).items).toEqual([
+    { name: '멸치볶음', price: 4000, closingQty: null, description: '땅콩 포함' },
+  ]);
 });
 
 it('does not take a described dish for the description of the dish above it', () => {

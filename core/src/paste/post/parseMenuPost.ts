@@ -21,7 +21,9 @@ function listNearbyItemIndexes(lines: string[], lineIndex: number, { itemLineInd
   const listItemsBetween = (first: number, last: number): number[] =>
     itemLineIndexes.flatMap((itemLine, itemIndex) => (itemLine >= first && itemLine <= last ? itemIndex : []));
   const lineItems = listItemsBetween(lineIndex, lineIndex);
-  return lineItems.length > 0 ? lineItems : listItemsBetween(lines.lastIndexOf('', lineIndex), [...lines, ''].indexOf('', lineIndex));
+  return lineItems.length > 0
+    ? lineItems
+    : listItemsBetween(lines.lastIndexOf('', lineIndex), [...lines, ''].indexOf('', lineIndex));
 }
 
 /** Adds `bundle` without the items that an earlier bundle has. Returns whether any item was left. */
@@ -65,7 +67,10 @@ export function parseMenuPost(text: string): ParsedMenuPost {
   const lines = normalizedText.split('\n').map(normalizeSingleLine);
   const [title = ''] = lines;
   const offers = lines.map((line): BundleOffer | null => (isOwnFormat ? null : readBundleOffer(line)));
-  const postItems = readPostItems(lines.map((line, lineIndex) => offers[lineIndex]?.remainingText ?? line), isOwnFormat);
+  const postItems = readPostItems(
+    lines.map((line, lineIndex) => offers[lineIndex]?.remainingText ?? line),
+    isOwnFormat,
+  );
   const isAvailability = isOwnFormat && isAvailabilityPost(normalizedText);
   const post: ParsedMenuPost = {
     items: postItems.items.map((item) => (isAvailability ? { ...item, closingQty: null } : item)),
@@ -86,7 +91,9 @@ export function parseMenuPost(text: string): ParsedMenuPost {
       return addBundle(post, resolveBundle(offer, post.items, listNearbyItemIndexes(lines, lineIndex, postItems)));
     }
     if (!/[가-힣a-z\d]/i.test(line) || postItems.usedLineIndexes.has(lineIndex)) return true;
-    return isOwnFormat && hasLineMarker(line) ? applyMarkedLine(post, line, title) : applyFreeTextLine(post, line, title);
+    return isOwnFormat && hasLineMarker(line)
+      ? applyMarkedLine(post, line, title)
+      : applyFreeTextLine(post, line, title);
   }
 
   lines.forEach((line, lineIndex) => {

@@ -27,7 +27,11 @@ export function readBundleOffer(line: string): BundleOffer | null {
  * Chooses the items of an offer: those that it names, or else those of its line or paragraph, or else the cheapest
  * that it makes cheaper. nearbyIndexes are the indexes of that line's or paragraph's items.
  */
-export function resolveBundle({ qty, price, label }: BundleOffer, items: ParsedMenuItem[], nearbyIndexes: number[]): ParsedBundle {
+export function resolveBundle(
+  { qty, price, label }: BundleOffer,
+  items: ParsedMenuItem[],
+  nearbyIndexes: number[],
+): ParsedBundle {
   const candidates = items
     .map((item, itemIndex) => ({ ...item, itemIndex }))
     .filter((item) => item.price < price && item.price * qty > price);

@@ -1,10 +1,19 @@
 import { CUTOFF_PHRASE } from '../vocabulary/post';
 import type { ParsedCutoff } from './postFormat';
 
-const TIME = /(오전|아침|오후|저녁|밤)? ?(\d{1,2})(?:시(?: ?(반)| ?([0-5]?\d)분)?|:([0-5]\d)|(?= ?[ap]m))(?: ?([ap]m))?/i;
+const TIME =
+  /(오전|아침|오후|저녁|밤)? ?(\d{1,2})(?:시(?: ?(반)| ?([0-5]?\d)분)?|:([0-5]\d)|(?= ?[ap]m))(?: ?([ap]m))?/i;
 /** Shops write "2시" for 14:00. */
 const LAST_IMPLIED_PM_HOUR = 7;
-const WEEKDAYS = [/\(월\)|Mon,/, /\(화\)|Tue,/, /\(수\)|Wed,/, /\(목\)|Thu,/, /\(금\)|Fri,/, /\(토\)|Sat,/, /\(일\)|Sun,/];
+const WEEKDAYS = [
+  /\(월\)|Mon,/,
+  /\(화\)|Tue,/,
+  /\(수\)|Wed,/,
+  /\(목\)|Thu,/,
+  /\(금\)|Fri,/,
+  /\(토\)|Sat,/,
+  /\(일\)|Sun,/,
+];
 /** Separates the topics of a line such as "11시 마감 / 배달비 2,000원". */
 const TOPIC_SEPARATOR = / [/|] |(?<=[가-힣]), |\. /;
 
@@ -21,7 +30,9 @@ function parseTimeOfDay(text: string): string | null {
 }
 
 function countDaysBefore(phrase: string, title: string): number {
-  const [titleDay = -1, cutoffDay = -1] = [title, phrase].map((text) => WEEKDAYS.findIndex((weekday) => weekday.test(text)));
+  const [titleDay = -1, cutoffDay = -1] = [title, phrase].map((text) =>
+    WEEKDAYS.findIndex((weekday) => weekday.test(text)),
+  );
   if (titleDay !== -1 && cutoffDay !== -1) return (titleDay - cutoffDay + WEEKDAYS.length) % WEEKDAYS.length;
   return /전날|전일/.test(phrase) || (title.includes('내일') && /오늘|저녁|밤/.test(phrase)) ? 1 : 0;
 }

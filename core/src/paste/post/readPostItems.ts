@@ -1,7 +1,25 @@
 import { LIMITS } from '../../validation/limits';
 import { isDishType } from '../vocabulary/food';
-import { CATEGORY_LABEL, DESCRIPTION, DESCRIPTION_MARKER, MARKET_PRICE, NOTICE_LINE, SENTENCE, SHARED_PRICE, SIZE_ONLY } from '../vocabulary/post';
-import { endsWithFoodWord, hasFoodWord, isGroupHeading, isNonItemLabel, listItemNames, replaceSize, splitDescription, toDescription } from './itemNames';
+import {
+  CATEGORY_LABEL,
+  DESCRIPTION,
+  DESCRIPTION_MARKER,
+  MARKET_PRICE,
+  NOTICE_LINE,
+  SENTENCE,
+  SHARED_PRICE,
+  SIZE_ONLY,
+} from '../vocabulary/post';
+import {
+  endsWithFoodWord,
+  hasFoodWord,
+  isGroupHeading,
+  isNonItemLabel,
+  listItemNames,
+  replaceSize,
+  splitDescription,
+  toDescription,
+} from './itemNames';
 import { hasLineMarker, LINE_MARKERS, parseOwnItemLine, readMarkedText, type ParsedMenuItem } from './postFormat';
 import { readPostLine, type PostLine, type PricedLabel } from './readPostLine';
 
@@ -38,7 +56,12 @@ function readDishLine(label: string, closingQty: number | null, lineIndex: numbe
   return { names: listItemNames(name), closingQty, description, lineIndexes: [lineIndex] };
 }
 
-function addItems(state: PostState, { names, closingQty, description, lineIndexes }: DishLine, price: number, priceLineIndex: number): void {
+function addItems(
+  state: PostState,
+  { names, closingQty, description, lineIndexes }: DishLine,
+  price: number,
+  priceLineIndex: number,
+): void {
   for (const name of names) {
     state.items.push({ name, price, closingQty, ...(description && { description }) });
     state.itemLineIndexes.push(lineIndexes[0] ?? priceLineIndex);
@@ -47,7 +70,11 @@ function addItems(state: PostState, { names, closingQty, description, lineIndexe
 }
 
 /** Applies a line that only adds a field to the dish above it. */
-function updateLastDish(state: PostState, lineIndex: number, { description, closingQty }: Partial<ParsedMenuItem>): void {
+function updateLastDish(
+  state: PostState,
+  lineIndex: number,
+  { description, closingQty }: Partial<ParsedMenuItem>,
+): void {
   const unpricedLine = state.unpricedLines.at(-1);
   const dish = unpricedLine ?? state.items.at(-1);
   const fullDescription = [dish?.description, description].filter(Boolean).join(' ');
@@ -62,8 +89,10 @@ function updateLastDish(state: PostState, lineIndex: number, { description, clos
 function isDescriptionLine(state: PostState, { text, trailingLabel: label, lineIndex }: Line): boolean {
   const unpricedLine = state.unpricedLines.at(-1);
   // Inside a group, a marker is the bullet of a dish.
-  const looksLikeDescription = DESCRIPTION.test(label) || label.startsWith('(') || (!state.group && DESCRIPTION_MARKER.test(text));
-  const isDish = !label.startsWith('(') && (endsWithFoodWord(label) || splitDescription(label).description !== undefined);
+  const looksLikeDescription =
+    DESCRIPTION.test(label) || label.startsWith('(') || (!state.group && DESCRIPTION_MARKER.test(text));
+  const isDish =
+    !label.startsWith('(') && (endsWithFoodWord(label) || splitDescription(label).description !== undefined);
   if (isDish || isGroupHeading(label) || (NOTICE_LINE.test(text) && !DESCRIPTION.test(label))) return false;
   if (!unpricedLine) return looksLikeDescription && state.usedLineIndexes.has(lineIndex - 1);
   const isBelowDish = unpricedLine.lineIndexes.at(-1) === lineIndex - 1 && unpricedLine.names.some(hasFoodWord);
@@ -79,7 +108,8 @@ function applyUnpricedLine(state: PostState, line: Line): void {
     else if (group && items.length > group.firstItemIndex) group.paragraphItemIndex = items.length;
     return;
   }
-  if (isDescriptionLine(state, line)) return updateLastDish(state, lineIndex, { description: toDescription(label), closingQty });
+  if (isDescriptionLine(state, line))
+    return updateLastDish(state, lineIndex, { description: toDescription(label), closingQty });
   // A blank line ends a group unless a dish follows, as in a double-spaced post.
   if (group?.paragraphItemIndex && (!endsWithFoodWord(label) || isGroupHeading(label))) state.group = null;
   if (SENTENCE.test(label) || isGroupHeading(label) || label.startsWith('(')) return;
@@ -93,10 +123,16 @@ function isUnpricedDish(line: Line | undefined): boolean {
 }
 
 /** A price without a name before it belongs to the names after it, to the lines above or to the lines below. */
-function applyUnnamedPrice(state: PostState, { label, price, closingQty }: PricedLabel, line: Line, nextLine: Line | undefined): void {
+function applyUnnamedPrice(
+  state: PostState,
+  { label, price, closingQty }: PricedLabel,
+  line: Line,
+  nextLine: Line | undefined,
+): void {
   const { lineIndex, text } = line;
   const trailingLabel = line.pricedLabels.length === 1 ? line.trailingLabel : '';
-  const hasTrailingNames = !isGroupHeading(trailingLabel) && !SENTENCE.test(trailingLabel) && hasFoodWord(trailingLabel);
+  const hasTrailingNames =
+    !isGroupHeading(trailingLabel) && !SENTENCE.test(trailingLabel) && hasFoodWord(trailingLabel);
   if (hasTrailingNames && !trailingLabel.startsWith('(')) {
     return addItems(state, readDishLine(trailingLabel, closingQty, lineIndex), price, lineIndex);
   }
@@ -106,7 +142,8 @@ function applyUnnamedPrice(state: PostState, { label, price, closingQty }: Price
   const linesAbove = isShared
     ? state.unpricedLines.filter(({ names }) => names.some(endsWithFoodWord))
     : state.unpricedLines.slice(-1).filter(({ names }) => !isHeading || names.filter(hasFoodWord).length > 1);
-  for (const dishLine of linesAbove) addItems(state, { ...dishLine, closingQty: closingQty ?? dishLine.closingQty }, price, lineIndex);
+  for (const dishLine of linesAbove)
+    addItems(state, { ...dishLine, closingQty: closingQty ?? dishLine.closingQty }, price, lineIndex);
   if (linesAbove.length > 0) return;
 
   const paragraphItems = state.items.slice(state.group?.paragraphItemIndex ?? Infinity);
@@ -170,7 +207,14 @@ function applyOwnLine(state: PostState, text: string, lineIndex: number): boolea
 }
 
 export function readPostItems(texts: string[], isOwnFormat: boolean): PostItems {
-  const state: PostState = { items: [], itemLineIndexes: [], usedLineIndexes: new Set(), unpricedLines: [], group: null, isAfterFee: false };
+  const state: PostState = {
+    items: [],
+    itemLineIndexes: [],
+    usedLineIndexes: new Set(),
+    unpricedLines: [],
+    group: null,
+    isAfterFee: false,
+  };
   const lines = texts.map((text, lineIndex) => ({ ...readPostLine(text.replace(MARKET_PRICE, '')), text, lineIndex }));
   for (const line of lines) {
     const { text, lineIndex, pricedLabels } = line;

@@ -1,7 +1,8 @@
 import { LIMITS } from '../../validation/limits';
 import type { MenuIndex } from '../order/menuIndex';
 import { tokenizeMessage } from '../order/tokenizeMessage';
-import { isDish, isQuantity } from '../order/tokens';
+import { hasToken, isDish, isQuantity } from '../order/tokens';
+import type { Token } from '../order/types';
 import { hasLineMarker } from '../post/postFormat';
 import { normalizeWithOffsets } from '../text/normalizeWithOffsets';
 import { joinPatterns } from '../text/patterns';
@@ -42,9 +43,13 @@ export function readControlLine(line: string, now: Date): ControlLine | null {
   return hasTimestamp || hasButtons ? { sentAt: hasTimestamp ? parseSentAt(line, now) : null, hasButtons } : null;
 }
 
+function tokenizeLine(text: string, index: MenuIndex): Token[] {
+  return tokenizeMessage(normalizeWithOffsets(text).text, index);
+}
+
 /** Returns true when `text` has a dish or a quantity, as opposed to a nickname such as "두부맘 4172". */
 export function hasOrderContent(text: string, index: MenuIndex): boolean {
-  const tokens = tokenizeMessage(normalizeWithOffsets(text).text, index);
+  const tokens = tokenizeLine(text, index);
   return tokens.some((token, tokenIndex) => {
     if (isQuantity(token)) return token.unit !== '';
     return isDish(token) && (token.match === 'exact' || token.match === 'number' || isQuantity(tokens[tokenIndex + 1]));
@@ -55,6 +60,13 @@ export function hasOrderContent(text: string, index: MenuIndex): boolean {
 export function isSenderName(text: string, index: MenuIndex): boolean {
   if (text === '' || text.length > LIMITS.nameLength || text.includes(':')) return false;
   return !FIELD_LABEL.test(text) && !SENTENCE.test(text) && !hasLineMarker(text) && !hasOrderContent(text, index);
+}
+
+/** Before a colon, "행복하세요" and "잡채 사랑" are nicknames, whereas "주문할게요" and "잡채 2개" belong to an order. */
+function isPhraseNickname(text: string, index: MenuIndex): boolean {
+  if (FIELD_LABEL.test(text) || hasLineMarker(text)) return false;
+  const line = { tokens: tokenizeLine(text, index) };
+  return hasToken(line, 'word', 'courtesy', 'feedback') && !hasToken(line, 'request', 'quantity');
 }
 
 /** Splits "도담맘 3시간 전" into a name line and a timestamp line. Any other line is returned as it is. */
@@ -70,5 +82,5 @@ export function readNamedLine(line: string, index: MenuIndex): { sender: string;
   const [, sender, text] = NAMED_LINE.exec(line.replace('：', ':')) ?? [];
   if (!sender || !text || text.startsWith('//') || /^[^:]*\d:\d\d/.test(line) || /^\d{1,2} ?[개팩통]?$/.test(text))
     return null;
-  return isSenderName(sender, index) ? { sender, text } : null;
+  return isSenderName(sender, index) || isPhraseNickname(sender, index) ? { sender, text } : null;
 }

@@ -1,8 +1,13 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { toBusinessDate } from '../../date/businessDate';
+import { businessDateSchema } from '../../validation/fields';
 import type { SentAt } from './types';
 
 export const DATE = /(?:(\d{4})(?:년|[./-]) ?)?(\d{1,2})(?:월|[./-]) ?(\d{1,2})[일.]?/;
+const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const MONTH_NAME = `(?:${MONTH_NAMES.join('|')})[a-z]{0,6}`;
+/** "January 8, 2027" or "8 Jan 2027". */
+export const ENGLISH_DATE = new RegExp(`(?:${MONTH_NAME} \\d{1,2},|\\d{1,2} ${MONTH_NAME}) \\d{4}`);
 export const TIME = /(?:(오전|오후|AM|PM) ?)?(\d{1,2}):(\d\d)(?::\d\d)?(?: ?(AM|PM))?/;
 export const RELATIVE_TIME = /(\d{1,3}) ?(초|분|시간|일|주) ?전|방금(?: ?전)?|지금 막|조금 전|오늘|어제|그저께/;
 
@@ -30,6 +35,13 @@ function parseDate(text: string, now: Date): string | null {
   return `${monthAndDay <= today.slice(5) ? currentYear : currentYear - 1}-${monthAndDay}`;
 }
 
+function parseEnglishDate(text: string): string | null {
+  const date = ENGLISH_DATE.exec(text)?.[0] ?? '';
+  const [day, year] = date.match(/\d+/g) ?? [];
+  if (!day || !year) return null;
+  return `${year}-${padNumber(MONTH_NAMES.findIndex((name) => date.includes(name)) + 1)}-${padNumber(day)}`;
+}
+
 function parseRelativeDate(text: string, now: Date): string | null {
   const [phrase, count = '1', unit] = RELATIVE_TIME.exec(text) ?? [];
   if (!phrase) return null;
@@ -46,8 +58,10 @@ function parseTime(text: string): string | null {
 }
 
 export function parseSentAt(timestampText: string, now: Date): SentAt {
+  const date =
+    parseEnglishDate(timestampText) ?? parseDate(timestampText, now) ?? parseRelativeDate(timestampText, now);
   return {
-    date: parseDate(timestampText, now) ?? parseRelativeDate(timestampText, now),
+    date: date !== null && businessDateSchema.safeParse(date).success ? date : null,
     time: parseTime(timestampText),
   };
 }

@@ -45,8 +45,8 @@ function detectLayout(lines: Line[], index: MenuIndex): Layout {
   if (!lines.some((line) => line.control)) return 'plain';
   const timestampCount = lines.filter((line) => line.control?.sentAt).length;
   const headerCount = lines.filter(
-    (line, position) =>
-      line.control?.sentAt && isContent(lines[position + 1]) && isSenderName(lines[position - 1]?.text ?? '', index),
+    (line, lineIndex) =>
+      line.control?.sentAt && isContent(lines[lineIndex + 1]) && isSenderName(lines[lineIndex - 1]?.text ?? '', index),
   ).length;
   return headerCount * 2 > timestampCount ? 'header' : 'footer';
 }
@@ -65,12 +65,17 @@ function readLines(textLines: string[], index: MenuIndex, now: Date): Line[] {
   return lines;
 }
 
-function isNameLine(lines: Line[], position: number, layout: Layout, index: MenuIndex): boolean {
-  const [previous, text, next] = [lines[position - 1], lines[position]?.text ?? '', lines[position + 1]];
+function isNameLine(lines: Line[], lineIndex: number, layout: Layout, index: MenuIndex): boolean {
+  const [previous, text, next] = [lines[lineIndex - 1], lines[lineIndex]?.text ?? '', lines[lineIndex + 1]];
   if (layout === 'header') return Boolean(next?.control?.sentAt) && text.length <= LIMITS.nameLength;
   const startsComment = !previous || previous.control !== null || isOwnPost(previous.text);
   if (layout === 'footer' && startsComment) return next?.control === null && isSenderName(text, index);
   return (startsComment || previous.text === '') && isContent(next) && isSenderName(text, index);
+}
+
+/** The order may be on the second line, under a nickname that reads like a greeting. */
+function startsWithOrder(firstLines: Line[], index: MenuIndex): boolean {
+  return firstLines.some(({ text }) => hasOrderContent(text, index) && !readNamedLine(text, index));
 }
 
 /** Splits copied group-board comments, "이름: 내용" lines, and blocks whose first line is a name. */
@@ -80,7 +85,7 @@ export function splitComments(textLines: string[], index: MenuIndex, now: Date):
   const blocks: MessageBlock[] = [];
   let isBlockOpen = false;
 
-  lines.forEach(({ text, control }, position) => {
+  lines.forEach(({ text, control }, lineIndex) => {
     const block = blocks.at(-1);
     if (control) {
       if (block?.date === null) Object.assign(block, control.sentAt);
@@ -88,10 +93,11 @@ export function splitComments(textLines: string[], index: MenuIndex, now: Date):
       return;
     }
     // Without timestamps or buttons, an order in a new paragraph may be someone else's.
-    if (layout === 'plain' && lines[position - 1]?.text === '' && hasOrderContent(text, index)) isBlockOpen = false;
+    const startsParagraph = layout === 'plain' && lines[lineIndex - 1]?.text === '';
+    if (startsParagraph && startsWithOrder(lines.slice(lineIndex, lineIndex + 2), index)) isBlockOpen = false;
     const namedLine = layout === 'plain' || !isBlockOpen ? readNamedLine(text, index) : null;
     if (namedLine) blocks.push(createBlock(namedLine.sender, [namedLine.text]));
-    else if (isNameLine(lines, position, layout, index)) blocks.push(createBlock(text));
+    else if (isNameLine(lines, lineIndex, layout, index)) blocks.push(createBlock(text));
     else if (block && isBlockOpen && !(isOwnPost(text) && block.lines.length > 0)) block.lines.push(text);
     else blocks.push(createBlock(null, [text]));
     isBlockOpen = !isOwnPost(text);

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { splitThread } from './splitThread';
 
@@ -23,9 +24,29 @@ describe('KakaoTalk', () => {
     ['Android', '2027년 1월 6일 오후 2:30, 도담맘 : 잡채 2'],
     ['iOS', '2027. 1. 6. 오후 2:30, 도담맘 : 잡채 2'],
     ['24-hour iOS', '2027. 1. 6. 14:30, 도담맘 : 잡채 2'],
+    ['English Android', 'January 6, 2027, 2:30 PM, 도담맘 : 잡채 2'],
+    ['British iOS', '6 Jan 2027 at 14:30, 도담맘 : 잡채 2'],
     ['Windows', '--------------- 2027년 1월 6일 수요일 ---------------\r\n[도담맘] [오후 2:30] 잡채 2'],
   ])('reads the %s format', (_format, text) => {
     expect(splitLines(text)).toMatchObject([{ sender: '도담맘', text: '잡채 2', date: '2027-01-06', time: '14:30' }]);
+  });
+
+  it.each([
+    ['kakao-ios-english.txt', ['한가람', '오나래', '문다솜']],
+    ['kakao-mac.csv', ['한가람', '오나래', '문다솜']],
+    ['kakao-windows-english.txt', ['문다솜']],
+  ])('finds the senders of January 8 in %s', (fileName, expectedSenders) => {
+    const text = readFileSync(new URL(`../../../test/fixtures/threads/${fileName}`, import.meta.url), 'utf8');
+
+    const messages = splitLines(text).filter(({ date }) => date === '2027-01-08');
+
+    expect(messages.map(({ sender }) => sender)).toEqual(expectedSenders);
+  });
+
+  it('reads quotes and line breaks in a CSV export', () => {
+    const lines = ['\uFEFFDate,User,Message', '2027-01-06 14:30:10,"도담맘","잡채 2,', '""덜 달게"""'];
+
+    expect(listSendersAndTexts(...lines)).toEqual([['도담맘', '잡채 2,\n"덜 달게"']]);
   });
 
   it('reads 오전 12시 as midnight', () => {
@@ -80,6 +101,13 @@ describe('comments', () => {
     expect(listSendersAndTexts(text)).toEqual([
       ['도담맘/4172', '잡채 2\n픽업 6:30'],
       ['문서윤', '멸치볶음 1'],
+    ]);
+  });
+
+  it('starts a message at a nickname that reads like a sentence', () => {
+    expect(listSendersAndTexts('김치러버: 잡채 1', '행복하세요: 멸치볶음 2')).toEqual([
+      ['김치러버', '잡채 1'],
+      ['행복하세요', '멸치볶음 2'],
     ]);
   });
 

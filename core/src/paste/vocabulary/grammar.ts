@@ -32,7 +32,13 @@ export const STOP_WORDS = new Set(
 
 /** A verb ending that closes a sentence or a subordinate clause. */
 export const CLAUSE_ENDING =
-  /(?:(?<![마필])요|[욤욥죠]|[세게께어아해네나까려][용여염유예]|니[다당더까꺼]|이소|[는은던인한운]데예?|[어아해워라여나져돼와셔파가려]서|.[이거]라|지만|길래|려[고구]|더니|더라|겠다)$/;
+  /(?:(?<![마필])요|[욤욥죠]|[세게께어아해네나까려][용여염유예]|니[다당더까꺼]|이소|[는은던인한운건]데예?|[어아해워라여나져돼와셔파가려]서|.[이거]라|지만|길래|려[고구]|더니|더라|겠다)$/;
+
+/** Ends a phrase that says where, when or by whom: "운동 끝나고", "공학관으로", "동생이". */
+export const ADVERBIAL_ENDING = /(?:[에로서고가이러때]|까지)$/;
+
+/** Ends a phrase that says what a dish is for: "저녁에 먹을 잡채". */
+export const PURPOSE_ENDING = /(?:먹을|먹일|드릴|보낼|가져갈|좋아하는|맛있는)$/;
 
 /** An ending of a verb, an adverb or a noun with a particle, none of which names a dish. */
 export const NON_NOUN_ENDING = /(?:[게히로에서해어아여워와겨려러다고면만데요가]|많이|까지|한테)$/;

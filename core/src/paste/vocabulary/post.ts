@@ -69,14 +69,18 @@ export const SHARED_PRICE = /모두|전부|각|균일|[개팩]당|\b(?:all|each)
 export const MARKET_PRICE = /[^,/\d원]{0,40}(?:[시싯]가|시세|가격 ?(?:문의|변동|미정))(?![가-힣])/;
 
 /** Precedes the price of "3팩 10,000원" and captures the count. */
-export const BUNDLE_COUNT = /(?<!\d)([2-9]|[1-9]\d) ?(?:팩|개|가지|통|봉|for)(?:에| ?(?:구매|주문) ?시| ?묶음| ?골라서?)?[ :=]{0,3}$/;
+export const BUNDLE_COUNT =
+  /(?<!\d)([2-9]|[1-9]\d) ?(?:팩|개|가지|통|봉|for)(?:에| ?(?:구매|주문) ?시| ?묶음| ?골라서?)?[ :=]{0,3}$/;
 export const PACK_SIZE_LABEL = /(?<![\d,])(?:[2-9]|\d\d) ?(?:팩|개|통|봉)(?! ?한정)/;
 
 /** An allergen, an origin or a warning. */
-export const DESCRIPTION = /포함|함유|들어[가갑있]|알[레러]르?[기지]|원산지|(?:국내?|중국|미국|호주|러시아|수입)산\)?$|매워요|맵지|contains/i;
+export const DESCRIPTION =
+  /포함|함유|들어[가갑있]|알[레러]르?[기지]|원산지|(?:국내?|중국|미국|호주|러시아|수입)산\)?$|매워요|맵지|contains/i;
 export const DESCRIPTION_MARKER = /^[ㄴ└→:*-]/;
 
 /** Information for customers, as opposed to a greeting or a heading. */
-export const NOTICE_LINE = /^(?:※|📢)|공지|안내|픽업|배[달송]|택배|휴무|쉽니다|계좌|입금|예금주|\b(?:pick ?up|deliver\w*)\b/i;
-export const CUTOFF_PHRASE = /마감(?! ?(?:세일|할인|특가))|주문[^,]{0,20}까지|까지[^,]{0,10}주문|\borders? (?:close|by)\b/i;
+export const NOTICE_LINE =
+  /^(?:※|📢)|공지|안내|픽업|배[달송]|택배|휴무|쉽니다|계좌|입금|예금주|\b(?:pick ?up|deliver\w*)\b/i;
+export const CUTOFF_PHRASE =
+  /마감(?! ?(?:세일|할인|특가))|주문[^,]{0,20}까지|까지[^,]{0,10}주문|\borders? (?:close|by)\b/i;
 export const REMAINING_STOCK = /남[음았은]|잔여|재고|\d left\b/i;
