@@ -47,6 +47,7 @@ export * from './order/devicePrices';
 export * from './order/editOrder';
 export * from './order/filterOrders';
 export * from './order/lines';
+export * from './order/orderAddress';
 export * from './order/orderEdits';
 export * from './order/orderEffects';
 export * from './order/orderFields';

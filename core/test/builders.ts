@@ -25,7 +25,7 @@ export function buildTestOrderMutation({ menu = buildTestMenuDay(), customer = n
     lines: [{ menuItemId: 'japchae', qty: 2 }],
     ...fields,
   };
-  const store = { defaultDeliveryFee: 3000, freeDeliveryThreshold: null };
+  const store = { regions: [], defaultDeliveryFee: 3000, freeDeliveryThreshold: null };
   return buildCreateOrderMutation({ request, menu, customer, store, authorship: AUTHORSHIP });
 }
 

@@ -13,10 +13,17 @@ export function deduplicateAliases(aliases: string[], name: string): string[] {
   return [...aliasesByKey.values()].slice(-LIMITS.aliasesPerCustomer);
 }
 
-/** A changed address sets the region when it matches one of `regions` and the request names no region. */
+/** A new address outside every region keeps only a region that did not come from the old address. */
+function getRegionAfterEdit(customer: Customer, address: string | null | undefined, regions: string[]): string | null {
+  if (address === undefined || address === customer.address) return customer.region;
+  const isFromAddress = customer.region === findRegion(customer.address, regions);
+  return findRegion(address, regions) ?? (isFromAddress ? null : customer.region);
+}
+
+/** A changed address sets the region, unless the request has one. */
 export function applyCustomerEdit(customer: Customer, request: UpdateCustomerRequest, regions: string[]): Customer {
   const { addedAlias, ...fields } = request;
-  const region = findRegion(request.address ?? null, regions) ?? customer.region;
+  const region = getRegionAfterEdit(customer, request.address, regions);
   const editedCustomer = mergeDefined({ ...customer, region }, fields);
   const aliases = addedAlias ? [...editedCustomer.aliases, addedAlias] : editedCustomer.aliases;
   return {

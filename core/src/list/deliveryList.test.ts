@@ -4,7 +4,7 @@ import { buildDeliveryList } from './deliveryList';
 
 function buildList(orderFields) {
   const orders = orderFields.map((fields, index) =>
-    buildTestOrder({ id: `order-${index}`, fulfilment: 'delivery', address: '중동 1', ...fields }),
+    buildTestOrder({ id: `order-${index}`, fulfilment: 'delivery', address: '중동 1', region: '중동', ...fields }),
   );
   return buildDeliveryList(orders, ['중동', '상동']);
 }
@@ -15,7 +15,7 @@ function sortAddresses(addresses) {
 }
 
 it("groups stops in the order of the store's regions, with no region last", () => {
-  const { groups } = buildList([{ address: '심곡동 1' }, { address: '상동 1' }, { address: '중동 1' }]);
+  const { groups } = buildList([{ region: null }, { region: '상동' }, { region: '중동' }]);
 
   expect(groups.map((group) => group.region)).toEqual(['중동', '상동', null]);
 });
@@ -48,6 +48,15 @@ it("joins one customer's orders into a stop", () => {
 
 it('gives a customer with two addresses two stops', () => {
   expect(buildList([{ customerId: 'kim' }, { customerId: 'kim', address: '중동 2' }]).stopCount).toBe(2);
+});
+
+it('gives two people who ordered with one phone number a stop each', () => {
+  const { groups } = buildList([
+    { customerId: 'kim', submittedName: '김민지' },
+    { customerId: 'kim', submittedName: '박서준' },
+  ]);
+
+  expect(groups[0].stops.map((stop) => stop.customerName)).toEqual(['김민지', '박서준']);
 });
 
 it('collects only what is outstanding on each order', () => {

@@ -1,4 +1,4 @@
-import { getOrderCustomerName, getOrderRegion } from '../order/orderFields';
+import { getOrderCustomerName } from '../order/orderFields';
 import { calculatePaymentBalance } from '../order/payment';
 import type { Order } from '../order/schemas';
 import { isFinalStatus } from '../order/status';
@@ -6,7 +6,7 @@ import { toComparisonKey } from '../validation/normalizeText';
 
 const PADDED_NUMBER_LENGTH = 10;
 
-/** The undelivered orders of one customer at one address. */
+/** The undelivered orders of one customer under one name at one address. Several people can share a phone number. */
 export type DeliveryStop = {
   key: string;
   region: string | null;
@@ -40,16 +40,17 @@ function sortByAddress(stops: DeliveryStop[]): DeliveryStop[] {
     .map(({ stop }) => stop);
 }
 
-function groupIntoStops(orders: Order[], regions: string[]): DeliveryStop[] {
+function groupIntoStops(orders: Order[]): DeliveryStop[] {
   const stopsByKey = new Map<string, DeliveryStop>();
   for (const order of orders) {
     const address = order.address ?? '';
-    const key = `${order.customerId ?? order.id}/${toComparisonKey(address)}`;
+    const customerName = getOrderCustomerName(order);
+    const key = toComparisonKey([order.customerId ?? order.id, customerName, address].join('/'));
     const stop = stopsByKey.get(key) ?? {
       key,
-      region: getOrderRegion(order, regions),
+      region: order.region,
       address,
-      customerName: getOrderCustomerName(order),
+      customerName,
       customerPhone: order.customerPhone,
       orders: [],
       amountToCollect: 0,
@@ -65,7 +66,7 @@ function groupIntoStops(orders: Order[], regions: string[]): DeliveryStop[] {
 export function buildDeliveryList(orders: Order[], regions: string[]): DeliveryList {
   const deliveryOrders = orders.filter((order) => order.fulfilment === 'delivery');
   const openOrders = deliveryOrders.filter((order) => !isFinalStatus(order.status));
-  const stops = sortByAddress(groupIntoStops(openOrders, regions));
+  const stops = sortByAddress(groupIntoStops(openOrders));
   const namedRegions = new Set([...regions, ...stops.flatMap((stop) => stop.region ?? [])]);
 
   return {

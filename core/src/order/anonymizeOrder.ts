@@ -6,6 +6,7 @@ export const ANONYMIZED_ORDER_FIELDS = {
   isAnonymized: true,
   submittedName: null,
   address: null,
+  region: null,
   memo: null,
   rawMessage: null,
   printedHash: null,

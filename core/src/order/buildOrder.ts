@@ -3,9 +3,11 @@ import { DomainError } from '../error/domainError';
 import { getOrderBusinessDate } from '../menu/schedule';
 import type { Menu } from '../menu/schemas';
 import type { DeliveryFeePolicy } from '../store/deliveryFee';
+import type { Store } from '../store/schemas';
 import { LIMITS } from '../validation/limits';
 import { isCustomerMismatch } from './customerMismatch';
 import { applyLineInputs } from './lines';
+import { resolveOrderRegion } from './orderAddress';
 import { resolveOrderFee } from './orderFee';
 import { getMenuIdFields } from './orderFields';
 import { calculatePrepaidApplied, priceOrder } from './pricing';
@@ -25,11 +27,13 @@ export type NewOrderRequest = Omit<CreateOrderRequest, 'source'> & {
   submittedName?: string;
 };
 
+export type OrderStore = DeliveryFeePolicy & Pick<Store, 'regions'>;
+
 export type BuildOrderOptions = {
   request: NewOrderRequest;
   menu: Menu;
   customer: OrderCustomer | null;
-  store: DeliveryFeePolicy;
+  store: OrderStore;
   authorship: Authorship;
 };
 
@@ -57,7 +61,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     submittedName !== null && customer !== null && isCustomerMismatch({ ...request, name: submittedName }, customer);
   const availablePrepaid = customer && !hasCustomerMismatch ? customer.prepaidBalance : 0;
   const prepaidApplied = calculatePrepaidApplied(availablePrepaid, price.total, 0);
-  const defaultAddress = isDelivery && customer ? customer.address : null;
+  const address = request.address ?? (isDelivery && customer ? customer.address : null);
 
   return {
     id: request.id,
@@ -70,7 +74,8 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     submittedName,
     source: request.source,
     fulfilment: request.fulfilment,
-    address: request.address ?? defaultAddress,
+    address,
+    region: resolveOrderRegion({ fulfilment: request.fulfilment, address }, customer, store.regions),
     ...price,
     isDeliveryFeeManual,
     bundles,

@@ -1,9 +1,9 @@
 import type { MenuItem } from '../menu/schemas';
-import type { DeliveryFeePolicy } from '../store/deliveryFee';
 import { mergeDefined } from '../validation/mergeDefined';
-import { getCustomerFields, type OrderCustomer } from './buildOrder';
+import { getCustomerFields, type OrderCustomer, type OrderStore } from './buildOrder';
 import { isCustomerMismatch } from './customerMismatch';
 import { applyLineInputs } from './lines';
+import { resolveOrderRegion } from './orderAddress';
 import { resolveEditedOrderFee } from './orderFee';
 import { calculatePrepaidApplied, priceOrder } from './pricing';
 import type { UpdateOrderRequest } from './requests';
@@ -14,7 +14,7 @@ export type OrderEditOptions = {
   menuItems: MenuItem[];
   /** The customer of the order after the edit, with the balance before it. */
   customer: OrderCustomer | null;
-  store: DeliveryFeePolicy;
+  store: OrderStore;
   editedAt: string;
 };
 
@@ -52,6 +52,8 @@ export function applyOrderEdit(order: Order, options: OrderEditOptions): Order {
   const fee = resolveEditedOrderFee(order, { ...request, fulfilment }, editedOrder, store);
   const price = priceOrder({ ...editedOrder, ...fee });
   const prepaid = recalculatePrepaid(order, price.total, options);
+  // The address no longer names a region that was renamed.
+  const keepsRegion = fulfilment === order.fulfilment && editedOrder.address === order.address;
 
   return {
     ...editedOrder,
@@ -59,6 +61,7 @@ export function applyOrderEdit(order: Order, options: OrderEditOptions): Order {
     ...prepaid,
     ...fee,
     ...price,
+    region: keepsRegion ? order.region : resolveOrderRegion(editedOrder, customer, store.regions),
     amountDue: price.total - prepaid.prepaidApplied,
     submittedName: customer?.id === order.customerId ? order.submittedName : null,
     updatedAt: editedAt,

@@ -20,7 +20,7 @@ const ORDERS = [
   buildTestOrder({
     number: 12,
     fulfilment: 'delivery',
-    address: '중동 5',
+    region: '중동',
     customerRegion: '상동',
     amountPaid: 12_000,
     temporaryNumber: 'P-AB3CD',
@@ -30,9 +30,7 @@ const ORDERS = [
 
 function listMatchingNumbers(filters) {
   const findCustomer = (customerId) => (customerId === 'park' ? { aliases: ['하늘맘'] } : undefined);
-  return filterOrders(ORDERS, { ...EMPTY_ORDER_FILTERS, ...filters }, ['중동', '상동'], findCustomer).map(
-    (order) => order.number,
-  );
+  return filterOrders(ORDERS, { ...EMPTY_ORDER_FILTERS, ...filters }, findCustomer).map((order) => order.number);
 }
 
 it.each([

@@ -2,7 +2,7 @@ import { normalizePhone } from '../customer/phone';
 import type { Customer } from '../customer/schemas';
 import { buildSearchPattern } from '../search/searchPattern';
 import { normalizeCode, normalizeText, toComparisonKey } from '../validation/normalizeText';
-import { getOrderRegion } from './orderFields';
+import { getOrderRegion } from './orderAddress';
 import { calculatePaymentBalance } from './payment';
 import type { Fulfilment, Order, OrderSource } from './schemas';
 
@@ -80,19 +80,14 @@ function searchOrders(orders: Order[], query: string, findCustomer: FindCustomer
   return orders.filter((order) => predicates.some((isMatch) => isMatch(order)));
 }
 
-/** Returns the orders that match every filter, in their original order. `regions` are those of the store. */
-export function filterOrders(
-  orders: Order[],
-  filters: OrderFilters,
-  regions: string[],
-  findCustomer: FindCustomer,
-): Order[] {
+/** Returns the orders that match every filter, in their original order. */
+export function filterOrders(orders: Order[], filters: OrderFilters, findCustomer: FindCustomer): Order[] {
   const { query, fulfilment, region, source, isUnpaidOnly } = filters;
   return searchOrders(orders, normalizeText(query), findCustomer).filter(
     (order) =>
       (fulfilment === null || order.fulfilment === fulfilment) &&
       (source === null || order.source === source) &&
-      (region === null || getOrderRegion(order, regions) === region) &&
+      (region === null || getOrderRegion(order) === region) &&
       (!isUnpaidOnly || calculatePaymentBalance(order).amountOutstanding > 0),
   );
 }

@@ -1,4 +1,3 @@
-import { findRegion } from '../customer/region';
 import { DomainError } from '../error/domainError';
 import type { Menu } from '../menu/schemas';
 import type { Order } from './schemas';
@@ -21,10 +20,4 @@ export function formatOrderNumber(order: Pick<Order, 'number' | 'temporaryNumber
 /** Returns null for an order that has no customer or whose customer was anonymized. */
 export function getOrderCustomerName(order: Pick<Order, 'submittedName' | 'customerName'>): string | null {
   return order.submittedName || order.customerName || null;
-}
-
-/** The region of the delivery address takes precedence over the region of the customer. */
-export function getOrderRegion(order: Order, regions: string[]): string | null {
-  const addressRegion = order.fulfilment === 'delivery' ? findRegion(order.address, regions) : null;
-  return addressRegion ?? order.customerRegion;
 }

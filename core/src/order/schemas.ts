@@ -70,6 +70,7 @@ export const orderSchema = z.object({
   source: z.enum(ORDER_SOURCES),
   fulfilment: z.enum(FULFILMENTS),
   address: z.string().nullable(),
+  region: z.string().nullable().describe('From the delivery address; null for pickup and outside every region'),
   subtotal: z.int(),
   deliveryFee: z.int(),
   isDeliveryFeeManual: z.boolean().describe('Staff typed the fee, so it does not follow the free-delivery threshold'),

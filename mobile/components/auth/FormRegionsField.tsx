@@ -1,3 +1,4 @@
+import { deduplicateRegions, findRegionByName } from '@chanjang/core';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -10,7 +11,7 @@ import type { FormBinding } from '@/lib/form/types';
 /** Returns the comma-separated names in `text` that are not among existingRegions. */
 function parseNewRegions(text: string, existingRegions: string[]): string[] {
   const names = text.split(/[,，\n]/).map((name) => name.trim());
-  return [...new Set(names)].filter((name) => name !== '' && !existingRegions.includes(name));
+  return deduplicateRegions(names).filter((name) => name !== '' && !findRegionByName(name, existingRegions));
 }
 
 /** Edits a string[] of regions. The value includes what is still in the input, so Add is not needed before saving. */

@@ -1,9 +1,11 @@
-import { buildUpdateCustomerMutation, describeError, type Customer } from '@chanjang/core';
+import { buildUpdateCustomerMutation, describeError, findRegion, listPhones, type Customer } from '@chanjang/core';
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ErrorNotice, FormSelect, FormTextField, Screen } from '@/components/ui';
+import { ActionLink, Button, Card, ErrorNotice, FormSelect, FormTextField, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import {
   buildCustomerFormSchema,
@@ -32,8 +34,11 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
   const [initialCustomer] = useState(customer);
   const { control, handleSubmit, setError, formState } = useZodForm(
     buildCustomerFormSchema(initialCustomer),
-    getDefaultValues(initialCustomer),
+    getDefaultValues(initialCustomer, store.regions),
   );
+  const addressRegion = findRegion(useWatch({ control, name: 'address' }) ?? null, store.regions);
+  const [isAddingPhone, setIsAddingPhone] = useState(false);
+  const hasOtherPhonesField = isAddingPhone || Boolean(initialCustomer?.otherPhones.length);
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const { skipPrompt } = useDiscardPrompt(formState.isDirty);
 
@@ -45,18 +50,24 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
 
   async function saveCustomer(values: CustomerFormValues): Promise<void> {
     const id = initialCustomer?.id ?? generateId();
-    const phoneOwner = values.phone && customers.find((other) => other.phone === values.phone && other.id !== id);
-    if (phoneOwner) {
-      setError('phone', {
-        message: describeError({ code: 'phone_in_use', details: { name: phoneOwner.name } }, locale),
-      });
+    const { otherPhones, ...profile } = values;
+    const phonesByField = [
+      ['phone', listPhones(profile)],
+      ['otherPhones', otherPhones],
+    ] as const;
+    for (const [field, phones] of phonesByField) {
+      const owner = customers.find(
+        (other) => other.id !== id && listPhones(other).some((phone) => phones.includes(phone)),
+      );
+      if (!owner) continue;
+      setError(field, { message: describeError({ code: 'phone_in_use', details: { name: owner.name } }, locale) });
       return;
     }
 
     await submitMutation(
       initialCustomer
         ? buildUpdateCustomerMutation(initialCustomer, buildUpdateRequest(initialCustomer, values, store.regions))
-        : { type: 'createCustomer', body: { ...values, id } },
+        : { type: 'createCustomer', body: { ...profile, id } },
       { successMessage: t('common:result.saved'), onSaved: () => closeForm(id) },
     );
   }
@@ -88,12 +99,33 @@ export function CustomerFormScreen({ customer }: CustomerFormScreenProps): React
           autoComplete="off"
           isOptional
         />
+        {hasOtherPhonesField && (
+          <FormTextField
+            control={control}
+            name="otherPhones"
+            label={t('field.otherPhones')}
+            hint={t('form.otherPhonesHint')}
+            keyboardType="numbers-and-punctuation"
+            autoFocus={isAddingPhone}
+            autoComplete="off"
+            isOptional
+          />
+        )}
+        {customer && !hasOtherPhonesField && (
+          <ActionLink
+            action={{ label: t('form.addPhone'), icon: Plus, onPress: () => setIsAddingPhone(true) }}
+            className="-my-3 self-start"
+          />
+        )}
         <FormTextField control={control} name="address" label={t('field.address')} autoComplete="off" isOptional />
         <FormSelect
           control={control}
           name="region"
           label={t('field.region')}
-          options={[{ value: null, label: t('form.regionFromAddress') }, ...regionOptions]}
+          options={[
+            { value: null, label: t('form.regionFromAddress', { region: addressRegion ?? t('common:none') }) },
+            ...regionOptions,
+          ]}
         />
       </Card>
       <Card className="gap-4">

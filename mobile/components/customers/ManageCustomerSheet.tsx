@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorNotice, ListGroup, ListRow, Notice, Sheet, Spinner } from '@/components/ui';
 import { openCustomerPage } from '@/lib/customer/navigation';
 import { useBlockedReason, useDeleteCustomer } from '@/lib/customer/ownerHooks';
+import { useDeletionMessage } from '@/lib/customer/useDeletionMessage';
 import { useConfirm } from '@/lib/services/useConfirm';
 import { showToast } from '@/lib/toast/showToast';
 
@@ -18,6 +19,7 @@ export function ManageCustomerSheet({ customer, onClose }: ManageCustomerSheetPr
   const requestConfirmation = useConfirm();
   const navigation = useNavigation();
   const blockedReason = useBlockedReason();
+  const deletionMessage = useDeletionMessage(customer.id);
   const deletion = useDeleteCustomer(() => {
     onClose();
     showToast(t('common:result.deleted'));
@@ -33,7 +35,7 @@ export function ManageCustomerSheet({ customer, onClose }: ManageCustomerSheetPr
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('remove.confirmTitle', { name: customer.name }),
-      message: t('remove.confirmMessage'),
+      message: deletionMessage,
       confirmLabel: t('common:action.delete'),
       isDestructive: true,
     });

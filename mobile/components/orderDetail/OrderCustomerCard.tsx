@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, DetailRow, Divider } from '@/components/ui';
-import { useMembership } from '@/lib/auth/hooks';
 import { joinDetails } from '@/lib/text/joinDetails';
 
 import { OrderCustomerRow } from './OrderCustomerRow';
@@ -13,7 +12,7 @@ type OrderCustomerCardProps = { order: Order; saleTitle: string | undefined };
 
 export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps): ReactElement {
   const { t } = useTranslation(['orderDetail', 'common']);
-  const region = getOrderRegion(order, useMembership().store.regions);
+  const region = getOrderRegion(order);
   const fields = [
     { name: 'submittedName', value: order.submittedName === order.customerName ? null : order.submittedName },
     { name: 'fulfilment', value: joinDetails([t(`common:fulfilment.${order.fulfilment}`), region]) },

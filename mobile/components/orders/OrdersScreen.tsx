@@ -37,8 +37,8 @@ export function OrdersScreen(): ReactElement {
   const changeOrderStatus = useChangeOrderStatus();
 
   const matchingOrders = useMemo(
-    () => day && filterOrders(day.orders, filters, regions, findCustomer),
-    [day, filters, regions, findCustomer],
+    () => day && filterOrders(day.orders, filters, findCustomer),
+    [day, filters, findCustomer],
   );
   const listedOrders = useMemo(
     () => listOrdersByStatus(matchingOrders ?? [], statusFilter),

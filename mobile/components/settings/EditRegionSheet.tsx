@@ -1,4 +1,4 @@
-import { nameSchema } from '@chanjang/core';
+import { findRegionByName, nameSchema } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ export function EditRegionSheet({ region, onClose }: EditRegionSheetProps): Reac
   const otherRegions = regions.filter((other) => other !== region);
 
   function renameRegion({ name }: z.infer<typeof regionFormSchema>): void {
-    if (otherRegions.includes(name)) {
+    if (findRegionByName(name, otherRegions)) {
       setError('name', { message: t('regions.duplicate') });
       return;
     }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
-import { useCustomerDirectory } from '@/lib/customer/hooks';
+import { useCustomer } from '@/lib/customer/hooks';
 import { useUnpaidOrders } from '@/lib/unpaid/hooks';
 
 import { NothingUnpaidState } from './NothingUnpaidState';
@@ -15,10 +15,11 @@ import { UnpaidOrderCard } from './UnpaidOrderCard';
 export function UnpaidOrdersScreen(): ReactElement {
   const { t } = useTranslation('unpaid');
   const { customerId } = useLocalSearchParams<{ customerId?: string }>();
-  const { findCustomer } = useCustomerDirectory();
-  const { data: orders, isFetching, error, refetch } = useUnpaidOrders(customerId);
+  // After a merge, the orders belong to the customer that customerId resolves to.
+  const customer = useCustomer(customerId);
+  const { data: orders, isFetching, error, refetch } = useUnpaidOrders(customer?.id ?? customerId);
   const refreshProps = usePullToRefresh(refetch);
-  const customerName = customerId ? findCustomer(customerId)?.name : undefined;
+  const customerName = customer?.name;
 
   return (
     <Screen

@@ -4,9 +4,11 @@ import {
   findRegion,
   formatAliasList,
   formatPhone,
+  formatPhoneList,
   LIMITS,
   parseAliasList,
   toOptionalText,
+  updateCustomerRequestSchema,
   type Customer,
   type UpdateCustomerRequest,
 } from '@chanjang/core';
@@ -14,17 +16,26 @@ import { z } from 'zod';
 
 import { omitUnchanged } from '@/lib/form/omitUnchanged';
 
-/** The aliases are typed in one field, so an issue of any alias is reported on that field. */
-const aliasListSchema = z.string().transform((text, context) => {
-  const { data = [], error } = createCustomerRequestSchema.shape.aliases.safeParse(parseAliasList(text));
-  for (const issue of error?.issues ?? []) {
-    if (issue.code === 'too_big') context.addIssue({ code: issue.code, origin: issue.origin, maximum: issue.maximum });
-    else context.addIssue({ code: 'custom' });
-  }
-  return data;
-});
+/** A list is typed in one field, so an issue of any element is reported on that field. */
+function createListFieldSchema(
+  listSchema: z.ZodType<string[] | undefined>,
+  parseList: (text: string) => string[],
+): z.ZodType<string[], string> {
+  return z.string().transform((text, context) => {
+    const { data = [], error } = listSchema.safeParse(parseList(text));
+    for (const issue of error?.issues ?? []) context.addIssue({ ...issue, path: [], message: undefined });
+    return data;
+  });
+}
 
-const customerFormSchema = createCustomerRequestSchema.omit({ id: true }).extend({ aliases: aliasListSchema });
+function parsePhoneList(text: string): string[] {
+  return text.split(',').filter((phone) => phone.trim() !== '');
+}
+
+const customerFormSchema = createCustomerRequestSchema.omit({ id: true }).extend({
+  aliases: createListFieldSchema(updateCustomerRequestSchema.shape.aliases, parseAliasList),
+  otherPhones: createListFieldSchema(updateCustomerRequestSchema.shape.otherPhones, parsePhoneList),
+});
 export type CustomerFormValues = z.infer<typeof customerFormSchema>;
 
 /** A note that a sync has extended past the limit does not block an edit of the other fields. */
@@ -33,12 +44,17 @@ export function buildCustomerFormSchema(customer: Customer | undefined): typeof 
   return customerFormSchema.extend({ note: toOptionalText(createTextSchema(maxNoteLength)) });
 }
 
-export function getDefaultValues(customer: Customer | undefined): z.input<typeof customerFormSchema> {
+/** A null region follows the address. */
+export function getDefaultValues(
+  customer: Customer | undefined,
+  regions: string[],
+): z.input<typeof customerFormSchema> {
   return {
     name: customer?.name ?? '',
     phone: formatPhone(customer?.phone ?? ''),
+    otherPhones: formatPhoneList(customer?.otherPhones ?? []),
     address: customer?.address ?? '',
-    region: customer?.region ?? null,
+    region: customer && customer.region !== findRegion(customer.address, regions) ? customer.region : null,
     aliases: formatAliasList(customer?.aliases ?? []),
     note: customer?.note ?? '',
   };
@@ -49,11 +65,15 @@ export function buildUpdateRequest(
   values: CustomerFormValues,
   regions: string[],
 ): UpdateCustomerRequest {
+  const address = omitUnchanged(values.address, customer.address);
+  const region = values.region ?? findRegion(values.address ?? null, regions);
   return {
     name: omitUnchanged(values.name, customer.name),
     phone: omitUnchanged(values.phone, customer.phone),
-    address: omitUnchanged(values.address, customer.address),
-    region: omitUnchanged(values.region ?? findRegion(values.address ?? null, regions), customer.region),
+    otherPhones: omitUnchanged(values.otherPhones, customer.otherPhones),
+    address,
+    // A new address without a region would replace the region that the form shows.
+    region: address === undefined ? omitUnchanged(region, customer.region) : region,
     aliases: omitUnchanged(values.aliases, customer.aliases),
     note: omitUnchanged(values.note, customer.note),
   };

@@ -153,7 +153,7 @@ export function toCreateOptions(
   return { request, menu, customer, store, authorship: { by: userId, at: now } };
 }
 
-/** The request lists only the fields that differ from `order`. */
+/** The request lists only the fields that differ from `order`, and with another customer the displayed address. */
 export function toEditOptions(order: Order, form: OrderFormContext & ResolvedInput, now: string): OrderEditOptions {
   const { values, customer, menu, store } = form;
   const changes = diffInputs(values, convertOrderToInput(order));
@@ -165,7 +165,7 @@ export function toEditOptions(order: Order, form: OrderFormContext & ResolvedInp
     lines: lines.length > 0 ? lines : undefined,
     manualDiscount: changes.discount && toManualDiscount(form),
     fulfilment: changes.fulfilment,
-    address: isDelivery ? toRequestText(changes.address) : undefined,
+    address: isDelivery ? toRequestText(changes.customer ? values.address : changes.address) : undefined,
     ...(isDelivery && toFeeFields(changes)),
     memo: toRequestText(changes.memo),
     rawMessage: toRequestText(changes.rawMessage),

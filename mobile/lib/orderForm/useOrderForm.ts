@@ -1,5 +1,5 @@
-import type { Menu, Order } from '@chanjang/core';
-import { useCallback, useState } from 'react';
+import { isCustomerAddress, type Menu, type Order } from '@chanjang/core';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useMembership } from '@/lib/auth/hooks';
 import { getCurrentTime } from '@/lib/clock/serverClock';
@@ -45,6 +45,13 @@ type OrderFormControls = {
   clearCustomer: () => void;
 };
 
+/** The saved address does not apply to another customer if it is the previous customer's own. */
+function getSavedInput(order: Order, hasCustomerAddress: boolean, { customer: choice }: OrderInput): OrderInput {
+  const savedInput = convertOrderToInput(order);
+  const isSameCustomer = choice === undefined || (choice.kind === 'existing' && choice.id === order.customerId);
+  return hasCustomerAddress && !isSameCustomer ? { ...savedInput, address: undefined } : savedInput;
+}
+
 /** Holds only what the user entered, so every other field follows the message, the customer and other devices. */
 export function useOrderForm({ menu, order, initialInput, rejectedOrder }: OrderFormOptions): OrderFormControls {
   const { store, user } = useMembership();
@@ -60,7 +67,11 @@ export function useOrderForm({ menu, order, initialInput, rejectedOrder }: Order
   // The message of a saved or rejected order has been reviewed already.
   const isNewMessage = !order && userInput.rawMessage !== initialInput.rawMessage;
   const review = useMessageReview(isNewMessage ? (userInput.rawMessage ?? '') : '', menu.items, customers);
-  const input = mergeInputs(order ? convertOrderToInput(order) : review.input, userInput);
+  const hasCustomerAddress = useMemo(
+    () => order !== undefined && isCustomerAddress(order.address, findCustomer(order.customerId)),
+    [order, findCustomer],
+  );
+  const input = mergeInputs(order ? getSavedInput(order, hasCustomerAddress, userInput) : review.input, userInput);
   const context = { menu, order, store, userId: user.id, ids, customers, findCustomer };
   const conflicts = diffInputs(intersectInputs(review.input, inputBeforeMessage), inputBeforeMessage);
 
@@ -69,9 +80,9 @@ export function useOrderForm({ menu, order, initialInput, rejectedOrder }: Order
       setUserInput((previousInput) => {
         const nextInput = mergeInputs(previousInput, changes);
         // A field that is set back to its saved value follows other devices again.
-        return order ? diffInputs(nextInput, convertOrderToInput(order)) : nextInput;
+        return order ? diffInputs(nextInput, getSavedInput(order, hasCustomerAddress, nextInput)) : nextInput;
       }),
-    [order],
+    [order, hasCustomerAddress],
   );
 
   function changeMessage(rawMessage: string): void {

@@ -42,7 +42,8 @@ export const customers = {
     pending: 'This is available once the pending changes are synced.',
   },
   form: {
-    regionFromAddress: 'From the address',
+    regionFromAddress: 'From the address: {{region}}',
+    addPhone: 'Add another number',
     otherPhonesHint: 'Separate several with commas',
     aliasesHint: 'Names used on the group board or in chats, separated by commas',
     notePlaceholder: 'Allergies, tastes, how to get in',
@@ -92,6 +93,9 @@ export const customers = {
     title: 'Delete customer',
     hint: 'Erases personal details, not orders',
     confirmTitle: 'Delete {{name}}?',
+    openOrders: 'These open orders lose their name, address and memo:',
+    moreOrders: 'and {{qty}} more',
+    unpaid: 'Unpaid: {{amount}}. You will no longer see who owes it.',
     confirmMessage:
       'The name, phone number, address and notes are erased for good, also from any orders. Order amounts, unpaid ones included, stay without a name.',
   },

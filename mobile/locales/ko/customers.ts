@@ -48,7 +48,8 @@ export const customers: typeof en = {
     pending: '대기 중인 변경이 전송되면 할 수 있어요.',
   },
   form: {
-    regionFromAddress: '주소에 맞춰 자동 선택',
+    regionFromAddress: '주소에 맞춰 자동 선택: {{region}}',
+    addPhone: '다른 번호 추가',
     otherPhonesHint: '여러 개는 쉼표로 구분해 주세요',
     aliasesHint: '밴드나 채팅방에서 쓰는 이름을 쉼표로 구분해 적어 주세요',
     notePlaceholder: '알레르기, 입맛, 출입 방법',
@@ -98,6 +99,9 @@ export const customers: typeof en = {
     title: '고객 삭제',
     hint: '개인정보는 지우고 주문 금액은 남겨요',
     confirmTitle: '{{name}} 고객을 삭제할까요?',
+    openOrders: '진행 중인 주문의 이름, 주소, 메모도 지워져요.',
+    moreOrders: '외 {{qty}}건',
+    unpaid: '미수금 {{amount}}이 있어요. 삭제하면 누구에게 받을 돈인지 알 수 없어요.',
     confirmMessage:
       '이름, 전화번호, 주소, 메모가 주문에서도 영구히 지워져요. 미수금을 포함한 주문 금액은 이름 없이 남아요.',
   },

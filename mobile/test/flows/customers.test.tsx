@@ -145,6 +145,54 @@ it('deletes a customer', async () => {
   expect((await shop.owner.get('/customers')).customers).toEqual([]);
 });
 
+it('names the open orders and the debt of a customer before the deletion', async () => {
+  const shop = await createShop();
+  const { id } = await shop.createCustomer({ address: '중동 1' });
+  await shop.createOrder(await shop.openMenuDay(), { customerId: id, fulfilment: 'delivery' });
+  const { services } = await renderApp({ user: shop.owner, url: `/customers/${id}` });
+
+  await pressButton('Manage customer');
+  await pressButton('Delete customer');
+
+  expect(services.showConfirmation.mock.lastCall[0].message).toMatch(/#1 Delivery.*Unpaid: 6,000 won/s);
+});
+
+it('saves the region that the form shows after the address is edited', async () => {
+  const shop = await createShop();
+  const { id } = await shop.createCustomer({ address: '길주로 1', region: '중동' });
+  await renderApp({ user: shop.owner, url: `/customers/${id}/edit` });
+
+  await fillField('Address', '상동 2');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(await shop.owner.get(`/customers/${id}`)).toMatchObject({ address: '상동 2', region: '중동' });
+});
+
+it('adds a second phone number', async () => {
+  const shop = await createShop();
+  const { id } = await shop.createCustomer();
+  await renderApp({ user: shop.owner, url: `/customers/${id}/edit` });
+
+  await pressButton('Add another number');
+  await fillField('Other numbers', '032-123-0001');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect((await shop.owner.get(`/customers/${id}`)).otherPhones).toEqual(['0321230001']);
+});
+
+it('shows the unpaid orders of a record that was merged into another', async () => {
+  const shop = await createShop();
+  const [target, source] = [await shop.createCustomer(), await shop.createCustomer()];
+  await shop.createOrder(await shop.openMenuDay(), { customerId: source.id });
+  await shop.owner.post(`/customers/${target.id}/merge`, { sourceId: source.id });
+
+  await renderApp({ user: shop.owner, url: `/unpaid/orders?customerId=${source.id}` });
+
+  expect(await screen.findByText(/Japchae/)).toBeOnTheScreen();
+});
+
 it('says why a customer with a balance cannot be deleted', async () => {
   await openCustomer(await createShop(), { prepaidBalance: 3000 });
 

@@ -145,3 +145,16 @@ describe('correcting a rejected new order', () => {
     expect(await AsyncStorage.getItem(storageKey)).toBeNull();
   });
 });
+
+it("clears the previous customer's address when the customer is changed", async () => {
+  const shop = await createShop();
+  const { id } = await shop.createCustomer({ address: '중동 1' });
+  await openEditForm(
+    shop,
+    await shop.createOrder(await shop.openMenuDay(), { customerId: id, fulfilment: 'delivery' }),
+  );
+
+  await pressButton('Change customer');
+
+  expect(screen.getByLabelText('Delivery address')).toHaveDisplayValue('');
+});

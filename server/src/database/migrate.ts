@@ -15,6 +15,7 @@ import { CONFLICTS_SQL } from './migrations/011Conflicts';
 import { CUSTOMER_IMPORTS_SQL } from './migrations/012CustomerImports';
 import { OTHER_PHONES_SQL } from './migrations/013OtherPhones';
 import { REVOKED_SESSIONS_SQL } from './migrations/014RevokedSessions';
+import { ORDER_REGIONS_SQL } from './migrations/015OrderRegions';
 
 function toMigration(statements: string): Migration {
   return {
@@ -40,6 +41,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '012_customer_imports': toMigration(CUSTOMER_IMPORTS_SQL),
   '013_other_phones': toMigration(OTHER_PHONES_SQL),
   '014_revoked_sessions': toMigration(REVOKED_SESSIONS_SQL),
+  '015_order_regions': toMigration(ORDER_REGIONS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -69,3 +69,13 @@ describe('prepaid entries', () => {
     expect((await sendEntry({ kind: 'adjustment', amount: 500 }, (shop) => shop.addStaff())).statusCode).toBe(403);
   });
 });
+
+it.each([
+  ['clears a region that came from the old address', { address: '중동 1' }, null],
+  ['keeps a region that staff chose', { address: '길주로 1', region: '중동' }, '중동'],
+])('an address outside every region %s', async (_description, fields, expectedRegion) => {
+  const shop = await createShop();
+  const { id } = await shop.createCustomer(fields);
+
+  expect((await shop.owner.patch(`/customers/${id}`, { address: '길주로 2' })).region).toBe(expectedRegion);
+});

@@ -48,3 +48,19 @@ describe('a phone number in a note of release 1.0.0', () => {
     });
   });
 });
+
+describe('the region of data from release 1.0.0', () => {
+  it('comes from the address of each order', async () => {
+    const { orders } = await owner.get(`/customers/${getCustomer('한바다').id}/orders`);
+
+    expect(orders).toMatchObject([
+      { fulfilment: 'pickup', region: null },
+      { address: '역곡동 3', region: null },
+      { address: '상동로 9 (중동)', region: '중동' },
+    ]);
+  });
+
+  it('is corrected for a customer who was filed under the name of a road', () => {
+    expect(getCustomer('오새봄')).toMatchObject({ address: '중동로 108 (상동)', region: '상동' });
+  });
+});

@@ -3,6 +3,7 @@ import type { DisplayedValue } from '../../edit/fieldEdits';
 import { DomainError } from '../../error/domainError';
 import { assertValidOrder, type OrderCustomer } from '../../order/buildOrder';
 import { applyOrderEdit } from '../../order/editOrder';
+import { isCustomerAddress } from '../../order/orderAddress';
 import { listOrderEdits } from '../../order/orderEdits';
 import { getOrderMenuId } from '../../order/orderFields';
 import { updateOrderRequestSchema, type UpdateOrderRequest } from '../../order/requests';
@@ -35,6 +36,19 @@ function getCustomerAfterEdit(order: Order, { customerId }: UpdateOrderRequest, 
   return customerId === null || order.customerId === null ? null : requireCustomer(context.entities, order.customerId);
 }
 
+/** The previous customer's own address is replaced with the customer, unless an offline device displayed it. */
+function getAddressAfterEdit(
+  order: Order,
+  { address }: UpdateOrderRequest,
+  customer: Customer | null,
+  { entities, isSavedOffline }: RuleContext,
+): string | null {
+  if (address !== undefined) return address;
+  if (isSavedOffline || order.customerId === null || order.customerId === customer?.id) return order.address;
+  const previousCustomer = entities.findCustomer(order.customerId);
+  return isCustomerAddress(order.address, previousCustomer) ? (customer?.address ?? null) : order.address;
+}
+
 export const updateOrder: MutationDefinition<OrderRequest<UpdateOrderRequest>, DeviceFields> = {
   bodySchema: updateOrderRequestSchema,
   getRoute: ({ order }) => ({ method: 'PATCH', path: `/orders/${order.id}` }),
@@ -50,10 +64,11 @@ export const updateOrder: MutationDefinition<OrderRequest<UpdateOrderRequest>, D
     const before = requireOrder(request, context);
     if (isFinalStatus(before.status)) throw new DomainError('order_not_editable');
 
+    const customer = getCustomerAfterEdit(before, body, context);
     const editedOrder = applyOrderEdit(before, {
-      request: selectPrices(body, context),
+      request: { ...selectPrices(body, context), address: getAddressAfterEdit(before, body, customer, context) },
       menuItems: context.entities.findMenu(getOrderMenuId(before))?.items ?? [],
-      customer: getCustomerAfterEdit(before, body, context),
+      customer,
       store: context.entities.store,
       editedAt: context.now.toISOString(),
     });

@@ -28,6 +28,8 @@ export function upgradeOrder(order: OrderV1): Order {
     ...order,
     lines: order.lines.map(upgradeOrderLine),
     payments: order.payments.map(upgradePayment),
+    // The first pull replaces this with the region of the order's own address.
+    region: order.fulfilment === 'delivery' ? order.customerRegion : null,
     bundles: [],
     manualDiscount: 0,
     discount: 0,

@@ -1,6 +1,7 @@
 import {
   appendToNote,
   applyCustomerEdit,
+  findRegionByName,
   formatOtherPhone,
   LIMITS,
   listPhones,
@@ -67,14 +68,13 @@ export function applyRow(customer: Customer, edit: RowEdit, store: Store, assign
   const phoneLines = listPhones(edit)
     .filter((phone) => !phones.includes(phone))
     .map((phone) => formatOtherPhone(phone, store.locale));
-  const regionKey = toComparisonKey(edit.region ?? '');
 
   return applyCustomerEdit(
     customer,
     {
       ...combineNames(customer, edit),
       ...toPhoneFields(phones),
-      region: store.regions.find((region) => toComparisonKey(region) === regionKey) ?? edit.region ?? undefined,
+      region: findRegionByName(edit.region, store.regions) ?? edit.region ?? undefined,
       address: edit.address ?? undefined,
       note: appendToNote(customer.note, [edit.note, ...phoneLines]),
     },

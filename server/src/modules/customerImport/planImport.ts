@@ -70,7 +70,8 @@ export function planImport(resolvedRows: ResolvedRow[], store: Store, storedCust
     const previous = stored && (plannedCustomersById.get(stored.id) ?? stored);
     const isRecorded = stored?.records.some((record) => isDeepStrictEqual(record.values, values));
     const customer = previous && isRecorded ? previous : applyAction(row, action);
-    if ((customer.note ?? '').length > LIMITS.memoLength) throw new RowRejection('combined_note_too_long');
+    const isNoteTooLong = customer.note !== previous?.note && (customer.note ?? '').length > LIMITS.memoLength;
+    if (isNoteTooLong) throw new RowRejection('combined_note_too_long');
     for (const phone of customer.otherPhones) assignedPhones.add(phone);
     if (!isRecorded) plan.records.push({ rowKey: getRowKey(store.id, row), customerId: customer.id, values });
 

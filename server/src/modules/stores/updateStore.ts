@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies';
 import { sendTestNotification } from '../notifications/sendTestNotification';
 import { getStore, updateStoreRow } from './queries';
 import type { StoreContext } from './storeTransaction';
-import { updateCustomerRegions } from './updateCustomerRegions';
+import { updateRegions } from './updateRegions';
 
 /**
  * Sends a test message to a newly connected chat, and returns `request` with the id that received it. Runs before
@@ -25,7 +25,7 @@ export async function updateStore(
   { renamedRegions, ...fields }: UpdateStoreRequest,
 ): Promise<string> {
   await updateStoreRow(context.transaction, mergeDefined(context.store, fields));
-  if (fields.regions) await updateCustomerRegions(context, fields.regions, renamedRegions);
+  if (fields.regions) await updateRegions(context, fields.regions, renamedRegions);
   context.publishChange({ topic: 'store' });
   return context.store.id;
 }
