@@ -3,13 +3,13 @@ import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.chanjang.desk';
-const ASYNC_STORAGE_QUOTA_MB = 64;
+const ASYNC_STORAGE_QUOTA_MB = 256;
 const BLUETOOTH_USAGE = {
   en: 'Chanjang uses Bluetooth to send order slips to your receipt printer.',
   ko: '주문서를 영수증 프린터로 보내기 위해 블루투스를 사용합니다.',
 };
 
-/** Raises Android's default quota of 6 MB, of which full caches would leave less than 1 MB for the mutation queue. */
+/** Raises Android's default quota of 6 MB, which the replica of a shop with 150 orders a day already exceeds. */
 function withAsyncStorageQuota(config: ExpoConfig): ExpoConfig {
   return withGradleProperties(config, (gradleConfig) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(

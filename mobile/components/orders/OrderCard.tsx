@@ -1,5 +1,4 @@
 import { isFinalStatus, type Order } from '@chanjang/core';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -20,11 +19,6 @@ type OrderCardProps = {
   /** Called on a long press, and on a press in selection mode. */
   onToggleSelection?: (orderId: string) => void;
 };
-
-/** An order with a pending mutation is a new object after every change to the queue, so it is compared by value. */
-function arePropsEqual(previousProps: OrderCardProps, nextProps: OrderCardProps): boolean {
-  return replaceEqualDeep(previousProps, nextProps) === previousProps;
-}
 
 export const OrderCard = memo(function OrderCard(props: OrderCardProps): ReactElement {
   const { order, onChangeStatus, isSelected, onToggleSelection } = props;
@@ -61,4 +55,4 @@ export const OrderCard = memo(function OrderCard(props: OrderCardProps): ReactEl
       )}
     </Card>
   );
-}, arePropsEqual);
+});

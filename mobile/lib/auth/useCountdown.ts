@@ -1,8 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
-import { systemClock } from '@/lib/clock/clock';
-
 /** Counts by the clock, so the time that the user spends in the mail app is included. */
 export function useCountdown(durationSeconds: number): { remainingSeconds: number; restartCountdown: () => void } {
   const [startTime, setStartTime] = useState(Date.now);
@@ -12,14 +10,14 @@ export function useCountdown(durationSeconds: number): { remainingSeconds: numbe
   useEffect(() => {
     if (!isRunning) return undefined;
     const timer = setInterval(
-      () => setElapsedSeconds(Math.round((systemClock.now().getTime() - startTime) / millisecondsInSecond)),
+      () => setElapsedSeconds(Math.round((Date.now() - startTime) / millisecondsInSecond)),
       millisecondsInSecond,
     );
     return () => clearInterval(timer);
   }, [isRunning, startTime]);
 
   function restartCountdown(): void {
-    setStartTime(systemClock.now().getTime());
+    setStartTime(Date.now());
     setElapsedSeconds(0);
   }
 

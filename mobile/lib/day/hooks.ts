@@ -35,7 +35,7 @@ export function useDay(date: string): DayResult {
     if (needsPull) void refetch();
   }, [needsPull, refetch]);
 
-  // A date stays displayed while it is pulled after a reconnection or an eviction, so an open form is not unmounted.
+  // A date stays displayed while it is pulled after a reconnection, so an open form is not unmounted.
   const [displayedDate, setDisplayedDate] = useState<string | null>(null);
   const isDisplayed = isCached || !isOnline || displayedDate === date;
   if (isDisplayed && displayedDate !== date) setDisplayedDate(date);

@@ -27,10 +27,13 @@ export function useChangeOrderStatus(): ChangeOrderStatus {
   );
 }
 
-/** Whether the order has a mutation in the queue. */
+/** Whether the order has a pending mutation, or exists only as a rejected one. */
 export function useIsOrderPending(orderId: string): boolean {
-  return useStoreWhileFocused(useSyncEngine().queue.store, ({ pending }) =>
-    pending.some((mutation) => getMutationOrderId(mutation) === orderId),
+  return useStoreWhileFocused(
+    useSyncEngine().queue.store,
+    ({ pending, rejected }) =>
+      pending.some((mutation) => getMutationOrderId(mutation) === orderId) ||
+      rejected.some(({ mutation }) => mutation.type === 'createOrder' && mutation.body.id === orderId),
   );
 }
 

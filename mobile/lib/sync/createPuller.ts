@@ -7,7 +7,7 @@ import { logStorageError } from '@/lib/storage/keyValueStorage';
 
 import type { ChangeQuery } from './api';
 import type { MutationQueue } from './createMutationQueue';
-import { listMissingOrders } from './missingOrders';
+import { dismissReturnedOrders, listMissingOrders } from './missingOrders';
 import type { Replica } from './replica/createReplica';
 import { compareOrders } from './replica/entityTables';
 import type { ReplicaStorage } from './replica/openReplicaStorage';
@@ -104,6 +104,7 @@ export function createPuller({ fetchChanges, clock, queue, replica, storage }: P
     const { lastPage, missingOrders } = await downloadPull(appliedMutations);
     // The replica holds the only copy of these orders, so their conflicts are stored first.
     await queue.addConflicts(missingOrders.map(buildMissingOrderConflict));
+    dismissReturnedOrders(queue, pages);
 
     const { cursor, window, lastAppliedSequence, serverTime } = lastPage;
     const pull = { checkpoint: { cursor, window, lastAppliedSequence }, rows: listPageRows(pages) };

@@ -13,6 +13,10 @@ type DownloadedPull = {
   appliedMutations: Mutation[];
 };
 
+function listOrderIds(pages: ChangePage[]): string[] {
+  return pages.flatMap((page) => page.orders.map(({ id }) => id));
+}
+
 /** Returns the orders that the server once had, that it lacks after `pages`, and that the queue will not send again. */
 export function listMissingOrders({ replica, queue, pages, isSnapshot, appliedMutations }: DownloadedPull): Order[] {
   const lastAppliedSequence = pages.at(-1)?.lastAppliedSequence ?? 0;
@@ -28,9 +32,16 @@ export function listMissingOrders({ replica, queue, pages, isSnapshot, appliedMu
   if (expectedOrders.length === 0) return [];
 
   const remainingMutations = queue.store.getState().overlay.filter((mutation) => !settledMutations.has(mutation));
-  const existingIds = new Set([
-    ...pages.flatMap((page) => page.orders.map(({ id }) => id)),
-    ...remainingMutations.flatMap(listCreatedIds),
-  ]);
+  const existingIds = new Set([...listOrderIds(pages), ...remainingMutations.flatMap(listCreatedIds)]);
   return expectedOrders.filter(({ id }) => !existingIds.has(id));
+}
+
+/** Another device's queue can send a missing order again. Its conflict must end, or staff would enter a duplicate. */
+export function dismissReturnedOrders(queue: MutationQueue, pages: ChangePage[]): void {
+  const orderIds = new Set(listOrderIds(pages));
+  const { conflicts } = queue.store.getState();
+  const endedConflicts = conflicts.filter(
+    (conflict) => conflict.kind === 'missingOrder' && orderIds.has(conflict.order.id),
+  );
+  if (endedConflicts.length > 0) void queue.dismissConflicts(endedConflicts);
 }

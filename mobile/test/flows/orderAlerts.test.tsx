@@ -1,27 +1,21 @@
 import { addCalendarDays } from '@chanjang/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
 import { Vibration } from 'react-native';
 
-import { fetchOrderCounts } from '@/lib/order/api';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
 import { createShop, renderApp } from '../flow';
 import { pressButton, pressControl } from '../interactions';
 
-jest.mock('@/lib/order/api', () => {
-  const api = jest.requireActual('@/lib/order/api');
-  return { ...api, fetchOrderCounts: jest.fn(api.fetchOrderCounts) };
-});
-
 const player = jest.mocked(Audio.useAudioPlayer)();
 
-/** Resolves once the app has read the order counts that later orders are compared with. */
+/** Resolves once the app has finished its first pull, which announces nothing. */
 async function renderListeningApp(shop, options = {}) {
-  for (const mock of [player.play, Vibration.vibrate, fetchOrderCounts]) jest.mocked(mock).mockClear();
+  for (const mock of [player.play, Vibration.vibrate]) jest.mocked(mock).mockClear();
   await renderApp({ user: shop.owner, url: '/status', ...options });
-  await waitFor(() => expect(fetchOrderCounts).toHaveBeenCalled());
-  await jest.mocked(fetchOrderCounts).mock.results[0].value;
+  await waitFor(async () => expect(await AsyncStorage.getItem('replica')).not.toBeNull());
 }
 
 it('announces a link order for tomorrow with a toast, a chime and a vibration', async () => {

@@ -14,14 +14,14 @@ import {
 const PHONE_NUMBERS = ['01011110001', '01011110002'];
 
 function listOrderBuilders(random, phone, order) {
-  const buildRandomPayment = () => buildPayment(order, random.pickElement([1000, 6000, -1000]));
+  const buildRandomPayment = () => buildPayment(order, random.pickElement([1000, 6000, -1000]), phone.getCurrentTime());
   if (isFinalStatus(order.status)) return [buildRandomPayment];
   const lines = [{ menuItemId: order.lines[0].menuItemId, qty: random.pickInteger(1, 4) }];
   const status = random.pickElement(['completed', 'cancelled']);
   return [
     buildRandomPayment,
     () => buildOrderEdit(phone, order, { lines }),
-    () => buildStatusMutations(order, status, new Date().toISOString()),
+    () => buildStatusMutations(order, status, phone.getCurrentTime()),
   ];
 }
 
@@ -37,22 +37,25 @@ function listMenuBuilders(random, phone, menu, customerId) {
   ];
 }
 
+/** Sorted by phone number, since the order of the table depends on random ids. */
+export function listActiveCustomers(phone) {
+  const customers = phone.getReplica().customers.listBy('status', 'active');
+  return customers.toSorted((first, second) => first.phone.localeCompare(second.phone));
+}
+
 /**
- * Returns a write based on what `phone` shows. The server refuses a staff member's menu changes, which gives rejected
+ * Returns a write based on what `phone` shows. The server rejects a staff member's menu changes, which gives rejected
  * mutations with dependents. Each phone counts the production of its own item, so that it knows the correct figure.
  */
 export function buildRandomInput(random, { phone, ownItem }, date) {
   const { menuDay, orders } = phone.getDay(date);
-  // The order of the directory depends on random ids.
-  const customers = [...phone.getCustomersById().values()]
-    .filter(({ status }) => status === 'active')
-    .sort((first, second) => first.phone.localeCompare(second.phone));
-  const customerId = random.pickElement(customers).id;
+  const customers = listActiveCustomers(phone);
+  const customerId = customers.length > 0 ? random.pickElement(customers).id : undefined;
 
   const buildInput = random.pickElement([
     () => buildProduction(ownItem, random.pickInteger(1, 9)),
     () => buildNewCustomer({ phone: random.pickElement(PHONE_NUMBERS) }),
-    () => buildTopUp(customerId, 5000),
+    ...(customerId ? [() => buildTopUp(customerId, 5000)] : []),
     () => buildNewMenuItem(date, 'Namul'),
     ...(menuDay ? listMenuBuilders(random, phone, menuDay, customerId) : []),
     ...(orders.length > 0 ? listOrderBuilders(random, phone, random.pickElement(orders)) : []),

@@ -2,6 +2,7 @@ import { addCalendarDays } from '@chanjang/core';
 import { createShop } from '@chanjang/server/test/support/testServer';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/createApiClient';
 import { createRandom } from './createRandom';
+import { runRandomEvent } from './randomEvents';
 import { buildRandomInput } from './randomInputs';
 import { startPhone } from './startPhone';
 import { advanceTime, advanceUntil } from './virtualClock';
@@ -50,10 +51,14 @@ async function startShop() {
   const initialOrder = await shop.createOrder(menu, { customerId: customer.id });
   const clients = [];
   for (const [index, user] of [shop.owner, shop.owner, await shop.addStaff()].entries()) {
-    clients.push({ phone: await startPhone(user), ownItem: menu.items[index], resultsByStep: new Map() });
+    clients.push({
+      phone: await startPhone(user),
+      ownItem: menu.items[index],
+      resultsByStep: new Map(),
+      undoneKeys: new Set(),
+    });
   }
-  // No phone has the second date in its cache until it has a menu.
-  return { shop, initialOrder, clients, dates: [shop.today, addCalendarDays(shop.today, 10)] };
+  return { shop, initialOrder, clients, backup: null, dates: [shop.today, addCalendarDays(shop.today, 10)] };
 }
 
 /** The queues drain in the background, where nothing polls. Then each app returns to the foreground. */
@@ -61,14 +66,17 @@ async function syncPhones(phones) {
   const engines = phones.map((phone) => phone.getSessionState().syncEngine);
   phones.forEach(removeFaults);
   for (const engine of engines) engine.pause();
-  // A refresh would join a delayed request that is still in flight, and get its outdated response.
+  // A pull waits for a delayed one that is still in flight.
   await advanceTime(2 * REQUEST_TIMEOUT_MS);
   await advanceUntil(() => phones.every((phone) => phone.getQueueState().pending.length === 0));
   for (const engine of engines) engine.resume();
   await advanceTime(2000);
+  // A pull can find mutations that a restore has undone.
+  await advanceUntil(() => phones.every((phone) => phone.getQueueState().overlay.length === 0));
+  for (const phone of phones) await phone.pullChanges();
 }
 
-/** Runs three phones through random writes, faults and restarts, and then without faults until they are idle. */
+/** Runs three phones through random writes, faults, restarts and events, and then without faults until they are idle. */
 export async function runSimulation(seed, checkClient) {
   const random = createRandom(seed);
   const simulation = await startShop();
@@ -83,6 +91,7 @@ export async function runSimulation(seed, checkClient) {
     else enqueueInput(client, buildRandomInput(random, client, dates[random.pickBoolean(75) ? 0 : 1]), stepIndex);
 
     await advanceTime(random.pickInteger(1, random.pickElement([50, 400, 2000])));
+    if (random.pickBoolean(25)) await runRandomEvent(random, simulation);
     if (random.pickBoolean(10)) await phone.restartApp();
     for (const checkedClient of clients) checkClient(checkedClient, dates);
   }

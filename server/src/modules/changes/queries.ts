@@ -29,15 +29,20 @@ export async function getRevisionTokens(
 export async function listRowKeys(executor: Executor, scope: PullScope, limit: number): Promise<RowKey[]> {
   const { storeId, lastKey } = scope;
   const queries = ROW_TYPES.flatMap((type) => {
-    const { relation, listConditions } = ROW_SOURCES[type];
+    const { relation, getChangeCondition, listAddedConditions } = ROW_SOURCES[type];
     const isAfterLastKey = lastKey
       ? sql`(revision, id, ${type}::text) > (${lastKey.revision}, ${lastKey.id}, ${lastKey.type})`
       : sql`true`;
-    return listConditions(scope).map(
-      (condition) => sql`(
-        select revision, id, ${type}::text as type from ${relation}
-        where store_id = ${storeId} and ${isAfterLastKey} and (${condition})
-        order by revision, id limit ${limit}
+    const selectRows = sql`select revision, id from ${relation} where store_id = ${storeId}`;
+    const selections = [
+      sql`${selectRows} and (${getChangeCondition(scope)})`,
+      // Without "offset 0", the limit would make PostgreSQL search the whole history in order of revision.
+      ...(listAddedConditions?.(scope) ?? []).map((condition) => sql`${selectRows} and (${condition}) offset 0`),
+    ];
+    return selections.map(
+      (selection) => sql`(
+        select revision, id, ${type}::text as type from (${selection}) as selection
+        where ${isAfterLastKey} order by revision, id limit ${limit}
       )`,
     );
   });

@@ -10,8 +10,21 @@ const changeQuerySchema = z.object({
   date: businessDateSchema.optional().describe('Adds the menus and orders of a date before the window'),
 });
 
+/** These headers concern documents in a browser. In the response to one change they would be a quarter of the bytes. */
+const OMITTED_HEADERS = {
+  contentSecurityPolicy: false,
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+} as const;
+
 export function registerChangeRoutes(app: App): void {
   app.get('/changes', {
+    helmet: OMITTED_HEADERS,
     schema: {
       summary: 'List the rows that changed after a cursor',
       querystring: changeQuerySchema,

@@ -14,8 +14,10 @@ type Condition = RawBuilder<boolean>;
 type RowSource<Type extends RowType> = {
   /** A relation with the columns id, store_id and revision. */
   relation: RawBuilder<unknown>;
-  /** A row is sent if it meets any condition. Each one is a query of its own, so that it can use an index. */
-  listConditions: (scope: PullScope) => Condition[];
+  /** Selects the rows that are sent because of their revision. */
+  getChangeCondition: (scope: PullScope) => Condition;
+  /** Each selects rows that are sent whatever their revision, through an index of its own. */
+  listAddedConditions?: (scope: PullScope) => Condition[];
   loadRows: (executor: Executor, storeId: string, ids: string[]) => Promise<ChangedRows[Type]>;
 };
 
@@ -38,39 +40,44 @@ function listAddedMenuConditions(scope: PullScope): Condition[] {
   );
 }
 
-function listOrderConditions(scope: PullScope): Condition[] {
-  const { storeId, sinceRevision, sinceDate, isSnapshot, window } = scope;
-  // A merge or a renamed region changes orders of the whole history, most of which no device has. A write to a single
-  // order also sets updated_at, so a device learns that an old order was paid.
-  const isChanged: Condition = sql`revision > ${sinceRevision} and (
+/**
+ * A merge or a renamed region changes orders of the whole history, most of which no device has. A write to a single
+ * order also sets updated_at, so a device learns that an old order was paid.
+ */
+function getOrderChangeCondition({ sinceRevision, sinceDate, window }: PullScope): Condition {
+  return sql`revision > ${sinceRevision} and (
     business_date >= ${sinceDate} or business_date = any(${window.olderDates}::date[])
     or ${IS_UNSETTLED} or updated_at >= ${sinceDate}::date
   )`;
+}
+
+function listAddedOrderConditions(scope: PullScope): Condition[] {
+  const { storeId, isSnapshot, window } = scope;
   const isLatestUnsettled: Condition = sql`id = any(array(
     select id from orders where store_id = ${storeId} and business_date < ${window.fromDate} and ${IS_UNSETTLED}
     order by business_date desc, number desc limit ${MAX_UNSETTLED_ORDER_COUNT}
   ))`;
-  return [
-    isChanged,
-    ...listAddedRanges(scope).map(({ from, to }): Condition => sql`business_date between ${from} and ${to}`),
-    ...(isSnapshot ? [isLatestUnsettled] : []),
-  ];
+  const conditions = listAddedRanges(scope).map(
+    ({ from, to }): Condition => sql`business_date between ${from} and ${to}`,
+  );
+  return isSnapshot ? [...conditions, isLatestUnsettled] : conditions;
 }
 
 /** For a type of which a device has every row. */
-function listUndatedConditions({ isSnapshot, sinceRevision }: PullScope): Condition[] {
-  return [isSnapshot ? sql`true` : sql`revision > ${sinceRevision}`];
+function getUndatedCondition({ isSnapshot, sinceRevision }: PullScope): Condition {
+  return isSnapshot ? sql`true` : sql`revision > ${sinceRevision}`;
 }
 
 export const ROW_SOURCES: { [Type in RowType]: RowSource<Type> } = {
   stores: {
     relation: sql`(select id, id as store_id, settings_revision as revision from stores) as stores`,
-    listConditions: listUndatedConditions,
+    getChangeCondition: getUndatedCondition,
     loadRows: async (executor, storeId) => [await getStore(executor, storeId)],
   },
   menus: {
     relation: sql`menus`,
-    listConditions: (scope) => [sql`revision > ${scope.sinceRevision}`, ...listAddedMenuConditions(scope)],
+    getChangeCondition: (scope) => sql`revision > ${scope.sinceRevision}`,
+    listAddedConditions: listAddedMenuConditions,
     async loadRows(executor, storeId, ids) {
       const rows = await selectMenusWithTombstones(executor, storeId).where('id', 'in', ids).execute();
       return rows.map((row) => ({ ...toMenu(row), isDeleted: row.isDeleted })).map(({ items, ...menu }) => menu);
@@ -78,25 +85,25 @@ export const ROW_SOURCES: { [Type in RowType]: RowSource<Type> } = {
   },
   menuItems: {
     relation: sql`menu_items`,
-    listConditions: (scope) => [
-      sql`revision > ${scope.sinceRevision}`,
-      ...listAddedMenuConditions(scope).map(
+    getChangeCondition: (scope) => sql`revision > ${scope.sinceRevision}`,
+    listAddedConditions: (scope) =>
+      listAddedMenuConditions(scope).map(
         (isAdded): Condition => sql`
           not is_deleted and menu_id = any(array(select id from menus where store_id = ${scope.storeId} and ${isAdded}))
         `,
       ),
-    ],
     loadRows: (executor, _storeId, ids) =>
       executor.selectFrom('menuItems').select(MENU_ITEM_COLUMNS).select('isDeleted').where('id', 'in', ids).execute(),
   },
   orders: {
     relation: sql`orders`,
-    listConditions: listOrderConditions,
+    getChangeCondition: getOrderChangeCondition,
+    listAddedConditions: listAddedOrderConditions,
     loadRows: (executor, storeId, ids) => selectOrders(executor, storeId).where('orders.id', 'in', ids).execute(),
   },
   customers: {
     relation: sql`customers`,
-    listConditions: listUndatedConditions,
+    getChangeCondition: getUndatedCondition,
     loadRows: (executor, storeId, ids) => selectCustomers(executor, storeId).where('id', 'in', ids).execute(),
   },
 };

@@ -1,0 +1,50 @@
+import { backUpStore } from '@chanjang/dev/test/storeBackup';
+import { database } from '@chanjang/server/test/support/testServer';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { listActiveCustomers } from './randomInputs';
+
+const CLOCK_ERRORS_MS = [0, 5 * millisecondsInMinute, 15 * millisecondsInDay, 3 * 365 * millisecondsInDay];
+
+function changeClock(random, { clients }) {
+  const { deviceClock } = random.pickElement(clients).phone;
+  deviceClock.errorMs = random.pickElement([-1, 1]) * random.pickElement(CLOCK_ERRORS_MS);
+}
+
+/** Takes a backup, or restores the one that exists. The mutations that a restore undoes move to undoneKeys. */
+async function backUpOrRestore(_random, simulation) {
+  const { shop, clients, backup } = simulation;
+  if (!backup) {
+    const keySets = clients.map(({ phone }) => new Set(phone.network.acceptedKeys));
+    simulation.backup = { keySets, restoreRows: await backUpStore(database, shop.store.id) };
+    return;
+  }
+  await backup.restoreRows();
+  for (const [index, { phone, undoneKeys }] of clients.entries()) {
+    for (const key of phone.network.acceptedKeys) if (!backup.keySets[index].has(key)) undoneKeys.add(key);
+    phone.network.acceptedKeys = backup.keySets[index];
+  }
+  simulation.backup = null;
+}
+
+/** The server rejects the deletion of a customer who has a balance. */
+async function deleteOrMergeCustomer(random, { shop, clients }) {
+  const customers = listActiveCustomers(clients[0].phone);
+  if (customers.length === 0) return;
+  const [target, source] = [random.pickElement(customers), random.pickElement(customers)];
+  if (target === source) await shop.owner.send('DELETE', `/customers/${target.id}`);
+  else await shop.owner.send('POST', `/customers/${target.id}/merge`, { sourceId: source.id });
+}
+
+/** Spares the items whose production the phones count. The server rejects the deletion of an item with orders. */
+async function deleteMenuItem(random, { shop, clients, dates }) {
+  const date = random.pickElement(dates);
+  const ownItemIds = clients.map(({ ownItem }) => ownItem.id);
+  const item = clients[0].phone.getDay(date).menuDay?.items.findLast(({ id }) => !ownItemIds.includes(id));
+  if (item) await shop.owner.send('PUT', `/menu-days/${date}`, { deletedItemIds: [item.id] });
+}
+
+/** Runs an event that is no phone's mutation. */
+export function runRandomEvent(random, simulation) {
+  const runEvent = random.pickElement([changeClock, backUpOrRestore, deleteOrMergeCustomer, deleteMenuItem]);
+  return runEvent(random, simulation);
+}
