@@ -16,30 +16,44 @@ export function splitCustomerQuery(query: string): { name: string; phone: string
   };
 }
 
+/**
+ * A customer matches if textPattern matches a name or alias, or if a phone number contains phoneDigits and namePattern
+ * matches a name or alias. PostgreSQL accepts the source of both patterns.
+ */
+type CustomerSearch = { text: string; textPattern: RegExp; phoneDigits: string | null; namePattern: RegExp };
+
+export function parseCustomerSearch(query: string): CustomerSearch {
+  const text = normalizeSingleLine(query);
+  const { name, phone } = splitCustomerQuery(text);
+  return {
+    text,
+    textPattern: buildSearchPattern(text),
+    phoneDigits: phone || null,
+    namePattern: buildSearchPattern(name),
+  };
+}
+
 function hasMatchingName({ name, aliases }: SearchableCustomer, pattern: RegExp): boolean {
   return pattern.test(name) || aliases.some((alias) => pattern.test(alias));
 }
 
 /** Returns the ways in which a customer can match `query`, best first. */
 function buildMatchers(query: string): Matcher[] {
-  const text = normalizeSingleLine(query);
-  const pattern = buildSearchPattern(text);
-  const prefixPattern = new RegExp(`^${pattern.source}`, pattern.flags);
+  const { text, textPattern, phoneDigits, namePattern } = parseCustomerSearch(query);
+  const prefixPattern = new RegExp(`^${textPattern.source}`, textPattern.flags);
   const nameMatchers: Matcher[] = [
     (customer) => customer.name === text || customer.aliases.includes(text),
     (customer) => hasMatchingName(customer, prefixPattern),
-    (customer) => hasMatchingName(customer, pattern),
+    (customer) => hasMatchingName(customer, textPattern),
   ];
 
-  const { name, phone } = splitCustomerQuery(text);
-  if (phone === '') return nameMatchers;
-  const namePattern = buildSearchPattern(name);
+  if (phoneDigits === null) return nameMatchers;
   return [
     (customer) =>
-      listPhones(customer).some((digits) => digits.endsWith(phone)) && hasMatchingName(customer, namePattern),
+      listPhones(customer).some((phone) => phone.endsWith(phoneDigits)) && hasMatchingName(customer, namePattern),
     ...nameMatchers,
     (customer) =>
-      listPhones(customer).some((digits) => digits.includes(phone)) && hasMatchingName(customer, namePattern),
+      listPhones(customer).some((phone) => phone.includes(phoneDigits)) && hasMatchingName(customer, namePattern),
   ];
 }
 

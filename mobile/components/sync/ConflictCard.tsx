@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/ui';
 import { showErrorToast } from '@/lib/api/showErrorToast';
-import { describeConflict } from '@/lib/pendingChanges/describeConflict';
+import { describeConflict, listOverwrittenFields } from '@/lib/pendingChanges/describeConflict';
 import { useDescriptionContext } from '@/lib/pendingChanges/useDescriptionContext';
 import { useSyncEngine } from '@/lib/sync/contexts';
 import { showToast } from '@/lib/toast/showToast';
@@ -31,7 +31,7 @@ export function ConflictCard({
   const { t } = context;
   const { queue } = useSyncEngine();
   const description = describeConflict(conflict, context);
-  const overwrites = conflict.kind === 'overwrite' || conflict.kind === 'customerOverwrite' ? conflict.edits : [];
+  const overwrites = listOverwrittenFields(conflict);
   const [selectedEdits, setSelectedEdits] = useState(overwrites);
   const hasChoice = buildRestoreMutation !== undefined && overwrites.length > 1;
 

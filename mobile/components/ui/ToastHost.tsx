@@ -23,7 +23,7 @@ function renderToast(tone: NoticeTone, { text1, text2, onPress }: ToastConfigPar
           {text1}
         </Text>
         {text2 ? (
-          <Text variant="caption" color="border">
+          <Text variant="caption" color="border" numberOfLines={5}>
             {text2}
           </Text>
         ) : null}

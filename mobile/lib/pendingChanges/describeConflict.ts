@@ -1,4 +1,11 @@
-import { formatOrderNumber, formatPhone, type Conflict, type OrderConflict, type StockShortfall } from '@chanjang/core';
+import {
+  formatOrderNumber,
+  formatPhone,
+  type Conflict,
+  type FieldEdit,
+  type OrderConflict,
+  type StockShortfall,
+} from '@chanjang/core';
 import Coins from 'lucide-react-native/icons/coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,6 +24,10 @@ function joinLines(lines: (string | null | undefined | false)[]): string {
 
 export function formatShortfalls(shortfalls: StockShortfall[], { t }: DescriptionContext): string {
   return shortfalls.map(({ name, qty }) => t('conflict.shortfall', { name, qty })).join(', ');
+}
+
+export function listOverwrittenFields(conflict: Conflict): FieldEdit[] {
+  return conflict.kind === 'overwrite' || conflict.kind === 'customerOverwrite' ? conflict.edits : [];
 }
 
 function describeOrderConflict(conflict: OrderConflict, context: DescriptionContext): ChangeDescription {
@@ -47,9 +58,9 @@ function describeOrderConflict(conflict: OrderConflict, context: DescriptionCont
     case 'finalStatus': {
       const { amountOutstanding, refundDue } = conflict.balance;
       const detail = joinLines([
+        subject,
         amountOutstanding > 0 && t('conflict.outstanding', { amount: formatWon(amountOutstanding) }),
         refundDue > 0 && t('conflict.refundDue', { amount: formatWon(refundDue) }),
-        subject,
         ...conflict.edits.map((edit) => formatEdit(edit, context)),
       ]);
       const title = t(conflict.status === 'cancelled' ? 'conflict.cancelled' : 'conflict.completed', { number });

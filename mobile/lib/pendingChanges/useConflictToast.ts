@@ -8,7 +8,8 @@ import { useSyncEngine } from '@/lib/sync/contexts';
 import { showToast } from '@/lib/toast/showToast';
 import type { MutationLists } from '@/store/mutationQueueStore';
 
-import { describeConflict } from './describeConflict';
+import { describeConflict, listOverwrittenFields } from './describeConflict';
+import { formatEdit } from './describeEdit';
 import { useDescriptionContext } from './useDescriptionContext';
 
 function findAddedEntry<Entry>(entries: Entry[], previousEntries: Entry[]): Entry | undefined {
@@ -32,7 +33,10 @@ export function useConflictToast(): void {
     const conflict = findAddedEntry(lists.conflicts, previousLists.conflicts);
     if (!conflict) return;
     const { title, detail } = describeConflict(conflict, descriptionContext);
-    showToast(title, { tone: 'warning', detail, onPress });
+    const overwriteText = listOverwrittenFields(conflict)
+      .map((edit) => formatEdit(edit, descriptionContext))
+      .join('\n');
+    showToast(title, { tone: 'warning', detail: overwriteText || detail, onPress });
   });
 
   useEffect(() => queue.store.subscribe((lists, previousLists) => showAddedEntry(lists, previousLists)), [queue]);

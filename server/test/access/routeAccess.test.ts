@@ -51,6 +51,14 @@ const OWNER_ROUTES = [
   'POST /customers/import',
 ];
 
+/** Staff have neither an authenticator nor the owner's passkey, and already belong to a store. */
+const STAFF_ERROR_STATUSES = {
+  'POST /passkeys': 400,
+  'DELETE /passkeys/:id': 404,
+  'POST /stores': 409,
+  'POST /invites/redeem': 409,
+};
+
 const apiRoutes = (await listRegisteredRoutes()).filter((route) => !PUBLIC_PAGE_ROUTES.includes(route));
 const sessionRoutes = apiRoutes.filter((route) => !PUBLIC_API_ROUTES.includes(route));
 const isNotStream = (route) => route !== 'GET /events';
@@ -80,6 +88,6 @@ it.each(OWNER_ROUTES)('%s answers 403 to staff', async (route) => {
 it.each(sessionRoutes.filter((route) => isNotStream(route) && !OWNER_ROUTES.includes(route)))(
   '%s admits staff',
   async (route) => {
-    expect((await sendAsStaff(route)).statusCode).not.toBeOneOf([401, 403]);
+    expect((await sendAsStaff(route)).statusCode).toBe(STAFF_ERROR_STATUSES[route] ?? 200);
   },
 );

@@ -21,6 +21,11 @@ describe('GET /customers', () => {
     ['+82 10-0000-1001', ['김민지']],
     ['%', ['100%']],
     ['_', []],
+    ['ㄱㅁㅈ', ['김민지']],
+    ['김미', ['김민지']],
+    ['민지 1001', ['김민지']],
+    ['(.*[\\', []],
+    ['ㄱㄴㄷㄹ'.repeat(10), []],
   ])('searches for %s', async (search, expectedNames) => {
     const shop = await createShop();
     await shop.createCustomer({ name: '김민지', phone: '01000001001', aliases: ['Dodam mom'] });

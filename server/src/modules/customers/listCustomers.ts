@@ -2,9 +2,8 @@ import {
   createLineSchema,
   CUSTOMER_SORTS,
   LIMITS,
-  normalizePhone,
   pageLimitSchema,
-  toComparisonKey,
+  parseCustomerSearch,
   type CustomerList,
   type CustomerSort,
 } from '@chanjang/core';
@@ -21,20 +20,24 @@ const SORT_VALUES: Record<CustomerSort, RawBuilder<number>> = {
 };
 
 export const customerListQuerySchema = z.object({
-  search: createLineSchema(LIMITS.nameLength).optional().describe('Part of a name, an alias or a phone number'),
+  search: createLineSchema(LIMITS.nameLength)
+    .optional()
+    .describe('Part of a name, an alias or a phone number, or Hangul initials, as in the app'),
   region: createLineSchema(LIMITS.nameLength).optional(),
   sort: z.enum(CUSTOMER_SORTS).default('lastOrder'),
   limit: pageLimitSchema,
   cursor: customerCursorSchema.optional(),
 });
 
-/** Uses strpos, to which % and _ are plain text. */
+function buildNameCondition({ source }: RegExp): RawBuilder<boolean> {
+  return sql`(name ~* ${source} or exists (select from unnest(aliases) as alias where alias ~* ${source}))`;
+}
+
 function buildSearchCondition(search: string): RawBuilder<boolean> {
-  const names = sql`lower(replace(array_to_string(array_prepend(name, aliases), chr(10)), ' ', ''))`;
-  const matchesName = sql<boolean>`strpos(${names}, ${toComparisonKey(search)}) > 0`;
-  const phones = sql`array_to_string(array_prepend(phone, other_phones), chr(10))`;
-  const digits = normalizePhone(search);
-  return /^\d+$/.test(digits) ? sql`(${matchesName} or strpos(${phones}, ${digits}) > 0)` : matchesName;
+  const { textPattern, phoneDigits, namePattern } = parseCustomerSearch(search);
+  if (phoneDigits === null) return buildNameCondition(textPattern);
+  const hasPhone = sql`strpos(array_to_string(array_prepend(phone, other_phones), ' '), ${phoneDigits}) > 0`;
+  return sql`(${buildNameCondition(textPattern)} or (${hasPhone} and ${buildNameCondition(namePattern)}))`;
 }
 
 export async function listCustomers(
