@@ -24,6 +24,7 @@ export * from './error/errorDefinitions';
 export * from './id/derivedIds';
 export * from './id/randomCodes';
 export * from './link/applyLinkOrder';
+export * from './link/linkLimits';
 export * from './link/linkMenu';
 export * from './link/quote';
 export * from './link/schemas';

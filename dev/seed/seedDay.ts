@@ -44,8 +44,8 @@ async function seedOrder(context: MutationContext, menuDay: MenuDay, variant: nu
 
   if (source === 'link') {
     const link = { token: menuDay.linkToken, storeId: store.id, menuId: menuDay.id };
-    const [result] = await placeLinkOrders(context, link, [
-      { request: { ...fields, name, phone }, idempotencyKey: null },
+    const [result] = await placeLinkOrders({ ...context, recordNewPhone: () => 0 }, link, [
+      { request: { ...fields, name, phone }, idempotencyKey: null, clientAddress: '127.0.0.1' },
     ]);
     return !result || result instanceof DomainError ? null : result;
   }

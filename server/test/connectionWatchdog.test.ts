@@ -49,7 +49,7 @@ async function startStalledServer() {
   return { getHealthStatus: async () => (await guest.send('GET', '/health')).statusCode };
 }
 
-it('answers 503 when the database stops responding', async () => {
+it('returns 503 when the database stops responding', async () => {
   const { getHealthStatus } = await startStalledServer();
 
   expect(await getHealthStatus()).toBe(503);

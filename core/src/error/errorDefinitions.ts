@@ -1,3 +1,4 @@
+import { formatPhone } from '../customer/phone';
 import { formatWait } from '../date/formatWait';
 import type { ImportLayout } from '../customer/importSchemas';
 import type { RevocationCause } from '../auth/schemas';
@@ -22,6 +23,7 @@ export type ErrorDetails = {
   retryAfterSeconds?: number;
   remainingAttemptCount?: number;
   isChatRejected?: boolean;
+  storePhone?: string;
   reason?: 'membership_revoked';
   cause?: RevocationCause;
   layout?: ImportLayout;
@@ -31,6 +33,16 @@ type ErrorDefinition = { httpStatus: number; getText: (details: ErrorDetails) =>
 
 function defineError(httpStatus: number, text: LocalizedText | ErrorDefinition['getText']): ErrorDefinition {
   return { httpStatus, getText: typeof text === 'function' ? text : () => text };
+}
+
+/** The message ends with details.storePhone, which link routes add if the shop has a phone number. */
+function defineLimitError(httpStatus: number, getText: ErrorDefinition['getText']): ErrorDefinition {
+  return defineError(httpStatus, (details) => {
+    const text = getText(details);
+    if (!details.storePhone) return text;
+    const phone = formatPhone(details.storePhone);
+    return { en: `${text.en}. To order, call the shop: ${phone}`, ko: `${text.ko}. 전화 주문: ${phone}` };
+  });
 }
 
 export const ERROR_DEFINITIONS = {
@@ -54,7 +66,7 @@ export const ERROR_DEFINITIONS = {
     en: `The request is larger than ${formatNumber(limit / 1024)} KB`,
     ko: `${formatNumber(limit / 1024)}KB까지 보낼 수 있어요`,
   })),
-  rate_limited: defineError(429, ({ retryAfterSeconds }) => ({
+  rate_limited: defineLimitError(429, ({ retryAfterSeconds }) => ({
     en: `Too many attempts. Try again ${formatWait(retryAfterSeconds, 'en')}`,
     ko: `요청이 너무 많아요. ${formatWait(retryAfterSeconds, 'ko')} 다시 시도해 주세요`,
   })),
@@ -200,10 +212,18 @@ export const ERROR_DEFINITIONS = {
     en: `Delivery needs an order of at least ${formatWon(amount, 'en')}`,
     ko: `배달은 ${formatWon(amount, 'ko')} 이상부터 가능해요`,
   })),
-  link_order_limit: defineError(429, {
-    en: `One phone number can place at most ${LIMITS.linkOrdersPerPhone} orders here. Please contact the shop`,
-    ko: `같은 전화번호로는 ${LIMITS.linkOrdersPerPhone}번까지 주문할 수 있어요. 가게로 문의해 주세요`,
-  }),
+  ordering_paused: defineLimitError(409, () => ({
+    en: 'The shop has paused online orders',
+    ko: '가게에서 링크 주문을 잠시 멈췄어요',
+  })),
+  link_order_limit: defineLimitError(429, () => ({
+    en: `One phone number can place at most ${LIMITS.linkOrdersPerPhone} orders here`,
+    ko: `같은 전화번호로는 ${LIMITS.linkOrdersPerPhone}번까지 주문할 수 있어요`,
+  })),
+  link_total_limit: defineLimitError(400, ({ limit = 0 }) => ({
+    en: `This link takes orders of up to ${formatWon(limit, 'en')}`,
+    ko: `링크로는 ${formatWon(limit, 'ko')}까지 주문할 수 있어요`,
+  })),
 
   // Customers
   phone_in_use: defineError(409, ({ name }) => ({

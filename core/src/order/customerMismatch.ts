@@ -4,9 +4,12 @@ import type { Fulfilment } from './schemas';
 
 type SubmittedIdentity = { name: string; fulfilment: Fulfilment; address?: string | null };
 
+export function matchesCustomerName(name: string, customer: OrderCustomer): boolean {
+  return [customer.name, ...customer.aliases].map(toComparisonKey).includes(toComparisonKey(name));
+}
+
 function matchesCustomer({ name, fulfilment, address }: SubmittedIdentity, customer: OrderCustomer): boolean {
-  const nameKeys = [customer.name, ...customer.aliases].map(toComparisonKey);
-  if (!nameKeys.includes(toComparisonKey(name))) return false;
+  if (!matchesCustomerName(name, customer)) return false;
   return fulfilment === 'pickup' || toComparisonKey(address ?? '') === toComparisonKey(customer.address ?? '');
 }
 

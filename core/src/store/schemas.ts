@@ -17,6 +17,8 @@ export const storeSchema = z.object({
   defaultDeliveryFee: z.int(),
   minDeliverySubtotal: z.int(),
   freeDeliveryThreshold: z.int().nullable(),
+  areLinksPaused: z.boolean().describe('No link accepts orders while this is true'),
+  maxLinkOrderTotal: z.int().nullable().describe('null means the default of 1,000,000 won'),
   notifyChatId: z.string().nullable(),
   createdAt: z.string(),
 });
@@ -75,6 +77,8 @@ export const updateStoreRequestSchema = createStoreRequestSchema
     notifyChatId: toOptionalText(chatIdSchema),
     phone: toOptionalText(storePhoneSchema),
     bankAccount: toOptionalText(createLineSchema(LIMITS.descriptionLength)),
+    areLinksPaused: z.boolean(),
+    maxLinkOrderTotal: z.int().min(1).max(LIMITS.orderTotal).nullable(),
     isDeliveryEnabled: z.boolean(),
     minDeliverySubtotal: amountSchema,
     freeDeliveryThreshold: freeDeliveryThresholdSchema,

@@ -29,4 +29,6 @@ export const LIMITS = {
   settlementDays: 366,
   linkOrdersPerPhone: 10,
   linkOrdersPerMinute: 120,
+  linkNewPhonesPerHour: 30,
+  defaultLinkOrderTotal: 1_000_000,
 } as const;

@@ -1,4 +1,4 @@
-import { listStatusSteps, needsPrinting, type ForwardStatus, type Order } from '@chanjang/core';
+import { listStatusSteps, needsPrinting, type ForwardStatus, type Order, type OrderStatus } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { CompleteOrdersSheet } from '@/components/payments/CompleteOrdersSheet';
 import { Button, Checkbox } from '@/components/ui';
 import { useAdvanceOrders } from '@/lib/order/useAdvanceOrders';
+import { useConfirmCancellation } from '@/lib/order/useConfirmCancellation';
 import type { OrderSelection } from '@/lib/order/useOrderSelection';
 import { usePrintActions } from '@/lib/printer/hooks';
 import { showToast } from '@/lib/toast/showToast';
@@ -18,10 +19,11 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
   const { t } = useTranslation(['orders', 'common', 'printer']);
   const { selectedIds, selectedOrders, selectOrders, endSelection } = selection;
   const advanceOrders = useAdvanceOrders();
+  const confirmCancellation = useConfirmCancellation();
   const { printOrders } = usePrintActions();
   const [isCompleting, setIsCompleting] = useState(false);
 
-  function listOrdersBefore(status: ForwardStatus): Order[] {
+  function listOrdersBefore(status: OrderStatus): Order[] {
     return selectedOrders.filter((order) => listStatusSteps(order.status, status).length > 0);
   }
 
@@ -31,6 +33,13 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
       return;
     }
     void advanceOrders(listOrdersBefore(status), status);
+    endSelection();
+  }
+
+  async function cancelSelectedOrders(): Promise<void> {
+    const orders = listOrdersBefore('cancelled');
+    if (!(await confirmCancellation(orders))) return;
+    void advanceOrders(orders, 'cancelled');
     endSelection();
   }
 
@@ -69,6 +78,14 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
         />
       </View>
       <View className="flex-row gap-2">
+        <Button
+          label={t('selection.cancel')}
+          accessibilityLabel={t('selection.cancelLabel')}
+          variant="secondary"
+          size="small"
+          disabled={listOrdersBefore('cancelled').length === 0}
+          onPress={cancelSelectedOrders}
+        />
         {BULK_STATUSES.map((status) => (
           <Button
             key={status}

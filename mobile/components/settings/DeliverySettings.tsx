@@ -7,37 +7,27 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Switch } from '@/components/ui';
+import { ListGroup, ListRow } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-import { useUpdateStore } from '@/lib/settings/hooks';
-import { useIsOnline } from '@/lib/sync/hooks';
 
 import { StoreFieldRow } from './StoreFieldRow';
+import { StoreSwitchRow } from './StoreSwitchRow';
 
 export function DeliverySettings(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { formatWon } = useFormatters();
   const { store } = useMembership();
-  const isOnline = useIsOnline();
-  const { mutate: updateStore, isPending, variables } = useUpdateStore({ hasErrorToast: true });
   const { isDeliveryEnabled, defaultDeliveryFee, minDeliverySubtotal, freeDeliveryThreshold, regions } = store;
 
   return (
     <ListGroup title={t('common:fulfilment.delivery')}>
-      <ListRow
+      <StoreSwitchRow
+        field="isDeliveryEnabled"
         icon={Truck}
         tone="info"
         label={t('delivery.label')}
         hint={isDeliveryEnabled ? t('delivery.enabledHint') : t('delivery.disabledHint')}
-        trailing={
-          <Switch
-            label={t('delivery.label')}
-            value={isPending ? variables.isDeliveryEnabled === true : isDeliveryEnabled}
-            disabled={!isOnline || isPending}
-            onChange={(value) => updateStore({ isDeliveryEnabled: value })}
-          />
-        }
       />
       <StoreFieldRow field="defaultDeliveryFee" icon={Coins} tone="info" value={formatWon(defaultDeliveryFee)} />
       <StoreFieldRow

@@ -17,7 +17,7 @@ import { ConnectionRequiredNotice } from './ConnectionRequiredNotice';
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { hasNotifier, notificationAlertCount } = useMembership();
-  const { data: alerts = [], error, refetch } = useAlerts();
+  const { data: alerts = [], isSuccess, error, refetch } = useAlerts();
   const actions = useAlertActions();
   const refreshProps = usePullToRefresh(refetch);
 
@@ -37,7 +37,9 @@ export function NotificationsScreen(): ReactElement {
           </View>
         }
         ItemSeparatorComponent={ListGap}
-        ListEmptyComponent={notificationAlertCount > 0 ? <LoadState error={error} onRetry={refetch} /> : null}
+        ListEmptyComponent={
+          notificationAlertCount > 0 && !isSuccess ? <LoadState error={error} onRetry={refetch} /> : null
+        }
         renderItem={({ item: alert }) => <AlertCard alert={alert} actions={actions} />}
       />
     </Screen>

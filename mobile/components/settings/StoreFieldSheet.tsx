@@ -11,6 +11,7 @@ const INPUT_TYPES = {
   name: 'text',
   phone: 'tel',
   bankAccount: 'text',
+  maxLinkOrderTotal: 'money',
   defaultDeliveryFee: 'money',
   minDeliverySubtotal: 'money',
   freeDeliveryThreshold: 'money',

@@ -18,6 +18,7 @@ import { AlertNotice } from './AlertNotice';
 import { ChoiceRow } from './ChoiceRow';
 import { ConnectionRequiredNotice } from './ConnectionRequiredNotice';
 import { DeliverySettings } from './DeliverySettings';
+import { LinkSettings } from './LinkSettings';
 import { StoreFieldRow } from './StoreFieldRow';
 
 export function StoreSettingsScreen(): ReactElement {
@@ -45,6 +46,7 @@ export function StoreSettingsScreen(): ReactElement {
           onChange={(locale) => updateStore({ locale })}
         />
       </ListGroup>
+      <LinkSettings />
       <DeliverySettings />
       <ListGroup title={t('group.notifications')}>
         <ListRow

@@ -11,6 +11,7 @@ import { isMutationOfMenu } from '@/lib/menu/menuMutations';
 import { useIsOnline, usePendingMutations } from '@/lib/sync/hooks';
 
 import { LinkCard } from './LinkCard';
+import { LinksPausedNotice } from './LinksPausedNotice';
 import { OrderingStateNotice } from './OrderingStateNotice';
 import { PostPreview } from './PostPreview';
 import { ReplaceLinkRow } from './ReplaceLinkRow';
@@ -34,6 +35,7 @@ export function MenuLink({ menu, format, text, onFormatChange }: MenuLinkProps):
   return (
     <>
       <SegmentedControl label={t('formatChoice')} options={options} value={format} onChange={onFormatChange} />
+      <LinksPausedNotice />
       <OrderingStateNotice menu={menu} />
       {isPending && !isOnline && <Notice tone="warning" message={t('pending.message')} />}
       {format === 'link' ? (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '@/lib/auth/hooks';
 
 import { LinkCard } from './LinkCard';
+import { LinksPausedNotice } from './LinksPausedNotice';
 import { ReplaceLinkRow } from './ReplaceLinkRow';
 
 type StoreLinkProps = { url: string };
@@ -14,6 +15,7 @@ export function StoreLink({ url }: StoreLinkProps): ReactElement {
 
   return (
     <>
+      <LinksPausedNotice />
       <LinkCard url={url} title={t('store.title')} hint={t('store.hint')} />
       <ReplaceLinkRow target={{ kind: 'store', id: store.id }} />
     </>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
+import { LinksPausedNotice } from '@/components/share/LinksPausedNotice';
 import { DateSwitcher, InitialTile, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
@@ -25,6 +26,7 @@ export function TodayScreen(): ReactElement {
       isBusy={isFetching && day !== undefined}
       onRefresh={refetch}
     >
+      <LinksPausedNotice />
       {day ? <DayOverview day={day} /> : <LoadState error={error} onRetry={refetch} />}
     </Screen>
   );

@@ -14,7 +14,11 @@ import { useEnqueueMutation } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast/showToast';
 
 /** With the status 'completed', `method` pays each outstanding amount. */
-type AdvanceOrders = (orders: Order[], status: ForwardStatus, method?: PaymentMethod | null) => Promise<void>;
+type AdvanceOrders = (
+  orders: Order[],
+  status: ForwardStatus | 'cancelled',
+  method?: PaymentMethod | null,
+) => Promise<void>;
 
 type Rejection = { order: Order; error: Error };
 

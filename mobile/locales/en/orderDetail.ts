@@ -33,11 +33,12 @@ export const orderDetail = {
   cancel: {
     action: 'Cancel order',
     title: 'Cancel order {{number}}?',
-    message: 'Its items go back into stock. This cannot be undone.',
+    message: 'The items go back into stock. This cannot be undone.',
     prepaid: '{{amount}} goes back to the prepaid balance.',
     refund: '{{amount}} has been paid and will be due as a refund.',
     keep: 'Keep order',
   },
+  cancelSeveral: { action: 'Cancel orders', title: 'Cancel {{orderCount}} orders?', keep: 'Keep orders' },
   stockConflict: {
     message: 'This order was saved offline, and stock had run short. Make more, or agree a change with the customer.',
     resolve: 'Resolve',

@@ -12,6 +12,8 @@ export const orders = {
   search: { label: 'Search orders', placeholder: 'Number, name or phone' },
   filter: { fulfilment: 'Fulfilment', region: 'Region', source: 'Source' },
   selection: {
+    cancel: 'Cancel',
+    cancelLabel: 'Cancel the selected orders',
     start: 'Select orders',
     end: 'Close selection',
     title: '{{count}} selected',
@@ -21,6 +23,7 @@ export const orders = {
     confirmed: 'Confirmed {{orders}}',
     ready: 'Marked {{orders}} ready',
     completed: 'Completed {{orders}}',
+    cancelled: '{{orders}} cancelled',
     rejected: 'Could not update {{numbers}}',
   },
   alert: { burst: '{{count}} new orders' },

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Store settings',
   notSet: 'Not set',
   connectionRequired: 'Changes here need an internet connection.',
-  group: { store: 'Store', notifications: 'Notifications' },
+  group: { store: 'Store', links: 'Link orders', notifications: 'Notifications' },
   field: {
     name: { label: 'Store name', hint: 'Customers see this on your order page.', placeholder: 'Store name' },
     phone: {
@@ -14,6 +14,11 @@ export const settings = {
       label: 'Bank account',
       hint: 'Shown to customers after they order, so they can pay by transfer.',
       placeholder: 'Bank, account number, holder',
+    },
+    maxLinkOrderTotal: {
+      label: 'Largest order',
+      hint: 'Above this amount, a link asks the customer to call you. Orders that you enter have no such limit.',
+      placeholder: '1,000,000',
     },
     defaultDeliveryFee: {
       label: 'Delivery fee',
@@ -32,6 +37,14 @@ export const settings = {
     },
   },
   language: { label: 'Store language', hint: 'The language of what your store sends out, such as chat notifications.' },
+  pause: {
+    label: 'Pause all links',
+    activeHint: 'Open links take orders',
+    pausedHint: 'No link takes orders',
+    notice: 'All links are paused. Customers cannot order through them.',
+    resume: 'Resume link orders',
+    resumed: 'Links take orders again',
+  },
   delivery: {
     label: 'Offer delivery',
     enabledHint: 'Links offer pickup and delivery',

@@ -40,6 +40,7 @@ export const orderDetail: typeof en = {
     refund: '이미 받은 {{amount}}은 환불해야 해요.',
     keep: '그대로 두기',
   },
+  cancelSeveral: { action: '모두 취소', title: '주문 {{orderCount}}건을 취소할까요?', keep: '그대로 두기' },
   stockConflict: {
     message: '오프라인에서 저장한 사이에 재고가 부족해졌어요. 더 만들거나 고객과 수량을 조정해 주세요.',
     resolve: '해결했어요',

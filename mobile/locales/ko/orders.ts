@@ -14,6 +14,8 @@ export const orders: typeof en = {
   search: { label: '주문 검색', placeholder: '번호, 이름, 전화번호' },
   filter: { fulfilment: '포장·배달', region: '지역', source: '경로' },
   selection: {
+    cancel: '취소',
+    cancelLabel: '선택한 주문 취소',
     start: '주문 선택',
     end: '선택 닫기',
     title: '{{count}}건 선택',
@@ -23,6 +25,7 @@ export const orders: typeof en = {
     confirmed: '{{orders}} 접수했어요',
     ready: '{{orders}} 준비 완료했어요',
     completed: '{{orders}} 완료했어요',
+    cancelled: '{{orders}} 취소했어요',
     rejected: '{{numbers}} 주문을 처리하지 못했어요',
   },
   alert: { burst: '새 주문 {{count}}건' },

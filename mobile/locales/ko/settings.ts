@@ -4,7 +4,7 @@ export const settings: typeof en = {
   title: '가게 설정',
   notSet: '입력 안 함',
   connectionRequired: '인터넷에 연결되어야 바꿀 수 있어요.',
-  group: { store: '가게 정보', notifications: '알림' },
+  group: { store: '가게 정보', links: '링크 주문', notifications: '알림' },
   field: {
     name: { label: '가게 이름', hint: '고객이 보는 주문 페이지에 표시돼요.', placeholder: '가게 이름' },
     phone: {
@@ -16,6 +16,11 @@ export const settings: typeof en = {
       label: '입금 계좌',
       hint: '주문을 마친 고객에게 보여 드려요.',
       placeholder: '은행, 계좌번호, 예금주',
+    },
+    maxLinkOrderTotal: {
+      label: '최대 주문 금액',
+      hint: '이 금액을 넘는 링크 주문은 전화로 안내해요. 직접 입력하는 주문에는 적용되지 않아요.',
+      placeholder: '1,000,000',
     },
     defaultDeliveryFee: {
       label: '기본 배달비',
@@ -34,6 +39,14 @@ export const settings: typeof en = {
     },
   },
   language: { label: '가게 언어', hint: '채팅 알림처럼 가게에서 내보내는 글에 쓰는 언어예요.' },
+  pause: {
+    label: '모든 링크 잠시 멈춤',
+    activeHint: '열린 링크로 주문을 받고 있어요',
+    pausedHint: '링크로 주문을 받지 않아요',
+    notice: '모든 링크가 멈춰 있어서 고객이 주문할 수 없어요.',
+    resume: '링크 주문 다시 받기',
+    resumed: '링크 주문을 다시 받아요',
+  },
   delivery: {
     label: '배달 주문 받기',
     enabledHint: '링크로 포장과 배달을 받아요',

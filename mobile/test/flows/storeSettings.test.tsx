@@ -27,6 +27,7 @@ describe('store fields', () => {
   it.each([
     ['Phone', '032-123-4567', '+82 32-555-0100', { phone: '0325550100' }],
     ['Bank account', 'Bank, account number, holder', '국민 123-45 김소담', { bankAccount: '국민 123-45 김소담' }],
+    ['Largest order', '1,000,000', '300,000', { maxLinkOrderTotal: 300000 }],
     ['Delivery fee', '0', '', { defaultDeliveryFee: 0 }],
     ['Minimum order', 'No minimum', '15,000', { minDeliverySubtotal: 15000 }],
     ['Free delivery', 'No free delivery', '30000', { freeDeliveryThreshold: 30000 }],
@@ -53,14 +54,17 @@ describe('store fields', () => {
     expect(await fetchStore(shop)).toMatchObject({ name: 'Dadam', defaultDeliveryFee: 4000 });
   });
 
-  it('switches delivery off', async () => {
+  it.each([
+    ['Offer delivery', 'Links offer pickup only', { isDeliveryEnabled: false }],
+    ['Pause all links', 'No link takes orders', { areLinksPaused: true }],
+  ])('toggles %s', async (label, expectedHint, expectedFields) => {
     const shop = await createShop();
     await renderApp({ user: shop.owner, url: '/store-settings' });
 
-    await pressControl('switch', 'Offer delivery');
-    await screen.findByText('Links offer pickup only');
+    await pressControl('switch', label);
+    await screen.findByText(expectedHint);
 
-    expect((await fetchStore(shop)).isDeliveryEnabled).toBe(false);
+    expect(await fetchStore(shop)).toMatchObject(expectedFields);
   });
 
   it('changes the store language', async () => {

@@ -16,6 +16,7 @@ import { CUSTOMER_IMPORTS_SQL } from './migrations/012CustomerImports';
 import { OTHER_PHONES_SQL } from './migrations/013OtherPhones';
 import { REVOKED_SESSIONS_SQL } from './migrations/014RevokedSessions';
 import { ORDER_REGIONS_SQL } from './migrations/015OrderRegions';
+import { LINK_LIMITS_SQL } from './migrations/016LinkLimits';
 
 function toMigration(statements: string): Migration {
   return {
@@ -42,6 +43,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013_other_phones': toMigration(OTHER_PHONES_SQL),
   '014_revoked_sessions': toMigration(REVOKED_SESSIONS_SQL),
   '015_order_regions': toMigration(ORDER_REGIONS_SQL),
+  '016_link_limits': toMigration(LINK_LIMITS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

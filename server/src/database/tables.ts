@@ -50,7 +50,7 @@ type PendingNotificationTable = InsertionOrder & {
 /** `revision` increases with each write transaction of the store. */
 type StoreTable = WithDefaults<
   Store & { revision: number },
-  'locale' | 'isDeliveryEnabled' | 'defaultDeliveryFee' | 'minDeliverySubtotal' | 'revision'
+  'locale' | 'areLinksPaused' | 'isDeliveryEnabled' | 'defaultDeliveryFee' | 'minDeliverySubtotal' | 'revision'
 >;
 
 /** Holds menu days and sales. linkToken is the token to display; `links` has all tokens that resolve. */

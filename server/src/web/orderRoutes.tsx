@@ -3,10 +3,12 @@ import { DomainError, idSchema, type Locale } from '@chanjang/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../app';
+import { addStorePhone } from '../modules/links/addStorePhone';
 import { linkParamsSchema, readLinkToken } from '../modules/links/linkRequest';
 import { requireSingleMenu, type LinkAddress } from '../modules/links/linkService';
 import { findLinkStore } from '../modules/links/queries';
 import type { LinkRouteOptions } from '../modules/links/routes';
+import { getClientAddress } from '../plugins/clientAddress';
 import { prepareErrorResponse } from '../plugins/errorHandling';
 import { negotiateLocale } from '../plugins/locale';
 import { toMenuView } from './menuView';
@@ -51,7 +53,9 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
     const form = parsePostedForm(request.body);
     const { locale } = form.displayedMenu;
     const currentMenu = await loadCurrentMenu(address, locale);
-    const state = buildRejectedForm(form, currentMenu, prepareErrorResponse(error, reply, locale), locale);
+    const storePhone = currentMenu.status === 'loaded' ? currentMenu.menu.storePhone : null;
+    const errorResponse = prepareErrorResponse(addStorePhone(error, storePhone), reply, locale);
+    const state = buildRejectedForm(form, currentMenu, errorResponse, locale);
     return sendPage(reply, locale, <OrderPage address={address} {...state} />);
   }
 
@@ -92,7 +96,7 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
       const address = readLinkAddress(request);
       const form = parsePostedForm(request.body);
       if (form.isQuoteRequest) return sendQuotedForm(address, form, reply);
-      const order = await placeFormOrder({ database, clock, linkService }, address, form);
+      const order = await placeFormOrder({ database, clock, linkService }, address, form, getClientAddress(request));
       return reply.redirect(buildConfirmationPath(order.id, address.token), 303);
     },
   });

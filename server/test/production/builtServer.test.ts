@@ -23,7 +23,7 @@ it('logs no code, token, phone number or address, even for a database error', as
   const customerFields = { phone: '01000007777', fulfilment: 'delivery', address: 'Riverside 902' };
   const code = await readSignInCode(instance.transport, shop.owner.email);
 
-  await sql`alter table customers add constraint refuse_every_row check (false)`.execute(database);
+  await sql`alter table customers add constraint reject_every_row check (false)`.execute(database);
   await shop.submitLinkOrder(menuDay, customerFields);
   await shop.owner.send('GET', `/customers?search=${customerFields.phone}`);
   instance.child.kill('SIGTERM');
@@ -37,7 +37,7 @@ it('logs no code, token, phone number or address, even for a database error', as
     customerFields.phone,
     customerFields.address,
   ];
-  expect(instance.log).toContain('refuse_every_row');
+  expect(instance.log).toContain('reject_every_row');
   expect(secrets.filter((secret) => instance.log.replace(/"(time|pid)":\d+/g, '').includes(secret))).toEqual([]);
 });
 

@@ -2,7 +2,7 @@ import { expect, it, vi } from 'vitest';
 import { openEventStream } from '../support/eventStream';
 import { sendBlockedWrite, startShop, terminateServerConnections } from './startShop';
 
-it('answers 503 to a request whose connection is terminated', async () => {
+it('returns 503 for a request whose connection is terminated', async () => {
   const { database, shop, menuDay } = await startShop();
   const { response, releaseLock } = await sendBlockedWrite(database, () => shop.submitLinkOrder(menuDay));
 

@@ -173,7 +173,7 @@ describe('POST /order/:token', () => {
   it('shares the limit of 120 a minute with the JSON route, and keeps what was typed', async () => {
     const { shop, menuDay, submitForm } = await openOrderForm();
     const headers = { 'x-forwarded-for': '127.0.9.120' };
-    await Promise.all(Array.from({ length: 119 }, () => shop.submitLinkOrder(menuDay, {}, headers)));
+    await Promise.all(Array.from({ length: 119 }, () => shop.submitLinkOrder(menuDay, { qty: 0 }, headers)));
 
     const lastAllowedResponse = await submitForm({}, { headers });
     const limitedResponse = await submitForm({ name: 'Park' }, { headers });
@@ -184,7 +184,8 @@ describe('POST /order/:token', () => {
 
   it('accepts the form of the largest menu within the body limit', async () => {
     const items = Array.from({ length: 300 }, () => ({ name: '찬'.repeat(40), price: 10_000_000 }));
-    const { menuDay, submitForm } = await openOrderForm({ items });
+    const { shop, menuDay, submitForm } = await openOrderForm({ items });
+    await shop.updateStore({ maxLinkOrderTotal: 10_000_000 });
     const blankQtyFields = Object.fromEntries(menuDay.items.slice(1).map((item) => [`qty.${item.id}`, '']));
 
     expect((await submitForm({ ...blankQtyFields, memo: '찬'.repeat(500) })).statusCode).toBe(303);

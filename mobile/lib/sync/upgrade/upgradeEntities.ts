@@ -4,7 +4,7 @@ import type { Customer, Menu, MenuItem, Mutation, Order, OrderLine, Payment, Sto
 import type { CustomerV1, MenuItemV1, MenuV1, OrderLineV1, OrderV1, PaymentV1, StoreV1 } from './version1';
 
 export function upgradeStore(store: StoreV1): Store {
-  return store;
+  return { ...store, areLinksPaused: false, maxLinkOrderTotal: null };
 }
 
 function upgradeMenuItem(item: MenuItemV1): MenuItem {

@@ -1,5 +1,7 @@
-import { DomainError, type Menu, type Store } from '@chanjang/core';
+import { DomainError, LIMITS, type Menu, type Store } from '@chanjang/core';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Dependencies } from '../../dependencies';
+import { createDistinctValueLimit } from '../../distinctValueLimit';
 import { getMenu } from '../menus/queries';
 import { listOpenMenuIds } from '../menus/scheduleQueries';
 import type { NumberedOrder } from '../orders/queries';
@@ -30,12 +32,18 @@ export function requireSingleMenu<MenuOrId>([menu, ...otherMenus]: MenuOrId[]): 
   return menu;
 }
 
+/** Customers see an open menu of a paused store as closed. */
+function toPausedMenu(menu: Menu): Menu {
+  return menu.status === 'open' ? { ...menu, status: 'closed' } : menu;
+}
+
 /**
  * Customers open a link together, seconds after it is posted. Concurrent reads of one link share their queries, and
  * concurrent orders share a transaction. Nothing is cached: every result is read after its request arrived.
  */
 export function createLinkService(dependencies: Pick<Dependencies, 'database' | 'clock'>): LinkService {
   const { database, clock } = dependencies;
+  const recordNewPhone = createDistinctValueLimit(LIMITS.linkNewPhonesPerHour, millisecondsInHour);
 
   async function resolveAddress(addressJson: string): Promise<{ link: OrderLink; menuIds: string[] }> {
     const address: LinkAddress = JSON.parse(addressJson);
@@ -50,14 +58,15 @@ export function createLinkService(dependencies: Pick<Dependencies, 'database' | 
       getStore(database, link.storeId),
       ...menuIds.map((menuId) => getMenu(database, link.storeId, menuId)),
     ]);
-    return reads.map(() => ({ store, menus }));
+    const target = { store, menus: store.areLinksPaused ? menus.map(toPausedMenu) : menus };
+    return reads.map(() => target);
   }, Infinity);
 
   const placeOrder = batchByKey<LinkSubmission, NumberedOrder>(async (addressJson, submissions) => {
     const { link, menuIds } = await resolveAddress(addressJson);
     const menuLink = { ...link, menuId: requireSingleMenu(menuIds) };
     return runStoreTransaction(dependencies, link.storeId, (context) =>
-      placeLinkOrders(context, menuLink, submissions),
+      placeLinkOrders({ ...context, recordNewPhone }, menuLink, submissions),
     );
   }, MAX_ORDERS_PER_TRANSACTION);
 

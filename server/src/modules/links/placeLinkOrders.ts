@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import {
   applyLinkOrder,
+  assertLinkOrderTotal,
   buildCustomer,
   createEntityReader,
+  createRateLimitError,
   CUSTOMER_AUTHOR,
   DomainError,
+  isReturningCustomer,
   LIMITS,
   mergeEntities,
   type Customer,
   type EntityLists,
   type LinkOrderRequest,
 } from '@chanjang/core';
+import type { DistinctValueLimit } from '../../distinctValueLimit';
 import { insertCustomers, listCustomersByPhone } from '../customers/queries';
 import { getMenu } from '../menus/queries';
 import { getOrder, type NumberedOrder } from '../orders/queries';
@@ -19,7 +23,13 @@ import type { StoreContext } from '../stores/storeTransaction';
 import { openIdempotencyLog, type IdempotencyKey, type WriteResult } from '../sync/idempotency';
 import { countLinkOrders, type MenuLink } from './queries';
 
-export type LinkSubmission = { request: LinkOrderRequest; idempotencyKey: IdempotencyKey | null };
+export type LinkSubmission = {
+  request: LinkOrderRequest;
+  idempotencyKey: IdempotencyKey | null;
+  clientAddress: string;
+};
+
+type LinkOrderContext = StoreContext & { recordNewPhone: DistinctValueLimit };
 
 type Batch = {
   menuId: string;
@@ -44,7 +54,12 @@ async function loadBatch(
 }
 
 /** Adds the order to `batch`. A rejection throws before `batch` is modified. */
-function acceptOrder({ store, now }: StoreContext, batch: Batch, request: LinkOrderRequest): WriteResult {
+function acceptOrder(
+  { store, now, recordNewPhone }: LinkOrderContext,
+  batch: Batch,
+  { request, clientAddress }: LinkSubmission,
+): WriteResult {
+  if (store.areLinksPaused) throw new DomainError('ordering_paused');
   const { name, phone, address } = request;
   const knownCustomer = createEntityReader(store, batch.entities).findCustomerByPhone(phone);
   const customer = knownCustomer ?? buildCustomer({ id: randomUUID(), name, phone, address }, store);
@@ -54,8 +69,14 @@ function acceptOrder({ store, now }: StoreContext, batch: Batch, request: LinkOr
     { orderId, menuId: batch.menuId, customerId: customer.id, request },
     { entities, now },
   );
+
+  assertLinkOrderTotal(changes.orders[0], store);
   const orderCount = batch.orderCountsByCustomerId.get(customer.id) ?? 0;
   if (orderCount >= LIMITS.linkOrdersPerPhone) throw new DomainError('link_order_limit');
+  if (!isReturningCustomer(request, knownCustomer)) {
+    const delayMs = recordNewPhone(`${store.id}/${clientAddress}`, phone, now);
+    if (delayMs > 0) throw createRateLimitError(delayMs);
+  }
 
   batch.entities = mergeEntities(batch.entities, changes);
   batch.orderCountsByCustomerId.set(customer.id, orderCount + 1);
@@ -73,7 +94,7 @@ function catchRejection(error: unknown): DomainError {
  * statements and one commit. Returns the order or the rejection for each submission.
  */
 export async function placeLinkOrders(
-  context: StoreContext,
+  context: LinkOrderContext,
   link: MenuLink,
   submissions: LinkSubmission[],
 ): Promise<(NumberedOrder | DomainError)[]> {
@@ -83,8 +104,10 @@ export async function placeLinkOrders(
   const log = await openIdempotencyLog(context, link.token, idempotencyKeys);
 
   const results: (WriteResult | DomainError)[] = [];
-  for (const { request, idempotencyKey } of submissions) {
-    results.push(await log.runOnce(idempotencyKey, () => acceptOrder(context, batch, request)).catch(catchRejection));
+  for (const submission of submissions) {
+    results.push(
+      await log.runOnce(submission.idempotencyKey, () => acceptOrder(context, batch, submission)).catch(catchRejection),
+    );
   }
 
   await insertCustomers(context, batch.newCustomers);

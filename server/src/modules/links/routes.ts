@@ -1,9 +1,11 @@
 import { linkMenuSchema, linkOrderReceiptSchema, linkOrderRequestSchema, toLinkMenu } from '@chanjang/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../../app';
+import { getClientAddress } from '../../plugins/clientAddress';
 import { prepareErrorResponse } from '../../plugins/errorHandling';
 import { negotiateLocale } from '../../plugins/locale';
 import { readIdempotencyKey } from '../sync/syncHeaders';
+import { addStorePhone } from './addStorePhone';
 import { findRequestedStore, linkParamsSchema, readLinkToken } from './linkRequest';
 import { requireSingleMenu, type LinkService } from './linkService';
 
@@ -12,12 +14,13 @@ export type LinkRouteOptions = { linkService: LinkService; limitOrderRate: Retur
 
 async function sendLinkError(error: Error, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
   const store = await findRequestedStore(request);
-  return reply.send(prepareErrorResponse(error, reply, negotiateLocale(request, store?.locale ?? 'en')));
+  const locale = negotiateLocale(request, store?.locale ?? 'en');
+  return reply.send(prepareErrorResponse(addStorePhone(error, store?.phone), reply, locale));
 }
 
 export function registerLinkRoutes(app: App, { linkService, limitOrderRate }: LinkRouteOptions): void {
   app.get('/link/:token', {
-    schema: { params: linkParamsSchema, response: { 200: linkMenuSchema } },
+    schema: { summary: 'Get the public menu of a link', params: linkParamsSchema, response: { 200: linkMenuSchema } },
     errorHandler: sendLinkError,
     async handler(request) {
       const { store, menus } = await linkService.getTarget({ token: readLinkToken(request) });
@@ -27,10 +30,19 @@ export function registerLinkRoutes(app: App, { linkService, limitOrderRate }: Li
 
   app.post('/link/:token', {
     onRequest: limitOrderRate,
-    schema: { params: linkParamsSchema, body: linkOrderRequestSchema, response: { 200: linkOrderReceiptSchema } },
+    schema: {
+      summary: 'Place an order as a customer',
+      params: linkParamsSchema,
+      body: linkOrderRequestSchema,
+      response: { 200: linkOrderReceiptSchema },
+    },
     errorHandler: sendLinkError,
     async handler(request) {
-      const submission = { request: request.body, idempotencyKey: readIdempotencyKey(request) };
+      const submission = {
+        request: request.body,
+        idempotencyKey: readIdempotencyKey(request),
+        clientAddress: getClientAddress(request),
+      };
       const order = await linkService.placeOrder({ token: readLinkToken(request) }, submission);
       // Parsing removes every field that the receipt does not list.
       return linkOrderReceiptSchema.parse(order);

@@ -100,6 +100,8 @@ export async function saveChangedOrder(
   await insertStatusEvents(transaction, after.statusEvents.slice(before.statusEvents.length));
   await insertPayments(transaction, after, after.payments.slice(before.payments.length));
   await saveOrderEffects(context, [{ before, after }], authorship);
+  // The account counts notification alerts, and a cancelled order has none.
+  if (after.status === 'cancelled') context.publishChange({ topic: 'store' });
   const returnsStock = [...calculateStockChanges([{ before, after }]).values()].some((addedQty) => addedQty < 0);
   if (returnsStock) await updateStockConflicts(context, getOrderMenuId(after));
 }

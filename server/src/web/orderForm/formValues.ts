@@ -66,7 +66,7 @@ export function listTypedLines({ typedQtys }: FormValues): LineInput[] {
 export function toLinkSubmission({
   values,
   displayedMenu,
-}: PostedForm): LinkSubmission & { idempotencyKey: IdempotencyKey } {
+}: PostedForm): Pick<LinkSubmission, 'request'> & { idempotencyKey: IdempotencyKey } {
   const isDelivery = values.fulfilment === 'delivery';
   const content = linkOrderRequestSchema.parse(
     { ...values, address: isDelivery ? values.address : null, lines: listTypedLines(values) },

@@ -20,15 +20,21 @@ export async function placeFormOrder(
   services: FormOrderServices,
   address: LinkAddress,
   form: PostedForm,
+  clientAddress: string,
 ): Promise<Order> {
   const { database, clock, linkService } = services;
-  const submission = toLinkSubmission(form);
+  const submission = { ...toLinkSubmission(form), clientAddress };
   try {
     return await linkService.placeOrder(address, submission);
   } catch (error) {
     if (!(error instanceof DomainError && error.code === 'idempotency_key_reused')) throw error;
     const earlierOrder = await getRecordedLinkOrder(database, address.token, submission.idempotencyKey.key);
     if (isRecentActiveOrder(earlierOrder, clock.now())) throw error;
-    return placeFormOrder(services, address, { ...form, values: { ...form.values, nonce: earlierOrder.id } });
+    return placeFormOrder(
+      services,
+      address,
+      { ...form, values: { ...form.values, nonce: earlierOrder.id } },
+      clientAddress,
+    );
   }
 }

@@ -122,13 +122,10 @@ function selectMenu({ displayedMenu }: PostedForm, currentMenu: CurrentMenu): Me
   }
 }
 
-/** The form cannot be submitted again, so no field is marked. */
-function buildClosedRejection(currentMenu: CurrentMenu, locale: Locale): Rejection {
-  const message =
-    currentMenu.status === 'link_revoked'
-      ? PAGE_TEXTS[locale].rejection.linkRevoked
-      : describeError({ code: 'ordering_closed', details: {} }, locale);
-  return { message, fieldErrors: {}, isRepeatedOrder: false };
+function describeClosure(currentMenu: CurrentMenu, error: ErrorResponse, locale: Locale): string {
+  if (currentMenu.status === 'link_revoked') return PAGE_TEXTS[locale].rejection.linkRevoked;
+  if (error.code === 'ordering_paused') return error.message;
+  return describeError({ code: 'ordering_closed', details: {} }, locale);
 }
 
 /** Returns the form as it was typed, with the current menu and the cause of the rejection. */
@@ -141,7 +138,11 @@ export function buildRejectedForm(
   const { values } = form;
   const menu = selectMenu(form, currentMenu);
   const formMenu = appendRemovedItems(menu, form);
-  if (!menu.isOpen) return { menu: formMenu, values, rejection: buildClosedRejection(currentMenu, locale) };
+  if (!menu.isOpen) {
+    // The form cannot be submitted again, so no field is marked.
+    const rejection = { message: describeClosure(currentMenu, error, locale), fieldErrors: {}, isRepeatedOrder: false };
+    return { menu: formMenu, values, rejection };
+  }
 
   const isRepeatedOrder = error.code === 'idempotency_key_reused';
   const rejectedFields = listRejectedFields(error, values, locale);

@@ -15,11 +15,14 @@ type LinkPageProps = { token: string; store: Store; menus: MenuView[]; values: F
 export function LinkPage({ token, store, menus, values }: LinkPageProps): ReactNode {
   const { messages } = usePage().text;
   const { nonce } = values;
+  const reloadPath = buildOrderPath({ token }, nonce);
+  if (store.areLinksPaused) {
+    return <MessagePage icon="clock" store={store} reloadPath={reloadPath} {...messages.paused} />;
+  }
   if (menus.length > 1) return <MenuChoicePage token={token} nonce={nonce} storeName={store.name} menus={menus} />;
 
   const [menu] = menus;
   const isStoreLink = token === store.linkToken;
-  const reloadPath = buildOrderPath({ token }, nonce);
   if (!menu) return <MessagePage icon="clock" store={store} reloadPath={reloadPath} {...messages.nothingOpen} />;
 
   if (menu.orderingState === 'closed') {

@@ -59,6 +59,7 @@ export const ENGLISH_TEXT = {
   messages: {
     draft: { title: 'Not open yet', body: 'The shop is still preparing this menu. Please check back soon.' },
     closed: { title: 'Ordering closed', body: 'This menu no longer takes orders. Look out for the shop’s next post.' },
+    paused: { title: 'Orders are paused', body: 'Please check back soon, or contact the shop to order.' },
     nothingOpen: { title: 'Nothing to order right now', body: 'The next menu will appear here as soon as it opens.' },
     notFound: {
       title: 'This link does not work',

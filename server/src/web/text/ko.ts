@@ -60,6 +60,7 @@ export const KOREAN_TEXT: PageText = {
   messages: {
     draft: { title: '메뉴를 준비하고 있어요', body: '아직 주문을 받기 전이에요. 조금 뒤에 다시 확인해 주세요.' },
     closed: { title: '주문이 마감됐어요', body: '이 메뉴는 주문이 끝났어요. 가게의 다음 메뉴 소식을 기다려 주세요.' },
+    paused: { title: '주문을 잠시 멈췄어요', body: '잠시 후 다시 확인하거나 가게로 문의해 주세요.' },
     nothingOpen: { title: '지금은 주문을 받지 않아요', body: '새 메뉴가 열리면 이 링크에서 바로 주문할 수 있어요.' },
     notFound: {
       title: '열 수 없는 링크예요',

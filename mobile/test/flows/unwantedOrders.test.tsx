@@ -1,0 +1,33 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createShop, renderApp } from '../flow';
+import { pressButton, pressControl } from '../interactions';
+import { waitForOrders } from '../serverState';
+
+it('cancels the selected orders after one confirmation, which counts only the open ones', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  const orders = await Promise.all([1, 2, 3].map(() => shop.createOrder(menuDay)));
+  await shop.owner.patch(`/orders/${orders[0].id}/status`, { status: 'cancelled' });
+  const showConfirmation = jest.fn(async () => true);
+  await renderApp({ user: shop.owner, url: '/orders', services: { showConfirmation } });
+  await screen.findByLabelText('All 3');
+
+  await pressButton('Select orders');
+  await pressControl('checkbox', 'Select all');
+  await pressButton('Cancel the selected orders');
+
+  await waitForOrders(shop, Array(3).fill({ status: 'cancelled' }));
+  expect(showConfirmation.mock.calls).toMatchObject([[{ title: 'Cancel 2 orders?' }]]);
+});
+
+it('resumes paused links from the notice on Today', async () => {
+  const shop = await createShop();
+  await shop.updateStore({ areLinksPaused: true });
+  await renderApp({ user: shop.owner });
+
+  await pressButton('Resume link orders');
+
+  await waitFor(() => expect(screen.queryByText(/All links are paused/)).toBeNull());
+  expect((await shop.owner.get('/me')).store.areLinksPaused).toBe(false);
+});
