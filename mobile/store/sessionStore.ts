@@ -1,6 +1,7 @@
 import type { Account } from '@chanjang/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { SessionNotice } from '@/lib/auth/sessionNotice';
 import type { SyncEngine } from '@/lib/sync/openSyncEngine';
 
 export type SessionState = {
@@ -9,10 +10,11 @@ export type SessionState = {
   account: Account | null;
   /** Set while status is 'member'. */
   syncEngine: SyncEngine | null;
+  notice: SessionNotice | null;
 };
 
 export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(): SessionStore {
-  return createStore<SessionState>(() => ({ status: 'restoring', account: null, syncEngine: null }));
+  return createStore<SessionState>(() => ({ status: 'restoring', account: null, syncEngine: null, notice: null }));
 }

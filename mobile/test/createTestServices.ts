@@ -11,6 +11,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     shareText: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),
     pickFile: jest.fn().mockResolvedValue(null),
+    deleteCachedFiles: jest.fn().mockResolvedValue(undefined),
     showConfirmation: jest.fn().mockResolvedValue(true),
     ...overrides,
   };

@@ -89,6 +89,10 @@ export async function renderApp({
     countRequests: network.countRequests,
     goOffline: () => setOffline(true),
     goOnline: () => setOffline(false),
+    /** Answers 500 to every later request whose path starts with pathPrefix. */
+    failRequests(pathPrefix: string) {
+      network.faults.failingPathPrefix = pathPrefix;
+    },
     /** Keeps writes from reaching the server until the returned function is called. */
     pauseWrites() {
       let resumeWrites;

@@ -25,6 +25,7 @@ export async function startTestNetwork() {
     isOffline: false,
     isEventStreamBlocked: false,
     losesWriteResponse: false,
+    failingPathPrefix: null,
     writeDelay: Promise.resolve(),
   };
   const requestUrls = [];
@@ -35,9 +36,14 @@ export async function startTestNetwork() {
       response.destroy();
       return;
     }
+    if (faults.failingPathPrefix && request.url.startsWith(faults.failingPathPrefix)) {
+      response.writeHead(500, { 'content-type': 'application/json' });
+      response.end(JSON.stringify({ code: 'internal_error', message: 'Injected failure' }));
+      return;
+    }
     if (request.method !== 'GET') await faults.writeDelay;
     const headers = { ...request.headers, connection: 'close', 'x-forwarded-for': clientAddress };
-    // The global agent would reuse the socket of an ended event stream, and the server refuses a request on it.
+    // The global agent would reuse the socket of an ended event stream, and the server rejects a request on it.
     const upstream = http.request(`${process.env.TEST_API_URL}${request.url}`, {
       method: request.method,
       headers,

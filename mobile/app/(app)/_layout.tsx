@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { SessionNoticeMessage } from '@/components/auth/SessionNoticeMessage';
 import { PrintServiceProvider } from '@/components/printer/PrintServiceProvider';
 import { stackScreenOptions } from '@/components/shell/stackScreenOptions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -12,7 +13,12 @@ import { useForegroundSync } from '@/lib/sync/useForegroundSync';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-const banner = <SyncBanner />;
+const banner = (
+  <>
+    <SyncBanner />
+    <SessionNoticeMessage className="mx-4 mt-3" />
+  </>
+);
 
 export default function AppLayout(): ReactElement {
   const { isOwner } = useMembership();

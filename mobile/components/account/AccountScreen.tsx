@@ -11,6 +11,7 @@ import { useCanUsePasskeys } from '@/lib/passkey/hooks';
 import { useIsOnline } from '@/lib/sync/hooks';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { DiscardStoreRow } from './DiscardStoreRow';
 import { DisplayNameSheet } from './DisplayNameSheet';
 import { PasskeyList } from './PasskeyList';
 
@@ -20,7 +21,7 @@ export function AccountScreen(): ReactElement {
   const isOnline = useIsOnline();
   const canUsePasskeys = useCanUsePasskeys();
   const [openSheet, setOpenSheet] = useState<'displayName' | 'deletion' | null>(null);
-  const { user, member, isOwner } = membership;
+  const { user, member, isOwner, isStoreDiscardable } = membership;
 
   return (
     <Screen title={t('title')}>
@@ -37,6 +38,7 @@ export function AccountScreen(): ReactElement {
       </ListGroup>
       {canUsePasskeys && <PasskeyList />}
       <ListGroup>
+        {isStoreDiscardable && <DiscardStoreRow />}
         <ListRow
           icon={Trash2}
           tone="danger"

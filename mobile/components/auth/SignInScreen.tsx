@@ -10,6 +10,7 @@ import { useCanUsePasskeys } from '@/lib/passkey/hooks';
 
 import { AuthScreen } from './AuthScreen';
 import { PasskeySignInButton } from './PasskeySignInButton';
+import { SessionNoticeMessage } from './SessionNoticeMessage';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -24,6 +25,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <AuthScreen title={t('email.title')} message={t('email.message')}>
+      <SessionNoticeMessage />
       <FormTextField
         control={control}
         name="email"

@@ -14,7 +14,7 @@ import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerOrders } from '@/lib/customer/historyHooks';
 import { openCustomerPage } from '@/lib/customer/navigation';
-import { loadNextPage } from '@/lib/query/loadNextPage';
+import { useLoadNextPage } from '@/lib/query/useLoadNextPage';
 
 import { CustomerOrderCard } from './CustomerOrderCard';
 import { CustomerProfileCard } from './CustomerProfileCard';
@@ -30,6 +30,7 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
   const { isOwner } = useMembership();
   const queryClient = useQueryClient();
   const ordersQuery = useCustomerOrders(customer.id);
+  const loadNextPage = useLoadNextPage(ordersQuery, ordersQuery.data?.length ?? 0);
   const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
   const [isManaging, setIsManaging] = useState(false);
 
@@ -68,7 +69,7 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
         }
         ListEmptyComponent={ordersQuery.isSuccess ? <Text color="textMuted">{t('noOrders')}</Text> : null}
         ListFooterComponent={<PageLoadState query={ordersQuery} />}
-        onEndReached={() => loadNextPage(ordersQuery)}
+        onEndReached={loadNextPage}
         renderItem={({ item }) => <CustomerOrderCard order={item} />}
       />
       {isManaging && <ManageCustomerSheet customer={customer} onClose={() => setIsManaging(false)} />}

@@ -8,7 +8,7 @@ import { Card, EmptyState, ListGap, Screen, usePullToRefresh } from '@/component
 import { listContentStyle } from '@/constants/layout';
 import { useLedgerEntries } from '@/lib/customer/historyHooks';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-import { loadNextPage } from '@/lib/query/loadNextPage';
+import { useLoadNextPage } from '@/lib/query/useLoadNextPage';
 
 import { LedgerRow } from './LedgerRow';
 import { PageLoadState } from './PageLoadState';
@@ -19,6 +19,7 @@ export function LedgerScreen({ customer }: LedgerScreenProps): ReactElement {
   const { t } = useTranslation(['customers', 'prepaid']);
   const { formatWon } = useFormatters();
   const ledgerQuery = useLedgerEntries(customer.id);
+  const loadNextPage = useLoadNextPage(ledgerQuery, ledgerQuery.data?.length ?? 0);
   const refreshProps = usePullToRefresh(ledgerQuery.refetch);
   const subtitle = t('prepaid:summary', { name: customer.name, balance: formatWon(customer.prepaidBalance) });
 
@@ -37,7 +38,7 @@ export function LedgerScreen({ customer }: LedgerScreenProps): ReactElement {
           ) : null
         }
         ListFooterComponent={<PageLoadState query={ledgerQuery} />}
-        onEndReached={() => loadNextPage(ledgerQuery)}
+        onEndReached={loadNextPage}
         renderItem={({ item }) => (
           <Card isPadded={false}>
             <LedgerRow entry={item} />

@@ -2,7 +2,7 @@ import { dateRangeSchema, describeIssue, getPresetRange } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadState, Notice, Screen } from '@/components/ui';
+import { LoadState, Notice, OutdatedNotice, Screen } from '@/components/ui';
 import { useToday } from '@/lib/day/useToday';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSettlement } from '@/lib/settlement/hooks';
@@ -22,13 +22,14 @@ export function SettlementScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      actions={settlement && <ExportSettlementButton settlement={settlement} />}
+      actions={settlement && <ExportSettlementButton range={range} />}
       toolbar={<RangePicker range={range} onChange={setRange} />}
       isBusy={isFetching && settlement !== undefined}
       onRefresh={refetch}
     >
       {rangeIssue && <Notice tone="danger" message={describeIssue(rangeIssue, locale)} />}
       {!rangeIssue && !settlement && <LoadState error={error} onRetry={refetch} />}
+      {settlement && <OutdatedNotice error={error} onRetry={refetch} />}
       {settlement && <SettlementReport key={`${range.from}/${range.to}`} settlement={settlement} />}
     </Screen>
   );

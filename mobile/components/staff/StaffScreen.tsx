@@ -4,7 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionRequiredNotice } from '@/components/settings/ConnectionRequiredNotice';
-import { Button, EmptyState, ListGroup, LoadStateScreen, Screen, SectionTitle, Text } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ListGroup,
+  LoadStateScreen,
+  OutdatedNotice,
+  Screen,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
 import { useStoreRequest } from '@/lib/settings/useStoreRequest';
 import { createInvite } from '@/lib/staff/api';
 import { useStaff } from '@/lib/staff/hooks';
@@ -40,6 +49,7 @@ export function StaffScreen(): ReactElement {
       }
     >
       <ConnectionRequiredNotice />
+      {isOnline && <OutdatedNotice error={error} onRetry={refetch} />}
       {invites.length > 0 && (
         <>
           <SectionTitle title={t('invite.title')} count={invites.length} />

@@ -38,6 +38,7 @@ export { LoadStateScreen } from './LoadStateScreen';
 export { Logo } from './Logo';
 export { MoneyField } from './MoneyField';
 export { Notice } from './Notice';
+export { OutdatedNotice } from './OutdatedNotice';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
+import { ListGap, LoadState, OutdatedNotice, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useCustomer } from '@/lib/customer/hooks';
 import { useUnpaidOrders } from '@/lib/unpaid/hooks';
@@ -36,6 +36,7 @@ export function UnpaidOrdersScreen(): ReactElement {
           keyExtractor={(order) => order.id}
           contentContainerStyle={listContentStyle}
           ItemSeparatorComponent={ListGap}
+          ListHeaderComponent={<OutdatedNotice error={error} onRetry={refetch} className="mb-3" />}
           ListEmptyComponent={NothingUnpaidState}
           renderItem={({ item: order }) => <UnpaidOrderCard order={order} />}
         />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UnsyncedNotice } from '@/components/settlement/UnsyncedNotice';
-import { AmountRow, ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
+import { AmountRow, ListGap, LoadState, OutdatedNotice, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
-import { loadNextPage } from '@/lib/query/loadNextPage';
+import { useLoadNextPage } from '@/lib/query/useLoadNextPage';
 import { useUnpaidBalances } from '@/lib/unpaid/hooks';
 
 import { NothingUnpaidState } from './NothingUnpaidState';
@@ -16,6 +16,8 @@ export function UnpaidScreen(): ReactElement {
   const { t } = useTranslation('unpaid');
   const balancesQuery = useUnpaidBalances();
   const { data, isFetching, error, refetch } = balancesQuery;
+  const balances = data?.pages.flatMap((page) => page.balances) ?? [];
+  const loadNextPage = useLoadNextPage(balancesQuery, balances.length);
   const refreshProps = usePullToRefresh(refetch);
   const amountOutstanding = data?.pages[0]?.amountOutstanding ?? 0;
 
@@ -24,17 +26,18 @@ export function UnpaidScreen(): ReactElement {
       {data ? (
         <FlashList
           {...refreshProps}
-          data={data.pages.flatMap((page) => page.balances)}
+          data={balances}
           contentContainerStyle={listContentStyle}
           ItemSeparatorComponent={ListGap}
           ListHeaderComponent={
             <View className="gap-3 pb-3">
+              <OutdatedNotice error={error} onRetry={refetch} />
               <UnsyncedNotice />
               {amountOutstanding > 0 && <AmountRow variant="total" label={t('total')} value={amountOutstanding} />}
             </View>
           }
           ListEmptyComponent={NothingUnpaidState}
-          onEndReached={() => loadNextPage(balancesQuery)}
+          onEndReached={loadNextPage}
           renderItem={({ item: balance }) => <UnpaidBalanceCard balance={balance} />}
         />
       ) : (

@@ -1,4 +1,4 @@
-import { SYNC_HEADERS, type Locale } from '@chanjang/core';
+import { SYNC_HEADERS, type ErrorDetails, type Locale } from '@chanjang/core';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 
 import { ApiError, errorBodySchema, NetworkError } from './errors';
@@ -13,8 +13,8 @@ type ApiClientOptions = {
   getLocale: () => Locale;
   /** Called after every request with whether the server was available. */
   onReachability: (isReachable: boolean) => void;
-  /** Called when the server refuses the current token. */
-  onUnauthorized: () => void;
+  /** Called when the server rejects the current token. */
+  onUnauthorized: (details: ErrorDetails) => void;
 };
 
 export function toBearerHeader(token: string): string {
@@ -49,7 +49,7 @@ export function createApiClient(options: ApiClientOptions): AxiosInstance {
     if (!errorBody) throwNetworkError(`The response with status ${status} has no error code.`);
     onReachability(!UNAVAILABLE_STATUSES.includes(status));
     // A late response to a request of an earlier session must not end the current one.
-    if (status === 401 && config.headers.get('authorization') === getAuthorization()) onUnauthorized();
+    if (status === 401 && config.headers.get('authorization') === getAuthorization()) onUnauthorized(errorBody.details);
     throw new ApiError(status, errorBody);
   }
 

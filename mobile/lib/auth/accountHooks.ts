@@ -1,14 +1,15 @@
-import type { CreateStoreRequest, RedeemInviteRequest, VerifyCodeRequest } from '@chanjang/core';
+import type { CreateStoreRequest, ErrorCode, RedeemInviteRequest, VerifyCodeRequest } from '@chanjang/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/lib/api/errors';
+import { showErrorToast } from '@/lib/api/showErrorToast';
 import { useApiClient } from '@/lib/api/useApiClient';
 import { useConfirm } from '@/lib/services/useConfirm';
 import { showToast } from '@/lib/toast/showToast';
 
-import { createStore, redeemInvite, requestSignInCode, verifySignIn } from './api';
+import { createStore, discardStore, redeemInvite, requestSignInCode, verifySignIn } from './api';
 import { useDataLayer } from './contexts';
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
@@ -29,18 +30,33 @@ export function useSignInWithCode(): UseMutationResult<void, Error, VerifyCodeRe
   });
 }
 
+/** For the rejection of a request whose effect an earlier attempt or another device has already had. */
+function ignoreErrorCode(code: ErrorCode): (error: unknown) => void {
+  return (error) => {
+    if (!(error instanceof ApiError && error.code === code)) throw error;
+  };
+}
+
 export function useCreateStore(): UseMutationResult<void, Error, CreateStoreRequest> {
   const { apiClient, session } = useDataLayer();
 
   return useMutation({
     mutationFn: async (request) => {
-      await createStore(apiClient, request).catch((error: unknown) => {
-        // An earlier attempt created the store, and its response was lost.
-        const isRepeat = error instanceof ApiError && error.code === 'already_member';
-        if (!isRepeat) throw error;
-      });
+      await createStore(apiClient, request).catch(ignoreErrorCode('already_member'));
       await session.refreshAccount();
     },
+  });
+}
+
+export function useDiscardStore(): UseMutationResult<void, Error, string> {
+  const { apiClient, session } = useDataLayer();
+
+  return useMutation({
+    mutationFn: async (storeId) => {
+      await discardStore(apiClient, storeId).catch(ignoreErrorCode('store_required'));
+      await session.refreshAccount();
+    },
+    onError: (error) => showErrorToast(error),
   });
 }
 

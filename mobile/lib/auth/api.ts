@@ -33,6 +33,10 @@ export async function createStore(apiClient: AxiosInstance, request: CreateStore
   await apiClient.post('/stores', request);
 }
 
+export async function discardStore(apiClient: AxiosInstance, storeId: string): Promise<void> {
+  await apiClient.delete(`/stores/${storeId}`);
+}
+
 export async function redeemInvite(apiClient: AxiosInstance, request: RedeemInviteRequest): Promise<void> {
   await apiClient.post('/invites/redeem', request);
 }

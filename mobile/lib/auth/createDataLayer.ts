@@ -25,7 +25,7 @@ export function createDataLayer(device: Device): DataLayer {
     getToken: () => session.getToken(),
     getDeviceId: () => session.store.getState().syncEngine?.deviceId ?? null,
     onReachability: (isOnline) => connectionStore.setState({ isOnline }),
-    onUnauthorized: () => session.end(),
+    onUnauthorized: ({ cause }) => session.end(cause),
   });
   const session: Session = createSession(device, { apiClient, queryClient, connectionStore });
 

@@ -7,6 +7,8 @@ import type { SessionState } from '@/store/sessionStore';
 
 import { MemberAccountContext, useDataLayer } from './contexts';
 
+const ACCOUNT_POLL_INTERVAL_MS = 5000;
+
 type Membership = Account & { member: Member; store: Store; isOwner: boolean };
 
 export function useSessionState(): SessionState {
@@ -24,12 +26,17 @@ export function useMembership(): Membership {
   }, [account]);
 }
 
-/** Refreshes the account on 'store' events. The session holds the account, so the query itself has no data. */
+/**
+ * Refreshes the account on 'store' events. A user without a store has no event stream, so their account is polled.
+ * The session holds the account, so the query itself has no data.
+ */
 export function useLiveAccount(): void {
   const { session } = useDataLayer();
+  const { status } = useSessionState();
   useQuery({
     queryKey: ['account'],
     queryFn: () => session.refreshAccount().then(() => null),
+    refetchInterval: status === 'withoutStore' && ACCOUNT_POLL_INTERVAL_MS,
     meta: { topics: ['store'] },
     notifyOnChangeProps: [],
   });

@@ -37,18 +37,14 @@ export async function writeAccount({ storage }: Device, account: Account): Promi
   await storage.multiSet([[ACCOUNT_KEY, JSON.stringify({ version: FORMAT_VERSION, account })]]);
 }
 
-/** Removes the token, the print queue, pasted threads and all cached server data. Mutation queues stay. */
-export async function clearSession({ secureStorage, storage }: Device): Promise<void> {
+/** Removes the print queue, pasted threads and all stored server data. Mutation queues stay. */
+export async function clearStoreData({ storage }: Device): Promise<void> {
   await Promise.all([
-    secureStorage.removeItem(TOKEN_KEY),
     storage.multiRemove([ACCOUNT_KEY, PRINT_QUEUE_KEY, PASTE_REVIEWS_KEY]),
     clearStoredReplica(storage),
   ]);
 }
 
-/** Removes what outlives a session: each row whose key contains the id of the user, or of the store that they own. */
-export async function clearAccountData({ storage }: Device, { user, member }: Account): Promise<void> {
-  const deletedIds = member?.role === 'owner' ? [user.id, member.storeId] : [user.id];
-  const keys = (await storage.getAllKeys()).filter((key) => deletedIds.some((id) => key.includes(id)));
-  if (keys.length > 0) await storage.multiRemove(keys);
+export async function clearSession(device: Device): Promise<void> {
+  await Promise.all([device.secureStorage.removeItem(TOKEN_KEY), clearStoreData(device)]);
 }

@@ -8,6 +8,7 @@ import { createAuthenticator } from '@/lib/passkey/createAuthenticator';
 import { createBleTransport } from '@/lib/printer/ble/createBleTransport';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { deleteCachedFiles } from './deleteCachedFiles';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { pickFile } from './pickFile';
 import { shareFile } from './shareFile';
@@ -30,6 +31,7 @@ export function createNativeServices(apiUrl: string): Services {
     },
     shareFile,
     pickFile,
+    deleteCachedFiles,
     showConfirmation,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };

@@ -3,12 +3,14 @@ import { shareAsync } from 'expo-sharing';
 
 import type { SharedFile } from './types';
 
+export const EXPORT_DIRECTORY_NAME = 'exports';
+
 /** Reserved by file systems or in a URI. Android rejects a file URI with square brackets, which `File` does not encode. */
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%[\]]/g;
 
-/** The receiving app can read the file after the share sheet closes, so it is deleted by the next export. */
+/** The receiving app can read the file after the share sheet closes, so the next export or a sign-out deletes it. */
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
-  const exportDirectory = new Directory(Paths.cache, 'exports');
+  const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   if (exportDirectory.exists) exportDirectory.delete();
   exportDirectory.create();
 

@@ -56,6 +56,8 @@ export type Services = {
   shareFile: (file: SharedFile) => Promise<void>;
   /** Opens the system file picker. Resolves to null when it is cancelled. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Deletes the copies that shareFile and pickFile leave on the device. */
+  deleteCachedFiles: () => Promise<void>;
   /** Resolves to false when the dialog is cancelled or dismissed. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   /** Opens when it is mounted. */

@@ -1,4 +1,4 @@
-import { LIMITS, type NotificationAlert, type UpdateStoreRequest } from '@chanjang/core';
+import { LIMITS, type NotificationAlert, type Store, type UpdateStoreRequest } from '@chanjang/core';
 import type { AxiosInstance } from 'axios';
 
 type AlertPage = { alerts: NotificationAlert[]; nextCursor: string | null };
@@ -7,8 +7,8 @@ export async function updateStore(
   apiClient: AxiosInstance,
   storeId: string,
   request: UpdateStoreRequest,
-): Promise<void> {
-  await apiClient.patch(`/stores/${storeId}`, request);
+): Promise<Store> {
+  return (await apiClient.patch<Store>(`/stores/${storeId}`, request)).data;
 }
 
 export async function updateDisplayName(apiClient: AxiosInstance, displayName: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { NotificationAlert, UpdateStoreRequest } from '@chanjang/core';
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '@/lib/api/useApiClient';
+import { useDataLayer } from '@/lib/auth/contexts';
 import { useMembership } from '@/lib/auth/hooks';
 
 import { fetchAlerts, updateStore } from './api';
@@ -11,7 +12,11 @@ const alertKeys = { list: () => ['notificationAlerts'] as const };
 
 export function useUpdateStore(options?: StoreRequestOptions): UseMutationResult<void, Error, UpdateStoreRequest> {
   const { store } = useMembership();
-  return useStoreRequest((apiClient, request) => updateStore(apiClient, store.id, request), options);
+  const { session } = useDataLayer();
+  return useStoreRequest(
+    async (apiClient, request) => session.applyStore(await updateStore(apiClient, store.id, request)),
+    options,
+  );
 }
 
 export function useAlerts(): UseQueryResult<NotificationAlert[]> {

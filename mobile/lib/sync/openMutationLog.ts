@@ -3,12 +3,18 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { errorBodySchema } from '@/lib/api/errors';
-import { parseStoredValue, readStoredValues, type StorageRow } from '@/lib/storage/keyValueStorage';
+import {
+  parseStoredValue,
+  readStoredValues,
+  type KeyValueStorage,
+  type StorageRow,
+} from '@/lib/storage/keyValueStorage';
 import type { MutationLists, RejectedMutation } from '@/store/mutationQueueStore';
 
 import type { Device } from './types';
 import { upgradeMutation } from './upgrade/upgradeEntities';
 
+const CONFLICTS_PREFIX = 'conflicts/';
 const FORMAT_VERSION = 1;
 /** An entry of version 1 holds entities of release 1.0.0. */
 const ENTRY_VERSION = 2;
@@ -55,6 +61,29 @@ function groupEntries(entries: Entry[]): Omit<MutationLists, 'conflicts'> {
   };
 }
 
+async function filterKeysByStatus(
+  storage: KeyValueStorage,
+  keys: string[],
+  statuses: Entry['status'][],
+): Promise<string[]> {
+  const rows = keys.length > 0 ? await storage.multiGet(keys) : [];
+  return rows.flatMap(([key, text]) => {
+    const entry = parseStoredValue(text, entrySchema);
+    return entry && statuses.includes(entry.status) ? key : [];
+  });
+}
+
+export async function countUnsentMutations(storage: KeyValueStorage, keys: string[]): Promise<number> {
+  return (await filterKeysByStatus(storage, keys, ['pending', 'rejected'])).length;
+}
+
+/** Removes the applied mutations and the conflicts among the rows of `keys`. */
+export async function removeSentMutations(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  const conflictKeys = keys.filter((key) => key.startsWith(CONFLICTS_PREFIX));
+  const sentKeys = [...conflictKeys, ...(await filterKeysByStatus(storage, keys, ['applied']))];
+  if (sentKeys.length > 0) await storage.multiRemove(sentKeys);
+}
+
 /**
  * Reads the stored mutations of `author`, one row each. Rejects when the read fails, so no write can precede a
  * successful read. A row that cannot be parsed is skipped and stays in storage.
@@ -65,7 +94,7 @@ export async function openMutationLog(
 ): Promise<MutationLog> {
   const headerKey = `mutations/${author.userId}/${author.storeId}`;
   const entryKeyPrefix = `${headerKey}/`;
-  const conflictKeyPrefix = `conflicts/${author.userId}/${author.storeId}/`;
+  const conflictKeyPrefix = `${CONFLICTS_PREFIX}${author.userId}/${author.storeId}/`;
 
   const header = parseStoredValue(await storage.getItem(headerKey), headerSchema);
   const entries = (await readStoredValues(storage, entryKeyPrefix, entrySchema)).map(upgradeEntry);

@@ -11,6 +11,12 @@ export const account = {
     removeTitle: 'Remove the passkey {{name}}?',
     removeMessage: 'You can still sign in with an e-mail code.',
   },
+  discard: {
+    action: 'Discard this store',
+    hint: 'Created by mistake? Discard it to join another store.',
+    title: 'Discard {{storeName}}?',
+    message: 'Its menus, customers and links are deleted, and its staff are signed out. Your account stays.',
+  },
   deletion: {
     title: 'Delete account',
     ownerHint: 'Also deletes your store',

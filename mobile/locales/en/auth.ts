@@ -24,7 +24,11 @@ export const auth = {
     nameHint: 'Customers see this on your order page.',
     submit: 'Create store',
   },
-  join: { code: 'Invite code', codeHint: 'The 6-character code from your store owner.', submit: 'Join store' },
+  join: {
+    code: 'Invite code',
+    codeHint: 'The 6-character code from your store owner. You can paste their whole message.',
+    submit: 'Join store',
+  },
   passkey: {
     signIn: 'Sign in with a passkey',
     error: {
@@ -46,6 +50,27 @@ export const auth = {
     title_one: 'Sign out with {{count}} change pending?',
     title_other: 'Sign out with {{count}} changes pending?',
     message: 'Pending changes stay on this phone and are sent only when you sign in here again.',
+  },
+  notice: {
+    reason: {
+      signed_out: 'You have signed out',
+      expired: 'Your sign-in has expired',
+      member_removed: 'The owner removed you from the store',
+      store_deleted: 'The store was deleted',
+      account_deleted: 'This account was deleted',
+      membership_ended: 'Your earlier access to the store has ended',
+      storage_lost: 'The data on this phone was erased',
+    },
+    unsent: {
+      none: 'Every change on this phone had been sent.',
+      kept_one: '{{count}} unsent change stays on this phone. Sign in with the same e-mail to send it.',
+      kept_other: '{{count}} unsent changes stay on this phone. Sign in with the same e-mail to send them.',
+      keptIfAny: 'Any unsent changes stay on this phone. Sign in with the same e-mail to send them.',
+      deleted_one: '{{count}} unsent change was deleted from this phone.',
+      deleted_other: '{{count}} unsent changes were deleted from this phone.',
+      deletedIfAny: 'Orders and payments that had not been sent are lost. Check what you last entered offline.',
+    },
+    dismiss: 'OK',
   },
   restoreError: {
     title: 'Could not open your saved data',

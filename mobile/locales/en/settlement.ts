@@ -42,5 +42,5 @@ export const settlement = {
   },
   sources: { title: 'Orders by source' },
   items: { title: 'Top items', name: 'Item', qty: 'Quantity', amount: 'Amount' },
-  export: { summary: 'Summary', failed: 'The file could not be shared. Try again.' },
+  export: { summary: 'Summary', failed: 'Nothing was exported' },
 };

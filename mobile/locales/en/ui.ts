@@ -1,6 +1,7 @@
 export const ui = {
   loading: 'Loading',
   wonUnit: 'won',
+  outdated: { title: 'Could not refresh', message: 'What you see was loaded earlier and may be out of date.' },
   digitsOnly: 'Enter a whole number, in digits only.',
   clearField: 'Clear {{label}}',
   tabWithCount: '{{label}}, {{badgeCount}} new',

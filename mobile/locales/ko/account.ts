@@ -13,6 +13,12 @@ export const account: typeof en = {
     removeTitle: '{{name}} 패스키를 삭제할까요?',
     removeMessage: '이메일 인증번호로는 계속 로그인할 수 있어요.',
   },
+  discard: {
+    action: '가게 없애기',
+    hint: '잘못 만든 가게를 없애고 직원으로 합류해요',
+    title: '‘{{storeName}}’ 가게를 없앨까요?',
+    message: '메뉴, 고객, 주문 링크가 삭제되고 직원은 로그아웃돼요. 내 계정은 그대로 남아요.',
+  },
   deletion: {
     title: '계정 삭제',
     ownerHint: '가게도 함께 삭제돼요',

@@ -26,7 +26,11 @@ export const auth: typeof en = {
     nameHint: '고객이 보는 주문 페이지에 표시돼요.',
     submit: '가게 만들기',
   },
-  join: { code: '초대 코드', codeHint: '사장님에게 받은 6자리 코드예요.', submit: '합류하기' },
+  join: {
+    code: '초대 코드',
+    codeHint: '사장님에게 받은 6자리 코드예요. 초대 메시지를 통째로 붙여 넣어도 돼요.',
+    submit: '합류하기',
+  },
   passkey: {
     signIn: '패스키로 로그인',
     error: {
@@ -48,6 +52,27 @@ export const auth: typeof en = {
     title_one: '보내지 못한 변경이 {{count}}건 있어요. 로그아웃할까요?',
     title_other: '보내지 못한 변경이 {{count}}건 있어요. 로그아웃할까요?',
     message: '변경 내용은 이 휴대폰에 남고, 같은 계정으로 다시 로그인해야 전송돼요.',
+  },
+  notice: {
+    reason: {
+      signed_out: '로그아웃했어요',
+      expired: '로그인이 만료됐어요',
+      member_removed: '사장님이 직원 목록에서 내보냈어요',
+      store_deleted: '가게가 삭제됐어요',
+      account_deleted: '계정이 삭제됐어요',
+      membership_ended: '이전 가게 소속이 끝났어요',
+      storage_lost: '휴대폰에 저장된 내용이 지워졌어요',
+    },
+    unsent: {
+      none: '이 휴대폰의 변경은 모두 전송됐어요.',
+      kept_one: '보내지 못한 변경 {{count}}건이 남아 있어요. 같은 이메일로 로그인하면 전송돼요.',
+      kept_other: '보내지 못한 변경 {{count}}건이 남아 있어요. 같은 이메일로 로그인하면 전송돼요.',
+      keptIfAny: '보내지 못한 변경이 있다면 같은 이메일로 로그인할 때 전송돼요.',
+      deleted_one: '보내지 못한 변경 {{count}}건은 이 휴대폰에서 지웠어요.',
+      deleted_other: '보내지 못한 변경 {{count}}건은 이 휴대폰에서 지웠어요.',
+      deletedIfAny: '전송하지 못한 주문과 결제는 사라졌어요. 오프라인에서 마지막으로 입력한 내용을 확인해 주세요.',
+    },
+    dismiss: '확인',
   },
   restoreError: {
     title: '저장된 내용을 열지 못했어요',

@@ -38,5 +38,5 @@ export const settlement: typeof en = {
   },
   sources: { title: '주문 경로' },
   items: { title: '매출이 높은 메뉴', name: '메뉴', qty: '수량', amount: '금액' },
-  export: { summary: '요약', failed: '파일을 공유하지 못했어요. 다시 시도해 주세요.' },
+  export: { summary: '요약', failed: '내보내지 못했어요' },
 };

@@ -3,6 +3,7 @@ import type { ui as en } from '../en/ui';
 export const ui: typeof en = {
   loading: '불러오는 중',
   wonUnit: '원',
+  outdated: { title: '새로 불러오지 못했어요', message: '전에 불러온 내용이라 지금과 다를 수 있어요.' },
   digitsOnly: '소수점 없이 숫자만 입력해 주세요.',
   clearField: '{{label}} 지우기',
   tabWithCount: '{{label}}, 새 항목 {{badgeCount}}건',

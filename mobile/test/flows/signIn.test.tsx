@@ -55,3 +55,37 @@ it('returns to sign-in and clears cached data on a 401', async () => {
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
   expect((await AsyncStorage.getAllKeys()).filter((key) => /^(account|replica)/.test(key))).toEqual([]);
 });
+
+describe('after the owner removes the member', () => {
+  async function renderRemovedMember() {
+    const shop = await createShop();
+    const staff = await shop.addStaff();
+    const app = await renderApp({ user: staff });
+    await screen.findByText('No menu for this day');
+    await shop.owner.delete(`/members/${staff.member.id}`);
+    await screen.findByLabelText('E-mail');
+    return app;
+  }
+
+  it('gives the reason on Sign-in', async () => {
+    await renderRemovedMember();
+
+    expect(await screen.findByText('The owner removed you from the store', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  });
+
+  it('deletes exported and imported files', async () => {
+    const app = await renderRemovedMember();
+
+    await waitFor(() => expect(app.services.deleteCachedFiles).toHaveBeenCalled(), { timeout: 10_000 });
+  });
+});
+
+it('tells a member when the stored data has been lost', async () => {
+  const app = await renderApp({ user: (await createShop()).owner });
+  await screen.findByText('No menu for this day');
+  await AsyncStorage.clear();
+
+  await app.restart();
+
+  expect(await screen.findByText('The data on this phone was erased', {}, { timeout: 10_000 })).toBeOnTheScreen();
+});
