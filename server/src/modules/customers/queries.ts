@@ -15,17 +15,9 @@ export function selectCustomers(
 }
 
 /** Follows mergedIntoId, so the id of the result can differ from customerId. */
-export async function findCustomer(
-  executor: Executor,
-  storeId: string,
-  customerId: string,
-): Promise<Customer | undefined> {
-  const customer = await selectCustomers(executor, storeId).where('id', '=', customerId).executeTakeFirst();
-  return customer?.mergedIntoId ? findCustomer(executor, storeId, customer.mergedIntoId) : customer;
-}
-
 export async function getCustomer(executor: Executor, storeId: string, customerId: string): Promise<Customer> {
-  return requireRow(await findCustomer(executor, storeId, customerId));
+  const customer = requireRow(await selectCustomers(executor, storeId).where('id', '=', customerId).executeTakeFirst());
+  return customer.mergedIntoId ? getCustomer(executor, storeId, customer.mergedIntoId) : customer;
 }
 
 /** Selects customerId and the ids of the records that were merged into it. */
