@@ -101,6 +101,7 @@ export function buildRouteExamples(date, ids) {
       parameter: saleId,
       body: { ...saleFields, items: [{ ...item, id: saleItemId, salePrice: 4000 }] },
     },
+    'DELETE /sales/:id': { parameter: saleId },
     'POST /sales/:id/replace-link': { parameter: saleId },
 
     'GET /changes': { query: { date: addCalendarDays(date, -30) } },

@@ -1,5 +1,6 @@
 import { DomainError } from '../error/domainError';
 import { getOrderingState } from '../menu/schedule';
+import type { Menu } from '../menu/schemas';
 import { getMenuIdFields } from '../order/orderFields';
 import { priceBasket } from '../order/pricing';
 import { CUSTOMER_AUTHOR, type Order } from '../order/schemas';
@@ -26,6 +27,11 @@ function assertDeliveryAllowed(order: Order, store: Store): void {
   }
 }
 
+function assertItemsVisible({ items }: Menu, { lines }: LinkOrderRequest): void {
+  const hiddenItem = items.find((item) => item.hiddenReason && lines.some((line) => line.menuItemId === item.id));
+  if (hiddenItem) throw new DomainError('item_not_found', { menuItemId: hiddenItem.id });
+}
+
 function assertItemNamesUnchanged({ lines }: Order, expectedNames: Record<string, string> = {}): void {
   for (const { menuItemId, nameSnapshot } of lines) {
     const expectedName = expectedNames[menuItemId] ?? nameSnapshot;
@@ -40,6 +46,7 @@ export function applyLinkOrder(
 ): OrderEntities {
   const menu = requireEntity(entities.findMenu(menuId));
   if (getOrderingState(menu, now) !== 'open') throw new DomainError('ordering_closed');
+  assertItemsVisible(menu, request);
 
   const { name: submittedName, fulfilment, address, memo } = request;
   const lines = request.lines.map(({ menuItemId, qty }) => ({ menuItemId, qty }));

@@ -1,3 +1,4 @@
+import { removeBundleItems } from '../menu/bundles';
 import { getOrderingState } from '../menu/schedule';
 import type { Menu, MenuItem } from '../menu/schemas';
 import { calculateAvailableQty, isSoldOut } from '../menu/stock';
@@ -6,6 +7,14 @@ import type { LinkItem, LinkMenu } from './schemas';
 
 export function buildOrderUrl(publicUrl: string, linkToken: string): string {
   return `${publicUrl}/order/${linkToken}`;
+}
+
+/** Returns `menu` as its link offers it. */
+export function omitHiddenItems(menu: Menu): Menu {
+  const hiddenItemIds = menu.items.filter((item) => item.hiddenReason).map((item) => item.id);
+  if (hiddenItemIds.length === 0) return menu;
+  const items = menu.items.filter((item) => !item.hiddenReason);
+  return { ...menu, items, bundles: removeBundleItems(menu.bundles, hiddenItemIds) };
 }
 
 function toLinkItem(item: MenuItem): LinkItem {
@@ -18,6 +27,7 @@ function toLinkItem(item: MenuItem): LinkItem {
 export function toLinkMenu(store: Store, menu: Menu, now: Date): LinkMenu {
   const orderingState = getOrderingState(menu, now);
   const isDraft = orderingState === 'draft';
+  const { items, bundles } = omitHiddenItems(menu);
   return {
     storeName: store.name,
     isOpen: orderingState === 'open',
@@ -27,7 +37,7 @@ export function toLinkMenu(store: Store, menu: Menu, now: Date): LinkMenu {
     defaultDeliveryFee: store.defaultDeliveryFee,
     minDeliverySubtotal: store.minDeliverySubtotal,
     freeDeliveryThreshold: store.freeDeliveryThreshold,
-    items: isDraft ? [] : menu.items.map(toLinkItem),
-    bundles: isDraft ? [] : menu.bundles,
+    items: isDraft ? [] : items.map(toLinkItem),
+    bundles: isDraft ? [] : bundles,
   };
 }

@@ -1,10 +1,11 @@
 import { addDaysToTimestamp, countDaysBetween } from '../date/businessDate';
 import { deriveCopiedItemId } from '../id/derivedIds';
 import { applyMenuDayChanges } from './editMenu';
+import type { CopySource } from './requests';
 import type { MenuDay } from './schemas';
 
 /** Returns true when `target` has an item that is not a copy of an item of `source`. */
-export function hasItemsFromOtherSource(target: MenuDay, source: MenuDay): boolean {
+export function hasItemsFromOtherSource(target: MenuDay, source: CopySource): boolean {
   const copiedItemIds = new Set(source.items.map((item) => deriveCopiedItemId(target.id, item.id)));
   return target.items.some((item) => !copiedItemIds.has(item.id));
 }
@@ -12,26 +13,34 @@ export function hasItemsFromOtherSource(target: MenuDay, source: MenuDay): boole
 /**
  * Appends the items of `source` that `target` lacks, except deletedItemIds, so repeating a copy changes nothing.
  * A bundle is copied when `target` lacks all of its items.
- * An empty target gets every item, and becomes a draft with the cutoff of `source`, shifted to its own date.
+ * An empty target gets every item, and becomes a draft. Without a cutoff of its own, it gets that of `source`, shifted
+ * to its date.
  */
-export function copyMenuItems(source: MenuDay, target: MenuDay, deletedItemIds: string[] = []): MenuDay {
+export function copyMenuItems(
+  source: CopySource & Pick<MenuDay, 'date'>,
+  target: MenuDay,
+  deletedItemIds: string[] = [],
+): MenuDay {
   const existingItemIds = new Set(target.items.map((item) => item.id));
   const items = source.items
-    .map(({ id, name, description, price, closingQty }) => ({
+    .map(({ id, name, description, price, closingQty, hiddenReason }) => ({
       id: deriveCopiedItemId(target.id, id),
       name,
       description,
       price,
       closingQty,
+      hiddenReason: hiddenReason ?? undefined,
     }))
     .filter((item) => !existingItemIds.has(item.id));
   const copiedBundles = source.bundles
     .map((bundle) => ({ ...bundle, menuItemIds: bundle.menuItemIds.map((id) => deriveCopiedItemId(target.id, id)) }))
     .filter((bundle) => bundle.menuItemIds.every((id) => !existingItemIds.has(id)));
   const bundles = [...target.bundles, ...copiedBundles];
-  if (target.items.length > 0) return applyMenuDayChanges(target, { items, bundles, deletedItemIds });
+  if (target.items.length > 0) {
+    return applyMenuDayChanges(target, { items, bundles, deletedItemIds, displayedStatus: 'draft' });
+  }
 
   const dayCount = countDaysBetween(source.date, target.date);
-  const cutoffAt = source.cutoffAt === null ? target.cutoffAt : addDaysToTimestamp(source.cutoffAt, dayCount);
+  const cutoffAt = target.cutoffAt ?? (source.cutoffAt && addDaysToTimestamp(source.cutoffAt, dayCount));
   return applyMenuDayChanges(target, { items, bundles, cutoffAt, status: 'draft' });
 }

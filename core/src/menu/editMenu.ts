@@ -3,7 +3,14 @@ import { deriveMenuDayId } from '../id/derivedIds';
 import { LIMITS } from '../validation/limits';
 import { mergeDefined } from '../validation/mergeDefined';
 import { removeBundleItems } from './bundles';
-import type { CreateSaleRequest, MenuChanges, SaveMenuDayRequest, UpdateSaleRequest, WithItemIds } from './requests';
+import type {
+  CreateSaleRequest,
+  MenuChanges,
+  MenuItemUpdate,
+  SaveMenuDayRequest,
+  UpdateSaleRequest,
+  WithItemIds,
+} from './requests';
 import type { Bundle, Menu, MenuDay, MenuItem, Sale } from './schemas';
 
 const NEW_ITEM_DEFAULTS = {
@@ -12,19 +19,36 @@ const NEW_ITEM_DEFAULTS = {
   closingQty: null,
   orderedQty: 0,
   producedQty: 0,
+  producedQtyByDate: {},
   movedQty: 0,
   sourceItemId: null,
   soldOut: false,
   sort: 0,
 };
 
-/** Upserts, deletes and reorders items. Unlisted items remain, and new items are appended in request order. */
+function applyItemUpdate(item: MenuItem, { expectsNoOrders, ...fields }: MenuItemUpdate): MenuItem {
+  const updatedItem = mergeDefined(item, fields);
+  if (expectsNoOrders && item.orderedQty > 0 && updatedItem.name !== item.name) {
+    throw new DomainError('renamed_item_has_orders', { menuItemId: item.id, name: item.name });
+  }
+  return updatedItem;
+}
+
+/**
+ * Upserts, updates, deletes and reorders items. Unlisted items remain, and new items are appended in request order.
+ * An update of an item that the menu lacks is ignored.
+ */
 function applyItemChanges(menu: Menu, changes: WithItemIds<MenuChanges>): MenuItem[] {
+  const hiddenReason = changes.displayedStatus === 'draft' && menu.status !== 'draft' ? 'unreviewed' : null;
   const itemsById = new Map(menu.items.map((item) => [item.id, item]));
   for (const input of changes.items ?? []) {
     const { id, name, price } = input;
-    const item: MenuItem = itemsById.get(id) ?? { ...NEW_ITEM_DEFAULTS, id, name, price, menuId: menu.id };
-    itemsById.set(id, mergeDefined(item, input));
+    const newItem: MenuItem = { ...NEW_ITEM_DEFAULTS, id, name, price, hiddenReason, menuId: menu.id };
+    itemsById.set(id, mergeDefined(itemsById.get(id) ?? newItem, input));
+  }
+  for (const update of changes.itemUpdates ?? []) {
+    const item = itemsById.get(update.id);
+    if (item) itemsById.set(item.id, applyItemUpdate(item, update));
   }
   for (const itemId of changes.deletedItemIds ?? []) itemsById.delete(itemId);
 

@@ -13,7 +13,7 @@ import {
   toOptionalText,
 } from '../validation/fields';
 import { LIMITS } from '../validation/limits';
-import { MENU_STATUSES, type Bundle } from './schemas';
+import { HIDDEN_REASONS, MENU_STATUSES, type Bundle } from './schemas';
 
 export const menuItemInputSchema = z.object({
   id: idSchema.optional(),
@@ -22,6 +22,7 @@ export const menuItemInputSchema = z.object({
   price: amountSchema,
   closingQty: stockQtySchema.nullish(),
   soldOut: z.boolean().optional(),
+  hiddenReason: z.enum(HIDDEN_REASONS).nullish(),
 });
 
 export const saleItemInputSchema = menuItemInputSchema
@@ -32,6 +33,14 @@ const newSaleItemInputSchema = saleItemInputSchema.safeExtend({
   sourceItemId: idSchema.nullish().describe('Moves up to closingQty portions out of the surplus of this item'),
 });
 export type MenuItemInput = z.infer<typeof newSaleItemInputSchema>;
+
+const menuItemUpdateSchema = menuItemInputSchema.partial().extend({
+  id: idSchema,
+  expectsNoOrders: z.boolean().optional().describe('Rejects a changed name when the item has orders'),
+});
+
+const saleItemUpdateSchema = menuItemUpdateSchema.extend({ salePrice: amountSchema.nullish() });
+export type MenuItemUpdate = z.infer<typeof saleItemUpdateSchema>;
 
 const itemIdsSchema = z.array(idSchema).max(LIMITS.itemsPerMenu);
 
@@ -54,9 +63,11 @@ export const bundlesInputSchema = z
 const menuChangesSchema = z
   .object({
     status: z.enum(MENU_STATUSES),
+    displayedStatus: z.enum(MENU_STATUSES).describe('The status that the device displayed when it added `items`'),
     linkToken: linkTokenSchema.describe('The token of a new menu, or an additional token of an existing one'),
     notice: memoSchema,
     items: z.array(saleItemInputSchema).max(LIMITS.itemsPerMenu),
+    itemUpdates: z.array(saleItemUpdateSchema).max(LIMITS.itemsPerMenu),
     deletedItemIds: itemIdsSchema,
     sortedItemIds: itemIdsSchema.describe('Listed items come first, in this order'),
     bundles: bundlesInputSchema.describe('Replaces the list'),
@@ -67,10 +78,25 @@ export type MenuChanges = z.infer<typeof menuChangesSchema>;
 export const saveMenuDayRequestSchema = menuChangesSchema.extend({
   cutoffAt: timestampSchema.nullish(),
   items: z.array(menuItemInputSchema).max(LIMITS.itemsPerMenu).optional(),
+  itemUpdates: z.array(menuItemUpdateSchema).max(LIMITS.itemsPerMenu).optional(),
 });
 export type SaveMenuDayRequest = z.infer<typeof saveMenuDayRequestSchema>;
 
-export const copyMenuDayRequestSchema = z.object({ date: businessDateSchema, linkToken: linkTokenSchema.optional() });
+/** The fields of a menu day that a copy reads. Parsing a MenuDay removes all others. */
+export const copySourceSchema = z.object({
+  cutoffAt: timestampSchema.nullable(),
+  items: z.array(menuItemInputSchema.omit({ soldOut: true }).extend({ id: idSchema })).max(LIMITS.itemsPerMenu),
+  bundles: bundlesInputSchema,
+});
+export type CopySource = z.infer<typeof copySourceSchema>;
+
+export const copyMenuDayRequestSchema = z.object({
+  date: businessDateSchema,
+  linkToken: linkTokenSchema.optional(),
+  displayedSource: copySourceSchema
+    .optional()
+    .describe('The source as the device displayed it; replaces the stored one'),
+});
 export type CopyMenuDayRequest = z.infer<typeof copyMenuDayRequestSchema>;
 
 const saleFieldsSchema = menuChangesSchema.extend({
@@ -91,7 +117,11 @@ export type UpdateSaleRequest = z.infer<typeof updateSaleRequestSchema>;
 
 export const soldOutRequestSchema = z.object({ soldOut: z.boolean() });
 
-export const productionRequestSchema = z.object({ delta: z.number().min(-LIMITS.stockQty).max(LIMITS.stockQty).int() });
+export const productionRequestSchema = z.object({
+  delta: z.number().min(-LIMITS.stockQty).max(LIMITS.stockQty).int(),
+  date: businessDateSchema.optional().describe('For a sale without a fulfilmentDate. The default is the current date'),
+});
+export type ProductionRequest = z.infer<typeof productionRequestSchema>;
 
 /** A menu request in which every item has an id. */
 export type WithItemIds<Request extends MenuChanges> = Omit<Request, 'items'> & {

@@ -3,6 +3,9 @@ import { z } from 'zod';
 export const MENU_STATUSES = ['draft', 'open', 'closed'] as const;
 export type MenuStatus = (typeof MENU_STATUSES)[number];
 
+/** 'unreviewed': the item was added to a draft that another device had opened in the meantime. */
+export const HIDDEN_REASONS = ['unreviewed', 'staff_only'] as const;
+
 export const menuItemSchema = z.object({
   id: z.string(),
   menuId: z.string().describe('Id of the menu day or sale'),
@@ -13,9 +16,13 @@ export const menuItemSchema = z.object({
   closingQty: z.int().nullable().describe('null means unlimited'),
   orderedQty: z.int().describe('Sum of qty over the lines of non-cancelled orders'),
   producedQty: z.int(),
+  producedQtyByDate: z
+    .record(z.string(), z.int())
+    .describe('For a sale without a fulfilmentDate, the parts of producedQty by business date'),
   movedQty: z.int().describe('Portions that were moved into clearance sales'),
   sourceItemId: z.string().nullable().describe('For a clearance item, the item whose surplus it sells'),
   soldOut: z.boolean().describe('The manual toggle, independent of the remaining stock'),
+  hiddenReason: z.enum(HIDDEN_REASONS).nullable().describe('Why the link omits the item. Staff can still order it'),
   sort: z.int(),
 });
 export type MenuItem = z.infer<typeof menuItemSchema>;

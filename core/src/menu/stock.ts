@@ -2,14 +2,21 @@ import { DomainError } from '../error/domainError';
 import type { StockShortage } from '../error/errorDefinitions';
 import type { MenuItem } from './schemas';
 
-type ItemStock = Pick<MenuItem, 'closingQty' | 'orderedQty' | 'movedQty' | 'soldOut'>;
+type ItemStock = Pick<MenuItem, 'closingQty' | 'orderedQty' | 'producedQty' | 'movedQty' | 'sourceItemId' | 'soldOut'>;
 type ItemProduction = Pick<MenuItem, 'producedQty' | 'orderedQty' | 'movedQty'>;
+
+/** Returns closingQty, which for a clearance item is limited to the portions that it holds. */
+export function getEffectiveClosingQty({ closingQty, producedQty, sourceItemId }: ItemStock): number | null {
+  return sourceItemId ? Math.min(closingQty ?? producedQty, producedQty) : closingQty;
+}
 
 /**
  * Returns null when closingQty is null (unlimited). Negative after an override or a lowered closingQty.
  * movedQty uses up stock but never makes it negative, because a surplus can exceed closingQty.
  */
-export function calculateRemainingQty({ closingQty, orderedQty, movedQty }: ItemStock): number | null {
+export function calculateRemainingQty(item: ItemStock): number | null {
+  const { orderedQty, movedQty } = item;
+  const closingQty = getEffectiveClosingQty(item);
   if (closingQty === null) return null;
   const unorderedQty = closingQty - orderedQty;
   return unorderedQty < 0 ? unorderedQty : Math.max(0, unorderedQty - movedQty);

@@ -1,21 +1,13 @@
 import { applySaleChanges, buildSale } from '../menu/editMenu';
 import type { CreateSaleRequest, UpdateSaleRequest, WithItemIds } from '../menu/requests';
 import type { Menu, MenuItem, Sale } from '../menu/schemas';
-import { calculateSurplusQty } from '../menu/stock';
+import { calculateSurplusQty, getEffectiveClosingQty } from '../menu/stock';
+import { allocatePortions, type SaleChange } from './clearanceStock';
 
 export type NewSaleRequest = WithItemIds<CreateSaleRequest> & { id: string; linkToken: string };
 
-/** A sale after a write, and the source items of other menus that the write changed. */
-export type SaleChange = { sale: Sale; sourceItems: MenuItem[] };
-
 export function listSourceItemIds(items: { sourceItemId?: string | null }[]): string[] {
   return [...new Set(items.flatMap((item) => item.sourceItemId ?? []))];
-}
-
-/** Returns copies, by id, of those of knownItems that saleItems name as their source. */
-function copySourceItems(saleItems: MenuItem[], knownItems: MenuItem[]): Map<string | null, MenuItem> {
-  const sourceItemIds = new Set(listSourceItemIds(saleItems));
-  return new Map(knownItems.filter((item) => sourceItemIds.has(item.id)).map((item) => [item.id, { ...item }]));
 }
 
 /**
@@ -24,7 +16,7 @@ function copySourceItems(saleItems: MenuItem[], knownItems: MenuItem[]): Map<str
  */
 export function applySaleCreation(storeId: string, request: NewSaleRequest, knownItems: MenuItem[]): SaleChange {
   const sale = buildSale(storeId, request);
-  const sourcesById = copySourceItems(sale.items, knownItems);
+  const sourcesById = new Map(knownItems.map((item) => [item.id, item]));
 
   const items = sale.items.map((item) => {
     if (item.sourceItemId === null) return item;
@@ -38,25 +30,24 @@ export function applySaleCreation(storeId: string, request: NewSaleRequest, know
 
 /** An edit can repeat the closingQty that a device proposed before the server moved fewer portions. */
 function limitToProducedQty(item: MenuItem): MenuItem {
-  const exceedsProducedQty = item.closingQty === null || item.closingQty > item.producedQty;
-  return item.sourceItemId && exceedsProducedQty ? { ...item, closingQty: item.producedQty } : item;
+  const closingQty = getEffectiveClosingQty(item);
+  return closingQty === item.closingQty ? item : { ...item, closingQty };
 }
 
-/** Edits a sale. A deleted clearance item returns its portions to the surplus of its source, which stays sold out. */
+/**
+ * Edits a sale. Closing it, or deleting a clearance item, returns the unsold portions to the surplus of their source,
+ * which stays sold out. A closed sale keeps each closingQty, so reopening it takes those portions again.
+ */
 export function applySaleUpdate(
   before: Sale,
   changes: WithItemIds<UpdateSaleRequest>,
   knownItems: MenuItem[],
 ): SaleChange {
-  const sale = applySaleChanges(before, changes);
   const deletedItems = before.items.filter((item) => changes.deletedItemIds?.includes(item.id));
-  const sourcesById = copySourceItems(deletedItems, knownItems);
-
-  for (const item of deletedItems) {
-    const source = sourcesById.get(item.sourceItemId);
-    if (source) source.movedQty = Math.max(0, source.movedQty - calculateSurplusQty(item));
-  }
-  return { sale: { ...sale, items: sale.items.map(limitToProducedQty) }, sourceItems: [...sourcesById.values()] };
+  const deletion = allocatePortions({ ...before, status: 'closed', items: deletedItems }, knownItems);
+  const { sale, sourceItems } = allocatePortions(applySaleChanges(before, changes), deletion.sourceItems);
+  const items = sale.status === 'closed' ? sale.items : sale.items.map(limitToProducedQty);
+  return { sale: { ...sale, items }, sourceItems };
 }
 
 /** Returns true for a sale that consists of clearance items which received no portions. */

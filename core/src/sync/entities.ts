@@ -1,8 +1,9 @@
 import { listPhones } from '../customer/phone';
 import type { Customer } from '../customer/schemas';
 import { DomainError } from '../error/domainError';
-import type { Menu } from '../menu/schemas';
+import type { Menu, Sale } from '../menu/schemas';
 import type { Order } from '../order/schemas';
+import { selectClearanceSales } from '../sale/clearanceStock';
 import type { Store } from '../store/schemas';
 
 /** The lookups that a rule may make. The phone answers from its replica, and the server from the rows that it loaded. */
@@ -11,6 +12,7 @@ export type EntityReader = {
   /** The menu has its items, without the deleted ones. */
   findMenu: (menuId: string) => Menu | undefined;
   findMenuByItemId: (menuItemId: string) => Menu | undefined;
+  listClearanceSales: (sourceItemId: string) => Sale[];
   findOrder: (orderId: string) => Order | undefined;
   /** Also returns a merged, deleted or anonymized record. */
   findCustomer: (customerId: string) => Customer | undefined;
@@ -28,6 +30,7 @@ export function createEntityReader(
     store,
     findMenu: (menuId) => menus.find(({ id }) => id === menuId),
     findMenuByItemId: (menuItemId) => menus.find(({ items }) => items.some(({ id }) => id === menuItemId)),
+    listClearanceSales: (sourceItemId) => selectClearanceSales(menus, sourceItemId),
     findOrder: (orderId) => orders.find(({ id }) => id === orderId),
     findCustomer: (customerId) => customers.find(({ id }) => id === customerId),
     findCustomerByPhone: (phone) => customers.find((customer) => listPhones(customer).includes(phone)),

@@ -25,7 +25,7 @@ export function CutoffRow({ menuDay }: CutoffRowProps): ReactElement {
         icon={Clock}
         label={t('cutoff.title')}
         hint={menuDay.cutoffAt ? formatDateTime(menuDay.cutoffAt) : t('cutoff.none')}
-        trailing={hasCutoffPassed && <Badge label={t('cutoff.passed')} tone="warning" />}
+        trailing={menuDay.cutoffAt !== null && hasCutoffPassed && <Badge label={t('cutoff.passed')} tone="warning" />}
         onPress={isOwner ? () => setIsEditing(true) : undefined}
       />
       {isEditing && <CutoffSheet menuDay={menuDay} onClose={() => setIsEditing(false)} />}

@@ -1,4 +1,4 @@
-import { businessDateSchema, toBusinessDate, toTimeOfDay, toTimestamp, type MenuDay } from '@chanjang/core';
+import { businessDateSchema, toBusinessDate, toTimeOfDay, toTimestamp, withReason, type MenuDay } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,27 +9,47 @@ import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { buildCutoffMutation } from '@/lib/menu/menuMutations';
 
-const cutoffFormSchema = z
-  .object({ date: businessDateSchema, time: z.iso.time() })
-  .transform(({ date, time }) => ({ cutoffAt: toTimestamp(date, time) }));
+type CutoffFormValues = { date: string; time: string };
 
-type CutoffSheetProps = { menuDay: MenuDay; onClose: () => void };
+function createCutoffFormSchema(menuDate: string): z.ZodType<{ cutoffAt: string }, CutoffFormValues> {
+  return z
+    .object({ date: businessDateSchema, time: z.iso.time() })
+    .refine(({ date }) => date <= menuDate, withReason('endAfterFulfilmentDate', 'date'))
+    .transform(({ date, time }) => ({ cutoffAt: toTimestamp(date, time) }));
+}
 
-function getDefaultValues({ date, cutoffAt }: MenuDay): { date: string; time?: string } {
+type CutoffSheetProps = {
+  menuDay: MenuDay;
+  /** Saving also opens menuDay, whose cutoff has passed. */
+  isReopening?: boolean;
+  onClose: () => void;
+};
+
+function getDefaultValues({ date, cutoffAt }: MenuDay): Partial<CutoffFormValues> {
   return cutoffAt ? { date: toBusinessDate(cutoffAt), time: toTimeOfDay(cutoffAt) } : { date, time: undefined };
 }
 
-export function CutoffSheet({ menuDay, onClose }: CutoffSheetProps): ReactElement {
+export function CutoffSheet({ menuDay, isReopening, onClose }: CutoffSheetProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
-  const { control, handleSubmit, formState } = useZodForm(cutoffFormSchema, getDefaultValues(menuDay));
+  const { control, handleSubmit, formState } = useZodForm(
+    createCutoffFormSchema(menuDay.date),
+    getDefaultValues(menuDay),
+  );
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
 
   async function saveCutoff(cutoffAt: string | null): Promise<void> {
-    await submitMutation(buildCutoffMutation(menuDay, cutoffAt), { onSaved: onClose });
+    await submitMutation(buildCutoffMutation(menuDay, cutoffAt, isReopening ? 'open' : undefined), {
+      onSaved: onClose,
+    });
   }
 
   return (
-    <Sheet title={t('cutoff.title')} subtitle={t('cutoff.explanation')} isDirty={formState.isDirty} onClose={onClose}>
+    <Sheet
+      title={t('cutoff.title')}
+      subtitle={t(isReopening ? 'cutoff.reopening' : 'cutoff.explanation')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+    >
       <View className="flex-row gap-3">
         <FormDateField control={control} name="date" label={t('cutoff.date')} className="flex-1" />
         <FormTimeField control={control} name="time" label={t('cutoff.time')} className="flex-1" />

@@ -1,4 +1,4 @@
-import type { Menu } from '@chanjang/core';
+import { numberEqualTitles, type Menu } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,10 +11,14 @@ export function MenuChips({ menus, menuId, onChange }: MenuChipsProps): ReactEle
   const { t } = useTranslation('orderForm');
   if (menus.every(({ id }) => id === menuId)) return null;
 
+  const dayOptions = menus
+    .filter((menu) => menu.kind === 'day')
+    .map(({ id }) => ({ value: id, label: t('items.dayMenu') }));
+  const sales = numberEqualTitles(menus.filter((menu) => menu.kind === 'sale'));
   return (
     <ChipGroup
       label={t('field.menu')}
-      options={menus.map((menu) => ({ value: menu.id, label: menu.kind === 'sale' ? menu.title : t('items.dayMenu') }))}
+      options={[...dayOptions, ...sales.map(({ id, title }) => ({ value: id, label: title }))]}
       value={menuId}
       onChange={onChange}
       isScrollable

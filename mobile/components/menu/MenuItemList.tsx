@@ -17,6 +17,7 @@ import { MenuItemRow } from './MenuItemRow';
 import { MenuItemSheet } from './MenuItemSheet';
 import { ReorderButtons } from './ReorderButtons';
 import { SoldOutSwitch } from './SoldOutSwitch';
+import { UnreviewedItemsNotice } from './UnreviewedItemsNotice';
 
 type MenuItemListProps = {
   menu: Menu;
@@ -35,7 +36,7 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
   const [isAdding, setIsAdding] = useState(false);
   const [editedItem, setEditedItem] = useState<MenuItem | null>(null);
   const [isReordering, setIsReordering] = useState(false);
-  const duplicateItemIds = findDuplicateItemIds(menu.items);
+  const duplicateItemIds = findDuplicateItemIds(menu.items.filter((item) => item.hiddenReason !== 'staff_only'));
   const addAction = { label: t('item.add'), icon: Plus, onPress: (): void => setIsAdding(true) };
 
   return (
@@ -50,6 +51,7 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
         ItemSeparatorComponent={ListGap}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
+            <UnreviewedItemsNotice menu={menu} />
             {header}
             <BundleList menu={menu} />
             {duplicateItemIds.size > 0 && <Notice tone="warning" message={t('duplicate.notice')} />}

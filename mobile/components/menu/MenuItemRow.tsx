@@ -1,4 +1,4 @@
-import { formatNumber, type MenuItem } from '@chanjang/core';
+import { formatNumber, getEffectiveClosingQty, type MenuItem } from '@chanjang/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -12,6 +12,7 @@ type MenuItemRowProps = { item: MenuItem; isDuplicate: boolean; trailing: ReactN
 
 export function MenuItemRow({ item, isDuplicate, trailing, onPress }: MenuItemRowProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
+  const closingQty = getEffectiveClosingQty(item);
 
   return (
     <Card isPadded={false} className="flex-row items-center pr-4">
@@ -31,11 +32,12 @@ export function MenuItemRow({ item, isDuplicate, trailing, onPress }: MenuItemRo
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <ItemPrice item={item} />
           <Text variant="caption" color="textMuted">
-            {item.closingQty === null
+            {closingQty === null
               ? t('common:stock.unlimited')
-              : t('item.closingQtyValue', { qty: formatNumber(item.closingQty) })}
+              : t('item.closingQtyValue', { qty: formatNumber(closingQty) })}
           </Text>
           <StockBadge item={item} />
+          {item.hiddenReason && <Badge label={t(`hidden.badge.${item.hiddenReason}`)} tone="info" />}
           {isDuplicate && <Badge label={t('duplicate.badge')} tone="warning" />}
         </View>
       </Pressable>

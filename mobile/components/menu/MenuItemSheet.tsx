@@ -1,5 +1,13 @@
-import { type MutationInput, saleItemInputSchema, type Menu, type MenuItem, type MenuItemInput } from '@chanjang/core';
-import type { ReactElement } from 'react';
+import {
+  saleItemInputSchema,
+  toComparisonKey,
+  type Menu,
+  type MenuChanges,
+  type MenuItem,
+  type MenuItemInput,
+  type WithItemIds,
+} from '@chanjang/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +20,9 @@ import { buildItemUpdate } from '@/lib/menu/menuItems';
 import { buildMenuMutation } from '@/lib/menu/menuMutations';
 
 import { DeleteItemButton } from './DeleteItemButton';
+import { HiddenItemNotice } from './HiddenItemNotice';
 import { MenuItemFields } from './MenuItemFields';
+import { SameDishQuestion } from './SameDishQuestion';
 
 type MenuItemSheetProps = {
   menu: Menu;
@@ -31,6 +41,15 @@ function getDefaultValues(item?: MenuItem): Partial<MenuItemInput> {
   };
 }
 
+function buildAddition(values: MenuItemInput): WithItemIds<MenuChanges> {
+  return { items: [{ ...values, id: generateId() }] };
+}
+
+/** `item` keeps its name and its orders, and becomes sold out. */
+function buildReplacement(values: MenuItemInput, item: MenuItem): WithItemIds<MenuChanges> {
+  return { ...buildAddition(values), itemUpdates: [{ id: item.id, soldOut: true }] };
+}
+
 export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
   const dishes = useDishes();
@@ -38,17 +57,20 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
   // An item of a menu day is validated as a sale item whose salePrice stays null.
   const form = useZodForm(saleItemInputSchema, getDefaultValues(item));
   const { isDirty } = form.formState;
+  const [isConfirmingRename, setIsConfirmingRename] = useState(false);
   const currentItem = menu.items.find(({ id }) => id === item?.id);
   const otherItems = menu.items.filter(({ id }) => id !== item?.id);
 
-  function buildItemMutation(values: MenuItemInput): MutationInput {
-    const input = item ? buildItemUpdate(values, item, currentItem) : { ...values, id: generateId() };
-    return buildMenuMutation(menu, { items: [input] });
+  async function saveAndClose(changes: WithItemIds<MenuChanges>): Promise<void> {
+    await submitMutation(buildMenuMutation(menu, changes), { onSaved: onClose });
   }
 
-  async function saveItemAndClose(values: MenuItemInput): Promise<void> {
-    if (isDirty) await submitMutation(buildItemMutation(values), { onSaved: onClose });
-    else onClose();
+  async function saveItem(values: MenuItemInput): Promise<void> {
+    if (!isDirty) return onClose();
+    if (!item) return saveAndClose(buildAddition(values));
+    const isRenamed = toComparisonKey(values.name) !== toComparisonKey(item.name);
+    if (isRenamed && currentItem?.orderedQty) return setIsConfirmingRename(true);
+    return saveAndClose({ itemUpdates: [{ ...buildItemUpdate(values, item), expectsNoOrders: isRenamed }] });
   }
 
   function resetForm(): void {
@@ -59,7 +81,11 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
 
   async function saveItemAndReset(values: MenuItemInput): Promise<void> {
     const successMessage = t('item.added', { name: values.name });
-    await submitMutation(buildItemMutation(values), { successMessage, isRepeatable: true, onSaved: resetForm });
+    await submitMutation(buildMenuMutation(menu, buildAddition(values)), {
+      successMessage,
+      isRepeatable: true,
+      onSaved: resetForm,
+    });
   }
 
   return (
@@ -69,6 +95,7 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
       isDirty={isDirty}
       onClose={onClose}
     >
+      {currentItem?.hiddenReason && <HiddenItemNotice menu={menu} itemId={currentItem.id} />}
       <MenuItemFields
         form={form}
         hasSalePrice={menu.kind === 'sale'}
@@ -76,23 +103,32 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
         dishes={item ? [] : dishes}
       />
       <ErrorNotice error={submitError} />
-      <View className="flex-row gap-2">
-        {!item && (
-          <Button
-            label={t('item.saveAndAdd')}
-            variant="secondary"
-            disabled={isSubmitting}
-            className="flex-[2]"
-            onPress={form.handleSubmit(saveItemAndReset)}
-          />
-        )}
-        <Button
-          label={t('common:action.save')}
-          isLoading={isSubmitting}
-          className="flex-1"
-          onPress={form.handleSubmit(saveItemAndClose)}
+      {item && isConfirmingRename ? (
+        <SameDishQuestion
+          item={currentItem ?? item}
+          disabled={isSubmitting}
+          onSameDish={form.handleSubmit((values) => saveAndClose({ itemUpdates: [buildItemUpdate(values, item)] }))}
+          onDifferentDish={form.handleSubmit((values) => saveAndClose(buildReplacement(values, item)))}
         />
-      </View>
+      ) : (
+        <View className="flex-row gap-2">
+          {!item && (
+            <Button
+              label={t('item.saveAndAdd')}
+              variant="secondary"
+              disabled={isSubmitting}
+              className="flex-[2]"
+              onPress={form.handleSubmit(saveItemAndReset)}
+            />
+          )}
+          <Button
+            label={t('common:action.save')}
+            isLoading={isSubmitting}
+            className="flex-1"
+            onPress={form.handleSubmit(saveItem)}
+          />
+        </View>
+      )}
       {item && <DeleteItemButton menu={menu} item={currentItem ?? item} onDone={onClose} />}
     </Sheet>
   );

@@ -11,7 +11,7 @@ import { useFormatters } from '@/lib/i18n/useFormatters';
 import {
   findProposalError,
   reviewProposals,
-  toItemInput,
+  toMenuChanges,
   type ItemProposal,
   type ProposalReview,
 } from '@/lib/menu/itemProposals';
@@ -51,9 +51,8 @@ export function PostReviewStep({ day, initialProposals, onEditText, onSaved }: P
   }
 
   async function saveItems(): Promise<void> {
-    const items = selectedReviews.map(toItemInput);
-    const successMessage = t('post.saved', { count: items.length });
-    await submitMutation(buildMenuMutation(menuDay, { items }), { successMessage, onSaved });
+    const successMessage = t('post.saved', { count: selectedReviews.length });
+    await submitMutation(buildMenuMutation(menuDay, toMenuChanges(selectedReviews)), { successMessage, onSaved });
   }
 
   return (

@@ -1,4 +1,11 @@
-import { calculateSurplusQty, proposeClearance, type MenuDay } from '@chanjang/core';
+import {
+  calculateSurplusQty,
+  isSaleOnDate,
+  proposeClearance,
+  toUniqueTitle,
+  type Leftovers,
+  type MutationInput,
+} from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +16,7 @@ import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { createLinkToken, generateId } from '@/lib/id/generateIds';
 import { openShareLink } from '@/lib/link/navigation';
+import { useReplicaSales } from '@/lib/sale/useReplicaSales';
 
 import { ClearanceItemRow } from './ClearanceItemRow';
 
@@ -16,13 +24,19 @@ const DISCOUNT_OPTIONS = [10, 20, 30, 40, 50].map((percent) => ({ value: String(
 const DEFAULT_DISCOUNT_PERCENT = 30;
 
 type ClearanceSheetProps = {
-  /** The menu as it was when the sheet opened. Saving moves no more than the surplus that is left by then. */
-  menuDay: MenuDay;
+  /** As they were when the sheet opened. Saving moves no more than the surplus that is left by then. */
+  leftovers: Leftovers;
   onClose: () => void;
 };
 
-/** Opens a sale of the surplus of menuDay, and shows its link. */
-export function ClearanceSheet({ menuDay, onClose }: ClearanceSheetProps): ReactElement {
+function buildCloseMutation(saleId: string): MutationInput {
+  return { type: 'updateSale', saleId, body: { status: 'closed' } };
+}
+
+/** Opens a sale of `leftovers`, and shows its link. */
+export function ClearanceSheet({ leftovers, onClose }: ClearanceSheetProps): ReactElement {
+  const { menuDay, endedSaleIds } = leftovers;
+  const sales = useReplicaSales();
   const { t } = useTranslation('sales');
   const { store } = useMembership();
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
@@ -44,10 +58,12 @@ export function ClearanceSheet({ menuDay, onClose }: ClearanceSheetProps): React
     );
     if (!body) return;
 
-    await submitMutation(
-      { type: 'createSale', body },
-      { onSaved: () => showLink(body.id, body.fulfilmentDate ?? menuDay.date) },
-    );
+    const date = body.fulfilmentDate ?? menuDay.date;
+    const usedTitles = sales.filter((sale) => isSaleOnDate(sale, date)).map((sale) => sale.title);
+    const creation: MutationInput = { type: 'createSale', body: { ...body, title: toUniqueTitle(title, usedTitles) } };
+    await submitMutation([...endedSaleIds.map(buildCloseMutation), creation], {
+      onSaved: () => showLink(body.id, date),
+    });
   }
 
   return (

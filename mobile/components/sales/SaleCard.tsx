@@ -44,6 +44,11 @@ export function SaleCard({ sale, onPress }: SaleCardProps): ReactElement {
             {t('card.fulfilment', { date: formatBusinessDate(fulfilmentDate) })}
           </Text>
         )}
+        {sale.status === 'draft' && items.length > 0 && (
+          <Text variant="caption" color="warning">
+            {t('card.draft')}
+          </Text>
+        )}
         <Divider className="my-1.5" />
         {items.length === 0 && <Text color="textMuted">{t('card.noItems')}</Text>}
         {items.slice(0, PREVIEW_ITEM_COUNT).map((item) => (

@@ -1,4 +1,3 @@
-import type { Sale } from '@chanjang/core';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
@@ -9,10 +8,12 @@ import { MenuNoticeRow } from '@/components/menu/MenuNoticeRow';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useOrderingState } from '@/lib/menu/useOrderingState';
+import type { SaleWithOrders } from '@/lib/sale/hooks';
 
+import { DeleteSaleRow } from './DeleteSaleRow';
 import { SaleCard } from './SaleCard';
 
-type SaleItemEditorProps = { sale: Sale; onRefresh: () => Promise<unknown> };
+type SaleItemEditorProps = { sale: SaleWithOrders; onRefresh: () => Promise<unknown> };
 
 export function SaleItemEditor({ sale, onRefresh }: SaleItemEditorProps): ReactElement {
   const { t } = useTranslation('sales');
@@ -35,6 +36,7 @@ export function SaleItemEditor({ sale, onRefresh }: SaleItemEditorProps): ReactE
               />
             )}
             <MenuNoticeRow menu={sale} />
+            {isOwner && sale.orders.length === 0 && <DeleteSaleRow sale={sale} />}
           </ListGroup>
         </>
       }

@@ -8,11 +8,13 @@ import { BatchSheet } from '@/components/status/BatchSheet';
 import { StatusItemCard } from '@/components/status/StatusItemCard';
 import { EmptyState, ListGap, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
+import { useToday } from '@/lib/day/useToday';
 
 type SaleTotalListProps = { items: MenuItem[]; onRefresh: () => Promise<unknown> };
 
 export function SaleTotalList({ items, onRefresh }: SaleTotalListProps): ReactElement {
   const { t } = useTranslation('sales');
+  const today = useToday();
   const refreshProps = usePullToRefresh(onRefresh);
   const [batchItem, setBatchItem] = useState<MenuItem | null>(null);
 
@@ -27,9 +29,9 @@ export function SaleTotalList({ items, onRefresh }: SaleTotalListProps): ReactEl
         ListEmptyComponent={
           <EmptyState icon={CookingPot} title={t('detail.noItemsTitle')} message={t('detail.noItemsMessage')} />
         }
-        renderItem={({ item }) => <StatusItemCard item={item} onEnterBatch={setBatchItem} />}
+        renderItem={({ item }) => <StatusItemCard item={item} date={today} onEnterBatch={setBatchItem} />}
       />
-      {batchItem && <BatchSheet item={batchItem} onClose={() => setBatchItem(null)} />}
+      {batchItem && <BatchSheet item={batchItem} date={today} onClose={() => setBatchItem(null)} />}
     </>
   );
 }

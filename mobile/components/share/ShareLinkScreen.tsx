@@ -1,4 +1,4 @@
-import { buildOrderUrl, deriveMenuDayId, listMenus } from '@chanjang/core';
+import { buildOrderUrl, deriveMenuDayId, listMenus, numberEqualTitles } from '@chanjang/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
@@ -34,7 +34,7 @@ export function ShareLinkScreen(): ReactElement {
   const menu = [...dayMenus, ...sales].find(({ id }) => id === selectedId);
   const options = [
     { value: menuDayId, label: t('dayMenu') },
-    ...sales.map((sale) => ({ value: sale.id, label: sale.title })),
+    ...numberEqualTitles(sales).map((sale) => ({ value: sale.id, label: sale.title })),
     { value: STORE_LINK_ID, label: t('store.option') },
   ];
   const screenProps = {

@@ -13,17 +13,17 @@ import { buildProductionMutation } from '@/lib/menu/menuMutations';
 
 const batchFormSchema = z.object({ qty: stockQtySchema.min(1) });
 
-type BatchSheetProps = { item: MenuItem; onClose: () => void };
+type BatchSheetProps = { item: MenuItem; date: string; onClose: () => void };
 
 /** Adds a typed quantity to producedQty, or subtracts it. Both send a delta, so other cooks' counts are preserved. */
-export function BatchSheet({ item, onClose }: BatchSheetProps): ReactElement {
+export function BatchSheet({ item, date, onClose }: BatchSheetProps): ReactElement {
   const { t } = useTranslation('status');
   const { control, handleSubmit, formState } = useZodForm(batchFormSchema, { qty: undefined });
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const { name, orderedQty, producedQty } = item;
 
   async function saveDelta(delta: number): Promise<void> {
-    await submitMutation(buildProductionMutation(item, delta), { onSaved: onClose });
+    await submitMutation(buildProductionMutation(item, delta, date), { onSaved: onClose });
   }
 
   return (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRequiredState } from '@/components/menu/MenuRequiredState';
 import { ListGap, SectionTitle, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
+import { useDailySales } from '@/lib/sale/useDailySales';
 
 import { BatchSheet } from './BatchSheet';
 import { StatusItemCard } from './StatusItemCard';
@@ -23,6 +24,7 @@ function buildRows(menu: Menu): Row[] {
 
 export function StatusBoardList({ day, onRefresh }: StatusBoardListProps): ReactElement {
   const { t } = useTranslation('status');
+  const sales = useDailySales(day);
   const refreshProps = usePullToRefresh(onRefresh);
   const [batchItem, setBatchItem] = useState<MenuItem | null>(null);
 
@@ -30,7 +32,7 @@ export function StatusBoardList({ day, onRefresh }: StatusBoardListProps): React
     <>
       <FlashList
         {...refreshProps}
-        data={listMenus(day).flatMap(buildRows)}
+        data={listMenus({ ...day, sales }).flatMap(buildRows)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         contentContainerStyle={listContentStyle}
@@ -40,11 +42,11 @@ export function StatusBoardList({ day, onRefresh }: StatusBoardListProps): React
           row.type === 'saleTitle' ? (
             <SectionTitle title={row.title} />
           ) : (
-            <StatusItemCard item={row.item} onEnterBatch={setBatchItem} />
+            <StatusItemCard item={row.item} date={day.date} onEnterBatch={setBatchItem} />
           )
         }
       />
-      {batchItem && <BatchSheet item={batchItem} onClose={() => setBatchItem(null)} />}
+      {batchItem && <BatchSheet item={batchItem} date={day.date} onClose={() => setBatchItem(null)} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { calculateSurplusQty, type MenuDay } from '@chanjang/core';
+import { calculateSurplusQty, collectLeftovers, type Leftovers } from '@chanjang/core';
 import { useIsFocused } from 'expo-router';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useState, type ReactElement } from 'react';
@@ -8,8 +8,10 @@ import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { ClearanceSheet } from '@/components/sales/ClearanceSheet';
 import { Button, DateSwitcher, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useDay } from '@/lib/day/hooks';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
+import { useReplicaSales } from '@/lib/sale/useReplicaSales';
 
 import { KeepAwake } from './KeepAwake';
 import { StatusBoardList } from './StatusBoardList';
@@ -20,9 +22,10 @@ export function StatusBoardScreen(): ReactElement {
   const isFocused = useIsFocused();
   const [date, setDate] = useSelectedDate();
   const { day, isFetching, error, refetch } = useDay(date);
-  const [clearanceSource, setClearanceSource] = useState<MenuDay | null>(null);
-  const menuDay = day?.menuDay ?? null;
-  const hasSurplus = menuDay?.items.some((item) => calculateSurplusQty(item) > 0);
+  const [clearanceSource, setClearanceSource] = useState<Leftovers | null>(null);
+  const sales = useReplicaSales();
+  const leftovers = day?.menuDay ? collectLeftovers(day.menuDay, sales, getCurrentTime()) : null;
+  const hasSurplus = leftovers?.menuDay.items.some((item) => calculateSurplusQty(item) > 0);
 
   return (
     <Screen
@@ -39,7 +42,7 @@ export function StatusBoardScreen(): ReactElement {
             icon={TicketPercent}
             variant="tinted"
             size="small"
-            onPress={() => setClearanceSource(menuDay)}
+            onPress={() => setClearanceSource(leftovers)}
           />
         )
       }
@@ -50,7 +53,7 @@ export function StatusBoardScreen(): ReactElement {
       ) : (
         <LoadState error={error} onRetry={refetch} />
       )}
-      {clearanceSource && <ClearanceSheet menuDay={clearanceSource} onClose={() => setClearanceSource(null)} />}
+      {clearanceSource && <ClearanceSheet leftovers={clearanceSource} onClose={() => setClearanceSource(null)} />}
     </Screen>
   );
 }

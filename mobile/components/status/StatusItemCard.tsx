@@ -10,9 +10,13 @@ import { useDispatchMutation } from '@/lib/sync/hooks';
 
 import { StatusFigures } from './StatusFigures';
 
-type StatusItemCardProps = { item: MenuItem; onEnterBatch: (item: MenuItem) => void };
+type StatusItemCardProps = { item: MenuItem; date: string; onEnterBatch: (item: MenuItem) => void };
 
-export const StatusItemCard = memo(function StatusItemCard({ item, onEnterBatch }: StatusItemCardProps): ReactElement {
+export const StatusItemCard = memo(function StatusItemCard({
+  item,
+  date,
+  onEnterBatch,
+}: StatusItemCardProps): ReactElement {
   const { t } = useTranslation('status');
   const dispatchMutation = useDispatchMutation();
   const { name, producedQty, movedQty } = item;
@@ -52,7 +56,7 @@ export const StatusItemCard = memo(function StatusItemCard({ item, onEnterBatch 
             label={t('stepper', { name })}
             value={producedQty}
             max={LIMITS.stockQty}
-            onChange={(qty) => dispatchMutation(buildProductionMutation(item, qty - producedQty))}
+            onChange={(qty) => dispatchMutation(buildProductionMutation(item, qty - producedQty, date))}
             onValuePress={() => onEnterBatch(item)}
           />
         </View>

@@ -9,6 +9,7 @@ import { DayStatsCard } from './DayStatsCard';
 import { MenuStatusCard } from './MenuStatusCard';
 import { NewOrdersSection } from './NewOrdersSection';
 import { NoMenuState } from './NoMenuState';
+import { RunningSales } from './RunningSales';
 import { ShortcutGrid } from './ShortcutGrid';
 
 type DayOverviewProps = { day: DaySnapshot };
@@ -31,6 +32,7 @@ export function DayOverview({ day }: DayOverviewProps): ReactElement {
           onPaste={() => openPastePost(day.date)}
         />
       )}
+      <RunningSales date={day.date} />
       {listMenus(day).length > 0 && (
         <>
           <DayStatsCard orders={day.orders} />

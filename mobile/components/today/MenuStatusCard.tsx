@@ -1,12 +1,14 @@
 import { toBusinessDate, type MenuDay } from '@chanjang/core';
 import Store from 'lucide-react-native/icons/store';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { CutoffSheet } from '@/components/menu/CutoffSheet';
 import { ORDERING_STATE_TONES } from '@/components/menu/OrderingStateBadge';
 import { Card, IconTile, Switch, Text } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { useToday } from '@/lib/day/useToday';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { buildMenuMutation } from '@/lib/menu/menuMutations';
 import { useOrderingState } from '@/lib/menu/useOrderingState';
@@ -15,14 +17,24 @@ import { useDispatchMutation } from '@/lib/sync/hooks';
 type MenuStatusCardProps = { menuDay: MenuDay; onPress: () => void };
 
 export function MenuStatusCard({ menuDay, onPress }: MenuStatusCardProps): ReactElement {
-  const { t } = useTranslation(['today', 'common']);
+  const { t } = useTranslation(['today', 'common', 'menu']);
   const { formatTime, formatDateTime } = useFormatters();
   const { isOwner } = useMembership();
   const dispatchMutation = useDispatchMutation();
   const orderingState = useOrderingState(menuDay);
   const { status, cutoffAt, date, items } = menuDay;
+  const hasCutoffPassed = useOrderingState({ ...menuDay, status: 'open' }) === 'closed';
+  const isPastDate = date < useToday();
+  const unreviewedCount = items.filter((item) => item.hiddenReason === 'unreviewed').length;
+  const [isReopening, setIsReopening] = useState(false);
+
+  function changeOrdering(isOpen: boolean): void {
+    if (isOpen && hasCutoffPassed) setIsReopening(true);
+    else dispatchMutation(buildMenuMutation(menuDay, { status: isOpen ? 'open' : 'closed' }));
+  }
 
   function describeOrdering(): string {
+    if (isPastDate) return t('ordering.pastDate');
     if (status !== 'open') return t(`ordering.${status}`);
     if (cutoffAt === null) return t('ordering.noCutoff');
     const time = toBusinessDate(cutoffAt) === date ? formatTime(cutoffAt) : formatDateTime(cutoffAt);
@@ -42,16 +54,22 @@ export function MenuStatusCard({ menuDay, onPress }: MenuStatusCardProps): React
           <Text variant="caption" color="textMuted">
             {describeOrdering()}
           </Text>
+          {unreviewedCount > 0 && (
+            <Text variant="label" color="warning">
+              {t('menu:review.title', { count: unreviewedCount })}
+            </Text>
+          )}
         </View>
       </Pressable>
-      {isOwner && (
+      {isOwner && !isPastDate && (
         <Switch
           label={t('ordering.switch')}
-          value={status === 'open'}
+          value={orderingState === 'open'}
           disabled={status !== 'open' && items.length === 0}
-          onChange={(isOpen) => dispatchMutation(buildMenuMutation(menuDay, { status: isOpen ? 'open' : 'closed' }))}
+          onChange={changeOrdering}
         />
       )}
+      {isReopening && <CutoffSheet menuDay={menuDay} isReopening onClose={() => setIsReopening(false)} />}
     </Card>
   );
 }

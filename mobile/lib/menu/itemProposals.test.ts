@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { findProposalError, proposeItems, reviewProposals, toItemInput } from './itemProposals';
+import { findProposalError, proposeItems, reviewProposals, toMenuChanges } from './itemProposals';
 
 function buildProposal(fields = {}) {
   return { id: randomUUID(), name: 'Japchae', price: 6000, isSelected: true, ...fields };
@@ -24,7 +24,7 @@ it('sends no closingQty for an existing item when the post states none', () => {
 
   const [review] = reviewProposals(proposals, [buildMenuItem({ closingQty: 10 })]);
 
-  expect(toItemInput(review).closingQty).toBeUndefined();
+  expect(toMenuChanges([review]).itemUpdates[0].closingQty).toBeUndefined();
 });
 
 it.each([

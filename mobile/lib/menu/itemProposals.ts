@@ -4,12 +4,13 @@ import {
   mergeDefined,
   toComparisonKey,
   type Dish,
+  type MenuChanges,
   type MenuItem,
-  type MenuItemInput,
   type ParsedMenuItem,
+  type WithItemIds,
 } from '@chanjang/core';
 
-import { findDuplicateItemIds } from './menuItems';
+import { buildItemUpdate, findDuplicateItemIds } from './menuItems';
 
 /** An item read from a post. An undefined field leaves the value of the matching menu item as it is. */
 export type ItemProposal = Pick<Dish, 'name' | 'price'> & Partial<Dish> & { id: string; isSelected: boolean };
@@ -73,8 +74,10 @@ export function findProposalError(
   return menuItemCount + newItemCount > LIMITS.itemsPerMenu ? 'tooManyItems' : null;
 }
 
-export function toItemInput({ proposal, existingItem }: ProposalReview): MenuItemInput & { id: string } {
-  const { id, name } = existingItem ?? proposal;
-  const { price, closingQty, description } = proposal;
-  return { id, name, price, closingQty, description };
+/** An item that the menu already has is sent with only its changed fields. */
+export function toMenuChanges(reviews: ProposalReview[]): WithItemIds<MenuChanges> {
+  return {
+    items: reviews.flatMap(({ proposal, existingItem, dish }) => (existingItem ? [] : { ...dish, id: proposal.id })),
+    itemUpdates: reviews.flatMap(({ existingItem, dish }) => (existingItem ? buildItemUpdate(dish, existingItem) : [])),
+  };
 }

@@ -1,4 +1,11 @@
-import { normalizeText, toComparisonKey, type Dish, type MenuItem, type MenuItemInput } from '@chanjang/core';
+import {
+  normalizeText,
+  toComparisonKey,
+  type Dish,
+  type MenuItem,
+  type MenuItemInput,
+  type MenuItemUpdate,
+} from '@chanjang/core';
 
 import { omitUnchanged } from '@/lib/form/omitUnchanged';
 
@@ -29,21 +36,22 @@ export function suggestDishes(dishes: Dish[], typedName: string, menuItems: Menu
     .map(({ dish }) => dish);
 }
 
-/**
- * Returns the fields in which `values` differs from initialItem, the item as the form opened it.
- * The API requires name and price; unedited, they come from currentItem, which includes other devices' edits.
- */
-export function buildItemUpdate(
-  values: MenuItemInput,
-  initialItem: MenuItem,
-  currentItem: MenuItem = initialItem,
-): MenuItemInput & { id: string } {
+/** Returns the fields in which `values` differs from initialItem, the item as the form opened it. */
+export function buildItemUpdate(values: MenuItemInput, initialItem: MenuItem): MenuItemUpdate {
   return {
     id: initialItem.id,
-    name: omitUnchanged(values.name, initialItem.name) ?? currentItem.name,
-    price: omitUnchanged(values.price, initialItem.price) ?? currentItem.price,
+    name: omitUnchanged(values.name, initialItem.name),
+    price: omitUnchanged(values.price, initialItem.price),
     salePrice: omitUnchanged(values.salePrice, initialItem.salePrice),
     closingQty: omitUnchanged(values.closingQty, initialItem.closingQty),
     description: omitUnchanged(values.description, initialItem.description),
   };
+}
+
+/** Returns the updates that show the unreviewed items on the link. One whose name the link has stays for staff only. */
+export function buildReviewUpdates(items: MenuItem[]): MenuItemUpdate[] {
+  const linkNameKeys = new Set(items.filter((item) => !item.hiddenReason).map((item) => toComparisonKey(item.name)));
+  return items
+    .filter((item) => item.hiddenReason === 'unreviewed')
+    .map(({ id, name }) => ({ id, hiddenReason: linkNameKeys.has(toComparisonKey(name)) ? 'staff_only' : null }));
 }

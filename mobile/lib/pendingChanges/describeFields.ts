@@ -1,4 +1,4 @@
-import { formatItemQty, formatOrderLines, type Mutation, type Order } from '@chanjang/core';
+import { formatItemQty, formatOrderLines, type MenuItemUpdate, type Mutation, type Order } from '@chanjang/core';
 
 import { joinDetails } from '@/lib/text/joinDetails';
 
@@ -34,6 +34,12 @@ export function describeOrderEdit({ body, itemNames }: Mutation<'updateOrder'>, 
   ]);
 }
 
+function describeItemUpdate(update: MenuItemUpdate, { formatWon, getItemName }: DescriptionContext): string {
+  const name = update.name ?? getItemName(update.id);
+  const price = update.salePrice ?? update.price;
+  return price === undefined ? name : `${name} ${formatWon(price)}`;
+}
+
 export function describeMenuChanges(
   { body }: Mutation<'saveMenuDay' | 'createSale' | 'updateSale'>,
   context: DescriptionContext,
@@ -43,6 +49,7 @@ export function describeMenuChanges(
     'title' in body && body.title,
     body.status && t(`common:menuStatus.${body.status}`),
     ...(body.items ?? []).map(({ name, price, salePrice }) => `${name} ${formatWon(salePrice ?? price)}`),
+    ...(body.itemUpdates ?? []).map((update) => describeItemUpdate(update, context)),
     body.deletedItemIds && t('detail.deletedItems', { count: body.deletedItemIds.length }),
     body.sortedItemIds && t('detail.sortedItems'),
     body.bundles && t('detail.bundles'),

@@ -8,6 +8,7 @@ import { resolveCustomer } from '@/lib/sync/replica/entityTables';
 export type DescriptionContext = Formatters & {
   t: TFunction<['sync', 'common']>;
   getCustomerName: (customerId: string) => string;
+  getItemName: (menuItemId: string) => string;
 };
 
 /** Returns what the functions that describe mutations, edits and conflicts need. */
@@ -20,5 +21,9 @@ export function useDescriptionContext(): DescriptionContext {
     ...formatters,
     t,
     getCustomerName: (customerId) => resolveCustomer(replica, customerId)?.name || t('field.customerId'),
+    getItemName(menuItemId) {
+      const [menu] = replica.menus.listBy('itemId', menuItemId);
+      return menu?.items.find(({ id }) => id === menuItemId)?.name ?? '';
+    },
   };
 }

@@ -10,3 +10,7 @@ export async function fetchSales(apiClient: AxiosInstance, cursor: string | null
 export async function fetchSale(apiClient: AxiosInstance, saleId: string): Promise<SaleDetail> {
   return (await apiClient.get<SaleDetail>(`/sales/${encodeURIComponent(saleId)}`)).data;
 }
+
+export async function deleteSale(apiClient: AxiosInstance, saleId: string): Promise<void> {
+  await apiClient.delete(`/sales/${saleId}`);
+}

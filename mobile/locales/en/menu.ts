@@ -40,6 +40,25 @@ export const menu = {
     blocked: 'An item with orders cannot be deleted.',
     markSoldOut: 'Mark sold out instead',
   },
+  rename: {
+    question: 'Is it the same dish?',
+    explanation:
+      '{{name}} has orders for {{qty}}. For a different dish, a new item is added, and {{name}} keeps its orders and becomes sold out.',
+    sameDish: 'Same dish',
+    differentDish: 'Different dish',
+  },
+  hidden: {
+    badge: { unreviewed: 'Needs review', staff_only: 'Staff only' },
+    message: 'Customers do not see this item on the link.',
+    show: 'Show on the link',
+  },
+  review: {
+    title_one: '{{count}} item needs review',
+    title_other: '{{count}} items need review',
+    explanation:
+      'They were added to a draft while another phone opened this menu, so they are not on the link yet. An item whose name is already on the link stays for staff only.',
+    approve: 'Checked. Show on the link',
+  },
   duplicate: {
     badge: 'Duplicate name',
     hint: 'This name is already on the menu.',
@@ -48,6 +67,7 @@ export const menu = {
   cutoff: {
     title: 'Order cutoff',
     explanation: 'The link stops taking orders at this time.',
+    reopening: 'The cutoff has passed. Move or remove it to take link orders again.',
     none: 'Not set',
     passed: 'Passed',
     date: 'Date',

@@ -19,6 +19,7 @@ export const sales = {
     period: '{{start}} – {{end}}',
     longPeriod: 'From {{start}}\nUntil {{end}}',
     fulfilment: 'Pickup and delivery {{date}}',
+    draft: 'Does not start until it is opened',
     moreItems: '+{{count}} more',
     noItems: 'No items yet',
     orderedQty: '{{qty}} ordered',
@@ -50,6 +51,12 @@ export const sales = {
     noOrdersMessage: 'Share the link, and orders appear here.',
     noItemsTitle: 'Nothing to count yet',
     noItemsMessage: 'Totals appear once the sale has items.',
+  },
+  deletion: {
+    action: 'Delete sale',
+    offline: 'Needs a connection',
+    confirmation: 'Delete {{title}}?',
+    consequence: 'Its link stops working.',
   },
   clearance: {
     action: 'Sell leftovers',

@@ -8,7 +8,9 @@ export const today = {
   ordering: {
     switch: 'Accept link orders',
     draft: 'Customers cannot see it yet',
-    closed: 'Link orders are stopped',
+    closed: 'The daily menu takes no link orders',
+    pastDate: 'A past day takes no link orders',
+    runningSale: 'Taking link orders until {{time}}',
     noCutoff: 'No cutoff time',
     beforeCutoff: 'Cutoff {{time}}',
     afterCutoff: 'Cutoff passed: {{time}}',

@@ -42,6 +42,25 @@ export const menu: typeof en = {
     blocked: '주문이 있는 메뉴는 삭제할 수 없어요.',
     markSoldOut: '대신 품절로 표시하기',
   },
+  rename: {
+    question: '같은 반찬인가요?',
+    explanation:
+      '{{name}} 주문이 {{qty}}개 있어요. 다른 반찬이면 새 메뉴로 추가하고, {{name}} 메뉴는 주문을 그대로 둔 채 품절로 바꿔요.',
+    sameDish: '같은 반찬',
+    differentDish: '다른 반찬',
+  },
+  hidden: {
+    badge: { unreviewed: '확인 필요', staff_only: '직원 전용' },
+    message: '링크에서는 고객에게 보이지 않는 메뉴예요.',
+    show: '링크에 올리기',
+  },
+  review: {
+    title_one: '확인할 메뉴가 {{count}}개 있어요',
+    title_other: '확인할 메뉴가 {{count}}개 있어요',
+    explanation:
+      '작성하는 동안 다른 휴대폰에서 주문 받기를 시작해서 아직 링크에 올리지 않았어요. 링크에 같은 이름이 있는 메뉴는 직원 전용으로 남아요.',
+    approve: '확인하고 링크에 올리기',
+  },
   duplicate: {
     badge: '이름 중복',
     hint: '같은 이름의 메뉴가 이미 있어요.',
@@ -50,6 +69,7 @@ export const menu: typeof en = {
   cutoff: {
     title: '주문 마감 시간',
     explanation: '이 시간부터 링크 주문을 받지 않아요.',
+    reopening: '마감 시간이 지났어요. 시간을 늦추거나 없애면 다시 주문을 받아요.',
     none: '정하지 않음',
     passed: '시간 지남',
     date: '날짜',

@@ -21,6 +21,7 @@ export const sales: typeof en = {
     period: '{{start}} ~ {{end}}',
     longPeriod: '{{start}}부터\n{{end}}까지',
     fulfilment: '{{date}} 수령',
+    draft: '‘주문 받기 시작’을 눌러야 시작돼요',
     moreItems: '외 {{count}}가지',
     noItems: '아직 메뉴가 없어요',
     orderedQty: '{{qty}}개 주문',
@@ -52,6 +53,12 @@ export const sales: typeof en = {
     noOrdersMessage: '링크로 주문이 들어오면 바로 여기에 보여요.',
     noItemsTitle: '아직 집계할 메뉴가 없어요',
     noItemsMessage: '세일에 메뉴를 넣으면 수량이 보여요.',
+  },
+  deletion: {
+    action: '세일 삭제',
+    offline: '인터넷에 연결되면 삭제할 수 있어요',
+    confirmation: '‘{{title}}’ 세일을 삭제할까요?',
+    consequence: '이 세일의 링크는 더 이상 열리지 않아요.',
   },
   clearance: {
     action: '남은 반찬 세일',

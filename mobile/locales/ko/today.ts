@@ -10,7 +10,9 @@ export const today: typeof en = {
   ordering: {
     switch: '링크 주문 받기',
     draft: '아직 고객에게 보이지 않아요',
-    closed: '링크 주문을 받지 않아요',
+    closed: '일일 메뉴는 링크 주문을 받지 않아요',
+    pastDate: '지난 날짜는 링크 주문을 받지 않아요',
+    runningSale: '{{time}}까지 링크 주문 받는 중',
     noCutoff: '마감 시간 없음',
     beforeCutoff: '{{time}} 마감',
     afterCutoff: '{{time}}에 마감됐어요',

@@ -36,6 +36,25 @@ describe('Sell leftovers', () => {
     await waitForSales(shop, [{ items: [{ name: 'Japchae' }] }]);
   });
 
+  it('offers the unsold portions of a sale that has reached its end', async () => {
+    const shop = await createShopWithSurplus();
+    const { items } = await shop.owner.get(`/menu-days/${shop.today}`);
+    await shop.openSale({
+      title: 'Closing sale',
+      startsAt: '2020-01-01T00:00:00Z',
+      endsAt: '2020-01-02T00:00:00Z',
+      fulfilmentDate: shop.today,
+      items: [{ sourceItemId: items[0].id }],
+    });
+    await renderApp({ user: shop.owner, url: '/status' });
+
+    await pressButton('Sell leftovers');
+    await pressButton('Open sale and show link');
+    await screen.findByText(/\/order\//);
+
+    await waitForSales(shop, [{ title: 'Closing sale 2', items: [{ closingQty: 5 }] }, { status: 'closed' }]);
+  });
+
   it('does not offer the same portions twice while offline', async () => {
     const shop = await createShopWithSurplus();
     const app = await renderApp({ user: shop.owner, url: '/status' });

@@ -85,6 +85,57 @@ it('does not close a day that was opened while an edit waited offline', async ()
   await waitForMenuDay(shop, { status: 'open', items: [{ price: 7000 }] });
 });
 
+it("keeps another device's price when a rename was saved offline", async () => {
+  const shop = await createShop();
+  const { items } = await shop.openMenuDay();
+  const app = await renderApp({ user: shop.owner, url: '/menu' });
+  await pressButton('Japchae');
+  await app.goOffline();
+
+  await fillField('Name', 'Beef japchae');
+  await pressButton('Save');
+  await screen.findByText('Beef japchae', { includeHiddenElements: true });
+  await shop.openMenuDay({ items: [{ id: items[0].id, price: 7000 }] });
+  await app.goOnline();
+
+  await waitForMenuDay(shop, { items: [{ name: 'Beef japchae', price: 7000 }] });
+});
+
+it.each([
+  ['Same dish', [{ name: '새우볶음', orderedQty: 1 }]],
+  [
+    'Different dish',
+    [
+      { name: '멸치볶음', orderedQty: 1, soldOut: true },
+      { name: '새우볶음', orderedQty: 0, soldOut: false },
+    ],
+  ],
+])('renames an item that has orders with the answer "%s"', async (answer, expectedItems) => {
+  const shop = await createShop();
+  await shop.submitLinkOrder(await shop.openMenuDay({ items: [{ name: '멸치볶음' }] }));
+  await renderApp({ user: shop.owner, url: '/menu' });
+
+  await pressButton('멸치볶음');
+  await fillField('Name', '새우볶음');
+  await pressButton('Save');
+  await pressButton(answer);
+
+  await waitForMenuDay(shop, { items: expectedItems });
+});
+
+it('shows the items of an offline draft on the link once the owner has reviewed them', async () => {
+  const shop = await createShop();
+  const { linkToken } = await shop.openMenuDay();
+  await shop.openMenuDay({ displayedStatus: 'draft', items: [{ name: 'Kimchi' }, { name: 'Japchae', price: 5000 }] });
+  await renderApp({ user: shop.owner, url: '/menu' });
+
+  await pressButton('Checked. Show on the link');
+
+  await waitFor(async () =>
+    expect((await shop.guest.get(`/link/${linkToken}`)).items).toMatchObject([{ price: 6000 }, { name: 'Kimchi' }]),
+  );
+});
+
 it('moves an item up', async () => {
   const shop = await createShop();
   await shop.openMenuDay({ items: [{ name: 'Japchae' }, { name: 'Kimchi' }] });

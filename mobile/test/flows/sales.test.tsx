@@ -152,6 +152,17 @@ describe('sale editor', () => {
     expect(await screen.findByRole('button', { name: 'Pickup and delivery date' })).toBeDisabled();
   });
 
+  it('deletes a sale without orders', async () => {
+    const shop = await createShop();
+    const sale = await shop.openSale({ status: 'draft' });
+    await renderApp({ user: shop.owner, url: `/sales/${sale.id}` });
+
+    await pressButton('Delete sale');
+    await screen.findByText('No sale is running');
+
+    await waitForSales(shop, []);
+  });
+
   it('closes a sale', async () => {
     const shop = await createShop();
     const sale = await shop.openSale();

@@ -145,3 +145,13 @@ describe('posts', () => {
     expect(await screen.findByText(/1\. Japchae — 6,000 won \(7 left\)/)).toBeOnTheScreen();
   });
 });
+
+it('numbers the chips of sales that have the same title', async () => {
+  const shop = await createShop();
+  await shop.openSale({ title: 'Closing sale' });
+  await shop.openSale({ title: 'Closing sale' });
+
+  await renderApp({ user: shop.owner, url: '/share-link' });
+
+  expect(await screen.findByRole('radio', { name: 'Closing sale 2' })).toBeOnTheScreen();
+});

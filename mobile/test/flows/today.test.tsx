@@ -69,3 +69,33 @@ it('opens the new orders with "See all"', async () => {
 
   expect(await screen.findByRole('radio', { name: 'New 1' })).toBeChecked();
 });
+
+it('turns the switch off once the cutoff has passed', async () => {
+  const shop = await createShop();
+  await shop.openMenuDay({ cutoffAt: '2025-03-03T11:00:00.000Z' });
+
+  await renderApp({ user: shop.owner });
+
+  expect(await screen.findByRole('switch', { name: 'Accept link orders' })).not.toBeChecked();
+});
+
+it('reopens a day whose cutoff has passed through the cutoff sheet', async () => {
+  const shop = await createShop();
+  const { linkToken } = await shop.openMenuDay({ status: 'closed', cutoffAt: '2025-03-03T11:00:00.000Z' });
+  await renderApp({ user: shop.owner });
+
+  await pressControl('switch', 'Accept link orders');
+  await pressButton('Remove cutoff');
+
+  await waitFor(async () => expect((await shop.guest.get(`/link/${linkToken}`)).isOpen).toBe(true));
+});
+
+it('names a sale that takes link orders while the menu day is closed', async () => {
+  const shop = await createShop();
+  await shop.openMenuDay({ status: 'closed' });
+  await shop.openSale({ title: 'Kimchi week', fulfilmentDate: '2999-01-01' });
+
+  await renderApp({ user: shop.owner });
+
+  expect(await screen.findByRole('button', { name: 'Kimchi week' })).toHaveTextContent(/Taking link orders/);
+});

@@ -17,6 +17,7 @@ import { OTHER_PHONES_SQL } from './migrations/013OtherPhones';
 import { REVOKED_SESSIONS_SQL } from './migrations/014RevokedSessions';
 import { ORDER_REGIONS_SQL } from './migrations/015OrderRegions';
 import { LINK_LIMITS_SQL } from './migrations/016LinkLimits';
+import { MENU_ITEM_STATE_SQL } from './migrations/017MenuItemState';
 
 function toMigration(statements: string): Migration {
   return {
@@ -44,6 +45,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '014_revoked_sessions': toMigration(REVOKED_SESSIONS_SQL),
   '015_order_regions': toMigration(ORDER_REGIONS_SQL),
   '016_link_limits': toMigration(LINK_LIMITS_SQL),
+  '017_menu_item_state': toMigration(MENU_ITEM_STATE_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

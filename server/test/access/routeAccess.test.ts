@@ -45,6 +45,7 @@ const OWNER_ROUTES = [
   'POST /menu-days/:id/replace-link',
   'POST /sales',
   'PATCH /sales/:id',
+  'DELETE /sales/:id',
   'POST /sales/:id/replace-link',
   'DELETE /customers/:id',
   'POST /customers/:id/merge',

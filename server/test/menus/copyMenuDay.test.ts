@@ -1,3 +1,4 @@
+import { deriveCopiedItemId } from '@chanjang/core';
 import { expect, it } from 'vitest';
 import { createShop, SAVED_OFFLINE } from '../support/testServer';
 
@@ -43,6 +44,13 @@ it('shifts a cutoff on the previous evening by the same number of days', async (
   expect((await sendCopy()).body.cutoffAt).toBe('2027-03-09T11:00:00.000Z');
 });
 
+it('keeps the cutoff that the target already has', async () => {
+  const { shop, sendCopy } = await createSource({ cutoffAt: '2027-03-08T11:00:00+09:00' });
+  await shop.owner.put('/menu-days/2027-03-10', { cutoffAt: '2027-03-10T06:00:00.000Z' });
+
+  expect((await sendCopy()).body.cutoffAt).toBe('2027-03-10T06:00:00.000Z');
+});
+
 it('changes nothing when the same copy is repeated', async () => {
   const { shop, sendCopy } = await createSource();
   const { items } = (await sendCopy()).body;
@@ -51,7 +59,7 @@ it('changes nothing when the same copy is repeated', async () => {
   expect((await sendCopy()).body).toEqual(editedMenuDay);
 });
 
-it('refuses a target date that has other items', async () => {
+it('rejects a target date that has other items', async () => {
   const { shop, sendCopy } = await createSource();
   await shop.openMenuDay({ items: [{ name: 'Kimchi' }] });
 
@@ -66,6 +74,35 @@ it('adds a copy that was saved offline to the items of another device', async ()
     status: 'open',
     items: [{ name: 'Kimchi' }, { name: 'Japchae' }],
   });
+});
+
+it('keeps a copy that joins an open menu off the link', async () => {
+  const { shop, sendCopy } = await createSource();
+  const { linkToken } = await shop.openMenuDay({ items: [{ name: 'Kimchi' }] });
+
+  await sendCopy(SAVED_OFFLINE);
+
+  expect((await shop.guest.get(`/link/${linkToken}`)).items).toMatchObject([{ name: 'Kimchi' }]);
+});
+
+it('copies displayedSource, although the source has changed', async () => {
+  const { shop, source } = await createSource();
+  await shop.openMenuDay({ date: source.date, items: [{ name: 'Kimchi' }], deletedItemIds: [source.items[0].id] });
+
+  const copy = await shop.owner.post(`/menu-days/${source.id}/copy`, { date: '2027-03-10', displayedSource: source });
+
+  expect(copy.items).toMatchObject([{ name: 'Japchae' }]);
+});
+
+it('accepts an offline order for an item that left the source of a copy without displayedSource', async () => {
+  const { shop, source, sendCopy } = await createSource();
+  await shop.owner.put(`/menu-days/${source.date}`, { deletedItemIds: [source.items[0].id] });
+  const { body: copy } = await sendCopy(SAVED_OFFLINE);
+  const lines = [{ menuItemId: deriveCopiedItemId(copy.id, source.items[0].id), qty: 1 }];
+
+  const order = await shop.createOrder(source, { menuDayId: copy.id, lines }, SAVED_OFFLINE);
+
+  expect(order.lines).toMatchObject([{ nameSnapshot: 'Japchae' }]);
 });
 
 it('does not restore a deleted item when the same copy is repeated', async () => {

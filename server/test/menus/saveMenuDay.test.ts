@@ -51,7 +51,7 @@ describe('PUT /menu-days/:date', () => {
     expect(listNames(await shop.owner.put(PATH, { deletedItemIds: [items[0].id] }))).toEqual(['B']);
   });
 
-  it('refuses to delete an item that has orders', async () => {
+  it('rejects the deletion of an item that has orders', async () => {
     const shop = await createShop();
     const menuDay = await shop.openMenuDay();
     await shop.createOrder(menuDay);
@@ -61,7 +61,7 @@ describe('PUT /menu-days/:date', () => {
     expect(response).toMatchObject({ statusCode: 409, body: { code: 'item_has_orders' } });
   });
 
-  it('refuses a 301st item and names the limit', async () => {
+  it('rejects a 301st item and names the limit', async () => {
     const shop = await createShop();
     await shop.openMenuDay({ items: Array.from({ length: 300 }, (_, index) => ({ name: `Item ${index}` })) });
 
@@ -76,7 +76,7 @@ describe('PUT /menu-days/:date', () => {
     [{ price: 10_000_001 }, 'items.0.price: Must be at most 10,000,000'],
     [{ price: 1.5 }, 'items.0.price: Enter a whole number'],
     [{ closingQty: 100_000 }, 'items.0.closingQty: Must be at most 99,999'],
-  ])('refuses the item %j', async (fields, expectedMessage) => {
+  ])('rejects the item %j', async (fields, expectedMessage) => {
     const { owner } = await createShop();
 
     const response = await owner.send('PUT', PATH, { items: [{ name: 'Japchae', price: 6000, ...fields }] });
@@ -84,7 +84,7 @@ describe('PUT /menu-days/:date', () => {
     expect(response).toMatchObject({ statusCode: 400, body: { message: expectedMessage } });
   });
 
-  it('refuses a body over 256 KB', async () => {
+  it('rejects a body over 256 KB', async () => {
     const { owner } = await createShop();
 
     const response = await owner.send('PUT', PATH, { notice: 'x'.repeat(300_000) });

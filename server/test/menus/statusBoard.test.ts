@@ -1,5 +1,5 @@
-import { expect, it } from 'vitest';
-import { createShop } from '../support/testServer';
+import { describe, expect, it } from 'vitest';
+import { createShop, setTime } from '../support/testServer';
 
 async function createBoard(item = {}) {
   const shop = await createShop();
@@ -39,4 +39,49 @@ it('keeps producedQty from going below zero', async () => {
   const board = await createBoard();
 
   expect((await board.addProduction(-1)).producedQty).toBe(0);
+});
+
+describe('a sale of several days', () => {
+  /** The sale has a closingQty of 10, and one portion ordered on each of March 10 and 11. The date is March 11. */
+  async function createSaleBoard() {
+    const shop = await createShop();
+    const sale = await shop.openSale({ endsAt: '2027-03-12T20:00:00+09:00', items: [{ closingQty: 10 }] });
+    await shop.submitLinkOrder(sale);
+    setTime('2027-03-11T10:00:00+09:00');
+    await shop.submitLinkOrder(sale);
+    return {
+      addProduction: (body) => shop.owner.post(`/menu-items/${sale.items[0].id}/production`, body),
+      getRow: async (date) => (await shop.owner.get(`/status-board?date=${date}`)).items[0],
+    };
+  }
+
+  it("shows the date's orders, and the remaining stock of the whole sale", async () => {
+    const board = await createSaleBoard();
+
+    expect(await board.getRow('2027-03-11')).toMatchObject({ orderedQty: 1, toProduceQty: 1, remainingQty: 8 });
+  });
+
+  it('counts production for the current date, although an earlier date has none', async () => {
+    const board = await createSaleBoard();
+
+    await board.addProduction({ delta: 1 });
+
+    expect(await board.getRow('2027-03-11')).toMatchObject({ producedQty: 1, toProduceQty: 0 });
+  });
+
+  it('counts production for the requested date', async () => {
+    const board = await createSaleBoard();
+
+    await board.addProduction({ delta: 1, date: '2027-03-10' });
+
+    expect(await board.getRow('2027-03-11')).toMatchObject({ producedQty: 0, toProduceQty: 1 });
+  });
+
+  it('carries a surplus over to the next date', async () => {
+    const board = await createSaleBoard();
+
+    await board.addProduction({ delta: 5 });
+
+    expect(await board.getRow('2027-03-12')).toMatchObject({ orderedQty: 0, surplusQty: 4 });
+  });
 });

@@ -47,7 +47,7 @@ describe('clearance', () => {
     expect((await shop.owner.get(`/menu-days/${shop.today}`)).items[0].movedQty).toBe(4);
   });
 
-  it('refuses one of two simultaneous clearances from different devices', async () => {
+  it('rejects one of two simultaneous clearances from different devices', async () => {
     const { shop, buildRequest } = await createSurplus();
 
     const responses = await Promise.all(
@@ -109,5 +109,67 @@ describe('clearance', () => {
     const { owner } = await createShop();
 
     expect((await owner.send('POST', '/sales', buildRequest())).statusCode).toBe(404);
+  });
+});
+
+/** Returns a clearance of 4 portions. */
+async function createClearance() {
+  const { shop, menuDay, buildRequest, listBoardItems } = await createSurplus();
+  const sale = await shop.owner.post('/sales', buildRequest());
+  return {
+    shop,
+    menus: { source: menuDay, sale },
+    listBoardItems,
+    addProduction: (menu, delta) => shop.owner.post(`/menu-items/${menu.items[0].id}/production`, { delta }),
+    setStatus: (status) => shop.owner.patch(`/sales/${sale.id}`, { status }),
+    getRemainingQty: async () => (await shop.guest.get(`/link/${sale.linkToken}`)).items[0].remainingQty,
+  };
+}
+
+describe.each(['sale', 'source'])('a recount on the %s item', (menuName) => {
+  it('lowers the quantity that the link sells', async () => {
+    const { menus, addProduction, getRemainingQty } = await createClearance();
+
+    await addProduction(menus[menuName], -1);
+
+    expect(await getRemainingQty()).toBe(3);
+  });
+
+  it('lowers producedQty of both items', async () => {
+    const { menus, addProduction, listBoardItems } = await createClearance();
+
+    await addProduction(menus[menuName], -1);
+
+    expect(await listBoardItems()).toMatchObject([{ producedQty: 9, toProduceQty: 0 }, { producedQty: 3 }]);
+  });
+
+  it('is reversed by the opposite delta', async () => {
+    const { menus, addProduction, getRemainingQty } = await createClearance();
+    await addProduction(menus[menuName], -2);
+
+    await addProduction(menus[menuName], 1);
+
+    expect(await getRemainingQty()).toBe(3);
+  });
+});
+
+describe('closing a clearance', () => {
+  it('returns the unsold portions to the surplus of the source', async () => {
+    const { shop, menus, setStatus, listBoardItems } = await createClearance();
+    await shop.submitLinkOrder(menus.sale);
+
+    await setStatus('closed');
+
+    expect(await listBoardItems()).toMatchObject([{ surplusQty: 3 }, { surplusQty: 0, toProduceQty: 0 }]);
+  });
+
+  it('lets a reopened sale take the portions that are still surplus', async () => {
+    const { menus, addProduction, setStatus, getRemainingQty } = await createClearance();
+    await setStatus('closed');
+    await addProduction(menus.source, -1);
+
+    await setStatus('open');
+
+    expect(await getRemainingQty()).toBe(3);
   });
 });

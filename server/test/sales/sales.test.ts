@@ -13,13 +13,13 @@ describe('POST /sales', () => {
     });
   });
 
-  it('refuses an end before the start', async () => {
+  it('rejects an end before the start', async () => {
     const shop = await createShop();
 
     await expect(shop.openSale({ endsAt: '2027-03-01T00:00:00Z' })).rejects.toThrow('invalid_sale_period');
   });
 
-  it('refuses a sale price above the original price', async () => {
+  it('rejects a sale price above the original price', async () => {
     const shop = await createShop();
 
     await expect(shop.openSale({ items: [{ price: 6000, salePrice: 6001 }] })).rejects.toThrow('items.0.salePrice');
@@ -36,7 +36,7 @@ describe('PATCH /sales/:id', () => {
     expect(sale.fulfilmentDate).toBe('2027-03-12');
   });
 
-  it('refuses a changed fulfilmentDate once the sale has orders', async () => {
+  it('rejects a changed fulfilmentDate once the sale has orders', async () => {
     const shop = await createShop();
     const sale = await shop.openSale();
     await shop.submitLinkOrder(sale);

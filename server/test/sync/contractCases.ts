@@ -100,6 +100,10 @@ export const CONTRACT_CASES = {
     'of a surplus': ({ item }) => ({ body: buildClearanceRequest(item) }),
   },
   updateSale: {
+    'that closes a clearance': async ({ item, owner }) => {
+      const sale = await owner.post('/sales', buildClearanceRequest(item));
+      return { saleId: sale.id, body: { status: 'closed' } };
+    },
     'that deletes a clearance item': async ({ item, owner }) => {
       const sale = await owner.post('/sales', buildClearanceRequest(item));
       return { saleId: sale.id, body: { title: 'Ended', deletedItemIds: [sale.items[0].id] } };
@@ -109,6 +113,10 @@ export const CONTRACT_CASES = {
     'to true': ({ item }) => ({ menuItemId: item.id, body: { soldOut: true } }),
   },
   addProduction: {
+    'of the source of a clearance': async ({ item, owner }) => {
+      await owner.post('/sales', buildClearanceRequest(item));
+      return { menuItemId: item.id, body: { delta: -5 } };
+    },
     'below zero': ({ item }) => ({ menuItemId: item.id, body: { delta: -20 } }),
   },
 };

@@ -41,6 +41,12 @@ describe('formatMenuPost', () => {
     ]);
   });
 
+  it('omits a hidden item, and keeps the numbers of the others', () => {
+    const post = formatMenuPost(buildPostInput([{ name: '잡채', hiddenReason: 'unreviewed' }, { name: '무생채' }]));
+
+    expect(post.match(/^\d+\. \S+/gm)).toEqual(['2. 무생채']);
+  });
+
   it('states when a sale starts', () => {
     expect(formatMenuPost(buildPostInput([{}], SALE_FIELDS))).toContain('⏰ 주문 시작 3월 10일 (수) 오후 5:00');
   });

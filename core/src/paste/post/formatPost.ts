@@ -2,7 +2,7 @@ import { formatBusinessDate, formatDateTime } from '../../date/formatDate';
 import { formatNumber, formatWon, type Locale } from '../../locale/locale';
 import { getClosingTime } from '../../menu/schedule';
 import type { Menu, MenuItem } from '../../menu/schemas';
-import { calculateAvailableQty, isSoldOut } from '../../menu/stock';
+import { calculateAvailableQty, getEffectiveClosingQty, isSoldOut } from '../../menu/stock';
 import { getUnitPrice } from '../../order/pricing';
 import { LINE_MARKERS, LINK_LABELS, PRICE_SEPARATOR } from './postFormat';
 
@@ -78,7 +78,9 @@ export function formatMenuPost(input: PostInput): string {
   const { menu, locale } = input;
   const texts = POST_TEXTS[locale];
   const itemLines = menu.items.flatMap((item, itemIndex) => {
-    const limit = item.closingQty === null ? '' : ` (${texts.formatLimit(formatNumber(item.closingQty))})`;
+    if (item.hiddenReason) return [];
+    const closingQty = getEffectiveClosingQty(item);
+    const limit = closingQty === null ? '' : ` (${texts.formatLimit(formatNumber(closingQty))})`;
     const soldOutMark = isSoldOut(item) ? ` [${texts.soldOut}]` : '';
     return [
       formatItem(item, itemIndex, locale) + limit + soldOutMark,
@@ -93,13 +95,13 @@ export function formatMenuPost(input: PostInput): string {
   ]);
 }
 
-/** Omits sold-out items. The others keep their numbers from the menu post, so "3번" still means the same item. */
+/** Omits sold-out and hidden items. The others keep their numbers from the menu post, so "3번" still means the same item. */
 export function formatAvailabilityPost(input: PostInput): string {
   const { menu, locale } = input;
   const texts = POST_TEXTS[locale];
   const itemLines = menu.items.flatMap((item, itemIndex) => {
     const availableQty = calculateAvailableQty(item);
-    if (availableQty === 0) return [];
+    if (item.hiddenReason || availableQty === 0) return [];
     const remaining = availableQty === null ? '' : ` (${texts.formatRemaining(formatNumber(availableQty))})`;
     return formatItem(item, itemIndex, locale) + remaining;
   });

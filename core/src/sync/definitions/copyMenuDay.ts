@@ -2,14 +2,14 @@ import { DomainError } from '../../error/domainError';
 import { deriveCopiedItemId, deriveMenuDayId } from '../../id/derivedIds';
 import { copyMenuItems, hasItemsFromOtherSource } from '../../menu/copyMenuDay';
 import { assertValidMenu } from '../../menu/editMenu';
-import { copyMenuDayRequestSchema } from '../../menu/requests';
+import { copyMenuDayRequestSchema, type CopyMenuDayRequest } from '../../menu/requests';
 import type { MenuDay } from '../../menu/schemas';
 import { findOrBuildMenuDay, listItemIds } from '../menuRules';
 import type { MutationDefinition } from '../mutationDefinition';
 
 type Request = {
   source: MenuDay;
-  body: { date: string; linkToken: string };
+  body: CopyMenuDayRequest & { linkToken: string };
   /** The items that were deleted from the target. Only the server has them. */
   deletedItemIds?: string[];
 };
@@ -23,7 +23,8 @@ export const copyMenuDay: MutationDefinition<Request> = {
   },
   listReferencedIds: ({ source }) => [source.id],
 
-  applyMutation({ source, body, deletedItemIds }, { entities, isSavedOffline }) {
+  applyMutation({ source: storedSource, body, deletedItemIds }, { entities, isSavedOffline }) {
+    const source = { ...storedSource, ...body.displayedSource };
     const target = findOrBuildMenuDay(entities, body.date, body.linkToken);
     // An offline device may already have sold the copied items, so its copy joins what another device created.
     if (!isSavedOffline && hasItemsFromOtherSource(target, source)) throw new DomainError('menu_day_not_empty');

@@ -13,8 +13,12 @@ export const saveMenuDay: MutationDefinition<Request> = {
   listCreatedIds: ({ date, body }, storeId) => [deriveMenuDayId(storeId, date), ...listItemIds(body)],
   listReferencedIds: () => [],
 
-  applyMutation({ date, body }, { entities }) {
-    const menuDay = applyMenuDayChanges(findOrBuildMenuDay(entities, date, body.linkToken), body);
+  applyMutation({ date, body }, { entities, isSavedOffline }) {
+    const before = findOrBuildMenuDay(entities, date, body.linkToken);
+    // A device that displayed another token had created the day itself, as a draft.
+    const isOwnDraft = isSavedOffline && body.linkToken !== before.linkToken && body.status !== 'open';
+    const displayedStatus = body.displayedStatus ?? (isOwnDraft ? 'draft' : before.status);
+    const menuDay = applyMenuDayChanges(before, { ...body, displayedStatus });
     assertValidMenu(menuDay);
     return { menus: [menuDay] };
   },

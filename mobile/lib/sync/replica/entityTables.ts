@@ -1,6 +1,7 @@
 import {
   calculatePaymentBalance,
   listPhones,
+  selectClearanceSales,
   type ChangedRows,
   type Customer,
   type EntityReader,
@@ -75,6 +76,7 @@ export function createTableReader({ menus, orders, customers }: EntityTables, st
     store,
     findMenu: menus.find,
     findMenuByItemId: (menuItemId) => menus.listBy('itemId', menuItemId)[0],
+    listClearanceSales: (sourceItemId) => selectClearanceSales(menus.listBy('kind', 'sale'), sourceItemId),
     findOrder: orders.find,
     findCustomer: customers.find,
     findCustomerByPhone: (phone) => customers.listBy('phone', phone)[0],

@@ -8,7 +8,7 @@ export function upgradeStore(store: StoreV1): Store {
 }
 
 function upgradeMenuItem(item: MenuItemV1): MenuItem {
-  return item;
+  return { ...item, producedQtyByDate: {}, hiddenReason: null };
 }
 
 export function upgradeMenu(menu: MenuV1): Menu {

@@ -1,10 +1,17 @@
 import { randomBytes } from 'node:crypto';
-import { deriveMenuDayId, generateLinkToken, type CopyMenuDayRequest } from '@chanjang/core';
+import { deriveCopiedItemId, deriveMenuDayId, generateLinkToken, type CopyMenuDayRequest } from '@chanjang/core';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
-import { listDeletedItemIds } from './itemQueries';
+import { insertDeletedItems, listDeletedItemIds, listDeletedItems } from './itemQueries';
 import { findMenuDay, getMenuDay } from './queries';
 import { saveMenu } from './saveMenu';
+
+/** The copies are deleted too. An offline order restores one that its device still displayed. */
+async function copyDeletedItems(context: MutationContext, sourceId: string, targetId: string): Promise<void> {
+  const items = await listDeletedItems(context.transaction, sourceId);
+  const copies = items.map((item) => ({ ...item, id: deriveCopiedItemId(targetId, item.id), menuId: targetId }));
+  await insertDeletedItems(context, copies);
+}
 
 export async function copyMenuDay(
   context: MutationContext,
@@ -21,5 +28,6 @@ export async function copyMenuDay(
   const rows = { menus: before && [before] };
   const { menus } = applyRule(context, { type: 'copyMenuDay', source, body, deletedItemIds }, rows);
   for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
+  if (context.isSavedOffline && !request.displayedSource) await copyDeletedItems(context, sourceId, targetId);
   return targetId;
 }

@@ -35,6 +35,8 @@ export async function upsertMenuItems(
           price: ref('excluded.price'),
           salePrice: ref('excluded.salePrice'),
           closingQty: ref('excluded.closingQty'),
+          producedQty: ref('excluded.producedQty'),
+          hiddenReason: ref('excluded.hiddenReason'),
           soldOut: ref('excluded.soldOut'),
           sort: ref('excluded.sort'),
           isDeleted: false,
@@ -62,31 +64,52 @@ export function findItemWithOrders(
     .executeTakeFirst();
 }
 
-export async function listDeletedItemIds(executor: Executor, menuId: string): Promise<string[]> {
-  const items = await executor
+export function listDeletedItems(executor: Executor, menuId: string): Promise<MenuItem[]> {
+  return executor
     .selectFrom('menuItems')
-    .select('id')
+    .select(MENU_ITEM_COLUMNS)
     .where('menuId', '=', menuId)
     .where('isDeleted', 'is', true)
     .execute();
-  return items.map((item) => item.id);
+}
+
+export async function listDeletedItemIds(executor: Executor, menuId: string): Promise<string[]> {
+  return (await listDeletedItems(executor, menuId)).map((item) => item.id);
+}
+
+/** Skips an item whose id exists. */
+export async function insertDeletedItems(
+  { transaction, store, revision }: StoreContext,
+  items: MenuItem[],
+): Promise<void> {
+  if (items.length === 0) return;
+  await transaction
+    .insertInto('menuItems')
+    .values(items.map((item) => ({ ...item, storeId: store.id, revision, isDeleted: true })))
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
 }
 
 export async function markItemsDeleted(executor: Executor, itemIds: string[]): Promise<void> {
   await executor.updateTable('menuItems').set({ isDeleted: true, producedQty: 0 }).where('id', 'in', itemIds).execute();
 }
 
-/** Restores those of itemIds that were deleted from the menu, as sold out. Returns true if there were any. */
-export async function restoreDeletedItems(executor: Executor, menuId: string, itemIds: string[]): Promise<boolean> {
-  if (itemIds.length === 0) return false;
-  const { numUpdatedRows } = await executor
+/** Restores those of itemIds that were deleted from the menu, as sold out. */
+export async function restoreDeletedItems(
+  executor: Executor,
+  storeId: string,
+  menuId: string,
+  itemIds: string[],
+): Promise<void> {
+  if (itemIds.length === 0) return;
+  await executor
     .updateTable('menuItems')
     .set({ isDeleted: false, soldOut: true })
+    .where('storeId', '=', storeId)
     .where('menuId', '=', menuId)
     .where('id', 'in', itemIds)
     .where('isDeleted', 'is', true)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .execute();
 }
 
 export function listDishes(executor: Executor, storeId: string): Promise<Dish[]> {

@@ -1,4 +1,4 @@
-import { menuItemSchema, type Menu, type MenuDay } from '@chanjang/core';
+import { menuItemSchema, type Menu, type MenuDay, type MenuItem } from '@chanjang/core';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Executor } from '../../database/connection';
@@ -75,6 +75,31 @@ export async function listMenuDays(
     .limit(limit)
     .execute();
   return rows.map(toMenu).filter((menu) => menu.kind === 'day');
+}
+
+/** Returns the menus of `item`, of its source item and of its clearance items. */
+export async function listMenusSharingStock(executor: Executor, storeId: string, item: MenuItem): Promise<Menu[]> {
+  const menuIds = executor
+    .selectFrom('menuItems')
+    .select('menuId')
+    .where((eb) => eb('id', 'in', [item.id, item.sourceItemId ?? item.id]).or('sourceItemId', '=', item.id));
+  return (await selectMenus(executor, storeId).where('id', 'in', menuIds).execute()).map(toMenu);
+}
+
+/** A deleted menu keeps its row as a tombstone for the change feed. Writes only a row that changes. */
+export async function setMenuDeleted(
+  executor: Executor,
+  storeId: string,
+  menuId: string,
+  isDeleted: boolean,
+): Promise<void> {
+  await executor
+    .updateTable('menus')
+    .set({ isDeleted })
+    .where('storeId', '=', storeId)
+    .where('id', '=', menuId)
+    .where('isDeleted', '<>', isDeleted)
+    .execute();
 }
 
 export async function upsertMenuRow(

@@ -29,6 +29,7 @@ export function registerMenuRoutes(app: App): void {
 
   app.get('/menu-days', {
     schema: {
+      summary: 'List menu days, newest first',
       querystring: z.object({
         limit: pageLimitSchema,
         cursor: businessDateSchema.optional().describe('Lists earlier dates'),
@@ -47,7 +48,7 @@ export function registerMenuRoutes(app: App): void {
   });
 
   app.get('/menu-days/:date', {
-    schema: { params: dateParamsSchema, response: { 200: menuDaySchema } },
+    schema: { summary: 'Get the menu of a date', params: dateParamsSchema, response: { 200: menuDaySchema } },
     handler(request) {
       const { storeId } = getMember(request);
       return getMenuDay(database, storeId, deriveMenuDayId(storeId, request.params.date));
@@ -56,20 +57,35 @@ export function registerMenuRoutes(app: App): void {
 
   app.put('/menu-days/:date', {
     config: { access: 'owner' },
-    schema: { params: dateParamsSchema, body: saveMenuDayRequestSchema, response: { 200: menuDaySchema } },
+    schema: {
+      summary: 'Create or edit the menu of a date',
+      params: dateParamsSchema,
+      body: saveMenuDayRequestSchema,
+      response: { 200: menuDaySchema },
+    },
     handler: (request) =>
       executeMutation(request, (context) => saveMenuDay(context, request.params.date, request.body), getMenuDay),
   });
 
   app.post('/menu-days/:id/copy', {
     config: { access: 'owner' },
-    schema: { params: idParamsSchema, body: copyMenuDayRequestSchema, response: { 200: menuDaySchema } },
+    schema: {
+      summary: 'Copy a menu day to another date',
+      params: idParamsSchema,
+      body: copyMenuDayRequestSchema,
+      response: { 200: menuDaySchema },
+    },
     handler: (request) =>
       executeMutation(request, (context) => copyMenuDay(context, request.params.id, request.body), getMenuDay),
   });
 
   app.patch('/menu-items/:id', {
-    schema: { params: idParamsSchema, body: soldOutRequestSchema, response: { 200: menuItemSchema } },
+    schema: {
+      summary: 'Set whether an item is sold out',
+      params: idParamsSchema,
+      body: soldOutRequestSchema,
+      response: { 200: menuItemSchema },
+    },
     handler: (request) =>
       executeMutation(
         request,
@@ -79,7 +95,12 @@ export function registerMenuRoutes(app: App): void {
   });
 
   app.post('/menu-items/:id/production', {
-    schema: { params: idParamsSchema, body: productionRequestSchema, response: { 200: menuItemSchema } },
+    schema: {
+      summary: 'Add to the produced quantity of an item',
+      params: idParamsSchema,
+      body: productionRequestSchema,
+      response: { 200: menuItemSchema },
+    },
     handler: (request) =>
       executeMutation(
         request,
@@ -90,7 +111,10 @@ export function registerMenuRoutes(app: App): void {
   });
 
   app.get('/dishes', {
-    schema: { response: { 200: z.object({ dishes: z.array(dishSchema) }) } },
+    schema: {
+      summary: 'List the dishes of recent menus',
+      response: { 200: z.object({ dishes: z.array(dishSchema) }) },
+    },
     handler: async (request) => ({ dishes: await listDishes(database, getMember(request).storeId) }),
   });
 }

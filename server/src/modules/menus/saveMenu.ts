@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DomainError,
-  removeBundleItems,
-  toBusinessDate,
-  type Menu,
-  type MenuChanges,
-  type WithItemIds,
-} from '@chanjang/core';
+import { DomainError, toBusinessDate, type Menu, type MenuChanges, type WithItemIds } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
 import { addLink } from '../links/queries';
 import type { StoreContext } from '../stores/storeTransaction';
@@ -30,12 +23,14 @@ async function deleteItems(executor: Executor, itemIds: string[]): Promise<void>
   await markItemsDeleted(executor, itemIds);
 }
 
-/** A device can save a bundle with an item that another device has deleted. */
-async function omitDeletedBundleItems(executor: Executor, menu: Menu): Promise<Menu> {
-  if (menu.bundles.length === 0) return menu;
-  const deletedItemIds = await listDeletedItemIds(executor, menu.id);
-  const absentItemIds = deletedItemIds.filter((itemId) => !menu.items.some((item) => item.id === itemId));
-  return { ...menu, bundles: removeBundleItems(menu.bundles, absentItemIds) };
+/** Returns `request` with the menu's earlier deletions added, so that a late edit restores no item or bundle entry. */
+export async function includeEarlierDeletions<Request extends MenuChanges>(
+  executor: Executor,
+  menuId: string,
+  request: Request,
+): Promise<Request> {
+  const deletedItemIds = await listDeletedItemIds(executor, menuId);
+  return { ...request, deletedItemIds: [...deletedItemIds, ...(request.deletedItemIds ?? [])] };
 }
 
 /**
@@ -44,12 +39,10 @@ async function omitDeletedBundleItems(executor: Executor, menu: Menu): Promise<M
  */
 export async function saveMenu(
   context: StoreContext,
-  change: { before: Menu | undefined; after: Menu },
-  displayedLinkToken: string = change.after.linkToken,
+  { before, after }: { before: Menu | undefined; after: Menu },
+  displayedLinkToken: string = after.linkToken,
 ): Promise<void> {
   const { transaction, publishChange, now } = context;
-  const { before } = change;
-  const after = await omitDeletedBundleItems(transaction, change.after);
   const previousItems = new Set(before?.items);
   const itemIds = new Set(after.items.map((item) => item.id));
   const deletedItemIds = [...previousItems].map((item) => item.id).filter((itemId) => !itemIds.has(itemId));

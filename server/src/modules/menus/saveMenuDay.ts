@@ -3,7 +3,7 @@ import { deriveMenuDayId, generateLinkToken, type SaveMenuDayRequest } from '@ch
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { findMenuDay } from './queries';
-import { assignItemIds, saveMenu } from './saveMenu';
+import { assignItemIds, includeEarlierDeletions, saveMenu } from './saveMenu';
 
 export async function saveMenuDay(
   context: MutationContext,
@@ -14,7 +14,9 @@ export async function saveMenuDay(
   const menuDayId = deriveMenuDayId(store.id, date);
   const before = await findMenuDay(transaction, store.id, menuDayId);
 
-  const body = { ...assignItemIds(request), linkToken: request.linkToken ?? generateLinkToken(randomBytes) };
+  const changes = await includeEarlierDeletions(transaction, menuDayId, request);
+  const linkToken = request.linkToken ?? before?.linkToken ?? generateLinkToken(randomBytes);
+  const body = { ...assignItemIds(changes), linkToken };
   const { menus } = applyRule(context, { type: 'saveMenuDay', date, body }, { menus: before && [before] });
   for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
   return menuDayId;

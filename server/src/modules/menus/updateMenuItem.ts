@@ -3,16 +3,18 @@ import type { StoreContext } from '../stores/storeTransaction';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { getMenuItem, updateMenuItemRow } from './itemQueries';
-import { getMenu } from './queries';
+import { listMenusSharingStock } from './queries';
 import { getChangeDate } from './saveMenu';
 import { updateStockConflicts } from './stockConflicts';
 
-/** Stores soldOut, producedQty and movedQty of each item of changedMenus that is not an item of storedMenus. */
+/** Stores soldOut and the production counters of each item of changedMenus that is not an item of storedMenus. */
 export async function saveItemStock(context: StoreContext, storedMenus: Menu[], changedMenus: Menu[]): Promise<void> {
   const storedItems = new Set(storedMenus.flatMap((menu) => menu.items));
   for (const menu of changedMenus) {
-    for (const { id, soldOut, producedQty, movedQty } of menu.items.filter((item) => !storedItems.has(item))) {
-      await updateMenuItemRow(context.transaction, id, { soldOut, producedQty, movedQty });
+    for (const { id, soldOut, producedQty, producedQtyByDate, movedQty } of menu.items.filter(
+      (item) => !storedItems.has(item),
+    )) {
+      await updateMenuItemRow(context.transaction, id, { soldOut, producedQty, producedQtyByDate, movedQty });
     }
     await updateStockConflicts(context, menu.id);
     context.publishChange({ topic: 'menus', date: getChangeDate(menu) });
@@ -25,7 +27,7 @@ export async function updateMenuItem(
 ): Promise<string> {
   const { transaction, store } = context;
   const item = await getMenuItem(transaction, store.id, request.menuItemId);
-  const menus = [await getMenu(transaction, store.id, item.menuId)];
+  const menus = await listMenusSharingStock(transaction, store.id, item);
   await saveItemStock(context, menus, applyRule(context, request, { menus }).menus);
   return item.id;
 }

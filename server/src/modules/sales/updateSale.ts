@@ -1,5 +1,5 @@
 import { DomainError, type UpdateSaleRequest } from '@chanjang/core';
-import { assignItemIds, saveMenu } from '../menus/saveMenu';
+import { assignItemIds, includeEarlierDeletions, saveMenu } from '../menus/saveMenu';
 import { saveItemStock } from '../menus/updateMenuItem';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
@@ -16,7 +16,7 @@ export async function updateSale(
   const isDateChanged = request.fulfilmentDate !== undefined && request.fulfilmentDate !== before.fulfilmentDate;
   if (isDateChanged && (await hasSaleOrders(transaction, saleId))) throw new DomainError('sale_has_orders');
 
-  const body = assignItemIds(request);
+  const body = assignItemIds(await includeEarlierDeletions(transaction, saleId, request));
   const [sale, ...sourceMenus] = applyRule(context, { type: 'updateSale', saleId, body }, { menus }).menus;
   if (sale) await saveMenu(context, { before, after: sale }, request.linkToken);
   await saveItemStock(context, menus, sourceMenus);
