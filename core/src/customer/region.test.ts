@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { updateStoreRequestSchema } from '../store/schemas';
 import { findRegion } from './region';
 
 const REGIONS = ['중동', '상동', '중동 2단지', 'riverside', '한양아파트', '주공1'];
@@ -18,4 +19,8 @@ it.each([
   [null, null],
 ])('the region of %j is %j', (address, expected) => {
   expect(findRegion(address, REGIONS)).toBe(expected);
+});
+
+it('a store keeps one of two regions that differ only in spaces', () => {
+  expect(updateStoreRequestSchema.parse({ regions: ['한양아파트', '한양 아파트'] }).regions).toEqual(['한양아파트']);
 });

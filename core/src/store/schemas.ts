@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isValidPhone, normalizePhone } from '../customer/phone';
+import { deduplicateRegions } from '../customer/region';
 import { LOCALES } from '../locale/locale';
 import { withReason } from '../validation/describeIssue';
 import { amountSchema, createLineSchema, idSchema, nameSchema, toOptionalText } from '../validation/fields';
@@ -36,10 +37,7 @@ export type Member = z.infer<typeof memberSchema>;
 
 export const chatIdSchema = createLineSchema(LIMITS.descriptionLength);
 
-const regionsSchema = z
-  .array(nameSchema)
-  .max(LIMITS.regionsPerStore)
-  .overwrite((regions) => [...new Set(regions)]);
+const regionsSchema = z.array(nameSchema).max(LIMITS.regionsPerStore).overwrite(deduplicateRegions);
 
 /** A nationwide number such as 1588-1234, or a 12-digit virtual number such as 0507-1234-5678. */
 const BUSINESS_PHONE_PATTERN = /^(1[568]\d{6}|050\d{9})$/;
@@ -73,7 +71,7 @@ export const updateStoreRequestSchema = createStoreRequestSchema
     renamedRegions: z
       .array(z.object({ from: nameSchema, to: nameSchema }))
       .max(LIMITS.regionsPerStore)
-      .describe('Sent with regions. The customers of each old name move to the new one'),
+      .describe('Sent with regions. The customers and orders of each old name move to the new one'),
     notifyChatId: toOptionalText(chatIdSchema),
     phone: toOptionalText(storePhoneSchema),
     bankAccount: toOptionalText(createLineSchema(LIMITS.descriptionLength)),

@@ -20,7 +20,7 @@ export function ImportColumnsCard({ layout, customerImport }: ImportColumnsCardP
     upload?.options.columns?.find(({ index }) => index === column.index);
   const hasPicker = (column: Column): boolean => isEditing || !column.field || findAssignment(column) !== undefined;
   const fieldOptions = [
-    { value: null, label: t('import.notRead') },
+    { value: 'unread' as const, label: t('import.notRead') },
     ...COLUMN_FIELDS.map((field) => ({ value: field, label: t(`field.${field}`) })),
   ];
 
@@ -45,10 +45,10 @@ export function ImportColumnsCard({ layout, customerImport }: ImportColumnsCardP
         </View>
         <Select
           variant="chip"
-          label={field ? label : t('import.notRead')}
+          label={label}
           options={fieldOptions}
-          value={field}
-          onChange={(newField) => assignColumn({ index, field: newField })}
+          value={field ?? 'unread'}
+          onChange={(value) => assignColumn({ index, field: value === 'unread' ? null : value })}
         />
       </View>
     );

@@ -105,7 +105,7 @@ it('imports a file whose name column the owner assigns', async () => {
   await previewFile(await createShop(), '누구,전화\n김가람,01000001001');
   await screen.findByText(/^No header row with a name column/);
 
-  await selectOption('Not read', 'Name');
+  await selectOption('누구', 'Name');
   await pressButton('Import 1 customer');
 
   expect(await screen.findByText('Imported 1 customer')).toBeOnTheScreen();

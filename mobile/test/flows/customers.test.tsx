@@ -193,7 +193,7 @@ it('shows the unpaid orders of a record that was merged into another', async () 
   expect(await screen.findByText(/Japchae/)).toBeOnTheScreen();
 });
 
-it('says why a customer with a balance cannot be deleted', async () => {
+it('shows the error for deleting a customer with a balance', async () => {
   await openCustomer(await createShop(), { prepaidBalance: 3000 });
 
   await pressButton('Manage customer');
@@ -202,7 +202,7 @@ it('says why a customer with a balance cannot be deleted', async () => {
   expect(await screen.findByText(/still has a prepaid balance of 3,000 won/)).toBeOnTheScreen();
 });
 
-it('points out a balance that a cancellation returned to a deleted customer', async () => {
+it('shows a notice for a balance that a cancellation returned to a deleted customer', async () => {
   const shop = await createShop();
   const { id } = await shop.createCustomer({ prepaidBalance: 6000 });
   const order = await shop.createOrder(await shop.openMenuDay(), { customerId: id });
@@ -215,7 +215,7 @@ it('points out a balance that a cancellation returned to a deleted customer', as
   expect(await screen.findByRole('button', { name: 'Adjust' })).toBeEnabled();
 });
 
-it('disables deletion offline and says why', async () => {
+it('disables deletion offline and shows the reason', async () => {
   const { app } = await openCustomer(await createShop());
   await app.goOffline();
 

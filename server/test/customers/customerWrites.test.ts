@@ -30,7 +30,7 @@ describe('profiles', () => {
     expect((await shop.createOrder(shop.menuDay, { customerId: duplicateId })).customerId).toBe(customer.id);
   });
 
-  it("refuses an edit to another customer's phone number", async () => {
+  it("rejects an edit to another customer's phone number", async () => {
     const shop = await createShop();
     await shop.createCustomer({ name: 'Lee', phone: PHONE });
     const { id } = await shop.createCustomer();
@@ -61,7 +61,7 @@ describe('prepaid entries', () => {
     expect(response.body.prepaidBalance).toBe(106_000);
   });
 
-  it('refuses an adjustment that makes the balance negative', async () => {
+  it('rejects an adjustment that makes the balance negative', async () => {
     expect((await sendEntry({ kind: 'adjustment', amount: -1001 })).body.code).toBe('insufficient_balance');
   });
 

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { database } from '../support/testServer';
 import { buildCsv, createImportShop } from './importHelpers';
 
 const PHONE = '01000001001';
@@ -51,6 +52,15 @@ describe('an unchanged row', () => {
 
     expect(await shop.importFile(buildCsv(...rows))).toMatchObject({ ...NO_CHANGES, errors });
   });
+});
+
+it('clears the recorded values of a deleted customer', async () => {
+  const { shop, customer } = await importRows(`Kim,${PHONE},중동 1,`);
+
+  await shop.owner.delete(`/customers/${customer.id}`);
+
+  const query = database.selectFrom('importRecords').select('values').where('storeId', '=', shop.store.id);
+  expect(await query.execute()).toEqual([{ values: null }]);
 });
 
 describe('a changed row', () => {

@@ -81,7 +81,7 @@ it('accepts a late offline order without restoring personal data', async () => {
   expect(order).toMatchObject({ subtotal: 6000, address: null, rawMessage: null });
 });
 
-it('refuses while the customer has a prepaid balance', async () => {
+it('rejects a deletion while the customer has a prepaid balance', async () => {
   const shop = await createOpenShop();
   const { id } = await shop.createCustomer({ prepaidBalance: 3000 });
 
@@ -90,7 +90,7 @@ it('refuses while the customer has a prepaid balance', async () => {
   expect(response.body).toMatchObject({ code: 'customer_has_balance', details: { amount: 3000 } });
 });
 
-it('refuses while a refund is due', async () => {
+it('rejects a deletion while a refund is due', async () => {
   const shop = await createOpenShop();
   const { id } = await shop.createCustomer();
   const order = await shop.createOrder(shop.menuDay, { customerId: id });

@@ -9,7 +9,7 @@ import type { StoreContext } from '../stores/storeTransaction';
 import { BATCH_SIZE, type JsonBatches } from './jsonBatches';
 import type { Snapshot } from './snapshot';
 
-/** Bounds the memory of a snapshot. It is the JSON of about 150,000 customers. */
+/** Bounds the memory of a snapshot on the main thread. A customer is about 400 bytes of JSON. */
 const MAX_TABLE_BYTE_COUNT = 64 * 1024 * 1024;
 
 async function selectJsonBatches(

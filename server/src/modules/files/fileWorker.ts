@@ -4,7 +4,7 @@ import { Piscina } from 'piscina';
 import type { FileTask, FileTaskName, FileTaskOutcome, FileTaskResult } from '../../fileTasks';
 import { detectFileFormat } from './fileFormat';
 
-const WORKER_LIMITS = { heapMegabytes: 384, taskTimeoutMs: 25_000, queueLength: 8 };
+const WORKER_LIMITS = { heapMegabytes: 384, taskTimeoutMs: 60_000, queueLength: 8 };
 
 /** An idle thread exits after this time, which releases its memory. */
 const IDLE_TIMEOUT_MS = 5000;
