@@ -77,12 +77,13 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
           onPress={printSelection}
         />
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-1.5">
         <Button
           label={t('selection.cancel')}
           accessibilityLabel={t('selection.cancelLabel')}
           variant="secondary"
-          size="small"
+          size="compact"
+          className="grow"
           disabled={listOrdersBefore('cancelled').length === 0}
           onPress={cancelSelectedOrders}
         />
@@ -91,8 +92,8 @@ export function SelectionBar({ listedOrders, selection }: SelectionBarProps): Re
             key={status}
             label={t(`statusAction.${status}`)}
             variant="tinted"
-            size="small"
-            className="shrink grow"
+            size="compact"
+            className="grow"
             disabled={listOrdersBefore(status).length === 0}
             onPress={() => advanceSelection(status)}
           />

@@ -19,11 +19,12 @@ type MenuStatusCardProps = { menuDay: MenuDay; onPress: () => void };
 export function MenuStatusCard({ menuDay, onPress }: MenuStatusCardProps): ReactElement {
   const { t } = useTranslation(['today', 'common', 'menu']);
   const { formatTime, formatDateTime } = useFormatters();
-  const { isOwner } = useMembership();
+  const { store, isOwner } = useMembership();
   const dispatchMutation = useDispatchMutation();
   const orderingState = useOrderingState(menuDay);
   const { status, cutoffAt, date, items } = menuDay;
   const hasCutoffPassed = useOrderingState({ ...menuDay, status: 'open' }) === 'closed';
+  const isPaused = store.areLinksPaused && orderingState === 'open';
   const isPastDate = date < useToday();
   const unreviewedCount = items.filter((item) => item.hiddenReason === 'unreviewed').length;
   const [isReopening, setIsReopening] = useState(false);
@@ -48,9 +49,9 @@ export function MenuStatusCard({ menuDay, onPress }: MenuStatusCardProps): React
         onPress={onPress}
         className="flex-1 flex-row items-center gap-3 px-4 py-3.5 active:opacity-60"
       >
-        <IconTile icon={Store} tone={ORDERING_STATE_TONES[orderingState]} size={44} />
+        <IconTile icon={Store} tone={isPaused ? 'warning' : ORDERING_STATE_TONES[orderingState]} size={44} />
         <View className="flex-1">
-          <Text variant="heading">{t(`common:menuStatus.${orderingState}`)}</Text>
+          <Text variant="heading">{isPaused ? t('ordering.paused') : t(`common:menuStatus.${orderingState}`)}</Text>
           <Text variant="caption" color="textMuted">
             {describeOrdering()}
           </Text>

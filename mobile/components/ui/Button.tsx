@@ -16,12 +16,14 @@ const VARIANTS = {
   text: { className: 'bg-transparent', color: 'primaryDark' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
+const SIZE_CLASS_NAMES = { large: 'min-h-[52px] px-4', small: 'min-h-11 px-3.5', compact: 'min-h-11 px-1' };
+
 type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
-  /** 'large' is 52 dp high, 'small' 44 dp. */
-  size?: 'large' | 'small';
+  /** 'large' is 52 dp high, the others 44 dp. 'compact' has little padding, for buttons that stretch to fill a row. */
+  size?: keyof typeof SIZE_CLASS_NAMES;
   icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
@@ -53,7 +55,7 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         'flex-row items-center justify-center gap-1.5 rounded-xl py-1.5 active:opacity-70',
-        size === 'large' ? 'min-h-[52px] px-4' : 'min-h-11 px-3.5',
+        SIZE_CLASS_NAMES[size],
         variantClassName,
         disabled && 'opacity-40',
         className,

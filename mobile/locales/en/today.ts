@@ -6,6 +6,7 @@ export const today = {
     create: 'Create',
   },
   ordering: {
+    paused: 'Links paused',
     switch: 'Accept link orders',
     draft: 'Customers cannot see it yet',
     closed: 'The daily menu takes no link orders',

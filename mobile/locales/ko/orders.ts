@@ -14,7 +14,7 @@ export const orders: typeof en = {
   search: { label: '주문 검색', placeholder: '번호, 이름, 전화번호' },
   filter: { fulfilment: '포장·배달', region: '지역', source: '경로' },
   selection: {
-    cancel: '취소',
+    cancel: '주문 취소',
     cancelLabel: '선택한 주문 취소',
     start: '주문 선택',
     end: '선택 닫기',

@@ -8,6 +8,7 @@ export const today: typeof en = {
     create: '메뉴 만들기',
   },
   ordering: {
+    paused: '링크 멈춤',
     switch: '링크 주문 받기',
     draft: '아직 고객에게 보이지 않아요',
     closed: '일일 메뉴는 링크 주문을 받지 않아요',

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createShop, renderApp } from '../flow';
 import { pressButton, pressControl } from '../interactions';
@@ -27,7 +27,7 @@ it('resumes paused links from the notice on Today', async () => {
   await renderApp({ user: shop.owner });
 
   await pressButton('Resume link orders');
+  await screen.findByText('Links take orders again');
 
-  await waitFor(() => expect(screen.queryByText(/All links are paused/)).toBeNull());
   expect((await shop.owner.get('/me')).store.areLinksPaused).toBe(false);
 });

@@ -1,6 +1,7 @@
+import { createDeployment } from '@chanjang/dev/test/deployment';
 import { readSignInCode } from '@chanjang/dev/test/shopFixture';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { buildXlsx } from '../files/workbooks';
 import { startShop } from './startShop';
 
@@ -16,6 +17,22 @@ it('has no development routes', async () => {
   const { shop } = await startShop();
 
   expect((await shop.guest.send('GET', '/dev/chats/1001/messages')).statusCode).toBe(404);
+});
+
+it('gives each address of a host 2 seconds to connect', async () => {
+  const deployment = await createDeployment();
+  onTestFinished(() => deployment.stop());
+  const script = `
+    import { getDefaultAutoSelectFamilyAttemptTimeout } from 'node:net';
+    process.on('exit', () => console.log('attempt timeout', getDefaultAutoSelectFamilyAttemptTimeout()));`;
+  const variables = { NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(script)}` };
+  const instance = await deployment.startInstance({ variables });
+  await instance.transport({ method: 'GET', url: '/health' });
+
+  instance.child.kill('SIGTERM');
+  await instance.exit;
+
+  expect(instance.log).toContain('attempt timeout 2000');
 });
 
 it('logs no code, token, phone number or address, even for a database error', async () => {
