@@ -15,12 +15,8 @@ export function getAddressKey({ address }: Addressed): string {
   return toComparisonKey(address ?? '');
 }
 
-export function hasSameAddress(left: Addressed, right: Addressed): boolean {
-  return left.address !== null && getAddressKey(left) === getAddressKey(right);
-}
-
 export function hasDifferentAddress(left: Addressed, right: Addressed): boolean {
-  return left.address !== null && right.address !== null && !hasSameAddress(left, right);
+  return left.address !== null && right.address !== null && getAddressKey(left) !== getAddressKey(right);
 }
 
 /** Identifies a row across imports. Stored keys depend on this definition. */
