@@ -14,7 +14,8 @@ import { placeLinkOrders } from '@chanjang/server/src/modules/links/placeLinkOrd
 import { getMenuDay } from '@chanjang/server/src/modules/menus/queries';
 import { saveMenuDay } from '@chanjang/server/src/modules/menus/saveMenuDay';
 import { updateMenuItem } from '@chanjang/server/src/modules/menus/updateMenuItem';
-import { changeOrder, recordPayment } from '@chanjang/server/src/modules/orders/changeOrder';
+import { changeOrder } from '@chanjang/server/src/modules/orders/changeOrder';
+import { recordPayment } from '@chanjang/server/src/modules/orders/moneyEntries';
 import { createOrder } from '@chanjang/server/src/modules/orders/createOrder';
 import { getOrder } from '@chanjang/server/src/modules/orders/queries';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';

@@ -38,7 +38,7 @@ const TOTALS_TABLES = [
     amountColumns: ['paymentCount', 'amount'],
     query: sql`
       select store_id, (paid_at at time zone interval '+09:00')::date, method, count(*), sum(amount)
-      from payments group by 1, 2, 3`,
+      from payments where voided_at is null group by 1, 2, 3`,
   },
 ];
 

@@ -9,6 +9,7 @@ import { generateEmail, generatePhone } from './shopFixture';
 export function buildRouteExamples(date, ids) {
   const { storeId, memberId, inviteCode, passkeyId, menuDayId, menuItemId, saleId, saleItemId } = ids;
   const { customerId, duplicateCustomerId, orderId, alertOrderId, linkToken } = ids;
+  const { completedOrderId, paymentId, correctionId, prepaidEntryId } = ids;
   const lines = [{ menuItemId, qty: 1, unitPrice: 6000 }];
   const delivery = { fulfilment: 'delivery', address: '중동 푸른마을 101동 902호', memo: '문 앞에 놓아 주세요' };
   const orderFields = { ...delivery, customerId, source: 'text', deliveryFee: 3000, rawMessage: '잡채 하나', lines };
@@ -112,6 +113,22 @@ export function buildRouteExamples(date, ids) {
     'PATCH /orders/:id': { parameter: orderId, body: orderFields },
     'PATCH /orders/:id/status': { parameter: orderId, body: { status: 'confirmed', at: timestamp } },
     'POST /orders/:id/payments': { parameter: orderId, body: { amount: 1000, method: 'cash', paidAt: timestamp } },
+    'DELETE /orders/:id/payments/:paymentId': {
+      parameter: completedOrderId,
+      childParameter: paymentId,
+      query: { at: timestamp },
+    },
+    'POST /orders/:id/corrections': {
+      parameter: completedOrderId,
+      body: {
+        amount: 1000,
+        reason: 'Spoiled',
+        lines: [{ menuItemId, qty: 1 }],
+        refundMethod: 'cash',
+        createdAt: timestamp,
+      },
+    },
+    'DELETE /orders/:id/corrections/:correctionId': { parameter: completedOrderId, childParameter: correctionId },
     'PUT /orders/:id/printed': { parameter: orderId, body: { printedHash: '0123abcd' } },
     'DELETE /orders/:id/stock-conflict': { parameter: orderId },
 
@@ -129,6 +146,7 @@ export function buildRouteExamples(date, ids) {
     'POST /customers/import': { query: { dryRun: true } },
     'POST /customers': { body: customerFields },
     'PATCH /customers/:id': { parameter: customerId, body: customerFields },
+    'DELETE /customers/:id/prepaid-entries/:entryId': { parameter: customerId, childParameter: prepaidEntryId },
     'POST /customers/:id/prepaid-entries': {
       parameter: customerId,
       body: { kind: 'top_up', amount: 10_000, bonus: 500, method: 'cash', note: 'Event', createdAt: timestamp },
@@ -142,9 +160,10 @@ function escapeValue(value) {
 }
 
 /** Sends an example through an API client and resolves to the response. */
-export function sendExample(client, { route, parameter, query, body }, headers?) {
+export function sendExample(client, { route, parameter, childParameter, query, body }, headers?) {
   const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/:\w+/, () => escapeValue(parameter));
+  const parameters = [parameter, childParameter];
+  const path = pattern.replace(/:\w+/g, () => escapeValue(parameters.shift()));
   return client.send(
     method,
     query ? `${path}?${stringify(query, '&', '=', { encodeURIComponent: escapeValue })}` : path,

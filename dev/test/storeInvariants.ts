@@ -25,8 +25,8 @@ export async function listInvariantViolations(database, storeId) {
     select 'amounts of order ' || number from orders
     where store_id = ${storeId} and (subtotal, amount_paid, case status when 'cancelled' then 0 else prepaid_applied end) <> (
       (select sum(coalesce(custom_unit_price, unit_price) * qty) from order_lines where order_id = orders.id),
-      (select coalesce(sum(amount), 0) from payments where order_id = orders.id),
-      (select coalesce(-sum(amount), 0) from prepaid_entries where order_id = orders.id)
+      (select coalesce(sum(amount), 0) from payments where order_id = orders.id and voided_at is null),
+      (select coalesce(-sum(amount), 0) from prepaid_entries where order_id = orders.id and kind in ('order', 'refund'))
     )
     union all
     select 'gap in the order numbers of ' || business_date from orders

@@ -21,6 +21,7 @@ import { registerLinkReplacementRoutes } from './modules/links/replacementRoutes
 import { registerMemberRoutes } from './modules/members/routes';
 import { registerMenuRoutes } from './modules/menus/routes';
 import { registerNotificationRoutes } from './modules/notifications/routes';
+import { registerOrderMoneyRoutes } from './modules/orders/moneyRoutes';
 import { registerOrderRoutes } from './modules/orders/routes';
 import { registerPasskeyRoutes, registerPublicPasskeyRoutes } from './modules/passkeys/routes';
 import { registerSaleRoutes } from './modules/sales/routes';
@@ -65,6 +66,7 @@ async function registerSessionScope(app: App): Promise<void> {
   registerSaleRoutes(app);
   registerLinkReplacementRoutes(app);
   registerOrderRoutes(app);
+  registerOrderMoneyRoutes(app);
   registerCustomerRoutes(app);
   app.register(registerCustomerImportRoutes);
   registerDayRoutes(app);

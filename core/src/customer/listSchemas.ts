@@ -8,6 +8,7 @@ export const customerListSchema = z.object({ customers: z.array(customerSchema),
 export type CustomerList = z.infer<typeof customerListSchema>;
 
 const ledgerEntrySchema = prepaidEntrySchema.extend({
+  bonus: z.int().describe('The bonus of a top-up, which is also an entry of its own'),
   balance: z.int().describe('The prepaid balance after this entry'),
   authorName: z.string().nullable(),
   orderNumber: z.int().nullable(),

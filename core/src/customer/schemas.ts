@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PAYMENT_METHODS } from '../order/schemas';
+import { PAYMENT_METHODS, voidFieldsSchema } from '../order/schemas';
 import {
   addressSchema,
   amountSchema,
@@ -34,7 +34,17 @@ export const customerSchema = z.object({
 });
 export type Customer = z.infer<typeof customerSchema>;
 
-const PREPAID_ENTRY_KINDS = ['top_up', 'bonus', 'order', 'refund', 'adjustment', 'import', 'merge'] as const;
+const PREPAID_ENTRY_KINDS = [
+  'top_up',
+  'bonus',
+  'withdrawal',
+  'void',
+  'order',
+  'refund',
+  'adjustment',
+  'import',
+  'merge',
+] as const;
 
 export const prepaidEntrySchema = z.object({
   id: z.string(),
@@ -43,9 +53,11 @@ export const prepaidEntrySchema = z.object({
   amount: z.int(),
   method: z.enum(PAYMENT_METHODS).nullable(),
   orderId: z.string().nullable(),
+  parentId: z.string().nullable().describe('The top-up of a bonus, or the entry that a void reverses'),
   note: z.string().nullable(),
   createdBy: z.string(),
   createdAt: z.string(),
+  ...voidFieldsSchema.shape,
 });
 export type PrepaidEntry = z.infer<typeof prepaidEntrySchema>;
 
@@ -79,11 +91,19 @@ export const topUpRequestSchema = z.object({
   method: z.enum(PAYMENT_METHODS),
 });
 
+export const withdrawalRequestSchema = topUpRequestSchema
+  .omit({ bonus: true })
+  .extend({ kind: z.literal('withdrawal') });
+
 const adjustmentRequestSchema = z.object({
   ...prepaidRequestFields,
   kind: z.literal('adjustment'),
   amount: signedAmountSchema,
 });
 
-export const prepaidEntryRequestSchema = z.discriminatedUnion('kind', [topUpRequestSchema, adjustmentRequestSchema]);
+export const prepaidEntryRequestSchema = z.discriminatedUnion('kind', [
+  topUpRequestSchema,
+  withdrawalRequestSchema,
+  adjustmentRequestSchema,
+]);
 export type PrepaidEntryRequest = z.infer<typeof prepaidEntryRequestSchema>;

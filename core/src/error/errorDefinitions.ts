@@ -193,6 +193,26 @@ export const ERROR_DEFINITIONS = {
     en: `At most ${formatWon(amount, 'en')} can be refunded`,
     ko: `${formatWon(amount, 'ko')}까지 환불할 수 있어요`,
   })),
+  payment_has_refund: defineError(409, {
+    en: 'Money from this payment was refunded. Void the refund first',
+    ko: '이미 환불한 금액이 있어요. 환불 기록부터 취소해 주세요',
+  }),
+  credit_unavailable: defineError(409, {
+    en: 'Only a refund for a completed or cancelled order with a customer can be kept as prepaid credit',
+    ko: '고객이 있는 완료·취소 주문의 환불만 선불금으로 적립할 수 있어요',
+  }),
+  order_not_completed: defineError(409, {
+    en: 'Only a completed order can be corrected',
+    ko: '완료된 주문만 정정할 수 있어요',
+  }),
+  correction_exceeds_total: defineError(409, ({ amount = 0 }) => ({
+    en: `At most ${formatWon(amount, 'en')} can be taken off this order`,
+    ko: `${formatWon(amount, 'ko')}까지 정정할 수 있어요`,
+  })),
+  correction_exceeds_qty: defineError(409, ({ name }) => ({
+    en: `More ${name} would be refunded than was ordered. Check the earlier refunds`,
+    ko: `${name}: 주문한 수량보다 많이 환불할 수 없어요. 이전 환불을 확인해 주세요`,
+  })),
 
   // Link orders
   ordering_closed: defineError(409, { en: 'Ordering closed', ko: '주문이 마감됐어요' }),
@@ -235,9 +255,13 @@ export const ERROR_DEFINITIONS = {
     en: `The prepaid balance is only ${formatWon(amount, 'en')}`,
     ko: `선불금 잔액이 ${formatWon(amount, 'ko')}뿐이에요`,
   })),
+  entry_not_voidable: defineError(409, {
+    en: 'Only a top-up or a pay-back can be voided here. Void the credit for a refund on its order',
+    ko: '충전과 돌려준 기록만 취소할 수 있어요. 환불 적립은 해당 주문에서 취소해 주세요',
+  }),
   customer_has_balance: defineError(409, ({ amount = 0 }) => ({
-    en: `This customer still has a prepaid balance of ${formatWon(amount, 'en')}. Return it and adjust the balance first`,
-    ko: `선불금 ${formatWon(amount, 'ko')}이 남아 있어요. 돌려드리고 잔액을 조정한 뒤 삭제해 주세요`,
+    en: `This customer still has a prepaid balance of ${formatWon(amount, 'en')}. Pay it back first`,
+    ko: `선불금 ${formatWon(amount, 'ko')}이 남아 있어요. 잔액을 돌려드린 뒤 삭제해 주세요`,
   })),
   customer_has_refund_due: defineError(409, ({ amount = 0 }) => ({
     en: `This customer is owed a refund of ${formatWon(amount, 'en')}. Record the refund first`,

@@ -15,6 +15,10 @@ export function deriveCopiedItemId(targetMenuDayId: string, sourceItemId: string
   return deriveId(targetMenuDayId, sourceItemId);
 }
 
+export function deriveRefundId(correctionId: string): string {
+  return deriveId(correctionId, 'refund');
+}
+
 /** occurrenceIndex distinguishes the messages of one thread that have the same fingerprint. */
 export function deriveMessageKey(menuId: string, fingerprint: string, occurrenceIndex: number): string {
   return deriveId(menuId, 'message', String(occurrenceIndex), fingerprint);

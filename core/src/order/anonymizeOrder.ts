@@ -17,6 +17,7 @@ export function anonymizeOrder(order: Order): Order {
     ...order,
     ...ANONYMIZED_ORDER_FIELDS,
     lines: order.lines.map((line) => ({ ...line, note: null })),
+    corrections: order.corrections.map((correction) => ({ ...correction, reason: null })),
     editEvents: anonymizeEditEvents(order.editEvents),
   };
 }

@@ -96,6 +96,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     statusEvents: [buildStatusEvent(request.id, null, 'new', authorship)],
     editEvents: [],
     payments: [],
+    corrections: [],
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Order } from './schemas';
+import { omitVoided } from './voiding';
 
 /** An order before and after a write. `before` is null for a new order. */
 export type OrderChange = { before: Order | null; after: Order };
@@ -34,9 +35,16 @@ export function calculateStockChanges(changes: OrderChange[]): Map<string, numbe
   return sumDifferences(changes, (order) => order.lines.map((line) => [line.menuItemId, line.qty]));
 }
 
-/** Returns the change of prepaidBalance by customer id. */
+/** Returns the change of prepaidBalance that prepaidApplied causes, by customer id. */
 export function calculateBalanceChanges(changes: OrderChange[]): Map<string, number> {
   return sumDifferences(changes, (order) => [[order.customerId, -order.prepaidApplied]]);
+}
+
+/** Returns the change of the prepaidBalance of after.customerId that refunds kept as credit cause. */
+export function calculateCreditChange({ before, after }: OrderChange): number {
+  const sumCredits = (order: Order | null): number =>
+    omitVoided(order?.payments ?? []).reduce((sum, { isCredit, amount }) => (isCredit ? sum - amount : sum), 0);
+  return sumCredits(after) - sumCredits(before);
 }
 
 /** Returns the change of orderCount by customer id. */

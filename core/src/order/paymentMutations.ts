@@ -1,24 +1,29 @@
 import type { MutationInput } from '../sync/mutation';
 import { buildStatusMutations } from '../sync/orderMutations';
-import { toOrderReference, type OrderReference } from '../sync/orderRules';
+import { toOrderReference } from '../sync/orderRules';
 import { LIMITS } from '../validation/limits';
 import { calculatePaymentBalance } from './payment';
-import type { Order, Payment, PaymentMethod } from './schemas';
+import type { Order, PaymentMethod, RefundMethod } from './schemas';
+
+type PaymentInput = { amount: number; method: RefundMethod; paidAt: string };
 
 /** A negative amount is a refund. Returns no mutation for 0, and several for an amount above LIMITS.amount. */
 export function buildPaymentMutations(
-  order: OrderReference,
-  { amount, method, paidAt }: Pick<Payment, 'amount' | 'method' | 'paidAt'>,
+  order: Order,
+  { amount, method, paidAt }: PaymentInput,
   generateId: () => string,
 ): MutationInput<'recordPayment'>[] {
   const mutations: MutationInput<'recordPayment'>[] = [];
+  let { amountPaid } = order;
   for (let remainingAmount = Math.abs(amount); remainingAmount > 0; remainingAmount -= LIMITS.amount) {
     const partAmount = Math.sign(amount) * Math.min(remainingAmount, LIMITS.amount);
     mutations.push({
       type: 'recordPayment',
       order: toOrderReference(order),
-      body: { id: generateId(), amount: partAmount, method, paidAt },
+      body: { id: generateId(), amount: partAmount, method, paidAt, expectedAmountPaid: amountPaid },
+      expectedBalance: calculatePaymentBalance({ ...order, amountPaid: amountPaid + partAmount }),
     });
+    amountPaid += partAmount;
   }
   return mutations;
 }

@@ -14,7 +14,7 @@ import {
 } from '../validation/fields';
 import { LIMITS } from '../validation/limits';
 import { sumLinesByItem, type LineChange } from './lines';
-import { FULFILMENTS, ORDER_STATUSES, PAYMENT_METHODS, STAFF_ORDER_SOURCES } from './schemas';
+import { FULFILMENTS, ORDER_STATUSES, REFUND_METHODS, STAFF_ORDER_SOURCES } from './schemas';
 
 const OFFLINE_ONLY = 'Used only when the request is marked as saved offline';
 
@@ -122,7 +122,25 @@ export type OrderStatusRequest = z.infer<typeof orderStatusRequestSchema>;
 export const paymentRequestSchema = z.object({
   id: idSchema.optional(),
   amount: signedAmountSchema,
-  method: z.enum(PAYMENT_METHODS),
+  method: z.enum(REFUND_METHODS).describe('"prepaid" keeps the refund of a completed or cancelled order as credit'),
   paidAt: timestampSchema.optional(),
+  expectedAmountPaid: z
+    .int()
+    .min(0)
+    .optional()
+    .describe('The amountPaid that the device showed. With it, a payment that two devices record counts once'),
 });
 export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
+
+export const correctionRequestSchema = z.object({
+  id: idSchema.optional(),
+  amount: amountSchema.min(1),
+  reason: createLineSchema(LIMITS.memoLength).min(1),
+  lines: createLinesSchema(staffLineSchema.pick({ menuItemId: true, qty: true }), LIMITS.lineQty).optional(),
+  refundMethod: z.enum(REFUND_METHODS).optional().describe('Without it, money that was paid stays as a refund due'),
+  createdAt: timestampSchema.optional().describe(OFFLINE_ONLY),
+});
+export type CorrectionRequest = z.infer<typeof correctionRequestSchema>;
+
+export const voidQuerySchema = z.object({ at: timestampSchema.optional().describe(OFFLINE_ONLY) });
+export type VoidQuery = z.infer<typeof voidQuerySchema>;

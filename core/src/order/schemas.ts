@@ -15,6 +15,10 @@ export type Fulfilment = (typeof FULFILMENTS)[number];
 export const PAYMENT_METHODS = ['cash', 'transfer', 'card', 'other'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+/** 'prepaid' keeps the money as credit on the customer's balance. */
+export const REFUND_METHODS = [...PAYMENT_METHODS, 'prepaid'] as const;
+export type RefundMethod = (typeof REFUND_METHODS)[number];
+
 /** The author of a link order, in place of a user id. */
 export const CUSTOMER_AUTHOR = 'customer';
 
@@ -41,14 +45,36 @@ export const statusEventSchema = z.object({
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;
 
+export const voidFieldsSchema = z.object({
+  voidedAt: z.string().nullable().describe('A voided entry stays in the history and counts in no total'),
+  voidedBy: z.string().nullable(),
+});
+export type VoidFields = z.infer<typeof voidFieldsSchema>;
+
 export const paymentSchema = z.object({
   id: z.string(),
   amount: z.int().describe('Negative for a refund'),
   method: z.enum(PAYMENT_METHODS),
   paidAt: z.string(),
   createdBy: z.string(),
+  expectedAmountPaid: z.int().describe('The amountPaid that its author saw before recording it'),
+  isCredit: z.boolean().describe("A refund to the customer's balance. Its top-up has the same id"),
+  ...voidFieldsSchema.shape,
 });
 export type Payment = z.infer<typeof paymentSchema>;
+
+const correctionSchema = z.object({
+  id: z.string(),
+  amount: z.int(),
+  reason: z.string().nullable().describe('null once the order is anonymized'),
+  lines: z.array(z.object({ menuItemId: z.string(), qty: z.int() })),
+  prepaidReturned: z.int(),
+  refundPaymentId: z.string().nullable().describe('The refund that was recorded with the correction'),
+  createdBy: z.string(),
+  createdAt: z.string(),
+  ...voidFieldsSchema.shape,
+});
+export type Correction = z.infer<typeof correctionSchema>;
 
 const stockShortfallSchema = z.object({ menuItemId: z.string(), name: z.string(), qty: z.int() });
 export type StockShortfall = z.infer<typeof stockShortfallSchema>;
@@ -77,11 +103,11 @@ export const orderSchema = z.object({
   bundles: z.array(bundleSchema).describe('The bundles of the menu when the order was placed'),
   manualDiscount: z.int(),
   discount: z.int().describe('The value of the free units + bundle savings + manualDiscount'),
-  correctionAmount: z.int(),
+  correctionAmount: z.int().describe('Sum of the corrections that are not voided'),
   total: z.int().describe('subtotal + deliveryFee - discount - correctionAmount, at least 0'),
   prepaidApplied: z.int().describe('Keeps its value after cancellation, when it has been returned to the balance'),
   amountDue: z.int(),
-  amountPaid: z.int().describe('Sum of the payments'),
+  amountPaid: z.int().describe('Sum of the payments that are not voided'),
   status: z.enum(ORDER_STATUSES),
   memo: z.string().nullable(),
   rawMessage: z.string().nullable(),
@@ -96,6 +122,7 @@ export const orderSchema = z.object({
   statusEvents: z.array(statusEventSchema),
   editEvents: z.array(editEventSchema).describe('One for each field that an edit changed, oldest first'),
   payments: z.array(paymentSchema),
+  corrections: z.array(correctionSchema),
 });
 export type Order = z.infer<typeof orderSchema>;
 

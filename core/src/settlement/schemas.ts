@@ -30,7 +30,7 @@ const moneyReceivedSchema = z.object({
   date: z.string().describe('The date of the payment, not of its order'),
   method: z.enum(PAYMENT_METHODS),
   paymentAmount: z.int().describe('Payments minus refunds'),
-  topUpAmount: z.int(),
+  topUpAmount: z.int().describe('Top-ups minus withdrawals'),
 });
 export type MoneyReceived = z.infer<typeof moneyReceivedSchema>;
 

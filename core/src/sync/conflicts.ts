@@ -1,5 +1,5 @@
 import type { FieldEdit } from '../edit/fieldEdits';
-import type { PaymentBalance } from '../order/payment';
+import { calculatePaymentBalance, type PaymentBalance } from '../order/payment';
 import type { Order, OrderStatus, StockShortfall } from '../order/schemas';
 import type { EntityReader } from './entities';
 import type { OrderReference } from './orderRules';
@@ -11,6 +11,12 @@ type OrderDifferences = {
   stock: { shortfalls?: StockShortfall[] };
   amountDue: AmountDifference;
   total: AmountDifference;
+  /** The refund that a correction recorded. */
+  refund: AmountDifference;
+  /** With the writes of another device, `amount` too much has been paid. */
+  overpayment: { amount: number };
+  /** With the writes of another device, a refund has left `amount` outstanding. */
+  excessRefund: { amount: number };
   /** Each `from` is a value that the device replaced without having displayed it. */
   overwrite: { edits: FieldEdit[] };
   /** The device completed or cancelled the order while it displayed each `from`, and the server had `to`. */
@@ -54,6 +60,12 @@ export function hasConflictEnded(conflict: Conflict, entities: EntityReader, las
   switch (conflict.kind) {
     case 'stock':
       return entities.findOrder(conflict.order.id)?.hasStockConflict === false;
+    case 'overpayment':
+    case 'excessRefund': {
+      const order = entities.findOrder(conflict.order.id);
+      const field = conflict.kind === 'overpayment' ? 'refundDue' : 'amountOutstanding';
+      return order !== undefined && calculatePaymentBalance(order)[field] === 0;
+    }
     case 'overwrite':
       return entities.findOrder(conflict.order.id)?.isAnonymized === true;
     case 'customerOverwrite': {

@@ -16,7 +16,9 @@ export function requireCustomerForWrite({ entities, isSavedOffline }: RuleContex
   return customer;
 }
 
-/** A deleted customer has no amounts. Once a late write records one, the record is an anonymized customer. */
-export function getStatusAfterWrite({ status }: Customer): Customer['status'] {
-  return status === 'deleted' ? 'anonymized' : status;
+/** Rejects a negative result. A deleted customer has no amounts, so a late write makes it an anonymized customer. */
+export function addToBalance(customer: Customer, amount: number): Customer {
+  const prepaidBalance = customer.prepaidBalance + amount;
+  if (prepaidBalance < 0) throw new DomainError('insufficient_balance', { amount: customer.prepaidBalance });
+  return { ...customer, prepaidBalance, status: customer.status === 'deleted' ? 'anonymized' : customer.status };
 }

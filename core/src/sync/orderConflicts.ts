@@ -1,7 +1,7 @@
 import { listFieldEdits, listOverwrites, type DisplayedValue } from '../edit/fieldEdits';
 import { getEditableValues, listOrderEdits, type EditableValues } from '../order/orderEdits';
 import { getOrderCustomerName } from '../order/orderFields';
-import { calculatePaymentBalance } from '../order/payment';
+import { calculatePaymentBalance, type PaymentBalance } from '../order/payment';
 import { orderSchema, type Order } from '../order/schemas';
 import type { Conflict, OrderDifference } from './conflicts';
 import { toOrderReference, type OrderReference } from './orderRules';
@@ -19,7 +19,9 @@ export function toDisplayedOrder(order: Order): DisplayedOrder {
 
 /** Only the latest difference in stock or an amount matters. Any other has values that a later one does not repeat. */
 function getConflictId({ kind }: OrderDifference, order: Order, mutationId: string): string {
-  const isReplaceable = kind === 'stock' || kind === 'amountDue' || kind === 'total';
+  // Complete sends a payment and then a final status, whose conflict includes the overpayment.
+  if (kind === 'overpayment' || kind === 'finalStatus') return `${order.id}:balance`;
+  const isReplaceable = kind === 'stock' || kind === 'amountDue' || kind === 'total' || kind === 'excessRefund';
   return `${isReplaceable ? order.id : mutationId}:${kind}`;
 }
 
@@ -60,6 +62,16 @@ export function findAmountDifference(
   expectedAmount: number,
 ): OrderDifference | null {
   return order[kind] === expectedAmount ? null : { kind, expectedAmount, actualAmount: order[kind] };
+}
+
+export function findOverpayment(order: Order, expectedBalance: PaymentBalance): OrderDifference | null {
+  const amount = calculatePaymentBalance(order).refundDue;
+  return amount > expectedBalance.refundDue ? { kind: 'overpayment', amount } : null;
+}
+
+export function findExcessRefund(order: Order, expectedBalance: PaymentBalance): OrderDifference | null {
+  const amount = calculatePaymentBalance(order).amountOutstanding;
+  return amount > expectedBalance.amountOutstanding ? { kind: 'excessRefund', amount } : null;
 }
 
 export function findOverwrite(

@@ -5,6 +5,7 @@ import { anonymizeOrder } from '../order/anonymizeOrder';
 import { omitDevicePrices, type PricedRequest } from '../order/devicePrices';
 import {
   calculateBalanceChanges,
+  calculateCreditChange,
   calculateOrderCountChanges,
   calculateSpendingChanges,
   calculateStockChanges,
@@ -13,7 +14,7 @@ import {
 import { getOrderMenuId } from '../order/orderFields';
 import type { Order } from '../order/schemas';
 import { buildStockConflict, type StockConflict } from '../order/stockConflict';
-import { getStatusAfterWrite } from './customerRules';
+import { addToBalance } from './customerRules';
 import { requireEntity, type EntityLists, type EntityReader } from './entities';
 import { assertOwner, type RuleContext } from './mutationDefinition';
 
@@ -72,10 +73,12 @@ function listChangedMenus(change: OrderChange, entities: EntityReader): Menu[] {
 
 function listChangedCustomers(change: OrderChange, entities: EntityReader): Customer[] {
   const balanceChanges = calculateBalanceChanges([change]);
+  const { customerId, createdAt } = change.after;
+  const creditChange = calculateCreditChange(change);
+  if (customerId && creditChange) balanceChanges.set(customerId, (balanceChanges.get(customerId) ?? 0) + creditChange);
   const orderCountChanges = calculateOrderCountChanges([change]);
   const spendingChanges = calculateSpendingChanges([change]);
   const customerIds = new Set([...balanceChanges.keys(), ...orderCountChanges.keys(), ...spendingChanges.keys()]);
-  const { createdAt } = change.after;
 
   return [...customerIds].flatMap((id) => {
     const customer = entities.findCustomer(id);
@@ -83,9 +86,7 @@ function listChangedCustomers(change: OrderChange, entities: EntityReader): Cust
     // Only the server has the earlier orders, so only it can move lastOrderAt back after a cancellation.
     const isLatestOrder = orderCountChanges.get(id) === 1 && createdAt > (customer.lastOrderAt ?? '');
     return {
-      ...customer,
-      status: getStatusAfterWrite(customer),
-      prepaidBalance: customer.prepaidBalance + (balanceChanges.get(id) ?? 0),
+      ...addToBalance(customer, balanceChanges.get(id) ?? 0),
       orderCount: customer.orderCount + (orderCountChanges.get(id) ?? 0),
       totalSpent: customer.totalSpent + (spendingChanges.get(id) ?? 0),
       lastOrderAt: isLatestOrder ? createdAt : customer.lastOrderAt,

@@ -53,6 +53,15 @@ function describeOrderConflict(conflict: OrderConflict, context: DescriptionCont
       const detail = joinLines([subject, `${formatWon(expectedAmount)} → ${formatWon(actualAmount)}`]);
       return { icon: Coins, title: t(`conflict.${kind}.${direction}`, { number, amount }), detail };
     }
+    case 'refund': {
+      const amounts = `${formatWon(conflict.expectedAmount)} → ${formatWon(conflict.actualAmount)}`;
+      return { icon: Coins, title: t('conflict.refund', { number }), detail: joinLines([subject, amounts]) };
+    }
+    case 'overpayment':
+    case 'excessRefund': {
+      const title = t(`conflict.${conflict.kind}`, { number, amount: formatWon(conflict.amount) });
+      return { icon: Coins, title, detail: joinLines([subject, t('conflict.paymentsDetail')]) };
+    }
     case 'overwrite':
       return { icon: Pencil, title: t('conflict.overwrite', { number }), detail: subject };
     case 'finalStatus': {

@@ -1,4 +1,4 @@
-import { formatOrderNumber, formatPhone, type Mutation, type OrderReference } from '@chanjang/core';
+import { formatOrderNumber, formatPhone, type Mutation, type OrderReference, type RefundMethod } from '@chanjang/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
@@ -22,6 +22,10 @@ import type { DescriptionContext } from './useDescriptionContext';
 
 export type ChangeDescription = { icon: LucideIcon; title: string; detail?: string };
 
+function describeRefundMethod(method: RefundMethod, { t }: DescriptionContext): string {
+  return method === 'prepaid' ? t('detail.credit') : t(`common:paymentMethod.${method}`);
+}
+
 function describeOrderMutation(
   mutation: Extract<Mutation, { order: OrderReference }>,
   context: DescriptionContext,
@@ -41,9 +45,21 @@ function describeOrderMutation(
     }
     case 'recordPayment': {
       const { amount, method } = mutation.body;
-      const detail = joinDetails([formatWon(Math.abs(amount)), t(`common:paymentMethod.${method}`)]);
+      const detail = joinDetails([formatWon(Math.abs(amount)), describeRefundMethod(method, context)]);
       return { icon: Banknote, title: t(amount > 0 ? 'change.payment' : 'change.refund', { number }), detail };
     }
+    case 'correctOrder': {
+      const { amount, reason, refundMethod } = mutation.body;
+      const detail = joinDetails([
+        formatWon(amount),
+        reason,
+        refundMethod && describeRefundMethod(refundMethod, context),
+      ]);
+      return { icon: Banknote, title: t('change.correctOrder', { number }), detail };
+    }
+    case 'voidPayment':
+    case 'voidCorrection':
+      return { icon: Banknote, title: t(`change.${mutation.type}`, { number }), detail: formatWon(mutation.amount) };
     case 'resolveStockConflict':
       return { icon: ReceiptText, title: t('change.resolveStockConflict', { number }) };
     case 'markPrinted':
@@ -64,9 +80,9 @@ function describePrepaidEntry(
       detail: joinDetails([formatWon(body.amount), body.note]),
     };
   }
-  const bonus = body.bonus ? describeField('bonus', formatWon(body.bonus), context) : null;
+  const bonus = body.kind === 'top_up' && body.bonus ? describeField('bonus', formatWon(body.bonus), context) : null;
   const detail = joinDetails([formatWon(body.amount), t(`common:paymentMethod.${body.method}`), bonus]);
-  return { icon: Wallet, title: t('change.topUp', { name }), detail };
+  return { icon: Wallet, title: t(body.kind === 'top_up' ? 'change.topUp' : 'change.withdrawal', { name }), detail };
 }
 
 /** Returns `mutation` in the user's words, with enough detail to enter it again. */
@@ -114,6 +130,11 @@ export function describeMutation(mutation: Mutation, context: DescriptionContext
     }
     case 'addPrepaidEntry':
       return describePrepaidEntry(mutation, context);
+    case 'voidPrepaidEntry': {
+      const { customerId, amount } = mutation.entry;
+      const title = t('change.voidPrepaidEntry', { name: getCustomerName(customerId) });
+      return { icon: Wallet, title, detail: context.formatWon(amount) };
+    }
     default:
       return describeOrderMutation(mutation, context);
   }

@@ -18,6 +18,7 @@ export type RejectionOptions = {
 const FIXABLE_CODES: ErrorCode[] = [
   'insufficient_balance',
   'refund_exceeds_payments',
+  'payment_has_refund',
   'phone_in_use',
   'combined_note_too_long',
   'too_many_items',
@@ -47,6 +48,8 @@ function getEntityRoute(mutation: Exclude<Mutation, { type: 'createOrder' }>): H
     case 'updateCustomer':
     case 'addPrepaidEntry':
       return getCustomerRoute(mutation.customerId);
+    case 'voidPrepaidEntry':
+      return getCustomerRoute(mutation.entry.customerId);
     default:
       return getOrderDetailRoute(mutation.order);
   }

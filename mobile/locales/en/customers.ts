@@ -58,6 +58,8 @@ export const customers = {
     kind: {
       top_up: 'Top-up',
       bonus: 'Bonus',
+      withdrawal: 'Paid back',
+      void: 'Entry voided',
       order: 'Order',
       refund: 'Returned from order',
       adjustment: 'Adjustment',

@@ -64,6 +64,8 @@ export const customers: typeof en = {
     kind: {
       top_up: '충전',
       bonus: '보너스',
+      withdrawal: '돌려줌',
+      void: '기록 취소',
       order: '주문',
       refund: '주문에서 돌려받음',
       adjustment: '조정',

@@ -18,6 +18,7 @@ import { REVOKED_SESSIONS_SQL } from './migrations/014RevokedSessions';
 import { ORDER_REGIONS_SQL } from './migrations/015OrderRegions';
 import { LINK_LIMITS_SQL } from './migrations/016LinkLimits';
 import { MENU_ITEM_STATE_SQL } from './migrations/017MenuItemState';
+import { CORRECTIONS_SQL } from './migrations/018Corrections';
 
 function toMigration(statements: string): Migration {
   return {
@@ -46,6 +47,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '015_order_regions': toMigration(ORDER_REGIONS_SQL),
   '016_link_limits': toMigration(LINK_LIMITS_SQL),
   '017_menu_item_state': toMigration(MENU_ITEM_STATE_SQL),
+  '018_corrections': toMigration(CORRECTIONS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -64,7 +64,7 @@ export type MenuTable = Pick<Menu, 'id' | 'storeId' | 'kind' | 'status' | 'linkT
   bundles: JSONColumnType<Bundle[]>;
 };
 
-type OrderJsonColumn = 'bundles' | 'editEvents' | 'stockShortfalls';
+type OrderJsonColumn = 'bundles' | 'corrections' | 'editEvents' | 'stockShortfalls';
 
 export type OrderTable = Omit<
   Order,

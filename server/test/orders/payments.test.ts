@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { createMoneyShop } from '../support/moneyShop';
 import { createOpenShop } from '../support/openShop';
 import { SAVED_OFFLINE } from '../support/testServer';
 
@@ -76,4 +77,34 @@ it.each([
   const order = await shop.owner.post(`/orders/${id}/payments`, { amount: 1000, method: 'cash', paidAt }, headers);
 
   expect(order.payments[0].paidAt).toBe(expectedPaidAt);
+});
+
+it.each([
+  ['the same full payment', 12_000, {}, 12_000],
+  ['the same part payment', 6000, {}, 12_000],
+  ['another method', 12_000, { method: 'card' }, 24_000],
+  ['another amount', 12_000, { amount: 11_000 }, 23_000],
+  ['a payment that it has seen', 12_000, { expectedAmountPaid: 12_000 }, 24_000],
+  ['no expectedAmountPaid', 12_000, { expectedAmountPaid: undefined }, 24_000],
+])('applies the duplicate rule when a second device sends %s', async (_title, amount, fields, expectedSum) => {
+  const { sendPayment } = await createMoneyShop();
+  await sendPayment({ amount, expectedAmountPaid: 0 });
+
+  expect((await sendPayment({ amount, expectedAmountPaid: 0, ...fields })).body.amountPaid).toBe(expectedSum);
+});
+
+it('records a refund once when two devices send it', async () => {
+  const { sendPayment } = await createMoneyShop({ cashAmount: 15_000 });
+  const refund = { amount: -3000, expectedAmountPaid: 15_000 };
+  await sendPayment(refund);
+
+  expect((await sendPayment(refund)).body.amountPaid).toBe(12_000);
+});
+
+it('lists top-ups net of withdrawals as money received', async () => {
+  const shop = await createMoneyShop({ prepaidBalance: 50_000 });
+
+  await shop.owner.post(shop.ledgerPath, { kind: 'withdrawal', amount: 38_000, method: 'cash' });
+
+  expect((await shop.getSettlement()).moneyReceived).toMatchObject([{ method: 'cash', topUpAmount: 12_000 }]);
 });

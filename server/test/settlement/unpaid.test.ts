@@ -22,6 +22,13 @@ it('leaves out paid and cancelled orders', async () => {
   expect(await shop.owner.get('/unpaid-balances')).toEqual({ balances: [], amountOutstanding: 0, nextCursor: null });
 });
 
+it('leaves out orders for future dates', async () => {
+  const shop = await createOpenShop();
+  await shop.createOrder(await shop.openMenuDay({ date: '2027-03-11' }));
+
+  expect((await shop.owner.get('/unpaid-balances')).balances).toEqual([]);
+});
+
 it('puts the highest balance first and reports the sum over all pages', async () => {
   const shop = await createOpenShop();
   await shop.submitLinkOrder(shop.menuDay, { name: 'Lee', qty: 1 });

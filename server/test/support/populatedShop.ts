@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createMoneyEntries } from '@chanjang/dev/test/moneyEntries';
 import { createOpenShop } from './openShop';
 import { database } from './testServer';
 
@@ -8,6 +9,7 @@ export async function createPopulatedShop() {
   const { owner, store, menuDay } = shop;
   const staff = await shop.addStaff();
   const order = await shop.createOrder(menuDay);
+  const { id: customerId } = await shop.createCustomer();
   const sale = await owner.post('/sales', {
     title: 'Clearance',
     startsAt: '2027-03-10T00:00:00Z',
@@ -34,10 +36,11 @@ export async function createPopulatedShop() {
     linkToken: menuDay.linkToken,
     saleId: sale.id,
     saleItemId: sale.items[0].id,
-    customerId: (await shop.createCustomer()).id,
+    customerId,
     duplicateCustomerId: (await shop.createCustomer()).id,
     orderId: order.id,
     alertOrderId: order.id,
+    ...(await createMoneyEntries(staff, menuDay, customerId)),
   };
   return { ...shop, staff, ids };
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
   buildCompletionMutations,
+  buildCorrectionMutation,
   buildCreateOrderMutation,
   buildOrderRestoreRequest,
+  buildPaymentMutations,
   buildStatusMutations,
   buildUpdateCustomerMutation,
   buildUpdateOrderMutation,
@@ -11,6 +13,7 @@ import {
 } from '@chanjang/core';
 import { buildOrderRequest } from '@chanjang/dev/test/shopFixture';
 import { describe, expect, it } from 'vitest';
+import { createMoneyShop } from '../support/moneyShop';
 import { createOpenShop } from '../support/openShop';
 import { SAVED_OFFLINE } from '../support/testServer';
 
@@ -134,6 +137,13 @@ describe('a final status', () => {
     expect(await sendMutations(shop, buildCashCompletion(order))).toEqual([]);
   });
 
+  it('has no conflict with the same completion on another device', async () => {
+    const { shop, order } = await createShopWithOrder();
+    await sendMutations(shop, buildCashCompletion(order));
+
+    expect(await sendMutations(shop, buildCashCompletion(order))).toEqual([]);
+  });
+
   it('reports the added items and the outstanding amount of an enlarged order', async () => {
     const { shop, order } = await createShopWithOrder();
     await shop.editOrder(order, { lines: shop.toLines(null, 2) });
@@ -157,6 +167,45 @@ describe('a final status', () => {
     expect(await sendMutations(shop, buildStatusMutations(order, 'cancelled', NOW))).toMatchObject([
       { status: 'cancelled', edits: [{ field: 'amountPaid', from: 0, to: 6000 }], balance: { refundDue: 6000 } },
     ]);
+  });
+});
+
+describe('a money entry', () => {
+  const buildCardPayment = (order, amount) =>
+    buildPaymentMutations(order, { amount, method: 'card', paidAt: NOW }, randomUUID);
+
+  it('reports an overpayment that the device could not see', async () => {
+    const shop = await createMoneyShop();
+    await shop.sendPayment({ amount: 5000 });
+
+    expect(await sendMutations(shop, buildCardPayment(shop.order, 12_000))).toMatchObject([
+      { kind: 'overpayment', amount: 5000 },
+    ]);
+  });
+
+  it('does not report an overpayment that the device showed', async () => {
+    const shop = await createMoneyShop();
+
+    expect(await sendMutations(shop, buildCardPayment(shop.order, 15_000))).toEqual([]);
+  });
+
+  it('reports a refund that another device had made by another method', async () => {
+    const shop = await createMoneyShop({ cashAmount: 15_000 });
+    await shop.sendPayment({ amount: -3000 });
+
+    expect(await sendMutations(shop, buildCardPayment(shop.order, -3000))).toMatchObject([
+      { kind: 'excessRefund', amount: 3000 },
+    ]);
+  });
+
+  it('reports a correction that refunded less than the device showed', async () => {
+    const shop = await createMoneyShop({ cashAmount: 12_000 });
+    await shop.owner.delete(`${shop.orderPath}/payments/${shop.order.payments[0].id}`);
+    const request = { id: randomUUID(), amount: 6000, reason: 'Spoiled', refundMethod: 'cash' };
+
+    const conflicts = await sendMutations(shop, buildCorrectionMutation(shop.order, request, { by: 'user', at: NOW }));
+
+    expect(conflicts).toMatchObject([{ kind: 'refund', expectedAmount: 6000, actualAmount: 0 }]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { generateLinkToken } from '@chanjang/core';
 import { buildOrderRequest } from '@chanjang/dev/test/shopFixture';
+import { MONEY_CONTRACT_CASES } from './moneyContractCases';
 
 const EARLIER_TIME = '2027-03-10T00:30:00.000Z';
 
@@ -44,12 +45,7 @@ export const CONTRACT_CASES = {
     'to confirmed': ({ order }) => ({ order, body: { status: 'confirmed', at: EARLIER_TIME } }),
     'to cancelled': ({ order }) => ({ order, body: { status: 'cancelled' } }),
   },
-  recordPayment: {
-    'in cash': ({ order }) => ({
-      order,
-      body: { id: randomUUID(), amount: 2000, method: 'cash', paidAt: EARLIER_TIME },
-    }),
-  },
+  ...MONEY_CONTRACT_CASES,
   markPrinted: {
     'with a hash': ({ order }) => ({ order, body: { printedHash: '0123abcd' } }),
   },
@@ -68,16 +64,6 @@ export const CONTRACT_CASES = {
     'of the address and an alias': async ({ createCustomer }) => ({
       customerId: (await createCustomer()).id,
       body: { address: '상동 7', addedAlias: 'Minji' },
-    }),
-  },
-  addPrepaidEntry: {
-    'of a top-up with a bonus': ({ customer }) => ({
-      customerId: customer.id,
-      body: { id: randomUUID(), kind: 'top_up', amount: 50_000, bonus: 5000, method: 'cash' },
-    }),
-    'of an adjustment': ({ customer }) => ({
-      customerId: customer.id,
-      body: { id: randomUUID(), kind: 'adjustment', amount: -1000 },
     }),
   },
   saveMenuDay: {

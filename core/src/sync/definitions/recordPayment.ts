@@ -1,25 +1,36 @@
-import { DomainError } from '../../error/domainError';
-import { applyPayment } from '../../order/payment';
+import { applyPayment, buildPayment, isDuplicatePayment, type PaymentBalance } from '../../order/payment';
 import { paymentRequestSchema, type PaymentRequest } from '../../order/requests';
 import { limitToNow, type MutationDefinition } from '../mutationDefinition';
+import { findExcessRefund, findOverpayment, listOrderConflicts } from '../orderConflicts';
 import { applyOrderChange, requireOrder, type OrderReference, type OrderRequest } from '../orderRules';
 
 type Request = OrderRequest<PaymentRequest & { id: string; paidAt: string }>;
 
-export const recordPayment: MutationDefinition<Request, { order: OrderReference }> = {
+type DeviceFields = {
+  order: OrderReference;
+  /** The balance after the payment. Missing in a mutation of release 1.0.0. */
+  expectedBalance?: PaymentBalance;
+};
+
+export const recordPayment: MutationDefinition<Request, DeviceFields> = {
   bodySchema: paymentRequestSchema,
   getRoute: ({ order }) => ({ method: 'POST', path: `/orders/${order.id}/payments` }),
   listCreatedIds: ({ body }) => [body.id],
   listReferencedIds: ({ order }) => [order.id],
 
   applyMutation(request, context) {
-    const { id, amount, method } = request.body;
-    const paidAt = limitToNow(request.body.paidAt, context.now);
     const before = requireOrder(request, context);
-    if (before.payments.some((payment) => payment.id === id)) return {};
-    if (before.amountPaid + amount < 0) throw new DomainError('refund_exceeds_payments', { amount: before.amountPaid });
+    const { expectedAmountPaid = before.amountPaid, paidAt } = request.body;
+    const authorship = { by: context.member.userId, at: limitToNow(paidAt, context.now) };
+    const payment = buildPayment({ ...request.body, expectedAmountPaid }, authorship);
+    if (before.payments.some(({ id }) => id === payment.id) || isDuplicatePayment(before, payment)) return {};
 
-    const after = applyPayment(before, { id, amount, method, paidAt, createdBy: context.member.userId });
-    return applyOrderChange({ before, after }, context);
+    return applyOrderChange({ before, after: applyPayment(before, payment) }, context);
+  },
+
+  listConflicts({ id, body, expectedBalance }, response) {
+    if (!expectedBalance) return [];
+    const findDifference = body.amount > 0 ? findOverpayment : findExcessRefund;
+    return listOrderConflicts(id, response, (order) => [findDifference(order, expectedBalance)]);
   },
 };

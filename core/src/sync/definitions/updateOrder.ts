@@ -31,6 +31,17 @@ type DeviceFields = {
   displayedValues?: DisplayedValue[];
 };
 
+const COMPLETED_ORDER_FIELDS: string[] = ['applyPrepaid', 'customerId'] satisfies (keyof UpdateOrderRequest)[];
+
+/** A completed order accepts only COMPLETED_ORDER_FIELDS, and keeps a customer that it has. */
+function isEditAllowed(order: Order, body: UpdateOrderRequest, { entities }: RuleContext): boolean {
+  if (order.status !== 'completed') return !isFinalStatus(order.status);
+  const fields = Object.entries(body).flatMap(([field, value]) => (value === undefined ? [] : field));
+  if (!fields.every((field) => COMPLETED_ORDER_FIELDS.includes(field))) return false;
+  if (order.customerId === null || body.customerId === undefined) return true;
+  return body.customerId !== null && requireCustomer(entities, body.customerId).id === order.customerId;
+}
+
 function getCustomerAfterEdit(order: Order, { customerId }: UpdateOrderRequest, context: RuleContext): Customer | null {
   if (customerId) return requireCustomerForWrite(context, customerId);
   return customerId === null || order.customerId === null ? null : requireCustomer(context.entities, order.customerId);
@@ -62,7 +73,7 @@ export const updateOrder: MutationDefinition<OrderRequest<UpdateOrderRequest>, D
   applyMutation(request, context) {
     const { body } = request;
     const before = requireOrder(request, context);
-    if (isFinalStatus(before.status)) throw new DomainError('order_not_editable');
+    if (!isEditAllowed(before, body, context)) throw new DomainError('order_not_editable');
 
     const customer = getCustomerAfterEdit(before, body, context);
     const editedOrder = applyOrderEdit(before, {

@@ -19,8 +19,9 @@ function upgradeOrderLine(line: OrderLineV1): OrderLine {
   return { ...line, freeQty: 0, customUnitPrice: null, note: null };
 }
 
-function upgradePayment(payment: PaymentV1): Payment {
-  return payment;
+function upgradePayment(payment: PaymentV1, index: number, payments: PaymentV1[]): Payment {
+  const expectedAmountPaid = payments.slice(0, index).reduce((sum, { amount }) => sum + amount, 0);
+  return { ...payment, expectedAmountPaid, isCredit: false, voidedAt: null, voidedBy: null };
 }
 
 export function upgradeOrder(order: OrderV1): Order {
@@ -34,6 +35,7 @@ export function upgradeOrder(order: OrderV1): Order {
     manualDiscount: 0,
     discount: 0,
     correctionAmount: 0,
+    corrections: [],
     isDeliveryFeeManual: false,
     editEvents: [],
     stockShortfalls: [],

@@ -1,8 +1,9 @@
-import { prepaidEntrySchema, type LedgerPage } from '@chanjang/core';
+import type { LedgerPage } from '@chanjang/core';
 import { sql } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { toPage } from '../../database/rows';
-import { getCustomer, selectRecordIds } from './queries';
+import { selectPrepaidEntries } from './prepaidLedger';
+import { getCustomer } from './queries';
 
 /**
  * Returns the newest entries first, including those of merged records. The two entries of a merge add up to 0 and are
@@ -15,9 +16,7 @@ export async function listLedgerEntries(
   { limit, cursor = Number.MAX_SAFE_INTEGER }: { limit: number; cursor?: number },
 ): Promise<LedgerPage> {
   const customer = await getCustomer(executor, storeId, customerId);
-  const entries = await executor
-    .selectFrom('prepaidEntries')
-    .select(prepaidEntrySchema.keyof().options)
+  const entries = await selectPrepaidEntries(executor, customer.id)
     .select([
       'sort',
       sql<number>`sum(amount) over (order by sort)`.as('balance'),
@@ -27,7 +26,6 @@ export async function listLedgerEntries(
       sql<number | null>`(select number from orders where id = order_id)`.as('orderNumber'),
       sql<string | null>`(select business_date from orders where id = order_id)`.as('orderDate'),
     ])
-    .where('customerId', 'in', selectRecordIds(executor, customer.id))
     .where('kind', '<>', 'merge')
     .where('sort', '<', cursor)
     .orderBy('sort', 'desc')

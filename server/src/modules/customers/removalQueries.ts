@@ -1,4 +1,5 @@
 import { ANONYMIZED_ORDER_FIELDS, type Order } from '@chanjang/core';
+import { sql } from 'kysely';
 import type { Executor } from '../../database/connection';
 import type { StoreContext } from '../stores/storeTransaction';
 import { selectRecordIds } from './queries';
@@ -14,10 +15,19 @@ export function listOrderAmounts(
     .execute();
 }
 
+const CORRECTIONS_WITHOUT_REASONS = sql<string>`(
+  select coalesce(jsonb_agg(correction || '{"reason": null}' order by sort), '[]')
+  from jsonb_array_elements(corrections) with ordinality as elements (correction, sort)
+)`;
+
 /** Clears the personal data in orders, ledger entries and import records, also those of records merged into customerId. */
 export async function anonymizeCustomerRows(executor: Executor, customerId: string): Promise<void> {
   const recordIds = selectRecordIds(executor, customerId);
-  await executor.updateTable('orders').set(ANONYMIZED_ORDER_FIELDS).where('customerId', '=', customerId).execute();
+  await executor
+    .updateTable('orders')
+    .set({ ...ANONYMIZED_ORDER_FIELDS, corrections: CORRECTIONS_WITHOUT_REASONS })
+    .where('customerId', '=', customerId)
+    .execute();
   const orderIds = executor.selectFrom('orders').select('id').where('customerId', '=', customerId);
   await executor.updateTable('orderLines').set({ note: null }).where('orderId', 'in', orderIds).execute();
   await executor.updateTable('importRecords').set({ values: null }).where('customerId', 'in', recordIds).execute();

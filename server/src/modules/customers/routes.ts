@@ -12,12 +12,13 @@ import {
   pageLimitSchema,
   prepaidEntryRequestSchema,
   updateCustomerRequestSchema,
+  voidQuerySchema,
 } from '@chanjang/core';
 import { z } from 'zod';
 import type { App } from '../../app';
 import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
-import { changePrepaidBalance } from './changePrepaidBalance';
+import { changePrepaidBalance, voidPrepaidEntry } from './changePrepaidBalance';
 import { createCustomer } from './createCustomer';
 import { getEditedCustomer } from './editHistory';
 import { listCustomerOrders } from './listCustomerOrders';
@@ -109,12 +110,34 @@ export function registerCustomerRoutes(app: App): void {
   });
 
   app.post('/customers/:id/prepaid-entries', {
-    schema: { params: idParamsSchema, body: prepaidEntryRequestSchema, response },
+    schema: {
+      summary: 'Record a top-up, a withdrawal or an adjustment',
+      params: idParamsSchema,
+      body: prepaidEntryRequestSchema,
+      response,
+    },
     handler: (request) =>
       executeMutation(
         request,
         (context) => changePrepaidBalance(context, request.params.id, request.body),
         getCustomer,
       ),
+  });
+
+  app.delete('/customers/:id/prepaid-entries/:entryId', {
+    schema: {
+      summary: 'Void a top-up with its bonus, or a withdrawal',
+      params: idParamsSchema.extend({ entryId: idSchema }),
+      querystring: voidQuerySchema,
+      response,
+    },
+    handler(request) {
+      const { id: customerId, entryId } = request.params;
+      return executeMutation(
+        request,
+        (context) => voidPrepaidEntry(context, { customerId, entryId, ...request.query }),
+        getCustomer,
+      );
+    },
   });
 }

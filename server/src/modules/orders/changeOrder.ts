@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import {
   getAuthorship,
   getOrderMenuId,
   type EntityLists,
   type MutationRequest,
   type Order,
-  type PaymentRequest,
   type UpdateOrderRequest,
 } from '@chanjang/core';
 import { loadCustomers, saveCustomerStatuses } from '../customers/ruleRows';
@@ -47,12 +45,4 @@ export function updateOrder(context: MutationContext, orderId: string, body: Upd
     };
   }
   return changeOrder(context, { type: 'updateOrder', order: { id: orderId }, body }, { loadRows });
-}
-
-/** A phone that is online gets the server's time. Any other client may record a payment of an earlier time. */
-export function recordPayment(context: MutationContext, orderId: string, request: PaymentRequest): Promise<string> {
-  const { isQueued, isSavedOffline, now } = context;
-  const requestedTime = isQueued && !isSavedOffline ? undefined : request.paidAt;
-  const body = { ...request, id: request.id ?? randomUUID(), paidAt: requestedTime ?? now.toISOString() };
-  return changeOrder(context, { type: 'recordPayment', order: { id: orderId }, body });
 }

@@ -1,4 +1,11 @@
-import { calculateOrderSums, calculateLineAmount, toBusinessDate, type Order, type OrderChange } from '@chanjang/core';
+import {
+  calculateOrderSums,
+  calculateLineAmount,
+  omitVoided,
+  toBusinessDate,
+  type Order,
+  type OrderChange,
+} from '@chanjang/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 
@@ -22,7 +29,7 @@ function listItemAddends({ storeId, businessDate, status, lines }: Order): Adden
 }
 
 function listPaymentAddends({ storeId, payments }: Order): Addend[] {
-  return payments.map(({ paidAt, method, amount }) => ({
+  return omitVoided(payments).map(({ paidAt, method, amount }) => ({
     key: { storeId, date: toBusinessDate(paidAt), method },
     amounts: { paymentCount: 1, amount },
   }));

@@ -39,7 +39,9 @@ const STATUS_EVENTS = sql<StatusEvent[]>`(
 
 const PAYMENTS = sql<Payment[]>`(
   select coalesce(json_agg(json_build_object(
-    'id', id, 'amount', amount, 'method', method, 'paidAt', ${formatIsoTimestamp('paidAt')}, 'createdBy', created_by
+    'id', id, 'amount', amount, 'method', method, 'paidAt', ${formatIsoTimestamp('paidAt')}, 'createdBy', created_by,
+    'expectedAmountPaid', expected_amount_paid, 'isCredit', is_credit,
+    'voidedAt', ${formatIsoTimestamp('voidedAt')}, 'voidedBy', voided_by
   ) order by sort), '[]') from payments where order_id = orders.id
 )`;
 

@@ -8,14 +8,13 @@ import {
   orderSchema,
   orderStatusRequestSchema,
   pageLimitSchema,
-  paymentRequestSchema,
   updateOrderRequestSchema,
 } from '@chanjang/core';
 import type { App } from '../../app';
 import { toPage } from '../../database/rows';
 import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
-import { changeOrder, recordPayment, updateOrder } from './changeOrder';
+import { changeOrder, updateOrder } from './changeOrder';
 import { createOrder } from './createOrder';
 import { getOrder, listOrdersOnDate } from './queries';
 
@@ -82,12 +81,6 @@ export function registerOrderRoutes(app: App): void {
           ),
         getOrder,
       ),
-  });
-
-  app.post('/orders/:id/payments', {
-    schema: { summary: 'Record a payment or a refund', params: idParamsSchema, body: paymentRequestSchema, response },
-    handler: (request) =>
-      executeMutation(request, (context) => recordPayment(context, request.params.id, request.body), getOrder),
   });
 
   app.put('/orders/:id/printed', {

@@ -15,11 +15,11 @@ import { enqueueOrderNotifications } from '../notifications/enqueueOrderNotifica
 import type { StoreContext } from '../stores/storeTransaction';
 import { updateDailyTotals } from './dailyTotals';
 import { getNextOrderNumber, type NumberedOrder } from './queries';
+import { savePayments } from './savePayments';
 import {
   addOrderedQty,
   insertOrderLines,
   insertOrderRows,
-  insertPayments,
   insertStatusEvents,
   replaceOrderLines,
   updateOrderRow,
@@ -88,7 +88,7 @@ export async function saveNewOrders(
   return orders;
 }
 
-/** Every change to an existing order is stored here. Status events and payments are append-only. */
+/** Every change to an existing order is stored here. Status events and payments are never removed. */
 export async function saveChangedOrder(
   context: StoreContext,
   { before, after }: OrderChange & { before: NumberedOrder },
@@ -98,7 +98,7 @@ export async function saveChangedOrder(
   await updateOrderRow(transaction, { ...after, number: before.number });
   if (after.lines !== before.lines) await replaceOrderLines(transaction, after);
   await insertStatusEvents(transaction, after.statusEvents.slice(before.statusEvents.length));
-  await insertPayments(transaction, after, after.payments.slice(before.payments.length));
+  await savePayments(context, { before, after }, authorship);
   await saveOrderEffects(context, [{ before, after }], authorship);
   // The account counts notification alerts, and a cancelled order has none.
   if (after.status === 'cancelled') context.publishChange({ topic: 'store' });

@@ -1,4 +1,4 @@
-import type { Order, Payment, StatusEvent } from '@chanjang/core';
+import type { Order, StatusEvent } from '@chanjang/core';
 import { sql, type Insertable } from 'kysely';
 import type { Executor } from '../../database/connection';
 import type { OrderTable } from '../../database/tables';
@@ -10,6 +10,7 @@ function toOrderRow(order: NumberedOrder): Insertable<OrderTable> {
   return {
     ...fields,
     bundles: JSON.stringify(order.bundles),
+    corrections: JSON.stringify(order.corrections),
     editEvents: JSON.stringify(order.editEvents),
     stockShortfalls: JSON.stringify(order.stockShortfalls),
   };
@@ -40,12 +41,6 @@ export async function insertStatusEvents(executor: Executor, events: StatusEvent
     .insertInto('statusEvents')
     .values(events.map(({ id, ...row }) => row))
     .execute();
-}
-
-export async function insertPayments(executor: Executor, order: Order, payments: Payment[]): Promise<void> {
-  if (payments.length === 0) return;
-  const rows = payments.map((payment) => ({ ...payment, storeId: order.storeId, orderId: order.id }));
-  await executor.insertInto('payments').values(rows).execute();
 }
 
 export async function addOrderedQty(context: StoreContext, stockChanges: Map<string, number>): Promise<void> {

@@ -69,7 +69,7 @@ export async function listMoneyReceived(
       union all
       select (created_at at time zone interval '+09:00')::date, method, 0, amount from prepaid_entries
       where store_id = ${storeId} and created_at >= ${startsAt} and created_at < ${endsAt}
-        and method is not null and kind = 'top_up'
+        and method is not null and kind in ('top_up', 'withdrawal') and voided_at is null
     ) as receipts
     group by date, method
     order by date, method

@@ -4,6 +4,7 @@ import {
   integerCursorSchema,
   pageLimitSchema,
   settlementSchema,
+  toBusinessDate,
   unpaidBalanceListSchema,
   unpaidOrderListSchema,
 } from '@chanjang/core';
@@ -16,7 +17,7 @@ import { getSettlement } from './getSettlement';
 import { listUnpaidBalances, listUnpaidOrders } from './unpaidQueries';
 
 export function registerSettlementRoutes(app: App): void {
-  const { database } = app.dependencies;
+  const { database, clock } = app.dependencies;
 
   app.get('/settlement', {
     config: { isHeavyRead: true },
@@ -31,11 +32,15 @@ export function registerSettlementRoutes(app: App): void {
   app.get('/unpaid-balances', {
     config: { isHeavyRead: true },
     schema: {
-      summary: 'List the outstanding amount of each customer',
+      summary: 'List the outstanding amount of each customer, for business dates through today',
       querystring: z.object({ limit: pageLimitSchema, cursor: integerCursorSchema }),
       response: { 200: unpaidBalanceListSchema },
     },
-    handler: (request) => listUnpaidBalances(database, getMember(request).storeId, request.query),
+    handler: (request) =>
+      listUnpaidBalances(database, getMember(request).storeId, {
+        ...request.query,
+        today: toBusinessDate(clock.now()),
+      }),
   });
 
   app.get('/unpaid-orders', {

@@ -7,10 +7,11 @@ import { selectOrders } from '../orders/queries';
 /** The condition of the index orders_unpaid. */
 const IS_UNPAID = sql<boolean>`orders.status <> 'cancelled' and orders.amount_due > orders.amount_paid`;
 
+/** An order for a date after `today` is not a debt yet. */
 export async function listUnpaidBalances(
   executor: Executor,
   storeId: string,
-  { limit, cursor: offset }: { limit: number; cursor: number },
+  { today, limit, cursor: offset }: { today: string; limit: number; cursor: number },
 ): Promise<UnpaidBalanceList> {
   const rows = await executor
     .selectFrom('orders')
@@ -24,6 +25,7 @@ export async function listUnpaidBalances(
     ])
     .where('storeId', '=', storeId)
     .where(IS_UNPAID)
+    .where('businessDate', '<=', today)
     .groupBy('customerId')
     .orderBy('amountOutstanding', 'desc')
     .orderBy('customerId')
