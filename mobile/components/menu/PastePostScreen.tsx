@@ -1,3 +1,4 @@
+import type { ParsedMenuPost } from '@chanjang/core';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,6 @@ import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
-import { generateId } from '@/lib/id/generateIds';
-import { proposeItems, type ItemProposal } from '@/lib/menu/itemProposals';
 import { getMenuEditorRoute } from '@/lib/menu/navigation';
 
 import { PostReviewStep } from './PostReviewStep';
@@ -20,7 +19,7 @@ export function PastePostScreen(): ReactElement {
   const date = useDateParam();
   const { day, error, refetch } = useDay(date);
   const [text, setText] = useState('');
-  const [proposals, setProposals] = useState<ItemProposal[] | null>(null);
+  const [post, setPost] = useState<ParsedMenuPost | null>(null);
   const { skipPrompt } = useDiscardPrompt(text !== '');
   const editorHref = getMenuEditorRoute(date);
 
@@ -31,22 +30,8 @@ export function PastePostScreen(): ReactElement {
 
   if (!isOwner) return <Redirect href={editorHref} />;
   if (!day) return <LoadStateScreen title={t('post.action')} error={error} onRetry={refetch} />;
-  if (!proposals) {
-    return (
-      <PostTextStep
-        date={date}
-        text={text}
-        onChangeText={setText}
-        onParsed={(items) => setProposals(proposeItems(items, generateId))}
-      />
-    );
+  if (!post) {
+    return <PostTextStep date={date} text={text} onChangeText={setText} onParsed={setPost} />;
   }
-  return (
-    <PostReviewStep
-      day={day}
-      initialProposals={proposals}
-      onEditText={() => setProposals(null)}
-      onSaved={returnToEditor}
-    />
-  );
+  return <PostReviewStep day={day} post={post} onEditText={() => setPost(null)} onSaved={returnToEditor} />;
 }

@@ -1,44 +1,55 @@
-import { LIMITS, mergeDefined, type DaySnapshot } from '@chanjang/core';
+import { LIMITS, mergeDefined, type DaySnapshot, type ParsedMenuPost } from '@chanjang/core';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, ErrorNotice, ListGap, Notice, Screen, Text } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useConfirmDiscard } from '@/lib/form/useConfirmDiscard';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { generateId } from '@/lib/id/generateIds';
 import {
   findProposalError,
+  proposeItems,
   reviewProposals,
   toMenuChanges,
   type ItemProposal,
   type ProposalReview,
 } from '@/lib/menu/itemProposals';
 import { buildMenuMutation } from '@/lib/menu/menuMutations';
+import { listDefaultSettings, resolvePostSettings, toSettingChanges } from '@/lib/menu/postSettings';
 import { useEditableMenuDay } from '@/lib/menu/useEditableMenuDay';
 
+import { PostExtras } from './PostExtras';
 import { ProposalRow } from './ProposalRow';
 import { ProposalSheet } from './ProposalSheet';
 
 type PostReviewStepProps = {
   day: DaySnapshot;
-  initialProposals: ItemProposal[];
+  post: ParsedMenuPost;
   onEditText: () => void;
   onSaved: () => void;
 };
 
-export function PostReviewStep({ day, initialProposals, onEditText, onSaved }: PostReviewStepProps): ReactElement {
+export function PostReviewStep({ day, post, onEditText, onSaved }: PostReviewStepProps): ReactElement {
   const { t } = useTranslation('menu');
   const { formatBusinessDate } = useFormatters();
   const menuDay = useEditableMenuDay(day);
   const confirmDiscard = useConfirmDiscard();
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
+  const [initialProposals] = useState(() => proposeItems(post, generateId));
   const [proposals, setProposals] = useState(initialProposals);
   const [editedReview, setEditedReview] = useState<ProposalReview | null>(null);
   const reviews = reviewProposals(proposals, menuDay.items);
   const selectedReviews = reviews.filter((review) => review.proposal.isSelected);
   const proposalError = findProposalError(selectedReviews, menuDay.items.length);
+  const settings = resolvePostSettings(post, reviews, day.date);
+  const [settingNames, setSettingNames] = useState(() =>
+    listDefaultSettings(settings, menuDay, getCurrentTime().toISOString()),
+  );
 
   function updateProposal({ id }: ItemProposal, changes: Partial<ItemProposal>): void {
     setProposals((previous) =>
@@ -52,7 +63,8 @@ export function PostReviewStep({ day, initialProposals, onEditText, onSaved }: P
 
   async function saveItems(): Promise<void> {
     const successMessage = t('post.saved', { count: selectedReviews.length });
-    await submitMutation(buildMenuMutation(menuDay, toMenuChanges(selectedReviews)), { successMessage, onSaved });
+    const changes = { ...toMenuChanges(selectedReviews), ...toSettingChanges(settings, settingNames, menuDay) };
+    await submitMutation(buildMenuMutation(menuDay, changes), { successMessage, onSaved });
   }
 
   return (
@@ -82,9 +94,16 @@ export function PostReviewStep({ day, initialProposals, onEditText, onSaved }: P
         contentContainerStyle={listContentStyle}
         ItemSeparatorComponent={ListGap}
         ListHeaderComponent={
-          <Text color="textMuted" className="pb-3">
-            {t('post.reviewHint')}
-          </Text>
+          <View className="gap-3 pb-3">
+            <Text color="textMuted">{t('post.reviewHint')}</Text>
+            <PostExtras
+              settings={settings}
+              selectedNames={settingNames}
+              items={reviews.map(({ proposal, existingItem }) => existingItem ?? proposal)}
+              unusedLines={post.unusedLines}
+              onChange={setSettingNames}
+            />
+          </View>
         }
         renderItem={({ item: review }) => (
           <ProposalRow

@@ -1,4 +1,4 @@
-import { formatNumber, LIMITS, parseMenuPost, type ParsedMenuItem } from '@chanjang/core';
+import { formatNumber, LIMITS, parseMenuPost, type ParsedMenuPost } from '@chanjang/core';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ type PostTextStepProps = {
   date: string;
   text: string;
   onChangeText: (text: string) => void;
-  onParsed: (items: ParsedMenuItem[]) => void;
+  onParsed: (post: ParsedMenuPost) => void;
 };
 
 export function PostTextStep({ date, text, onChangeText, onParsed }: PostTextStepProps): ReactElement {
@@ -30,10 +30,11 @@ export function PostTextStep({ date, text, onChangeText, onParsed }: PostTextSte
   }
 
   function findItems(post: string): void {
-    const { items } = parseMenuPost(post);
+    const parsedPost = parseMenuPost(post);
+    const { items } = parsedPost;
     if (items.length === 0) setError(t('post.error.noItems'));
     else if (items.length > LIMITS.itemsPerMenu) setError(t('post.error.tooManyItems', { max: LIMITS.itemsPerMenu }));
-    else onParsed(items);
+    else onParsed(parsedPost);
   }
 
   async function pastePost(): Promise<void> {

@@ -51,6 +51,11 @@ export function ProposalRow({ review, onSelectedChange, onEdit }: ProposalRowPro
             <Badge label={t(`post.status.${status}`)} tone={proposal.isSelected ? STATUS_TONES[status] : 'neutral'} />
           </View>
           <Text color={proposal.isSelected ? 'text' : 'placeholder'}>{formatValues(dish)}</Text>
+          {dish.description !== null && (
+            <Text variant="caption" color="textMuted">
+              {dish.description}
+            </Text>
+          )}
           {existingItem && status === 'changed' && (
             <Text variant="caption" color="textMuted">
               {t('post.currentValues', { values: formatValues(existingItem) })}

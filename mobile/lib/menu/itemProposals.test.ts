@@ -16,15 +16,26 @@ it('selects only the first of two items with one name', () => {
     { name: 'eggroll', price: 4000, closingQty: null },
   ];
 
-  expect(proposeItems(parsedItems, randomUUID).map((proposal) => proposal.isSelected)).toEqual([true, false]);
+  expect(proposeItems({ items: parsedItems }, randomUUID).map((proposal) => proposal.isSelected)).toEqual([
+    true,
+    false,
+  ]);
 });
 
 it('sends no closingQty for an existing item when the post states none', () => {
-  const proposals = proposeItems([{ name: 'Japchae', price: 7000, closingQty: null }], randomUUID);
+  const proposals = proposeItems({ items: [{ name: 'Japchae', price: 7000, closingQty: null }] }, randomUUID);
 
   const [review] = reviewProposals(proposals, [buildMenuItem({ closingQty: 10 })]);
 
   expect(toMenuChanges([review]).itemUpdates[0].closingQty).toBeUndefined();
+});
+
+it('keeps the closingQty of an existing item when the post counts what is left', () => {
+  const post = { items: [{ name: 'Japchae', price: 6000, closingQty: 3 }], hasRemainingQtys: true };
+
+  const [review] = reviewProposals(proposeItems(post, randomUUID), [buildMenuItem({ closingQty: 10 })]);
+
+  expect(review.dish.closingQty).toBe(10);
 });
 
 it.each([
@@ -42,10 +53,10 @@ it('marks only the unselected one of two items with one name as a duplicate', ()
   expect(reviews.map((review) => review.status)).toEqual(['new', 'duplicate']);
 });
 
-it('refuses two selected items with one name', () => {
+it('rejects two selected items with one name', () => {
   expect(findProposalError(reviewProposals([buildProposal(), buildProposal()], []), 0)).toBe('duplicate');
 });
 
-it('refuses a new item for a menu of 300 items', () => {
+it('rejects a new item for a menu of 300 items', () => {
   expect(findProposalError(reviewProposals([buildProposal()], []), 300)).toBe('tooManyItems');
 });

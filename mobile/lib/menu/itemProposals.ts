@@ -6,14 +6,20 @@ import {
   type Dish,
   type MenuChanges,
   type MenuItem,
-  type ParsedMenuItem,
+  type ParsedMenuPost,
   type WithItemIds,
 } from '@chanjang/core';
 
 import { buildItemUpdate, findDuplicateItemIds } from './menuItems';
 
 /** An item read from a post. An undefined field leaves the value of the matching menu item as it is. */
-export type ItemProposal = Pick<Dish, 'name' | 'price'> & Partial<Dish> & { id: string; isSelected: boolean };
+export type ItemProposal = Pick<Dish, 'name' | 'price'> &
+  Partial<Dish> & {
+    id: string;
+    isSelected: boolean;
+    /** What the post says is left. It is the closing quantity of a new item only. */
+    remainingQty?: number | null;
+  };
 
 export type ProposalStatus = 'new' | 'changed' | 'unchanged' | 'duplicate' | 'invalid';
 
@@ -27,13 +33,14 @@ export type ProposalReview = {
 };
 
 /** Of several items with one name, only the first is selected. */
-export function proposeItems(parsedItems: ParsedMenuItem[], generateId: () => string): ItemProposal[] {
-  const nameKeys = parsedItems.map((item) => toComparisonKey(item.name));
-  return parsedItems.map(({ name, price, closingQty }, index) => ({
+export function proposeItems({ items, hasRemainingQtys }: ParsedMenuPost, generateId: () => string): ItemProposal[] {
+  const nameKeys = items.map((item) => toComparisonKey(item.name));
+  return items.map(({ name, price, closingQty, description }, index) => ({
     id: generateId(),
     name,
     price,
-    closingQty: closingQty ?? undefined,
+    description,
+    ...(hasRemainingQtys ? { remainingQty: closingQty } : { closingQty: closingQty ?? undefined }),
     isSelected: nameKeys.indexOf(toComparisonKey(name)) === index,
   }));
 }
@@ -54,7 +61,12 @@ export function reviewProposals(proposals: ItemProposal[], menuItems: MenuItem[]
   return proposals.map((proposal) => {
     const { name, price, closingQty, description } = proposal;
     const existingItem = itemsByNameKey.get(toComparisonKey(name));
-    const currentDish: Dish = existingItem ?? { name, price, closingQty: null, description: null };
+    const currentDish: Dish = existingItem ?? {
+      name,
+      price,
+      closingQty: proposal.remainingQty ?? null,
+      description: null,
+    };
     const dish = mergeDefined(currentDish, { price, closingQty, description });
     const duplicateIds = proposal.isSelected ? selectedDuplicateIds : allDuplicateIds;
     const status = duplicateIds.has(proposal.id) ? 'duplicate' : getProposalStatus(dish, existingItem);

@@ -31,6 +31,20 @@ it('creates the menu from a post on a day without one', async () => {
   });
 });
 
+it("saves a post's description, bundle and notice", async () => {
+  const shop = await createShop();
+  await renderApp({ user: shop.owner, url: '/menu' });
+
+  await pastePost('멸치볶음 4,000원 (땅콩 포함)\n3팩 10,000원\n픽업은 4시부터');
+  await saveItems('Save 1 item');
+
+  await waitForMenuDay(shop, {
+    items: [{ description: '땅콩 포함' }],
+    bundles: [{ qty: 3, price: 10_000 }],
+    notice: '픽업은 4시부터',
+  });
+});
+
 it('updates an item that is already on the menu', async () => {
   const shop = await createShop();
   const { items } = await shop.openMenuDay({ items: [{ name: '멸치볶음', price: 4000 }] });

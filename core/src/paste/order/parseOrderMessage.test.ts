@@ -83,6 +83,7 @@ describe('issues', () => {
 
   it.each([
     ['콩나물무침 2', 'unknownItem'],
+    ['잡채랑 진미채 하나씩', 'unknownItem'],
     ['고추잡채 1', 'unknownItem'],
     ['잡채밥 1', 'unknownItem'],
     ['9번 1개', 'unknownItem'],

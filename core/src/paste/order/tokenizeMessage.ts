@@ -162,6 +162,8 @@ function readToken(scan: Scan, start: number, previous: Token | undefined): Toke
   const phrase = readPhrase(scan, start);
   if (phrase && isFullNameStart(scan, phrase.end)) return phrase;
   const unlistedDish = readMisspelledDish(scan, start) ?? readUnknownDish(scan, start);
+  // 진미채 is spelled like a personal name, which is a filler.
+  if (phrase?.type === 'filler') return chooseLongerToken(unlistedDish, phrase);
   return chooseLongerToken(phrase, unlistedDish) ?? readWord(scan, start);
 }
 

@@ -51,6 +51,24 @@ describe('formatMenuPost', () => {
     expect(formatMenuPost(buildPostInput([{}], SALE_FIELDS))).toContain('⏰ 주문 시작 3월 10일 (수) 오후 5:00');
   });
 
+  it.each(['ko', 'en'])('parses back to the description, bundles, notice and cutoff in %s', (locale) => {
+    const items = [
+      { id: 'anchovy', name: '멸치, 호두', description: '땅콩 포함' },
+      { id: 'japchae', name: '잡채' },
+      { id: 'radish', name: '무생채' },
+    ];
+    const bundles = [{ qty: 3, price: 10_000, menuItemIds: ['anchovy', 'radish'] }];
+    const fields = { bundles, notice: '금요일 휴무', cutoffAt: '2027-03-09T12:30:00.000Z' };
+
+    expect(parseMenuPost(formatMenuPost(buildPostInput(items, fields, locale)))).toMatchObject({
+      items: [{ description: '땅콩 포함' }, {}, {}],
+      bundles: [{ qty: 3, price: 10_000, itemIndexes: [0, 2] }],
+      notice: '금요일 휴무',
+      cutoff: { timeOfDay: '21:30', daysBefore: 1 },
+      unusedLines: [],
+    });
+  });
+
   it('parses back to the sale prices of a sale', () => {
     const post = formatMenuPost(buildPostInput([{ name: '잡채', price: 7000, salePrice: 5000 }], SALE_FIELDS));
 
@@ -102,6 +120,12 @@ describe('formatAvailabilityPost', () => {
     const post = formatAvailabilityPost(buildPostInput(items));
 
     expect(post.match(/^\d.*/gm)).toEqual(['2. 무생채 — 3,500원 (3개 남음)']);
+  });
+
+  it('parses back without closing quantities', () => {
+    const post = formatAvailabilityPost(buildPostInput([{ name: '무생채', closingQty: 10, orderedQty: 7 }]));
+
+    expect(parseMenuPost(post)).toMatchObject({ items: [{ closingQty: null }], notice: null });
   });
 
   it('says so when everything is sold out', () => {

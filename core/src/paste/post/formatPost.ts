@@ -1,17 +1,18 @@
 import { formatBusinessDate, formatDateTime } from '../../date/formatDate';
 import { formatNumber, formatWon, type Locale } from '../../locale/locale';
+import { formatBundleOffer } from '../../menu/bundleOffer';
+import { removeBundleItems } from '../../menu/bundles';
 import { getClosingTime } from '../../menu/schedule';
 import type { Menu, MenuItem } from '../../menu/schemas';
 import { calculateAvailableQty, getEffectiveClosingQty, isSoldOut } from '../../menu/stock';
 import { getUnitPrice } from '../../order/pricing';
-import { LINE_MARKERS, LINK_LABELS, PRICE_SEPARATOR } from './postFormat';
+import { AVAILABILITY_HEADLINES, LINE_MARKERS, LINK_LABELS, PRICE_SEPARATOR } from './postFormat';
 
 export type PostInput = { menu: Menu; storeName: string; url: string; locale: Locale };
 
 const POST_TEXTS = {
   en: {
     menu: 'menu',
-    stillAvailable: 'Still available',
     allSoldOut: 'Everything is sold out. Thank you!',
     soldOut: 'Sold out',
     start: 'Ordering opens',
@@ -22,7 +23,6 @@ const POST_TEXTS = {
   },
   ko: {
     menu: '메뉴',
-    stillAvailable: '아직 주문할 수 있어요',
     allSoldOut: '모두 품절되었어요. 감사합니다!',
     soldOut: '품절',
     start: '주문 시작',
@@ -50,6 +50,13 @@ function formatItem(item: MenuItem, itemIndex: number, locale: Locale): string {
   return `${itemIndex + 1}. ${item.name}${PRICE_SEPARATOR}${originalPrice}${formatWon(unitPrice, locale)}`;
 }
 
+function formatBundles({ menu, locale }: PostInput, isOmitted: (item: MenuItem) => boolean): string[] {
+  const omittedItemIds = menu.items.filter(isOmitted).map(({ id }) => id);
+  return removeBundleItems(menu.bundles, omittedItemIds).map(
+    (bundle) => `${LINE_MARKERS.bundle} ${formatBundleOffer(bundle, menu.items, locale)}`,
+  );
+}
+
 function formatFooter({ menu, url, locale }: PostInput): string[] {
   const texts = POST_TEXTS[locale];
   const startsAt = menu.kind === 'sale' ? menu.startsAt : null;
@@ -73,7 +80,7 @@ function joinSections(sections: string[][]): string {
     .join('\n\n');
 }
 
-/** parseMenuPost reads the result back to the same names, selling prices and closing quantities. */
+/** parseMenuPost reads the result back to the same items, bundles, notice and cutoff. */
 export function formatMenuPost(input: PostInput): string {
   const { menu, locale } = input;
   const texts = POST_TEXTS[locale];
@@ -90,6 +97,7 @@ export function formatMenuPost(input: PostInput): string {
   return joinSections([
     [formatTitle(input)],
     itemLines,
+    formatBundles(input, (item) => item.hiddenReason !== null),
     markLines(LINE_MARKERS.notice, menu.notice),
     formatFooter(input),
   ]);
@@ -105,6 +113,7 @@ export function formatAvailabilityPost(input: PostInput): string {
     const remaining = availableQty === null ? '' : ` (${texts.formatRemaining(formatNumber(availableQty))})`;
     return formatItem(item, itemIndex, locale) + remaining;
   });
-  const headline = `${LINE_MARKERS.notice} ${itemLines.length > 0 ? texts.stillAvailable : texts.allSoldOut}`;
-  return joinSections([[formatTitle(input), headline], itemLines, formatFooter(input)]);
+  const headline = `${LINE_MARKERS.notice} ${itemLines.length > 0 ? AVAILABILITY_HEADLINES[locale] : texts.allSoldOut}`;
+  const bundleLines = formatBundles(input, (item) => item.hiddenReason !== null || calculateAvailableQty(item) === 0);
+  return joinSections([[formatTitle(input), headline], itemLines, bundleLines, formatFooter(input)]);
 }
