@@ -111,6 +111,10 @@ export const ERROR_DEFINITIONS = {
     en: 'A store with orders or prepaid balances cannot be discarded',
     ko: '주문이나 선불금이 있는 가게는 없앨 수 없어요',
   }),
+  too_many_regions: defineError(400, {
+    en: `A store can have at most ${LIMITS.regionsPerStore} regions`,
+    ko: `지역은 ${LIMITS.regionsPerStore}개까지 추가할 수 있어요`,
+  }),
   store_name_mismatch: defineError(400, { en: 'The store name does not match', ko: '가게 이름이 일치하지 않아요' }),
 
   // Notifications

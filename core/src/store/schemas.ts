@@ -68,10 +68,12 @@ export type CreateStoreRequest = z.infer<typeof createStoreRequestSchema>;
 export const updateStoreRequestSchema = createStoreRequestSchema
   .omit({ id: true, displayName: true })
   .extend({
+    addedRegions: regionsSchema.describe('Unlike regions, it keeps what another device has added'),
+    removedRegions: regionsSchema,
     renamedRegions: z
       .array(z.object({ from: nameSchema, to: nameSchema }))
       .max(LIMITS.regionsPerStore)
-      .describe('Sent with regions. The customers and orders of each old name move to the new one'),
+      .describe('The customers and orders of each old name move to the new one'),
     notifyChatId: toOptionalText(chatIdSchema),
     phone: toOptionalText(storePhoneSchema),
     bankAccount: toOptionalText(createLineSchema(LIMITS.descriptionLength)),

@@ -18,10 +18,10 @@ it('keeps the line breaks and emoji of a memo', () => {
   expect(memoSchema.parse('문 앞\r\n👨‍👩‍👧')).toBe('문 앞\n👨‍👩‍👧');
 });
 
-it.each(['2027-02-29', '2027-13-01', '0000-01-01', '2027-3-1'])('refuses the date %s', (date) => {
+it.each(['2027-02-29', '2027-13-01', '0000-01-01', '2027-3-1'])('rejects the date %s', (date) => {
   expect(businessDateSchema.safeParse(date).success).toBe(false);
 });
 
-it.each(['2027-02-30T00:00:00Z', '2027-03-10T10:00:00', 'tomorrow'])('refuses the timestamp %s', (timestamp) => {
+it.each(['2027-02-30T00:00:00Z', '2027-03-10T10:00:00', 'tomorrow'])('rejects the timestamp %s', (timestamp) => {
   expect(timestampSchema.safeParse(timestamp).success).toBe(false);
 });

@@ -1,7 +1,7 @@
 /** Control characters other than tab and line feed, unpaired surrogates, zero-width spaces and direction marks. */
 const INVISIBLE_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Cs}\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
 
-/** Displays as a space. Korean users type it where a field refuses to be blank. */
+/** Displays as a space. Korean users type it where a field rejects blank text. */
 const HANGUL_FILLER = /\u3164/g;
 
 /** No language needs more than 30 consecutive marks (UAX #15). U+FF9E and U+FF9F become marks in NFKC. */

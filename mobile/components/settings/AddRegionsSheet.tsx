@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FormRegionsField } from '@/components/auth/FormRegionsField';
 import { Button, ErrorNotice, Sheet } from '@/components/ui';
-import { useMembership } from '@/lib/auth/hooks';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { useUpdateStore } from '@/lib/settings/hooks';
 
@@ -14,13 +13,10 @@ type AddRegionsSheetProps = { onClose: () => void };
 
 export function AddRegionsSheet({ onClose }: AddRegionsSheetProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { store } = useMembership();
   const { mutate: updateStore, isPending, error } = useUpdateStore();
   const { control, handleSubmit, formState } = useZodForm(regionsFormSchema, { regions: [] });
 
-  const addRegions = handleSubmit(({ regions }) =>
-    updateStore({ regions: [...store.regions, ...regions] }, { onSuccess: onClose }),
-  );
+  const addRegions = handleSubmit(({ regions }) => updateStore({ addedRegions: regions }, { onSuccess: onClose }));
 
   return (
     <Sheet title={t('regions.add')} subtitle={t('regions.addHint')} isDirty={formState.isDirty} onClose={onClose}>

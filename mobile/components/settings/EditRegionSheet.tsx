@@ -27,8 +27,7 @@ export function EditRegionSheet({ region, onClose }: EditRegionSheetProps): Reac
       setError('name', { message: t('regions.duplicate') });
       return;
     }
-    const newRegions = regions.map((other) => (other === region ? name : other));
-    updateStore({ regions: newRegions, renamedRegions: [{ from: region, to: name }] }, { onSuccess: onClose });
+    updateStore({ renamedRegions: [{ from: region, to: name }] }, { onSuccess: onClose });
   }
 
   async function removeRegion(): Promise<void> {
@@ -38,7 +37,7 @@ export function EditRegionSheet({ region, onClose }: EditRegionSheetProps): Reac
       confirmLabel: t('common:action.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) updateStore({ regions: otherRegions }, { onSuccess: onClose });
+    if (isConfirmed) updateStore({ removedRegions: [region] }, { onSuccess: onClose });
   }
 
   return (

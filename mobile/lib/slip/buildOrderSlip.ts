@@ -20,7 +20,7 @@ import type { Slip, SlipBlock } from './types';
 
 type SlipStore = Pick<Store, 'name' | 'locale' | 'bankAccount'>;
 
-function getMark(order: Order, locale: Locale): string | null {
+function getReprintOrCancelLabel(order: Order, locale: Locale): string | null {
   const { mark } = resources[locale].slip;
   if (order.status === 'cancelled') return mark.cancelled;
   if (order.printedHash === null) return null;
@@ -29,7 +29,7 @@ function getMark(order: Order, locale: Locale): string | null {
 
 function buildHeader(order: Order, { name, locale }: SlipStore): SlipBlock[] {
   const { fulfilment } = resources[locale].common;
-  const mark = getMark(order, locale);
+  const mark = getReprintOrCancelLabel(order, locale);
   const blocks: SlipBlock[] = [
     { type: 'text', text: name, style: 'bold', isCentered: true },
     { type: 'text', text: formatBusinessDate(order.businessDate, locale), isCentered: true },

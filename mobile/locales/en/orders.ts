@@ -9,7 +9,7 @@ export const orders = {
     ready: 'Mark ready',
     completed: 'Complete',
   },
-  search: { label: 'Search orders', placeholder: 'Number, name or phone' },
+  search: { label: 'Search orders', placeholder: 'Number, name, phone, memo' },
   filter: { fulfilment: 'Fulfilment', region: 'Region', source: 'Source' },
   selection: {
     cancel: 'Cancel',

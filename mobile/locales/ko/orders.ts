@@ -11,7 +11,7 @@ export const orders: typeof en = {
     ready: '준비 완료',
     completed: '완료 처리',
   },
-  search: { label: '주문 검색', placeholder: '번호, 이름, 전화번호' },
+  search: { label: '주문 검색', placeholder: '번호, 이름, 전화, 금액, 메모' },
   filter: { fulfilment: '포장·배달', region: '지역', source: '경로' },
   selection: {
     cancel: '주문 취소',

@@ -84,7 +84,7 @@ describe('passkeys', () => {
     expect(await screen.findByText('No menu for this day')).toBeOnTheScreen();
   });
 
-  it('refuses a removed passkey', async () => {
+  it('rejects a removed passkey', async () => {
     await registerPasskey();
     await pressButton(/^Remove passkey/);
     await waitFor(() => expect(screen.queryByLabelText(/^Remove passkey/)).not.toBeOnTheScreen());
@@ -111,7 +111,7 @@ describe('account deletion', () => {
     await pressButton('Delete my account and store');
   }
 
-  it('refuses an owner who types another store name', async () => {
+  it('rejects an owner who types another store name', async () => {
     const shop = await createShop({ name: 'Sodam' });
     await renderApp({ user: shop.owner, url: '/account' });
 

@@ -45,7 +45,7 @@ it('joins a store with a code typed in lower case', async () => {
   expect((await user.get('/me')).member).toMatchObject({ storeId: shop.store.id, role: 'staff', displayName: 'Mina' });
 });
 
-it('shows why an invite code was refused', async () => {
+it('shows why an invite code was rejected', async () => {
   await renderApp({ user: await createUser() });
 
   await joinStore('000000');

@@ -121,7 +121,7 @@ describe('regions', () => {
     expect(await fetchRegion(shop, customer)).toBe('심곡동');
   });
 
-  it('refuses a new name that another region has', async () => {
+  it('rejects a new name that another region has', async () => {
     const shop = await createShop({ regions: ['중동', '상동'] });
     await renderApp({ user: shop.owner, url: '/regions' });
 

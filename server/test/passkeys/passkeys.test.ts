@@ -38,7 +38,7 @@ describe('sign-in', () => {
     expect((await createApiClient(transport, token).get('/me')).user.email).toBe(user.email);
   });
 
-  it('refuses a replayed challenge', async () => {
+  it('rejects a replayed challenge', async () => {
     const { guest, signChallenge } = await registerPasskey();
     const body = await signChallenge();
     await guest.post('/auth/verify', body);
@@ -46,7 +46,7 @@ describe('sign-in', () => {
     expect((await guest.send('POST', '/auth/verify', body)).body.code).toBe('invalid_passkey');
   });
 
-  it('refuses a signature made for another origin', async () => {
+  it('rejects a signature made for another origin', async () => {
     const { guest, signChallenge } = await registerPasskey();
 
     const response = await guest.send(
@@ -58,7 +58,7 @@ describe('sign-in', () => {
     expect(response.body.code).toBe('invalid_passkey');
   });
 
-  it('refuses a removed passkey', async () => {
+  it('rejects a removed passkey', async () => {
     const { guest, user, passkey, signChallenge } = await registerPasskey();
     await user.delete(`/passkeys/${passkey.id}`);
 

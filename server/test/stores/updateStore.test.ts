@@ -1,3 +1,4 @@
+import { LIMITS } from '@chanjang/core';
 import { expect, it } from 'vitest';
 import { createShop } from '../support/testServer';
 
@@ -36,4 +37,23 @@ it('does not move a customer who has a region to an added one', async () => {
 
 it('clears a removed region from its customers', async () => {
   expect(await getRegionAfterUpdate({ address: '상동 1' }, { regions: ['중동'] })).toBeNull();
+});
+
+it.each([
+  [{ addedRegions: ['심곡동', '중동'] }, ['중동', '상동', '심곡동']],
+  [{ removedRegions: ['중동'] }, ['상동']],
+  [{ renamedRegions: [{ from: '중동', to: '중앙동' }] }, ['중앙동', '상동']],
+])('applies %j to the stored regions', async (changes, expected) => {
+  const { owner, store } = await createShop();
+
+  expect((await owner.patch(`/stores/${store.id}`, changes)).regions).toEqual(expected);
+});
+
+it('rejects addedRegions beyond LIMITS.regionsPerStore', async () => {
+  const regions = Array.from({ length: LIMITS.regionsPerStore }, (_, index) => `${index}단지`);
+  const { owner, store } = await createShop({ regions });
+
+  const response = await owner.send('PATCH', `/stores/${store.id}`, { addedRegions: ['중동'] });
+
+  expect(response.body.code).toBe('too_many_regions');
 });

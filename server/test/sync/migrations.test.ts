@@ -10,6 +10,8 @@ const ADDED_ROWS_SQL = `
   insert into public.idempotency_records select 'import', id, id, 'hash', '{"createdCount":2}', now() from public.stores;
   update public.customers set status = 'anonymized', name = ''
   where id in (select customer_id from public.orders where source = 'link');
+  update public.stores set free_delivery_threshold = 0;
+  update public.members set display_name = '사장님';
 `;
 
 const { database } = await createIsolatedDatabase(`${RELEASE_DUMP}\n${ADDED_ROWS_SQL}`);
@@ -34,4 +36,19 @@ it('computes the shortfalls of a stock conflict', async () => {
     .execute();
 
   expect(orders).toMatchObject([{ stockShortfalls: [{ qty: 1 }] }]);
+});
+
+it('turns a freeDeliveryThreshold of 0 into null', async () => {
+  const stores = await database.selectFrom('stores').select('freeDeliveryThreshold').execute();
+
+  expect(stores).toEqual([{ freeDeliveryThreshold: null }]);
+});
+
+it("numbers a staff member who has the owner's displayName", async () => {
+  const members = await database.selectFrom('members').select(['role', 'displayName']).orderBy('role').execute();
+
+  expect(members).toEqual([
+    { role: 'owner', displayName: '사장님' },
+    { role: 'staff', displayName: '사장님 2' },
+  ]);
 });

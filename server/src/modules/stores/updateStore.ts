@@ -1,4 +1,11 @@
-import { mergeDefined, type UpdateStoreRequest } from '@chanjang/core';
+import {
+  deduplicateRegions,
+  DomainError,
+  findRegionByName,
+  LIMITS,
+  mergeDefined,
+  type UpdateStoreRequest,
+} from '@chanjang/core';
 import type { Dependencies } from '../../dependencies';
 import { sendTestNotification } from '../notifications/sendTestNotification';
 import { getStore, updateStoreRow } from './queries';
@@ -20,12 +27,24 @@ export async function verifyNewChat(
   return { ...request, notifyChatId: await sendTestNotification(notifier, mergeDefined(store, request)) };
 }
 
-export async function updateStore(
-  context: StoreContext,
-  { renamedRegions, ...fields }: UpdateStoreRequest,
-): Promise<string> {
-  await updateStoreRow(context.transaction, mergeDefined(context.store, fields));
-  if (fields.regions) await updateRegions(context, fields.regions, renamedRegions);
+type RegionChanges = Pick<UpdateStoreRequest, 'regions' | 'addedRegions' | 'removedRegions' | 'renamedRegions'>;
+
+function applyRegionChanges(storedRegions: string[], changes: RegionChanges): string[] {
+  const { addedRegions = [], removedRegions = [], renamedRegions = [] } = changes;
+  const baseRegions =
+    changes.regions ?? storedRegions.map((region) => renamedRegions.find(({ from }) => from === region)?.to ?? region);
+  const keptRegions = baseRegions.filter((region) => !findRegionByName(region, removedRegions));
+  const regions = deduplicateRegions([...keptRegions, ...addedRegions]);
+  if (regions.length > LIMITS.regionsPerStore) throw new DomainError('too_many_regions');
+  return regions;
+}
+
+export async function updateStore(context: StoreContext, request: UpdateStoreRequest): Promise<string> {
+  const { addedRegions, removedRegions, renamedRegions, ...fields } = request;
+  const regions = applyRegionChanges(context.store.regions, request);
+  await updateStoreRow(context.transaction, mergeDefined(context.store, { ...fields, regions }));
+  const changesRegions = fields.regions ?? addedRegions ?? removedRegions ?? renamedRegions;
+  if (changesRegions) await updateRegions(context, regions, renamedRegions);
   context.publishChange({ topic: 'store' });
   return context.store.id;
 }
