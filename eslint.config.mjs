@@ -53,6 +53,19 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'mobile/lib/clock/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: "The phone's clock may be wrong. Call getCurrentTime from @/lib/clock/serverClock.",
+        },
+      ],
+    },
+  },
   restrictImports(
     'core',
     ['server', 'mobile', 'dev'],

@@ -2,6 +2,7 @@ import type { Menu } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 
 import { MenuChips } from '@/components/menu/MenuChips';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { clearReview, type PasteReview } from '@/lib/pasteOrders/pasteReview';
 import type { StoreReview } from '@/lib/pasteOrders/useStoredReview';
 
@@ -20,7 +21,7 @@ export function PasteOrdersSteps({ menus, initialReview, storeReview }: PasteOrd
   );
 
   function replaceText(text: string): void {
-    const pastedReview = { ...review, text, pastedAt: new Date().toISOString(), savedKeys: [] };
+    const pastedReview = { ...review, text, pastedAt: getCurrentTime().toISOString(), savedKeys: [] };
     setReview(pastedReview);
     storeReview(pastedReview);
   }

@@ -1,5 +1,6 @@
 import { toComparisonKey, type MutationInput, type OrderDraft } from '@chanjang/core';
 
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { createTemporaryNumber } from '@/lib/id/generateIds';
 import { buildAddressMutation, buildSaveMutations } from '@/lib/orderForm/orderFormMutations';
 import { resolveOrderForm, type ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
@@ -41,7 +42,7 @@ export async function saveEntries(entries: OrderEntry[], options: SaveEntriesOpt
   const { findCustomer, recordOrder } = createCustomerTracker(options.findCustomer);
 
   async function saveEntry({ draft, input, form: reviewedForm, isStockOverridden }: OrderEntry): Promise<void> {
-    const now = new Date().toISOString();
+    const now = getCurrentTime().toISOString();
     const ids = { ...reviewedForm.ids, temporaryNumber: createTemporaryNumber() };
     // The form is resolved again because a rejected order has spent no prepaid.
     const form = resolveOrderForm(input, { ...reviewedForm, ids, findCustomer }, now);

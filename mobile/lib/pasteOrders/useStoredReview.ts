@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDataLayer } from '@/lib/auth/contexts';
 import { useMembership } from '@/lib/auth/hooks';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { StorageError } from '@/lib/storage/keyValueStorage';
 import { showToast } from '@/lib/toast/showToast';
 
@@ -29,7 +30,7 @@ export function useStoredReview(date: string): StoredReviewResult {
   const [readError, setReadError] = useState<Error | null>(null);
 
   const readReview = useCallback(() => {
-    readReviews(AsyncStorage, memberId, new Date().toISOString()).then(setReviews, (cause: unknown) =>
+    readReviews(AsyncStorage, memberId, getCurrentTime().toISOString()).then(setReviews, (cause: unknown) =>
       setReadError(new StorageError(cause)),
     );
   }, [memberId]);
