@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { NextStatusButton } from '@/components/orders/NextStatusButton';
 import { Button } from '@/components/ui';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useChangeOrderStatus } from '@/lib/order/hooks';
 import { useConfirmCancellation } from '@/lib/order/useConfirmCancellation';
@@ -21,7 +22,7 @@ export function OrderActionBar({ order }: OrderActionBarProps): ReactElement {
 
   async function cancelOrder(): Promise<void> {
     const isConfirmed = await confirmCancellation([order]);
-    if (isConfirmed) dispatchMutation(buildStatusMutations(order, 'cancelled', new Date().toISOString()));
+    if (isConfirmed) dispatchMutation(buildStatusMutations(order, 'cancelled', getCurrentTime().toISOString()));
   }
 
   return (

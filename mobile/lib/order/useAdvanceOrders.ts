@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { generateId } from '@/lib/id/generateIds';
 import { useEnqueueMutation } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast/showToast';
@@ -37,7 +38,7 @@ export function useAdvanceOrders(): AdvanceOrders {
   const getOrdersLabel = useOrdersLabel();
 
   return async (orders, status, method = null) => {
-    const at = new Date().toISOString();
+    const at = getCurrentTime().toISOString();
 
     // A rejection drops the rest of its array, so each order has an array of its own.
     async function advanceOrder(order: Order): Promise<Rejection[]> {

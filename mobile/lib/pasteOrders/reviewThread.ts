@@ -67,7 +67,11 @@ function resolveDraftForm(draft: OrderDraft, input: OrderInput, context: ReviewC
     newCustomerId: input.customer?.kind === 'new' ? deriveNewCustomerId(menu.id, input.customer, findCustomer) : '',
   };
   // `customers` serves only a linear search by phone number, which matchKnownPhone replaces.
-  return resolveOrderForm(input, { menu, store, userId, ids, customers: [], findCustomer }, getCurrentTime().toISOString());
+  return resolveOrderForm(
+    input,
+    { menu, store, userId, ids, customers: [], findCustomer },
+    getCurrentTime().toISOString(),
+  );
 }
 
 function findRequestedMenu({ requestedDate }: OrderDraft, { requestedMenus }: ReviewContext): MenuDay | undefined {

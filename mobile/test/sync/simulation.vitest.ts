@@ -4,6 +4,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { listInvariantViolations } from '@chanjang/dev/test/storeInvariants';
 import { readDay } from './support/readDay';
 import { runSimulation } from './support/runSimulation';
+import { listStoredMutations } from './support/virtualStorage';
 
 const [firstSeed, lastSeed = firstSeed] = (process.env.SIMULATION_SEEDS ?? '1-10').split('-').map(Number);
 const seeds = Array.from({ length: lastSeed - firstSeed + 1 }, (_, index) => firstSeed + index);
@@ -16,14 +17,6 @@ const getProducedQty = (day, item) => day.menuDay.items.find(({ id }) => id === 
 
 // The app logs each injected storage failure.
 beforeEach(() => void vi.spyOn(console, 'warn').mockImplementation(() => undefined));
-
-/** Returns every mutation that `phone` has ever stored. */
-function listStoredMutations(phone) {
-  const mutations = phone.disk.writtenRows
-    .filter(([key]) => key.startsWith('mutations/'))
-    .flatMap(([, text]) => JSON.parse(text).mutation ?? []);
-  return [...new Map(mutations.map((mutation) => [mutation.id, mutation])).values()];
-}
 
 function listAppliedMutations({ phone }) {
   return listStoredMutations(phone).filter(({ id }) => phone.network.acceptedKeys.has(id));
@@ -51,8 +44,8 @@ function checkDisplayedChanges({ phone, ownItem, undoneKeys }, dates) {
   );
 }
 
-/** A mutation is applied or needs attention, unless its form showed the rejection or a restore undid it. */
-function checkMutationStates({ phone, resultsByStep, undoneKeys }) {
+/** A mutation is applied or needs attention, unless its form showed the rejection or it was undone or discarded. */
+function checkMutationStates({ phone, resultsByStep, undoneKeys, discardedKeys }) {
   const { acceptedKeys } = phone.network;
   const mutations = listStoredMutations(phone);
 
@@ -60,7 +53,7 @@ function checkMutationStates({ phone, resultsByStep, undoneKeys }) {
     const rejection = findRejection(phone, id);
     // After a dropped response and five 500s, the phone cannot know whether the server applied the mutation.
     if (resultsByStep.get(stepIndex) === 'rejected' || rejection?.error.code === 'internal_error') continue;
-    if (undoneKeys.has(id) && !acceptedKeys.has(id)) continue;
+    if (discardedKeys.has(id) || (undoneKeys.has(id) && !acceptedKeys.has(id))) continue;
     expect(acceptedKeys.has(id), `${type} of step ${stepIndex} is applied`).toBe(rejection === undefined);
   }
   for (const [stepIndex, status] of resultsByStep) {
@@ -70,11 +63,16 @@ function checkMutationStates({ phone, resultsByStep, undoneKeys }) {
   }
 }
 
+/** What a removed member had not sent is never applied. */
+function checkDiscardedMutations({ phone, discardedKeys }) {
+  expect([...discardedKeys].filter((key) => phone.network.acceptedKeys.has(key))).toEqual([]);
+}
+
 /** An order that a restore undid is on the server again or needs attention. */
-function checkUndoneOrders({ phone, undoneKeys }) {
-  const lostMutations = listStoredMutations(phone).filter(
-    ({ id }) => undoneKeys.has(id) && !phone.network.acceptedKeys.has(id) && !findRejection(phone, id),
-  );
+function checkUndoneOrders({ phone, undoneKeys, discardedKeys }) {
+  const lostMutations = listStoredMutations(phone)
+    .filter(({ id }) => undoneKeys.has(id) && !discardedKeys.has(id))
+    .filter(({ id }) => !phone.network.acceptedKeys.has(id) && !findRejection(phone, id));
   const listedOrders = phone.getQueueState().conflicts.flatMap(({ missingOrder }) => missingOrder ?? []);
 
   expect(listIds(listedOrders)).toEqual(expect.arrayContaining(listIds(listBodies(lostMutations, 'createOrder'))));
@@ -134,6 +132,7 @@ it.each(seeds)('three phones lose and duplicate nothing under random faults (see
   const { shop, clients, dates } = simulation;
   const days = await Promise.all(dates.map((date) => readDay(shop.owner, date)));
   clients.forEach(checkMutationStates);
+  clients.forEach(checkDiscardedMutations);
   clients.forEach(checkUndoneOrders);
   checkTimes(days);
   await checkServerEffects(simulation, days);

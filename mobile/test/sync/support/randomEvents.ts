@@ -1,7 +1,10 @@
 import { backUpStore } from '@chanjang/dev/test/storeBackup';
-import { database } from '@chanjang/server/test/support/testServer';
+import { database, signIn } from '@chanjang/server/test/support/testServer';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { injectFaults, removeFaults } from './randomFaults';
 import { listActiveCustomers } from './randomInputs';
+import { advanceUntil } from './virtualClock';
+import { listStoredMutations } from './virtualStorage';
 
 const CLOCK_ERRORS_MS = [0, 5 * millisecondsInMinute, 15 * millisecondsInDay, 3 * 365 * millisecondsInDay];
 
@@ -43,8 +46,30 @@ async function deleteMenuItem(random, { shop, clients, dates }) {
   if (item) await shop.owner.send('PUT', `/menu-days/${date}`, { deletedItemIds: [item.id] });
 }
 
+/** Removes the staff member and invites them again. The mutations that they had not sent move to discardedKeys. */
+async function removeStaffMember(random, simulation) {
+  const { shop, clients } = simulation;
+  const { user, phone, discardedKeys } = clients.at(-1);
+  const { statusCode } = await shop.owner.send('DELETE', `/members/${user.member.id}`);
+  // The membership of an earlier call no longer exists.
+  if (statusCode === 404) return;
+  // A store's backup lacks the sessions that its members had.
+  simulation.backup = null;
+
+  removeFaults(phone);
+  await advanceUntil(() => phone.getSessionState().status === 'signedOut');
+  for (const { id } of listStoredMutations(phone)) if (!phone.network.acceptedKeys.has(id)) discardedKeys.add(id);
+
+  const invitedUser = await signIn(user.email);
+  await invitedUser.post('/invites/redeem', await shop.owner.post('/invites', {}));
+  await phone.signIn(invitedUser);
+  await phone.pullChanges();
+  injectFaults(random, phone);
+}
+
 /** Runs an event that is no phone's mutation. */
 export function runRandomEvent(random, simulation) {
+  if (random.pickBoolean(5)) return removeStaffMember(random, simulation);
   const runEvent = random.pickElement([changeClock, backUpOrRestore, deleteOrMergeCustomer, deleteMenuItem]);
   return runEvent(random, simulation);
 }

@@ -57,7 +57,7 @@ export function buildRandomInput(random, { phone, ownItem }, date) {
     () => buildNewCustomer({ phone: random.pickElement(PHONE_NUMBERS) }),
     ...(customerId ? [() => buildTopUp(customerId, 5000)] : []),
     () => buildNewMenuItem(date, 'Namul'),
-    ...(menuDay ? listMenuBuilders(random, phone, menuDay, customerId) : []),
+    ...(menuDay?.items.length > 0 ? listMenuBuilders(random, phone, menuDay, customerId) : []),
     ...(orders.length > 0 ? listOrderBuilders(random, phone, random.pickElement(orders)) : []),
   ]);
   return buildInput();

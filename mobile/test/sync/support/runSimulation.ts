@@ -3,30 +3,12 @@ import { createShop } from '@chanjang/server/test/support/testServer';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/createApiClient';
 import { createRandom } from './createRandom';
 import { runRandomEvent } from './randomEvents';
+import { injectFaults, removeFaults } from './randomFaults';
 import { buildRandomInput } from './randomInputs';
 import { startPhone } from './startPhone';
 import { advanceTime, advanceUntil } from './virtualClock';
-import { FAULTS } from './virtualNetwork';
 
 const STEP_COUNT = 40;
-
-function injectFaults(random, { network, disk }) {
-  const faultPercent = random.pickElement([5, 20, 50]);
-  network.planRequest = () => ({
-    fault: random.pickBoolean(faultPercent)
-      ? random.pickElement([...FAULTS, 'dropResponse', 'dropResponse'])
-      : undefined,
-    requestDelayMs: random.pickInteger(1, 200),
-    responseDelayMs: random.pickInteger(1, random.pickBoolean(10) ? REQUEST_TIMEOUT_MS : 200),
-  });
-  disk.shouldFailWrite = () => random.pickBoolean(3);
-}
-
-function removeFaults({ network, disk }) {
-  network.isOffline = false;
-  network.planRequest = () => ({});
-  disk.shouldFailWrite = () => false;
-}
 
 /** stepIndex is stored with each mutation, and links it to the result that the user saw. */
 function enqueueInput({ phone, resultsByStep }, input, stepIndex) {
@@ -52,10 +34,12 @@ async function startShop() {
   const clients = [];
   for (const [index, user] of [shop.owner, shop.owner, await shop.addStaff()].entries()) {
     clients.push({
+      user,
       phone: await startPhone(user),
       ownItem: menu.items[index],
       resultsByStep: new Map(),
       undoneKeys: new Set(),
+      discardedKeys: new Set(),
     });
   }
   return { shop, initialOrder, clients, backup: null, dates: [shop.today, addCalendarDays(shop.today, 10)] };

@@ -42,3 +42,11 @@ export function openVirtualStorage(disk, isKilled) {
 export function createVirtualDisk() {
   return { rows: new Map(), writtenRows: [], usedBytes: 0, peakBytes: 0, shouldFailWrite: () => false };
 }
+
+/** Returns every mutation that `phone` has ever stored. */
+export function listStoredMutations(phone) {
+  const mutations = phone.disk.writtenRows
+    .filter(([key]) => key.startsWith('mutations/'))
+    .flatMap(([, text]) => JSON.parse(text).mutation ?? []);
+  return [...new Map(mutations.map((mutation) => [mutation.id, mutation])).values()];
+}
