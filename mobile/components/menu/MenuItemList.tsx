@@ -36,7 +36,7 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
   const [isAdding, setIsAdding] = useState(false);
   const [editedItem, setEditedItem] = useState<MenuItem | null>(null);
   const [isReordering, setIsReordering] = useState(false);
-  const duplicateItemIds = findDuplicateItemIds(menu.items.filter((item) => item.hiddenReason !== 'staff_only'));
+  const duplicateItemIds = findDuplicateItemIds(menu.items.filter((item) => !item.hiddenReason));
   const addAction = { label: t('item.add'), icon: Plus, onPress: (): void => setIsAdding(true) };
 
   return (

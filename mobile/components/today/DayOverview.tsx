@@ -16,6 +16,7 @@ type DayOverviewProps = { day: DaySnapshot };
 
 export function DayOverview({ day }: DayOverviewProps): ReactElement {
   const [isCopying, setIsCopying] = useState(false);
+  const hasMenus = listMenus(day).length > 0;
 
   function openMenuEditor(): void {
     router.navigate(getMenuEditorRoute(day.date));
@@ -32,14 +33,10 @@ export function DayOverview({ day }: DayOverviewProps): ReactElement {
           onPaste={() => openPastePost(day.date)}
         />
       )}
+      {hasMenus && <DayStatsCard orders={day.orders} />}
+      {hasMenus && <ShortcutGrid date={day.date} />}
       <RunningSales date={day.date} />
-      {listMenus(day).length > 0 && (
-        <>
-          <DayStatsCard orders={day.orders} />
-          <ShortcutGrid date={day.date} />
-          <NewOrdersSection orders={day.orders} />
-        </>
-      )}
+      {hasMenus && <NewOrdersSection orders={day.orders} />}
       {isCopying && <CopyMenuSheet day={day} onClose={() => setIsCopying(false)} onCopied={openMenuEditor} />}
     </>
   );
