@@ -4,6 +4,7 @@ const path = require('node:path');
 const UNCOMPILED_PACKAGES = [
   '@expo',
   '@gorhom',
+  '@hyunbinseo',
   '@react-native',
   '@shopify/flash-list',
   'expo',
