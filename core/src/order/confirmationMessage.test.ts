@@ -48,3 +48,11 @@ it('lists the options of a line and each deduction before the total', () => {
     '합계: 11,000원',
   ]);
 });
+
+it('ends with the refund that is due', () => {
+  const store = { name: 'Sodam', locale: 'en', bankAccount: 'NH 000-00' };
+
+  expect(formatConfirmationMessage(buildTestOrder({ amountPaid: 15_000 }), store)).toMatch(
+    /Paid: 15,000 won\nWe will refund: 3,000 won$/,
+  );
+});

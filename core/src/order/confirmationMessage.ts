@@ -19,6 +19,7 @@ const TEXTS = {
     prepaid: 'From prepaid balance',
     paid: 'Paid',
     outstanding: 'To pay',
+    refundDue: 'We will refund',
     bankAccount: 'Bank account',
   },
   ko: {
@@ -30,6 +31,7 @@ const TEXTS = {
     prepaid: '선불금 사용',
     paid: '결제하신 금액',
     outstanding: '결제하실 금액',
+    refundDue: '돌려드릴 금액',
     bankAccount: '입금 계좌',
   },
 };
@@ -38,7 +40,7 @@ const TEXTS = {
 export function formatConfirmationMessage(order: Order, store: Pick<Store, 'name' | 'locale' | 'bankAccount'>): string {
   const { locale, bankAccount } = store;
   const texts = TEXTS[locale];
-  const { amountOutstanding } = calculatePaymentBalance(order);
+  const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
 
   function formatAmountLine(label: string, amount: number): string {
     return `${label}: ${formatWon(amount, locale)}`;
@@ -62,7 +64,8 @@ export function formatConfirmationMessage(order: Order, store: Pick<Store, 'name
     formatAmountLine(texts.total, order.total),
     order.prepaidApplied > 0 ? formatAmountLine(texts.prepaid, order.prepaidApplied) : null,
     order.amountPaid > 0 ? formatAmountLine(texts.paid, order.amountPaid) : null,
-    amountOutstanding === order.total ? null : formatAmountLine(texts.outstanding, amountOutstanding),
+    refundDue > 0 ? formatAmountLine(texts.refundDue, refundDue) : null,
+    refundDue > 0 || amountOutstanding === order.total ? null : formatAmountLine(texts.outstanding, amountOutstanding),
     amountOutstanding > 0 && bankAccount ? `${texts.bankAccount}: ${bankAccount}` : null,
   ];
   return lines.filter((line) => line !== null).join('\n');

@@ -6,7 +6,7 @@ import type { CorrectionRequest } from './requests';
 import type { Authorship, Correction, Order } from './schemas';
 import { NOT_VOIDED, omitVoided, toVoidFields } from './voiding';
 
-export type CorrectionSplit = { outstandingReduction: number; prepaidReturned: number; refundAmount: number };
+type CorrectionSplit = { outstandingReduction: number; prepaidReturned: number; refundAmount: number };
 
 /** A correction first lowers what is outstanding, then returns prepaid. The rest is money to refund. */
 export function splitCorrection(order: Order, amount: number): CorrectionSplit {

@@ -27,7 +27,7 @@ export function buildCorrectionMutation(
   };
 }
 
-export type WaiverOptions = { customer: OrderCustomer | null; store: Store; authorship: Authorship };
+type WaiverOptions = { customer: OrderCustomer | null; store: Store; authorship: Authorship };
 
 /** The rest of an open order becomes a discount, which cannot cover a delivery fee. */
 export function canWaiveRest(order: Order): boolean {

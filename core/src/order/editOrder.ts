@@ -19,7 +19,7 @@ export type OrderEditOptions = {
 };
 
 /** A link order is not flagged while the balance is 0, so its identity is checked again before it first spends one. */
-function checkCustomerMismatch(order: Order, customer: OrderCustomer | null): boolean {
+export function checkCustomerMismatch(order: Order, customer: OrderCustomer | null): boolean {
   if (order.hasCustomerMismatch) return true;
   if (customer === null || order.submittedName === null || order.prepaidApplied > 0) return false;
   return isCustomerMismatch({ ...order, name: order.submittedName }, customer);

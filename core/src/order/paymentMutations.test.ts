@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { AUTHORSHIP, buildTestOrder } from '../../test/builders';
-import { buildCompletionMutations, buildPaymentMutations } from './paymentMutations';
+import { allocatePayment, buildCompletionMutations, buildPaymentMutations } from './paymentMutations';
 
 const { at } = AUTHORSHIP;
 const generateId = () => 'payment-1';
@@ -14,6 +14,16 @@ it.each([
   const mutations = buildPaymentMutations(buildTestOrder(), { amount, method: 'cash', paidAt: at }, generateId);
 
   expect(mutations.map(({ body }) => body.amount)).toEqual(expected);
+});
+
+it.each([
+  [5000, [5000, 0]],
+  [15_000, [10_000, 5000]],
+  [25_000, [10_000, 15_000]],
+])('allocates %d to orders with 10,000 and 12,000 outstanding as %j', (amount, expected) => {
+  const orders = [buildTestOrder({ amountPaid: 2000 }), buildTestOrder()];
+
+  expect(allocatePayment(orders, amount).map((allocation) => allocation.amount)).toEqual(expected);
 });
 
 it('pays the outstanding amount before the remaining status steps', () => {

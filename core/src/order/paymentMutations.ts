@@ -28,6 +28,19 @@ export function buildPaymentMutations(
   return mutations;
 }
 
+type Allocation = { order: Order; amount: number };
+
+/** Spreads `amount` over what is outstanding on `orders`, in their given order. The last order takes any excess. */
+export function allocatePayment(orders: Order[], amount: number): Allocation[] {
+  let remainingAmount = amount;
+  return orders.map((order, index) => {
+    const maxAmount = index === orders.length - 1 ? Infinity : calculatePaymentBalance(order).amountOutstanding;
+    const allocation = { order, amount: Math.min(remainingAmount, maxAmount) };
+    remainingAmount -= allocation.amount;
+    return allocation;
+  });
+}
+
 /**
  * Pays the outstanding amount, unless `method` is null, and completes `order`. The payment is first, so that money
  * received is recorded even if another device has cancelled the order.

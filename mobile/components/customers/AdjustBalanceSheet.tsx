@@ -4,7 +4,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AmountRow, Button, ErrorNotice, FormChipGroup, FormMoneyField, FormTextField, Sheet } from '@/components/ui';
+import {
+  AmountRow,
+  Button,
+  ErrorNotice,
+  FormChipGroup,
+  FormMoneyField,
+  FormTextField,
+  Notice,
+  Sheet,
+} from '@/components/ui';
 import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
@@ -60,6 +69,7 @@ export function AdjustBalanceSheet({ customer, onClose }: AdjustBalanceSheetProp
         isLabelHidden
         options={DIRECTIONS.map((value) => ({ value, label: t(`adjust.${value}`) }))}
       />
+      {chosenDirection === 'subtract' && <Notice message={t('adjust.alternatives')} />}
       <FormMoneyField control={control} name="amount" label={t('adjust.amount')} />
       <FormTextField control={control} name="note" label={t('adjust.reason')} isOptional />
       <AmountRow variant="total" label={t('adjust.newBalance')} value={newBalance} />

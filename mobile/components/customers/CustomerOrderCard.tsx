@@ -1,9 +1,9 @@
 import { calculatePaymentBalance, formatOrderLines, formatOrderNumber, type Order } from '@chanjang/core';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OrderAmount } from '@/components/payments/OrderAmount';
 import { Badge, Card, StatusBadge, Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { openOrderDetail } from '@/lib/order/navigation';
@@ -12,7 +12,7 @@ type CustomerOrderCardProps = { order: Order };
 
 export function CustomerOrderCard({ order }: CustomerOrderCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBusinessDate, formatWon } = useFormatters();
+  const { formatBusinessDate } = useFormatters();
   const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
 
   return (
@@ -31,9 +31,7 @@ export function CustomerOrderCard({ order }: CustomerOrderCardProps): ReactEleme
         </Text>
         {amountOutstanding > 0 && <Badge tone="warning" label={t('paymentStatus.unpaid')} />}
         {refundDue > 0 && <Badge tone="danger" label={t('paymentStatus.refundDue')} />}
-        <Text variant="heading" className={clsx('ml-auto', order.status === 'cancelled' && 'line-through')}>
-          {formatWon(order.total)}
-        </Text>
+        <OrderAmount order={order} className="ml-auto" />
       </View>
     </Card>
   );

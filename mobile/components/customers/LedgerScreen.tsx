@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, ListGap, Screen, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useLedgerEntries } from '@/lib/customer/historyHooks';
+import { useDisplayedLedger } from '@/lib/customer/useDisplayedLedger';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useLoadNextPage } from '@/lib/query/useLoadNextPage';
 
@@ -19,6 +20,7 @@ export function LedgerScreen({ customer }: LedgerScreenProps): ReactElement {
   const { t } = useTranslation(['customers', 'prepaid']);
   const { formatWon } = useFormatters();
   const ledgerQuery = useLedgerEntries(customer.id);
+  const entries = useDisplayedLedger(customer.id, ledgerQuery.data);
   const loadNextPage = useLoadNextPage(ledgerQuery, ledgerQuery.data?.length ?? 0);
   const refreshProps = usePullToRefresh(ledgerQuery.refetch);
   const subtitle = t('prepaid:summary', { name: customer.name, balance: formatWon(customer.prepaidBalance) });
@@ -27,7 +29,7 @@ export function LedgerScreen({ customer }: LedgerScreenProps): ReactElement {
     <Screen title={t('ledger.title')} subtitle={subtitle} isScrollable={false}>
       <FlashList
         {...refreshProps}
-        data={ledgerQuery.data ?? []}
+        data={entries}
         keyExtractor={(entry) => entry.id}
         contentContainerStyle={listContentStyle}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -18,6 +18,7 @@ export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
   const isDelivery = order.fulfilment === 'delivery';
   const hasPrepaid = order.prepaidApplied > 0;
   const hasPayments = order.amountPaid > 0;
+  const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
   const editAction = { label: t('common:action.edit'), onPress: () => openOrderEditor(order) };
 
   return (
@@ -43,11 +44,14 @@ export function OrderBillCard({ order }: OrderBillCardProps): ReactElement {
           <AmountRow label={t('amountPaid')} value={-order.amountPaid} valueColor="success" />
         )}
       </View>
-      {!isCancelled && (
+      {refundDue > 0 && (
+        <AmountRow variant="total" label={t('common:paymentStatus.refundDue')} value={refundDue} valueColor="danger" />
+      )}
+      {refundDue === 0 && !isCancelled && (
         <AmountRow
           variant="total"
           label={hasPayments ? t('amountLeft') : t('common:amount.due')}
-          value={calculatePaymentBalance(order).amountOutstanding}
+          value={amountOutstanding}
         />
       )}
       {hasPrepaid && isCancelled && (

@@ -8,13 +8,24 @@ import { ContactButtons } from '@/components/customers/ContactButtons';
 import { Icon, InitialTile, Text } from '@/components/ui';
 import { openCustomer } from '@/lib/customer/navigation';
 
+import { SetCustomerButton } from './SetCustomerButton';
+
 type OrderCustomerRowProps = { order: Order };
 
 export function OrderCustomerRow({ order }: OrderCustomerRowProps): ReactElement {
   const { t } = useTranslation(['orderDetail', 'orders']);
   const { customerId, customerName, customerPhone } = order;
 
-  if (!customerId || !customerName) return <Text variant="heading">{t('orders:unnamedCustomer')}</Text>;
+  if (!customerId || !customerName) {
+    return (
+      <View className="flex-row items-center gap-2">
+        <Text variant="heading" className="flex-1">
+          {t('orders:unnamedCustomer')}
+        </Text>
+        {!customerId && order.status === 'completed' && <SetCustomerButton order={order} />}
+      </View>
+    );
+  }
 
   return (
     <View className="flex-row items-center gap-2">

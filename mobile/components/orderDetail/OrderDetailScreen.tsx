@@ -13,6 +13,7 @@ import { useOrder } from '@/lib/order/useOrder';
 import { useHasPrintStatus, usePrintActions } from '@/lib/printer/hooks';
 
 import { CopyConfirmationButton } from './CopyConfirmationButton';
+import { CorrectOrderButton } from './CorrectOrderButton';
 import { OrderActionBar } from './OrderActionBar';
 import { OrderAgainButton } from './OrderAgainButton';
 import { OrderBillCard } from './OrderBillCard';
@@ -41,6 +42,7 @@ export function OrderDetailScreen(): ReactElement {
   }
 
   const isOpen = !isFinalStatus(order.status);
+  const isCorrectable = order.status === 'completed' && order.total > 0;
   return (
     <Screen
       // A new-order toast can change the route's id, and a sheet of the previous order must not stay open.
@@ -58,13 +60,13 @@ export function OrderDetailScreen(): ReactElement {
         </>
       }
       toolbar={hasPrintStatus && <PrintQueueNotice />}
-      footer={isOpen && <OrderActionBar order={order} />}
+      footer={isOpen ? <OrderActionBar order={order} /> : isCorrectable && <CorrectOrderButton order={order} />}
       isBusy={isFetching}
       onRefresh={refetch}
     >
       {order.number === null && <UnsentOrderNotice order={order} />}
       {order.hasStockConflict && <StockConflictNotice order={order} />}
-      {isOpen && <PrepaidBalanceNotice order={order} />}
+      {order.status !== 'cancelled' && <PrepaidBalanceNotice order={order} />}
       <OrderCustomerCard order={order} saleTitle={day?.sales.find((sale) => sale.id === order.saleId)?.title} />
       <OrderBillCard order={order} />
       {order.status !== 'cancelled' && <CopyConfirmationButton order={order} />}

@@ -1,4 +1,3 @@
-import { isValidPhone, splitCustomerQuery } from '@chanjang/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -6,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListGroup, SectionTitle, Text } from '@/components/ui';
+import { parseNewCustomer } from '@/lib/customer/parseNewCustomer';
 import type { CustomerChoice } from '@/lib/orderForm/orderInput';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import type { FieldErrors } from '@/lib/orderForm/validateOrderForm';
@@ -27,11 +27,7 @@ export function CustomerSection({ form, errors, initialQuery, onChange, onClear 
   const { customer, values } = form;
 
   function startNewCustomer(query: string): void {
-    const { name, phone } = splitCustomerQuery(query);
-    // A few digits are not a phone number, but shops keep them in the nickname: "민지맘 5678".
-    onChange(
-      isValidPhone(phone) ? { kind: 'new', name, phone } : { kind: 'new', name: name && query.trim(), phone: '' },
-    );
+    onChange({ kind: 'new', ...parseNewCustomer(query) });
   }
 
   if (values.customer.kind === 'new') {

@@ -36,7 +36,8 @@ export function NextStatusButton({
   if (nextStatus === null) return null;
 
   const label = t(`statusAction.${nextStatus}`);
-  const needsPayment = nextStatus === 'completed' && calculatePaymentBalance(order).amountOutstanding > 0;
+  const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
+  const needsPayment = nextStatus === 'completed' && (amountOutstanding > 0 || refundDue > 0);
   return (
     <>
       <Button

@@ -1,5 +1,4 @@
 import { formatOrderLines, formatOrderNumber, getOrderCustomerName, toBusinessDate, type Order } from '@chanjang/core';
-import { clsx } from 'clsx';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Truck from 'lucide-react-native/icons/truck';
@@ -7,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OrderAmount } from '@/components/payments/OrderAmount';
 import { Icon, StatusBadge, Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 
@@ -21,14 +21,13 @@ type OrderCardSummaryProps = { order: Order };
 
 export function OrderCardSummary({ order }: OrderCardSummaryProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
-  const { formatWon, formatTime, formatBusinessDate } = useFormatters();
+  const { formatTime, formatBusinessDate } = useFormatters();
   const previewLines = order.lines.slice(0, PREVIEW_LINE_COUNT);
   const hiddenLineCount = order.lines.length - previewLines.length;
   const createdDate = toBusinessDate(order.createdAt);
   const createdText =
     createdDate === order.businessDate ? formatTime(order.createdAt) : formatBusinessDate(createdDate);
   const fulfilmentStyle = FULFILMENT_STYLES[order.fulfilment];
-  const isCancelled = order.status === 'cancelled';
 
   return (
     <View className="gap-1.5">
@@ -55,13 +54,7 @@ export function OrderCardSummary({ order }: OrderCardSummaryProps): ReactElement
         <Text variant="caption" color="textMuted">
           · {createdText}
         </Text>
-        <Text
-          variant="heading"
-          color={isCancelled ? 'textMuted' : 'text'}
-          className={clsx('ml-auto', isCancelled && 'line-through')}
-        >
-          {formatWon(order.total)}
-        </Text>
+        <OrderAmount order={order} className="ml-auto" />
       </View>
       {order.memo !== null && (
         <View className="mt-0.5 flex-row items-center gap-1.5 rounded-lg bg-background px-2.5 py-1.5">

@@ -19,9 +19,11 @@ export function MoneyReceivedCard({ moneyReceived }: MoneyReceivedCardProps): Re
       {rows.map(({ method, paymentAmount, topUpAmount }) => (
         <View key={method}>
           <AmountRow label={t(`common:paymentMethod.${method}`)} value={paymentAmount + topUpAmount} />
-          {topUpAmount > 0 && (
+          {topUpAmount !== 0 && (
             <Text variant="caption" color="textMuted" className="text-right">
-              {t('money.topUpShare', { amount: formatWon(topUpAmount) })}
+              {t(topUpAmount > 0 ? 'money.topUpShare' : 'money.withdrawalShare', {
+                amount: formatWon(Math.abs(topUpAmount)),
+              })}
             </Text>
           )}
         </View>

@@ -15,7 +15,7 @@ type StepperProps = {
   onChange: (value: number) => void;
   max: number;
   /** Opens a keypad, for typing a large quantity. */
-  onValuePress: () => void;
+  onValuePress?: () => void;
 };
 
 export function Stepper({ label, value, onChange, max, onValuePress }: StepperProps): ReactElement {
@@ -32,7 +32,8 @@ export function Stepper({ label, value, onChange, max, onValuePress }: StepperPr
       <Pressable
         role="button"
         aria-label={t('stepper.value', { label, value })}
-        onPress={() => onValuePress()}
+        disabled={!onValuePress}
+        onPress={() => onValuePress?.()}
         className="min-h-11 min-w-11 grow justify-center active:opacity-50"
       >
         <Text variant="heading" color={value === 0 ? 'textMuted' : 'text'} className="text-center">

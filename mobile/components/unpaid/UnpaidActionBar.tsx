@@ -3,16 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PaymentSheet } from '@/components/payments/PaymentSheet';
 import { AmountRow, Button } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useTextActions } from '@/lib/services/useTextActions';
 import { formatReminder } from '@/lib/unpaid/formatReminder';
 
-import { MarkAllPaidSheet } from './MarkAllPaidSheet';
+type UnpaidActionBarProps = {
+  /** The selected orders, oldest first. */
+  orders: Order[];
+  /** `orders` has every due order and no future one. */
+  isDefaultSelection: boolean;
+  customerName?: string;
+};
 
-type UnpaidActionBarProps = { orders: Order[]; customerName?: string };
-
-export function UnpaidActionBar({ orders, customerName }: UnpaidActionBarProps): ReactElement {
+export function UnpaidActionBar({ orders, isDefaultSelection, customerName }: UnpaidActionBarProps): ReactElement {
   const { t } = useTranslation('unpaid');
   const { store } = useMembership();
   const { copyText } = useTextActions();
@@ -20,19 +25,29 @@ export function UnpaidActionBar({ orders, customerName }: UnpaidActionBarProps):
 
   return (
     <>
-      <AmountRow variant="strong" label={t('total')} value={summarizeOrders(orders).amountOutstanding} />
+      <AmountRow
+        variant="strong"
+        label={isDefaultSelection ? t('total') : t('selected', { count: orders.length })}
+        value={summarizeOrders(orders).amountOutstanding}
+      />
       <View className="flex-row gap-2">
         {customerName ? (
           <Button
             label={t('copyReminder')}
             variant="secondary"
             className="flex-1"
+            disabled={orders.length === 0}
             onPress={() => copyText(formatReminder(customerName, orders, store))}
           />
         ) : null}
-        <Button label={t('markAllPaid')} className="flex-1" onPress={() => setIsPaying(true)} />
+        <Button
+          label={t(isDefaultSelection ? 'markAllPaid' : 'markPaid')}
+          disabled={orders.length === 0}
+          className="flex-1"
+          onPress={() => setIsPaying(true)}
+        />
       </View>
-      {isPaying && <MarkAllPaidSheet orders={orders} onClose={() => setIsPaying(false)} />}
+      {isPaying && <PaymentSheet initialOrders={orders} onClose={() => setIsPaying(false)} />}
     </>
   );
 }

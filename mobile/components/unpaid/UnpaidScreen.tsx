@@ -1,48 +1,59 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { searchCustomers, type UnpaidBalance } from '@chanjang/core';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { UnsyncedNotice } from '@/components/settlement/UnsyncedNotice';
-import { AmountRow, ListGap, LoadState, OutdatedNotice, Screen, usePullToRefresh } from '@/components/ui';
-import { listContentStyle } from '@/constants/layout';
-import { useLoadNextPage } from '@/lib/query/useLoadNextPage';
+import { AmountRow, LoadState, OutdatedNotice, Screen, SearchField, Text } from '@/components/ui';
+import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useUnpaidBalances } from '@/lib/unpaid/hooks';
 
 import { NothingUnpaidState } from './NothingUnpaidState';
 import { UnpaidBalanceCard } from './UnpaidBalanceCard';
+import { UnpaidList } from './UnpaidList';
 
 export function UnpaidScreen(): ReactElement {
   const { t } = useTranslation('unpaid');
-  const balancesQuery = useUnpaidBalances();
-  const { data, isFetching, error, refetch } = balancesQuery;
-  const balances = data?.pages.flatMap((page) => page.balances) ?? [];
-  const loadNextPage = useLoadNextPage(balancesQuery, balances.length);
-  const refreshProps = usePullToRefresh(refetch);
-  const amountOutstanding = data?.pages[0]?.amountOutstanding ?? 0;
+  const { data, isFetching, error, refetch } = useUnpaidBalances();
+  const { customers } = useCustomerDirectory();
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+  const matchingIds = useMemo(
+    () => (query === '' ? null : new Set<string | null>(searchCustomers(customers, query).map(({ id }) => id))),
+    [customers, query],
+  );
 
-  return (
-    <Screen title={t('title')} isBusy={isFetching && data !== undefined} isScrollable={false}>
-      {data ? (
-        <FlashList
-          {...refreshProps}
-          data={balances}
-          contentContainerStyle={listContentStyle}
-          ItemSeparatorComponent={ListGap}
-          ListHeaderComponent={
-            <View className="gap-3 pb-3">
-              <OutdatedNotice error={error} onRetry={refetch} />
-              <UnsyncedNotice />
-              {amountOutstanding > 0 && <AmountRow variant="total" label={t('total')} value={amountOutstanding} />}
-            </View>
-          }
-          ListEmptyComponent={NothingUnpaidState}
-          onEndReached={loadNextPage}
-          renderItem={({ item: balance }) => <UnpaidBalanceCard balance={balance} />}
-        />
-      ) : (
+  if (!data) {
+    return (
+      <Screen title={t('title')} isScrollable={false}>
         <LoadState error={error} onRetry={refetch} />
-      )}
+      </Screen>
+    );
+  }
+
+  const isMatch = ({ customerId }: UnpaidBalance): boolean => matchingIds?.has(customerId) ?? true;
+  const amountOutstanding = data.dueBalances.reduce((sum, balance) => sum + balance.amountOutstanding, 0);
+  return (
+    <Screen
+      title={t('title')}
+      isBusy={isFetching}
+      isScrollable={false}
+      toolbar={<SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />}
+    >
+      <UnpaidList
+        dueItems={data.dueBalances.filter(isMatch)}
+        futureItems={data.futureBalances.filter(isMatch)}
+        header={
+          <View className="gap-3 pb-3">
+            <OutdatedNotice error={error} onRetry={refetch} />
+            {amountOutstanding > 0 && !matchingIds && (
+              <AmountRow variant="total" label={t('total')} value={amountOutstanding} />
+            )}
+          </View>
+        }
+        emptyState={matchingIds ? <Text color="textMuted">{t('noMatch')}</Text> : <NothingUnpaidState />}
+        renderItem={(balance, isDue) => <UnpaidBalanceCard balance={balance} isDue={isDue} />}
+        onRefresh={refetch}
+      />
     </Screen>
   );
 }

@@ -1,24 +1,22 @@
 import {
-  buildCompletionMutations,
   buildStatusMutations,
   formatOrderNumber,
   type ForwardStatus,
+  type MutationInput,
   type Order,
-  type PaymentMethod,
 } from '@chanjang/core';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/lib/api/useErrorMessage';
 import { getCurrentTime } from '@/lib/clock/serverClock';
-import { generateId } from '@/lib/id/generateIds';
 import { useEnqueueMutation } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast/showToast';
 
-/** With the status 'completed', `method` pays each outstanding amount. */
+/** `buildMutations` replaces the status steps of each order, for a caller that queues a payment with them. */
 type AdvanceOrders = (
   orders: Order[],
   status: ForwardStatus | 'cancelled',
-  method?: PaymentMethod | null,
+  buildMutations?: (order: Order, at: string) => MutationInput[],
 ) => Promise<void>;
 
 type Rejection = { order: Order; error: Error };
@@ -37,16 +35,12 @@ export function useAdvanceOrders(): AdvanceOrders {
   const getErrorMessage = useErrorMessage();
   const getOrdersLabel = useOrdersLabel();
 
-  return async (orders, status, method = null) => {
+  return async (orders, status, buildMutations = (order, at) => buildStatusMutations(order, status, at)) => {
     const at = getCurrentTime().toISOString();
 
     // A rejection drops the rest of its array, so each order has an array of its own.
     async function advanceOrder(order: Order): Promise<Rejection[]> {
-      const result = await enqueueMutation(
-        status === 'completed'
-          ? buildCompletionMutations(order, { method, at }, generateId)
-          : buildStatusMutations(order, status, at),
-      );
+      const result = await enqueueMutation(buildMutations(order, at));
       return result.status === 'rejected' ? [{ order, error: result.error }] : [];
     }
 

@@ -1,8 +1,11 @@
-import { LIMITS, type Order, type UnpaidBalanceList, type UnpaidOrderList } from '@chanjang/core';
+import { LIMITS, type Order, type UnpaidBalance, type UnpaidBalanceList, type UnpaidOrderList } from '@chanjang/core';
 import type { AxiosInstance } from 'axios';
 
-export async function fetchUnpaidBalances(apiClient: AxiosInstance, cursor: string): Promise<UnpaidBalanceList> {
-  return (await apiClient.get<UnpaidBalanceList>('/unpaid-balances', { params: { cursor } })).data;
+/** Fetches every page. */
+export async function fetchUnpaidBalances(apiClient: AxiosInstance, cursor?: string): Promise<UnpaidBalance[]> {
+  const params = { cursor, limit: LIMITS.pageSize };
+  const { balances, nextCursor } = (await apiClient.get<UnpaidBalanceList>('/unpaid-balances', { params })).data;
+  return nextCursor === null ? balances : [...balances, ...(await fetchUnpaidBalances(apiClient, nextCursor))];
 }
 
 /** Fetches every page. */

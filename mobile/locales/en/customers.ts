@@ -55,6 +55,7 @@ export const customers = {
     balance: 'Balance {{amount}}',
     emptyTitle: 'No prepaid history',
     emptyMessage: 'Top-ups and the orders they pay for appear here.',
+    credit: 'Refund kept as credit',
     kind: {
       top_up: 'Top-up',
       bonus: 'Bonus',
@@ -71,6 +72,8 @@ export const customers = {
     action: 'Adjust',
     title: 'Adjust balance',
     explanation: 'Corrects the balance without recording money received.',
+    alternatives:
+      'For a wrong top-up, void it and top up again. For money that you hand back, use Pay back. Both also correct Money received.',
     direction: 'Direction',
     subtract: 'Subtract',
     add: 'Add',

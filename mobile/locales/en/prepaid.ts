@@ -8,4 +8,13 @@ export const prepaid = {
   newBalance: 'New balance',
   submit: 'Add to balance',
   saved: 'Added {{amount}} to the balance',
+  unpaidOrders: 'Unpaid orders',
+  payBack: {
+    action: 'Pay back',
+    title: 'Pay back balance',
+    amount: 'Amount paid back',
+    hint: 'Leave out any bonus that you do not pay out.',
+    methodPrompt: 'How was it paid back?',
+    saved: 'Paid back {{amount}}',
+  },
 };

@@ -33,10 +33,11 @@ export const settlement = {
   daily: { title: 'Daily revenue', average: 'Average {{amount}} per day with orders' },
   money: {
     title: 'Money received',
-    hint: 'By payment date, after refunds. Top-ups are not revenue.',
+    hint: 'By payment date, after refunds and balances paid back. Top-ups are not revenue.',
     method: 'Method',
     payments: 'Payments',
     topUps: 'Top-ups',
+    withdrawalShare: 'After {{amount}} of balances paid back',
     topUpShare: 'Includes top-ups of {{amount}}',
     total: 'Total received',
   },

@@ -9,7 +9,12 @@ export const unpaid = {
   paidShare: '{{amount}} paid',
   copyReminder: 'Copy reminder',
   markAllPaid: 'Mark all paid',
-  recorded: 'Recorded {{amount}}',
+  markPaid: 'Mark paid',
+  selected_one: '{{count}} order selected',
+  selected_other: '{{count}} orders selected',
+  future: 'Future orders, not due yet',
+  search: 'Name, nickname or phone',
+  noMatch: 'No customer with unpaid orders matches.',
   reminder: {
     greeting: 'Hello {{name}}, this is {{storeName}}. Thank you for ordering from us.',
     request: 'We have not been able to confirm payment for the following.',

@@ -61,6 +61,7 @@ export const customers: typeof en = {
     balance: '잔액 {{amount}}',
     emptyTitle: '선불금 내역이 없어요',
     emptyMessage: '충전하고 사용한 내역이 여기에 쌓여요.',
+    credit: '환불 적립',
     kind: {
       top_up: '충전',
       bonus: '보너스',
@@ -77,6 +78,8 @@ export const customers: typeof en = {
     action: '조정',
     title: '잔액 조정',
     explanation: '들어온 돈으로 기록하지 않고 잔액만 바로잡아요.',
+    alternatives:
+      '잘못 충전했다면 ‘기록 취소’ 후 다시 충전하고, 돈을 돌려줬다면 ‘돌려주기’를 써 주세요. 그래야 들어온 돈도 맞아요.',
     direction: '조정 방법',
     subtract: '빼기',
     add: '더하기',

@@ -10,4 +10,13 @@ export const prepaid: typeof en = {
   newBalance: '충전 후 잔액',
   submit: '충전하기',
   saved: '{{amount}}을 충전했어요',
+  unpaidOrders: '미수금',
+  payBack: {
+    action: '돌려주기',
+    title: '선불금 돌려주기',
+    amount: '돌려준 금액',
+    hint: '돌려주지 않는 보너스는 빼고 입력해 주세요.',
+    methodPrompt: '어떻게 돌려줬나요?',
+    saved: '{{amount}}을 돌려줬어요',
+  },
 };

@@ -29,10 +29,11 @@ export const settlement: typeof en = {
   daily: { title: '일별 매출', average: '영업일 평균 {{amount}}' },
   money: {
     title: '들어온 돈',
-    hint: '결제일 기준이고 환불은 뺐어요. 선불금 충전은 매출이 아니에요.',
+    hint: '결제일 기준이고 환불과 돌려준 선불금은 뺐어요. 선불금 충전은 매출이 아니에요.',
     method: '결제 수단',
     payments: '주문 결제',
     topUps: '선불금 충전',
+    withdrawalShare: '돌려준 선불금 {{amount}} 뺌',
     topUpShare: '선불금 충전 {{amount}} 포함',
     total: '들어온 돈 합계',
   },

@@ -11,7 +11,12 @@ export const unpaid: typeof en = {
   paidShare: '{{amount}} 받음',
   copyReminder: '안내 문구 복사',
   markAllPaid: '모두 결제 처리',
-  recorded: '{{amount}} 결제를 기록했어요',
+  markPaid: '결제 받기',
+  selected_one: '{{count}}건 선택',
+  selected_other: '{{count}}건 선택',
+  future: '아직 날짜가 안 된 주문',
+  search: '이름, 닉네임, 전화번호',
+  noMatch: '미수금이 있는 고객 중에는 없어요.',
   reminder: {
     greeting: '{{name}}님, 안녕하세요. {{storeName}}입니다. 늘 이용해 주셔서 감사합니다.',
     request: '아래 주문의 입금이 아직 확인되지 않아 안내드려요.',
