@@ -32,10 +32,15 @@ export function formatBusinessDate(businessDate: string, locale: Locale, today =
   return format(parseISO(businessDate), isDistant ? distantDatePattern : datePattern, options);
 }
 
+/** timeOfDay is 'HH:mm'. */
+export function formatTimeOfDay(timeOfDay: string, locale: Locale): string {
+  const { timePattern, options } = DATE_FORMATS[locale];
+  return format(parseISO(`${TIME_REFERENCE_DATE}T${timeOfDay}`), timePattern, options);
+}
+
 /** Formats the time of day in Korea. */
 export function formatTime(timestamp: string, locale: Locale): string {
-  const { timePattern, options } = DATE_FORMATS[locale];
-  return format(parseISO(`${TIME_REFERENCE_DATE}T${toTimeOfDay(timestamp)}`), timePattern, options);
+  return formatTimeOfDay(toTimeOfDay(timestamp), locale);
 }
 
 export function formatDateTime(timestamp: string, locale: Locale, today?: string): string {

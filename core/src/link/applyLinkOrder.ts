@@ -48,7 +48,7 @@ export function applyLinkOrder(
   if (getOrderingState(menu, now) !== 'open') throw new DomainError('ordering_closed');
   assertItemsVisible(menu, request);
 
-  const { name: submittedName, fulfilment, address, memo } = request;
+  const { name: submittedName, fulfilment, address, memo, requestedTime, payerName, cashReceiptNumber } = request;
   const lines = request.lines.map(({ menuItemId, qty }) => ({ menuItemId, qty }));
   const changes = applyOrderCreation(
     {
@@ -60,6 +60,9 @@ export function applyLinkOrder(
       fulfilment,
       address,
       memo,
+      requestedTime,
+      payerName,
+      cashReceiptNumber,
       lines,
     },
     { ...CUSTOMER_CONTEXT, entities, now },

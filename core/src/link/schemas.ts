@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ORDERING_STATES } from '../menu/schedule';
 import { bundleSchema, menuItemSchema } from '../menu/schemas';
-import { createLinesSchema, linkLineSchema } from '../order/requests';
+import { createLinesSchema, linkLineSchema, orderDetailsSchema } from '../order/requests';
 import { FULFILMENTS, orderLineSchema } from '../order/schemas';
 import { storeSchema } from '../store/schemas';
 import { withReason } from '../validation/describeIssue';
@@ -33,6 +33,7 @@ export const linkOrderRequestSchema = z
     fulfilment: z.enum(FULFILMENTS),
     address: addressSchema,
     memo: memoSchema,
+    ...orderDetailsSchema.shape,
     expectedTotal: z.int().min(0).optional().describe('The total that the page displayed'),
     expectedItemNames: z
       .record(z.string(), z.string())

@@ -7,6 +7,8 @@ export const ANONYMIZED_ORDER_FIELDS = {
   submittedName: null,
   address: null,
   region: null,
+  payerName: null,
+  cashReceiptNumber: null,
   memo: null,
   rawMessage: null,
   printedHash: null,

@@ -46,8 +46,10 @@ function recalculatePrepaid(
 export function applyOrderEdit(order: Order, options: OrderEditOptions): Order {
   const { request, menuItems, customer, store, editedAt } = options;
   const { source, fulfilment = order.fulfilment, address, memo, rawMessage, manualDiscount } = request;
+  const { requestedTime, payerName, cashReceiptNumber } = request;
+  const details = { memo, rawMessage, requestedTime, payerName, cashReceiptNumber };
   const lines = applyLineInputs(order, request.lines ?? [], menuItems);
-  const editedOrder = mergeDefined(order, { source, fulfilment, address, memo, rawMessage, manualDiscount, lines });
+  const editedOrder = mergeDefined(order, { ...details, source, fulfilment, address, manualDiscount, lines });
 
   const fee = resolveEditedOrderFee(order, { ...request, fulfilment }, editedOrder, store);
   const price = priceOrder({ ...editedOrder, ...fee });

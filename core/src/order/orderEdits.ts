@@ -15,10 +15,13 @@ const ORDER_FIELD_KINDS: Record<OrderField, FieldKind> = {
   source: 'plain',
   fulfilment: 'plain',
   address: 'personal',
+  requestedTime: 'plain',
   deliveryFee: 'plain',
   manualDiscount: 'staffPrice',
   memo: 'personal',
   rawMessage: 'personal',
+  payerName: 'personal',
+  cashReceiptNumber: 'personal',
 };
 
 const LINE_FIELD_KINDS: Record<LineField, FieldKind> = {

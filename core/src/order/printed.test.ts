@@ -13,6 +13,7 @@ it.each([
   { fulfilment: 'pickup' },
   { address: '중동 101동 903호' },
   { memo: null },
+  { requestedTime: '17:30' },
   { deliveryFee: 1000 },
   { customerName: '박서준' },
   { customerPhone: '01033334444' },

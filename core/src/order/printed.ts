@@ -33,6 +33,7 @@ function hashContent(order: Order): string {
   const texts = [address, order.memo].map((text) => normalizeSingleLine(text ?? ''));
   const content: unknown[] = [lines, order.fulfilment, order.deliveryFee, texts];
   if (order.discount > 0) content.push(`discount:${order.discount}`);
+  if (order.requestedTime !== null) content.push(`time:${order.requestedTime}`);
   return hashValues(order, content);
 }
 

@@ -4,10 +4,12 @@ import { withReason } from '../validation/describeIssue';
 import {
   addressSchema,
   amountSchema,
+  cashReceiptNumberSchema,
   createLineSchema,
   createTextSchema,
   idSchema,
   memoSchema,
+  optionalTimeOfDaySchema,
   signedAmountSchema,
   timestampSchema,
   toOptionalText,
@@ -66,6 +68,13 @@ export function createLinesSchema<LineSchema extends z.ZodType<LineChange>>(
     });
 }
 
+/** The optional fields that staff and customers can both set, and that an order stores as they are. */
+export const orderDetailsSchema = z.object({
+  requestedTime: optionalTimeOfDaySchema.describe('The time of pickup or delivery in Korea, as HH:mm'),
+  payerName: toOptionalText(createLineSchema(LIMITS.nameLength)),
+  cashReceiptNumber: cashReceiptNumberSchema,
+});
+
 const orderFieldsSchema = z.object({
   customerId: idSchema.nullish(),
   source: z.enum(STAFF_ORDER_SOURCES),
@@ -82,6 +91,7 @@ const orderFieldsSchema = z.object({
   memo: memoSchema,
   rawMessage: toOptionalText(createTextSchema(LIMITS.rawMessageLength)),
   overrideStock: z.boolean().optional(),
+  ...orderDetailsSchema.shape,
 });
 
 export const createOrderRequestSchema = orderFieldsSchema

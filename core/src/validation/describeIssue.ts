@@ -8,11 +8,16 @@ const REASON_MESSAGES = {
   integer: { en: 'Enter a whole number', ko: '소수점 없이 숫자로 입력해 주세요' },
   email: { en: 'Enter a valid e-mail address', ko: '이메일 주소를 확인해 주세요' },
   date: { en: 'Enter a valid date', ko: '날짜를 확인해 주세요' },
+  timeOfDay: { en: 'Enter a time such as 17:30', ko: '시간을 17:30처럼 입력해 주세요' },
   year: { en: 'The year must be from 1900 to 2999', ko: '연도는 1900년부터 2999년까지 입력할 수 있어요' },
   phone: { en: 'Phone must be 9–11 digits', ko: '전화번호는 숫자 9~11자리로 입력해 주세요' },
   storePhone: {
     en: 'Enter a number such as 032-123-4567, 0507-1234-5678 or 1588-1234',
     ko: '032-123-4567, 0507-1234-5678, 1588-1234처럼 입력해 주세요',
+  },
+  cashReceiptNumber: {
+    en: 'Enter a mobile number or a 10-digit business number',
+    ko: '휴대폰 번호나 사업자등록번호 10자리를 입력해 주세요',
   },
   signInCode: { en: 'Enter the 6-digit code', ko: '인증번호 6자리를 입력해 주세요' },
   inviteCode: { en: 'Enter the 6-character invite code', ko: '초대 코드 6자리를 입력해 주세요' },

@@ -50,6 +50,24 @@ export const optionalPhoneSchema = toOptionalText(
     .refine((phone) => phone === '' || isValidPhone(phone), withReason('phone')),
 );
 
+/** A mobile phone number, or a business registration number of 10 digits. */
+export const cashReceiptNumberSchema = toOptionalText(
+  z
+    .string()
+    .overwrite(normalizePhone)
+    .refine((number) => /^(\d{10,11})?$/.test(number), withReason('cashReceiptNumber')),
+);
+
+/** 'HH:mm' in Korea time. */
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
+
+export const optionalTimeOfDaySchema = toOptionalText(
+  z
+    .string()
+    .trim()
+    .refine((time) => time === '' || timeOfDaySchema.safeParse(time).success, withReason('timeOfDay')),
+);
+
 export const businessDateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, withReason('year'));
 
 /** Converted to UTC with milliseconds, so that timestamps compare correctly as strings. */

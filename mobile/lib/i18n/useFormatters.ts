@@ -1,4 +1,4 @@
-import { formatBusinessDate, formatDateTime, formatTime, formatWon, toBusinessDate } from '@chanjang/core';
+import { formatBusinessDate, formatDateTime, formatTime, formatTimeOfDay, formatWon, toBusinessDate } from '@chanjang/core';
 import { useMemo } from 'react';
 
 import { getCurrentTime } from '@/lib/clock/serverClock';
@@ -9,6 +9,7 @@ export type Formatters = {
   formatWon: (amount: number) => string;
   formatBusinessDate: (businessDate: string) => string;
   formatTime: (timestamp: string) => string;
+  formatTimeOfDay: (timeOfDay: string) => string;
   formatDateTime: (timestamp: string) => string;
 };
 
@@ -21,6 +22,7 @@ export function useFormatters(): Formatters {
       formatWon: (amount) => formatWon(amount, locale),
       formatBusinessDate: (businessDate) => formatBusinessDate(businessDate, locale, toBusinessDate(getCurrentTime())),
       formatTime: (timestamp) => formatTime(timestamp, locale),
+      formatTimeOfDay: (timeOfDay) => formatTimeOfDay(timeOfDay, locale),
       formatDateTime: (timestamp) => formatDateTime(timestamp, locale, toBusinessDate(getCurrentTime())),
     }),
     [locale],

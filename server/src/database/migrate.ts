@@ -19,6 +19,7 @@ import { ORDER_REGIONS_SQL } from './migrations/015OrderRegions';
 import { LINK_LIMITS_SQL } from './migrations/016LinkLimits';
 import { MENU_ITEM_STATE_SQL } from './migrations/017MenuItemState';
 import { CORRECTIONS_SQL } from './migrations/018Corrections';
+import { ORDER_DETAILS_SQL } from './migrations/019OrderDetails';
 
 function toMigration(statements: string): Migration {
   return {
@@ -48,6 +49,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '016_link_limits': toMigration(LINK_LIMITS_SQL),
   '017_menu_item_state': toMigration(MENU_ITEM_STATE_SQL),
   '018_corrections': toMigration(CORRECTIONS_SQL),
+  '019_order_details': toMigration(ORDER_DETAILS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

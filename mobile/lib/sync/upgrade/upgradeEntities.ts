@@ -31,6 +31,9 @@ export function upgradeOrder(order: OrderV1): Order {
     payments: order.payments.map(upgradePayment),
     // The first pull replaces this with the region of the order's own address.
     region: order.fulfilment === 'delivery' ? order.customerRegion : null,
+    requestedTime: null,
+    payerName: null,
+    cashReceiptNumber: null,
     bundles: [],
     manualDiscount: 0,
     discount: 0,
