@@ -1,24 +1,29 @@
 import { addCalendarDays, deriveMenuDayId, toBusinessDate, toTimestamp, type MenuDay } from '@chanjang/core';
 import type { Database } from '@chanjang/server/src/database/connection';
 import { findMenuDay, getMenuDay } from '@chanjang/server/src/modules/menus/queries';
-import { seedDay } from './seed/seedDay';
+import { seedDay, type DayKind } from './seed/seedDay';
 import { runSeedMutation } from './seed/seedMutation';
 import { seedSale } from './seed/seedSale';
 import { seedShop } from './seed/seedShop';
 
 const HISTORY_DAY_COUNT = 14;
 
-/** Adds whatever is missing of the sample shop, its last two weeks and today. Returns today's menu. */
+function getDayKind(date: string, today: string): DayKind {
+  if (date < today) return 'past';
+  return date === today ? 'today' : 'tomorrow';
+}
+
+/** Adds whatever is missing of the sample shop, its last two weeks, today and tomorrow. Returns today's menu. */
 export async function seedDatabase(database: Database, now: Date): Promise<MenuDay> {
   const today = toBusinessDate(now);
   const firstDate = addCalendarDays(today, -HISTORY_DAY_COUNT);
   const owner = await seedShop(database, new Date(toTimestamp(firstDate, '08:00')));
 
-  for (let date = firstDate; date <= today; date = addCalendarDays(date, 1)) {
+  for (let date = firstDate; date <= addCalendarDays(today, 1); date = addCalendarDays(date, 1)) {
     if (await findMenuDay(database, owner.storeId, deriveMenuDayId(owner.storeId, date))) continue;
-    const isToday = date === today;
-    const lastOrderTime = isToday ? now : new Date(toTimestamp(date, '13:00'));
-    await runSeedMutation(database, owner, lastOrderTime, (context) => seedDay(context, date, isToday));
+    const kind = getDayKind(date, today);
+    const lastOrderTime = kind === 'past' ? new Date(toTimestamp(date, '13:00')) : now;
+    await runSeedMutation(database, owner, lastOrderTime, (context) => seedDay(context, date, kind));
   }
   await runSeedMutation(database, owner, now, seedSale);
   return getMenuDay(database, owner.storeId, deriveMenuDayId(owner.storeId, today));

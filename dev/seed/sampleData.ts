@@ -25,15 +25,40 @@ export const DISHES: MenuItemInput[] = [
   { name: '불고기 도시락', price: 9500, closingQty: 20 },
 ];
 
-export const MEMOS = [
-  '문 앞에 놓아 주세요',
-  '6시쯤 찾으러 갈게요',
-  '덜 맵게 부탁드려요',
-  '벨 누르지 마세요, 아기가 자요',
+/** A large shop's menu. Benchmarks use only DISHES. */
+export const ALL_DISHES: MenuItemInput[] = [
+  ...DISHES,
+  { name: '꽈리고추 돼지고기 메추리알 장조림', price: 8500, closingQty: 20 },
+  { name: '콩나물무침', price: 3500 },
+  { name: '소불고기', price: 14_000, closingQty: 18, description: '500g · 호주산' },
+  { name: '어묵볶음', price: 4000 },
+  { name: '육개장', price: 8000, closingQty: 24 },
+  { name: '코다리조림', price: 9000, closingQty: 15 },
+  { name: '감자채볶음', price: 4000 },
+  { name: '수제 등심 돈가스와 양배추 샐러드 세트', price: 11_000, closingQty: 20 },
+  { name: '열무김치 1kg', price: 11_000 },
+  { name: '오징어볶음', price: 10_000, closingQty: 20 },
+  { name: '가지나물', price: 4000 },
+  { name: '모둠전', price: 15_000, closingQty: 10, description: '동태전, 호박전, 동그랑땡' },
+  { name: '닭볶음탕', price: 13_000, closingQty: 25 },
+  { name: '단호박 샐러드', price: 5000 },
 ];
 
-const SURNAMES = ['김', '이', '박', '최', '정', '강', '윤'];
+export const MEMOS = [
+  '문 앞에 놓아 주세요',
+  '도착하면 전화 주세요',
+  '벨 누르지 마세요, 아기가 자요',
+  '공동현관 비밀번호는 문자로 보냈어요. 부재중이면 경비실에 맡겨 주세요',
+  '수저는 안 주셔도 돼요',
+];
+
+export const LINE_NOTES = ['덜 맵게', '반씩 나눠 포장', '깨 빼고'];
+
+export const REQUESTED_TIMES = ['11:30', '12:00', '15:00', '17:00', '17:30', '18:00', '19:00'];
+
+const SURNAMES = ['김', '이', '박', '최', '정', '강', '윤', '조', '장', '임', '한', '오', '서'];
 const GIVEN_NAMES = ['민지', '서연', '지우', '하은', '도윤', '수빈', '영숙', '현우', '미경', '준호', '은정'];
+const OTHER_NAMES = ['(주)한빛', '푸른마을 103동 쌍둥이네 할머니', '햇살어린이집 원장님', 'Emily Carter', '🌷하율맘'];
 const APARTMENTS = ['푸른마을', '햇살마을', '은하아파트', '한빛아파트', '목련마을'];
 
 export function getCyclicElement<Element>(elements: readonly Element[], index: number): Element {
@@ -42,10 +67,17 @@ export function getCyclicElement<Element>(elements: readonly Element[], index: n
   return element;
 }
 
+const PERSONAL_NAMES = Array.from(
+  { length: 132 },
+  (_, index) => getCyclicElement(SURNAMES, index) + getCyclicElement(GIVEN_NAMES, index),
+);
+
 /** Phone numbers are in the unassigned 010-0000 range. */
-export const CUSTOMERS: (CreateCustomerRequest & { phone: string })[] = Array.from({ length: 60 }, (_, index) => ({
-  name: getCyclicElement(SURNAMES, index) + getCyclicElement(GIVEN_NAMES, index),
-  phone: `0100000${1001 + index * 137}`,
-  aliases: index % 6 === 0 ? [`${getCyclicElement(GIVEN_NAMES, index + 4)}맘`] : [],
-  address: `${getCyclicElement(REGIONS, index)} ${getCyclicElement(APARTMENTS, index)} ${101 + (index % 7)}동 ${1 + (index % 15)}0${1 + (index % 3)}호`,
-}));
+export const CUSTOMERS: (CreateCustomerRequest & { phone: string })[] = [...PERSONAL_NAMES, ...OTHER_NAMES].map(
+  (name, index) => ({
+    name,
+    phone: `0100000${1001 + index * 61}`,
+    aliases: index % 6 === 0 ? [`${getCyclicElement(GIVEN_NAMES, index + 4)}맘`] : [],
+    address: `${getCyclicElement(REGIONS, index)} ${getCyclicElement(APARTMENTS, index)} ${101 + (index % 7)}동 ${1 + (index % 15)}0${1 + (index % 3)}호`,
+  }),
+);

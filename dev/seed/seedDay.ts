@@ -1,108 +1,80 @@
-import {
-  countDaysBetween,
-  DomainError,
-  listStatusSteps,
-  ORDER_SOURCES,
-  toTimestamp,
-  type MenuDay,
-  type Order,
-  type OrderStatus,
-} from '@chanjang/core';
-import { createCustomer } from '@chanjang/server/src/modules/customers/createCustomer';
-import { listCustomersByPhone } from '@chanjang/server/src/modules/customers/queries';
-import { placeLinkOrders } from '@chanjang/server/src/modules/links/placeLinkOrders';
+import { countDaysBetween, toTimestamp, type MenuDay, type OrderStatus } from '@chanjang/core';
 import { getMenuDay } from '@chanjang/server/src/modules/menus/queries';
 import { saveMenuDay } from '@chanjang/server/src/modules/menus/saveMenuDay';
 import { updateMenuItem } from '@chanjang/server/src/modules/menus/updateMenuItem';
-import { changeOrder } from '@chanjang/server/src/modules/orders/changeOrder';
-import { recordPayment } from '@chanjang/server/src/modules/orders/moneyEntries';
-import { createOrder } from '@chanjang/server/src/modules/orders/createOrder';
-import { getOrder } from '@chanjang/server/src/modules/orders/queries';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
-import { CUSTOMERS, DISHES, getCyclicElement, MEMOS } from './sampleData';
+import { ALL_DISHES, getCyclicElement, REQUESTED_TIMES } from './sampleData';
+import { seedOrder } from './seedOrder';
 
-const ITEMS_PER_DAY = 12;
 const MAX_BUNDLED_PRICE = 4500;
-const ORDER_INTERVAL_MS = 7 * 60_000;
-const OPEN_DAY_STATUSES: OrderStatus[] = ['completed', 'ready', 'confirmed', 'confirmed', 'new'];
+const ORDER_INTERVAL_MS = 2 * 60_000;
 
-/** `variant` selects the customer, source and items. Returns null when a link order finds an item sold out. */
-async function seedOrder(context: MutationContext, menuDay: MenuDay, variant: number): Promise<Order | null> {
-  const { transaction, store } = context;
-  const sampleCustomer = getCyclicElement(CUSTOMERS, variant * 7);
-  const { name, phone, address } = sampleCustomer;
-  const source = variant % 7 < 2 ? 'link' : getCyclicElement(ORDER_SOURCES, variant);
-  const isDelivery = source !== 'instore' && variant % 9 < 5;
-  const fields = {
-    fulfilment: isDelivery ? ('delivery' as const) : ('pickup' as const),
-    address: isDelivery ? address : null,
-    memo: variant % 7 === 0 ? getCyclicElement(MEMOS, variant) : null,
-    lines: Array.from({ length: 1 + ((variant % 11) % 4) }, (_, index) => ({
-      menuItemId: getCyclicElement(menuDay.items, variant + index * 5).id,
-      qty: (variant + index) % 3 === 0 ? 2 : 1,
-    })),
-  };
+export type DayKind = 'past' | 'today' | 'tomorrow';
 
-  if (source === 'link') {
-    const link = { token: menuDay.linkToken, storeId: store.id, menuId: menuDay.id };
-    const [result] = await placeLinkOrders({ ...context, recordNewPhone: () => 0 }, link, [
-      { request: { ...fields, name, phone }, idempotencyKey: null, clientAddress: '127.0.0.1' },
-    ]);
-    return !result || result instanceof DomainError ? null : result;
-  }
-  const [customer] = await listCustomersByPhone(transaction, store.id, [phone]);
-  const customerId = customer?.id ?? (await createCustomer(context, sampleCustomer));
-  const orderId = await createOrder(context, {
-    ...fields,
-    source,
-    customerId,
-    menuDayId: menuDay.id,
-    overrideStock: true,
-  });
-  return getOrder(transaction, store.id, orderId);
+type DayPlan = {
+  itemCount: number;
+  getOrderCount: (dayIndex: number) => number;
+  /** Each takes an equal share of the orders, from the first order to the last. */
+  statuses: OrderStatus[];
+  /** producedQty divided by orderedQty, for each item in turn. */
+  productionRatios: number[];
+};
+
+const DAY_PLANS: Record<DayKind, DayPlan> = {
+  past: {
+    itemCount: 12,
+    getOrderCount: (dayIndex) => 14 + ((dayIndex * 7) % 11),
+    statuses: ['completed'],
+    productionRatios: [1],
+  },
+  today: {
+    itemCount: 32,
+    getOrderCount: () => 150,
+    statuses: ['completed', 'completed', 'completed', 'ready', 'ready', 'confirmed', 'confirmed', 'confirmed', 'new'],
+    productionRatios: [1, 0.5, 0, 1.2, 0.8],
+  },
+  tomorrow: { itemCount: 12, getOrderCount: () => 5, statuses: ['confirmed', 'new'], productionRatios: [0] },
+};
+
+/** `progress` is at least 0 and below 1. */
+function getElementAtProgress<Element>(elements: readonly Element[], progress: number): Element {
+  return getCyclicElement(elements, Math.floor(progress * elements.length));
 }
 
-async function advanceOrder(
+async function seedMenuDay(
   context: MutationContext,
-  order: Order,
-  targetStatus: OrderStatus,
-  variant: number,
-): Promise<void> {
-  for (const status of listStatusSteps('new', targetStatus)) {
-    await changeOrder(context, { type: 'changeOrderStatus', order, body: { status } });
-  }
-  const isPaid = targetStatus === 'completed' && order.amountDue > 0 && variant % 23 !== 0;
-  if (!isPaid) return;
-  const method = getCyclicElement(['transfer', 'card', 'transfer', 'cash'] as const, variant);
-  await recordPayment(context, order.id, { amount: order.amountDue, method });
+  date: string,
+  firstDishIndex: number,
+  itemCount: number,
+): Promise<string> {
+  const items = Array.from({ length: itemCount }, (_, index) => getCyclicElement(ALL_DISHES, firstDishIndex + index));
+  const menuDayId = await saveMenuDay(context, date, { status: 'open', cutoffAt: toTimestamp(date, '23:59'), items });
+  const menuDay = await getMenuDay(context.transaction, context.store.id, menuDayId);
+  const menuItemIds = menuDay.items.filter(({ price }) => price <= MAX_BUNDLED_PRICE).map(({ id }) => id);
+  return saveMenuDay(context, date, { bundles: [{ qty: 3, price: 10_000, menuItemIds }] });
 }
 
-/** Seeds a menu with orders placed before context.now. An open day is in progress; any other day is finished. */
-export async function seedDay(context: MutationContext, date: string, isOpen: boolean): Promise<void> {
-  const { transaction, store, now } = context;
+/** Seeds a menu with orders placed before context.now. */
+export async function seedDay(context: MutationContext, date: string, kind: DayKind): Promise<void> {
+  const { itemCount, getOrderCount, statuses, productionRatios } = DAY_PLANS[kind];
   const dayIndex = countDaysBetween('2020-01-01', date);
-  const items = Array.from({ length: ITEMS_PER_DAY }, (_, index) => getCyclicElement(DISHES, dayIndex * 5 + index));
-  const menuDayId = await saveMenuDay(context, date, { status: 'open', cutoffAt: toTimestamp(date, '23:59'), items });
-  const menuDay = await getMenuDay(transaction, store.id, menuDayId);
-  const menuItemIds = menuDay.items.filter(({ price }) => price <= MAX_BUNDLED_PRICE).map(({ id }) => id);
-  await saveMenuDay(context, date, { bundles: [{ qty: 3, price: 10_000, menuItemIds }] });
+  const menuDayId = await seedMenuDay(context, date, dayIndex * 5, itemCount);
+  const loadMenuDay = (): Promise<MenuDay> => getMenuDay(context.transaction, context.store.id, menuDayId);
 
-  const orderCount = 14 + ((dayIndex * 7) % 11);
+  const orderCount = getOrderCount(dayIndex);
   for (let index = 0; index < orderCount; index++) {
     const variant = dayIndex * 31 + index;
-    const orderContext = { ...context, now: new Date(now.getTime() - (orderCount - index) * ORDER_INTERVAL_MS) };
-    const order = await seedOrder(orderContext, menuDay, variant);
-    const openDayStatus = getCyclicElement(
-      OPEN_DAY_STATUSES,
-      Math.floor((index * OPEN_DAY_STATUSES.length) / orderCount),
-    );
-    const finalStatus = variant % 29 === 0 ? 'cancelled' : 'completed';
-    if (order) await advanceOrder(context, order, isOpen ? openDayStatus : finalStatus, variant);
+    const now = new Date(context.now.getTime() - (orderCount - index) * ORDER_INTERVAL_MS);
+    await seedOrder({ ...context, now }, await loadMenuDay(), {
+      variant,
+      status: variant % 43 === 0 ? 'cancelled' : getElementAtProgress(statuses, index / orderCount),
+      requestedTime: getCyclicElement(REQUESTED_TIMES, variant * 3),
+    });
   }
 
-  for (const item of (await getMenuDay(transaction, store.id, menuDayId)).items) {
-    const delta = isOpen ? (item.sort * 3) % 10 : item.orderedQty;
-    await updateMenuItem(context, { type: 'addProduction', menuItemId: item.id, body: { delta } });
+  for (const item of (await loadMenuDay()).items) {
+    const delta = Math.round(item.orderedQty * getCyclicElement(productionRatios, item.sort));
+    if (delta > 0) await updateMenuItem(context, { type: 'addProduction', menuItemId: item.id, body: { delta } });
   }
-  if (!isOpen) await saveMenuDay(context, date, { status: 'closed' });
+  if (kind === 'past') await saveMenuDay(context, date, { status: 'closed' });
 }

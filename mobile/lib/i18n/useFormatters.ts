@@ -1,4 +1,11 @@
-import { formatBusinessDate, formatDateTime, formatTime, formatTimeOfDay, formatWon, toBusinessDate } from '@chanjang/core';
+import {
+  formatBusinessDate,
+  formatDateTime,
+  formatTime,
+  formatTimeOfDay,
+  formatWon,
+  toBusinessDate,
+} from '@chanjang/core';
 import { useMemo } from 'react';
 
 import { getCurrentTime } from '@/lib/clock/serverClock';

@@ -31,7 +31,12 @@ type DeviceFields = {
   displayedValues?: DisplayedValue[];
 };
 
-const COMPLETED_ORDER_FIELDS: string[] = ['applyPrepaid', 'customerId', 'payerName', 'cashReceiptNumber'] satisfies (keyof UpdateOrderRequest)[];
+const COMPLETED_ORDER_FIELDS: string[] = [
+  'applyPrepaid',
+  'customerId',
+  'payerName',
+  'cashReceiptNumber',
+] satisfies (keyof UpdateOrderRequest)[];
 
 /** A completed order accepts only COMPLETED_ORDER_FIELDS, and keeps a customer that it has. */
 function isEditAllowed(order: Order, body: UpdateOrderRequest, { entities }: RuleContext): boolean {
