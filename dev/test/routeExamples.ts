@@ -10,6 +10,7 @@ export function buildRouteExamples(date, ids) {
   const { storeId, memberId, inviteCode, passkeyId, menuDayId, menuItemId, saleId, saleItemId } = ids;
   const { customerId, duplicateCustomerId, orderId, alertOrderId, linkToken } = ids;
   const { completedOrderId, paymentId, correctionId, prepaidEntryId } = ids;
+  const { dishId, duplicateDishId } = ids;
   const lines = [{ menuItemId, qty: 1, unitPrice: 6000 }];
   const delivery = { fulfilment: 'delivery', address: '중동 푸른마을 101동 902호', memo: '문 앞에 놓아 주세요' };
   const orderFields = { ...delivery, customerId, source: 'text', deliveryFee: 3000, rawMessage: '잡채 하나', lines };
@@ -28,6 +29,16 @@ export function buildRouteExamples(date, ids) {
     region: '중동',
     address: '중동 1',
     note: 'Mild',
+  };
+  const dishFields = {
+    name: 'Glass noodles',
+    price: 6000,
+    closingQty: 20,
+    category: '볶음',
+    origin: '돼지고기: 국내산',
+    allergens: ['pork'],
+    aliases: ['당면'],
+    sizes: [{ label: '대', price: 9000 }],
   };
   const credential = { id: 'AAAA', rawId: 'AAAA', type: 'public-key' };
 
@@ -68,6 +79,7 @@ export function buildRouteExamples(date, ids) {
         phone: '0320000000',
         bankAccount: '농협 000',
         notifyChatId: '1001',
+        usualCutoff: { daysBefore: 0, time: '23:59' },
         freeDeliveryThreshold: 30_000,
       },
     },
@@ -88,13 +100,25 @@ export function buildRouteExamples(date, ids) {
     'GET /menu-days/:date': { parameter: date },
     'PUT /menu-days/:date': {
       parameter: date,
-      body: { status: 'open', cutoffAt: null, notice: 'Pickup from 4', items: [{ ...item, id: menuItemId }] },
+      body: {
+        status: 'open',
+        cutoffAt: null,
+        notice: 'Pickup from 4',
+        items: [{ ...item, id: menuItemId, dishId, sizeLabel: '대' }],
+      },
     },
     'POST /menu-days/:id/copy': { parameter: menuDayId, body: { date: addCalendarDays(date, 1) } },
     'POST /menu-days/:id/replace-link': { parameter: menuDayId },
     'PATCH /menu-items/:id': { parameter: menuItemId, body: { soldOut: false } },
     'POST /menu-items/:id/production': { parameter: menuItemId, body: { delta: 1 } },
     'GET /dishes': {},
+    'GET /dishes/:id': { parameter: dishId },
+    'POST /dishes': { body: { ...dishFields, name: 'Bulgogi' } },
+    'PATCH /dishes/:id': { parameter: dishId, body: dishFields },
+    'POST /dishes/:id/merge': { parameter: dishId, body: { sourceId: duplicateDishId } },
+    'PUT /dishes/:id/photo': { parameter: dishId },
+    'DELETE /dishes/:id/photo': { parameter: dishId },
+    'PATCH /dish-categories': { body: { renamed: { from: '볶음', to: '메인' }, sortedNames: ['메인'] } },
     'GET /sales': { query: { limit: 50 } },
     'GET /sales/:id': { parameter: saleId },
     'POST /sales': { body: { ...saleFields, status: 'open', items: [{ ...item, salePrice: 4000 }] } },

@@ -12,6 +12,7 @@ import { registerChangeRoutes } from './modules/changes/routes';
 import { registerCustomerImportRoutes } from './modules/customerImport/routes';
 import { registerCustomerRoutes } from './modules/customers/routes';
 import { registerDayRoutes } from './modules/days/routes';
+import { registerDishRoutes } from './modules/dishes/routes';
 import { registerEventRoutes } from './modules/events/routes';
 import { registerFileHandling } from './modules/files/registerFileHandling';
 import { registerHealthRoutes } from './modules/health/routes';
@@ -24,6 +25,7 @@ import { registerNotificationRoutes } from './modules/notifications/routes';
 import { registerOrderMoneyRoutes } from './modules/orders/moneyRoutes';
 import { registerOrderRoutes } from './modules/orders/routes';
 import { registerPasskeyRoutes, registerPublicPasskeyRoutes } from './modules/passkeys/routes';
+import { registerPhotoRoutes } from './modules/photos/routes';
 import { registerSaleRoutes } from './modules/sales/routes';
 import { registerSettlementRoutes } from './modules/settlement/routes';
 import { registerStoreRoutes } from './modules/stores/routes';
@@ -50,6 +52,7 @@ async function registerPublicScope(app: App): Promise<void> {
   registerOpenApiRoute(app);
   registerSignInRoutes(app);
   registerPublicPasskeyRoutes(app);
+  registerPhotoRoutes(app);
   registerLinkRoutes(app, linkOptions);
   registerWebRoutes(app, linkOptions);
 }
@@ -62,6 +65,7 @@ async function registerSessionScope(app: App): Promise<void> {
   registerStoreRoutes(app);
   registerMemberRoutes(app);
   registerNotificationRoutes(app);
+  registerDishRoutes(app);
   registerMenuRoutes(app);
   registerSaleRoutes(app);
   registerLinkReplacementRoutes(app);

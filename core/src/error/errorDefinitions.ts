@@ -140,6 +140,26 @@ export const ERROR_DEFINITIONS = {
     en: `A menu can have at most ${LIMITS.itemsPerMenu} items`,
     ko: `메뉴는 ${LIMITS.itemsPerMenu}개까지 등록할 수 있어요`,
   }),
+  too_many_dishes: defineError(409, {
+    en: `The catalog holds at most ${LIMITS.dishesPerStore} dishes. Archive those that you no longer make`,
+    ko: `반찬은 ${LIMITS.dishesPerStore}개까지 등록할 수 있어요. 더 만들지 않는 반찬은 보관해 주세요`,
+  }),
+  too_many_categories: defineError(409, {
+    en: `A store can have at most ${LIMITS.categoriesPerStore} categories`,
+    ko: `분류는 ${LIMITS.categoriesPerStore}개까지 만들 수 있어요`,
+  }),
+  dish_name_in_use: defineError(409, {
+    en: 'Another dish, which may be archived, has this name. Merge the two if they are the same',
+    ko: '같은 이름의 반찬이 이미 있어요(보관한 반찬 포함). 같은 반찬이면 합쳐 주세요',
+  }),
+  photo_unreadable: defineError(400, {
+    en: 'This file is not a readable JPEG, PNG or WebP photo',
+    ko: '사진을 읽을 수 없어요. JPEG, PNG, WebP 사진만 올릴 수 있어요',
+  }),
+  photo_too_large: defineError(413, {
+    en: `A photo can have at most ${LIMITS.photoFileBytes / BYTES_PER_MEGABYTE} MB and ${LIMITS.photoPixels / 1_000_000} megapixels`,
+    ko: `${LIMITS.photoFileBytes / BYTES_PER_MEGABYTE}MB, ${LIMITS.photoPixels / 10_000}만 화소 이하의 사진만 올릴 수 있어요`,
+  }),
   invalid_sale_period: defineError(400, getReasonText('endBeforeStart')),
   invalid_sale_price: defineError(400, getReasonText('salePriceAbovePrice')),
   invalid_bundle_item: defineError(400, {

@@ -19,6 +19,11 @@ export function deriveRefundId(correctionId: string): string {
   return deriveId(correctionId, 'refund');
 }
 
+/** attemptIndex is above 0 when a dish that has since been renamed or merged has the id of a lower index. */
+export function deriveDishId(storeId: string, nameKey: string, attemptIndex: number): string {
+  return deriveId(storeId, 'dish', String(attemptIndex), nameKey);
+}
+
 /** occurrenceIndex distinguishes the messages of one thread that have the same fingerprint. */
 export function deriveMessageKey(menuId: string, fingerprint: string, occurrenceIndex: number): string {
   return deriveId(menuId, 'message', String(occurrenceIndex), fingerprint);

@@ -23,8 +23,10 @@ export function copyMenuItems(
 ): MenuDay {
   const existingItemIds = new Set(target.items.map((item) => item.id));
   const items = source.items
-    .map(({ id, name, description, price, closingQty, hiddenReason }) => ({
+    .map(({ id, dishId, sizeLabel, name, description, price, closingQty, hiddenReason }) => ({
       id: deriveCopiedItemId(target.id, id),
+      dishId,
+      sizeLabel,
       name,
       description,
       price,

@@ -1,5 +1,7 @@
+import { addCalendarDays, toTimestamp } from '../date/businessDate';
 import { DomainError } from '../error/domainError';
 import { deriveMenuDayId } from '../id/derivedIds';
+import type { Store } from '../store/schemas';
 import { LIMITS } from '../validation/limits';
 import { mergeDefined } from '../validation/mergeDefined';
 import { removeBundleItems } from './bundles';
@@ -14,6 +16,8 @@ import type {
 import type { Bundle, Menu, MenuDay, MenuItem, Sale } from './schemas';
 
 const NEW_ITEM_DEFAULTS = {
+  dishId: null,
+  sizeLabel: null,
   description: null,
   salePrice: null,
   closingQty: null,
@@ -26,8 +30,10 @@ const NEW_ITEM_DEFAULTS = {
   sort: 0,
 };
 
-function applyItemUpdate(item: MenuItem, { expectsNoOrders, ...fields }: MenuItemUpdate): MenuItem {
-  const updatedItem = mergeDefined(item, fields);
+/** A new name without a dishId unlinks the item from its dish. linkDishes then finds one, and applies the dish's fields. */
+function applyItemUpdate(item: MenuItem, { expectsNoOrders, category, origin, ...fields }: MenuItemUpdate): MenuItem {
+  const isRenamed = fields.name !== undefined && fields.name !== item.name;
+  const updatedItem = mergeDefined(isRenamed ? { ...item, dishId: null, sizeLabel: null } : item, fields);
   if (expectsNoOrders && item.orderedQty > 0 && updatedItem.name !== item.name) {
     throw new DomainError('renamed_item_has_orders', { menuItemId: item.id, name: item.name });
   }
@@ -44,7 +50,7 @@ function applyItemChanges(menu: Menu, changes: WithItemIds<MenuChanges>): MenuIt
   for (const input of changes.items ?? []) {
     const { id, name, price } = input;
     const newItem: MenuItem = { ...NEW_ITEM_DEFAULTS, id, name, price, hiddenReason, menuId: menu.id };
-    itemsById.set(id, mergeDefined(itemsById.get(id) ?? newItem, input));
+    itemsById.set(id, applyItemUpdate(itemsById.get(id) ?? newItem, input));
   }
   for (const update of changes.itemUpdates ?? []) {
     const item = itemsById.get(update.id);
@@ -56,6 +62,11 @@ function applyItemChanges(menu: Menu, changes: WithItemIds<MenuChanges>): MenuIt
   return [...sortedIds]
     .flatMap((itemId) => itemsById.get(itemId) ?? [])
     .map((item, index) => (item.sort === index ? item : { ...item, sort: index }));
+}
+
+/** Returns the items that `changes` adds or edits. */
+export function listItemInputs({ items = [], itemUpdates = [] }: WithItemIds<MenuChanges>): MenuItemUpdate[] {
+  return [...items, ...itemUpdates];
 }
 
 function applyBundleChanges(menu: Menu, changes: MenuChanges): Bundle[] {
@@ -76,6 +87,12 @@ export function buildEmptyMenuDay(storeId: string, date: string, linkToken: stri
     items: [],
     bundles: [],
   };
+}
+
+/** Returns an empty menu day with the store's usual cutoff. */
+export function buildNewMenuDay({ id, usualCutoff }: Store, date: string, linkToken: string): MenuDay {
+  const cutoffAt = usualCutoff ? toTimestamp(addCalendarDays(date, -usualCutoff.daysBefore), usualCutoff.time) : null;
+  return { ...buildEmptyMenuDay(id, date, linkToken), cutoffAt };
 }
 
 export function applyMenuDayChanges(menuDay: MenuDay, changes: WithItemIds<SaveMenuDayRequest>): MenuDay {

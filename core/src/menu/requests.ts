@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { categorySchema, originSchema, sizeLabelSchema } from '../dish/requests';
 import { withReason } from '../validation/describeIssue';
 import {
   amountSchema,
@@ -17,12 +18,16 @@ import { HIDDEN_REASONS, MENU_STATUSES, type Bundle } from './schemas';
 
 export const menuItemInputSchema = z.object({
   id: idSchema.optional(),
+  dishId: idSchema.nullish().describe('Without it, the name finds or creates the dish'),
+  sizeLabel: toOptionalText(sizeLabelSchema).describe('The default is the size at the end of the name'),
   name: nameSchema,
   description: toOptionalText(createLineSchema(LIMITS.descriptionLength)),
   price: amountSchema,
   closingQty: stockQtySchema.nullish(),
   soldOut: z.boolean().optional(),
   hiddenReason: z.enum(HIDDEN_REASONS).nullish(),
+  category: categorySchema.describe('For a dish that has no category'),
+  origin: originSchema.describe('Replaces the origin of the dish'),
 });
 
 export const saleItemInputSchema = menuItemInputSchema
@@ -85,7 +90,9 @@ export type SaveMenuDayRequest = z.infer<typeof saveMenuDayRequestSchema>;
 /** The fields of a menu day that a copy reads. Parsing a MenuDay removes all others. */
 export const copySourceSchema = z.object({
   cutoffAt: timestampSchema.nullable(),
-  items: z.array(menuItemInputSchema.omit({ soldOut: true }).extend({ id: idSchema })).max(LIMITS.itemsPerMenu),
+  items: z
+    .array(menuItemInputSchema.omit({ soldOut: true, category: true, origin: true }).extend({ id: idSchema }))
+    .max(LIMITS.itemsPerMenu),
   bundles: bundlesInputSchema,
 });
 export type CopySource = z.infer<typeof copySourceSchema>;

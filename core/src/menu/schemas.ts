@@ -9,6 +9,8 @@ export const HIDDEN_REASONS = ['unreviewed', 'staff_only'] as const;
 export const menuItemSchema = z.object({
   id: z.string(),
   menuId: z.string().describe('Id of the menu day or sale'),
+  dishId: z.string().nullable().describe('null if the catalog was full when the item was saved'),
+  sizeLabel: z.string().nullable(),
   name: z.string(),
   description: z.string().nullable(),
   price: z.int(),
@@ -65,6 +67,5 @@ export type Menu = MenuDay | Sale;
 export const menuDayListSchema = z.object({ menuDays: z.array(menuDaySchema), nextCursor: z.string().nullable() });
 export type MenuDayList = z.infer<typeof menuDayListSchema>;
 
-export const dishSchema = menuItemSchema.pick({ name: true, description: true, price: true, closingQty: true });
-/** The values that an item name had on its most recent menu day. */
-export type Dish = z.infer<typeof dishSchema>;
+/** What the owner types for an item. */
+export type ItemValues = Pick<MenuItem, 'name' | 'description' | 'price' | 'closingQty'>;

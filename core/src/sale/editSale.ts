@@ -23,7 +23,8 @@ export function applySaleCreation(storeId: string, request: NewSaleRequest, know
     const source = sourcesById.get(item.sourceItemId);
     const qty = source ? Math.min(item.closingQty ?? Infinity, calculateSurplusQty(source)) : (item.closingQty ?? 0);
     if (source && qty > 0) sourcesById.set(source.id, { ...source, soldOut: true, movedQty: source.movedQty + qty });
-    return { ...item, closingQty: qty, producedQty: qty };
+    const { dishId, sizeLabel } = source ?? item;
+    return { ...item, dishId, sizeLabel, closingQty: qty, producedQty: qty };
   });
   return { sale: { ...sale, items }, sourceItems: [...sourcesById.values()] };
 }

@@ -6,10 +6,17 @@ import { withReason } from '../validation/describeIssue';
 import { amountSchema, createLineSchema, idSchema, nameSchema, toOptionalText } from '../validation/fields';
 import { LIMITS } from '../validation/limits';
 
+const usualCutoffSchema = z
+  .object({ daysBefore: z.int().min(0).max(LIMITS.usualCutoffDays), time: z.iso.time({ precision: -1 }) })
+  .nullable()
+  .describe('The cutoff that a new menu day takes, in Korean time');
+
 export const storeSchema = z.object({
   id: z.string(),
   name: z.string(),
   regions: z.array(z.string()),
+  dishCategories: z.array(z.string()),
+  usualCutoff: usualCutoffSchema,
   locale: z.enum(LOCALES),
   linkToken: z.string().describe('The permanent link, which leads to the menus that are open'),
   phone: z.string().nullable(),
@@ -74,6 +81,7 @@ export const updateStoreRequestSchema = createStoreRequestSchema
       .array(z.object({ from: nameSchema, to: nameSchema }))
       .max(LIMITS.regionsPerStore)
       .describe('The customers and orders of each old name move to the new one'),
+    usualCutoff: usualCutoffSchema,
     notifyChatId: toOptionalText(chatIdSchema),
     phone: toOptionalText(storePhoneSchema),
     bankAccount: toOptionalText(createLineSchema(LIMITS.descriptionLength)),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { customerSchema } from '../customer/schemas';
+import { dishSchema } from '../dish/schemas';
 import { menuDaySchema, menuItemSchema, saleSchema } from '../menu/schemas';
 import { orderSchema } from '../order/schemas';
 import { storeSchema } from '../store/schemas';
@@ -18,6 +19,7 @@ const changedRowsSchema = z.object({
   menuItems: z.array(menuItemSchema.extend(tombstoneField)),
   orders: z.array(orderSchema),
   customers: z.array(customerSchema).describe('Includes those that are no longer active'),
+  dishes: z.array(dishSchema).describe('Includes archived dishes and merged records'),
 });
 /** The rows of each type that devices replicate. */
 export type ChangedRows = z.infer<typeof changedRowsSchema>;

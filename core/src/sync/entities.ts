@@ -1,5 +1,7 @@
 import { listPhones } from '../customer/phone';
 import type { Customer } from '../customer/schemas';
+import type { CatalogReader } from '../dish/catalog';
+import type { Dish } from '../dish/schemas';
 import { DomainError } from '../error/domainError';
 import type { Menu, Sale } from '../menu/schemas';
 import type { Order } from '../order/schemas';
@@ -7,30 +9,39 @@ import { selectClearanceSales } from '../sale/clearanceStock';
 import type { Store } from '../store/schemas';
 
 /** The lookups that a rule may make. The phone answers from its replica, and the server from the rows that it loaded. */
-export type EntityReader = {
-  store: Store;
+export type EntityReader = CatalogReader & {
   /** The menu has its items, without the deleted ones. */
   findMenu: (menuId: string) => Menu | undefined;
   findMenuByItemId: (menuItemId: string) => Menu | undefined;
   listClearanceSales: (sourceItemId: string) => Sale[];
+  listMenusWithDish: (dishId: string) => Menu[];
   findOrder: (orderId: string) => Order | undefined;
   /** Also returns a merged, deleted or anonymized record. */
   findCustomer: (customerId: string) => Customer | undefined;
   findCustomerByPhone: (phone: string) => Customer | undefined;
 };
 
-export type EntityLists = { menus?: Menu[]; orders?: Order[]; customers?: Customer[] };
+export type EntityLists = {
+  menus?: Menu[];
+  orders?: Order[];
+  customers?: Customer[];
+  dishes?: Dish[];
+  stores?: Store[];
+};
 
 /** Each lookup scans a list, so pass only the entities that one mutation needs. */
 export function createEntityReader(
   store: Store,
-  { menus = [], orders = [], customers = [] }: EntityLists,
+  { menus = [], orders = [], customers = [], dishes = [] }: EntityLists,
 ): EntityReader {
   return {
     store,
     findMenu: (menuId) => menus.find(({ id }) => id === menuId),
     findMenuByItemId: (menuItemId) => menus.find(({ items }) => items.some(({ id }) => id === menuItemId)),
     listClearanceSales: (sourceItemId) => selectClearanceSales(menus, sourceItemId),
+    listMenusWithDish: (dishId) => menus.filter(({ items }) => items.some((item) => item.dishId === dishId)),
+    findDish: (dishId) => dishes.find(({ id }) => id === dishId),
+    listDishes: () => dishes,
     findOrder: (orderId) => orders.find(({ id }) => id === orderId),
     findCustomer: (customerId) => customers.find(({ id }) => id === customerId),
     findCustomerByPhone: (phone) => customers.find((customer) => listPhones(customer).includes(phone)),
@@ -47,6 +58,8 @@ export function mergeEntities(entities: EntityLists, changes: EntityLists): Requ
     menus: mergeById(entities.menus, changes.menus),
     orders: mergeById(entities.orders, changes.orders),
     customers: mergeById(entities.customers, changes.customers),
+    dishes: mergeById(entities.dishes, changes.dishes),
+    stores: mergeById(entities.stores, changes.stores),
   };
 }
 

@@ -1,10 +1,10 @@
-import { buildEmptyMenuDay } from '../menu/editMenu';
+import { buildNewMenuDay } from '../menu/editMenu';
 import type { Menu, MenuDay, MenuItem } from '../menu/schemas';
 import { listSourceItemIds } from '../sale/editSale';
 import type { EntityReader } from './entities';
 
 export function findOrBuildMenuDay(entities: EntityReader, date: string, linkToken: string): MenuDay {
-  const emptyMenuDay = buildEmptyMenuDay(entities.store.id, date, linkToken);
+  const emptyMenuDay = buildNewMenuDay(entities.store, date, linkToken);
   const menu = entities.findMenu(emptyMenuDay.id);
   return menu?.kind === 'day' ? menu : emptyMenuDay;
 }

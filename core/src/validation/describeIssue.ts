@@ -34,6 +34,11 @@ const REASON_MESSAGES = {
     en: 'Enter less than the items cost separately',
     ko: '따로 살 때보다 낮은 가격을 입력해 주세요',
   },
+  duplicateSize: { en: 'Each size needs its own name', ko: '크기 이름이 겹쳐요' },
+  dishAliases: {
+    en: `Enter at most ${LIMITS.aliasesPerDish} names of up to ${LIMITS.nameLength} characters`,
+    ko: `${LIMITS.nameLength}자 이하로 ${LIMITS.aliasesPerDish}개까지 적을 수 있어요`,
+  },
   oneMenuId: { en: 'Send either menuDayId or saleId', ko: '메뉴나 세일 중 하나를 선택해 주세요' },
   salePriceAbovePrice: {
     en: 'The sale price cannot exceed the original price',

@@ -1,10 +1,10 @@
-import type { Dish } from '@chanjang/core';
+import type { ItemValues } from '@chanjang/core';
 import type { ReactElement } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 
-type DishSuggestionsProps = { dishes: Dish[]; onSelect: (dish: Dish) => void };
+type DishSuggestionsProps = { dishes: ItemValues[]; onSelect: (dish: ItemValues) => void };
 
 export function DishSuggestions({ dishes, onSelect }: DishSuggestionsProps): ReactElement | null {
   const { formatWon } = useFormatters();

@@ -1,4 +1,4 @@
-import { toComparisonKey, type Dish, type MenuItem, type MenuItemInput } from '@chanjang/core';
+import { toComparisonKey, type ItemValues, type MenuItem, type MenuItemInput } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ type MenuItemFieldsProps = {
   /** The menu's items other than the edited one. */
   otherItems: MenuItem[];
   /** The candidates for name suggestions. */
-  dishes: Dish[];
+  dishes: ItemValues[];
 };
 
 export function MenuItemFields({ form, hasSalePrice, otherItems, dishes }: MenuItemFieldsProps): ReactElement {
@@ -29,7 +29,7 @@ export function MenuItemFields({ form, hasSalePrice, otherItems, dishes }: MenuI
   const isDuplicate =
     !isSubmitting && otherItems.some((item) => toComparisonKey(item.name) === toComparisonKey(typedName));
 
-  function applyDish(dish: Dish): void {
+  function applyDish(dish: ItemValues): void {
     for (const field of DISH_FIELDS) setValue(field, dish[field], { shouldDirty: true, shouldValidate: true });
   }
 

@@ -1,4 +1,4 @@
-import { formatNumber, type Dish } from '@chanjang/core';
+import { formatNumber, type ItemValues } from '@chanjang/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function ProposalRow({ review, onSelectedChange, onEdit }: ProposalRowPro
   const { formatWon } = useFormatters();
   const { proposal, dish, existingItem, status } = review;
 
-  function formatValues({ price, closingQty }: Dish): string {
+  function formatValues({ price, closingQty }: ItemValues): string {
     const limit =
       closingQty === null ? t('common:stock.unlimited') : t('item.closingQtyValue', { qty: formatNumber(closingQty) });
     return `${formatWon(price)} · ${limit}`;

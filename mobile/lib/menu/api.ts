@@ -1,4 +1,4 @@
-import type { Dish, MenuDayList } from '@chanjang/core';
+import type { ItemValues, MenuDayList } from '@chanjang/core';
 import type { AxiosInstance } from 'axios';
 
 const MENU_DAY_PAGE_SIZE = 10;
@@ -8,7 +8,7 @@ export async function fetchMenuDays(apiClient: AxiosInstance, cursor: string | n
   return response.data;
 }
 
-export async function fetchDishes(apiClient: AxiosInstance): Promise<Dish[]> {
-  const response = await apiClient.get<{ dishes: Dish[] }>('/dishes');
+export async function fetchDishes(apiClient: AxiosInstance): Promise<ItemValues[]> {
+  const response = await apiClient.get<{ dishes: ItemValues[] }>('/dishes');
   return response.data.dishes;
 }

@@ -1,4 +1,4 @@
-import { isDateInWindow, type Dish, type MenuDay } from '@chanjang/core';
+import { isDateInWindow, type ItemValues, type MenuDay } from '@chanjang/core';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -66,7 +66,7 @@ export function useMenuDays(): MenuDaysResult {
 }
 
 /** Offline, only the dishes of the replica's menus. */
-export function useDishes(): Dish[] {
+export function useDishes(): ItemValues[] {
   const apiClient = useApiClient();
   const replicaDays = useReplicaMenuDays();
   const { data: serverDishes } = useQuery({ queryKey: menuKeys.dishes(), queryFn: () => fetchDishes(apiClient) });

@@ -3,7 +3,7 @@ import {
   menuItemInputSchema,
   mergeDefined,
   toComparisonKey,
-  type Dish,
+  type ItemValues,
   type MenuChanges,
   type MenuItem,
   type ParsedMenuPost,
@@ -13,8 +13,8 @@ import {
 import { buildItemUpdate, findDuplicateItemIds } from './menuItems';
 
 /** An item read from a post. An undefined field leaves the value of the matching menu item as it is. */
-export type ItemProposal = Pick<Dish, 'name' | 'price'> &
-  Partial<Dish> & {
+export type ItemProposal = Pick<ItemValues, 'name' | 'price'> &
+  Partial<ItemValues> & {
     id: string;
     isSelected: boolean;
     /** What the post says is left. It is the closing quantity of a new item only. */
@@ -28,7 +28,7 @@ export type ProposalReview = {
   /** The menu item with the same name, ignoring spaces and letter case. */
   existingItem: MenuItem | undefined;
   /** The values that the item has once it is saved. */
-  dish: Dish;
+  dish: ItemValues;
   status: ProposalStatus;
 };
 
@@ -45,7 +45,7 @@ export function proposeItems({ items, hasRemainingQtys }: ParsedMenuPost, genera
   }));
 }
 
-function getProposalStatus(dish: Dish, existingItem: MenuItem | undefined): ProposalStatus {
+function getProposalStatus(dish: ItemValues, existingItem: MenuItem | undefined): ProposalStatus {
   if (!menuItemInputSchema.safeParse(dish).success) return 'invalid';
   if (!existingItem) return 'new';
   const { price, closingQty, description } = existingItem;
@@ -61,7 +61,7 @@ export function reviewProposals(proposals: ItemProposal[], menuItems: MenuItem[]
   return proposals.map((proposal) => {
     const { name, price, closingQty, description } = proposal;
     const existingItem = itemsByNameKey.get(toComparisonKey(name));
-    const currentDish: Dish = existingItem ?? {
+    const currentDish: ItemValues = existingItem ?? {
       name,
       price,
       closingQty: proposal.remainingQty ?? null,

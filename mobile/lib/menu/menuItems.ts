@@ -1,7 +1,7 @@
 import {
   normalizeText,
   toComparisonKey,
-  type Dish,
+  type ItemValues,
   type MenuItem,
   type MenuItemInput,
   type MenuItemUpdate,
@@ -25,7 +25,7 @@ export function moveItemId(items: MenuItem[], itemId: string, targetIndex: numbe
 }
 
 /** Returns the dishes that contain typedName and are not among menuItems, earliest match first. */
-export function suggestDishes(dishes: Dish[], typedName: string, menuItems: MenuItem[]): Dish[] {
+export function suggestDishes(dishes: ItemValues[], typedName: string, menuItems: MenuItem[]): ItemValues[] {
   const typedKey = toComparisonKey(normalizeText(typedName));
   const menuNameKeys = new Set(menuItems.map((item) => toComparisonKey(item.name)));
   return dishes

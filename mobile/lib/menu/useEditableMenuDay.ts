@@ -1,4 +1,4 @@
-import { buildEmptyMenuDay, type DaySnapshot, type MenuDay } from '@chanjang/core';
+import { buildNewMenuDay, type DaySnapshot, type MenuDay } from '@chanjang/core';
 import { useMemo } from 'react';
 
 import { useMembership } from '@/lib/auth/hooks';
@@ -7,5 +7,5 @@ import { createLinkToken } from '@/lib/id/generateIds';
 /** Returns the day's menu, or an empty draft that its first mutation creates on the server. */
 export function useEditableMenuDay({ date, menuDay }: DaySnapshot): MenuDay {
   const { store } = useMembership();
-  return useMemo(() => menuDay ?? buildEmptyMenuDay(store.id, date, createLinkToken()), [menuDay, store.id, date]);
+  return useMemo(() => menuDay ?? buildNewMenuDay(store, date, createLinkToken()), [menuDay, store, date]);
 }

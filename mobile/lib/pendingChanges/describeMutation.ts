@@ -104,6 +104,14 @@ export function describeMutation(mutation: Mutation, context: DescriptionContext
     case 'createSale':
     case 'updateSale':
       return { icon: Tag, title: t(`change.${mutation.type}`), detail: describeMenuChanges(mutation, context) };
+    case 'createDish':
+      return { icon: Soup, title: t('change.createDish', { name: mutation.body.name }) };
+    case 'updateDish':
+      return { icon: Soup, title: t('change.updateDish', { name: mutation.dishName }) };
+    case 'mergeDishes':
+      return { icon: Soup, title: t('change.mergeDishes', { name: mutation.dishName, source: mutation.sourceName }) };
+    case 'updateCategories':
+      return { icon: Soup, title: t('change.updateCategories') };
     case 'setSoldOut':
       return {
         icon: Soup,

@@ -22,6 +22,9 @@ const FIXABLE_CODES: ErrorCode[] = [
   'phone_in_use',
   'combined_note_too_long',
   'too_many_items',
+  'too_many_dishes',
+  'too_many_categories',
+  'dish_name_in_use',
 ];
 
 function getRetryOption(code: string): RejectionOptions['retry'] {
@@ -39,6 +42,10 @@ function getEntityRoute(mutation: Exclude<Mutation, { type: 'createOrder' }>): H
       return '/sales';
     case 'updateSale':
       return getSaleRoute(mutation.saleId);
+    case 'createDish':
+    case 'updateDish':
+    case 'mergeDishes':
+    case 'updateCategories':
     case 'setSoldOut':
       return '/menu';
     case 'addProduction':

@@ -20,6 +20,7 @@ import { LINK_LIMITS_SQL } from './migrations/016LinkLimits';
 import { MENU_ITEM_STATE_SQL } from './migrations/017MenuItemState';
 import { CORRECTIONS_SQL } from './migrations/018Corrections';
 import { ORDER_DETAILS_SQL } from './migrations/019OrderDetails';
+import { DISHES_SQL } from './migrations/020Dishes';
 
 function toMigration(statements: string): Migration {
   return {
@@ -50,6 +51,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '017_menu_item_state': toMigration(MENU_ITEM_STATE_SQL),
   '018_corrections': toMigration(CORRECTIONS_SQL),
   '019_order_details': toMigration(ORDER_DETAILS_SQL),
+  '020_dishes': toMigration(DISHES_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

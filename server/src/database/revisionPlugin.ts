@@ -14,6 +14,7 @@ const REVISION_COLUMNS: Record<string, string> = {
   menu_items: 'revision',
   orders: 'revision',
   customers: 'revision',
+  dishes: 'revision',
 };
 
 function listRevisionUpdates(table: OperationNode | undefined, revision: number): ColumnUpdateNode[] {

@@ -1,6 +1,8 @@
 import type {
   Bundle,
   Customer,
+  Dish,
+  DishSize,
   EditEvent,
   Invite,
   Member,
@@ -11,6 +13,7 @@ import type {
   OrderLine,
   Passkey,
   Payment,
+  PhotoUrls,
   PrepaidEntry,
   StatusEvent,
   RevocationCause,
@@ -50,7 +53,13 @@ type PendingNotificationTable = InsertionOrder & {
 /** `revision` increases with each write transaction of the store. */
 type StoreTable = WithDefaults<
   Store & { revision: number },
-  'locale' | 'areLinksPaused' | 'isDeliveryEnabled' | 'defaultDeliveryFee' | 'minDeliverySubtotal' | 'revision'
+  | 'locale'
+  | 'areLinksPaused'
+  | 'isDeliveryEnabled'
+  | 'defaultDeliveryFee'
+  | 'minDeliverySubtotal'
+  | 'dishCategories'
+  | 'revision'
 >;
 
 /** Holds menu days and sales. linkToken is the token to display; `links` has all tokens that resolve. */
@@ -107,6 +116,9 @@ export type Tables = {
   menus: MenuTable & Replicated & { isDeleted: Generated<boolean> };
   /** A deleted item keeps its row, because an offline device may already have sold it. */
   menuItems: MenuItem & Replicated & { storeId: string; isDeleted: Generated<boolean> };
+  dishes: Omit<Dish, keyof PhotoUrls | 'olderServings' | 'sizes'> &
+    Replicated & { storeId: string; sizes: JSONColumnType<DishSize[]> };
+  photos: { id: string; storeId: string; large: Buffer; thumbnail: Buffer };
   /** menuId is null for a store link. A revoked token keeps its row, so that a late write cannot add it again. */
   links: { token: string; storeId: string; menuId: string | null; isRevoked: Generated<boolean> };
   /** lastEdits holds the latest edit of each field, so that a device can see what its own edit replaced. */

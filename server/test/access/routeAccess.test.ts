@@ -24,6 +24,8 @@ const PUBLIC_PAGE_ROUTES = [
   'POST /order/:token',
   'GET /order/*',
   'GET /confirmation/:id',
+  'GET /photos/:id/large.jpg',
+  'GET /photos/:id/thumbnail.webp',
   ...Object.keys(ASSET_TYPES).map((name) => `GET /assets/:version/${name}`),
 ];
 
@@ -43,6 +45,12 @@ const OWNER_ROUTES = [
   'PUT /menu-days/:date',
   'POST /menu-days/:id/copy',
   'POST /menu-days/:id/replace-link',
+  'POST /dishes',
+  'PATCH /dishes/:id',
+  'POST /dishes/:id/merge',
+  'PUT /dishes/:id/photo',
+  'DELETE /dishes/:id/photo',
+  'PATCH /dish-categories',
   'POST /sales',
   'PATCH /sales/:id',
   'DELETE /sales/:id',

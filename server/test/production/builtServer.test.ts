@@ -1,7 +1,9 @@
 import { createDeployment } from '@chanjang/dev/test/deployment';
 import { readSignInCode } from '@chanjang/dev/test/shopFixture';
 import { sql } from 'kysely';
+import sharp from 'sharp';
 import { expect, it, onTestFinished } from 'vitest';
+import { buildUpload } from '../customers/importHelpers';
 import { buildXlsx } from '../files/workbooks';
 import { startShop } from './startShop';
 
@@ -64,4 +66,15 @@ it('reads an uploaded workbook in its worker', async () => {
   form.append('file', new Blob([buildXlsx({ List: [['name'], ['Kim']] })]), 'customers.xlsx');
 
   expect((await shop.owner.post('/customers/import', form)).createdCount).toBe(1);
+});
+
+it('encodes and serves a photo', async () => {
+  const { shop, menuDay } = await startShop();
+  const content = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
+
+  const dish = await shop.owner.put(`/dishes/${menuDay.items[0].dishId}/photo`, buildUpload(content));
+
+  expect((await shop.guest.send('GET', dish.thumbnailUrl)).headers['content-type']).toBe('image/webp');
 });

@@ -34,6 +34,8 @@ export async function createPopulatedShop() {
     menuDayId: menuDay.id,
     menuItemId: menuDay.items[0].id,
     linkToken: menuDay.linkToken,
+    dishId: menuDay.items[0].dishId,
+    duplicateDishId: sale.items[0].dishId,
     saleId: sale.id,
     saleItemId: sale.items[0].id,
     customerId,

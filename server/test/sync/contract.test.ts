@@ -26,18 +26,24 @@ function omitTombstones(rows) {
 }
 
 async function readEntities(shop) {
-  const { menus, menuItems, orders, customers } = await pullChanges(shop.owner);
+  const { menus, menuItems, orders, customers, dishes, stores } = await pullChanges(shop.owner);
   const items = omitTombstones(menuItems).sort((first, second) => first.sort - second.sort);
   const listItems = (menu) => items.filter((item) => item.menuId === menu.id);
-  return { menus: omitTombstones(menus).map((menu) => ({ ...menu, items: listItems(menu) })), orders, customers };
+  return {
+    menus: omitTombstones(menus).map((menu) => ({ ...menu, items: listItems(menu) })),
+    orders,
+    customers,
+    dishes,
+    stores,
+  };
 }
 
-/** Indexes `entities` by id, without the two fields that need the server's whole history: number and lastOrderAt. */
+/** Indexes `entities` by id, without the fields that need the server's whole history. */
 function indexEntities(entities) {
   return Object.fromEntries(
     Object.values(entities)
       .flat()
-      .map(({ number, lastOrderAt, ...entity }) => [entity.id, entity]),
+      .map(({ number, lastOrderAt, olderServings, ...entity }) => [entity.id, entity]),
   );
 }
 
@@ -55,7 +61,7 @@ describe.each(Object.entries(CONTRACT_CASES))('%s', (type, cases) => {
       const before = await readEntities(shop);
       const { method, path } = getMutationRoute(mutation);
 
-      const deviceChanges = applyQueuedMutation(mutation, createEntityReader(shop.store, before));
+      const deviceChanges = applyQueuedMutation(mutation, createEntityReader(before.stores[0], before));
       const response = await shop.owner.send(method, path, mutation.body, {
         ...SAVED_OFFLINE,
         'idempotency-key': mutation.id,

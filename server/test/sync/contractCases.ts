@@ -71,6 +71,18 @@ export const CONTRACT_CASES = {
       date: '2027-03-11',
       body: { linkToken: generateLinkToken(randomBytes), items: [{ id: randomUUID(), name: 'Namul', price: 3000 }] },
     }),
+    'with sizes and a category': ({ menuDay }) => ({
+      date: menuDay.date,
+      body: {
+        linkToken: menuDay.linkToken,
+        items: ['Japchae (L)', '제육볶음 소'].map((name) => ({
+          id: randomUUID(),
+          name,
+          price: 9000,
+          category: 'Mains',
+        })),
+      },
+    }),
     'of an existing date': ({ menuDay, otherItem }) => ({
       date: menuDay.date,
       body: { linkToken: menuDay.linkToken, notice: 'Closing early', deletedItemIds: [otherItem.id] },
@@ -93,6 +105,27 @@ export const CONTRACT_CASES = {
     'that deletes a clearance item': async ({ item, owner }) => {
       const sale = await owner.post('/sales', buildClearanceRequest(item));
       return { saleId: sale.id, body: { title: 'Ended', deletedItemIds: [sale.items[0].id] } };
+    },
+  },
+  createDish: {
+    'with a new category': () => ({
+      body: { id: randomUUID(), name: 'Jeon', price: 5000, category: 'Mains', sizes: [{ label: '대', price: 9000 }] },
+    }),
+    'with a known name': () => ({ body: { id: randomUUID(), name: 'Japchae', price: 7000 } }),
+  },
+  updateDish: {
+    'of the price and an alias': ({ item }) => ({ dishId: item.dishId, body: { price: 7000, addedAlias: '잡채' } }),
+  },
+  mergeDishes: {
+    'of two dishes of one menu': ({ item, otherItem }) => ({
+      dishId: item.dishId,
+      body: { sourceId: otherItem.dishId },
+    }),
+  },
+  updateCategories: {
+    'that renames one': async ({ owner, item }) => {
+      await owner.patch(`/dishes/${item.dishId}`, { category: 'Mains' });
+      return { body: { renamed: { from: 'Mains', to: 'Noodles' } } };
     },
   },
   setSoldOut: {

@@ -1,3 +1,4 @@
+import { linkDishes } from '../../dish/linkDishes';
 import { DomainError } from '../../error/domainError';
 import { deriveCopiedItemId, deriveMenuDayId } from '../../id/derivedIds';
 import { copyMenuItems, hasItemsFromOtherSource } from '../../menu/copyMenuDay';
@@ -31,6 +32,7 @@ export const copyMenuDay: MutationDefinition<Request> = {
 
     const menuDay = copyMenuItems(source, target, deletedItemIds);
     assertValidMenu(menuDay);
-    return { menus: [menuDay] };
+    const { menu, ...catalogChanges } = linkDishes(menuDay, menuDay.items, { entities, isSavedOffline });
+    return { menus: [menu], ...catalogChanges };
   },
 };

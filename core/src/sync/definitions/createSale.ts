@@ -1,5 +1,6 @@
+import { linkDishes } from '../../dish/linkDishes';
 import { DomainError } from '../../error/domainError';
-import { assertValidMenu } from '../../menu/editMenu';
+import { assertValidMenu, listItemInputs } from '../../menu/editMenu';
 import { createSaleRequestSchema } from '../../menu/requests';
 import { applySaleCreation, isEmptyClearance, listSourceItemIds, type NewSaleRequest } from '../../sale/editSale';
 import { findSourceItems, listItemIds, replaceMenuItems } from '../menuRules';
@@ -23,6 +24,7 @@ export const createSale: MutationDefinition<{ body: NewSaleRequest }> = {
     // An offline device has displayed the link and may have entered orders, so its sale is stored, as sold out.
     if (isEmptyClearance(sale) && !isSavedOffline) throw new DomainError('no_surplus');
     assertValidMenu(sale);
-    return { menus: [sale, ...replaceMenuItems(entities, sourceItems)] };
+    const { menu, ...catalogChanges } = linkDishes(sale, listItemInputs(body), { entities, isSavedOffline });
+    return { menus: [menu, ...replaceMenuItems(entities, sourceItems)], ...catalogChanges };
   },
 };

@@ -1,5 +1,6 @@
+import { linkDishes } from '../../dish/linkDishes';
 import { deriveMenuDayId } from '../../id/derivedIds';
-import { applyMenuDayChanges, assertValidMenu } from '../../menu/editMenu';
+import { applyMenuDayChanges, assertValidMenu, listItemInputs } from '../../menu/editMenu';
 import { saveMenuDayRequestSchema, type SaveMenuDayRequest, type WithItemIds } from '../../menu/requests';
 import { findOrBuildMenuDay, listItemIds } from '../menuRules';
 import type { MutationDefinition } from '../mutationDefinition';
@@ -20,6 +21,7 @@ export const saveMenuDay: MutationDefinition<Request> = {
     const displayedStatus = body.displayedStatus ?? (isOwnDraft ? 'draft' : before.status);
     const menuDay = applyMenuDayChanges(before, { ...body, displayedStatus });
     assertValidMenu(menuDay);
-    return { menus: [menuDay] };
+    const { menu, ...catalogChanges } = linkDishes(menuDay, listItemInputs(body), { entities, isSavedOffline });
+    return { menus: [menu], ...catalogChanges };
   },
 };

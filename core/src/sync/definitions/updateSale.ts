@@ -1,5 +1,6 @@
+import { linkDishes } from '../../dish/linkDishes';
 import { DomainError } from '../../error/domainError';
-import { assertValidMenu } from '../../menu/editMenu';
+import { assertValidMenu, listItemInputs } from '../../menu/editMenu';
 import { updateSaleRequestSchema, type UpdateSaleRequest, type WithItemIds } from '../../menu/requests';
 import { applySaleUpdate } from '../../sale/editSale';
 import { findSourceItems, listItemIds, replaceMenuItems } from '../menuRules';
@@ -11,12 +12,13 @@ export const updateSale: MutationDefinition<{ saleId: string; body: WithItemIds<
   listCreatedIds: ({ body }) => listItemIds(body),
   listReferencedIds: ({ saleId }) => [saleId],
 
-  applyMutation({ saleId, body }, { entities }) {
+  applyMutation({ saleId, body }, { entities, isSavedOffline }) {
     const before = entities.findMenu(saleId);
     if (before?.kind !== 'sale') throw new DomainError('not_found');
 
     const { sale, sourceItems } = applySaleUpdate(before, body, findSourceItems(entities, before.items));
     assertValidMenu(sale);
-    return { menus: [sale, ...replaceMenuItems(entities, sourceItems)] };
+    const { menu, ...catalogChanges } = linkDishes(sale, listItemInputs(body), { entities, isSavedOffline });
+    return { menus: [menu, ...replaceMenuItems(entities, sourceItems)], ...catalogChanges };
   },
 };

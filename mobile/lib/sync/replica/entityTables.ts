@@ -4,6 +4,7 @@ import {
   selectClearanceSales,
   type ChangedRows,
   type Customer,
+  type Dish,
   type EntityReader,
   type Menu,
   type Order,
@@ -21,10 +22,12 @@ export type Entities = { [Type in EntityType]: Type extends 'menus' ? Menu : Cha
 export type EntityTables = {
   stores: Table<Store>;
   /** In order of date or startsAt. */
-  menus: Table<Menu, 'kind' | 'date' | 'itemId'>;
+  menus: Table<Menu, 'kind' | 'date' | 'itemId' | 'dishId'>;
   /** In order of business date and number, and then of entry on this device. */
   orders: Table<Order, 'businessDate' | 'customerId' | 'saleId' | 'paymentState'>;
   customers: Table<Customer, 'status' | 'phone'>;
+  /** In order of name. */
+  dishes: Table<Dish, 'status'>;
 };
 
 export function getPaymentState(order: Order): 'outstanding' | 'refundDue' | 'settled' {
@@ -55,6 +58,7 @@ export function createEntityTables(): EntityTables {
         kind: (menu) => [menu.kind],
         date: (menu) => (menu.kind === 'day' ? [menu.date] : []),
         itemId: (menu) => menu.items.map((item) => item.id),
+        dishId: (menu) => menu.items.map((item) => item.dishId),
       },
       compareMenus,
     ),
@@ -68,15 +72,19 @@ export function createEntityTables(): EntityTables {
       compareOrders,
     ),
     customers: createTable({ status: (customer) => [customer.status], phone: (customer) => listPhones(customer) }),
+    dishes: createTable({ status: (dish) => [dish.status] }, (first, second) => compareTexts(first.name, second.name)),
   };
 }
 
-export function createTableReader({ menus, orders, customers }: EntityTables, store: Store): EntityReader {
+export function createTableReader({ menus, orders, customers, dishes }: EntityTables, store: Store): EntityReader {
   return {
     store,
     findMenu: menus.find,
     findMenuByItemId: (menuItemId) => menus.listBy('itemId', menuItemId)[0],
     listClearanceSales: (sourceItemId) => selectClearanceSales(menus.listBy('kind', 'sale'), sourceItemId),
+    listMenusWithDish: (dishId) => menus.listBy('dishId', dishId),
+    findDish: dishes.find,
+    listDishes: dishes.listAll,
     findOrder: orders.find,
     findCustomer: customers.find,
     findCustomerByPhone: (phone) => customers.listBy('phone', phone)[0],

@@ -4,11 +4,12 @@ import type { Customer, Menu, MenuItem, Mutation, Order, OrderLine, Payment, Sto
 import type { CustomerV1, MenuItemV1, MenuV1, OrderLineV1, OrderV1, PaymentV1, StoreV1 } from './version1';
 
 export function upgradeStore(store: StoreV1): Store {
-  return { ...store, areLinksPaused: false, maxLinkOrderTotal: null };
+  return { ...store, dishCategories: [], usualCutoff: null, areLinksPaused: false, maxLinkOrderTotal: null };
 }
 
 function upgradeMenuItem(item: MenuItemV1): MenuItem {
-  return { ...item, producedQtyByDate: {}, hiddenReason: null };
+  // The first pull supplies dishId and sizeLabel.
+  return { ...item, dishId: null, sizeLabel: null, producedQtyByDate: {}, hiddenReason: null };
 }
 
 export function upgradeMenu(menu: MenuV1): Menu {

@@ -39,7 +39,7 @@ async function loadRows(executor: Executor, scope: PullScope, keys: RowKey[]): P
   const entries = [];
   for (const type of ROW_TYPES) {
     const ids = keys.filter((key) => key.type === type).map((key) => key.id);
-    entries.push([type, ids.length === 0 ? [] : await ROW_SOURCES[type].loadRows(executor, scope.storeId, ids)]);
+    entries.push([type, ids.length === 0 ? [] : await ROW_SOURCES[type].loadRows(executor, scope, ids)]);
   }
   const rows: ChangedRows = Object.fromEntries(entries);
 

@@ -2,6 +2,7 @@ import { MAX_UNSETTLED_ORDER_COUNT, type ChangedRows, type OfflineWindow, type R
 import { sql, type RawBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { selectCustomers } from '../customers/queries';
+import { listDishesWithServings } from '../dishes/queries';
 import { MENU_ITEM_COLUMNS, selectMenusWithTombstones, toMenu } from '../menus/queries';
 import { selectOrders } from '../orders/queries';
 import { getStore } from '../stores/queries';
@@ -18,7 +19,7 @@ type RowSource<Type extends RowType> = {
   getChangeCondition: (scope: PullScope) => Condition;
   /** Each selects rows that are sent whatever their revision, through an index of its own. */
   listAddedConditions?: (scope: PullScope) => Condition[];
-  loadRows: (executor: Executor, storeId: string, ids: string[]) => Promise<ChangedRows[Type]>;
+  loadRows: (executor: Executor, scope: PullScope, ids: string[]) => Promise<ChangedRows[Type]>;
 };
 
 /** Money is outstanding or to refund. This is the predicate of the index orders_unsettled. */
@@ -68,17 +69,29 @@ function getUndatedCondition({ isSnapshot, sinceRevision }: PullScope): Conditio
   return isSnapshot ? sql`true` : sql`revision > ${sinceRevision}`;
 }
 
+/** The olderServings of a dish change when one of its days leaves the window, or an item before the window changes. */
+function listAddedDishConditions({ storeId, isSnapshot, sinceRevision, sinceDate, window }: PullScope): Condition[] {
+  if (isSnapshot) return [];
+  const hasLeftWindow = sql`menus.store_id = ${storeId} and date >= ${sinceDate}`;
+  const isChanged = sql`menu_items.store_id = ${storeId} and menu_items.revision > ${sinceRevision}`;
+  return (sinceDate < window.fromDate ? [hasLeftWindow, isChanged] : [isChanged]).map(
+    (itemCondition) => sql`id = any(array(
+      select dish_id from menu_items join menus on menus.id = menu_id where date < ${window.fromDate} and ${itemCondition}
+    ))`,
+  );
+}
+
 export const ROW_SOURCES: { [Type in RowType]: RowSource<Type> } = {
   stores: {
     relation: sql`(select id, id as store_id, settings_revision as revision from stores) as stores`,
     getChangeCondition: getUndatedCondition,
-    loadRows: async (executor, storeId) => [await getStore(executor, storeId)],
+    loadRows: async (executor, { storeId }) => [await getStore(executor, storeId)],
   },
   menus: {
     relation: sql`menus`,
     getChangeCondition: (scope) => sql`revision > ${scope.sinceRevision}`,
     listAddedConditions: listAddedMenuConditions,
-    async loadRows(executor, storeId, ids) {
+    async loadRows(executor, { storeId }, ids) {
       const rows = await selectMenusWithTombstones(executor, storeId).where('id', 'in', ids).execute();
       return rows.map((row) => ({ ...toMenu(row), isDeleted: row.isDeleted })).map(({ items, ...menu }) => menu);
     },
@@ -92,18 +105,24 @@ export const ROW_SOURCES: { [Type in RowType]: RowSource<Type> } = {
           not is_deleted and menu_id = any(array(select id from menus where store_id = ${scope.storeId} and ${isAdded}))
         `,
       ),
-    loadRows: (executor, _storeId, ids) =>
+    loadRows: (executor, _scope, ids) =>
       executor.selectFrom('menuItems').select(MENU_ITEM_COLUMNS).select('isDeleted').where('id', 'in', ids).execute(),
   },
   orders: {
     relation: sql`orders`,
     getChangeCondition: getOrderChangeCondition,
     listAddedConditions: listAddedOrderConditions,
-    loadRows: (executor, storeId, ids) => selectOrders(executor, storeId).where('orders.id', 'in', ids).execute(),
+    loadRows: (executor, { storeId }, ids) => selectOrders(executor, storeId).where('orders.id', 'in', ids).execute(),
   },
   customers: {
     relation: sql`customers`,
     getChangeCondition: getUndatedCondition,
-    loadRows: (executor, storeId, ids) => selectCustomers(executor, storeId).where('id', 'in', ids).execute(),
+    loadRows: (executor, { storeId }, ids) => selectCustomers(executor, storeId).where('id', 'in', ids).execute(),
+  },
+  dishes: {
+    relation: sql`dishes`,
+    getChangeCondition: getUndatedCondition,
+    listAddedConditions: listAddedDishConditions,
+    loadRows: (executor, { window }, ids) => listDishesWithServings(executor, ids, window.fromDate),
   },
 };

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { deriveCopiedItemId, deriveMenuDayId, generateLinkToken, type CopyMenuDayRequest } from '@chanjang/core';
-import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
+import { applyMenuRule } from './applyMenuRule';
 import { insertDeletedItems, listDeletedItemIds, listDeletedItems } from './itemQueries';
 import { findMenuDay, getMenuDay } from './queries';
 import { saveMenu } from './saveMenu';
@@ -25,8 +25,7 @@ export async function copyMenuDay(
   const deletedItemIds = await listDeletedItemIds(transaction, targetId);
 
   const body = { ...request, linkToken: request.linkToken ?? generateLinkToken(randomBytes) };
-  const rows = { menus: before && [before] };
-  const { menus } = applyRule(context, { type: 'copyMenuDay', source, body, deletedItemIds }, rows);
+  const menus = await applyMenuRule(context, { type: 'copyMenuDay', source, body, deletedItemIds }, before && [before]);
   for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
   if (context.isSavedOffline && !request.displayedSource) await copyDeletedItems(context, sourceId, targetId);
   return targetId;

@@ -1,10 +1,8 @@
-import { DomainError, type Dish, type MenuItem } from '@chanjang/core';
+import { DomainError, type MenuItem } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
 import type { StoreContext } from '../stores/storeTransaction';
 import { MENU_ITEM_COLUMNS } from './queries';
-
-const DISH_HISTORY_DAY_COUNT = 400;
 
 /** Also returns a deleted item. */
 export async function getMenuItem(executor: Executor, storeId: string, itemId: string): Promise<MenuItem> {
@@ -30,6 +28,8 @@ export async function upsertMenuItems(
       conflict
         .column('id')
         .doUpdateSet(({ ref }) => ({
+          dishId: ref('excluded.dishId'),
+          sizeLabel: ref('excluded.sizeLabel'),
           name: ref('excluded.name'),
           description: ref('excluded.description'),
           price: ref('excluded.price'),
@@ -109,24 +109,5 @@ export async function restoreDeletedItems(
     .where('menuId', '=', menuId)
     .where('id', 'in', itemIds)
     .where('isDeleted', 'is', true)
-    .execute();
-}
-
-export function listDishes(executor: Executor, storeId: string): Promise<Dish[]> {
-  const recentMenuDays = executor
-    .selectFrom('menus')
-    .select(['id', 'date'])
-    .where('storeId', '=', storeId)
-    .where('date', 'is not', null)
-    .orderBy('date', 'desc')
-    .limit(DISH_HISTORY_DAY_COUNT);
-  return executor
-    .selectFrom('menuItems')
-    .innerJoin(recentMenuDays.as('menuDays'), 'menuDays.id', 'menuItems.menuId')
-    .distinctOn('name')
-    .select(['name', 'description', 'price', 'closingQty'])
-    .where('isDeleted', 'is', false)
-    .orderBy('name')
-    .orderBy('menuDays.date', 'desc')
     .execute();
 }

@@ -3,7 +3,6 @@ import {
   copyMenuDayRequestSchema,
   dateParamsSchema,
   deriveMenuDayId,
-  dishSchema,
   idParamsSchema,
   menuDayListSchema,
   menuDaySchema,
@@ -19,7 +18,7 @@ import { toPage } from '../../database/rows';
 import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
 import { copyMenuDay } from './copyMenuDay';
-import { getMenuItem, listDishes } from './itemQueries';
+import { getMenuItem } from './itemQueries';
 import { getMenuDay, listMenuDays } from './queries';
 import { saveMenuDay } from './saveMenuDay';
 import { updateMenuItem } from './updateMenuItem';
@@ -108,13 +107,5 @@ export function registerMenuRoutes(app: App): void {
           updateMenuItem(context, { type: 'addProduction', menuItemId: request.params.id, body: request.body }),
         getMenuItem,
       ),
-  });
-
-  app.get('/dishes', {
-    schema: {
-      summary: 'List the dishes of recent menus',
-      response: { 200: z.object({ dishes: z.array(dishSchema) }) },
-    },
-    handler: async (request) => ({ dishes: await listDishes(database, getMember(request).storeId) }),
   });
 }

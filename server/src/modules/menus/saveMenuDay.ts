@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { deriveMenuDayId, generateLinkToken, type SaveMenuDayRequest } from '@chanjang/core';
-import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
+import { applyMenuRule } from './applyMenuRule';
 import { findMenuDay } from './queries';
 import { assignItemIds, includeEarlierDeletions, saveMenu } from './saveMenu';
 
@@ -17,7 +17,7 @@ export async function saveMenuDay(
   const changes = await includeEarlierDeletions(transaction, menuDayId, request);
   const linkToken = request.linkToken ?? before?.linkToken ?? generateLinkToken(randomBytes);
   const body = { ...assignItemIds(changes), linkToken };
-  const { menus } = applyRule(context, { type: 'saveMenuDay', date, body }, { menus: before && [before] });
+  const menus = await applyMenuRule(context, { type: 'saveMenuDay', date, body }, before && [before]);
   for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
   return menuDayId;
 }

@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { generateLinkToken, type CreateSaleRequest } from '@chanjang/core';
+import { applyMenuRule } from '../menus/applyMenuRule';
 import { assignItemIds, saveMenu } from '../menus/saveMenu';
 import { saveItemStock } from '../menus/updateMenuItem';
-import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { findSale, getSourceMenus } from './queries';
 
@@ -13,7 +13,7 @@ export async function createSale(context: MutationContext, request: CreateSaleRe
   const menus = existingSale ? [existingSale] : await getSourceMenus(transaction, store.id, request.items ?? []);
 
   const body = { ...assignItemIds(request), id, linkToken };
-  const [sale, ...sourceMenus] = applyRule(context, { type: 'createSale', body }, { menus }).menus;
+  const [sale, ...sourceMenus] = await applyMenuRule(context, { type: 'createSale', body }, menus);
   if (sale) await saveMenu(context, { before: undefined, after: sale });
   await saveItemStock(context, menus, sourceMenus);
   return id;

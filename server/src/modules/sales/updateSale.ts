@@ -1,7 +1,7 @@
 import { DomainError, type UpdateSaleRequest } from '@chanjang/core';
+import { applyMenuRule } from '../menus/applyMenuRule';
 import { assignItemIds, includeEarlierDeletions, saveMenu } from '../menus/saveMenu';
 import { saveItemStock } from '../menus/updateMenuItem';
-import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { getSale, getSourceMenus, hasSaleOrders } from './queries';
 
@@ -17,7 +17,7 @@ export async function updateSale(
   if (isDateChanged && (await hasSaleOrders(transaction, saleId))) throw new DomainError('sale_has_orders');
 
   const body = assignItemIds(await includeEarlierDeletions(transaction, saleId, request));
-  const [sale, ...sourceMenus] = applyRule(context, { type: 'updateSale', saleId, body }, { menus }).menus;
+  const [sale, ...sourceMenus] = await applyMenuRule(context, { type: 'updateSale', saleId, body }, menus);
   if (sale) await saveMenu(context, { before, after: sale }, request.linkToken);
   await saveItemStock(context, menus, sourceMenus);
   return saleId;

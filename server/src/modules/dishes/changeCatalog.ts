@@ -1,0 +1,52 @@
+import { createEntityReader, openCatalog, type CreateDishRequest, type MutationRequest } from '@chanjang/core';
+import type { EncodedPhoto } from '../photos/encodePhoto';
+import { deletePhoto, insertPhoto } from '../photos/queries';
+import { applyRule } from '../sync/applyRule';
+import type { MutationContext } from '../sync/executeMutation';
+import { getDish, listDishes, moveMenuItems, saveCatalog } from './queries';
+
+export async function createDish(context: MutationContext, request: CreateDishRequest): Promise<string> {
+  const dishes = await listDishes(context.transaction, context.store.id);
+  const catalog = openCatalog(createEntityReader(context.store, { dishes }));
+  const id = request.id ?? catalog.findByName(request.name)?.id ?? catalog.getUnusedId(request.name);
+  await saveCatalog(context, applyRule(context, { type: 'createDish', body: { ...request, id } }, { dishes }));
+  return id;
+}
+
+/** Returns the id of the dish, or that of the store for its categories. */
+export async function updateCatalog(
+  context: MutationContext,
+  request: MutationRequest<'updateDish' | 'updateCategories'>,
+): Promise<string> {
+  const dishes = await listDishes(context.transaction, context.store.id);
+  await saveCatalog(context, applyRule(context, request, { dishes }));
+  return request.type === 'updateDish' ? request.dishId : context.store.id;
+}
+
+export async function mergeDishes(context: MutationContext, targetId: string, sourceId: string): Promise<string> {
+  const { transaction, store } = context;
+  const target = await getDish(transaction, store.id, targetId);
+  const source = await getDish(transaction, store.id, sourceId);
+  if (source.id === target.id) return target.id;
+
+  const request = { type: 'mergeDishes', dishId: target.id, body: { sourceId: source.id } } as const;
+  await saveCatalog(context, applyRule(context, request, { dishes: [target, source] }));
+  await moveMenuItems(transaction, source.id, target.id);
+  if (target.photoId) await deletePhoto(transaction, source.photoId);
+  context.publishChange({ topic: 'menus' });
+  return target.id;
+}
+
+/** null removes the photo. */
+export async function setDishPhoto(
+  context: MutationContext,
+  dishId: string,
+  photo: EncodedPhoto | null,
+): Promise<string> {
+  const { transaction, store } = context;
+  const dish = await getDish(transaction, store.id, dishId);
+  const photoId = photo && (await insertPhoto(transaction, store.id, photo));
+  await saveCatalog(context, { dishes: [{ ...dish, photoId }], stores: [] });
+  await deletePhoto(transaction, dish.photoId);
+  return dish.id;
+}
