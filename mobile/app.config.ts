@@ -8,6 +8,22 @@ const BLUETOOTH_USAGE = {
   en: 'Chanjang uses Bluetooth to send order slips to your receipt printer.',
   ko: '주문서를 영수증 프린터로 보내기 위해 블루투스를 사용합니다.',
 };
+const CAMERA_USAGE = {
+  en: 'Chanjang uses the camera to take photos of your dishes for the order page.',
+  ko: '주문 페이지에 올릴 반찬 사진을 찍기 위해 카메라를 사용합니다.',
+};
+const PHOTO_LIBRARY_USAGE = {
+  en: 'Chanjang shows the photos that you choose on your order page.',
+  ko: '선택한 사진을 주문 페이지에 올리기 위해 사진 보관함을 사용합니다.',
+};
+
+function getUsageDescriptions(locale: 'en' | 'ko'): Record<string, string> {
+  return {
+    NSBluetoothAlwaysUsageDescription: BLUETOOTH_USAGE[locale],
+    NSCameraUsageDescription: CAMERA_USAGE[locale],
+    NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_USAGE[locale],
+  };
+}
 
 /** Raises Android's default quota of 6 MB, which the replica of a shop with 150 orders a day already exceeds. */
 function withAsyncStorageQuota(config: ExpoConfig): ExpoConfig {
@@ -39,11 +55,11 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     icon: `${imageDirectory}/icon.png`,
     locales: {
       en: {
-        ios: { CFBundleDisplayName: 'Chanjang', NSBluetoothAlwaysUsageDescription: BLUETOOTH_USAGE.en },
+        ios: { CFBundleDisplayName: 'Chanjang', ...getUsageDescriptions('en') },
         android: { app_name: 'Chanjang' },
       },
       ko: {
-        ios: { CFBundleDisplayName: '찬장', NSBluetoothAlwaysUsageDescription: BLUETOOTH_USAGE.ko },
+        ios: { CFBundleDisplayName: '찬장', ...getUsageDescriptions('ko') },
         android: { app_name: '찬장' },
       },
     },
@@ -59,12 +75,8 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
       versionCode: 1,
       // A restored backup would copy the device id and its queued mutations to a second phone.
       allowBackup: false,
-      // Expo's template requests these, and the app uses none of them.
-      blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-      ],
+      // Expo's template requests these. Its WRITE_EXTERNAL_STORAGE stays, because the camera needs it up to Android 9.
+      blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: `${imageDirectory}/adaptive-icon.png`,
         monochromeImage: `${imageDirectory}/adaptive-icon.png`,
@@ -77,6 +89,10 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
       // iOS 27 stops an app without the scene life cycle at launch. Expo SDK 58 enables it by default.
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+      [
+        'expo-image-picker',
+        { cameraPermission: CAMERA_USAGE.en, photosPermission: PHOTO_LIBRARY_USAGE.en, microphonePermission: false },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: ['en', 'ko'] }],
       [

@@ -26,6 +26,7 @@ export const browserServices: Partial<Services> = {
   },
   shareFile: downloadFile,
   pickFile: pickBrowserFile,
+  pickPhoto: pickBrowserFile,
   deleteCachedFiles: async () => undefined,
   showConfirmation: async ({ title, message }) => window.confirm(message ? `${title}\n\n${message}` : title),
   DateTimePicker: BrowserDateTimePicker,

@@ -10,6 +10,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     secureStorage: createMemorySecureStorage(),
     shareText: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),
+    pickPhoto: jest.fn().mockResolvedValue(null),
     pickFile: jest.fn().mockResolvedValue(null),
     deleteCachedFiles: jest.fn().mockResolvedValue(undefined),
     showConfirmation: jest.fn().mockResolvedValue(true),

@@ -11,6 +11,7 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { deleteCachedFiles } from './deleteCachedFiles';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { pickFile } from './pickFile';
+import { pickPhoto } from './pickPhoto';
 import { shareFile } from './shareFile';
 import { showConfirmation } from './showConfirmation';
 import type { Services } from './types';
@@ -31,6 +32,7 @@ export function createNativeServices(apiUrl: string): Services {
     },
     shareFile,
     pickFile,
+    pickPhoto,
     deleteCachedFiles,
     showConfirmation,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,

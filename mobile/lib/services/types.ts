@@ -31,6 +31,8 @@ export type PickedFile = {
   formValue: { uri: string; name: string; type: string } | Blob;
 };
 
+export type PhotoSource = 'camera' | 'library';
+
 export type DateTimePickerProps = {
   mode: 'date' | 'time';
   title: string;
@@ -56,7 +58,9 @@ export type Services = {
   shareFile: (file: SharedFile) => Promise<void>;
   /** Opens the system file picker. Resolves to null when it is cancelled. */
   pickFile: () => Promise<PickedFile | null>;
-  /** Deletes the copies that shareFile and pickFile leave on the device. */
+  /** Resolves to a JPEG or PNG of at most LIMITS.photoSide pixels a side, or to null when it is cancelled. */
+  pickPhoto: (source: PhotoSource) => Promise<PickedFile | 'permissionDenied' | null>;
+  /** Deletes the copies that shareFile, pickFile and pickPhoto leave on the device. */
   deleteCachedFiles: () => Promise<void>;
   /** Resolves to false when the dialog is cancelled or dismissed. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;

@@ -10,6 +10,7 @@ export { orderForm } from './orderForm';
 export { orders } from './orders';
 export { pasteOrders } from './pasteOrders';
 export { payments } from './payments';
+export { photo } from './photo';
 export { prepaid } from './prepaid';
 export { pricing } from './pricing';
 export { printer } from './printer';
