@@ -213,6 +213,10 @@ export const ERROR_DEFINITIONS = {
     en: 'The order cannot move to that status. It may already be cancelled or completed',
     ko: '상태를 바꿀 수 없어요. 이미 취소되거나 완료된 주문인지 확인해 주세요',
   }),
+  changed_by_customer: defineError(409, {
+    en: 'The customer has changed this order. Check it and confirm it again',
+    ko: '고객이 주문을 바꿨어요. 내용을 확인하고 다시 접수해 주세요',
+  }),
   refund_exceeds_payments: defineError(409, ({ amount = 0 }) => ({
     en: `At most ${formatWon(amount, 'en')} can be refunded`,
     ko: `${formatWon(amount, 'ko')}까지 환불할 수 있어요`,
@@ -247,6 +251,26 @@ export const ERROR_DEFINITIONS = {
   item_renamed: defineError(409, {
     en: 'An item has changed. Check it and submit again',
     ko: '담은 메뉴가 바뀌었어요. 확인 후 다시 주문해 주세요',
+  }),
+  outside_delivery_regions: defineError(409, {
+    en: 'Choose one of the regions that the shop delivers to',
+    ko: '배달 가능한 지역 중에서 선택해 주세요',
+  }),
+  time_unavailable: defineError(409, {
+    en: 'That time is no longer offered. Choose another',
+    ko: '선택할 수 없는 시간이에요. 다른 시간을 골라 주세요',
+  }),
+  customer_change_closed: defineError(409, {
+    en: 'This order can no longer be changed or cancelled here. Please contact the shop',
+    ko: '이제 여기서는 주문을 바꾸거나 취소할 수 없어요. 가게로 연락해 주세요',
+  }),
+  customer_change_limit: defineError(429, {
+    en: `An order can be changed ${LIMITS.customerChangesPerOrder} times. Please contact the shop`,
+    ko: `주문은 ${LIMITS.customerChangesPerOrder}번까지 바꿀 수 있어요. 가게로 연락해 주세요`,
+  }),
+  order_outdated: defineError(409, {
+    en: 'The order was changed in the meantime, so your change was not saved. Check it and try again',
+    ko: '그사이 주문 내용이 바뀌어 저장하지 못했어요. 확인 후 다시 바꿔 주세요',
   }),
   delivery_unavailable: defineError(409, {
     en: 'This shop is not delivering now',

@@ -3,8 +3,17 @@ import { isValidPhone, normalizePhone } from '../customer/phone';
 import { deduplicateRegions } from '../customer/region';
 import { LOCALES } from '../locale/locale';
 import { withReason } from '../validation/describeIssue';
-import { amountSchema, createLineSchema, idSchema, nameSchema, toOptionalText } from '../validation/fields';
+import {
+  amountSchema,
+  createLineSchema,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  timeOfDaySchema,
+  toOptionalText,
+} from '../validation/fields';
 import { LIMITS } from '../validation/limits';
+import { businessInfoSchema } from './businessInfo';
 
 const usualCutoffSchema = z
   .object({ daysBefore: z.int().min(0).max(LIMITS.usualCutoffDays), time: z.iso.time({ precision: -1 }) })
@@ -25,6 +34,14 @@ export const storeSchema = z.object({
   defaultDeliveryFee: z.int(),
   minDeliverySubtotal: z.int(),
   freeDeliveryThreshold: z.int().nullable(),
+  isDeliveryRestricted: z.boolean().describe('Link orders are delivered only within `regions`, if there are any'),
+  pickupTimes: z.array(z.string()).describe('The times that the order page offers, as HH:mm, ascending'),
+  deliveryTimes: z.array(z.string()),
+  businessInfo: businessInfoSchema.nullable(),
+  terms: z.string().nullable().describe('null means the default text, as for refundPolicy and privacyPolicy'),
+  refundPolicy: z.string().nullable(),
+  privacyPolicy: z.string().nullable(),
+  logoPhotoId: z.string().nullable(),
   areLinksPaused: z.boolean().describe('No link accepts orders while this is true'),
   maxLinkOrderTotal: z.int().nullable().describe('null means the default of 1,000,000 won'),
   notifyChatId: z.string().nullable(),
@@ -62,6 +79,13 @@ const freeDeliveryThresholdSchema = amountSchema
   .overwrite((amount) => (amount === 0 ? null : amount))
   .describe('0 or null turns free delivery off. For delivery that is always free, set defaultDeliveryFee to 0');
 
+const timeListSchema = z
+  .array(timeOfDaySchema)
+  .overwrite((times) => [...new Set(times)].sort())
+  .max(LIMITS.timesPerList);
+
+const policySchema = toOptionalText(createTextSchema(LIMITS.policyLength));
+
 export const createStoreRequestSchema = z.object({
   id: idSchema.optional(),
   name: nameSchema,
@@ -90,6 +114,13 @@ export const updateStoreRequestSchema = createStoreRequestSchema
     isDeliveryEnabled: z.boolean(),
     minDeliverySubtotal: amountSchema,
     freeDeliveryThreshold: freeDeliveryThresholdSchema,
+    isDeliveryRestricted: z.boolean(),
+    pickupTimes: timeListSchema,
+    deliveryTimes: timeListSchema,
+    businessInfo: businessInfoSchema.nullable(),
+    terms: policySchema,
+    refundPolicy: policySchema,
+    privacyPolicy: policySchema,
   })
   .partial();
 export type UpdateStoreRequest = z.infer<typeof updateStoreRequestSchema>;

@@ -19,6 +19,10 @@ const REASON_MESSAGES = {
     en: 'Enter a mobile number or a 10-digit business number',
     ko: '휴대폰 번호나 사업자등록번호 10자리를 입력해 주세요',
   },
+  registrationNumber: {
+    en: 'Enter 10 digits, such as 123-45-67890',
+    ko: '123-45-67890처럼 숫자 10자리로 입력해 주세요',
+  },
   signInCode: { en: 'Enter the 6-digit code', ko: '인증번호 6자리를 입력해 주세요' },
   inviteCode: { en: 'Enter the 6-character invite code', ko: '초대 코드 6자리를 입력해 주세요' },
   zeroAmount: { en: 'The amount cannot be 0', ko: '0원은 입력할 수 없어요' },

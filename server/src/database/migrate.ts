@@ -21,6 +21,7 @@ import { MENU_ITEM_STATE_SQL } from './migrations/017MenuItemState';
 import { CORRECTIONS_SQL } from './migrations/018Corrections';
 import { ORDER_DETAILS_SQL } from './migrations/019OrderDetails';
 import { DISHES_SQL } from './migrations/020Dishes';
+import { ORDER_PAGE_SQL } from './migrations/021OrderPage';
 
 function toMigration(statements: string): Migration {
   return {
@@ -52,6 +53,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '018_corrections': toMigration(CORRECTIONS_SQL),
   '019_order_details': toMigration(ORDER_DETAILS_SQL),
   '020_dishes': toMigration(DISHES_SQL),
+  '021_order_page': toMigration(ORDER_PAGE_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

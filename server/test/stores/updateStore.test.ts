@@ -1,5 +1,5 @@
 import { LIMITS } from '@chanjang/core';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createShop } from '../support/testServer';
 
 /** Returns the region of a customer after the store, with regions 중동 and 상동, receives `changes`. */
@@ -56,4 +56,40 @@ it('rejects addedRegions beyond LIMITS.regionsPerStore', async () => {
   const response = await owner.send('PATCH', `/stores/${store.id}`, { addedRegions: ['중동'] });
 
   expect(response.body.code).toBe('too_many_regions');
+});
+
+describe('the order page settings of PATCH /stores/:id', () => {
+  const businessInfo = {
+    representativeName: '남소담',
+    address: '부천시 중동 12',
+    email: 'sodam@example.com',
+    registrationNumber: '123-45-67890',
+  };
+
+  it.each(['123-45-67890', '1234567890', ' 123 45 67890 ', '１２３–４５–６７８９０'])(
+    'stores the registrationNumber %j with hyphens',
+    async (registrationNumber) => {
+      const shop = await createShop();
+
+      const store = await shop.updateStore({ businessInfo: { ...businessInfo, registrationNumber } });
+
+      expect(store.businessInfo).toEqual(businessInfo);
+    },
+  );
+
+  it('rejects a registrationNumber of 9 digits', async () => {
+    const shop = await createShop();
+
+    const request = shop.updateStore({ businessInfo: { ...businessInfo, registrationNumber: '123-45-6789' } });
+
+    await expect(request).rejects.toThrow('Enter 10 digits');
+  });
+
+  it('sorts pickupTimes and removes duplicates', async () => {
+    const shop = await createShop();
+
+    const store = await shop.updateStore({ pickupTimes: ['17:00', '09:30', '17:00'] });
+
+    expect(store.pickupTimes).toEqual(['09:30', '17:00']);
+  });
 });

@@ -4,7 +4,21 @@ import type { Customer, Menu, MenuItem, Mutation, Order, OrderLine, Payment, Sto
 import type { CustomerV1, MenuItemV1, MenuV1, OrderLineV1, OrderV1, PaymentV1, StoreV1 } from './version1';
 
 export function upgradeStore(store: StoreV1): Store {
-  return { ...store, dishCategories: [], usualCutoff: null, areLinksPaused: false, maxLinkOrderTotal: null };
+  return {
+    ...store,
+    dishCategories: [],
+    usualCutoff: null,
+    areLinksPaused: false,
+    maxLinkOrderTotal: null,
+    isDeliveryRestricted: false,
+    pickupTimes: [],
+    deliveryTimes: [],
+    businessInfo: null,
+    terms: null,
+    refundPolicy: null,
+    privacyPolicy: null,
+    logoPhotoId: null,
+  };
 }
 
 function upgradeMenuItem(item: MenuItemV1): MenuItem {
