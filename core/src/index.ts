@@ -99,6 +99,7 @@ export * from './sale/schemas';
 export * from './settlement/buildSettlement';
 export * from './settlement/dateRanges';
 export * from './settlement/schemas';
+export * from './settlement/statement';
 export * from './settlement/unpaidBalances';
 export * from './search/searchPattern';
 export * from './store/deliveryFee';

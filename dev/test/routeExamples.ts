@@ -157,6 +157,7 @@ export function buildRouteExamples(date, ids) {
     'DELETE /orders/:id/stock-conflict': { parameter: orderId },
 
     'GET /settlement': { query: { from: addCalendarDays(date, -30), to: date } },
+    'GET /customers/:id/statement': { parameter: customerId, query: { from: addCalendarDays(date, -30), to: date } },
     'GET /unpaid-balances': { query: { limit: 50, cursor: 0 } },
     'GET /unpaid-orders': { query: { customerId, limit: 50 } },
 

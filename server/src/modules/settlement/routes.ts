@@ -1,9 +1,11 @@
 import {
   dateRangeSchema,
+  idParamsSchema,
   idSchema,
   integerCursorSchema,
   pageLimitSchema,
   settlementSchema,
+  statementSchema,
   toBusinessDate,
   unpaidBalanceListSchema,
   unpaidOrderListSchema,
@@ -14,6 +16,7 @@ import { getMember } from '../../plugins/authentication';
 import { getCustomer } from '../customers/queries';
 import { readWithSequence } from '../sync/readWithSequence';
 import { getSettlement } from './getSettlement';
+import { getStatement } from './getStatement';
 import { listUnpaidBalances, listUnpaidOrders } from './unpaidQueries';
 
 export function registerSettlementRoutes(app: App): void {
@@ -27,6 +30,17 @@ export function registerSettlementRoutes(app: App): void {
       response: { 200: settlementSchema },
     },
     handler: (request) => getSettlement(database, getMember(request).storeId, request.query),
+  });
+
+  app.get('/customers/:id/statement', {
+    schema: {
+      summary: "Get a customer's orders of a date range, and what is owed at its end",
+      params: idParamsSchema,
+      querystring: dateRangeSchema,
+      response: { 200: statementSchema },
+    },
+    handler: (request) =>
+      getStatement(database, getMember(request).storeId, { ...request.query, customerId: request.params.id }),
   });
 
   app.get('/unpaid-balances', {

@@ -40,6 +40,22 @@ export async function listUnpaidBalances(
   };
 }
 
+export async function sumOutstandingBefore(
+  executor: Executor,
+  storeId: string,
+  { customerId, date }: { customerId: string; date: string },
+): Promise<number> {
+  const { amount } = await executor
+    .selectFrom('orders')
+    .select(sql<number>`coalesce(sum(amount_due - amount_paid), 0)`.as('amount'))
+    .where('storeId', '=', storeId)
+    .where('customerId', '=', customerId)
+    .where(IS_UNPAID)
+    .where('businessDate', '<', date)
+    .executeTakeFirstOrThrow();
+  return amount;
+}
+
 /** Pages in id order, so a payment between two requests cannot shift an order off both pages. */
 export async function listUnpaidOrders(
   executor: Executor,
