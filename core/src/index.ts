@@ -44,6 +44,7 @@ export * from './menu/bundleOffer';
 export * from './menu/bundles';
 export * from './menu/copyMenuDay';
 export * from './menu/editMenu';
+export * from './menu/production';
 export * from './menu/requests';
 export * from './menu/schedule';
 export * from './menu/schemas';

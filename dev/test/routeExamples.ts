@@ -130,6 +130,7 @@ export function buildRouteExamples(date, ids) {
     'POST /sales/:id/replace-link': { parameter: saleId },
 
     'GET /changes': { query: { date: addCalendarDays(date, -30) } },
+    'POST /status-board/production': { body: { date, items: [{ menuItemId, minProducedQty: 5 }] } },
     'GET /status-board': { query: { date } },
     'GET /orders': { query: { date, limit: 50, cursor: 0 } },
     'GET /orders/:id': { parameter: orderId },

@@ -7,6 +7,9 @@ type PreferencesState = {
   /** Null follows the device's language. */
   localeOverride: Locale | null;
   isOrderSoundEnabled: boolean;
+  /** The store whose setup list the owner has hidden. */
+  hiddenSetupStoreId: string | null;
+  hideSetup: (storeId: string) => void;
   setLocaleOverride: (localeOverride: Locale | null) => void;
   setIsOrderSoundEnabled: (isOrderSoundEnabled: boolean) => void;
 };
@@ -17,6 +20,8 @@ export const usePreferencesStore = create<PreferencesState>()(
     (set) => ({
       localeOverride: null,
       isOrderSoundEnabled: true,
+      hiddenSetupStoreId: null,
+      hideSetup: (hiddenSetupStoreId) => set({ hiddenSetupStoreId }),
       setLocaleOverride: (localeOverride) => set({ localeOverride }),
       setIsOrderSoundEnabled: (isOrderSoundEnabled) => set({ isOrderSoundEnabled }),
     }),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePhonePrompt } from '@/components/settings/usePhonePrompt';
 import { ShareLinkButton } from '@/components/share/ShareLinkButton';
 import { Button } from '@/components/ui';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
@@ -21,9 +22,13 @@ export function MenuActionBar({ menu, date }: MenuActionBarProps): ReactElement 
   const dispatchMutation = useDispatchMutation();
   // Open and Close replace each other, so a second tap would undo the first.
   const guardDoubleTap = useDoubleTapGuard();
+  const { promptForPhone, phoneSheet } = usePhonePrompt();
 
   function changeStatus(status: MenuStatus): void {
-    void guardDoubleTap(() => dispatchMutation(buildMenuMutation(menu, { status })));
+    void guardDoubleTap(() => {
+      dispatchMutation(buildMenuMutation(menu, { status }));
+      if (status === 'open') promptForPhone();
+    });
   }
 
   if (menu.status !== 'open') {
@@ -33,6 +38,7 @@ export function MenuActionBar({ menu, date }: MenuActionBarProps): ReactElement 
     <View className="flex-row gap-2">
       <Button label={t('close')} variant="secondary" className="flex-1" onPress={() => changeStatus('closed')} />
       <ShareLinkButton menu={menu} date={date} className="flex-[2]" />
+      {phoneSheet}
     </View>
   );
 }

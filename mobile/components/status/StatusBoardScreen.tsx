@@ -1,8 +1,9 @@
-import { calculateSurplusQty, collectLeftovers, type Leftovers } from '@chanjang/core';
+import { calculateSurplusQty, collectLeftovers, listMenus, type Leftovers } from '@chanjang/core';
 import { useIsFocused } from 'expo-router';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { ClearanceSheet } from '@/components/sales/ClearanceSheet';
@@ -14,6 +15,7 @@ import { useSelectedDate } from '@/lib/day/useSelectedDate';
 import { useReplicaSales } from '@/lib/sale/useReplicaSales';
 
 import { KeepAwake } from './KeepAwake';
+import { MadeAsOrderedButton } from './MadeAsOrderedButton';
 import { StatusBoardList } from './StatusBoardList';
 
 export function StatusBoardScreen(): ReactElement {
@@ -35,15 +37,21 @@ export function StatusBoardScreen(): ReactElement {
       actions={<BackToTodayButton />}
       toolbar={<DateSwitcher value={date} onChange={setDate} />}
       footer={
-        isOwner &&
-        hasSurplus && (
-          <Button
-            label={t('sales:clearance.action')}
-            icon={TicketPercent}
-            variant="tinted"
-            size="small"
-            onPress={() => setClearanceSource(leftovers)}
-          />
+        day &&
+        listMenus(day).length > 0 && (
+          <View className="flex-row flex-wrap gap-2">
+            {isOwner && hasSurplus && (
+              <Button
+                label={t('sales:clearance.action')}
+                icon={TicketPercent}
+                variant="tinted"
+                size="small"
+                className="grow"
+                onPress={() => setClearanceSource(leftovers)}
+              />
+            )}
+            <MadeAsOrderedButton key={date} day={day} />
+          </View>
         )
       }
     >

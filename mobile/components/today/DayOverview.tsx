@@ -7,10 +7,10 @@ import { getMenuEditorRoute, openPastePost } from '@/lib/menu/navigation';
 
 import { DayStatsCard } from './DayStatsCard';
 import { MenuStatusCard } from './MenuStatusCard';
-import { NewOrdersSection } from './NewOrdersSection';
 import { NoMenuState } from './NoMenuState';
-import { RunningSales } from './RunningSales';
+import { SetupList } from './SetupList';
 import { ShortcutGrid } from './ShortcutGrid';
+import { TaskList } from './TaskList';
 
 type DayOverviewProps = { day: DaySnapshot };
 
@@ -24,6 +24,7 @@ export function DayOverview({ day }: DayOverviewProps): ReactElement {
 
   return (
     <>
+      <TaskList day={day} />
       {day.menuDay ? (
         <MenuStatusCard menuDay={day.menuDay} onPress={openMenuEditor} />
       ) : (
@@ -35,8 +36,7 @@ export function DayOverview({ day }: DayOverviewProps): ReactElement {
       )}
       {hasMenus && <DayStatsCard orders={day.orders} />}
       {hasMenus && <ShortcutGrid date={day.date} />}
-      <RunningSales date={day.date} />
-      {hasMenus && <NewOrdersSection orders={day.orders} />}
+      <SetupList />
       {isCopying && <CopyMenuSheet day={day} onClose={() => setIsCopying(false)} onCopied={openMenuEditor} />}
     </>
   );

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { CutoffSheet } from '@/components/menu/CutoffSheet';
 import { ORDERING_STATE_TONES } from '@/components/menu/OrderingStateBadge';
+import { usePhonePrompt } from '@/components/settings/usePhonePrompt';
 import { Card, IconTile, Switch, Text } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useToday } from '@/lib/day/useToday';
@@ -28,10 +29,15 @@ export function MenuStatusCard({ menuDay, onPress }: MenuStatusCardProps): React
   const isPastDate = date < useToday();
   const unreviewedCount = items.filter((item) => item.hiddenReason === 'unreviewed').length;
   const [isReopening, setIsReopening] = useState(false);
+  const { promptForPhone, phoneSheet } = usePhonePrompt();
 
   function changeOrdering(isOpen: boolean): void {
-    if (isOpen && hasCutoffPassed) setIsReopening(true);
-    else dispatchMutation(buildMenuMutation(menuDay, { status: isOpen ? 'open' : 'closed' }));
+    if (isOpen && hasCutoffPassed) {
+      setIsReopening(true);
+      return;
+    }
+    dispatchMutation(buildMenuMutation(menuDay, { status: isOpen ? 'open' : 'closed' }));
+    if (isOpen) promptForPhone();
   }
 
   function describeOrdering(): string {
@@ -71,6 +77,7 @@ export function MenuStatusCard({ menuDay, onPress }: MenuStatusCardProps): React
         />
       )}
       {isReopening && <CutoffSheet menuDay={menuDay} isReopening onClose={() => setIsReopening(false)} />}
+      {phoneSheet}
     </Card>
   );
 }

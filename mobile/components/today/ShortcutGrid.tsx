@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Soup from 'lucide-react-native/icons/soup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui';
-import { openNewOrder } from '@/lib/order/navigation';
 
 import { Shortcut } from './Shortcut';
 
@@ -24,22 +21,17 @@ export function ShortcutGrid({ date }: ShortcutGridProps): ReactElement {
   }
 
   return (
-    <Card isPadded={false} className="p-1.5">
-      <View className="flex-row">
-        <Shortcut label={t('newOrder')} icon={Plus} tone="primary" onPress={() => openNewOrder(date)} />
-        <Shortcut
-          label={t('pasteOrders')}
-          icon={ClipboardPaste}
-          tone="info"
-          onPress={() => openScreen('/paste-orders')}
-        />
-        <Shortcut label={t('status')} icon={CookingPot} tone="success" onPress={() => router.navigate('/status')} />
-      </View>
-      <View className="flex-row">
-        <Shortcut label={t('orders')} icon={ReceiptText} tone="warning" onPress={() => router.navigate('/orders')} />
-        <Shortcut label={t('shareLink')} icon={Share2} tone="neutral" onPress={() => openScreen('/share-link')} />
-        <Shortcut label={t('menu')} icon={Soup} tone="accent" onPress={() => openScreen('/menu')} />
-      </View>
+    <Card isPadded={false} className="flex-row flex-wrap p-1">
+      <Shortcut
+        label={t('pasteOrders')}
+        icon={ClipboardPaste}
+        tone="info"
+        onPress={() => openScreen('/paste-orders')}
+      />
+      <Shortcut label={t('orders')} icon={ReceiptText} tone="warning" onPress={() => router.navigate('/orders')} />
+      <Shortcut label={t('status')} icon={CookingPot} tone="success" onPress={() => router.navigate('/status')} />
+      <Shortcut label={t('shareLink')} icon={Share2} tone="neutral" onPress={() => openScreen('/share-link')} />
+      <Shortcut label={t('menu')} icon={Soup} tone="accent" onPress={() => openScreen('/menu')} />
     </Card>
   );
 }

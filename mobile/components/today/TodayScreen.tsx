@@ -1,7 +1,9 @@
+import { listMenus } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
+import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
 import { LinksPausedNotice } from '@/components/share/LinksPausedNotice';
 import { DateSwitcher, InitialTile, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
@@ -9,6 +11,7 @@ import { useDay } from '@/lib/day/hooks';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
 
 import { DayOverview } from './DayOverview';
+import { TodayActionBar } from './TodayActionBar';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,8 +28,10 @@ export function TodayScreen(): ReactElement {
       toolbar={<DateSwitcher value={date} onChange={setDate} />}
       isBusy={isFetching && day !== undefined}
       onRefresh={refetch}
+      footer={day && listMenus(day).length > 0 && <TodayActionBar date={date} />}
     >
       <LinksPausedNotice />
+      <PrintQueueNotice />
       {day ? <DayOverview day={day} /> : <LoadState error={error} onRetry={refetch} />}
     </Screen>
   );

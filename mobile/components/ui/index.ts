@@ -55,5 +55,6 @@ export { TextField } from './TextField';
 export { TitledCard } from './TitledCard';
 export { ScreenBannerContext } from './ScreenBannerContext';
 export { useDelayedFlag } from './useDelayedFlag';
+export { useIsNarrowScreen } from './useIsNarrowScreen';
 export { usePullToRefresh } from './usePullToRefresh';
 export type { Action, Option } from './types';

@@ -2,8 +2,6 @@ import { buildStatusMutations, type Order, type OrderStatus } from '@chanjang/co
 import { useCallback } from 'react';
 
 import { getCurrentTime } from '@/lib/clock/serverClock';
-import { useDay } from '@/lib/day/hooks';
-import { useSelectedDate } from '@/lib/day/useSelectedDate';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useSyncEngine } from '@/lib/sync/contexts';
 import { useDispatchMutation } from '@/lib/sync/hooks';
@@ -35,11 +33,4 @@ export function useIsOrderPending(orderId: string): boolean {
       pending.some((mutation) => getMutationOrderId(mutation) === orderId) ||
       rejected.some(({ mutation }) => mutation.type === 'createOrder' && mutation.body.id === orderId),
   );
-}
-
-/** Returns the number of orders of the selected date that wait for confirmation. */
-export function useNewOrderCount(): number {
-  const [date] = useSelectedDate();
-  const { day } = useDay(date);
-  return day?.orders.filter((order) => order.status === 'new').length ?? 0;
 }

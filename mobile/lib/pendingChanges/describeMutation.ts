@@ -117,6 +117,8 @@ export function describeMutation(mutation: Mutation, context: DescriptionContext
         icon: Soup,
         title: t(mutation.body.soldOut ? 'change.soldOut' : 'change.available', { name: mutation.itemName }),
       };
+    case 'raiseProduction':
+      return { icon: CookingPot, title: t('change.madeAsOrdered', { date: formatBusinessDate(mutation.body.date) }) };
     case 'addProduction': {
       const { delta } = mutation.body;
       return {

@@ -49,6 +49,7 @@ function getEntityRoute(mutation: Exclude<Mutation, { type: 'createOrder' }>): H
     case 'setSoldOut':
       return '/menu';
     case 'addProduction':
+    case 'raiseProduction':
       return '/status';
     case 'createCustomer':
       return '/customers';

@@ -1,6 +1,7 @@
 export const status = {
   title: 'Status board',
   emptyTitle: 'Nothing to make yet',
+  item: 'Item',
   ordered: 'Ordered',
   produced: 'Produced',
   toProduce: 'To produce',
@@ -10,6 +11,7 @@ export const status = {
   noLimit: 'No limit',
   progress: '{{name}} production progress',
   stepper: '{{name}} produced',
+  madeAsOrdered: { action: 'Made as ordered', undo_one: 'Undo {{count}} item', undo_other: 'Undo {{count}} items' },
   batch: {
     action: 'Enter batch',
     summary: 'Ordered {{orderedQty}} · produced {{producedQty}} so far',

@@ -87,6 +87,7 @@ export const sync = {
     updateSale: 'Edit to a sale',
     soldOut: '{{name}}: sold out',
     available: '{{name}}: available again',
+    madeAsOrdered: '{{date}}: made as ordered',
     production: '{{name}}: produced {{delta}}',
     createCustomer: 'New customer {{name}}',
     updateCustomer: '{{name}}: customer details',

@@ -32,8 +32,24 @@ export const today = {
     shareLink: 'Share link',
     menu: 'Menu',
   },
-  newOrders: {
-    title: 'New orders',
-    empty: 'No orders are waiting to be confirmed.',
+  task: {
+    newOrders_one: '{{count}} order to confirm',
+    newOrders_other: '{{count}} orders to confirm',
+    dates_one: '{{date}} and {{count}} more day',
+    dates_other: '{{date}} and {{count}} more days',
+    unprinted_one: '{{count}} unprinted slip',
+    unprinted_other: '{{count}} unprinted slips',
+    printQuestion: 'Print now?',
+    unpaid_one: '{{count}} unpaid order',
+    unpaid_other: '{{count}} unpaid orders',
+  },
+  setup: {
+    title: 'Set up your shop',
+    hide: 'Hide the setup list',
+    phone: { label: 'Add your phone number', hint: 'Customers call it from the order page' },
+    bankAccount: { label: 'Add your bank account', hint: 'Shown to customers after they order' },
+    menu: { label: 'Make your first menu', hint: 'Open it to get an order link' },
+    printer: { label: 'Pair a printer', hint: 'For order slips and packing lists' },
+    notifications: { label: 'Connect notifications', hint: 'Get each new order in a chat' },
   },
 };

@@ -87,6 +87,7 @@ export const sync: typeof en = {
     updateSale: '세일 수정',
     soldOut: '{{name}} 품절',
     available: '{{name}} 품절 해제',
+    madeAsOrdered: '{{date}} 주문만큼 생산',
     production: '{{name}} 생산 {{delta}}',
     createCustomer: '새 고객 {{name}}',
     updateCustomer: '{{name}} 정보 수정',

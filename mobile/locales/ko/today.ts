@@ -34,8 +34,24 @@ export const today: typeof en = {
     shareLink: '링크 공유',
     menu: '메뉴 관리',
   },
-  newOrders: {
-    title: '신규 주문',
-    empty: '접수를 기다리는 주문이 없어요.',
+  task: {
+    newOrders_one: '신규 주문 {{count}}건',
+    newOrders_other: '신규 주문 {{count}}건',
+    dates_one: '{{date}} 외 {{count}}일',
+    dates_other: '{{date}} 외 {{count}}일',
+    unprinted_one: '인쇄할 주문서 {{count}}장',
+    unprinted_other: '인쇄할 주문서 {{count}}장',
+    printQuestion: '지금 인쇄할까요?',
+    unpaid_one: '미수금 {{count}}건',
+    unpaid_other: '미수금 {{count}}건',
+  },
+  setup: {
+    title: '가게 준비하기',
+    hide: '준비 목록 숨기기',
+    phone: { label: '가게 전화번호 입력', hint: '고객이 주문 페이지에서 전화할 수 있어요' },
+    bankAccount: { label: '입금 계좌 입력', hint: '주문을 마친 고객에게 보여요' },
+    menu: { label: '첫 메뉴 만들기', hint: '메뉴를 열면 주문 링크가 생겨요' },
+    printer: { label: '프린터 연결', hint: '주문서와 포장 목록을 인쇄해요' },
+    notifications: { label: '알림 연결', hint: '새 주문을 채팅으로 받아요' },
   },
 };

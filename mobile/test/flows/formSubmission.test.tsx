@@ -8,6 +8,7 @@ describe('a double tap', () => {
     const shop = await createShop();
     await shop.openMenuDay();
     const app = await renderApp({ user: shop.owner, url: '/status' });
+    await pressButton('Japchae');
     await pressButton('Enter batch: Japchae');
     await fillField('Batch quantity', '30');
     await app.goOffline();

@@ -203,6 +203,7 @@ describe('staff', () => {
     await renderApp({ user: await shop.addStaff(), url: `/sales/${sale.id}` });
 
     await pressControl('radio', 'Totals');
+    await pressButton('Japchae');
     await pressButton('Increase Japchae produced');
 
     await waitForSales(shop, [{ items: [{ producedQty: 1 }] }]);

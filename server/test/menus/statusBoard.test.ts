@@ -7,6 +7,11 @@ async function createBoard(item = {}) {
   return {
     placeOrder: (qty) => shop.submitLinkOrder(menuDay, { qty }),
     addProduction: (delta) => shop.owner.post(`/menu-items/${menuDay.items[0].id}/production`, { delta }),
+    raiseProduction: (minProducedQty) =>
+      shop.owner.post('/status-board/production', {
+        date: shop.today,
+        items: [{ menuItemId: menuDay.items[0].id, minProducedQty }],
+      }),
     getRow: async () => (await shop.owner.get(`/status-board?date=${shop.today}`)).items[0],
   };
 }
@@ -41,6 +46,35 @@ it('keeps producedQty from going below zero', async () => {
   expect((await board.addProduction(-1)).producedQty).toBe(0);
 });
 
+describe('raising production', () => {
+  it('counts two simultaneous requests once', async () => {
+    const board = await createBoard();
+    await board.addProduction(1);
+
+    await Promise.all([board.raiseProduction(3), board.raiseProduction(3)]);
+
+    expect((await board.getRow()).producedQty).toBe(3);
+  });
+
+  it('keeps a higher producedQty', async () => {
+    const board = await createBoard();
+    await board.addProduction(5);
+
+    expect((await board.raiseProduction(3)).items[0].producedQty).toBe(5);
+  });
+
+  it('skips a deleted item and raises the others', async () => {
+    const shop = await createShop();
+    const menuDay = await shop.openMenuDay({ items: [{}, { name: 'Kimchi' }, { name: 'Namul' }] });
+    await shop.owner.put(`/menu-days/${shop.today}`, { deletedItemIds: [menuDay.items[0].id] });
+    const items = menuDay.items.map(({ id }) => ({ menuItemId: id, minProducedQty: 2 }));
+
+    const board = await shop.owner.post('/status-board/production', { date: shop.today, items });
+
+    expect(board.items.map((item) => item.producedQty)).toEqual([2, 2]);
+  });
+});
+
 describe('a sale of several days', () => {
   /** The sale has a closingQty of 10, and one portion ordered on each of March 10 and 11. The date is March 11. */
   async function createSaleBoard() {
@@ -51,6 +85,11 @@ describe('a sale of several days', () => {
     await shop.submitLinkOrder(sale);
     return {
       addProduction: (body) => shop.owner.post(`/menu-items/${sale.items[0].id}/production`, body),
+      raiseProduction: (date, minProducedQty) =>
+        shop.owner.post('/status-board/production', {
+          date,
+          items: [{ menuItemId: sale.items[0].id, minProducedQty }],
+        }),
       getRow: async (date) => (await shop.owner.get(`/status-board?date=${date}`)).items[0],
     };
   }
@@ -75,6 +114,15 @@ describe('a sale of several days', () => {
     await board.addProduction({ delta: 1, date: '2027-03-10' });
 
     expect(await board.getRow('2027-03-11')).toMatchObject({ producedQty: 0, toProduceQty: 1 });
+  });
+
+  it("raises the date's production, whatever an earlier date has", async () => {
+    const board = await createSaleBoard();
+    await board.addProduction({ delta: 1, date: '2027-03-10' });
+
+    await board.raiseProduction('2027-03-11', 1);
+
+    expect(await board.getRow('2027-03-11')).toMatchObject({ producedQty: 1, toProduceQty: 0 });
   });
 
   it('carries a surplus over to the next date', async () => {

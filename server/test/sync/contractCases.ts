@@ -131,6 +131,13 @@ export const CONTRACT_CASES = {
   setSoldOut: {
     'to true': ({ item }) => ({ menuItemId: item.id, body: { soldOut: true } }),
   },
+  raiseProduction: {
+    'of two items, one the source of a clearance': async ({ item, otherItem, owner, today }) => {
+      await owner.post('/sales', buildClearanceRequest(item));
+      const items = [item, otherItem].map(({ id }) => ({ menuItemId: id, minProducedQty: 9 }));
+      return { body: { date: today, items } };
+    },
+  },
   addProduction: {
     'of the source of a clearance': async ({ item, owner }) => {
       await owner.post('/sales', buildClearanceRequest(item));

@@ -10,6 +10,7 @@ export { createSale } from './createSale';
 export { markPrinted } from './markPrinted';
 export { mergeDishes } from './mergeDishes';
 export { recordPayment } from './recordPayment';
+export { raiseProduction } from './raiseProduction';
 export { resolveStockConflict } from './resolveStockConflict';
 export { saveMenuDay } from './saveMenuDay';
 export { setSoldOut } from './setSoldOut';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { TabNavigator } from '@/components/shell/TabNavigator';
 import { useMembership } from '@/lib/auth/hooks';
-import { useNewOrderCount } from '@/lib/order/hooks';
+import { useNewOrders } from '@/lib/order/useNewOrders';
 
 export default function TabsLayout(): ReactElement {
-  const newOrderCount = useNewOrderCount();
+  const newOrderCount = useNewOrders().length;
   const { notificationAlertCount } = useMembership();
   return <TabNavigator ordersBadgeCount={newOrderCount} moreBadgeCount={notificationAlertCount} />;
 }

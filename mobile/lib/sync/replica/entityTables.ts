@@ -24,7 +24,7 @@ export type EntityTables = {
   /** In order of date or startsAt. */
   menus: Table<Menu, 'kind' | 'date' | 'itemId' | 'dishId'>;
   /** In order of business date and number, and then of entry on this device. */
-  orders: Table<Order, 'businessDate' | 'customerId' | 'saleId' | 'paymentState'>;
+  orders: Table<Order, 'businessDate' | 'customerId' | 'saleId' | 'status' | 'paymentState'>;
   customers: Table<Customer, 'status' | 'phone'>;
   /** In order of name. */
   dishes: Table<Dish, 'status'>;
@@ -67,6 +67,7 @@ export function createEntityTables(): EntityTables {
         businessDate: (order) => [order.businessDate],
         customerId: (order) => [order.customerId],
         saleId: (order) => [order.saleId],
+        status: (order) => [order.status],
         paymentState: (order) => [getPaymentState(order)],
       },
       compareOrders,

@@ -78,11 +78,17 @@ export async function listMenuDays(
 }
 
 /** Returns the menus of `item`, of its source item and of its clearance items. */
-export async function listMenusSharingStock(executor: Executor, storeId: string, item: MenuItem): Promise<Menu[]> {
+export async function listMenusSharingStock(
+  executor: Executor,
+  storeId: string,
+  items: Pick<MenuItem, 'id' | 'sourceItemId'>[],
+): Promise<Menu[]> {
+  const itemIds = items.map((item) => item.id);
+  const sourceItemIds = items.flatMap((item) => item.sourceItemId ?? []);
   const menuIds = executor
     .selectFrom('menuItems')
     .select('menuId')
-    .where((eb) => eb('id', 'in', [item.id, item.sourceItemId ?? item.id]).or('sourceItemId', '=', item.id));
+    .where((eb) => eb('id', 'in', [...itemIds, ...sourceItemIds]).or('sourceItemId', 'in', itemIds));
   return (await selectMenus(executor, storeId).where('id', 'in', menuIds).execute()).map(toMenu);
 }
 

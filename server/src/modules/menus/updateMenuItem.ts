@@ -27,7 +27,7 @@ export async function updateMenuItem(
 ): Promise<string> {
   const { transaction, store } = context;
   const item = await getMenuItem(transaction, store.id, request.menuItemId);
-  const menus = await listMenusSharingStock(transaction, store.id, item);
+  const menus = await listMenusSharingStock(transaction, store.id, [item]);
   await saveItemStock(context, menus, applyRule(context, request, { menus }).menus);
   return item.id;
 }

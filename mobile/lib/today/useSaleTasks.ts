@@ -1,19 +1,17 @@
 import { getClosingTime, numberEqualTitles, toBusinessDate, type Sale } from '@chanjang/core';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow } from '@/components/ui';
 import { useToday } from '@/lib/day/useToday';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { openSale } from '@/lib/sale/navigation';
 import { useReplicaSales } from '@/lib/sale/useReplicaSales';
 import { useSalesByPhase } from '@/lib/sale/useSalesByPhase';
 
-type RunningSalesProps = { date: string };
+import type { Task } from './task';
 
 /** The sales whose links take orders: all of them on the current date, and on another date those fulfilled on it. */
-export function RunningSales({ date }: RunningSalesProps): ReactElement | null {
+export function useSaleTasks(date: string): Task[] {
   const { t } = useTranslation('today');
   const { formatTime, formatDateTime } = useFormatters();
   const today = useToday();
@@ -25,19 +23,12 @@ export function RunningSales({ date }: RunningSalesProps): ReactElement | null {
     return toBusinessDate(closesAt) === date ? formatTime(closesAt) : formatDateTime(closesAt);
   }
 
-  if (sales.length === 0) return null;
-  return (
-    <ListGroup>
-      {numberEqualTitles(sales).map((sale) => (
-        <ListRow
-          key={sale.id}
-          icon={TicketPercent}
-          tone="success"
-          label={sale.title}
-          hint={t('ordering.runningSale', { time: formatClosingTime(sale) })}
-          onPress={() => openSale(sale)}
-        />
-      ))}
-    </ListGroup>
-  );
+  return numberEqualTitles(sales).map((sale) => ({
+    key: sale.id,
+    icon: TicketPercent,
+    tone: 'success',
+    label: sale.title,
+    hint: t('ordering.runningSale', { time: formatClosingTime(sale) }),
+    onPress: () => openSale(sale),
+  }));
 }

@@ -1,0 +1,19 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui';
+import { openNewOrder } from '@/lib/order/navigation';
+
+type TodayActionBarProps = { date: string };
+
+export function TodayActionBar({ date }: TodayActionBarProps): ReactElement {
+  const { t } = useTranslation('today', { keyPrefix: 'shortcut' });
+
+  return (
+    <View className="flex-row gap-2">
+      <Button label={t('newOrder')} icon={Plus} size="compact" className="flex-1" onPress={() => openNewOrder(date)} />
+    </View>
+  );
+}
