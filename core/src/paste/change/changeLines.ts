@@ -14,6 +14,8 @@ type Instruction = {
   quantities: QuantityToken[];
   /** The text between the last token of this instruction and the next dish. */
   predicate: string;
+  /** The predicate is a note on the preparation, such as "양파는 빼고". */
+  isNote: boolean;
 };
 
 const MAX_INSTRUCTIONS = 20;
@@ -21,9 +23,11 @@ const MAX_INSTRUCTIONS = 20;
 /** A change that names no dish, such as "3개로 해주세요", is about impliedItems. */
 function listInstructions({ text, tokens }: Message, impliedItems: IndexedItem[]): Instruction[] {
   const lineTokens = tokens.filter(isLineToken);
+  const words = tokens.filter(({ type }) => type !== 'particle');
+  const noteSubjects = new Set(words.filter((_, index) => words[index + 1]?.type === 'note'));
   const instructions: Instruction[] = [];
   const addInstruction = (dish: Instruction['dish']): number =>
-    instructions.push({ dish, variants: [], quantities: [], predicate: '' });
+    instructions.push({ dish, variants: [], quantities: [], predicate: '', isNote: false });
   if (!lineTokens.some(isDish)) addInstruction({ items: impliedItems, relatedItems: impliedItems });
 
   lineTokens.forEach((token, index) => {
@@ -33,12 +37,13 @@ function listInstructions({ text, tokens }: Message, impliedItems: IndexedItem[]
     if (isQuantity(token)) instruction.quantities.push(token);
     if (token.type === 'variant') instruction.variants.push(token);
     instruction.predicate = text.slice(token.end, lineTokens[index + 1]?.start);
+    instruction.isNote = noteSubjects.has(token);
   });
   return instructions;
 }
 
 function isRemoval([instruction, ...laterInstructions]: Instruction[]): boolean {
-  if (!instruction) return false;
+  if (!instruction || instruction.isNote) return false;
   const { predicate } = instruction;
   const isReplaced = REPLACED_MARKER.test(predicate) && REPLACEMENT_MARKER.test(laterInstructions[0]?.predicate ?? '');
   return REMOVAL.test(predicate) || isReplaced || (LIST_JOINER.test(predicate) && isRemoval(laterInstructions));

@@ -32,6 +32,8 @@ it.each([
   ['잡채 하나 더요', { 잡채: 3, 김치찌개: 1 }],
   ['찌개 하나 더 주세요', { 잡채: 2, 김치찌개: 2 }],
   ['잡채 3개요', { 잡채: 3, 김치찌개: 1 }],
+  ['잡채 양파는 빼고 찌개는 취소요', { 잡채: 2 }],
+  ['멸치 하나 남겨주세요', { 잡채: 2, 김치찌개: 1, 멸치볶음: 1 }],
 ])('applies "%s"', (text, expectedQuantities) => {
   expect(toQuantities(listEdits(text)[0])).toEqual(expectedQuantities);
 });
@@ -73,3 +75,21 @@ it.each(['잡채 많이 매워요?', '멸치는 빼주세요', '3개로 해주�
     expect(listEdits(text)).toEqual([]);
   },
 );
+
+it.each([
+  '취소하지 말아주세요',
+  '취소 안 할게요 그대로 주세요',
+  '잡채 빼지 마세요',
+  '잡채만 남기고 나머지 취소요',
+  '잡채 빼고 다 취소요',
+  '카드 결제 취소해주세요',
+  '어제 건 취소된 거 맞죠?',
+])('proposes no removal for "%s"', (text) => {
+  expect(listEdits(text).filter(({ lines }) => lines.length < 2)).toEqual([]);
+});
+
+it.each([false, true])('keeps the quantity of a dish that gets a note when isRewrite is %s', (isRewrite) => {
+  const [edit] = listEdits('잡채에 당근 빼주세요', { 잡채: 2 }, isRewrite);
+
+  expect(edit).toMatchObject({ lines: [{ qty: 2 }], memo: '잡채에 당근 빼주세요' });
+});

@@ -4,10 +4,10 @@ import { readMessage } from '../order/clauses';
 import { findFulfilments } from '../order/fulfilment';
 import type { MenuIndex } from '../order/menuIndex';
 import { parseIndexedMessage } from '../order/parseOrderMessage';
-import { isLineToken } from '../order/tokens';
+import { isLineToken, isQuantity } from '../order/tokens';
 import type { Message, ParsedLine, ParsedOrder } from '../order/types';
 import { normalizeWithOffsets } from '../text/normalizeWithOffsets';
-import { CANCELLATION } from '../vocabulary/change';
+import { CANCELLATION, NON_REMOVAL } from '../vocabulary/change';
 import { DAY } from '../vocabulary/details';
 import { ADDITION } from '../vocabulary/intent';
 import { changeLines, type Quantities } from './changeLines';
@@ -41,15 +41,17 @@ function createLineEdit(kind: LineEdit['kind'], quantities: Quantities): LineEdi
 }
 
 /** A plain order after another one may add to it, correct some of its quantities, or be its edited text. */
-function listSecondOrderEdits(text: string, lines: ParsedLine[], order: EditableOrder, isRewrite: boolean): LineEdit[] {
+function listSecondOrderEdits({ text, tokens }: Message, lines: ParsedLine[], order: EditableOrder, isRewrite: boolean): LineEdit[] {
   const [current, stated] = [toQuantities(order.lines), toQuantities(lines)];
   const addition = createLineEdit('add', toQuantities([...order.lines, ...lines]));
-  const update = createLineEdit('update', new Map([...current, ...stated]));
+  // "잡채에 당근 빼 주세요" states no quantity, so an ordered dish keeps its own.
+  const hasQuantity = tokens.some(isQuantity);
+  const update = createLineEdit('update', new Map(hasQuantity ? [...current, ...stated] : [...stated, ...current]));
   const replacement = createLineEdit('replace', stated);
   if (!lines.some(({ menuItemId }) => current.has(menuItemId)))
     return ADDITION.test(text) ? [addition] : [addition, replacement];
   if (ADDITION.test(text)) return [addition, update];
-  return isRewrite ? [replacement, update, addition] : [update, addition, replacement];
+  return isRewrite && hasQuantity ? [replacement, update, addition] : [update, addition, replacement];
 }
 
 function listLineEdits(
@@ -61,6 +63,7 @@ function listLineEdits(
   const { text, tokens } = message;
   const { kind, lines, issues } = parsedOrder;
   const current = toQuantities(order.lines);
+  if (lines.length === 0 && NON_REMOVAL.test(text)) return [createLineEdit('update', current)];
   if (kind === 'other' || !tokens.some(isLineToken)) {
     // "못 가서 배달해 주세요" and "못 가요, 내일 갈게요" keep the order.
     const isCancellation =
@@ -68,7 +71,7 @@ function listLineEdits(
     return [createLineEdit('update', isCancellation ? new Map() : current)];
   }
   if (lines.length > 0 && issues.every(({ reason, choices }) => choices.length === 0 && reason !== 'unclearQty')) {
-    return listSecondOrderEdits(text, lines, order, options.isRewrite);
+    return listSecondOrderEdits(message, lines, order, options.isRewrite);
   }
   const quantities = changeLines(message, options.menuIndex, current);
   return quantities ? [createLineEdit('update', quantities)] : [];
