@@ -13,7 +13,7 @@ import { logStorageError, throwStorageError } from '@/lib/storage/keyValueStorag
 import { createMutationQueueStore, type MutationQueueStore } from '@/store/mutationQueueStore';
 
 import type { MutationLog } from './openMutationLog';
-import { buildRejections, listBlockedMutations } from './rejections';
+import { buildRejections, isBlockedByOrder, listBlockedMutations } from './rejections';
 import type { MutationResult } from './types';
 
 const MAX_INTERNAL_ERROR_COUNT = 5;
@@ -163,7 +163,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
 
   /** Rejects when the storage operation fails. */
   async function handleRejected(mutation: Mutation, error: ApiError, caller?: Caller): Promise<void> {
-    if (caller) {
+    if (caller && !isBlockedByOrder({ mutation, error }, store.getState().rejected)) {
       // The caller shows the error and still has the user's input, so the rest of its mutations are dropped too.
       const droppedMutations = caller.mutations.slice(caller.mutations.indexOf(mutation));
       await log.removeMutations(droppedMutations);
@@ -174,6 +174,8 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     const rejections = buildRejections(mutation, error, store.getState().pending);
     await log.markRejected(rejections);
     store.getState().markRejected(rejections);
+    // A change to a rejected order is kept, and sent when that order is.
+    if (caller) resolveCaller(caller, { status: 'pending' });
   }
 
   /** Resolves to false when `mutation` is still pending. */

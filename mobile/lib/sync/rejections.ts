@@ -31,6 +31,17 @@ export function listBlockedMutations(mutation: Mutation, rejected: RejectedMutat
   );
 }
 
+export function listRejectedOrderCreations(rejected: RejectedMutation[]): Mutation<'createOrder'>[] {
+  return rejected.flatMap(({ mutation }) => (mutation.type === 'createOrder' ? mutation : []));
+}
+
+/** Whether the cause of `rejection` is that its order is among the `rejected` ones. */
+export function isBlockedByOrder(rejection: RejectedMutation, rejected: RejectedMutation[]): boolean {
+  return listRejectedOrderCreations(rejected).some(
+    (creation) => listBlockedMutations(creation, [rejection]).length > 0,
+  );
+}
+
 /** Returns, by the id of each blocked mutation, the earliest rejected mutation that blocks it. */
 export function mapBlockingMutations(rejected: RejectedMutation[]): Map<string, Mutation> {
   const blockersById = new Map<string, Mutation>();

@@ -114,3 +114,31 @@ describe('a rejected customer with a paid order', () => {
     expect(await shop.listOrders()).toMatchObject([{ customerName: null, amountPaid: 6000 }]);
   });
 });
+
+describe('an order that was rejected after five 500s', () => {
+  async function startPhoneWithUnsentOrder() {
+    const { phone, shop } = await startShopPhone();
+    phone.goOffline();
+    const order = buildNewOrder(phone);
+    await phone.saveMutation([order, buildPayment(order.expectedOrder, 1000)]);
+    planWrites(phone, FIVE_INTERNAL_ERRORS);
+    await phone.syncChanges();
+    return { phone, shop, getOrder: () => phone.getDay(shop.today).orders[0] };
+  }
+
+  it('stays visible with its payment', async () => {
+    const { getOrder } = await startPhoneWithUnsentOrder();
+
+    expect(getOrder()).toMatchObject({ number: null, amountPaid: 1000 });
+  });
+
+  it('accepts another payment, and sends it with the retried order', async () => {
+    const { phone, shop, getOrder } = await startPhoneWithUnsentOrder();
+    await phone.saveMutation(buildPayment(getOrder(), 5000));
+
+    await advanceUntilSettled(startRetry(phone));
+    await phone.syncChanges();
+
+    expect(await shop.listOrders()).toMatchObject([{ amountPaid: 6000 }]);
+  });
+});

@@ -41,7 +41,12 @@ function createLineEdit(kind: LineEdit['kind'], quantities: Quantities): LineEdi
 }
 
 /** A plain order after another one may add to it, correct some of its quantities, or be its edited text. */
-function listSecondOrderEdits({ text, tokens }: Message, lines: ParsedLine[], order: EditableOrder, isRewrite: boolean): LineEdit[] {
+function listSecondOrderEdits(
+  { text, tokens }: Message,
+  lines: ParsedLine[],
+  order: EditableOrder,
+  isRewrite: boolean,
+): LineEdit[] {
   const [current, stated] = [toQuantities(order.lines), toQuantities(lines)];
   const addition = createLineEdit('add', toQuantities([...order.lines, ...lines]));
   // "잡채에 당근 빼 주세요" states no quantity, so an ordered dish keeps its own.

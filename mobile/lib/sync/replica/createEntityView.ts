@@ -1,11 +1,4 @@
-import {
-  applyQueuedMutation,
-  getCustomerFields,
-  type EntityLists,
-  type Mutation,
-  type Order,
-  type Store,
-} from '@chanjang/core';
+import { applyQueuedMutation, getCustomerFields, type Mutation, type Store } from '@chanjang/core';
 
 import type { Table } from './createTable';
 import {
@@ -18,21 +11,23 @@ import {
 } from './entityTables';
 import type { EntityKey, ServerRows } from './serverRows';
 
-/** What the device displays on top of the server's rows: a queued mutation, or the order of a rejected one. */
-export type LocalChange = Mutation | Order;
-
 type EntityView = {
   tables: EntityTables;
-  /** changedKeys are the entities whose server rows changed. The cost depends only on the two arguments. */
-  updateTables: (changedKeys: EntityKey[], localChanges: LocalChange[]) => void;
+  /**
+   * changedKeys are the entities whose server rows changed. rejectedMutations change only orders, and no stock or
+   * balance, because the server may never accept them. The cost depends only on the arguments.
+   */
+  updateTables: (changedKeys: EntityKey[], rejectedMutations: Mutation[], queuedMutations: Mutation[]) => void;
 };
 
 /** initialStore serves the rules until the first pull. */
 export function createEntityView(serverRows: ServerRows, initialStore: Store): EntityView {
   const tables = createEntityTables();
   const tablesByType: { [Type in EntityType]: Table<Entities[Type]> } = tables;
-  let appliedChanges: LocalChange[] = [];
-  /** The entities that appliedChanges have created or changed. */
+  const allEntityTypes = Object.keys(tables) as EntityType[];
+  let appliedMutations: Mutation[] = [];
+  let appliedRejectionCount = 0;
+  /** The entities that appliedMutations have created or changed. */
   let overriddenKeys: EntityKey[] = [];
 
   function setEntity<Type extends EntityType>(type: Type, id: string, entity: Entities[Type] | undefined): void {
@@ -42,15 +37,14 @@ export function createEntityView(serverRows: ServerRows, initialStore: Store): E
   function restoreServerEntities(changedKeys: EntityKey[]): void {
     for (const { type, id } of [...changedKeys, ...overriddenKeys])
       setEntity(type, id, serverRows.findEntity(type, id));
-    appliedChanges = [];
+    appliedMutations = [];
     overriddenKeys = [];
   }
 
-  function applyLocalChange(change: LocalChange): void {
+  function applyMutation(mutation: Mutation, entityTypes: EntityType[]): void {
     const reader = createTableReader(tables, tables.stores.find(initialStore.id) ?? initialStore);
-    const entityLists: EntityLists = 'sequence' in change ? applyQueuedMutation(change, reader) : { orders: [change] };
-    const listsByType: { [Type in EntityType]?: Entities[Type][] } = entityLists;
-    for (const type of Object.keys(tables) as EntityType[]) {
+    const listsByType: { [Type in EntityType]?: Entities[Type][] } = applyQueuedMutation(mutation, reader);
+    for (const type of entityTypes) {
       for (const entity of listsByType[type] ?? []) {
         setEntity(type, entity.id, entity);
         overriddenKeys.push({ type, id: entity.id });
@@ -70,11 +64,17 @@ export function createEntityView(serverRows: ServerRows, initialStore: Store): E
     }
   }
 
-  function updateTables(changedKeys: EntityKey[], localChanges: LocalChange[]): void {
-    const isOnlyAppended = appliedChanges.every((change, index) => change === localChanges[index]);
+  function updateTables(changedKeys: EntityKey[], rejectedMutations: Mutation[], queuedMutations: Mutation[]): void {
+    const mutations = [...rejectedMutations, ...queuedMutations];
+    const isOnlyAppended =
+      appliedRejectionCount === rejectedMutations.length &&
+      appliedMutations.every((mutation, index) => mutation === mutations[index]);
     if (changedKeys.length > 0 || !isOnlyAppended) restoreServerEntities(changedKeys);
-    for (const change of localChanges.slice(appliedChanges.length)) applyLocalChange(change);
-    appliedChanges = localChanges;
+    for (const mutation of mutations.slice(appliedMutations.length)) {
+      applyMutation(mutation, rejectedMutations.includes(mutation) ? ['orders'] : allEntityTypes);
+    }
+    appliedMutations = mutations;
+    appliedRejectionCount = rejectedMutations.length;
     updateCustomerFields();
     for (const table of Object.values(tables)) table.commit();
   }

@@ -1,10 +1,11 @@
-import { isDateInWindow, listCreatedIds, type OfflineWindow, type Order, type Store } from '@chanjang/core';
+import { isDateInWindow, listCreatedIds, type Mutation, type OfflineWindow, type Store } from '@chanjang/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { MutationQueueStore } from '@/store/mutationQueueStore';
 
-import { createEntityView, type LocalChange } from './createEntityView';
+import { listBlockedMutations, listRejectedOrderCreations } from '../rejections';
+import { createEntityView } from './createEntityView';
 import type { EntityTables } from './entityTables';
 import { listEvictedRows } from './eviction';
 import { createServerRows, getEntityKey, type ServerRow, type ServerRows } from './serverRows';
@@ -30,20 +31,21 @@ export function createReplica(queueStore: MutationQueueStore, initialStore: Stor
   const serverRows = createServerRows();
   const { tables, updateTables } = createEntityView(serverRows, initialStore);
 
-  /** A rejected order was promised to a customer, so it stays visible until it is sent again or discarded. */
-  function listRejectedOrders(): Order[] {
+  /** A rejected order was promised to a customer, so it stays visible, with its later changes, until it is discarded. */
+  function listUnsentOrderMutations(): Mutation[] {
     const { overlay, rejected } = queueStore.getState();
-    const orders = rejected.flatMap(({ mutation }) => (mutation.type === 'createOrder' ? mutation.expectedOrder : []));
-    if (orders.length === 0) return [];
+    const creations = listRejectedOrderCreations(rejected);
+    if (creations.length === 0) return [];
     const queuedIds = new Set(overlay.flatMap(listCreatedIds));
-    return orders.filter(({ id }) => !queuedIds.has(id) && !serverRows.findEntity('orders', id));
+    return creations
+      .filter(({ expectedOrder: { id } }) => !queuedIds.has(id) && !serverRows.findEntity('orders', id))
+      .flatMap((creation) => [creation, ...listBlockedMutations(creation, rejected)]);
   }
 
   function displayChanges(changedRows: ServerRow[], checkpoint: Checkpoint | null): void {
     const lastAppliedSequence = checkpoint?.lastAppliedSequence ?? 0;
     const mutations = queueStore.getState().overlay.filter(({ sequence }) => sequence > lastAppliedSequence);
-    const localChanges: LocalChange[] = [...listRejectedOrders(), ...mutations];
-    updateTables(changedRows.map(getEntityKey), localChanges);
+    updateTables(changedRows.map(getEntityKey), listUnsentOrderMutations(), mutations);
     store.setState({ checkpoint });
   }
 
