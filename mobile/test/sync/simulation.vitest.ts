@@ -91,15 +91,27 @@ function checkTimes(days) {
   expect(times.filter((time) => time < INITIAL_TIME || time > new Date().toISOString())).toEqual([]);
 }
 
+/** Returns the top-ups minus the withdrawals among `mutations`, without those that one of them voids. */
+function sumPrepaidEntries(mutations) {
+  const voidedIds = mutations.filter(({ type }) => type === 'voidPrepaidEntry').map(({ entry }) => entry.id);
+  const entries = listBodies(mutations, 'addPrepaidEntry').filter(({ id }) => !voidedIds.includes(id));
+  return sumValues(entries.map(({ kind, amount }) => (kind === 'withdrawal' ? -amount : amount)));
+}
+
 async function checkServerEffects({ shop, clients, initialOrder }, days) {
   const mutations = clients.flatMap(listAppliedMutations);
   const orders = days.flatMap((day) => day.orders);
   const { customers } = await shop.owner.get('/changes');
-  const topUpTotal = 20_000 + sumValues(listBodies(mutations, 'addPrepaidEntry').map(({ amount }) => amount));
+  const payments = orders.flatMap((order) => order.payments);
+  const corrections = orders.flatMap((order) => order.corrections);
+  const correctionRefunds = corrections.flatMap(({ refundPaymentId: id }) => (id ? { id } : []));
+  const creditTotal = sumValues(payments.map(({ isCredit, voidedAt, amount }) => (isCredit && !voidedAt ? -amount : 0)));
+  const topUpTotal = 20_000 + sumPrepaidEntries(mutations) + creditTotal;
   const spentTotal = sumValues(orders.map((order) => (order.status === 'cancelled' ? 0 : order.prepaidApplied)));
 
   expect(listIds(orders)).toEqual(listIds([initialOrder, ...listBodies(mutations, 'createOrder')]));
-  expect(listIds(orders.flatMap(({ payments }) => payments))).toEqual(listIds(listBodies(mutations, 'recordPayment')));
+  expect(listIds(payments)).toEqual(listIds([...listBodies(mutations, 'recordPayment'), ...correctionRefunds]));
+  expect(listIds(corrections)).toEqual(listIds(listBodies(mutations, 'correctOrder')));
   expect(sumValues(customers.map(({ prepaidBalance }) => prepaidBalance))).toBe(topUpTotal - spentTotal);
   for (const client of clients) {
     expect(getProducedQty(days[0], client.ownItem)).toBe(sumDeltas(listAppliedMutations(client)));

@@ -7,19 +7,23 @@ import {
   buildOrderEdit,
   buildPayment,
   buildProduction,
-  buildTopUp,
 } from './mutationInputs';
+import { buildRandomCorrection, buildRandomLedgerInput, listVoidBuilders } from './randomMoneyInputs';
 
 /** Few numbers, so that two phones often create the same customer. */
 const PHONE_NUMBERS = ['01011110001', '01011110002'];
 
 function listOrderBuilders(random, phone, order) {
   const buildRandomPayment = () => buildPayment(order, random.pickElement([1000, 6000, -1000]), phone.getCurrentTime());
-  if (isFinalStatus(order.status)) return [buildRandomPayment];
+  const moneyBuilders = [buildRandomPayment, ...listVoidBuilders(phone, order)];
+  if (order.status === 'completed' && order.total > 0) {
+    return [...moneyBuilders, () => buildRandomCorrection(random, phone, order)];
+  }
+  if (isFinalStatus(order.status)) return moneyBuilders;
   const lines = [{ menuItemId: order.lines[0].menuItemId, qty: random.pickInteger(1, 4) }];
   const status = random.pickElement(['completed', 'cancelled']);
   return [
-    buildRandomPayment,
+    ...moneyBuilders,
     () => buildOrderEdit(phone, order, { lines }),
     () => buildStatusMutations(order, status, phone.getCurrentTime()),
   ];
@@ -55,7 +59,7 @@ export function buildRandomInput(random, { phone, ownItem }, date) {
   const buildInput = random.pickElement([
     () => buildProduction(ownItem, random.pickInteger(1, 9)),
     () => buildNewCustomer({ phone: random.pickElement(PHONE_NUMBERS) }),
-    ...(customerId ? [() => buildTopUp(customerId, 5000)] : []),
+    ...(customerId ? [() => buildRandomLedgerInput(random, phone, customerId)] : []),
     () => buildNewMenuItem(date, 'Namul'),
     ...(menuDay?.items.length > 0 ? listMenuBuilders(random, phone, menuDay, customerId) : []),
     ...(orders.length > 0 ? listOrderBuilders(random, phone, random.pickElement(orders)) : []),
