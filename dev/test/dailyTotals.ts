@@ -8,7 +8,10 @@ const DERIVED_ORDER_AMOUNTS = {
   amountOutstanding: sql`greatest(amount_due - amount_paid, 0)`,
 };
 
-const ORDER_SUMS = SETTLEMENT_TOTAL_FIELDS.map(
+/** SQL does not spread discounts, so the tests of the settlement's export check the tax split. */
+const ORDER_FIELDS = SETTLEMENT_TOTAL_FIELDS.filter((field) => !['taxableAmount', 'taxExemptAmount'].includes(field));
+
+const ORDER_SUMS = ORDER_FIELDS.map(
   (field) =>
     sql`coalesce(sum(${DERIVED_ORDER_AMOUNTS[field] ?? sql.ref(field)}) filter (where status <> 'cancelled'), 0)`,
 );
@@ -18,7 +21,7 @@ const TOTALS_TABLES = [
   {
     name: 'dailyOrderTotals',
     keyColumns: ['storeId', 'date', 'fulfilment', 'source'],
-    amountColumns: [...SETTLEMENT_TOTAL_FIELDS, 'refundDue'],
+    amountColumns: [...ORDER_FIELDS, 'refundDue'],
     query: sql`
       select store_id, business_date, fulfilment, source, ${sql.join(ORDER_SUMS)},
         sum(case status when 'cancelled' then amount_paid else greatest(amount_paid - amount_due, 0) end)

@@ -158,6 +158,9 @@ export function buildRouteExamples(date, ids) {
     'DELETE /orders/:id/stock-conflict': { parameter: orderId },
 
     'GET /settlement': { query: { from: addCalendarDays(date, -30), to: date } },
+    'GET /settlement/export': { query: { from: date, to: date } },
+    'GET /cash-receipts': { query: { limit: 50 } },
+    'PUT /orders/:id/cash-receipt': { parameter: orderId, body: { amount: 1000 } },
     'GET /customers/:id/statement': { parameter: customerId, query: { from: addCalendarDays(date, -30), to: date } },
     'GET /unpaid-balances': { query: { limit: 50, cursor: 0 } },
     'GET /unpaid-orders': { query: { customerId, limit: 50 } },

@@ -22,6 +22,7 @@ import { registerLinkReplacementRoutes } from './modules/links/replacementRoutes
 import { registerMemberRoutes } from './modules/members/routes';
 import { registerMenuRoutes } from './modules/menus/routes';
 import { registerNotificationRoutes } from './modules/notifications/routes';
+import { registerCashReceiptRoutes } from './modules/orders/cashReceiptRoutes';
 import { registerOrderMoneyRoutes } from './modules/orders/moneyRoutes';
 import { registerOrderRoutes } from './modules/orders/routes';
 import { registerPasskeyRoutes, registerPublicPasskeyRoutes } from './modules/passkeys/routes';
@@ -71,6 +72,7 @@ async function registerSessionScope(app: App): Promise<void> {
   registerLinkReplacementRoutes(app);
   registerOrderRoutes(app);
   registerOrderMoneyRoutes(app);
+  registerCashReceiptRoutes(app);
   registerCustomerRoutes(app);
   app.register(registerCustomerImportRoutes);
   registerDayRoutes(app);

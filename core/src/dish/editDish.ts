@@ -43,7 +43,7 @@ function normalizeAliases(aliases: string[], name: string): string[] {
   return [...aliasesByKey.values()].slice(-LIMITS.aliasesPerDish);
 }
 
-export function applyDishEdit(dish: Dish, { addedAlias, sizes, ...fields }: UpdateDishRequest): Dish {
+export function applyDishEdit(dish: Dish, { addedAlias, taxChangeFrom, sizes, ...fields }: UpdateDishRequest): Dish {
   const editedDish = mergeDefined(dish, { ...fields, sizes: sizes?.map((size) => buildSize(dish, size)) });
   const usualValues = [fields.price, fields.closingQty, fields.description, sizes];
   return {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { withReason } from '../validation/describeIssue';
 import {
   amountSchema,
+  businessDateSchema,
   createLineSchema,
   idSchema,
   nameSchema,
@@ -53,7 +54,13 @@ export const createDishRequestSchema = dishFieldsSchema.extend({ id: idSchema.op
 export type CreateDishRequest = z.infer<typeof createDishRequestSchema>;
 
 export const updateDishRequestSchema = dishFieldsSchema
-  .extend({ status: z.enum(['active', 'archived']), addedAlias: nameSchema })
+  .extend({
+    status: z.enum(['active', 'archived']),
+    addedAlias: nameSchema,
+    taxChangeFrom: businessDateSchema.describe(
+      'Existing orders of this date and later also get isTaxExempt. Today at the latest',
+    ),
+  })
   .partial();
 export type UpdateDishRequest = z.infer<typeof updateDishRequestSchema>;
 

@@ -233,6 +233,14 @@ export const ERROR_DEFINITIONS = {
     en: 'Only a completed order can be corrected',
     ko: '완료된 주문만 정정할 수 있어요',
   }),
+  tax_date_in_future: defineError(400, {
+    en: 'Choose today or an earlier date for the VAT change',
+    ko: '부가세 변경일은 오늘이나 그 전 날짜로 골라 주세요',
+  }),
+  export_too_large: defineError(400, {
+    en: `An export holds at most ${formatNumber(LIMITS.exportOrders)} orders. Choose fewer days`,
+    ko: `한 번에 주문 ${formatNumber(LIMITS.exportOrders)}건까지 내보낼 수 있어요. 기간을 줄여 주세요`,
+  }),
   correction_exceeds_total: defineError(409, ({ amount = 0 }) => ({
     en: `At most ${formatWon(amount, 'en')} can be taken off this order`,
     ko: `${formatWon(amount, 'ko')}까지 정정할 수 있어요`,

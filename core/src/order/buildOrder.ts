@@ -79,6 +79,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     requestedTime: request.requestedTime ?? null,
     payerName: request.payerName ?? null,
     cashReceiptNumber: request.cashReceiptNumber ?? null,
+    cashReceiptAmount: 0,
     ...price,
     isDeliveryFeeManual,
     bundles,

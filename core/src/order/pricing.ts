@@ -30,7 +30,7 @@ export function getUnitPrice(item: Pick<MenuItem, 'price' | 'salePrice'>): numbe
   return item.salePrice ?? item.price;
 }
 
-function getLineUnitPrice(line: PricedLine): number {
+export function getLineUnitPrice(line: PricedLine): number {
   return line.customUnitPrice ?? line.unitPrice;
 }
 

@@ -100,6 +100,7 @@ export const orderSchema = z.object({
   requestedTime: z.string().nullable().describe('The time of pickup or delivery in Korea, as HH:mm'),
   payerName: z.string().nullable().describe('The name under which the customer transfers the money'),
   cashReceiptNumber: z.string().nullable().describe('The phone or business number for a cash receipt, as digits'),
+  cashReceiptAmount: z.int().describe('Sum of the cash receipts that the shop has issued and not cancelled'),
   subtotal: z.int(),
   deliveryFee: z.int(),
   isDeliveryFeeManual: z.boolean().describe('Staff typed the fee, so it does not follow the free-delivery threshold'),

@@ -1,6 +1,7 @@
 import { addCalendarDays, countDaysBetween } from '../date/businessDate';
 import { calculatePaymentBalance } from '../order/payment';
 import { PAYMENT_METHODS, type Order } from '../order/schemas';
+import { calculateTaxExemptAmount, type TaxFlags } from './revenueShares';
 import {
   settlementTotalsSchema,
   type DateRange,
@@ -30,6 +31,8 @@ const ZERO_TOTALS: SettlementTotals = {
   amountDue: 0,
   amountCollected: 0,
   amountOutstanding: 0,
+  taxableAmount: 0,
+  taxExemptAmount: 0,
 };
 
 function sumTotals(addends: SettlementTotals[]): SettlementTotals {
@@ -41,9 +44,13 @@ function sumTotals(addends: SettlementTotals[]): SettlementTotals {
 }
 
 /** Returns what one order adds to the settlement of its business date. */
-export function calculateOrderSums(order: Order): OrderSums {
+export function calculateOrderSums(order: Order, taxFlags: TaxFlags): OrderSums {
   const balance = calculatePaymentBalance(order);
-  const totals = order.status === 'cancelled' ? ZERO_TOTALS : sumTotals([{ ...order, ...balance, orderCount: 1 }]);
+  if (order.status === 'cancelled') return { ...ZERO_TOTALS, refundDue: balance.refundDue };
+
+  const taxExemptAmount = calculateTaxExemptAmount(order, taxFlags);
+  const taxableAmount = order.total - taxExemptAmount;
+  const totals = sumTotals([{ ...order, ...balance, orderCount: 1, taxableAmount, taxExemptAmount }]);
   return { ...totals, refundDue: balance.refundDue };
 }
 

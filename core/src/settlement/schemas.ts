@@ -5,6 +5,8 @@ import { withReason } from '../validation/describeIssue';
 import { businessDateSchema } from '../validation/fields';
 import { LIMITS } from '../validation/limits';
 
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export const dateRangeSchema = z
   .object({ from: businessDateSchema, to: businessDateSchema })
   .refine(({ from, to }) => from <= to, withReason('rangeReversed', 'to'))
@@ -23,6 +25,8 @@ export const settlementTotalsSchema = z.object({
   amountDue: z.int(),
   amountCollected: z.int(),
   amountOutstanding: z.int(),
+  taxableAmount: z.int().describe('total - taxExemptAmount. It includes VAT and delivery fees'),
+  taxExemptAmount: z.int().describe('What the VAT-exempt lines earned, after discounts and corrections'),
 });
 export type SettlementTotals = z.infer<typeof settlementTotalsSchema>;
 

@@ -42,6 +42,7 @@ export const LIMITS = {
   importCells: 10_000_000,
   usualCutoffDays: 7,
   settlementDays: 366,
+  exportOrders: 100_000,
   linkOrdersPerPhone: 10,
   customerChangesPerOrder: 10,
   linkOrdersPerMinute: 120,

@@ -11,6 +11,7 @@ import { MoneyReceivedCard } from './MoneyReceivedCard';
 import { RefundDays } from './RefundDays';
 import { RevenueCard } from './RevenueCard';
 import { SourcesCard } from './SourcesCard';
+import { TaxCard } from './TaxCard';
 import { TopItemsCard } from './TopItemsCard';
 import { UnsyncedNotice } from './UnsyncedNotice';
 
@@ -37,6 +38,7 @@ export function SettlementReport({ settlement }: SettlementReportProps): ReactEl
       {refundDue > 0 && <RefundDays days={days} />}
       {hasOrders && days.length > 1 && <DailyRevenueCard settlement={settlement} />}
       {moneyReceived.length > 0 && <MoneyReceivedCard moneyReceived={moneyReceived} />}
+      {hasOrders && <TaxCard totals={overall} />}
       {hasOrders && <SourcesCard settlement={settlement} />}
       {hasOrders && <TopItemsCard topItems={topItems} />}
     </>

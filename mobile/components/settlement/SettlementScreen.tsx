@@ -1,29 +1,46 @@
 import { dateRangeSchema, describeIssue, getPresetRange } from '@chanjang/core';
+import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadState, Notice, OutdatedNotice, Screen } from '@/components/ui';
+import { Button, LoadState, Notice, OutdatedNotice, Screen, useDelayedFlag } from '@/components/ui';
 import { useToday } from '@/lib/day/useToday';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { useSettlement } from '@/lib/settlement/hooks';
+import { useSettlementExport } from '@/lib/settlement/useSettlementExport';
 
-import { ExportSettlementButton } from './ExportSettlementButton';
+import { ExportProgress } from './ExportProgress';
 import { RangePicker } from './RangePicker';
 import { SettlementReport } from './SettlementReport';
 
 export function SettlementScreen(): ReactElement {
-  const { t } = useTranslation('settlement');
+  const { t } = useTranslation(['settlement', 'common']);
   const locale = useLocale();
   const today = useToday();
   const [range, setRange] = useState(getPresetRange('today', today));
   const rangeIssue = dateRangeSchema.safeParse(range).error?.issues[0];
-  const { data: settlement, isFetching, error, refetch } = useSettlement(range, !rangeIssue);
+  const { startExport, cancelExport, isExporting, downloadProgress } = useSettlementExport();
+  const isExportSlow = useDelayedFlag(isExporting);
+  // The server runs one heavy read of a store at a time, so a refetch could time out behind the export.
+  const { data: settlement, isFetching, error, refetch } = useSettlement(range, !rangeIssue && !isExporting);
 
   return (
     <Screen
       title={t('title')}
-      actions={settlement && <ExportSettlementButton range={range} />}
+      actions={
+        settlement && (
+          <Button
+            label={t('common:action.export')}
+            icon={Download}
+            variant="tinted"
+            size="small"
+            isLoading={isExporting}
+            onPress={() => startExport(range)}
+          />
+        )
+      }
       toolbar={<RangePicker range={range} onChange={setRange} />}
+      footer={isExportSlow && <ExportProgress downloadProgress={downloadProgress} onCancel={cancelExport} />}
       isBusy={isFetching && settlement !== undefined}
       onRefresh={refetch}
     >

@@ -62,6 +62,12 @@ function describeOrderMutation(
       return { icon: Banknote, title: t(`change.${mutation.type}`, { number }), detail: formatWon(mutation.amount) };
     case 'resolveStockConflict':
       return { icon: ReceiptText, title: t('change.resolveStockConflict', { number }) };
+    case 'recordCashReceipt':
+      return {
+        icon: ReceiptText,
+        title: t('change.recordCashReceipt', { number }),
+        detail: formatWon(mutation.body.amount),
+      };
     case 'markPrinted':
       return { icon: Printer, title: t('change.markPrinted', { number }) };
   }

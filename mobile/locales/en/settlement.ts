@@ -13,8 +13,6 @@ export const settlement = {
   pending_other: '{{count}} changes on this phone have not synced and are not included.',
   empty: { title: 'Nothing to settle', message: 'There are no orders or payments on these dates.' },
   field: {
-    date: 'Date',
-    orderCount: 'Orders',
     subtotal: 'Items',
     discount: 'Discounts',
     correctionAmount: 'Corrections',
@@ -25,6 +23,8 @@ export const settlement = {
     amountCollected: 'Collected',
     amountOutstanding: 'Outstanding',
     refundDue: 'Refunds due',
+    taxableAmount: 'Taxable sales',
+    taxExemptAmount: 'VAT-exempt sales',
   },
   scope: 'Orders to include',
   overall: 'Overall',
@@ -34,14 +34,15 @@ export const settlement = {
   money: {
     title: 'Money received',
     hint: 'By payment date, after refunds and balances paid back. Top-ups are not revenue.',
-    method: 'Method',
-    payments: 'Payments',
-    topUps: 'Top-ups',
     withdrawalShare: 'After {{amount}} of balances paid back',
     topUpShare: 'Includes top-ups of {{amount}}',
     total: 'Total received',
   },
   sources: { title: 'Orders by source' },
-  items: { title: 'Top items', name: 'Item', qty: 'Quantity', amount: 'Amount' },
-  export: { summary: 'Summary', failed: 'Nothing was exported' },
+  items: { title: 'Top items' },
+  tax: {
+    title: 'For the VAT return',
+    hint: 'Taxable sales include VAT and delivery fees. Mark exempt dishes in Dishes.',
+  },
+  export: { preparing: 'Preparing the file (1/2)', downloading: 'Downloading (2/2)', failed: 'Nothing was exported' },
 };

@@ -77,6 +77,7 @@ export const sync = {
     voidPayment: 'Order {{number}}: payment voided',
     voidCorrection: 'Order {{number}}: correction voided',
     resolveStockConflict: 'Order {{number}}: stock conflict resolved',
+    recordCashReceipt: 'Order {{number}}: cash receipt',
     markPrinted: 'Order {{number}}: slip printed',
     createDish: 'New dish {{name}}',
     updateDish: 'Edit to the dish {{name}}',

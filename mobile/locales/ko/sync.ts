@@ -77,6 +77,7 @@ export const sync: typeof en = {
     voidPayment: '주문 {{number}} 결제 기록 취소',
     voidCorrection: '주문 {{number}} 정정 취소',
     resolveStockConflict: '주문 {{number}} 재고 부족 해결',
+    recordCashReceipt: '주문 {{number}} 현금영수증',
     markPrinted: '주문 {{number}} 주문서 인쇄',
     createDish: '새 반찬 {{name}}',
     updateDish: '{{name}} 반찬 정보 수정',

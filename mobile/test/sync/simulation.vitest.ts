@@ -105,7 +105,9 @@ async function checkServerEffects({ shop, clients, initialOrder }, days) {
   const payments = orders.flatMap((order) => order.payments);
   const corrections = orders.flatMap((order) => order.corrections);
   const correctionRefunds = corrections.flatMap(({ refundPaymentId: id }) => (id ? { id } : []));
-  const creditTotal = sumValues(payments.map(({ isCredit, voidedAt, amount }) => (isCredit && !voidedAt ? -amount : 0)));
+  const creditTotal = sumValues(
+    payments.map(({ isCredit, voidedAt, amount }) => (isCredit && !voidedAt ? -amount : 0)),
+  );
   const topUpTotal = 20_000 + sumPrepaidEntries(mutations) + creditTotal;
   const spentTotal = sumValues(orders.map((order) => (order.status === 'cancelled' ? 0 : order.prepaidApplied)));
 

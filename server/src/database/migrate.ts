@@ -22,6 +22,7 @@ import { CORRECTIONS_SQL } from './migrations/018Corrections';
 import { ORDER_DETAILS_SQL } from './migrations/019OrderDetails';
 import { DISHES_SQL } from './migrations/020Dishes';
 import { ORDER_PAGE_SQL } from './migrations/021OrderPage';
+import { TAX_SQL } from './migrations/022Tax';
 
 function toMigration(statements: string): Migration {
   return {
@@ -54,6 +55,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '019_order_details': toMigration(ORDER_DETAILS_SQL),
   '020_dishes': toMigration(DISHES_SQL),
   '021_order_page': toMigration(ORDER_PAGE_SQL),
+  '022_tax': toMigration(TAX_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -88,7 +88,7 @@ export type OrderTable = Omit<
   | 'statusEvents'
   | 'payments'
   | OrderJsonColumn
-> & { number: number } & { [Column in OrderJsonColumn]: JSONColumnType<Order[Column]> };
+> & { number: number; isCashReceiptDue: boolean } & { [Column in OrderJsonColumn]: JSONColumnType<Order[Column]> };
 
 type StoreDate = { storeId: string; date: string };
 
@@ -133,7 +133,7 @@ export type Tables = {
   /** `values` holds the cells of an imported row, and is null once its customer has been deleted. */
   importRecords: { storeId: string; rowKey: string; customerId: string; values: object | null };
   orders: OrderTable & Replicated;
-  orderLines: Omit<OrderLine, 'id'> & { sort: number };
+  orderLines: Omit<OrderLine, 'id'> & { sort: number; isTaxExempt: boolean };
   statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;
   payments: Payment & InsertionOrder & { storeId: string; orderId: string };
   prepaidEntries: PrepaidEntry & InsertionOrder & { storeId: string };

@@ -52,6 +52,9 @@ export const MONEY_CONTRACT_CASES = {
       return { order, correctionId: correction.id, at };
     },
   },
+  recordCashReceipt: {
+    'of an amount': ({ order }) => ({ order, body: { amount: 2000 } }),
+  },
   addPrepaidEntry: {
     'of a top-up with a bonus': ({ customer }) => ({
       customerId: customer.id,

@@ -9,6 +9,7 @@ export { createOrder } from './createOrder';
 export { createSale } from './createSale';
 export { markPrinted } from './markPrinted';
 export { mergeDishes } from './mergeDishes';
+export { recordCashReceipt } from './recordCashReceipt';
 export { recordPayment } from './recordPayment';
 export { raiseProduction } from './raiseProduction';
 export { resolveStockConflict } from './resolveStockConflict';

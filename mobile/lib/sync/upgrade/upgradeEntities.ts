@@ -49,6 +49,7 @@ export function upgradeOrder(order: OrderV1): Order {
     requestedTime: null,
     payerName: null,
     cashReceiptNumber: null,
+    cashReceiptAmount: 0,
     bundles: [],
     manualDiscount: 0,
     discount: 0,

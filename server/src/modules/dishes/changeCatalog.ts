@@ -1,8 +1,15 @@
-import { createEntityReader, openCatalog, type CreateDishRequest, type MutationRequest } from '@chanjang/core';
+import {
+  createEntityReader,
+  openCatalog,
+  type CreateDishRequest,
+  type MutationRequest,
+  type UpdateDishRequest,
+} from '@chanjang/core';
 import type { EncodedPhoto } from '../photos/encodePhoto';
 import { deletePhoto, insertPhoto } from '../photos/queries';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
+import { applyTaxFlag } from './applyTaxFlag';
 import { getDish, listDishes, moveMenuItems, saveCatalog } from './queries';
 
 export async function createDish(context: MutationContext, request: CreateDishRequest): Promise<string> {
@@ -21,6 +28,14 @@ export async function updateCatalog(
   const dishes = await listDishes(context.transaction, context.store.id);
   await saveCatalog(context, applyRule(context, request, { dishes }));
   return request.type === 'updateDish' ? request.dishId : context.store.id;
+}
+
+export async function updateDish(context: MutationContext, dishId: string, body: UpdateDishRequest): Promise<string> {
+  await updateCatalog(context, { type: 'updateDish', dishId, body });
+  if (body.taxChangeFrom) {
+    await applyTaxFlag(context, await getDish(context.transaction, context.store.id, dishId), body.taxChangeFrom);
+  }
+  return dishId;
 }
 
 export async function mergeDishes(context: MutationContext, targetId: string, sourceId: string): Promise<string> {

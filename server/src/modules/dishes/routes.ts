@@ -14,7 +14,7 @@ import { getMember } from '../../plugins/authentication';
 import { receivePhoto } from '../photos/receivePhoto';
 import { getStore } from '../stores/queries';
 import { executeMutation } from '../sync/executeMutation';
-import { createDish, mergeDishes, setDishPhoto, updateCatalog } from './changeCatalog';
+import { createDish, mergeDishes, setDishPhoto, updateCatalog, updateDish } from './changeCatalog';
 import { getDish, listDishes } from './queries';
 
 const DISH_RESPONSE = { 200: dishSchema };
@@ -79,11 +79,7 @@ export function registerDishRoutes(app: App): void {
       response: DISH_RESPONSE,
     },
     handler: (request) =>
-      executeMutation(
-        request,
-        (context) => updateCatalog(context, { type: 'updateDish', dishId: request.params.id, body: request.body }),
-        getDish,
-      ),
+      executeMutation(request, (context) => updateDish(context, request.params.id, request.body), getDish),
   });
 
   app.post('/dishes/:id/merge', {

@@ -5,6 +5,7 @@ import {
   toBusinessDate,
   type Order,
   type OrderChange,
+  type TaxFlags,
 } from '@chanjang/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
@@ -12,11 +13,16 @@ import type { Executor } from '../../database/connection';
 /** `key` holds the primary key columns of a row, and `amounts` the values to add to its other columns. */
 type Addend = { key: Record<string, string>; amounts: Record<string, number> };
 
-type TotalsTable = { name: string; listAddends: (order: Order) => Addend[] };
+type TotalsTable = { name: string; listAddends: (order: Order, taxFlags: TaxFlags) => Addend[] };
 
-function listOrderAddends(order: Order): Addend[] {
+/** The flags of the lines of all changed orders. */
+export type TaxFlagChange = { before: TaxFlags; after: TaxFlags };
+
+/** The column taxable_amount is generated. */
+function listOrderAddends(order: Order, taxFlags: TaxFlags): Addend[] {
   const { storeId, businessDate, fulfilment, source } = order;
-  return [{ key: { storeId, date: businessDate, fulfilment, source }, amounts: calculateOrderSums(order) }];
+  const { taxableAmount, ...amounts } = calculateOrderSums(order, taxFlags);
+  return [{ key: { storeId, date: businessDate, fulfilment, source }, amounts }];
 }
 
 /** A dish has a new item on each menu, so lines are keyed by name. */
@@ -42,11 +48,11 @@ const TOTALS_TABLES: TotalsTable[] = [
 ];
 
 /** Returns one addend for each row that changes: the amounts after the changes minus those before. */
-function listDifferences({ listAddends }: TotalsTable, changes: OrderChange[]): Addend[] {
+function listDifferences({ listAddends }: TotalsTable, changes: OrderChange[], taxFlags: TaxFlagChange): Addend[] {
   const differences = new Map<string, Addend>();
 
-  function addOrder(order: Order, sign: 1 | -1): void {
-    for (const { key, amounts } of listAddends(order)) {
+  function addAddends(addends: Addend[], sign: 1 | -1): void {
+    for (const { key, amounts } of addends) {
       const keyJson = JSON.stringify(key);
       const sums = differences.get(keyJson)?.amounts ?? {};
       for (const [column, amount] of Object.entries(amounts)) sums[column] = (sums[column] ?? 0) + sign * amount;
@@ -55,8 +61,8 @@ function listDifferences({ listAddends }: TotalsTable, changes: OrderChange[]): 
   }
 
   for (const { before, after } of changes) {
-    if (before) addOrder(before, -1);
-    addOrder(after, 1);
+    if (before) addAddends(listAddends(before, taxFlags.before), -1);
+    addAddends(listAddends(after, taxFlags.after), 1);
   }
   return [...differences.values()].filter(({ amounts }) => Object.values(amounts).some((amount) => amount !== 0));
 }
@@ -76,8 +82,14 @@ function buildUpsert(tableName: string, addends: Addend[]): RawBuilder<unknown> 
 }
 
 /** The only writer of the tables that the settlement reads. It updates all of them in at most one statement. */
-export async function updateDailyTotals(executor: Executor, changes: OrderChange[]): Promise<void> {
-  const upserts = TOTALS_TABLES.flatMap((table) => buildUpsert(table.name, listDifferences(table, changes)) ?? []);
+export async function updateDailyTotals(
+  executor: Executor,
+  changes: OrderChange[],
+  taxFlags: TaxFlagChange,
+): Promise<void> {
+  const upserts = TOTALS_TABLES.flatMap(
+    (table) => buildUpsert(table.name, listDifferences(table, changes, taxFlags)) ?? [],
+  );
   if (upserts.length === 0) return;
   const subqueries = upserts.map((upsert, index) => sql`${sql.id(`upsert${index}`)} as (${upsert})`);
   await sql`with ${sql.join(subqueries)} select`.execute(executor);

@@ -1,7 +1,14 @@
-import { orderSchema, type Order, type OrderLine, type Payment, type StatusEvent } from '@chanjang/core';
+import {
+  orderSchema,
+  type Order,
+  type OrderLine,
+  type OrderList,
+  type Payment,
+  type StatusEvent,
+} from '@chanjang/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
-import { requireRow } from '../../database/rows';
+import { requireRow, toPage } from '../../database/rows';
 import type { Tables } from '../../database/tables';
 
 export type NumberedOrder = Order & { number: number };
@@ -22,7 +29,7 @@ function formatIsoTimestamp(column: string): RawBuilder<string> {
   return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-const LINES = sql<OrderLine[]>`(
+export const LINES = sql<OrderLine[]>`(
   select json_agg(json_build_object(
     'id', order_id || ':' || menu_item_id, 'orderId', order_id, 'menuItemId', menu_item_id,
     'nameSnapshot', name_snapshot, 'unitPrice', unit_price, 'qty', qty,
@@ -63,6 +70,19 @@ export function selectOrders(executor: Executor, storeId: string): OrderQuery {
     .selectAll('customer')
     .select([LINES.as('lines'), STATUS_EVENTS.as('statusEvents'), PAYMENTS.as('payments')])
     .where('orders.storeId', '=', storeId);
+}
+
+/** Pages in id order, so a write between two requests cannot shift an order off both pages. */
+export async function readOrderPage(
+  query: OrderQuery,
+  { limit, cursor }: { limit: number; cursor?: string },
+): Promise<OrderList> {
+  const orders = await (cursor ? query.where('orders.id', '>', cursor) : query)
+    .orderBy('orders.id')
+    .limit(limit + 1)
+    .execute();
+  const { rows, nextCursor } = toPage(orders, limit, (order) => order.id);
+  return { orders: rows, nextCursor };
 }
 
 export function findOrder(executor: Executor, storeId: string, orderId: string): Promise<NumberedOrder | undefined> {

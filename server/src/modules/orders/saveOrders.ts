@@ -13,9 +13,10 @@ import { addCustomerStatistics, type StatisticsChange } from '../customers/queri
 import { updateStockConflicts } from '../menus/stockConflicts';
 import { enqueueOrderNotifications } from '../notifications/enqueueOrderNotifications';
 import type { StoreContext } from '../stores/storeTransaction';
-import { updateDailyTotals } from './dailyTotals';
+import { updateDailyTotals, type TaxFlagChange } from './dailyTotals';
 import { getNextOrderNumber, type NumberedOrder } from './queries';
 import { savePayments } from './savePayments';
+import { readTaxFlags } from './taxFlags';
 import {
   addOrderedQty,
   insertOrderLines,
@@ -45,11 +46,16 @@ function listStatisticsChanges(changes: OrderChange[]): StatisticsChange[] {
 }
 
 /** Brings stock, prepaid ledgers, customer statistics and daily totals into agreement with the stored orders. */
-async function saveOrderEffects(context: StoreContext, changes: OrderChange[], authorship: Authorship): Promise<void> {
+async function saveOrderEffects(
+  context: StoreContext,
+  changes: OrderChange[],
+  taxFlags: TaxFlagChange,
+  authorship: Authorship,
+): Promise<void> {
   await addOrderedQty(context, calculateStockChanges(changes));
   await addPrepaidEntries(context, changes.flatMap(listPrepaidEntries), authorship);
   await addCustomerStatistics(context, listStatisticsChanges(changes));
-  await updateDailyTotals(context.transaction, changes);
+  await updateDailyTotals(context.transaction, changes, taxFlags);
   for (const { after } of changes) {
     // The stock of a sale can appear on several dates.
     context.publishChange({ topic: 'orders', date: after.saleId ? undefined : after.businessDate });
@@ -81,9 +87,9 @@ export async function saveNewOrders(
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
   await insertOrderRows(context, orders);
-  await insertOrderLines(transaction, orders);
+  const taxFlags = await insertOrderLines(transaction, orders);
   await insertStatusEvents(transaction, statusEvents);
-  await saveOrderEffects(context, changes, authorship);
+  await saveOrderEffects(context, changes, { before: new Map(), after: taxFlags }, authorship);
   await enqueueOrderNotifications(context, orderIds);
   return orders;
 }
@@ -96,10 +102,12 @@ export async function saveChangedOrder(
 ): Promise<void> {
   const { transaction } = context;
   await updateOrderRow(transaction, { ...after, number: before.number });
-  if (after.lines !== before.lines) await replaceOrderLines(transaction, after);
+  const flagsBefore = await readTaxFlags(transaction, [before.id]);
+  const flagsAfter =
+    after.lines === before.lines ? flagsBefore : await replaceOrderLines(transaction, after, flagsBefore);
   await insertStatusEvents(transaction, after.statusEvents.slice(before.statusEvents.length));
   await savePayments(context, { before, after }, authorship);
-  await saveOrderEffects(context, [{ before, after }], authorship);
+  await saveOrderEffects(context, [{ before, after }], { before: flagsBefore, after: flagsAfter }, authorship);
   // The account counts notification alerts, and a cancelled order has none.
   if (after.status === 'cancelled') context.publishChange({ topic: 'store' });
   const returnsStock = [...calculateStockChanges([{ before, after }]).values()].some((addedQty) => addedQty < 0);

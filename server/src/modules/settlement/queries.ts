@@ -14,6 +14,9 @@ import type { Tables } from '../../database/tables';
 
 const ORDER_SUM_COLUMNS = [...SETTLEMENT_TOTAL_FIELDS, 'refundDue'] as const;
 
+/** Selects the prepaid entries that count as money received. */
+export const IS_PREPAID_MONEY = sql`method is not null and kind in ('top_up', 'withdrawal') and voided_at is null`;
+
 function selectOrderSums(
   executor: Executor,
   storeId: string,
@@ -68,8 +71,7 @@ export async function listMoneyReceived(
       where store_id = ${storeId} and date between ${from} and ${to} and payment_count > 0
       union all
       select (created_at at time zone interval '+09:00')::date, method, 0, amount from prepaid_entries
-      where store_id = ${storeId} and created_at >= ${startsAt} and created_at < ${endsAt}
-        and method is not null and kind in ('top_up', 'withdrawal') and voided_at is null
+      where store_id = ${storeId} and created_at >= ${startsAt} and created_at < ${endsAt} and ${IS_PREPAID_MONEY}
     ) as receipts
     group by date, method
     order by date, method

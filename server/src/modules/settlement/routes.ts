@@ -9,12 +9,17 @@ import {
   toBusinessDate,
   unpaidBalanceListSchema,
   unpaidOrderListSchema,
+  XLSX_MIME_TYPE,
 } from '@chanjang/core';
 import { z } from 'zod';
 import type { App } from '../../app';
+import { readSnapshot } from '../../database/readSnapshot';
 import { getMember } from '../../plugins/authentication';
+import { negotiateLocale } from '../../plugins/locale';
 import { getCustomer } from '../customers/queries';
+import { getStore } from '../stores/queries';
 import { readWithSequence } from '../sync/readWithSequence';
+import { exportSettlement } from './exportSettlement';
 import { getSettlement } from './getSettlement';
 import { getStatement } from './getStatement';
 import { listUnpaidBalances, listUnpaidOrders } from './unpaidQueries';
@@ -29,7 +34,26 @@ export function registerSettlementRoutes(app: App): void {
       querystring: dateRangeSchema,
       response: { 200: settlementSchema },
     },
-    handler: (request) => getSettlement(database, getMember(request).storeId, request.query),
+    handler: (request) =>
+      readSnapshot(database, (executor) => getSettlement(executor, getMember(request).storeId, request.query)),
+  });
+
+  app.get('/settlement/export', {
+    config: { isHeavyRead: true },
+    schema: {
+      summary: 'Download the totals, order lines and payments of a date range as an .xlsx file',
+      querystring: dateRangeSchema,
+      produces: [XLSX_MIME_TYPE],
+    },
+    async handler(request, reply) {
+      const store = await getStore(database, getMember(request).storeId);
+      const locale = negotiateLocale(request, store.locale);
+      const file = await readSnapshot(database, (executor) =>
+        exportSettlement(executor, store.id, request.query, locale),
+      );
+      reply.type(XLSX_MIME_TYPE);
+      return file;
+    },
   });
 
   app.get('/customers/:id/statement', {

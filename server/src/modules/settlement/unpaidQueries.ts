@@ -2,7 +2,7 @@ import type { OrderList, UnpaidBalanceList } from '@chanjang/core';
 import { sql } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { toPage } from '../../database/rows';
-import { selectOrders } from '../orders/queries';
+import { readOrderPage, selectOrders } from '../orders/queries';
 
 /** The condition of the index orders_unpaid. */
 const IS_UNPAID = sql<boolean>`orders.status <> 'cancelled' and orders.amount_due > orders.amount_paid`;
@@ -56,18 +56,13 @@ export async function sumOutstandingBefore(
   return amount;
 }
 
-/** Pages in id order, so a payment between two requests cannot shift an order off both pages. */
-export async function listUnpaidOrders(
+export function listUnpaidOrders(
   executor: Executor,
   storeId: string,
-  { customerId, limit, cursor }: { customerId: string | null; limit: number; cursor?: string },
+  { customerId, ...page }: { customerId: string | null; limit: number; cursor?: string },
 ): Promise<OrderList> {
   const query = selectOrders(executor, storeId)
     .where(IS_UNPAID)
-    .where('orders.customerId', customerId === null ? 'is' : '=', customerId)
-    .orderBy('orders.id')
-    .limit(limit + 1);
-  const orders = await (cursor ? query.where('orders.id', '>', cursor) : query).execute();
-  const { rows, nextCursor } = toPage(orders, limit, (order) => order.id);
-  return { orders: rows, nextCursor };
+    .where('orders.customerId', customerId === null ? 'is' : '=', customerId);
+  return readOrderPage(query, page);
 }
