@@ -20,7 +20,7 @@ export type FieldEdit = Omit<EditEvent, 'by' | 'at' | 'mutationId'>;
 /** `from` is the value that a device displayed when its user began to change the field. */
 export type DisplayedValue = Pick<FieldEdit, 'field' | 'menuItemId' | 'from'>;
 
-function isSameValue(first: EditValue, second: EditValue): boolean {
+export function isSameValue(first: EditValue, second: EditValue): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 

@@ -1,4 +1,4 @@
-import type { Conflict, FieldEdit, MutationInput } from '@chanjang/core';
+import { isSameValue, type Conflict, type EditValue, type FieldEdit, type MutationInput } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/ui';
@@ -19,6 +19,8 @@ type ConflictCardProps = {
   resolveAction?: ChangeAction;
   /** Returns the mutation that undoes `edits`. Undefined when the entity can no longer be edited. */
   buildRestoreMutation?: (edits: FieldEdit[]) => MutationInput;
+  /** Returns undefined when the device does not have the entity. */
+  findCurrentValue?: (edit: FieldEdit) => EditValue | undefined;
 };
 
 export function ConflictCard({
@@ -26,17 +28,27 @@ export function ConflictCard({
   openAction,
   resolveAction,
   buildRestoreMutation,
+  findCurrentValue,
 }: ConflictCardProps): ReactElement {
   const context = useDescriptionContext();
   const { t } = context;
   const { queue } = useSyncEngine();
   const description = describeConflict(conflict, context);
   const overwrites = listOverwrittenFields(conflict);
-  const [selectedEdits, setSelectedEdits] = useState(overwrites);
-  const hasChoice = buildRestoreMutation !== undefined && overwrites.length > 1;
+  const [choices, setChoices] = useState(new Map<FieldEdit, boolean>());
+  // Restore would overwrite a later edit too, so such a field starts unselected.
+  const selectedEdits = overwrites.filter((edit) => choices.get(edit) ?? findLaterValue(edit) === undefined);
+  const hasLaterValue = overwrites.some((edit) => findLaterValue(edit) !== undefined);
+  const hasChoice = buildRestoreMutation !== undefined && (overwrites.length > 1 || hasLaterValue);
+
+  /** Returns the value of a field that was edited again after `edit`. */
+  function findLaterValue(edit: FieldEdit): EditValue | undefined {
+    const currentValue = findCurrentValue?.(edit);
+    return currentValue === undefined || isSameValue(currentValue, edit.to) ? undefined : currentValue;
+  }
 
   function selectEdit(edit: FieldEdit, isSelected: boolean): void {
-    setSelectedEdits(isSelected ? [...selectedEdits, edit] : selectedEdits.filter((other) => other !== edit));
+    setChoices(new Map(choices).set(edit, isSelected));
   }
 
   async function restoreValues(): Promise<void> {
@@ -60,6 +72,7 @@ export function ConflictCard({
         <OverwriteRow
           key={`${edit.field}:${edit.menuItemId}`}
           edit={edit}
+          laterValue={findLaterValue(edit)}
           isSelected={selectedEdits.includes(edit)}
           onSelect={hasChoice ? (isSelected) => selectEdit(edit, isSelected) : undefined}
         />

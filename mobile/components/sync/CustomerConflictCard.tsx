@@ -1,4 +1,4 @@
-import { buildUpdateCustomerMutation, toRestoredFields, type CustomerConflict } from '@chanjang/core';
+import { buildUpdateCustomerMutation, toRestoredFields, type CustomerConflict, type EditableCustomerField } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +21,7 @@ export function CustomerConflictCard({ conflict }: CustomerConflictCardProps): R
       buildRestoreMutation={
         isEditable ? (edits) => buildUpdateCustomerMutation(customer, toRestoredFields(edits)) : undefined
       }
+      findCurrentValue={({ field }) => customer?.[field as EditableCustomerField]}
     />
   );
 }

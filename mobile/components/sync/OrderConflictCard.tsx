@@ -3,6 +3,7 @@ import {
   buildUpdateOrderMutation,
   getOrderMenuId,
   isFinalStatus,
+  isSameField,
   type FieldEdit,
   type MutationInput,
   type Order,
@@ -61,6 +62,7 @@ export function OrderConflictCard({ conflict }: OrderConflictCardProps): ReactEl
       conflict={conflict}
       openAction={openAction}
       buildRestoreMutation={isEditable ? (edits) => buildRestoreMutation(currentOrder, edits) : undefined}
+      findCurrentValue={(edit) => currentOrder?.editEvents.filter((event) => isSameField(event, edit)).at(-1)?.to}
     />
   );
 }

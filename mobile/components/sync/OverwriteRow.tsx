@@ -1,4 +1,4 @@
-import type { FieldEdit } from '@chanjang/core';
+import type { EditValue, FieldEdit } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,10 +6,10 @@ import { Checkbox, Text } from '@/components/ui';
 import { formatFieldLabel, formatFieldValue } from '@/lib/pendingChanges/describeEdit';
 import { useDescriptionContext } from '@/lib/pendingChanges/useDescriptionContext';
 
-/** Without onSelect, the row has no checkbox. */
-type OverwriteRowProps = { edit: FieldEdit; isSelected: boolean; onSelect?: (isSelected: boolean) => void };
+/** Without onSelect, the row has no checkbox. laterValue is set when the field was edited again. */
+type OverwriteRowProps = { edit: FieldEdit; laterValue?: EditValue; isSelected: boolean; onSelect?: (isSelected: boolean) => void };
 
-export function OverwriteRow({ edit, isSelected, onSelect }: OverwriteRowProps): ReactElement {
+export function OverwriteRow({ edit, laterValue, isSelected, onSelect }: OverwriteRowProps): ReactElement {
   const context = useDescriptionContext();
   const { t } = context;
   const label = formatFieldLabel(edit, context);
@@ -24,6 +24,11 @@ export function OverwriteRow({ edit, isSelected, onSelect }: OverwriteRowProps):
           {t('conflict.overwrittenValue', { value: formatFieldValue(edit.field, edit.from, context) })}
         </Text>
         <Text>{t('conflict.savedValue', { value: formatFieldValue(edit.field, edit.to, context) })}</Text>
+        {laterValue !== undefined && (
+          <Text variant="bodyStrong" color="warning">
+            {t('conflict.laterValue', { value: formatFieldValue(edit.field, laterValue, context) })}
+          </Text>
+        )}
       </View>
       {onSelect && (
         <Checkbox isLabelHidden label={`${t('conflict.restore')}: ${label}`} value={isSelected} onChange={onSelect} />

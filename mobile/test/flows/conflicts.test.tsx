@@ -42,4 +42,17 @@ describe('an edit that replaces what another open form saved', () => {
     await screen.findByText('Everything is synced');
     await waitForOrders(shop, [{ memo: '땅콩 알레르기', lines: [{ qty: 2 }, { qty: 5 }] }]);
   });
+
+  it('leaves a field that was edited again out of Restore', async () => {
+    const shop = await saveOverOtherForm();
+    const [order] = await shop.listOrders();
+    await shop.owner.patch(`/orders/${order.id}`, { memo: '땅콩, 새우 알레르기' });
+    await screen.findByText('History');
+    await pressButton('1 change needs attention');
+    await screen.findByText('Changed since to: 땅콩, 새우 알레르기');
+
+    await pressButton(`Restore: ${OVERWRITE_TITLE}`);
+
+    await waitForOrders(shop, [{ memo: '땅콩, 새우 알레르기', lines: [{ qty: 5 }, { qty: 5 }] }]);
+  });
 });

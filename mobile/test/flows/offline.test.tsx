@@ -109,6 +109,19 @@ it('still reports a changed amount after a restart', async () => {
   expect(await screen.findByRole('button', { name: 'Open order: Order #1: 2,000 won more is due' })).toBeOnTheScreen();
 });
 
+it('marks an order as unsent after repeated 500s', async () => {
+  const { app } = await openNewOrder();
+  app.failRequests('/orders');
+  await enterOrder();
+
+  // Each reconnection sends the queue without waiting for the backoff.
+  await waitFor(async () => {
+    await app.goOffline();
+    await app.goOnline();
+    expect(screen.getByText('This order could not be sent. Only this phone has it.')).toBeOnTheScreen();
+  }, { interval: 300 });
+});
+
 describe('a rejected change', () => {
   it('gives a toast', async () => {
     await rejectStatusChange();
