@@ -1,4 +1,9 @@
-import { buildUpdateCustomerMutation, toRestoredFields, type CustomerConflict, type EditableCustomerField } from '@chanjang/core';
+import {
+  buildUpdateCustomerMutation,
+  toRestoredFields,
+  type CustomerConflict,
+  type EditableCustomerField,
+} from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -7,7 +7,12 @@ import { formatFieldLabel, formatFieldValue } from '@/lib/pendingChanges/describ
 import { useDescriptionContext } from '@/lib/pendingChanges/useDescriptionContext';
 
 /** Without onSelect, the row has no checkbox. laterValue is set when the field was edited again. */
-type OverwriteRowProps = { edit: FieldEdit; laterValue?: EditValue; isSelected: boolean; onSelect?: (isSelected: boolean) => void };
+type OverwriteRowProps = {
+  edit: FieldEdit;
+  laterValue?: EditValue;
+  isSelected: boolean;
+  onSelect?: (isSelected: boolean) => void;
+};
 
 export function OverwriteRow({ edit, laterValue, isSelected, onSelect }: OverwriteRowProps): ReactElement {
   const context = useDescriptionContext();

@@ -14,9 +14,9 @@ export type DraftWarning = { key: string } & (
 
 type WarningLister = (draft: OrderDraft, form: ResolvedOrderForm, correction: DraftCorrection) => DraftWarning[];
 
-function getMessageIdentity({ customerId, rawMessage }: Order): string {
-  // Later lines may be follow-ups and applied changes.
-  return `${customerId}:${rawMessage?.split('\n')[0]}`;
+/** Returns a key for each line of rawMessage. A later line may be the edited text of the first message. */
+function listMessageLineKeys({ customerId, rawMessage }: Order): string[] {
+  return rawMessage?.split('\n').map((line) => `${customerId}:${line}`) ?? [];
 }
 
 function findCustomerOrder(orders: Order[], { menu, customer }: ResolvedOrderForm): Order | undefined {
@@ -45,14 +45,14 @@ export function createWarningLister(linkableDrafts: OrderDraft[], orders: Order[
   const otherMenuOrders = new Map(
     orders
       .filter((order) => getOrderMenuId(order) !== menuId && order.status !== 'cancelled')
-      .map((order) => [getMessageIdentity(order), order]),
+      .flatMap((order) => listMessageLineKeys(order).map((lineKey) => [lineKey, order] as const)),
   );
 
   return (draft, form, correction) => {
     const linkedOrders = draft.linkedOrderIds.map((orderId) => ordersById.get(orderId));
     const otherMenuOrder = correction.isMoved
       ? findCustomerOrder(orders, form)
-      : otherMenuOrders.get(getMessageIdentity(form.preview));
+      : otherMenuOrders.get(listMessageLineKeys(form.preview)[0] ?? '');
     // A regular writes the same text every day, so an order that is older than the message is no duplicate.
     const isOlder =
       !correction.isMoved &&

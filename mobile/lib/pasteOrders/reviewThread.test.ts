@@ -168,6 +168,16 @@ describe('warnings', () => {
 
     expect(review.getGroups().needsReview[0].warnings).toMatchObject([{ reason: 'duplicateOrder' }]);
   });
+
+  it('warns about an edited comment that was applied on another menu', () => {
+    const review = startReview('가은: 잡채 3', { customers: [buildTestCustomer({ id: 'gaeun', name: '가은' })] });
+    const [order] = listPreviews(review.getGroups().ready);
+    review.context.orders = [{ ...order, rawMessage: '잡채 2\n잡채 3' }];
+
+    review.context.menu = { ...MENU, id: 'other-menu' };
+
+    expect(review.getGroups().needsReview[0].warnings).toMatchObject([{ reason: 'duplicateOrder' }]);
+  });
 });
 
 describe('turning a skipped message into an order', () => {

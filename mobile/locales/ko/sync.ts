@@ -47,6 +47,7 @@ export const sync: typeof en = {
     overwrite: '주문 {{number}}: 다른 수정을 덮어썼어요',
     overwrittenValue: '다른 휴대폰: {{value}}',
     savedValue: '내가 저장함: {{value}}',
+    laterValue: '그 뒤에 다시 바뀜: {{value}}',
     completed: '주문 {{number}}: 완료 전에 바뀐 내용이 있어요',
     cancelled: '주문 {{number}}: 취소 전에 바뀐 내용이 있어요',
     outstanding: '{{amount}}을 더 받아야 해요.',

@@ -115,11 +115,14 @@ it('marks an order as unsent after repeated 500s', async () => {
   await enterOrder();
 
   // Each reconnection sends the queue without waiting for the backoff.
-  await waitFor(async () => {
-    await app.goOffline();
-    await app.goOnline();
-    expect(screen.getByText('This order could not be sent. Only this phone has it.')).toBeOnTheScreen();
-  }, { interval: 300 });
+  await waitFor(
+    async () => {
+      await app.goOffline();
+      await app.goOnline();
+      expect(screen.getByText('This order could not be sent. Only this phone has it.')).toBeOnTheScreen();
+    },
+    { interval: 300 },
+  );
 });
 
 describe('a rejected change', () => {
