@@ -58,6 +58,7 @@ export * from './order/confirmationMessage';
 export * from './order/correction';
 export * from './order/correctionMutations';
 export * from './order/correctionPricing';
+export * from './order/counterSale';
 export * from './order/devicePrices';
 export * from './order/editOrder';
 export * from './order/filterOrders';

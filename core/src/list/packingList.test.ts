@@ -27,3 +27,9 @@ it('includes an ordered item that has left the menu', () => {
 
   expect(items).toMatchObject([{ name: 'Japchae', qty: 2 }]);
 });
+
+it('leaves out counter sales', () => {
+  const { expectedOrder } = buildTestOrderMutation({ isCounterSale: true });
+
+  expect(buildList([expectedOrder])).toEqual({ orderCount: 0, items: [] });
+});

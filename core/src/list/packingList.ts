@@ -1,5 +1,6 @@
 import { listMenus, type DaySnapshot } from '../day/daySnapshot';
 import type { Fulfilment } from '../order/schemas';
+import { isCounterSale } from '../order/status';
 
 export type PackingItem = {
   menuItemId: string;
@@ -15,7 +16,7 @@ function buildEmptyItem(menuItemId: string, name: string, saleTitle: string | nu
   return { menuItemId, name, saleTitle, qty: 0, qtyByFulfilment: { pickup: 0, delivery: 0 } };
 }
 
-/** Totals the lines of the day's non-cancelled orders, in menu order. Items that nobody ordered are left out. */
+/** Totals the day's lines in menu order, without cancelled orders, counter sales and items that nobody ordered. */
 export function buildPackingList(day: Pick<DaySnapshot, 'menuDay' | 'sales' | 'orders'>): PackingList {
   const itemsById = new Map<string, PackingItem>();
   for (const menu of listMenus(day)) {
@@ -23,7 +24,7 @@ export function buildPackingList(day: Pick<DaySnapshot, 'menuDay' | 'sales' | 'o
     for (const { id, name } of menu.items) itemsById.set(id, buildEmptyItem(id, name, saleTitle));
   }
 
-  const orders = day.orders.filter((order) => order.status !== 'cancelled');
+  const orders = day.orders.filter((order) => order.status !== 'cancelled' && !isCounterSale(order));
   for (const { lines, fulfilment } of orders) {
     for (const { menuItemId, nameSnapshot, qty } of lines) {
       // A pending order can hold an item that another device has deleted.

@@ -61,6 +61,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     submittedName !== null && customer !== null && isCustomerMismatch({ ...request, name: submittedName }, customer);
   const availablePrepaid = customer && !hasCustomerMismatch ? customer.prepaidBalance : 0;
   const prepaidApplied = calculatePrepaidApplied(availablePrepaid, price.total, 0);
+  const status = request.isCounterSale ? 'completed' : 'new';
   const address = request.address ?? (isDelivery && customer ? customer.address : null);
 
   return {
@@ -86,7 +87,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     prepaidApplied,
     amountDue: price.total - prepaidApplied,
     amountPaid: 0,
-    status: 'new',
+    status,
     memo: request.memo ?? null,
     rawMessage: request.rawMessage ?? null,
     hasStockConflict: false,
@@ -97,7 +98,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     createdAt: authorship.at,
     updatedAt: authorship.at,
     lines,
-    statusEvents: [buildStatusEvent(request.id, null, 'new', authorship)],
+    statusEvents: [buildStatusEvent(request.id, null, status, authorship)],
     editEvents: [],
     payments: [],
     corrections: [],

@@ -108,6 +108,10 @@ export const createOrderRequestSchema = orderFieldsSchema
       (lines) => lines.length > 0,
       withReason('linesRequired'),
     ),
+    isCounterSale: z
+      .boolean()
+      .optional()
+      .describe('The food was handed over: the order starts as completed, and sends no notification'),
     bundles: bundlesInputSchema.optional().describe(`The bundles that the device showed. ${OFFLINE_ONLY}`),
   })
   .refine((request) => Boolean(request.menuDayId) !== Boolean(request.saleId), withReason('oneMenuId', 'menuDayId'));

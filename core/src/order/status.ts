@@ -29,6 +29,11 @@ export function hasReachedStatus(order: Order, status: OrderStatus): boolean {
   return order.statusEvents.some((event) => event.to === status);
 }
 
+/** Only a counter sale starts as completed. */
+export function isCounterSale(order: Pick<Order, 'statusEvents'>): boolean {
+  return order.statusEvents.some((event) => event.from === null && event.to === 'completed');
+}
+
 /** Returns the single steps that lead from `from` to `to`, or no steps when `to` is unreachable. */
 export function listStatusSteps(from: OrderStatus, to: OrderStatus): OrderStatus[] {
   if (canChangeStatus(from, to)) return [to];

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,11 +11,25 @@ import { openNewOrder } from '@/lib/order/navigation';
 type TodayActionBarProps = { date: string };
 
 export function TodayActionBar({ date }: TodayActionBarProps): ReactElement {
-  const { t } = useTranslation('today', { keyPrefix: 'shortcut' });
+  const { t } = useTranslation(['today', 'counter']);
 
   return (
     <View className="flex-row gap-2">
-      <Button label={t('newOrder')} icon={Plus} size="compact" className="flex-1" onPress={() => openNewOrder(date)} />
+      <Button
+        label={t('counter:title')}
+        icon={ShoppingBasket}
+        variant="tinted"
+        size="compact"
+        className="flex-1"
+        onPress={() => router.navigate('/counter')}
+      />
+      <Button
+        label={t('shortcut.newOrder')}
+        icon={Plus}
+        size="compact"
+        className="flex-1"
+        onPress={() => openNewOrder(date)}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { isCounterSale } from '@chanjang/core';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useSyncEngine } from '@/lib/sync/contexts';
@@ -12,7 +13,7 @@ export function useNewOrderAlerts(): void {
   useEffect(
     () =>
       store.subscribe(({ newOrders }, previousState) => {
-        if (newOrders !== previousState.newOrders) announceOrders(newOrders);
+        if (newOrders !== previousState.newOrders) announceOrders(newOrders.filter((order) => !isCounterSale(order)));
       }),
     [store],
   );

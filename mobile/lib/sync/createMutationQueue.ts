@@ -28,13 +28,18 @@ type MutationQueueOptions = {
   onSent: () => void;
 };
 
+type EnqueueOptions = {
+  /** False resolves to 'pending' once the input is stored. It is then sent as saved offline, even while online. */
+  waitsForServer?: boolean;
+};
+
 export type MutationQueue = {
   store: MutationQueueStore;
   /**
    * Validates, stores and sends. While the server answers, it waits for the result, also behind earlier mutations.
    * Never rejects: invalid input and a storage failure are 'rejected' results.
    */
-  enqueueMutation: (input: MutationInput | MutationInput[]) => Promise<MutationResult>;
+  enqueueMutation: (input: MutationInput | MutationInput[], options?: EnqueueOptions) => Promise<MutationResult>;
   /** Sends the pending mutations now, without waiting for the backoff. */
   sendPendingMutations: () => Promise<void>;
   /** Returns the mutations that the server has acknowledged and that are still in the overlay. */
@@ -222,7 +227,10 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     if (mutation) scheduleRetry();
   }
 
-  async function enqueueMutation(input: MutationInput | MutationInput[]): Promise<MutationResult> {
+  async function enqueueMutation(
+    input: MutationInput | MutationInput[],
+    { waitsForServer = true }: EnqueueOptions = {},
+  ): Promise<MutationResult> {
     let mutations: Mutation[];
     try {
       if (isClosed) throw new Error('enqueueMutation was called on a closed queue.');
@@ -235,7 +243,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     store.getState().addPending(mutations);
     // After a failure the retry timer sends the queue, so new mutations do not defeat the backoff.
     if (isClosed || (failureCount > 0 && !isSending)) return { status: 'pending' };
-    const serverResult = isOnline() ? waitForResult(mutations) : null;
+    const serverResult = waitsForServer && isOnline() ? waitForResult(mutations) : null;
     void sendPendingMutations();
     return serverResult ?? { status: 'pending' };
   }

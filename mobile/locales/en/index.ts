@@ -1,6 +1,7 @@
 export { account } from './account';
 export { auth } from './auth';
 export { common } from './common';
+export { counter } from './counter';
 export { customers } from './customers';
 export { lists } from './lists';
 export { menu } from './menu';

@@ -92,3 +92,14 @@ it("does not announce this device's own order", async () => {
   expect(screen.queryByText('2 new orders')).not.toBeOnTheScreen();
   expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
 });
+
+it("does not announce another device's counter sale", async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  await renderListeningApp(shop);
+
+  await shop.createOrder(menuDay, { source: 'instore', isCounterSale: true });
+
+  await screen.findByLabelText('Ordered 1');
+  expect(Vibration.vibrate).not.toHaveBeenCalled();
+});

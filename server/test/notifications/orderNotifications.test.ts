@@ -40,6 +40,15 @@ it('acceptance check 10: a new order sends a chat message in the stated format',
     .toContainEqual({ chatId: '1001', text: 'New order #12 · Kim · 3 items · 18,000 won · Delivery' });
 });
 
+it('sends no message for a counter sale', async () => {
+  const shop = await createConnectedShop();
+
+  await shop.createOrder(shop.menuDay, { source: 'instore', isCounterSale: true });
+
+  await waitForEmptyQueue();
+  expect(shop.notifier.messages).toEqual([]);
+});
+
 it.each([
   ['en', 'New order #1 · Guest · 1 item · 6,000 won · Pickup'],
   ['ko', '새 주문 #1 · 손님 · 1개 · 6,000원 · 포장'],

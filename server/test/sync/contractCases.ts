@@ -25,6 +25,9 @@ export const CONTRACT_CASES = {
     'with stock and a prepaid balance': ({ menuDay, customer }) => ({
       body: buildOrderRequest(menuDay, { id: randomUUID(), customerId: customer.id, qty: 2, createdAt: EARLIER_TIME }),
     }),
+    'at the counter': ({ menuDay, customer }) => ({
+      body: buildOrderRequest(menuDay, { id: randomUUID(), customerId: customer.id, qty: 12, isCounterSale: true }),
+    }),
     'beyond the stock': ({ menuDay }) => ({ body: buildOrderRequest(menuDay, { id: randomUUID(), qty: 12 }) }),
     'for a deleted customer': async ({ menuDay, owner, createCustomer }) => {
       const customer = await owner.delete(`/customers/${(await createCustomer()).id}`);

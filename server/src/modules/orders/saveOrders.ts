@@ -4,6 +4,7 @@ import {
   calculateSpendingChanges,
   calculateStockChanges,
   getOrderMenuId,
+  isCounterSale,
   type Authorship,
   type Order,
   type OrderChange,
@@ -83,14 +84,14 @@ export async function saveNewOrders(
   if (newOrders.length === 0) return [];
   const { transaction } = context;
   const orders = await assignOrderNumbers(context, newOrders);
-  const orderIds = orders.map((order) => order.id);
+  const notifiedOrderIds = orders.filter((order) => !isCounterSale(order)).map((order) => order.id);
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
   await insertOrderRows(context, orders);
   const taxFlags = await insertOrderLines(transaction, orders);
   await insertStatusEvents(transaction, statusEvents);
   await saveOrderEffects(context, changes, { before: new Map(), after: taxFlags }, authorship);
-  await enqueueOrderNotifications(context, orderIds);
+  await enqueueOrderNotifications(context, notifiedOrderIds);
   return orders;
 }
 

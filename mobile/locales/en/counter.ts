@@ -1,0 +1,26 @@
+export const counter = {
+  title: 'Counter',
+  emptyTitle: 'Nothing to sell today yet',
+  qtyInBasket: '{{qty}} in the basket',
+  payFromBalance: 'Pay from balance',
+  customer: { action: 'Customer', hint: 'Their prepaid balance is used first.', remove: 'Remove {{name}}' },
+  basket: {
+    title: 'Basket',
+    count_one: '{{count}} item',
+    count_other: '{{count}} items',
+    empty: 'Tap an item to add it',
+    edit: 'Change the quantities',
+    removeLast: 'Remove the last item',
+    clear: 'Clear',
+    bundles: 'Bundle −{{amount}}',
+    prepaid: 'Prepaid −{{amount}}',
+    balance: 'Balance left {{amount}}',
+  },
+  lastSale: {
+    title: 'Last sale',
+    hint: '{{numbers}} · Tap to change',
+    refund: 'Refund',
+    refunded: 'After a refund',
+    changeMethod: 'Change the payment method',
+  },
+};
