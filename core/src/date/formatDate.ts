@@ -32,6 +32,10 @@ export function formatBusinessDate(businessDate: string, locale: Locale, today =
   return format(parseISO(businessDate), isDistant ? distantDatePattern : datePattern, options);
 }
 
+export function formatWeekday(businessDate: string, locale: Locale): string {
+  return format(parseISO(businessDate), 'EEE', DATE_FORMATS[locale].options);
+}
+
 /** timeOfDay is 'HH:mm'. */
 export function formatTimeOfDay(timeOfDay: string, locale: Locale): string {
   const { timePattern, options } = DATE_FORMATS[locale];

@@ -35,6 +35,12 @@ export default function AppLayout(): ReactElement {
           <Stack.Protected guard={isOwner}>
             <Stack.Screen name="store-settings" />
             <Stack.Screen name="regions" />
+            <Stack.Screen name="choose-dishes" />
+            <Stack.Screen name="dishes/index" />
+            <Stack.Screen name="dishes/new" />
+            <Stack.Screen name="dishes/categories" />
+            <Stack.Screen name="dishes/[id]/index" />
+            <Stack.Screen name="dishes/[id]/merge" />
             <Stack.Screen name="notifications" />
             <Stack.Screen name="staff" />
             <Stack.Screen name="customers/import" />

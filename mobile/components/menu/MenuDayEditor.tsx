@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { useDishes } from '@/lib/dish/hooks';
 import { useEditableMenuDay } from '@/lib/menu/useEditableMenuDay';
 
+import { ChooseDishesRow } from './ChooseDishesRow';
 import { CopyMenuSheet } from './CopyMenuSheet';
 import { CutoffRow } from './CutoffRow';
 import { MenuItemList } from './MenuItemList';
@@ -19,6 +21,7 @@ export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElem
   const { t } = useTranslation('menu');
   const { isOwner } = useMembership();
   const menuDay = useEditableMenuDay(day);
+  const hasDishes = useDishes().length > 0;
   const [isCopying, setIsCopying] = useState(false);
 
   return (
@@ -27,6 +30,7 @@ export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElem
         menu={menuDay}
         header={
           <ListGroup>
+            {isOwner && hasDishes && <ChooseDishesRow date={day.date} />}
             <CutoffRow menuDay={menuDay} />
             <MenuNoticeRow menu={menuDay} />
             {isOwner && <PastePostRow date={day.date} />}

@@ -1,7 +1,11 @@
+import { addCalendarDays, DAYS_PER_WEEK } from '@chanjang/core';
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadState, Screen } from '@/components/ui';
+import { IconButton, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
@@ -9,7 +13,11 @@ import { useFormatters } from '@/lib/i18n/useFormatters';
 
 import { MenuActionBar } from './MenuActionBar';
 import { MenuDayEditor } from './MenuDayEditor';
-import { OrderingStateBadge } from './OrderingStateBadge';
+import { WeekStrip } from './WeekStrip';
+
+function selectDate(date: string): void {
+  router.setParams({ date });
+}
 
 export function MenuEditorScreen(): ReactElement {
   const { t } = useTranslation('menu');
@@ -24,10 +32,24 @@ export function MenuEditorScreen(): ReactElement {
       title={t('title')}
       subtitle={formatBusinessDate(date)}
       isScrollable={false}
-      actions={menuDay && <OrderingStateBadge menu={menuDay} className="mr-2" />}
+      actions={
+        <>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('week.previous')}
+            onPress={() => selectDate(addCalendarDays(date, -DAYS_PER_WEEK))}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t('week.next')}
+            onPress={() => selectDate(addCalendarDays(date, DAYS_PER_WEEK))}
+          />
+        </>
+      }
+      toolbar={<WeekStrip date={date} onChange={selectDate} />}
       footer={isOwner && menuDay && <MenuActionBar menu={menuDay} date={date} />}
     >
-      {day ? <MenuDayEditor day={day} onRefresh={refetch} /> : <LoadState error={error} onRetry={refetch} />}
+      {day ? <MenuDayEditor key={date} day={day} onRefresh={refetch} /> : <LoadState error={error} onRetry={refetch} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { toComparisonKey, type ItemValues, type MenuItem, type MenuItemInput } from '@chanjang/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,9 +18,17 @@ type MenuItemFieldsProps = {
   otherItems: MenuItem[];
   /** The candidates for name suggestions. */
   dishes: ItemValues[];
+  /** Rendered below the closing quantity. */
+  recentSales?: ReactNode;
 };
 
-export function MenuItemFields({ form, hasSalePrice, otherItems, dishes }: MenuItemFieldsProps): ReactElement {
+export function MenuItemFields({
+  form,
+  hasSalePrice,
+  otherItems,
+  dishes,
+  recentSales,
+}: MenuItemFieldsProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
   const { control, setFocus, setValue } = form;
   const typedName = useWatch({ control, name: 'name' });
@@ -74,6 +82,7 @@ export function MenuItemFields({ form, hasSalePrice, otherItems, dishes }: MenuI
         </View>
       </View>
       {hasSalePrice && closingQtyField}
+      {recentSales}
       <FormTextField
         control={control}
         name="description"

@@ -77,6 +77,7 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
         renderItem={({ item }) => (
           <MenuItemRow
             item={item}
+            date={menu.kind === 'day' ? menu.date : undefined}
             isDuplicate={duplicateItemIds.has(item.id)}
             trailing={isReordering ? <ReorderButtons menu={menu} item={item} /> : <SoldOutSwitch item={item} />}
             onPress={isOwner ? () => setEditedItem(item) : undefined}

@@ -3,14 +3,22 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { RecentSalesLine } from '@/components/dishes/RecentSalesLine';
 import { Badge, Card, Text } from '@/components/ui';
 
 import { ItemPrice } from './ItemPrice';
 import { StockBadge } from './StockBadge';
 
-type MenuItemRowProps = { item: MenuItem; isDuplicate: boolean; trailing: ReactNode; onPress?: () => void };
+type MenuItemRowProps = {
+  item: MenuItem;
+  /** The date of the item's menu day. A sale has none. */
+  date?: string;
+  isDuplicate: boolean;
+  trailing: ReactNode;
+  onPress?: () => void;
+};
 
-export function MenuItemRow({ item, isDuplicate, trailing, onPress }: MenuItemRowProps): ReactElement {
+export function MenuItemRow({ item, date, isDuplicate, trailing, onPress }: MenuItemRowProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
   const closingQty = getEffectiveClosingQty(item);
 
@@ -40,6 +48,7 @@ export function MenuItemRow({ item, isDuplicate, trailing, onPress }: MenuItemRo
           {item.hiddenReason && <Badge label={t(`hidden.badge.${item.hiddenReason}`)} tone="info" />}
           {isDuplicate && <Badge label={t('duplicate.badge')} tone="warning" />}
         </View>
+        {date !== undefined && <RecentSalesLine subject={item} beforeDate={date} />}
       </Pressable>
       {trailing}
     </Card>

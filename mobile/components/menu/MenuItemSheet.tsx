@@ -8,18 +8,21 @@ import {
   type WithItemIds,
 } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RecentSalesTable } from '@/components/dishes/RecentSalesTable';
 import { Button, ErrorNotice, Sheet } from '@/components/ui';
+import { useDishItems } from '@/lib/dish/hooks';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useZodForm } from '@/lib/form/useZodForm';
 import { generateId } from '@/lib/id/generateIds';
-import { useDishes } from '@/lib/menu/hooks';
 import { buildItemUpdate } from '@/lib/menu/menuItems';
 import { buildMenuMutation } from '@/lib/menu/menuMutations';
 
 import { DeleteItemButton } from './DeleteItemButton';
+import { EditDishLink } from './EditDishLink';
 import { HiddenItemNotice } from './HiddenItemNotice';
 import { MenuItemFields } from './MenuItemFields';
 import { SameDishQuestion } from './SameDishQuestion';
@@ -45,6 +48,15 @@ function buildAddition(values: MenuItemInput): WithItemIds<MenuChanges> {
   return { items: [{ ...values, id: generateId() }] };
 }
 
+/** `item` keeps its orders. It also keeps its dish, with the photo and labels, unless another dish has the new name. */
+function buildRenaming(
+  values: MenuItemInput,
+  item: MenuItem,
+  namedDishId: string | undefined,
+): WithItemIds<MenuChanges> {
+  return { itemUpdates: [{ ...buildItemUpdate(values, item), dishId: namedDishId ?? item.dishId }] };
+}
+
 /** `item` keeps its name and its orders, and becomes sold out. */
 function buildReplacement(values: MenuItemInput, item: MenuItem): WithItemIds<MenuChanges> {
   return { ...buildAddition(values), itemUpdates: [{ id: item.id, soldOut: true }] };
@@ -52,7 +64,7 @@ function buildReplacement(values: MenuItemInput, item: MenuItem): WithItemIds<Me
 
 export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
-  const dishes = useDishes();
+  const dishItems = useDishItems();
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   // An item of a menu day is validated as a sale item whose salePrice stays null.
   const form = useZodForm(saleItemInputSchema, getDefaultValues(item));
@@ -60,6 +72,9 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
   const [isConfirmingRename, setIsConfirmingRename] = useState(false);
   const currentItem = menu.items.find(({ id }) => id === item?.id);
   const otherItems = menu.items.filter(({ id }) => id !== item?.id);
+  const typedName = useWatch({ control: form.control, name: 'name' }).trim();
+  const namedDishItem = dishItems.find(({ name }) => name === typedName);
+  const salesSubject = item ?? namedDishItem;
 
   async function saveAndClose(changes: WithItemIds<MenuChanges>): Promise<void> {
     await submitMutation(buildMenuMutation(menu, changes), { onSaved: onClose });
@@ -100,14 +115,18 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
         form={form}
         hasSalePrice={menu.kind === 'sale'}
         otherItems={otherItems}
-        dishes={item ? [] : dishes}
+        dishes={item ? [] : dishItems}
+        recentSales={
+          menu.kind === 'day' && salesSubject && <RecentSalesTable subject={salesSubject} beforeDate={menu.date} />
+        }
       />
+      {currentItem?.dishId && <EditDishLink dishId={currentItem.dishId} />}
       <ErrorNotice error={submitError} />
       {item && isConfirmingRename ? (
         <SameDishQuestion
           item={currentItem ?? item}
           disabled={isSubmitting}
-          onSameDish={form.handleSubmit((values) => saveAndClose({ itemUpdates: [buildItemUpdate(values, item)] }))}
+          onSameDish={form.handleSubmit((values) => saveAndClose(buildRenaming(values, item, namedDishItem?.dishId)))}
           onDifferentDish={form.handleSubmit((values) => saveAndClose(buildReplacement(values, item)))}
         />
       ) : (

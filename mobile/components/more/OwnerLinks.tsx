@@ -1,3 +1,4 @@
+import Soup from 'lucide-react-native/icons/soup';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -14,6 +15,7 @@ export function OwnerLinks(): ReactElement {
 
   return (
     <ListGroup title={t('group.store')}>
+      <LinkRow name="dishes" href="/dishes" icon={Soup} />
       <LinkRow name="storeSettings" href="/store-settings" icon={Store} badgeCount={notificationAlertCount} />
       <LinkRow name="staff" href="/staff" icon={Users} />
     </ListGroup>

@@ -10,6 +10,7 @@ import { useFormatters } from '@/lib/i18n/useFormatters';
 
 import { StoreFieldRow } from './StoreFieldRow';
 import { StoreSwitchRow } from './StoreSwitchRow';
+import { UsualCutoffRow } from './UsualCutoffRow';
 
 export function LinkSettings(): ReactElement {
   const { t } = useTranslation('settings');
@@ -25,6 +26,7 @@ export function LinkSettings(): ReactElement {
         label={t('pause.label')}
         hint={store.areLinksPaused ? t('pause.pausedHint') : t('pause.activeHint')}
       />
+      <UsualCutoffRow />
       <StoreFieldRow
         field="maxLinkOrderTotal"
         icon={ShieldCheck}

@@ -12,21 +12,10 @@ import {
   type Customer,
   type UpdateCustomerRequest,
 } from '@chanjang/core';
-import { z } from 'zod';
+import type { z } from 'zod';
 
+import { createListFieldSchema } from '@/lib/form/createListFieldSchema';
 import { omitUnchanged } from '@/lib/form/omitUnchanged';
-
-/** A list is typed in one field, so an issue of any element is reported on that field. */
-function createListFieldSchema(
-  listSchema: z.ZodType<string[] | undefined>,
-  parseList: (text: string) => string[],
-): z.ZodType<string[], string> {
-  return z.string().transform((text, context) => {
-    const { data = [], error } = listSchema.safeParse(parseList(text));
-    for (const issue of error?.issues ?? []) context.addIssue({ ...issue, path: [], message: undefined });
-    return data;
-  });
-}
 
 function parsePhoneList(text: string): string[] {
   return text.split(',').filter((phone) => phone.trim() !== '');

@@ -1,16 +1,14 @@
-import { isDateInWindow, type ItemValues, type MenuDay } from '@chanjang/core';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { isDateInWindow, type MenuDay } from '@chanjang/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 import { useOfflineWindow, useReplica } from '@/lib/sync/replicaHooks';
 
-import { fetchDishes, fetchMenuDays } from './api';
+import { fetchMenuDays } from './api';
 
 const menuKeys = {
   daysBefore: (date: string | null) => ['menus', 'daysBefore', date] as const,
-  dishes: () => ['menus', 'dishes'] as const,
 };
 
 type MenuDaysResult = {
@@ -63,18 +61,4 @@ export function useMenuDays(): MenuDaysResult {
   );
   const data = olderDays || menuDays.length > 0 ? menuDays : undefined;
   return { data, isFetching, hasNextPage, isFetchingNextPage, fetchNextPage, refetch };
-}
-
-/** Offline, only the dishes of the replica's menus. */
-export function useDishes(): ItemValues[] {
-  const apiClient = useApiClient();
-  const replicaDays = useReplicaMenuDays();
-  const { data: serverDishes } = useQuery({ queryKey: menuKeys.dishes(), queryFn: () => fetchDishes(apiClient) });
-
-  return useMemo(() => {
-    const recentDishes = replicaDays
-      .flatMap((menuDay) => menuDay.items)
-      .map(({ name, description, price, closingQty }) => ({ name, description, price, closingQty }));
-    return [...new Map([...(serverDishes ?? []), ...recentDishes].map((dish) => [dish.name, dish])).values()];
-  }, [replicaDays, serverDishes]);
 }

@@ -7,3 +7,7 @@ export function getMenuEditorRoute(date: string): Href {
 export function openPastePost(date: string): void {
   router.navigate({ pathname: '/paste-menu', params: { date } });
 }
+
+export function openChooseDishes(date: string): void {
+  router.navigate({ pathname: '/choose-dishes', params: { date } });
+}

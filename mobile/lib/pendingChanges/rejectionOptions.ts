@@ -2,6 +2,7 @@ import { ERROR_DEFINITIONS, isErrorCode, type ErrorCode, type Mutation } from '@
 import type { Href } from 'expo-router';
 
 import { getCustomerRoute } from '@/lib/customer/navigation';
+import { getDishRoute } from '@/lib/dish/navigation';
 import { getMenuEditorRoute } from '@/lib/menu/navigation';
 import { getOrderDetailRoute } from '@/lib/order/navigation';
 import { getSaleRoute } from '@/lib/sale/navigation';
@@ -42,10 +43,12 @@ function getEntityRoute(mutation: Exclude<Mutation, { type: 'createOrder' }>): H
       return '/sales';
     case 'updateSale':
       return getSaleRoute(mutation.saleId);
-    case 'createDish':
     case 'updateDish':
     case 'mergeDishes':
+      return getDishRoute(mutation.dishId);
+    case 'createDish':
     case 'updateCategories':
+      return '/dishes';
     case 'setSoldOut':
       return '/menu';
     case 'addProduction':

@@ -3,6 +3,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { counter } from './counter';
 export { customers } from './customers';
+export { dishes } from './dishes';
 export { lists } from './lists';
 export { menu } from './menu';
 export { more } from './more';

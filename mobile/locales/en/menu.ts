@@ -26,7 +26,8 @@ export const menu = {
     closingQtyValue: 'Limit {{qty}}',
     clearanceLimit: 'Leftovers: at most the {{qty}} produced can be sold.',
     description: 'Description',
-    descriptionPlaceholder: 'Portion size, origin, allergens',
+    descriptionPlaceholder: 'For example, serves two, mild',
+    editDish: 'Photo, origin and allergens',
     soldOutSwitch: '{{name}} sold out',
   },
   reorder: {
@@ -73,6 +74,20 @@ export const menu = {
     date: 'Date',
     time: 'Time',
     clear: 'Remove cutoff',
+  },
+  usualCutoff: {
+    title: 'Usual cutoff',
+    explanation: 'New menus start with this cutoff. Existing menus keep theirs.',
+    daysBefore_zero: 'Same day',
+    daysBefore_one: '{{count}} day before',
+    daysBefore_other: '{{count}} days before',
+  },
+  week: {
+    label: 'Menus of the week',
+    previous: 'Previous week',
+    next: 'Next week',
+    today: 'Today',
+    state: { none: 'None', draft: 'Draft', scheduled: 'Later', open: 'Open', closed: 'Closed' },
   },
   notice: {
     title: 'Notice for customers',

@@ -10,6 +10,7 @@ export const more = {
     settlement: { label: 'Settlement', hint: 'Revenue and money received' },
     unpaid: { label: 'Unpaid', hint: 'Money still to collect' },
     storeSettings: { label: 'Store settings', hint: 'Details, delivery and notifications' },
+    dishes: { label: 'Dishes', hint: 'Photos, sizes, origin and allergens' },
     staff: { label: 'Staff', hint: 'Invite and remove staff' },
     printer: { label: 'Printer', hint: 'Bluetooth printer for order slips' },
     pendingChanges: { label: 'Pending changes', hint: 'Changes not yet synced' },

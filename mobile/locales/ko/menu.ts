@@ -28,7 +28,8 @@ export const menu: typeof en = {
     closingQtyValue: '마감 수량 {{qty}}개',
     clearanceLimit: '남은 반찬이라 생산한 {{qty}}개까지만 팔 수 있어요.',
     description: '설명',
-    descriptionPlaceholder: '용량, 원산지, 알레르기 정보',
+    descriptionPlaceholder: '예: 2인분, 맵지 않아요',
+    editDish: '사진, 원산지, 알레르기',
     soldOutSwitch: '{{name}} 품절',
   },
   reorder: {
@@ -75,6 +76,20 @@ export const menu: typeof en = {
     date: '날짜',
     time: '시간',
     clear: '마감 시간 없애기',
+  },
+  usualCutoff: {
+    title: '평소 주문 마감',
+    explanation: '새로 만드는 메뉴에 이 마감 시간이 들어가요. 이미 만든 메뉴는 그대로예요.',
+    daysBefore_zero: '당일',
+    daysBefore_one: '{{count}}일 전',
+    daysBefore_other: '{{count}}일 전',
+  },
+  week: {
+    label: '한 주의 메뉴',
+    previous: '지난주',
+    next: '다음 주',
+    today: '오늘',
+    state: { none: '없음', draft: '작성 중', scheduled: '시작 전', open: '받는 중', closed: '마감' },
   },
   notice: {
     title: '고객 공지',

@@ -12,6 +12,7 @@ export const more: typeof en = {
     settlement: { label: '정산', hint: '기간별 매출과 들어온 돈' },
     unpaid: { label: '미수금', hint: '아직 받지 못한 돈' },
     storeSettings: { label: '가게 설정', hint: '가게 정보, 배달, 채팅 알림' },
+    dishes: { label: '반찬 목록', hint: '사진, 크기, 원산지, 알레르기' },
     staff: { label: '직원 관리', hint: '직원 초대와 내보내기' },
     printer: { label: '프린터', hint: '주문서를 뽑는 블루투스 프린터' },
     pendingChanges: { label: '전송 대기', hint: '아직 서버로 보내지 못한 변경' },

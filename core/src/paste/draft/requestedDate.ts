@@ -1,8 +1,8 @@
 import { addCalendarDays } from '../../date/businessDate';
+import { DAYS_PER_WEEK } from '../../date/weekDates';
 import { DAY } from '../vocabulary/details';
 
 const DAYS = new RegExp(DAY, 'g');
-const DAYS_PER_WEEK = 7;
 /** Monday first, as in 다음 주. */
 const WEEKDAYS = [
   /월[요욜]|mon/,

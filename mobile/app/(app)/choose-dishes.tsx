@@ -1,0 +1,1 @@
+export { ChooseDishesScreen as default } from '@/components/dishes/ChooseDishesScreen';

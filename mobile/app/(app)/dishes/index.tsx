@@ -1,0 +1,1 @@
+export { DishesScreen as default } from '@/components/dishes/DishesScreen';

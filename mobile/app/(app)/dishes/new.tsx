@@ -1,0 +1,1 @@
+export { DishFormScreen as default } from '@/components/dishes/DishFormScreen';

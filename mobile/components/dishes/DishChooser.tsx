@@ -1,0 +1,120 @@
+import { buildChoiceChanges, type DaySnapshot, type DishChoices } from '@chanjang/core';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorNotice, Screen, SearchField } from '@/components/ui';
+import { useDishCategories, useDishes } from '@/lib/dish/hooks';
+import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
+import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
+import { useFormatters } from '@/lib/i18n/useFormatters';
+import { generateId } from '@/lib/id/generateIds';
+import { buildMenuMutation } from '@/lib/menu/menuMutations';
+import { getMenuEditorRoute } from '@/lib/menu/navigation';
+import { useEditableMenuDay } from '@/lib/menu/useEditableMenuDay';
+import { useReplica } from '@/lib/sync/replicaHooks';
+import { joinDetails } from '@/lib/text/joinDetails';
+
+import { DishChoiceRow } from './DishChoiceRow';
+import { DishList } from './DishList';
+
+type DishChooserProps = { day: DaySnapshot };
+
+/** A cancelled order counts too, because the server keeps its items. */
+function findOrderedDishIds({ menuDay, orders }: DaySnapshot): Set<string | null> {
+  const orderedItemIds = new Set(orders.flatMap(({ lines }) => lines.map((line) => line.menuItemId)));
+  return new Set(menuDay?.items.filter(({ id }) => orderedItemIds.has(id)).map(({ dishId }) => dishId));
+}
+
+/** The ticks are saved together, so a wrong tap changes nothing that customers see. */
+export function DishChooser({ day }: DishChooserProps): ReactElement {
+  const { t } = useTranslation(['dishes', 'common']);
+  const { formatBusinessDate } = useFormatters();
+  const menuDay = useEditableMenuDay(day);
+  const activeDishes = useDishes();
+  const archivedDishes = useDishes('archived');
+  const categories = useDishCategories();
+  const findDish = useReplica((replica) => replica.dishes.find);
+  const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const [choices, setChoices] = useState<DishChoices>({});
+
+  const menuDishIds = useMemo(() => new Set(menuDay.items.flatMap(({ dishId }) => dishId ?? [])), [menuDay]);
+  const orderedDishIds = useMemo(() => findOrderedDishIds(day), [day]);
+  const dishes = useMemo(
+    () => [...activeDishes, ...archivedDishes.filter(({ id }) => menuDishIds.has(id))],
+    [activeDishes, archivedDishes, menuDishIds],
+  );
+  const changedChoices = Object.entries(choices).filter(
+    ([dishId, isChecked]) => isChecked !== menuDishIds.has(dishId) && !orderedDishIds.has(dishId),
+  );
+  const addedCount = changedChoices.filter(([, isChecked]) => isChecked).length;
+  const removedCount = changedChoices.length - addedCount;
+  const { skipPrompt } = useDiscardPrompt(changedChoices.length > 0);
+
+  const setChoice = useCallback((dishId: string, isChecked: boolean) => {
+    setChoices((previous) => ({ ...previous, [dishId]: isChecked }));
+  }, []);
+
+  function returnToEditor(): void {
+    skipPrompt();
+    router.dismissTo(getMenuEditorRoute(day.date));
+  }
+
+  async function saveChoices(): Promise<void> {
+    if (changedChoices.length === 0) return returnToEditor();
+    const changes = buildChoiceChanges(menuDay, Object.fromEntries(changedChoices), {
+      findDish,
+      categories,
+      generateId,
+    });
+    await submitMutation(buildMenuMutation(menuDay, changes), { onSaved: returnToEditor });
+  }
+
+  return (
+    <Screen
+      title={t('choose.title')}
+      subtitle={joinDetails([
+        formatBusinessDate(day.date),
+        t('count', { count: menuDishIds.size + addedCount - removedCount }),
+      ])}
+      isScrollable={false}
+      toolbar={<SearchField label={t('search')} value={query} onChangeText={setQuery} />}
+      footer={
+        <>
+          <ErrorNotice error={submitError} />
+          <Button
+            label={joinDetails([
+              t('common:action.save'),
+              addedCount > 0 && t('choose.added', { count: addedCount }),
+              removedCount > 0 && t('choose.removed', { count: removedCount }),
+            ])}
+            isLoading={isSubmitting}
+            onPress={saveChoices}
+          />
+        </>
+      }
+    >
+      <DishList
+        dishes={dishes}
+        query={deferredQuery}
+        emptyStateAction={{
+          label: t('add'),
+          icon: Plus,
+          onPress: () => router.navigate({ pathname: '/dishes/new', params: { name: query } }),
+        }}
+        renderDish={(dish) => (
+          <DishChoiceRow
+            dish={dish}
+            date={day.date}
+            isChecked={orderedDishIds.has(dish.id) || (choices[dish.id] ?? menuDishIds.has(dish.id))}
+            hasOrders={orderedDishIds.has(dish.id)}
+            onChange={setChoice}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  listDishItems,
+  listServings,
+  resolveDish,
+  summarizeRecentSales,
+  toSizeKey,
+  type DaySales,
+  type Dish,
+  type DishItem,
+  type MenuItem,
+  type Serving,
+} from '@chanjang/core';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useMembership } from '@/lib/auth/hooks';
+import { getToday } from '@/lib/day/useToday';
+import { useReplica } from '@/lib/sync/replicaHooks';
+
+/** In order of name. */
+export function useDishes(status: 'active' | 'archived' = 'active'): Dish[] {
+  return useReplica(({ dishes }) => dishes.listBy('status', status));
+}
+
+/** Follows merges. */
+export function useDish(dishId: string | null | undefined): Dish | undefined {
+  return useReplica(({ dishes }) => resolveDish(dishes.find, dishId));
+}
+
+/** Returns the dishes of `items` by item id. */
+export function useItemDishes(items: MenuItem[]): Record<string, Dish | undefined> {
+  return useReplica(
+    useShallow(({ dishes }) =>
+      Object.fromEntries(items.map(({ id, dishId }) => [id, resolveDish(dishes.find, dishId)])),
+    ),
+  );
+}
+
+/** Unlike the store of the membership, it includes the changes in the queue. */
+export function useDishCategories(): string[] {
+  const { store } = useMembership();
+  return useReplica(({ stores }) => (stores.find(store.id) ?? store).dishCategories);
+}
+
+/** Returns the usual values of each size of each active dish. */
+export function useDishItems(): DishItem[] {
+  const dishes = useDishes();
+  return useMemo(() => dishes.flatMap(listDishItems), [dishes]);
+}
+
+/** Latest first. */
+export function useServings(dishId: string | null, beforeDate: string): Serving[] {
+  const dish = useDish(dishId);
+  const menus = useReplica((replica) => dish && replica.menus.listBy('dishId', dish.id));
+  return useMemo(
+    () => (dish && menus ? listServings(dish, menus, beforeDate, getToday()) : []),
+    [dish, menus, beforeDate],
+  );
+}
+
+/** Without sizeLabel, all sizes are added up. */
+export type SalesSubject = { dishId: string | null; sizeLabel?: string | null };
+
+export function useRecentSales({ dishId, sizeLabel }: SalesSubject, beforeDate: string): DaySales[] {
+  const servings = useServings(dishId, beforeDate).filter(
+    (serving) => sizeLabel === undefined || toSizeKey(serving.sizeLabel) === toSizeKey(sizeLabel),
+  );
+  return summarizeRecentSales(servings, getToday());
+}
