@@ -9,7 +9,7 @@ import { generateEmail, generatePhone } from './shopFixture';
 export function buildRouteExamples(date, ids) {
   const { storeId, memberId, inviteCode, passkeyId, menuDayId, menuItemId, saleId, saleItemId } = ids;
   const { customerId, duplicateCustomerId, orderId, alertOrderId, linkToken } = ids;
-  const { completedOrderId, paymentId, correctionId, prepaidEntryId } = ids;
+  const { completedOrderId, paymentId, correctionId, prepaidEntryId, depositId } = ids;
   const { dishId, duplicateDishId } = ids;
   const lines = [{ menuItemId, qty: 1, unitPrice: 6000 }];
   const delivery = { fulfilment: 'delivery', address: '중동 푸른마을 101동 902호', memo: '문 앞에 놓아 주세요' };
@@ -164,6 +164,20 @@ export function buildRouteExamples(date, ids) {
     'GET /customers/:id/statement': { parameter: customerId, query: { from: addCalendarDays(date, -30), to: date } },
     'GET /unpaid-balances': { query: { limit: 50, cursor: 0 } },
     'GET /unpaid-orders': { query: { customerId, limit: 50 } },
+
+    'POST /deposits/import': {},
+    'POST /deposits/import-text': { body: { text: '32,000원 입금\n한솔비 → 내 토스뱅크 통장' } },
+    'GET /deposits': { query: { status: 'unmatched', limit: 50 } },
+    'GET /deposits/summary': {},
+    'GET /deposits/:id/choices': { parameter: depositId, query: { customerId } },
+    'POST /deposits/confirm': { body: { depositIds: [depositId] } },
+    'POST /deposits/:id/allocations': {
+      parameter: depositId,
+      body: { orders: [{ orderId, amount: 1000, waivedAmount: 0 }], topUp: { customerId, amount: 1000 } },
+    },
+    'DELETE /deposits/:id/allocations': { parameter: depositId },
+    'PUT /deposits/:id/ignored': { parameter: depositId, body: { scope: 'payer' } },
+    'DELETE /deposits/:id/ignored': { parameter: depositId },
 
     'GET /customers/:id': { parameter: customerId },
     'GET /customers/:id/orders': { parameter: customerId, query: { limit: 50 } },

@@ -29,6 +29,14 @@ export async function listInvariantViolations(database, storeId) {
       (select coalesce(-sum(amount), 0) from prepaid_entries where order_id = orders.id and kind in ('order', 'refund'))
     )
     union all
+    select 'remainingAmount of deposit ' || id from deposits
+    where store_id = ${storeId} and amount - remaining_amount <> (
+      select coalesce(sum(coalesce(payments.amount, prepaid_entries.amount)), 0) from deposit_allocations
+      left join payments on payments.id = payment_id and payments.voided_at is null
+      left join prepaid_entries on prepaid_entries.id = prepaid_entry_id and prepaid_entries.voided_at is null
+      where deposit_id = deposits.id
+    )
+    union all
     select 'gap in the order numbers of ' || business_date from orders
     where store_id = ${storeId} group by business_date having max(number) <> count(*)
   `.execute(database);

@@ -12,6 +12,8 @@ import { registerChangeRoutes } from './modules/changes/routes';
 import { registerCustomerImportRoutes } from './modules/customerImport/routes';
 import { registerCustomerRoutes } from './modules/customers/routes';
 import { registerDayRoutes } from './modules/days/routes';
+import { registerDepositImportRoutes } from './modules/depositImport/routes';
+import { registerDepositRoutes } from './modules/deposits/routes';
 import { registerDishRoutes } from './modules/dishes/routes';
 import { registerEventRoutes } from './modules/events/routes';
 import { registerFileHandling } from './modules/files/registerFileHandling';
@@ -75,6 +77,8 @@ async function registerSessionScope(app: App): Promise<void> {
   registerCashReceiptRoutes(app);
   registerCustomerRoutes(app);
   app.register(registerCustomerImportRoutes);
+  registerDepositRoutes(app);
+  app.register(registerDepositImportRoutes);
   registerDayRoutes(app);
   registerSettlementRoutes(app);
   registerChangeRoutes(app);

@@ -1,6 +1,7 @@
 import { formatPhone } from '../customer/phone';
 import { formatWait } from '../date/formatWait';
 import type { ImportLayout } from '../customer/importSchemas';
+import type { BankTable } from '../deposit/importSchemas';
 import type { RevocationCause } from '../auth/schemas';
 import { formatNumber, formatWon, type LocalizedText } from '../locale/locale';
 import { getReasonText } from '../validation/describeIssue';
@@ -27,6 +28,7 @@ export type ErrorDetails = {
   reason?: 'membership_revoked';
   cause?: RevocationCause;
   layout?: ImportLayout;
+  bankTable?: BankTable;
 };
 
 type ErrorDefinition = { httpStatus: number; getText: (details: ErrorDetails) => LocalizedText };
@@ -326,6 +328,24 @@ export const ERROR_DEFINITIONS = {
   combined_note_too_long: defineError(409, {
     en: `Together the notes are longer than ${LIMITS.memoLength} characters. Shorten one first`,
     ko: `메모를 합치면 ${LIMITS.memoLength}자를 넘어요. 먼저 메모를 줄여 주세요`,
+  }),
+
+  // Deposits
+  bank_layout_unknown: defineError(400, {
+    en: "The header is not that of a known bank. The owner must choose the file's date, amount and payer columns once",
+    ko: '처음 보는 양식이에요. 사장님이 날짜, 입금액, 입금자 열을 한 번만 골라 주세요',
+  }),
+  deposit_already_handled: defineError(409, {
+    en: 'This deposit has already been matched or ignored',
+    ko: '이미 확인했거나 제외한 입금이에요',
+  }),
+  allocation_sum_mismatch: defineError(409, ({ amount = 0 }) => ({
+    en: `The amounts must add up to ${formatWon(amount, 'en')}`,
+    ko: `나눈 금액의 합이 ${formatWon(amount, 'ko')}이어야 해요`,
+  })),
+  allocation_outdated: defineError(409, {
+    en: 'That amount is not outstanding. The order may have been paid, changed or cancelled',
+    ko: '받을 금액과 맞지 않아요. 그사이 결제되거나 바뀌거나 취소된 주문인지 확인해 주세요',
   }),
 
   // Customer import

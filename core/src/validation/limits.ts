@@ -41,6 +41,11 @@ export const LIMITS = {
   importColumns: 500,
   importCells: 10_000_000,
   usualCutoffDays: 7,
+  depositAmount: 100_000_000_000,
+  ordersPerDeposit: 1000,
+  depositsPerConfirmation: 100,
+  /** The latest unmatched deposits, which are matched together with any page of older ones. */
+  competingDeposits: 2000,
   settlementDays: 366,
   exportOrders: 100_000,
   linkOrdersPerPhone: 10,

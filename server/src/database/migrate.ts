@@ -23,6 +23,7 @@ import { ORDER_DETAILS_SQL } from './migrations/019OrderDetails';
 import { DISHES_SQL } from './migrations/020Dishes';
 import { ORDER_PAGE_SQL } from './migrations/021OrderPage';
 import { TAX_SQL } from './migrations/022Tax';
+import { DEPOSITS_SQL } from './migrations/023Deposits';
 
 function toMigration(statements: string): Migration {
   return {
@@ -56,6 +57,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '020_dishes': toMigration(DISHES_SQL),
   '021_order_page': toMigration(ORDER_PAGE_SQL),
   '022_tax': toMigration(TAX_SQL),
+  '023_deposits': toMigration(DEPOSITS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

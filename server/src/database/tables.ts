@@ -1,6 +1,8 @@
 import type {
+  BankColumns,
   Bundle,
   Customer,
+  Deposit,
   Dish,
   DishSize,
   EditEvent,
@@ -90,6 +92,29 @@ export type OrderTable = Omit<
   | OrderJsonColumn
 > & { number: number; isCashReceiptDue: boolean } & { [Column in OrderJsonColumn]: JSONColumnType<Order[Column]> };
 
+type DepositTable = Omit<Deposit, 'duplicateOfTime' | 'allocations' | 'suggestions'> & {
+  storeId: string;
+  payerKey: string | null;
+  fingerprint: string | null;
+  fingerprintKeyId: string;
+  /** Names the row of bankLayouts with which the deposit was read. */
+  headerHash: string | null;
+  duplicateOfId: string | null;
+};
+
+/** Links a deposit to one payment or one top-up. */
+type DepositAllocationTable = InsertionOrder & {
+  depositId: string;
+  paymentId: string | null;
+  prepaidEntryId: string | null;
+  amount: number;
+  isRecorded: boolean;
+  waivedAmount: Generated<number>;
+  correctionId: string | null;
+  createdBy: string;
+  createdAt: string;
+};
+
 type StoreDate = { storeId: string; date: string };
 
 /** `scope` is a store id, or a link token for a public request. */
@@ -137,6 +162,11 @@ export type Tables = {
   statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;
   payments: Payment & InsertionOrder & { storeId: string; orderId: string };
   prepaidEntries: PrepaidEntry & InsertionOrder & { storeId: string };
+  deposits: DepositTable;
+  depositAllocations: DepositAllocationTable;
+  /** A view of depositAllocations. orderId is null for a top-up. */
+  depositShares: DepositAllocationTable & { orderId: string | null; customerId: string | null };
+  bankLayouts: { storeId: string; headerHash: string; columns: JSONColumnType<BankColumns> };
   dailyOrderTotals: StoreDate & OrderGroup;
   dailyItemTotals: StoreDate & { name: string; qty: number; amount: number };
   dailyPaymentTotals: StoreDate & Pick<Payment, 'method' | 'amount'> & { paymentCount: number };

@@ -58,14 +58,16 @@ const OWNER_ROUTES = [
   'DELETE /customers/:id',
   'POST /customers/:id/merge',
   'POST /customers/import',
+  'DELETE /deposits/:id/ignored',
 ];
 
-/** Staff have neither an authenticator nor the owner's passkey, and already belong to a store. */
+/** Staff have neither an authenticator nor the owner's passkey, and already belong to a store. No example has a file. */
 const STAFF_ERROR_STATUSES = {
   'POST /passkeys': 400,
   'DELETE /passkeys/:id': 404,
   'POST /stores': 409,
   'POST /invites/redeem': 409,
+  'POST /deposits/import': 400,
 };
 
 const apiRoutes = (await listRegisteredRoutes()).filter((route) => !PUBLIC_PAGE_ROUTES.includes(route));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createDeposit } from '@chanjang/dev/test/deposits';
 import { createMoneyEntries } from '@chanjang/dev/test/moneyEntries';
 import { createOpenShop } from './openShop';
 import { database } from './testServer';
@@ -42,6 +43,7 @@ export async function createPopulatedShop() {
     duplicateCustomerId: (await shop.createCustomer()).id,
     orderId: order.id,
     alertOrderId: order.id,
+    depositId: (await createDeposit(owner, { depositedAt: order.createdAt })).id,
     ...(await createMoneyEntries(staff, menuDay, customerId)),
   };
   return { ...shop, staff, ids };

@@ -9,6 +9,7 @@ import {
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import type { Tables } from '../../database/tables';
+import { releaseAllocation } from '../deposits/allocationRows';
 import type { StoreContext } from '../stores/storeTransaction';
 import { selectRecordIds } from './queries';
 
@@ -51,6 +52,7 @@ export async function reversePrepaidEntry(
     .set(toVoidFields(authorship))
     .where((eb) => eb.or({ id, parentId: id }))
     .execute();
+  await releaseAllocation(context, id);
   await addPrepaidEntries(context, [{ customerId, kind: 'void', amount: -(amount + bonus), parentId: id }], authorship);
 }
 

@@ -1,5 +1,6 @@
 import { omitVoided, toVoidFields, type Authorship, type Order, type Payment } from '@chanjang/core';
 import { addPrepaidEntries, reversePrepaidEntry } from '../customers/prepaidLedger';
+import { releaseAllocation } from '../deposits/allocationRows';
 import type { StoreContext } from '../stores/storeTransaction';
 
 async function insertPayment(context: StoreContext, order: Order, payment: Payment): Promise<void> {
@@ -22,6 +23,7 @@ async function savePaymentVoid(
   authorship: Authorship,
 ): Promise<void> {
   await context.transaction.updateTable('payments').set(toVoidFields(authorship)).where('id', '=', id).execute();
+  await releaseAllocation(context, id);
   if (isCredit && customerId)
     await reversePrepaidEntry(context, { id, customerId, amount: -amount, bonus: 0 }, authorship);
 }

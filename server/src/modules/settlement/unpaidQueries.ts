@@ -5,7 +5,7 @@ import { toPage } from '../../database/rows';
 import { readOrderPage, selectOrders } from '../orders/queries';
 
 /** The condition of the index orders_unpaid. */
-const IS_UNPAID = sql<boolean>`orders.status <> 'cancelled' and orders.amount_due > orders.amount_paid`;
+export const IS_UNPAID = sql<boolean>`orders.status <> 'cancelled' and orders.amount_due > orders.amount_paid`;
 
 /** An order for a date after `today` is not a debt yet. */
 export async function listUnpaidBalances(
