@@ -1,13 +1,13 @@
 import { listCounterMenus, listMenus } from '@chanjang/core';
 import { useIsFocused } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRequiredState } from '@/components/menu/MenuRequiredState';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
 import { KeepAwake } from '@/components/status/KeepAwake';
-import { LoadStateScreen, Screen } from '@/components/ui';
+import { LoadStateScreen, Screen, ScreenBannerContext } from '@/components/ui';
 import { useBasket } from '@/lib/counter/useBasket';
 import { useDay } from '@/lib/day/hooks';
 import { useToday } from '@/lib/day/useToday';
@@ -24,6 +24,7 @@ import { LastSaleBar } from './LastSaleBar';
 export function CounterScreen(): ReactElement {
   const { t } = useTranslation('counter');
   const { formatBusinessDate } = useFormatters();
+  const banner = use(ScreenBannerContext);
   const date = useToday();
   const { day, error, refetch } = useDay(date);
   const { running: runningSales } = useSalesByPhase(day?.sales ?? []);
@@ -42,18 +43,22 @@ export function CounterScreen(): ReactElement {
       </Screen>
     );
   }
+  // The banner is below the tiles, so its appearance does not move them under a finger.
   return (
-    <Screen
-      title={t('title')}
-      subtitle={formatBusinessDate(date)}
-      isScrollable={false}
-      actions={<CounterCustomerButton customer={basket.customer} onChange={basket.setCustomerId} />}
-      footer={<BasketBar basket={basket} />}
-    >
-      {isFocused && <KeepAwake />}
-      <ItemTileGrid menus={menus} qtyByItemId={basket.qtyByItemId} onAdd={basket.addItem} />
-      <PrintQueueNotice className="mx-4 my-2" />
-      <LastSaleBar date={date} />
-    </Screen>
+    <ScreenBannerContext value={null}>
+      <Screen
+        title={t('title')}
+        subtitle={formatBusinessDate(date)}
+        isScrollable={false}
+        actions={<CounterCustomerButton customer={basket.customer} onChange={basket.setCustomerId} />}
+        footer={<BasketBar basket={basket} />}
+      >
+        {isFocused && <KeepAwake />}
+        <ItemTileGrid menus={menus} qtyByItemId={basket.qtyByItemId} onAdd={basket.addItem} />
+        <PrintQueueNotice className="mx-4 my-2" />
+        {banner}
+        <LastSaleBar date={date} />
+      </Screen>
+    </ScreenBannerContext>
   );
 }

@@ -1,4 +1,4 @@
-import { getUnitPrice, type MenuItem } from '@chanjang/core';
+import { getUnitPrice, isSoldOut, type MenuItem } from '@chanjang/core';
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ type ItemTileProps = { item: MenuItem; qty: number; onAdd: (menuItemId: string) 
 export const ItemTile = memo(function ItemTile({ item, qty, onAdd }: ItemTileProps): ReactElement {
   const { t } = useTranslation('counter');
   const { formatWon } = useFormatters();
+  const idleClassName = isSoldOut(item) ? 'border-dashed border-border-strong' : 'border-border bg-card';
 
   return (
     <Pressable
@@ -21,7 +22,7 @@ export const ItemTile = memo(function ItemTile({ item, qty, onAdd }: ItemTilePro
       onPress={() => onAdd(item.id)}
       className={clsx(
         'grow rounded-xl border px-2 pb-1.5 pt-2 active:opacity-60',
-        qty > 0 ? 'border-primary-dark bg-primary-tint' : 'border-border bg-card',
+        qty > 0 ? 'border-primary-dark bg-primary-tint' : idleClassName,
       )}
     >
       <Text variant="bodyStrong" className="grow">

@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { CorrectionSheet } from '@/components/payments/CorrectionSheet';
-import { Button, Icon, IconButton, Text } from '@/components/ui';
+import { Button, Icon, IconButton, Text, useIsNarrowScreen } from '@/components/ui';
 import { sumOrders } from '@/lib/counter/saleSummary';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -25,6 +25,7 @@ export function LastSaleBar({ date }: LastSaleBarProps): ReactElement | null {
   const { t } = useTranslation(['counter', 'common']);
   const { formatWon } = useFormatters();
   const { printOrders } = usePrintActions();
+  const isNarrow = useIsNarrowScreen();
   const guardDoubleTap = useDoubleTapGuard();
   const { lastSaleOrderIds } = useCounterStore();
   const orders = useReplica(useShallow((replica) => lastSaleOrderIds.flatMap((id) => replica.orders.find(id) ?? [])));
@@ -56,7 +57,7 @@ export function LastSaleBar({ date }: LastSaleBarProps): ReactElement | null {
         onPress={() => setIsSheetOpen(true)}
         className="min-h-12 flex-1 flex-row items-center gap-2 py-1 pl-4 active:opacity-60"
       >
-        <Icon icon={CircleCheck} size={18} color="success" />
+        {!isNarrow && <Icon icon={CircleCheck} size={18} color="success" />}
         <View className="flex-1">
           <Text variant="label">{summary}</Text>
           <Text variant="caption" color="textMuted">

@@ -5,9 +5,9 @@ import { useIsNarrowScreen } from '@/components/ui';
 
 /** Each width, in dp at the default text size, fits the longest word of the column's header. */
 const COLUMNS = [
-  { name: 'ordered', width: 49 },
-  { name: 'produced', width: 58 },
-  { name: 'toProduce', width: 53 },
+  { name: 'ordered', width: 53 },
+  { name: 'produced', width: 62 },
+  { name: 'toProduce', width: 54 },
   { name: 'remaining', width: 62 },
 ] as const;
 const TOTAL_WIDTH = COLUMNS.reduce((sum, column) => sum + column.width, 0);

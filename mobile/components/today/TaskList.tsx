@@ -1,7 +1,8 @@
 import type { DaySnapshot } from '@chanjang/core';
 import type { ReactElement } from 'react';
 
-import { ListGroup, ListRow } from '@/components/ui';
+import { ListGroup, ListRow, useIsNarrowScreen } from '@/components/ui';
+import { joinDetails } from '@/lib/text/joinDetails';
 import { useNewOrderTasks } from '@/lib/today/useNewOrderTasks';
 import { usePrintTasks } from '@/lib/today/usePrintTasks';
 import { useSaleTasks } from '@/lib/today/useSaleTasks';
@@ -11,13 +12,19 @@ type TaskListProps = { day: DaySnapshot };
 
 /** What needs action, most urgent first. Renders nothing when there is none. */
 export function TaskList({ day }: TaskListProps): ReactElement | null {
+  const isNarrow = useIsNarrowScreen();
   const tasks = [...useNewOrderTasks(), ...usePrintTasks(day.orders), ...useUnpaidTasks(), ...useSaleTasks(day.date)];
 
   if (tasks.length === 0) return null;
   return (
     <ListGroup>
-      {tasks.map(({ key, ...rowProps }) => (
-        <ListRow key={key} {...rowProps} />
+      {tasks.map(({ key, hint, value, ...rowProps }) => (
+        <ListRow
+          key={key}
+          {...rowProps}
+          hint={isNarrow ? joinDetails([value, hint]) : hint}
+          value={isNarrow ? undefined : value}
+        />
       ))}
     </ListGroup>
   );

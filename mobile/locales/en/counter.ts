@@ -18,7 +18,7 @@ export const counter = {
   },
   lastSale: {
     title: 'Last sale',
-    hint: '{{numbers}} · Tap to change',
+    hint: '{{numbers}} · Change',
     refund: 'Refund',
     refunded: 'After a refund',
     changeMethod: 'Change the payment method',

@@ -3,10 +3,16 @@ import { setTimeout } from 'node:timers/promises';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { KeepAwake } from '@/components/status/KeepAwake';
+import { StatusCell } from '@/components/status/StatusCell';
 import { DOUBLE_TAP_MS } from '@/lib/form/useDoubleTapGuard';
 
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
+
+// Records each render of a row.
+jest.mock('@/components/status/StatusCell', () => ({
+  StatusCell: jest.fn(jest.requireActual('@/components/status/StatusCell').StatusCell),
+}));
 
 it("adds an offline tap to another cook's count", async () => {
   const shop = await createShop();
@@ -89,6 +95,20 @@ it('keeps the display on only while the board is focused', async () => {
   await pressControl('tab', 'Today');
 
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(KeepAwake)).toHaveLength(0));
+});
+
+it('renders only the row of an ordered item again', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay({ items: [{}, { name: 'Kimchi' }] });
+  await shop.openSale({ items: [{ name: 'Namul' }] });
+  await renderApp({ user: shop.owner, url: '/status' });
+  await screen.findByText('Namul');
+  jest.mocked(StatusCell).mockClear();
+
+  await shop.createOrder(menuDay, { qty: 3 });
+
+  await screen.findByLabelText('Ordered 3');
+  expect(new Set(jest.mocked(StatusCell).mock.calls.map(([{ item }]) => item.name))).toEqual(new Set(['Japchae']));
 });
 
 describe('Made as ordered', () => {
