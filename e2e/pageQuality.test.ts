@@ -1,16 +1,37 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
+import { addPhotos, openFullMenu, SELLER_SETTINGS } from './support/fullMenu';
 
-const FORTY_ITEMS = Array.from({ length: 40 }, (_, index) => ({
-  name: `오늘의 반찬 ${index + 1}`,
-  description: `${150 + index * 10}g · 국내산 재료 · 대두, 밀 함유`,
-  price: 3000 + index * 500,
-  closingQty: index,
-}));
+async function openConfirmation(shop, page, pathSuffix = '') {
+  const { confirmationPath } = (await shop.submitLinkOrder(await shop.openMenuDay())).body;
+  await page.goto(confirmationPath + pathSuffix);
+}
+
+async function payFirstOrder(shop) {
+  const [order] = await shop.listOrders();
+  await shop.owner.post(`/orders/${order.id}/payments`, { amount: order.total, method: 'transfer' });
+}
+
+/** Returns the bytes that the page has transferred, including the estimate of 300 for each response's headers. */
+async function measureTransfers(page) {
+  const entries = await page.evaluate(() => performance.getEntries().map((entry) => entry.toJSON()));
+  const sumSizes = (pattern) =>
+    entries.filter(({ name }) => pattern.test(name)).reduce((sum, entry) => sum + entry.transferSize, 0);
+  return {
+    codeBytes: sumSizes(/\/order\/|\.(css|js)$/),
+    photoBytes: sumSizes(/\.webp$/),
+    totalBytes: sumSizes(/^http/),
+  };
+}
 
 const PAGE_OPENERS = {
-  'order page with 40 items': async (shop, orderPage) =>
-    orderPage.openLink(await shop.openMenuDay({ items: FORTY_ITEMS, notice: '배달은 4시에 출발해요' })),
+  'order page with 40 dishes': async (shop, orderPage) => orderPage.openLink(await openFullMenu(shop)),
+  'enlarged photo': async (shop, orderPage, page) => {
+    const menuDay = await shop.openMenuDay();
+    await addPhotos(shop, menuDay);
+    await orderPage.openLink(menuDay);
+    await page.getByRole('link', { name: 'Japchae' }).tap();
+  },
   'sale page': async (shop, orderPage) => orderPage.openLink(await shop.openSale()),
   'draft page': async (shop, orderPage) => orderPage.openLink(await shop.openMenuDay({ status: 'draft' })),
   'closed page': async (shop, orderPage) => orderPage.openLink(await shop.openMenuDay({ status: 'closed' })),
@@ -23,41 +44,76 @@ const PAGE_OPENERS = {
     await shop.openSale();
     await orderPage.openLink(shop.store);
   },
-  'rejected form': async (shop, orderPage) => {
-    await orderPage.fillOrder(await shop.openMenuDay(), { qty: '100', phone: '' });
-    await orderPage.chooseDelivery('');
-    await orderPage.submitOrder();
+  'rejected form': async (shop, orderPage, page) => {
+    await shop.updateStore({ isDeliveryRestricted: true, deliveryTimes: ['17:00'] });
+    await orderPage.openLink(await shop.openMenuDay());
+    await page.getByRole('textbox', { name: 'Japchae' }).fill('100');
+    await page.locator('#delivery').check();
+    await page.locator('#name').fill('Kim');
+    await orderPage.submitOrder(/Place order|주문하기/);
   },
-  'confirmation page': async (shop, orderPage) => {
-    await orderPage.fillOrder(await shop.openMenuDay());
-    await orderPage.submitOrder();
+  'confirmation page': (shop, _orderPage, page) => openConfirmation(shop, page),
+  'confirmation of a paid order': async (shop, _orderPage, page) => {
+    await openConfirmation(shop, page);
+    await payFirstOrder(shop);
+    await page.reload();
+    await page.locator('summary').tap();
   },
+  'confirmation with a refund due': async (shop, _orderPage, page) => {
+    await openConfirmation(shop, page);
+    await payFirstOrder(shop);
+    await page.request.post(`${page.url()}/cancel`);
+    await page.reload();
+  },
+  'change page': (shop, _orderPage, page) => openConfirmation(shop, page, '/change'),
+  'policy page': (shop, _orderPage, page) => page.goto(`/policies/${shop.store.id}`),
 };
 
-for (const [pageName, openPage] of Object.entries(PAGE_OPENERS)) {
-  test.describe(pageName, () => {
-    test.beforeEach(({ shop }) => shop.updateStore({ phone: '0320000000', bankAccount: '농협 000-11-2222' }));
+for (const locale of ['en-US', 'ko-KR']) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test.beforeEach(({ shop }) => shop.updateStore(SELLER_SETTINGS));
 
-    test('has no axe violations', async ({ page, shop, orderPage }) => {
-      await openPage(shop, orderPage);
+    for (const [pageName, openPage] of Object.entries(PAGE_OPENERS)) {
+      test(`the ${pageName} has no axe violations`, async ({ page, shop, orderPage }) => {
+        await openPage(shop, orderPage, page);
 
-      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-    });
-
-    test('transfers at most 50 KB', async ({ page, shop, orderPage }) => {
-      // Routing disables the HTTP cache.
-      await page.route('**', (route) => route.continue());
-      await openPage(shop, orderPage);
-
-      const transferSizes = await page.evaluate(() =>
-        performance.getEntries().flatMap((entry) => entry.transferSize ?? []),
-      );
-
-      expect(transferSizes).not.toContain(0);
-      expect(transferSizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(50_000);
-    });
+        expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+      });
+    }
   });
 }
+
+test.describe('with 40 dishes and photos', () => {
+  test.use({ locale: 'ko-KR' });
+
+  test('transfers at most 30 KB of code, and 150 KB for the first screen', async ({ page, shop }) => {
+    const menuDay = await openFullMenu(shop);
+    await addPhotos(shop, menuDay);
+
+    await page.goto(`/order/${menuDay.linkToken}`, { waitUntil: 'networkidle' });
+
+    const { codeBytes, photoBytes, totalBytes } = await measureTransfers(page);
+    expect(codeBytes).toBeLessThanOrEqual(30_000);
+    expect(photoBytes).toBeGreaterThan(0);
+    expect(totalBytes).toBeLessThanOrEqual(150_000);
+  });
+
+  test('does not shift while the photos load', async ({ page, shop }) => {
+    const menuDay = await openFullMenu(shop);
+    await addPhotos(shop, menuDay);
+    await page.route('**/*.webp', (route) => setTimeout(() => route.continue(), 300));
+
+    await page.goto(`/order/${menuDay.linkToken}`, { waitUntil: 'networkidle' });
+
+    const shiftCount = await page.evaluate(() => {
+      const observer = new PerformanceObserver(() => undefined);
+      observer.observe({ type: 'layout-shift', buffered: true });
+      return observer.takeRecords().length;
+    });
+    expect(shiftCount).toBe(0);
+  });
+});
 
 test('shows markup in a store name, item name and memo as text', async ({ page, shop, orderPage }) => {
   await shop.updateStore({ name: '</title><b>Sodam</b>' });

@@ -11,6 +11,7 @@ import { createFakeNotifier, type FakeNotifier } from '../fakeNotifier';
 import { registerDevRoutes } from './devRoutes';
 
 export const DEV_CONFIG: ServerConfig = {
+  hostingProvider: 'Example Hosting',
   publicUrl: 'https://orders.chanjang.test',
   authSecret: 'development-secret-of-at-least-32-characters',
   trustProxy: ['loopback'],

@@ -85,6 +85,8 @@ export function buildRouteExamples(date, ids) {
     },
     'DELETE /stores/:id': { parameter: storeId },
     'POST /stores/:id/replace-link': { parameter: storeId },
+    'PUT /stores/:id/logo': { parameter: storeId },
+    'DELETE /stores/:id/logo': { parameter: storeId },
     'GET /members': {},
     'DELETE /members/:id': { parameter: memberId },
     'GET /invites': {},

@@ -24,11 +24,12 @@ const TAILWIND_CONFIG: Config = {
     fontSize: {
       caption: ['0.8125rem', '1.125rem'],
       label: ['0.875rem', '1.25rem'],
+      price: ['0.9375rem', '1.375rem'],
       body: ['1rem', '1.5rem'],
       heading: ['1.0625rem', '1.5rem'],
       title: ['1.25rem', '1.625rem'],
       figure: ['1.5rem', '2rem'],
-      display: ['2.5rem', '3rem'],
+      display: ['2rem', '2.5rem'],
     },
   },
   // `js:` styles apply once the script has run.
@@ -62,7 +63,6 @@ export async function compileWebAssets(): Promise<WebAssets> {
   const assets: Record<AssetName, Buffer> = {
     'styles.css': await compileStyles(),
     'script.js': await compileScript(),
-    'logo.svg': await readSourceAsset('logo.svg'),
     'icon.png': await readSourceAsset('icon.png'),
     'preview.png': await readSourceAsset('preview.png'),
   };

@@ -28,6 +28,7 @@ const environmentSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   AUTH_SECRET: z.string().min(32),
   NOTIFIER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  HOSTING_PROVIDER: z.string().trim().max(100).optional(),
   STORE_CREATORS: z.string().transform(splitList).pipe(z.array(storeCreatorSchema)).optional(),
   IOS_APP_ID: z
     .string()
@@ -49,6 +50,8 @@ export type ServerConfig = {
   logLevel: string;
   /** One entry per retry of a failed notification. */
   notificationRetryDelaysMs: number[];
+  /** The name that the footer of the customer's pages gives as the hosting provider. */
+  hostingProvider?: string;
   /** The e-mail addresses and "@domain" suffixes that may create a store. Everyone may when it is undefined. */
   storeCreators?: string[];
   /** Passkeys are offered on the platforms whose app is named. */
@@ -89,6 +92,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     logLevel: variables.LOG_LEVEL,
     notifierUrl: variables.NOTIFIER_URL,
     notificationRetryDelaysMs: NOTIFICATION_RETRY_DELAYS_MS,
+    hostingProvider: variables.HOSTING_PROVIDER,
     storeCreators: variables.STORE_CREATORS?.filter((entry) => entry !== 'none'),
     iosAppId: variables.IOS_APP_ID,
     androidApp: variables.ANDROID_CERT_FINGERPRINTS && {

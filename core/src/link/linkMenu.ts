@@ -9,6 +9,10 @@ export function buildOrderUrl(publicUrl: string, linkToken: string): string {
   return `${publicUrl}/order/${linkToken}`;
 }
 
+export function buildConfirmationPath(orderId: string): string {
+  return `/confirmation/${orderId}`;
+}
+
 /** Returns `menu` as its link offers it. */
 export function omitHiddenItems(menu: Menu): Menu {
   const hiddenItemIds = menu.items.filter((item) => item.hiddenReason).map((item) => item.id);

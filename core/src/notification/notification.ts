@@ -14,7 +14,9 @@ export type NotificationAlert = z.infer<typeof notificationAlertSchema>;
 
 const TEXTS = {
   en: {
-    newOrder: 'New order',
+    created: 'New order',
+    changed: 'Customer changed order',
+    cancelled: 'Customer cancelled order',
     noCustomer: 'Guest',
     formatQty: (qty: number) => (qty === 1 ? '1 item' : `${qty} items`),
     pickup: 'Pickup',
@@ -23,7 +25,9 @@ const TEXTS = {
     testMessage: 'New orders will appear in this chat',
   },
   ko: {
-    newOrder: '새 주문',
+    created: '새 주문',
+    changed: '고객 주문 변경',
+    cancelled: '고객 주문 취소',
     noCustomer: '손님',
     formatQty: (qty: number) => `${qty}개`,
     pickup: '포장',
@@ -33,20 +37,24 @@ const TEXTS = {
   },
 };
 
+/** Only a customer's change or cancellation is announced, not one by staff. */
+export type NotificationKind = 'created' | 'changed' | 'cancelled';
+
 export type NotificationContent = Pick<
   Order,
   'number' | 'businessDate' | 'submittedName' | 'customerName' | 'total' | 'fulfilment'
 > & {
   /** Sum of the quantities of the order's lines. */
   totalQty: number;
+  kind: NotificationKind;
   locale: Locale;
 };
 
 /** Returns one line of plain text. Names are stored without line breaks. */
-export function formatOrderNotification({ locale, ...order }: NotificationContent): string {
+export function formatOrderNotification({ kind, locale, ...order }: NotificationContent): string {
   const texts = TEXTS[locale];
   return [
-    `${texts.newOrder} #${order.number}`,
+    `${texts[kind]} #${order.number}`,
     getOrderCustomerName(order) ?? texts.noCustomer,
     texts.formatQty(order.totalQty),
     formatWon(order.total, locale),

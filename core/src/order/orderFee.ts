@@ -25,7 +25,7 @@ function crossesThreshold(before: Basket, after: Basket, { freeDeliveryThreshold
 
 /** The fee stays unless the edit sets it, changes the fulfilment, or takes a fee that nobody typed across the threshold. */
 export function resolveEditedOrderFee(
-  order: Order,
+  order: Basket & OrderFee & Pick<Order, 'fulfilment'>,
   request: FeeRequest,
   basket: Basket,
   policy: DeliveryFeePolicy,

@@ -129,6 +129,11 @@ export type UpdateOrderRequest = z.infer<typeof updateOrderRequestSchema>;
 
 export const orderStatusRequestSchema = z.object({
   status: z.enum(ORDER_STATUSES),
+  customerChangeCount: z
+    .int()
+    .min(0)
+    .optional()
+    .describe("The customer's changes that the device showed. An order that has more is not confirmed"),
   at: timestampSchema.optional().describe(OFFLINE_ONLY),
 });
 export type OrderStatusRequest = z.infer<typeof orderStatusRequestSchema>;

@@ -1,5 +1,6 @@
 import { toDisplayedValue } from '../edit/fieldEdits';
 import { assertValidOrder, buildOrder, type BuildOrderOptions } from '../order/buildOrder';
+import { countCustomerChanges } from '../order/customerChanges';
 import { applyOrderEdit, type OrderEditOptions } from '../order/editOrder';
 import type { LineChange } from '../order/lines';
 import { listOrderEdits } from '../order/orderEdits';
@@ -74,7 +75,7 @@ export function buildStatusMutations(
   return listStatusSteps(order.status, targetStatus).map((status) => ({
     type: 'changeOrderStatus',
     order: toOrderReference(order),
-    body: { status, at },
+    body: { status, at, customerChangeCount: status === 'confirmed' ? countCustomerChanges(order) : undefined },
     displayedOrder: isFinalStatus(status) ? toDisplayedOrder(order) : undefined,
   }));
 }

@@ -49,10 +49,13 @@ export function useAnnounceOrders(): (orders: Order[]) => void {
       latestOrder.businessDate !== today && formatBusinessDate(latestOrder.businessDate, locale),
       orderCount > 1 && t('alert.burst', { count: orderCount }),
     ];
-    showToast(formatOrderNotification({ ...latestOrder, totalQty: sumLineQty(latestOrder.lines), locale }), {
-      tone: 'info',
-      detail: joinDetails(details),
-      onPress: () => openOrderDetail(latestOrder),
-    });
+    showToast(
+      formatOrderNotification({ ...latestOrder, totalQty: sumLineQty(latestOrder.lines), kind: 'created', locale }),
+      {
+        tone: 'info',
+        detail: joinDetails(details),
+        onPress: () => openOrderDetail(latestOrder),
+      },
+    );
   };
 }

@@ -10,6 +10,7 @@ import type {
   Member,
   Menu,
   MenuItem,
+  NotificationKind,
   Order,
   OrderGroup,
   OrderLine,
@@ -46,6 +47,7 @@ type SignInCodeTable = {
 type PendingNotificationTable = InsertionOrder & {
   orderId: string;
   storeId: string;
+  kind: NotificationKind;
   queuedAt: Generated<string>;
   nextAttemptAt: Generated<string>;
   failureCount: Generated<number>;
@@ -157,8 +159,9 @@ export type Tables = {
     };
   /** `values` holds the cells of an imported row, and is null once its customer has been deleted. */
   importRecords: { storeId: string; rowKey: string; customerId: string; values: object | null };
-  orders: OrderTable & Replicated;
   orderLines: Omit<OrderLine, 'id'> & { sort: number; isTaxExempt: boolean };
+  /** linkToken is the token through which a customer placed the order. */
+  orders: OrderTable & Replicated & { linkToken: string | null };
   statusEvents: Omit<StatusEvent, 'id'> & InsertionOrder;
   payments: Payment & InsertionOrder & { storeId: string; orderId: string };
   prepaidEntries: PrepaidEntry & InsertionOrder & { storeId: string };
@@ -171,7 +174,7 @@ export type Tables = {
   dailyItemTotals: StoreDate & { name: string; qty: number; amount: number };
   dailyPaymentTotals: StoreDate & Pick<Payment, 'method' | 'amount'> & { paymentCount: number };
   pendingNotifications: PendingNotificationTable;
-  notificationAlerts: { orderId: string; storeId: string; failedAt: string };
+  notificationAlerts: { orderId: string; storeId: string; kind: NotificationKind; failedAt: string };
   idempotencyRecords: IdempotencyRecordTable;
   devices: { storeId: string; userId: string; id: string; lastAppliedSequence: number };
 };

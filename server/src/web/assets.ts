@@ -3,7 +3,6 @@ import { readFile } from 'node:fs/promises';
 export const ASSET_TYPES = {
   'styles.css': 'text/css; charset=utf-8',
   'script.js': 'text/javascript; charset=utf-8',
-  'logo.svg': 'image/svg+xml',
   'icon.png': 'image/png',
   'preview.png': 'image/png',
 };

@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-import { DomainError, idSchema, type Locale } from '@chanjang/core';
+import { buildConfirmationPath, DomainError, idSchema, type Locale } from '@chanjang/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../app';
@@ -11,14 +11,13 @@ import type { LinkRouteOptions } from '../modules/links/routes';
 import { getClientAddress } from '../plugins/clientAddress';
 import { prepareErrorResponse } from '../plugins/errorHandling';
 import { negotiateLocale } from '../plugins/locale';
-import { toMenuView } from './menuView';
+import { toMenuView, type MenuView } from './menuView';
 import { createFormValues, parsePostedForm, type PostedForm } from './orderForm/formValues';
 import { placeFormOrder } from './orderForm/placeFormOrder';
 import { appendRemovedItems, buildRejectedForm, type CurrentMenu } from './orderForm/rejection';
 import { LinkPage } from './pages/LinkPage';
 import { OrderPage } from './pages/OrderPage';
 import { sendPage } from './sendPage';
-import { buildConfirmationPath } from './urls';
 
 /** A parameter that was damaged in copying is ignored. */
 const orderQuerySchema = z.object({
@@ -33,16 +32,20 @@ function readLinkAddress(request: FastifyRequest): LinkAddress {
 export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate }: LinkRouteOptions): void {
   const { database, clock } = app.dependencies;
 
+  async function loadMenuView(address: LinkAddress, locale: Locale): Promise<MenuView> {
+    const { store, menus, dishes } = await linkService.getPageTarget(address);
+    return toMenuView({ store, menu: requireSingleMenu(menus), dishes }, clock.now(), locale);
+  }
+
   /** Throws 'not_found' for a token that was never issued. */
   async function loadCurrentMenu(address: LinkAddress, locale: Locale): Promise<CurrentMenu> {
     try {
-      const { store, menus } = await linkService.getTarget(address);
-      return { status: 'loaded', menu: toMenuView(store, requireSingleMenu(menus), clock.now(), locale) };
+      return { status: 'loaded', menu: await loadMenuView(address, locale) };
     } catch (error) {
       if (!(error instanceof DomainError)) return { status: 'database_unavailable' };
       const store = error.code === 'not_found' ? await findLinkStore(database, address.token) : undefined;
       if (!store) throw error;
-      return { status: 'link_revoked', storePhone: store.phone };
+      return { status: 'link_revoked', store };
     }
   }
 
@@ -53,7 +56,7 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
     const form = parsePostedForm(request.body);
     const { locale } = form.displayedMenu;
     const currentMenu = await loadCurrentMenu(address, locale);
-    const storePhone = currentMenu.status === 'loaded' ? currentMenu.menu.storePhone : null;
+    const storePhone = currentMenu.status === 'loaded' ? currentMenu.menu.store.phone : null;
     const errorResponse = prepareErrorResponse(addStorePhone(error, storePhone), reply, locale);
     const state = buildRejectedForm(form, currentMenu, errorResponse, locale);
     return sendPage(reply, locale, <OrderPage address={address} {...state} />);
@@ -61,8 +64,7 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
 
   async function sendQuotedForm(address: LinkAddress, form: PostedForm, reply: FastifyReply): Promise<FastifyReply> {
     const { locale } = form.displayedMenu;
-    const { store, menus } = await linkService.getTarget(address);
-    const menu = toMenuView(store, requireSingleMenu(menus), clock.now(), locale);
+    const menu = await loadMenuView(address, locale);
     if (!menu.isOpen) throw new DomainError('ordering_closed');
     return sendPage(
       reply,
@@ -75,9 +77,9 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
     schema: { params: linkParamsSchema, querystring: orderQuerySchema },
     async handler(request, reply) {
       const address = readLinkAddress(request);
-      const { store, menus } = await linkService.getTarget(address);
+      const { store, menus, dishes } = await linkService.getPageTarget(address);
       const locale = negotiateLocale(request, store.locale);
-      const menuViews = menus.map((menu) => toMenuView(store, menu, clock.now(), locale));
+      const menuViews = menus.map((menu) => toMenuView({ store, menu, dishes }, clock.now(), locale));
       const values = createFormValues(request.query.nonce);
       return sendPage(
         reply,
@@ -97,7 +99,7 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
       const form = parsePostedForm(request.body);
       if (form.isQuoteRequest) return sendQuotedForm(address, form, reply);
       const order = await placeFormOrder({ database, clock, linkService }, address, form, getClientAddress(request));
-      return reply.redirect(buildConfirmationPath(order.id, address.token), 303);
+      return reply.redirect(buildConfirmationPath(order.id), 303);
     },
   });
 

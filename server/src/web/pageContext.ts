@@ -2,7 +2,14 @@ import type { Locale } from '@chanjang/core';
 import { createContext, use } from 'react';
 import type { PageText } from './text/en';
 
-export type PageSettings = { locale: Locale; text: PageText; publicUrl: string; assetPath: string };
+export type PageSettings = {
+  locale: Locale;
+  text: PageText;
+  publicUrl: string;
+  assetPath: string;
+  hostingProvider: string | undefined;
+  today: string;
+};
 
 export const PageContext = createContext<PageSettings | null>(null);
 

@@ -1,23 +1,47 @@
-import { linkOrderReceiptSchema, orderSchema, type Order } from '@chanjang/core';
+import {
+  calculatePaymentBalance,
+  linkOrderReceiptSchema,
+  orderSchema,
+  type Order,
+  type PaymentBalance,
+} from '@chanjang/core';
 import type { z } from 'zod';
 
-const publicOrderSchema = orderSchema
+const publicFieldsSchema = orderSchema
   .pick({
     id: true,
     status: true,
     businessDate: true,
     fulfilment: true,
+    requestedTime: true,
     memo: true,
     lines: true,
     bundles: true,
     manualDiscount: true,
     correctionAmount: true,
+    amountPaid: true,
   })
-  .extend(linkOrderReceiptSchema.omit({ lines: true }).shape);
+  .extend(linkOrderReceiptSchema.omit({ lines: true, confirmationPath: true }).shape);
 
-/** Has no field that comes from the customer's record, so it is the same for known and unknown phone numbers. */
-export type PublicOrder = z.infer<typeof publicOrderSchema>;
+/** Until the store confirms the order, this is the same for known and unknown phone numbers. */
+export type PublicOrder = z.infer<typeof publicFieldsSchema> &
+  PaymentBalance &
+  Pick<Order, 'prepaidApplied' | 'payerName'> & { maskedName: string | null };
+
+/** Returns "김*지" for "김민지" and "김*" for "김민". */
+function maskName(name: string): string {
+  const characters = [...name];
+  return `${characters[0]}*${characters.length > 2 ? characters.at(-1) : ''}`;
+}
 
 export function toPublicOrder(order: Order): PublicOrder {
-  return publicOrderSchema.parse(order);
+  const isConfirmed = order.status !== 'new' && order.status !== 'cancelled';
+  const prepaidApplied = isConfirmed ? order.prepaidApplied : 0;
+  return {
+    ...publicFieldsSchema.parse(order),
+    ...calculatePaymentBalance({ ...order, amountDue: order.total - prepaidApplied }),
+    prepaidApplied,
+    payerName: order.payerName,
+    maskedName: order.submittedName && maskName(order.submittedName),
+  };
 }

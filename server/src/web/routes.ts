@@ -2,8 +2,9 @@ import fastifyFormbody from '@fastify/formbody';
 import type { App } from '../app';
 import type { LinkRouteOptions } from '../modules/links/routes';
 import { registerAssetRoutes } from './assetRoutes';
-import { registerConfirmationRoute } from './confirmationRoute';
+import { registerConfirmationRoutes } from './confirmationRoutes';
 import { registerOrderPageRoutes } from './orderRoutes';
+import { registerPolicyRoute } from './policyRoute';
 import { sendErrorPage } from './sendErrorPage';
 
 /** The customer's pages have their own scope, because only they accept form bodies and report errors as HTML. */
@@ -13,6 +14,7 @@ export function registerWebRoutes(app: App, options: LinkRouteOptions): void {
     scope.setErrorHandler(sendErrorPage);
     registerAssetRoutes(scope);
     registerOrderPageRoutes(scope, options);
-    registerConfirmationRoute(scope);
+    registerConfirmationRoutes(scope, options);
+    registerPolicyRoute(scope);
   });
 }

@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-import type { Locale } from '@chanjang/core';
+import { toBusinessDate, type Locale } from '@chanjang/core';
 import type { FastifyReply } from 'fastify';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
@@ -13,6 +13,7 @@ const CONTENT_SECURITY_POLICY = [
   "script-src 'self'",
   "style-src 'self'",
   "img-src 'self'",
+  "connect-src 'self'",
   "form-action 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",
@@ -20,8 +21,15 @@ const CONTENT_SECURITY_POLICY = [
 
 /** Every response of the server already has `Cache-Control: no-store` and `Referrer-Policy: no-referrer`. */
 export async function sendPage(reply: FastifyReply, locale: Locale, page: ReactNode): Promise<FastifyReply> {
-  const { publicUrl } = reply.server.dependencies.config;
-  const settings = { locale, text: PAGE_TEXTS[locale], publicUrl, assetPath: await getAssetPath(reply.request) };
+  const { config, clock } = reply.server.dependencies;
+  const settings = {
+    locale,
+    text: PAGE_TEXTS[locale],
+    publicUrl: config.publicUrl,
+    assetPath: await getAssetPath(reply.request),
+    hostingProvider: config.hostingProvider,
+    today: toBusinessDate(clock.now()),
+  };
   const html = renderToStaticMarkup(<PageContext value={settings}>{page}</PageContext>);
   return reply
     .type('text/html; charset=utf-8')

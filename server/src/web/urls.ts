@@ -5,8 +5,3 @@ export function buildOrderPath({ token, menuId }: LinkAddress, nonce?: string): 
   const query = new URLSearchParams({ ...(menuId && { menu: menuId }), ...(nonce && { nonce }) });
   return query.size === 0 ? `/order/${token}` : `/order/${token}?${query}`;
 }
-
-/** The page links back with the customer's own token, so that it never reveals the replacement of a leaked one. */
-export function buildConfirmationPath(orderId: string, token: string | undefined): string {
-  return token ? `/confirmation/${orderId}?link=${token}` : `/confirmation/${orderId}`;
-}

@@ -77,6 +77,7 @@ it('reveals no prepaid amount in the response', async () => {
 
   expect((await submitOrder({})).body).toEqual({
     number: 1,
+    confirmationPath: expect.stringMatching(/^\/confirmation\/[\da-f-]{36}$/),
     lines: [{ nameSnapshot: 'Japchae', unitPrice: 6000, qty: 1 }],
     deliveryFee: 0,
     discount: 0,

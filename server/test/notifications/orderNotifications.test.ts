@@ -5,6 +5,7 @@ import { NotifierRateLimitError } from '../../src/modules/notifications/notifier
 import { scheduleNextAttempts } from '../../src/modules/notifications/queueQueries';
 import { buildServerForTest, createIsolatedDatabase } from '../support/isolatedServer';
 import { serverClock } from '../support/serverClock';
+import { readOrderForm } from '../web/orderForm';
 
 const { database } = await createIsolatedDatabase();
 
@@ -185,4 +186,45 @@ it.each([
   await shop.createOrder(await shop.openMenuDay({ date: '2027-03-11' }));
 
   await expect.poll(() => shop.notifier.messages).toMatchObject([{ text: expectedText }]);
+});
+
+async function changeQty({ guest }, confirmationPath, qty) {
+  const submitForm = readOrderForm(await guest.get(`${confirmationPath}/change`));
+  await submitForm({ qty }, { client: guest });
+}
+
+it("announces a customer's change", async () => {
+  const shop = await createConnectedShop();
+  const { confirmationPath } = (await shop.submitLinkOrder(shop.menuDay)).body;
+
+  await changeQty(shop, confirmationPath, '3');
+
+  await expect
+    .poll(() => shop.notifier.messages[1]?.text)
+    .toBe('Customer changed order #1 · Kim · 3 items · 18,000 won · Pickup');
+});
+
+it("announces a customer's cancellation", async () => {
+  const shop = await createConnectedShop();
+  const { confirmationPath } = (await shop.submitLinkOrder(shop.menuDay)).body;
+
+  await shop.guest.send('POST', `${confirmationPath}/cancel`);
+
+  await expect
+    .poll(() => shop.notifier.messages.at(-1)?.text)
+    .toBe('Customer cancelled order #1 · Kim · 1 item · 6,000 won · Pickup');
+});
+
+it("resends the alert of a customer's cancellation", async () => {
+  const shop = await createConnectedShop();
+  shop.notifier.failingChatIds.add('1001');
+  const { confirmationPath } = (await shop.submitLinkOrder(shop.menuDay)).body;
+  await shop.guest.send('POST', `${confirmationPath}/cancel`);
+  await waitForEmptyQueue();
+  const { alerts } = await shop.owner.get('/notification-alerts');
+  shop.notifier.failingChatIds.clear();
+
+  await shop.owner.post(`/notification-alerts/${alerts[0].orderId}/resend`, {});
+
+  await expect.poll(() => shop.notifier.messages).toMatchObject([{ text: expect.stringContaining('cancelled') }]);
 });

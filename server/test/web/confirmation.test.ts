@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createShop, guest } from '../support/testServer';
-import { loadOrderForm } from './orderForm';
+import { getPageText, loadOrderForm } from './orderForm';
 
 /** Returns the path of the confirmation. */
 async function placeOrder(menu) {
@@ -8,18 +8,30 @@ async function placeOrder(menu) {
   return (await submitForm({ qty: '2', phone: '01012345678' })).headers.location;
 }
 
-async function getPageText(path) {
-  return (await guest.get(path)).replace(/(\s*<.*?>\s*)+/g, ' ');
+/** Returns a shop with a bank account and Kim's link order for 12,000 won. */
+async function createShopWithOrder({ prepaidBalance = 0, ...orderFields } = {}) {
+  const shop = await createShop();
+  await shop.updateStore({ bankAccount: '농협 000-11-2222' });
+  const { phone } = await shop.createCustomer({ prepaidBalance });
+  const receipt = (await shop.submitLinkOrder(await shop.openMenuDay(), { qty: 2, phone, ...orderFields })).body;
+  const [{ id }] = await shop.listOrders();
+  return {
+    readPage: () => getPageText(receipt.confirmationPath),
+    payOrder: (amount) => shop.owner.post(`/orders/${id}/payments`, { amount, method: 'transfer' }),
+    setStatus: (status) => shop.owner.patch(`/orders/${id}/status`, { status }),
+  };
 }
 
 describe('GET /confirmation/:id', () => {
-  it('shows the order, the bank account and the phone number of the shop', async () => {
+  it('shows the amount to send and the bank account before the order and the phone number of the shop', async () => {
     const shop = await createShop();
     await shop.updateStore({ phone: '0321234567', bankAccount: '농협 000-11-2222' });
 
     const pageText = await getPageText(await placeOrder(await shop.openMenuDay()));
 
-    expect(pageText).toMatch(/#1 .*Japchae × 2 12,000 won Total 12,000 won .*농협 000-11-2222 .*032-123-4567/);
+    expect(pageText).toMatch(
+      /#1 .*Amount to send 12,000 won .*농협 000-11-2222 .*Japchae × 2 12,000 won .*032-123-4567/,
+    );
   });
 
   it('shows the current status', async () => {
@@ -39,7 +51,7 @@ describe('GET /confirmation/:id', () => {
     const knownPhoneText = await getPageText(await placeOrder(await shop.openMenuDay()));
     const unknownPhoneText = await getPageText(await placeOrder(await otherShop.openMenuDay()));
 
-    expect(knownPhoneText).toContain('If you have a prepaid balance with the shop, it is deducted first.');
+    expect(knownPhoneText).toContain('it will be deducted when the shop confirms your order');
     expect(knownPhoneText).toBe(unknownPhoneText);
   });
 
@@ -58,5 +70,58 @@ describe('GET /confirmation/:id', () => {
     const { linkToken } = await shop.owner.post(`/menu-days/${menuDay.id}/replace-link`, {});
 
     expect(await guest.get(path)).not.toContain(linkToken);
+  });
+});
+
+describe('the payment section', () => {
+  it('asks for the rest of a partly paid order', async () => {
+    const { payOrder, readPage } = await createShopWithOrder();
+
+    await payOrder(5000);
+
+    expect(await readPage()).toContain('Amount to send 7,000 won');
+  });
+
+  it('replaces the bank account once the order is paid', async () => {
+    const { payOrder, readPage } = await createShopWithOrder();
+
+    await payOrder(12_000);
+
+    expect(await readPage()).toContain('Payment received');
+    expect(await readPage()).not.toContain('000-11-2222');
+  });
+
+  it('deducts prepaid once the shop has confirmed', async () => {
+    const { setStatus, readPage } = await createShopWithOrder({ prepaidBalance: 5000 });
+
+    await setStatus('confirmed');
+
+    expect(await readPage()).toContain('Amount to send 7,000 won');
+  });
+
+  it('shows no prepaid amount for an order that was cancelled before it was confirmed', async () => {
+    const { setStatus, readPage } = await createShopWithOrder({ prepaidBalance: 5000 });
+
+    await setStatus('cancelled');
+
+    expect(await readPage()).not.toMatch(/[57],000/);
+  });
+
+  it('shows the refund that is due for a paid order that was cancelled', async () => {
+    const { payOrder, setStatus, readPage } = await createShopWithOrder();
+    await payOrder(12_000);
+
+    await setStatus('cancelled');
+
+    expect(await readPage()).toContain('Refund due 12,000 won');
+  });
+
+  it.each([
+    [{ name: '김민지' }, 'Your name (김*지)'],
+    [{ name: '김민지', payerName: '박준호' }, '박준호'],
+  ])('names the depositor of %j', async (orderFields, expectedName) => {
+    const { readPage } = await createShopWithOrder(orderFields);
+
+    expect(await readPage()).toContain(`Depositor name ${expectedName}`);
   });
 });

@@ -10,6 +10,14 @@ export function getPage({ linkToken }, headers?) {
   return guest.send('GET', `/order/${linkToken}`, undefined, headers);
 }
 
+export function toPageText(html) {
+  return html.replace(/(\s*<.*?>\s*)+/g, ' ');
+}
+
+export async function getPageText(path) {
+  return toPageText(await guest.get(path));
+}
+
 /** Returns the href of the first link in `html` that contains `text`. */
 export function findLinkPath(html, text) {
   const links = [...html.matchAll(/<a href="(.*?)".*?<\/a>/g)];

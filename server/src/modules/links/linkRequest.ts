@@ -1,4 +1,4 @@
-import { DomainError, linkTokenSchema } from '@chanjang/core';
+import { DomainError, idSchema, linkTokenSchema } from '@chanjang/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { findLinkStore, type LinkStore } from './queries';
@@ -8,6 +8,15 @@ export const linkParamsSchema = z.object({ token: z.string() });
 /** Returns the token in the path. A malformed token is an unknown link (404), not invalid input. */
 export function readLinkToken(request: FastifyRequest): string {
   const result = linkTokenSchema.safeParse(linkParamsSchema.parse(request.params).token);
+  if (!result.success) throw new DomainError('not_found');
+  return result.data;
+}
+
+export const publicIdParamsSchema = z.object({ id: z.string() });
+
+/** Returns the id in the path of a customer's page. A malformed id is an unknown page (404), not invalid input. */
+export function readPublicId(request: FastifyRequest): string {
+  const result = idSchema.safeParse(publicIdParamsSchema.parse(request.params).id);
   if (!result.success) throw new DomainError('not_found');
   return result.data;
 }

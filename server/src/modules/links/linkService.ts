@@ -9,7 +9,7 @@ import { getStore } from '../stores/queries';
 import { runStoreTransaction } from '../stores/storeTransaction';
 import { batchByKey } from './batchByKey';
 import { placeLinkOrders, type LinkSubmission } from './placeLinkOrders';
-import { getLink, type OrderLink } from './queries';
+import { getLink, listPublicDishes, type OrderLink, type PublicDish } from './queries';
 
 /** 50 orders of 100 lines stay below PostgreSQL's limit of 65,535 parameters in one statement. */
 const MAX_ORDERS_PER_TRANSACTION = 50;
@@ -20,9 +20,13 @@ export type LinkAddress = { token: string; menuId?: string };
 /** `menus` has exactly one element, except for a store link without a menuId, where it has the open menus. */
 export type LinkTarget = { store: Store; menus: Menu[] };
 
-/** Both methods throw 'not_found' for an unknown or replaced token. */
+/** Only the order page shows the photos and labels of dishes, so only it reads them. */
+type PageTarget = LinkTarget & { dishes: PublicDish[] };
+
+/** Each method throws 'not_found' for an unknown or replaced token. */
 export type LinkService = {
   getTarget: (address: LinkAddress) => Promise<LinkTarget>;
+  getPageTarget: (address: LinkAddress) => Promise<PageTarget>;
   placeOrder: (address: LinkAddress, submission: LinkSubmission) => Promise<NumberedOrder>;
 };
 
@@ -62,6 +66,12 @@ export function createLinkService(dependencies: Pick<Dependencies, 'database' | 
     return reads.map(() => target);
   }, Infinity);
 
+  const readPageTarget = batchByKey<null, PageTarget>(async (addressJson, reads) => {
+    const { store, menus } = await readTarget(addressJson, null);
+    const target = { store, menus, dishes: await listPublicDishes(database, menus) };
+    return reads.map(() => target);
+  }, Infinity);
+
   const placeOrder = batchByKey<LinkSubmission, NumberedOrder>(async (addressJson, submissions) => {
     const { link, menuIds } = await resolveAddress(addressJson);
     const menuLink = { ...link, menuId: requireSingleMenu(menuIds) };
@@ -72,6 +82,7 @@ export function createLinkService(dependencies: Pick<Dependencies, 'database' | 
 
   return {
     getTarget: (address) => readTarget(JSON.stringify(address), null),
+    getPageTarget: (address) => readPageTarget(JSON.stringify(address), null),
     placeOrder: (address, submission) => placeOrder(JSON.stringify(address), submission),
   };
 }

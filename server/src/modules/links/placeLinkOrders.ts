@@ -7,12 +7,14 @@ import {
   createRateLimitError,
   CUSTOMER_AUTHOR,
   DomainError,
+  findRegionByName,
   isReturningCustomer,
   LIMITS,
   mergeEntities,
   type Customer,
   type EntityLists,
   type LinkOrderRequest,
+  type Store,
 } from '@chanjang/core';
 import type { DistinctValueLimit } from '../../distinctValueLimit';
 import { insertCustomers, listCustomersByPhone } from '../customers/queries';
@@ -53,6 +55,11 @@ async function loadBatch(
   return { menuId, entities: { menus: [menu], customers }, orderCountsByCustomerId, newCustomers: [] };
 }
 
+function buildNewCustomer({ name, phone, address, region = null }: LinkOrderRequest, store: Store): Customer {
+  const customer = buildCustomer({ id: randomUUID(), name, phone, address }, store);
+  return { ...customer, region: customer.region ?? findRegionByName(region, store.regions) };
+}
+
 /** Adds the order to `batch`. A rejection throws before `batch` is modified. */
 function acceptOrder(
   { store, now, recordNewPhone }: LinkOrderContext,
@@ -60,9 +67,9 @@ function acceptOrder(
   { request, clientAddress }: LinkSubmission,
 ): WriteResult {
   if (store.areLinksPaused) throw new DomainError('ordering_paused');
-  const { name, phone, address } = request;
+  const { phone } = request;
   const knownCustomer = createEntityReader(store, batch.entities).findCustomerByPhone(phone);
-  const customer = knownCustomer ?? buildCustomer({ id: randomUUID(), name, phone, address }, store);
+  const customer = knownCustomer ?? buildNewCustomer(request, store);
   const entities = createEntityReader(store, { ...batch.entities, customers: [customer] });
   const orderId = randomUUID();
   const changes = applyLinkOrder(
@@ -114,6 +121,7 @@ export async function placeLinkOrders(
   const newOrders = await saveNewOrders(context, batch.entities.orders ?? [], {
     by: CUSTOMER_AUTHOR,
     at: now.toISOString(),
+    linkToken: link.token,
   });
   await log.saveResults();
 

@@ -1,4 +1,10 @@
-import { linkMenuSchema, linkOrderReceiptSchema, linkOrderRequestSchema, toLinkMenu } from '@chanjang/core';
+import {
+  buildConfirmationPath,
+  linkMenuSchema,
+  linkOrderReceiptSchema,
+  linkOrderRequestSchema,
+  toLinkMenu,
+} from '@chanjang/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../../app';
 import { getClientAddress } from '../../plugins/clientAddress';
@@ -45,7 +51,7 @@ export function registerLinkRoutes(app: App, { linkService, limitOrderRate }: Li
       };
       const order = await linkService.placeOrder({ token: readLinkToken(request) }, submission);
       // Parsing removes every field that the receipt does not list.
-      return linkOrderReceiptSchema.parse(order);
+      return linkOrderReceiptSchema.parse({ ...order, confirmationPath: buildConfirmationPath(order.id) });
     },
   });
 }

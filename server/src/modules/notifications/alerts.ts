@@ -30,8 +30,9 @@ export async function dismissAlert(
 }
 
 export async function resendAlert(context: StoreContext, orderId: string): Promise<string> {
-  await dismissAlert(context, orderId);
+  const kind = await deleteAlert(context.transaction, context.store.id, orderId);
   if (context.store.notifyChatId === null) throw new DomainError('chat_not_connected');
-  await enqueueOrderNotifications(context, [orderId]);
+  await enqueueOrderNotifications(context, [orderId], kind);
+  context.publishChange({ topic: 'store' });
   return orderId;
 }

@@ -1,3 +1,4 @@
+import type { NotificationKind } from '@chanjang/core';
 import type { StoreContext } from '../stores/storeTransaction';
 import { insertPendingNotifications } from './queueQueries';
 
@@ -5,6 +6,7 @@ import { insertPendingNotifications } from './queueQueries';
 export async function enqueueOrderNotifications(
   { transaction, store }: StoreContext,
   orderIds: string[],
+  kind: NotificationKind = 'created',
 ): Promise<void> {
-  if (store.notifyChatId !== null) await insertPendingNotifications(transaction, store.id, orderIds);
+  if (store.notifyChatId !== null) await insertPendingNotifications(transaction, store.id, orderIds, kind);
 }

@@ -46,7 +46,12 @@ export async function handleSendFailure(
   const failedNotifications = notifications.filter((notification) => !policy.canRetry(notification));
   if (failedNotifications.length === 0) return;
   await runStoreTransaction(dependencies, storeId, async ({ transaction, now, publishChange }) => {
-    const alerts = failedNotifications.map(({ orderId }) => ({ storeId, orderId, failedAt: now.toISOString() }));
+    const alerts = failedNotifications.map(({ orderId, kind }) => ({
+      storeId,
+      orderId,
+      kind,
+      failedAt: now.toISOString(),
+    }));
     await deletePendingNotifications(transaction, failedNotifications);
     await insertAlerts(transaction, alerts);
     publishChange({ topic: 'store' });

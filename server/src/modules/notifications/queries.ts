@@ -1,4 +1,4 @@
-import type { NotificationContent, Order, Store } from '@chanjang/core';
+import type { NotificationContent, NotificationKind, Order, Store } from '@chanjang/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
@@ -6,7 +6,7 @@ import type { Tables } from '../../database/tables';
 
 type AlertRow = Tables['notificationAlerts'];
 
-export type ContentRow = NotificationContent & Pick<Store, 'notifyChatId'> & Pick<Order, 'status'>;
+export type ContentRow = Omit<NotificationContent, 'kind'> & Pick<Store, 'notifyChatId'> & Pick<Order, 'status'>;
 
 export function selectContent(executor: Executor): SelectQueryBuilder<Tables, 'orders' | 'stores', ContentRow> {
   return executor
@@ -19,25 +19,28 @@ export function selectContent(executor: Executor): SelectQueryBuilder<Tables, 'o
     ]);
 }
 
+/** An order has one alert, which has the kind of its last failed message. */
 export async function insertAlerts(executor: Executor, alerts: AlertRow[]): Promise<void> {
+  const alertsByOrderId = new Map(alerts.map((alert) => [alert.orderId, alert]));
   await executor
     .insertInto('notificationAlerts')
-    .values(alerts)
-    .onConflict((conflict) => conflict.doNothing())
+    .values([...alertsByOrderId.values()])
+    .onConflict((conflict) => conflict.column('orderId').doUpdateSet((eb) => ({ kind: eb.ref('excluded.kind') })))
     .execute();
 }
 
-export async function deleteAlert(executor: Executor, storeId: string, orderId: string): Promise<void> {
+/** Returns the kind of the deleted alert. */
+export async function deleteAlert(executor: Executor, storeId: string, orderId: string): Promise<NotificationKind> {
   const alert = await executor
     .deleteFrom('notificationAlerts')
     .where('storeId', '=', storeId)
     .where('orderId', '=', orderId)
-    .returning('orderId')
+    .returning('kind')
     .executeTakeFirst();
-  requireRow(alert);
+  return requireRow(alert).kind;
 }
 
-/** Excludes the alerts of cancelled orders, which are never announced. */
+/** Excludes the alerts that a cancellation has made obsolete. */
 function selectAlerts(
   executor: Executor,
   storeId: string,
@@ -45,7 +48,7 @@ function selectAlerts(
   return selectContent(executor)
     .innerJoin('notificationAlerts', 'notificationAlerts.orderId', 'orders.id')
     .where('notificationAlerts.storeId', '=', storeId)
-    .where('status', '<>', 'cancelled');
+    .where((eb) => eb('status', '<>', 'cancelled').or('kind', '=', 'cancelled'));
 }
 
 export async function countAlerts(executor: Executor, storeId: string): Promise<number> {
@@ -63,7 +66,7 @@ export function listAlertRows(
   limit: number,
 ): Promise<(ContentRow & Omit<AlertRow, 'storeId'>)[]> {
   return selectAlerts(executor, storeId)
-    .select(['orderId', 'failedAt'])
+    .select(['orderId', 'kind', 'failedAt'])
     .orderBy('failedAt', 'desc')
     .orderBy('number', 'desc')
     .orderBy('orderId')

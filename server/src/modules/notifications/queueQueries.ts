@@ -1,3 +1,4 @@
+import type { NotificationKind } from '@chanjang/core';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Executor } from '../../database/connection';
 import type { Tables } from '../../database/tables';
@@ -12,7 +13,7 @@ export type NotificationJob = { storeId: string };
 type PendingRow = Selectable<Tables['pendingNotifications']>;
 
 export type PendingNotification = ContentRow &
-  Pick<PendingRow, 'orderId' | 'failureCount' | 'rateLimitCount'> & { ageMs: number };
+  Pick<PendingRow, 'orderId' | 'storeId' | 'sort' | 'kind' | 'failureCount' | 'rateLimitCount'> & { ageMs: number };
 
 export type Postponement = { delayMs: number; counter: 'failureCount' | 'rateLimitCount' };
 
@@ -27,16 +28,21 @@ function addJob(storeId: RawBuilder<unknown>, runAt: RawBuilder<unknown>): RawBu
   return sql`graphile_worker.add_job(${NOTIFICATION_TASK}, json_build_object('storeId', ${storeId}), run_at => ${runAt})`;
 }
 
+/** An order can have several pending rows, so a row is identified by its position in the queue of its store. */
+function matchRows(notifications: PendingNotification[]): RawBuilder<boolean> {
+  return sql`(store_id, sort) in (${sql.join(notifications.map(({ storeId, sort }) => sql`(${storeId}, ${sort})`))})`;
+}
+
 /** Appends the orders to the queue of the store and adds a job, in one statement. */
 export async function insertPendingNotifications(
   executor: Executor,
   storeId: string,
   orderIds: string[],
+  kind: NotificationKind,
 ): Promise<void> {
   await sql`
     with inserted as (
-      insert into pending_notifications (store_id, order_id) select ${storeId}, unnest(${orderIds}::uuid[])
-      on conflict do nothing
+      insert into pending_notifications (store_id, kind, order_id) select ${storeId}, ${kind}, unnest(${orderIds}::uuid[])
     )
     select from ${addJob(sql`${storeId}::text`, sql`now()`)}
   `.execute(executor);
@@ -58,16 +64,17 @@ export async function scheduleNextAttempts(executor: Executor, storeId?: string)
  * time, in any process, can therefore send for a store, which keeps its messages in order.
  */
 export async function claimQueue(executor: Executor, storeId: string): Promise<boolean> {
-  const firstOrderId = executor
+  const firstSort = executor
     .selectFrom('pendingNotifications')
-    .select('orderId')
+    .select('sort')
     .where('storeId', '=', storeId)
     .orderBy('sort')
     .limit(1);
   const { numUpdatedRows } = await executor
     .updateTable('pendingNotifications')
     .set({ nextAttemptAt: addToNow(CLAIM_DURATION_MS) })
-    .where('orderId', '=', firstOrderId)
+    .where('storeId', '=', storeId)
+    .where('sort', '=', firstSort)
     .where('nextAttemptAt', '<=', addToNow(0))
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
@@ -86,7 +93,7 @@ export function listPendingNotifications(
     .limit(limit);
   return selectContent(executor)
     .innerJoin(firstRows.as('pending'), 'pending.orderId', 'orders.id')
-    .select(['orderId', 'failureCount', 'rateLimitCount'])
+    .select(['orderId', 'pending.storeId', 'pending.sort', 'pending.kind', 'failureCount', 'rateLimitCount'])
     .select(sql<number>`extract(epoch from now() - queued_at) * 1000`.as('ageMs'))
     .orderBy('pending.sort')
     .execute();
@@ -98,12 +105,11 @@ export async function postponeNotifications(
   { delayMs, counter }: Postponement,
 ): Promise<void> {
   if (notifications.length === 0) return;
-  const orderIds = notifications.map(({ orderId }) => orderId);
   await executor
     .updateTable('pendingNotifications')
     .set('nextAttemptAt', addToNow(delayMs))
     .set(counter, (eb) => eb(counter, '+', 1))
-    .where('orderId', 'in', orderIds)
+    .where(matchRows(notifications))
     .execute();
 }
 
@@ -111,6 +117,5 @@ export async function deletePendingNotifications(
   executor: Executor,
   notifications: PendingNotification[],
 ): Promise<void> {
-  const orderIds = notifications.map(({ orderId }) => orderId);
-  await executor.deleteFrom('pendingNotifications').where('orderId', 'in', orderIds).execute();
+  await executor.deleteFrom('pendingNotifications').where(matchRows(notifications)).execute();
 }

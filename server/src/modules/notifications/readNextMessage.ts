@@ -9,7 +9,7 @@ const MAX_ORDERS_PER_MESSAGE = 100;
 /** A notification that has waited this long shows that the chat service is slower than the orders arrive. */
 const BACKLOG_AGE_MS = 10_000;
 
-/** `text` is empty when all the orders of `notifications` have been cancelled. */
+/** `text` is empty when a cancellation has made all of `notifications` obsolete. */
 export type Message = { chatId: string | null; text: string; notifications: PendingNotification[] };
 
 /** Returns a message for the first pending order of the store or, if that is delayed, for as many orders as fit. */
@@ -21,7 +21,8 @@ export async function readNextMessage(executor: Executor, storeId: string, today
 
   const message: Message = { chatId: first.notifyChatId, text: '', notifications: [] };
   for (const notification of candidates) {
-    const orderText = notification.status === 'cancelled' ? '' : formatChatNotification(notification, today);
+    const isObsolete = notification.status === 'cancelled' && notification.kind !== 'cancelled';
+    const orderText = isObsolete ? '' : formatChatNotification(notification, today);
     const text = `${message.text}\n${orderText}`.trim();
     if (text.length > MAX_MESSAGE_LENGTH) break;
     message.text = text;

@@ -79,7 +79,7 @@ async function assignOrderNumbers({ transaction, store }: StoreContext, orders: 
 export async function saveNewOrders(
   context: StoreContext,
   newOrders: Order[],
-  authorship: Authorship,
+  { linkToken, ...authorship }: Authorship & { linkToken?: string },
 ): Promise<NumberedOrder[]> {
   if (newOrders.length === 0) return [];
   const { transaction } = context;
@@ -87,8 +87,8 @@ export async function saveNewOrders(
   const notifiedOrderIds = orders.filter((order) => !isCounterSale(order)).map((order) => order.id);
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
-  await insertOrderRows(context, orders);
   const taxFlags = await insertOrderLines(transaction, orders);
+  await insertOrderRows(context, orders, linkToken ?? null);
   await insertStatusEvents(transaction, statusEvents);
   await saveOrderEffects(context, changes, { before: new Map(), after: taxFlags }, authorship);
   await enqueueOrderNotifications(context, notifiedOrderIds);

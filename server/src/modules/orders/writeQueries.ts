@@ -18,8 +18,12 @@ function toOrderRow(order: NumberedOrder): Insertable<OrderTable> {
   };
 }
 
-export async function insertOrderRows({ transaction, revision }: StoreContext, orders: NumberedOrder[]): Promise<void> {
-  const rows = orders.map((order) => ({ ...toOrderRow(order), revision }));
+export async function insertOrderRows(
+  { transaction, revision }: StoreContext,
+  orders: NumberedOrder[],
+  linkToken: string | null,
+): Promise<void> {
+  const rows = orders.map((order) => ({ ...toOrderRow(order), revision, linkToken }));
   await transaction.insertInto('orders').values(rows).execute();
 }
 

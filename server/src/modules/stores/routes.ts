@@ -11,6 +11,7 @@ import { executeMutation, ID_RESPONSE } from '../sync/executeMutation';
 import { readIdempotencyKey } from '../sync/syncHeaders';
 import { createStore } from './createStore';
 import { discardStore } from './deleteStore';
+import { registerLogoRoutes } from './logoRoutes';
 import { getStore } from './queries';
 import { createSignUpPolicy } from './signUpPolicy';
 import { runStoreTransaction } from './storeTransaction';
@@ -42,6 +43,8 @@ export function registerStoreRoutes(app: App): void {
       return executeMutation(request, (context) => updateStore(context, changes), getStore);
     },
   });
+
+  app.register(registerLogoRoutes);
 
   app.delete('/stores/:id', {
     config: { access: 'owner' },

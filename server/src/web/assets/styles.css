@@ -4,14 +4,26 @@
 
 @layer base {
   html {
-    /* A focused field and its error scroll clear of the submit bar. */
-    scroll-padding-block: 5rem 13rem;
+    /* A section or a focused field scrolls clear of the category tabs and the submit bar. */
+    scroll-padding-block: 3.25rem 13rem;
     -webkit-tap-highlight-color: transparent;
   }
 
   body {
     word-break: keep-all;
     overflow-wrap: anywhere;
+  }
+
+  [hidden] {
+    display: none !important;
+  }
+
+  summary {
+    @apply cursor-pointer list-none;
+  }
+
+  summary::-webkit-details-marker {
+    display: none;
   }
 
   :focus-visible {
@@ -22,6 +34,14 @@
 @layer components {
   .card {
     @apply rounded-2xl border border-border bg-card p-4;
+  }
+
+  .panel {
+    @apply bg-card px-4 py-5;
+  }
+
+  .panel-title {
+    @apply text-title font-extrabold;
   }
 
   .heading {
@@ -40,6 +60,14 @@
     @apply border border-border-strong bg-card;
   }
 
+  .field-label {
+    @apply mb-1.5 block text-label font-bold;
+  }
+
+  .field {
+    @apply block min-h-12 w-full resize-none rounded-xl border border-border-strong bg-card px-3 py-2.5 placeholder:text-placeholder aria-[invalid]:border-danger;
+  }
+
   .icon {
     flex-shrink: 0;
     fill: none;
@@ -49,13 +77,54 @@
     stroke-linejoin: round;
   }
 
-  /* The first selector works without the script, for siblings of the radio buttons. */
-  #pickup:checked ~ .delivery-only,
-  [data-fulfilment='pickup'] .delivery-only {
-    display: none;
+  .icon-line {
+    @apply flex gap-1.5 text-label;
+  }
+
+  .icon-line > .icon {
+    @apply p-px;
   }
 
   .badge {
     @apply whitespace-nowrap rounded-md px-1.5 py-0.5 text-caption font-bold;
+  }
+
+  .thumbnail {
+    @apply size-[5.5rem] overflow-hidden rounded-xl bg-background active:opacity-75;
+  }
+
+  /* Without the script, a stepper is only its text field. */
+  .stepper {
+    @apply relative flex shrink-0 items-center rounded-full bg-card font-bold text-text ring-1 ring-inset ring-border-strong;
+  }
+
+  .stepper > :not(button) {
+    @apply h-11 w-16 rounded-full bg-[transparent] text-center leading-[2.75rem] placeholder:font-normal placeholder:text-placeholder js:w-6 js:rounded-md;
+  }
+
+  .stepper > button {
+    @apply hidden size-11 touch-manipulation items-center justify-center rounded-full text-primary-dark active:bg-primary-tint aria-disabled:text-border-strong js:flex;
+  }
+
+  .stepper[data-selected] {
+    @apply ring-[1.5px] ring-primary-dark;
+  }
+
+  /* An empty stepper shows only its plus button. It keeps its width, so that the text beside it never moves. */
+  [data-js] .stepper:not([data-selected]):not(:focus-within) {
+    @apply pointer-events-none bg-[transparent] ring-0;
+  }
+
+  [data-js] .stepper:not([data-selected]):not(:focus-within) > :not(:last-child) {
+    @apply opacity-0;
+  }
+
+  [data-js] .stepper:not([data-selected]):not(:focus-within) > :last-child {
+    @apply pointer-events-auto bg-card shadow-sm ring-1 ring-inset ring-border-strong;
+  }
+
+  #pickup:checked ~ .delivery-only,
+  #delivery:checked ~ .pickup-only {
+    display: none;
   }
 }

@@ -1,5 +1,7 @@
 import { getErrorId } from '../orderForm/fieldNames';
 import type { DisplayedMenu } from '../orderForm/displayedMenu';
+import { requireElement } from './dom';
+import { enableBasket, renderOrderedBefore } from './itemLines';
 import { restoreDetails, saveDetails } from './rememberedDetails';
 import { renderRunningTotal } from './runningTotal';
 import { enableStepper } from './stepper';
@@ -11,17 +13,13 @@ function hasUnseenDetails(): boolean {
 }
 
 function clearFieldError(field: EventTarget | null): void {
-  if (!(field instanceof HTMLInputElement || field instanceof HTMLTextAreaElement)) return;
-  document.getElementById(getErrorId(field.name))?.remove();
-  for (const control of document.getElementsByName(field.name)) {
+  const fieldName = field instanceof Element && field.getAttribute('name');
+  if (!fieldName) return;
+  document.getElementById(getErrorId(fieldName))?.remove();
+  for (const control of document.getElementsByName(fieldName)) {
     control.removeAttribute('aria-invalid');
     control.removeAttribute('aria-describedby');
   }
-}
-
-function renderForm(form: HTMLFormElement, menu: DisplayedMenu): void {
-  form.dataset.fulfilment = String(new FormData(form).get('fulfilment'));
-  renderRunningTotal(form, menu);
 }
 
 export function enhanceOrderForm(form: HTMLFormElement): void {
@@ -29,13 +27,17 @@ export function enhanceOrderForm(form: HTMLFormElement): void {
   const submitButton = form.querySelector('[type="submit"]');
   let hasScrolledToDetails = false;
 
-  if (!form.dataset.rejected) restoreDetails(form);
-  form.querySelectorAll<HTMLElement>('[data-max-qty]').forEach(enableStepper);
-  renderForm(form, menu);
+  for (const stepper of form.querySelectorAll('.stepper')) enableStepper(stepper, requireElement('input', stepper));
+  enableBasket(menu);
+  if (form.dataset.blank) {
+    restoreDetails(form);
+    renderOrderedBefore(menu);
+  }
+  renderRunningTotal(form, menu);
 
   form.addEventListener('input', (event) => {
     clearFieldError(event.target);
-    renderForm(form, menu);
+    renderRunningTotal(form, menu);
   });
 
   form.addEventListener('submit', (event) => {
@@ -58,7 +60,7 @@ export function enhanceOrderForm(form: HTMLFormElement): void {
 
   // After Back, the browser restores the fields without an input event.
   window.addEventListener('pageshow', () => {
-    renderForm(form, menu);
+    renderRunningTotal(form, menu);
     submitButton?.removeAttribute('aria-busy');
   });
 }

@@ -1,38 +1,28 @@
-const STORAGE_KEY = 'chanjang.customer';
-const FIELD_NAMES = ['name', 'phone', 'address', 'fulfilment'];
+import { readStoredCustomer, writeStoredCustomer } from './storage';
 
-/** Field values by field name. isDeclined records that the customer cleared the checkbox. */
-type StoredDetails = { values?: Record<string, unknown>; isDeclined?: boolean };
-
-/** Access to localStorage throws where the browser blocks it. */
-function readStoredDetails(): StoredDetails {
-  try {
-    return { ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') };
-  } catch {
-    return {};
-  }
-}
+const FIELD_NAMES = ['name', 'phone', 'fulfilment', 'region', 'address', 'payerName', 'cashReceiptNumber'];
 
 export function restoreDetails(form: HTMLFormElement): void {
-  const { values = {}, isDeclined = false } = readStoredDetails();
+  const { values = {}, isDeclined = false } = readStoredCustomer();
   for (const input of form.querySelectorAll('input')) {
     if (input.name === 'remember') input.checked = !isDeclined;
     const value = values[input.name];
-    if (typeof value !== 'string') continue;
+    if (typeof value !== 'string' || value === '') continue;
     if (input.type === 'radio') input.checked = input.value === value;
     else input.value ||= value;
+    input.closest('details')?.toggleAttribute('open', true);
+  }
+  for (const select of form.querySelectorAll('select')) {
+    const option = [...select.options].find(({ value }) => value === values[select.name]);
+    if (option) select.value ||= option.value;
   }
 }
 
+/** Erases everything that the browser remembers if the customer has cleared the checkbox. */
 export function saveDetails(form: HTMLFormElement): void {
   const formData = new FormData(form);
+  const customer = readStoredCustomer();
   const typedValues = Object.fromEntries([...formData].filter(([name]) => FIELD_NAMES.includes(name)));
-  const details: StoredDetails = formData.has('remember')
-    ? { values: { ...readStoredDetails().values, ...typedValues } }
-    : { isDeclined: true };
-  try {
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(details));
-  } catch {
-    // Storage is blocked or full. The order does not depend on it.
-  }
+  const values = { ...customer.values, ...typedValues };
+  writeStoredCustomer(formData.has('remember') ? { values, orders: customer.orders } : { isDeclined: true });
 }

@@ -1,7 +1,9 @@
-import { calculateQuote, formatWon, type Quote } from '@chanjang/core';
+import { calculateQuote, formatWon, type Locale, type Quote } from '@chanjang/core';
+import { BILL_ROWS, formatBillAmounts } from '../orderForm/billAmounts';
 import { formatBundleStatus } from '../orderForm/bundleStatus';
 import type { DisplayedMenu } from '../orderForm/displayedMenu';
 import { readTypedQtys } from '../orderForm/fieldNames';
+import { requireElement, setText } from './dom';
 
 function getDeliveryHint(menu: DisplayedMenu, { netSubtotal, deliveryFee }: Quote): string {
   const { locale, minDeliverySubtotal, freeDeliveryThreshold } = menu;
@@ -25,10 +27,13 @@ function describeRecipient(formData: FormData): string {
   return [formData.get('name'), fulfilmentLabel, address].filter(Boolean).join(' · ');
 }
 
-function setText(elementId: string, text: string): void {
-  const element = document.getElementById(elementId);
-  // Rewriting the same total would make a screen reader announce it on every keystroke.
-  if (element && element.textContent !== text) element.textContent = text;
+function renderBill(quote: Quote, isDelivery: boolean, locale: Locale): void {
+  const amounts = formatBillAmounts(quote, isDelivery, locale);
+  for (const name of BILL_ROWS) {
+    const row = requireElement(`[data-bill-row="${name}"]`);
+    row.hidden = amounts[name] === null;
+    setText(row.querySelector('dd'), amounts[name] ?? '');
+  }
 }
 
 export function renderRunningTotal(form: HTMLFormElement, menu: DisplayedMenu): void {
@@ -37,11 +42,13 @@ export function renderRunningTotal(form: HTMLFormElement, menu: DisplayedMenu): 
   const quote = calculateQuote(menu, readTypedQtys([...formData]), isDelivery);
   const hasItems = quote.totalQty > 0;
 
-  setText('subtotal', formatWon(quote.netSubtotal, menu.locale));
-  setText('delivery-fee', formatWon(quote.deliveryFee, menu.locale));
-  setText('total', formatWon(quote.total, menu.locale));
-  setText('total-qty', hasItems ? String(quote.totalQty) : '');
-  setText('recipient', hasItems && formData.get('name') ? describeRecipient(formData) : '');
-  setText('bundle-status', formatBundleStatus(menu, quote, menu.locale));
-  setText('delivery-hint', hasItems && isDelivery && menu.isDeliveryEnabled ? getDeliveryHint(menu, quote) : '');
+  const textsById = {
+    total: formatWon(quote.total, menu.locale),
+    'total-qty': hasItems ? String(quote.totalQty) : '',
+    recipient: hasItems && formData.get('name') ? describeRecipient(formData) : '',
+    'bundle-status': formatBundleStatus(menu, quote, menu.locale),
+    'delivery-hint': hasItems && isDelivery && menu.isDeliveryEnabled ? getDeliveryHint(menu, quote) : '',
+  };
+  for (const [id, text] of Object.entries(textsById)) setText(document.getElementById(id), text);
+  renderBill(quote, isDelivery, menu.locale);
 }

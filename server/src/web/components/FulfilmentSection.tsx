@@ -5,23 +5,26 @@ import { usePage } from '../pageContext';
 import { FieldError } from './FieldError';
 import { FulfilmentOption } from './FulfilmentOption';
 import type { FormSectionProps } from './sectionProps';
+import { SelectField } from './SelectField';
 import { TextField } from './TextField';
+import { TimeField } from './TimeField';
 
-export function FulfilmentSection({ menu, values, errors }: FormSectionProps): ReactNode {
+export function FulfilmentSection(props: FormSectionProps): ReactNode {
+  const { menu, values, errors } = props;
   const { locale, text } = usePage();
-  const { isDeliveryEnabled, defaultDeliveryFee, minDeliverySubtotal, freeDeliveryThreshold } = menu;
+  const { isDeliveryEnabled, defaultDeliveryFee, deliveryRegions } = menu;
   const isDelivery = values.fulfilment === 'delivery';
   // A rejected delivery stays selected, so that it never becomes a pickup without the customer's choice.
   const hasDeliveryOption = isDeliveryEnabled || isDelivery;
-  const hasFee = defaultDeliveryFee > 0;
+  const hasStoredAddress = menu.changedOrder?.fulfilment === 'delivery';
 
   return (
-    <section className="card space-y-3">
-      <h2 id="fulfilment-heading" className="heading">
+    <section className="panel space-y-3">
+      <h2 id="fulfilment-heading" className="panel-title">
         {text.form.fulfilmentHeading}
       </h2>
-      <div role="group" aria-labelledby="fulfilment-heading" className="grid grid-cols-2 gap-x-2 gap-y-3">
-        {hasDeliveryOption && (
+      <div role="group" aria-labelledby="fulfilment-heading" className="grid grid-cols-2 gap-x-2 gap-y-4">
+        {hasDeliveryOption ? (
           <>
             <FulfilmentOption
               fulfilment="pickup"
@@ -31,34 +34,43 @@ export function FulfilmentSection({ menu, values, errors }: FormSectionProps): R
             />
             <FulfilmentOption
               fulfilment="delivery"
-              hint={hasFee ? `+${formatWon(defaultDeliveryFee, locale)}` : text.form.noFee}
+              hint={defaultDeliveryFee > 0 ? `+${formatWon(defaultDeliveryFee, locale)}` : text.form.noFee}
               isSelected={isDelivery}
               errors={errors}
             />
           </>
+        ) : (
+          <p className="col-span-2 text-text-muted">
+            {text.form.fulfilments.pickup} · {text.form.pickupHint}
+          </p>
         )}
         <div className="col-span-2 empty:hidden">
           <FieldError fieldName="fulfilment" errors={errors} />
         </div>
-        <div className="col-span-2 text-label text-text-muted empty:hidden">
-          {!isDeliveryEnabled && <p>{text.form.pickupOnly}</p>}
-          {isDeliveryEnabled && minDeliverySubtotal > 0 && (
-            <p>{text.form.getMinimum(formatWon(minDeliverySubtotal, locale))}</p>
-          )}
-          {isDeliveryEnabled && hasFee && freeDeliveryThreshold !== null && (
-            <p>{text.form.getFreeThreshold(formatWon(freeDeliveryThreshold, locale))}</p>
-          )}
+        <div className="pickup-only col-span-2 empty:hidden">
+          <TimeField fulfilment="pickup" {...props} />
         </div>
         {hasDeliveryOption && (
-          <div className="delivery-only col-span-2">
+          <div className="delivery-only col-span-2 space-y-4">
+            {deliveryRegions.length > 0 && (
+              <SelectField
+                name="region"
+                label={text.form.region}
+                blankLabel={hasStoredAddress ? text.change.unchanged : text.form.chooseRegion}
+                options={deliveryRegions.map((region) => ({ value: region, label: region }))}
+                defaultValue={values.region}
+                errors={errors}
+              />
+            )}
             <TextField
               name="address"
               label={text.form.address}
-              placeholder={text.form.addressPlaceholder}
+              placeholder={hasStoredAddress ? text.change.keepPlaceholder : text.form.addressPlaceholder}
               autoComplete="street-address"
               defaultValue={values.address}
               errors={errors}
             />
+            <TimeField fulfilment="delivery" {...props} />
           </div>
         )}
       </div>

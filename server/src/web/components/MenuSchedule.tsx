@@ -11,14 +11,14 @@ export function MenuSchedule({ menu }: MenuScheduleProps): ReactNode {
   return (
     <>
       {menu.closingTime && (
-        <p className="flex items-center gap-1.5 text-label font-bold text-primary-dark">
-          <Icon name="clock" size={16} />
+        <p className="icon-line font-bold text-primary-dark">
+          <Icon name="clock" />
           {text.menu.getDeadline(menu.closingTime)}
         </p>
       )}
       {menu.fulfilmentDate && (
-        <p className="flex items-center gap-1.5 text-label text-text-muted">
-          <Icon name="calendar" size={16} />
+        <p className="icon-line text-text-muted">
+          <Icon name="calendar" />
           {text.menu.getFulfilmentDate(menu.fulfilmentDate)}
         </p>
       )}

@@ -8,9 +8,13 @@ type OrderBillProps = { order: PublicOrder };
 
 export function OrderBill({ order }: OrderBillProps): ReactNode {
   const { locale, text } = usePage();
+  const payments = [
+    { label: text.payment.prepaidApplied, amount: order.prepaidApplied },
+    { label: text.payment.amountPaid, amount: order.amountPaid },
+  ].filter(({ amount }) => amount > 0);
   return (
-    <section className="card space-y-3">
-      <h2 className="heading">{text.confirmation.itemsHeading}</h2>
+    <section className="panel space-y-3">
+      <h2 className="panel-title">{text.confirmation.itemsHeading}</h2>
       <dl className="space-y-2">
         {order.lines.map((line, index) => (
           <div key={index} className="flex justify-between gap-3">
@@ -33,10 +37,16 @@ export function OrderBill({ order }: OrderBillProps): ReactNode {
             <dd>{formatWon(amount, locale)}</dd>
           </div>
         ))}
-        <div className="flex items-center justify-between gap-3 rounded-xl bg-primary-tint p-3">
-          <dt className="font-bold">{text.form.total}</dt>
-          <dd className="text-title font-extrabold text-primary-dark">{formatWon(order.total, locale)}</dd>
+        <div className="!mt-3 flex justify-between gap-3 border-t border-border pt-3 font-bold">
+          <dt>{text.form.total}</dt>
+          <dd>{formatWon(order.total, locale)}</dd>
         </div>
+        {payments.map(({ label, amount }) => (
+          <div key={label} className="flex justify-between gap-3 text-text-muted">
+            <dt>{label}</dt>
+            <dd>{formatWon(-amount, locale)}</dd>
+          </div>
+        ))}
       </dl>
       {order.memo && (
         <div>

@@ -5,10 +5,10 @@ import { formatBundleStatus } from '../orderForm/bundleStatus';
 import type { OrderFormState } from '../orderForm/rejection';
 import { usePage } from '../pageContext';
 
-type QuoteRowProps = Pick<OrderFormState, 'menu' | 'values'>;
+type QuoteRowProps = Pick<OrderFormState, 'menu' | 'values'> & { action: string };
 
 /** Replaces the running total when the script does not run. Its button posts the form without placing an order. */
-export function QuoteRow({ menu, values }: QuoteRowProps): ReactNode {
+export function QuoteRow({ action, menu, values }: QuoteRowProps): ReactNode {
   const { locale, text } = usePage();
   const quote = calculateQuote(menu, values.typedQtys, values.fulfilment === 'delivery');
   return (
@@ -21,6 +21,7 @@ export function QuoteRow({ menu, values }: QuoteRowProps): ReactNode {
       )}
       <button
         type="submit"
+        formAction={`${action}#basket`}
         name="isQuoteRequest"
         value="true"
         className="button button-secondary min-h-11 text-label only:flex-1"

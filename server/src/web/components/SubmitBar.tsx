@@ -6,12 +6,15 @@ import { CallButton } from './CallButton';
 import { Icon } from './Icon';
 import { QuoteRow } from './QuoteRow';
 
+type SubmitBarProps = OrderFormState & { action: string };
+
 /** The script fills in the recipient, the hints, the total and the quantity. */
-export function SubmitBar({ menu, values, rejection }: OrderFormState): ReactNode {
+export function SubmitBar({ action, menu, values, rejection }: SubmitBarProps): ReactNode {
   const { text } = usePage();
   const alertTone = rejection?.isRepeatedOrder ? 'bg-info-tint text-info' : 'bg-danger-tint text-danger';
+  const submitLabel = menu.changedOrder ? text.change.submit : text.form.submit;
   return (
-    <div className="sticky bottom-0 mt-auto flex flex-col gap-2 border-t border-border bg-card px-4 pb-[max(0.75rem,env(safe-area-inset-bottom))] pt-3">
+    <div className="sticky bottom-0 z-20 mt-auto flex flex-col gap-2 border-t border-border bg-card shadow-[0_-4px_16px_#0f172a0f] px-4 pb-[max(0.75rem,env(safe-area-inset-bottom))] pt-3">
       {rejection && (
         <p role="alert" className={`flex gap-1.5 rounded-xl p-2.5 text-label font-bold ${alertTone}`}>
           <Icon name="alert" />
@@ -24,14 +27,19 @@ export function SubmitBar({ menu, values, rejection }: OrderFormState): ReactNod
           <p id="bundle-status" aria-live="polite" className="text-caption font-bold text-success empty:hidden" />
           <p id="delivery-hint" className="text-caption font-bold text-primary-dark empty:hidden" />
           <div className="flex items-center gap-3">
-            <p className="hidden min-w-24 js:block">
-              <label htmlFor="total" className="block text-caption text-text-muted">
-                {text.form.total}
-              </label>
-              <output id="total" className="block whitespace-nowrap text-title font-extrabold" />
-            </p>
+            <a href="#basket" className="hidden min-w-28 active:opacity-75 js:block">
+              <span className="flex items-center text-caption text-text-muted">
+                {text.basket.link}
+                <Icon name="expand" size={16} />
+              </span>
+              <output
+                id="total"
+                aria-label={text.form.total}
+                className="block whitespace-nowrap text-title font-extrabold"
+              />
+            </a>
             <button type="submit" className="button button-primary flex-1 px-2 aria-busy:opacity-75">
-              {rejection?.isRepeatedOrder ? text.form.submitRepeat : text.form.submit}
+              {rejection?.isRepeatedOrder ? text.form.submitRepeat : submitLabel}
               <span
                 id="total-qty"
                 aria-hidden
@@ -39,10 +47,10 @@ export function SubmitBar({ menu, values, rejection }: OrderFormState): ReactNod
               />
             </button>
           </div>
-          {menu.bundles.length > 0 && <QuoteRow menu={menu} values={values} />}
+          <QuoteRow action={action} menu={menu} values={values} />
         </>
       ) : (
-        <CallButton phone={menu.storePhone} />
+        <CallButton phone={menu.store.phone} />
       )}
     </div>
   );

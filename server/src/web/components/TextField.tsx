@@ -15,16 +15,10 @@ export function TextField({ name, label, errors, isMultiline = false, ...attribu
   const Control = isMultiline ? 'textarea' : 'input';
   return (
     <div>
-      <label htmlFor={name} className="mb-1.5 block text-label font-bold">
+      <label htmlFor={name} className="field-label">
         {label}
       </label>
-      <Control
-        id={name}
-        name={name}
-        className="block min-h-12 w-full resize-none rounded-xl border border-border-strong bg-card px-3 py-2.5 placeholder:text-placeholder aria-[invalid]:border-danger"
-        {...attributes}
-        {...getErrorAttributes(name, errors)}
-      />
+      <Control id={name} name={name} className="field" {...attributes} {...getErrorAttributes(name, errors)} />
       <FieldError fieldName={name} errors={errors} />
     </div>
   );

@@ -1,17 +1,42 @@
-import { bundlesInputSchema, linkMenuSchema, LOCALES, type Locale } from '@chanjang/core';
+import {
+  bundlesInputSchema,
+  FULFILMENTS,
+  LIMITS,
+  linkMenuSchema,
+  LOCALES,
+  orderLineSchema,
+  orderSchema,
+  storeSchema,
+  timeOfDaySchema,
+  type Locale,
+} from '@chanjang/core';
 import { z } from 'zod';
 import type { MenuView } from '../menuView';
 
 const displayedItemSchema = linkMenuSchema.shape.items.element.omit({ description: true, remainingQty: true });
 
-const displayedMenuSchema = linkMenuSchema.omit({ notice: true }).extend({
+const pricedLineSchema = orderLineSchema
+  .pick({ menuItemId: true, unitPrice: true, customUnitPrice: true })
+  .extend({ qty: z.int().max(LIMITS.lineQty), freeQty: z.int().min(0) });
+
+/** What the price of a changed order depends on. editCount identifies the version of the order. */
+export const changedOrderSchema = orderSchema
+  .pick({ fulfilment: true, deliveryFee: true, isDeliveryFeeManual: true, manualDiscount: true })
+  .extend({ lines: z.array(pricedLineSchema).max(LIMITS.linesPerOrder), editCount: z.int() });
+export type ChangedOrder = z.infer<typeof changedOrderSchema>;
+
+/** A field that a release adds needs a default, because a page may have been loaded before the upgrade. */
+const displayedMenuSchema = linkMenuSchema.omit({ notice: true, storeName: true }).extend({
   id: z.string(),
   kind: z.enum(['day', 'sale']),
   title: z.string(),
-  storePhone: z.string().nullable(),
+  store: storeSchema.pick({ id: true, name: true, phone: true }).default({ id: '', name: '', phone: null }),
   locale: z.enum(LOCALES),
   items: z.array(displayedItemSchema),
   bundles: bundlesInputSchema.default([]),
+  offeredTimes: z.record(z.enum(FULFILMENTS), z.array(timeOfDaySchema)).default({ pickup: [], delivery: [] }),
+  deliveryRegions: z.array(z.string()).default([]),
+  changedOrder: changedOrderSchema.optional(),
 });
 
 /**
@@ -35,6 +60,14 @@ export function serializeDisplayedMenu(menu: MenuView, locale: Locale): string {
 }
 
 export function restoreMenuView(menu: DisplayedMenu): MenuView {
-  const items = menu.items.map((item) => ({ ...item, description: null, remainingQty: null }));
-  return { ...menu, items, notice: null, openingTime: null, closingTime: null, fulfilmentDate: null };
+  return {
+    ...menu,
+    store: { ...menu.store, businessInfo: null, logoPhotoId: null },
+    items: menu.items.map((item) => ({ ...item, description: null, remainingQty: null })),
+    categories: [],
+    notice: null,
+    openingTime: null,
+    closingTime: null,
+    fulfilmentDate: null,
+  };
 }

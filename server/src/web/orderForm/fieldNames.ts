@@ -1,7 +1,14 @@
+import type { Fulfilment } from '@chanjang/core';
+
 const QTY_FIELD_PREFIX = 'qty.';
 
 export function getQtyFieldName(itemId: string): string {
   return QTY_FIELD_PREFIX + itemId;
+}
+
+/** Each fulfilment has its own list of times, and so its own field. */
+export function getTimeFieldName(fulfilment: Fulfilment): `${Fulfilment}Time` {
+  return `${fulfilment}Time`;
 }
 
 export function getErrorId(fieldName: string): string {

@@ -1,11 +1,20 @@
 import { hash, randomUUID } from 'node:crypto';
-import { calculateQuote, FULFILMENTS, linkOrderRequestSchema, parseTypedQty, type LineInput } from '@chanjang/core';
+import {
+  calculateQuote,
+  FULFILMENTS,
+  linkOrderChangeSchema,
+  linkOrderRequestSchema,
+  parseTypedQty,
+  type LineInput,
+  type LinkOrderChange,
+  type LinkOrderRequest,
+} from '@chanjang/core';
 import { z } from 'zod';
 import type { LinkSubmission } from '../../modules/links/placeLinkOrders';
 import type { IdempotencyKey } from '../../modules/sync/idempotency';
 import { createIdempotencyKey } from '../../modules/sync/syncHeaders';
 import { displayedMenuFieldSchema, type DisplayedMenu } from './displayedMenu';
-import { readTypedQtys } from './fieldNames';
+import { getTimeFieldName, readTypedQtys } from './fieldNames';
 
 const typedTextSchema = z.string().default('');
 
@@ -18,7 +27,12 @@ const formFieldsSchema = z.object({
   phone: typedTextSchema,
   fulfilment: z.enum(FULFILMENTS).default('pickup'),
   address: typedTextSchema,
+  region: typedTextSchema,
+  pickupTime: typedTextSchema,
+  deliveryTime: typedTextSchema,
   memo: typedTextSchema,
+  payerName: typedTextSchema,
+  cashReceiptNumber: typedTextSchema,
   remember: z.stringbool().default(false),
 });
 
@@ -58,25 +72,45 @@ export function listTypedLines({ typedQtys }: FormValues): LineInput[] {
     .filter((line) => line.qty !== 0);
 }
 
+/** Drops the fields of the other fulfilment, which are hidden but still posted. */
+function toRequestFields(values: FormValues): object {
+  const requestedTime = values[getTimeFieldName(values.fulfilment)];
+  const pickupFields = values.fulfilment === 'pickup' && { address: null, region: null };
+  return { ...values, ...pickupFields, requestedTime, lines: listTypedLines(values) };
+}
+
+function getExpectedValues({
+  values,
+  displayedMenu,
+}: PostedForm): Pick<LinkOrderRequest, 'expectedTotal' | 'expectedItemNames'> {
+  return {
+    expectedTotal: calculateQuote(displayedMenu, values.typedQtys, values.fulfilment === 'delivery').total,
+    expectedItemNames: Object.fromEntries(displayedMenu.items.map((item) => [item.id, item.name])),
+  };
+}
+
 /**
  * Validates the form. The idempotency key identifies the content of the order, because Back loads the page again with
  * a new formId. The same content from the same formId is a retry and succeeds; from another formId it is rejected as
  * 'idempotency_key_reused', and the customer can confirm it under a new `nonce`.
  */
-export function toLinkSubmission({
-  values,
-  displayedMenu,
-}: PostedForm): Pick<LinkSubmission, 'request'> & { idempotencyKey: IdempotencyKey } {
-  const isDelivery = values.fulfilment === 'delivery';
-  const content = linkOrderRequestSchema.parse(
-    { ...values, address: isDelivery ? values.address : null, lines: listTypedLines(values) },
-    { reportInput: true },
-  );
-  const contentHash = hash('sha256', JSON.stringify([values.nonce, content]), 'base64url');
-  const expectedTotal = calculateQuote(displayedMenu, values.typedQtys, isDelivery).total;
-  const expectedItemNames = Object.fromEntries(displayedMenu.items.map((item) => [item.id, item.name]));
+export function toLinkSubmission(
+  form: PostedForm,
+): Pick<LinkSubmission, 'request'> & { idempotencyKey: IdempotencyKey } {
+  const content = linkOrderRequestSchema.parse(toRequestFields(form.values), { reportInput: true });
+  const contentHash = hash('sha256', JSON.stringify([form.values.nonce, content]), 'base64url');
   return {
-    request: { ...content, expectedTotal, expectedItemNames },
-    idempotencyKey: createIdempotencyKey(contentHash, values.formId),
+    request: { ...content, ...getExpectedValues(form) },
+    idempotencyKey: createIdempotencyKey(contentHash, form.values.formId),
   };
+}
+
+/** Validates the form that changes an order. It does not show the cash receipt number, so a blank one is unchanged. */
+export function toLinkOrderChange(form: PostedForm): LinkOrderChange {
+  const fields = {
+    ...toRequestFields(form.values),
+    cashReceiptNumber: form.values.cashReceiptNumber.trim() || undefined,
+    expectedEditCount: form.displayedMenu.changedOrder?.editCount,
+  };
+  return { ...linkOrderChangeSchema.parse(fields, { reportInput: true }), ...getExpectedValues(form) };
 }

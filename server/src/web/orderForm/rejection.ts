@@ -7,10 +7,11 @@ import {
   type ErrorResponse,
   type Locale,
 } from '@chanjang/core';
+import type { PublicStore } from '../../modules/links/queries';
 import type { MenuView } from '../menuView';
 import { PAGE_TEXTS } from '../text/pageTexts';
 import { restoreMenuView } from './displayedMenu';
-import { getQtyFieldName } from './fieldNames';
+import { getQtyFieldName, getTimeFieldName } from './fieldNames';
 import { listTypedLines, type FormValues, type PostedForm } from './formValues';
 
 /** Messages by form field name. */
@@ -23,7 +24,7 @@ export type OrderFormState = { menu: MenuView; values: FormValues; rejection?: R
 /** The menu behind the link at the time of a rejection, or the reason why it cannot be read. */
 export type CurrentMenu =
   | { status: 'loaded'; menu: MenuView }
-  | { status: 'link_revoked'; storePhone: string | null }
+  | { status: 'link_revoked'; store: PublicStore }
   | { status: 'database_unavailable' };
 
 type FieldError = [fieldName: string, message: string];
@@ -51,6 +52,12 @@ function listRejectedFields(
     case 'delivery_unavailable':
     case 'below_delivery_minimum':
       return [['fulfilment', message]];
+    case 'address_required':
+      return [['address', message]];
+    case 'outside_delivery_regions':
+      return [['region', message]];
+    case 'time_unavailable':
+      return [[getTimeFieldName(values.fulfilment), message]];
     default:
       return [];
   }
@@ -116,7 +123,7 @@ function selectMenu({ displayedMenu }: PostedForm, currentMenu: CurrentMenu): Me
     case 'loaded':
       return currentMenu.menu.orderingState === 'draft' ? { ...displayedView, isOpen: false } : currentMenu.menu;
     case 'link_revoked':
-      return { ...displayedView, isOpen: false, storePhone: currentMenu.storePhone };
+      return { ...displayedView, isOpen: false, store: currentMenu.store };
     case 'database_unavailable':
       return displayedView;
   }

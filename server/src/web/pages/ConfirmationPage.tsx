@@ -1,61 +1,78 @@
 /** @jsxRuntime automatic */
-import { formatBusinessDate, isFinalStatus, type Store } from '@chanjang/core';
+import { buildConfirmationPath, formatBusinessDate, formatTimeOfDay, isFinalStatus, type Store } from '@chanjang/core';
 import type { ReactNode } from 'react';
-import { CallButton } from '../components/CallButton';
 import { Document } from '../components/Document';
 import { Icon } from '../components/Icon';
+import { OrderActions } from '../components/OrderActions';
 import { OrderBill } from '../components/OrderBill';
 import { OrderProgress } from '../components/OrderProgress';
 import { PageHeader } from '../components/PageHeader';
 import { PaymentSection } from '../components/PaymentSection';
 import { usePage } from '../pageContext';
 import type { PublicOrder } from '../publicOrder';
-import { buildConfirmationPath, buildOrderPath } from '../urls';
+import type { RememberedOrder } from '../rememberedOrder';
 
-type ConfirmationPageProps = { store: Store; order: PublicOrder; token: string | undefined };
+type ConfirmationPageProps = {
+  store: Store;
+  order: PublicOrder;
+  /** The customer's own token, or null once it has been replaced. The page never reveals the replacement. */
+  linkToken: string | null;
+  canChange: boolean;
+  errorMessage: string | undefined;
+};
 
-export function ConfirmationPage({ store, order, token }: ConfirmationPageProps): ReactNode {
+export function ConfirmationPage({
+  store,
+  order,
+  linkToken,
+  canChange,
+  errorMessage,
+}: ConfirmationPageProps): ReactNode {
   const { locale, text } = usePage();
-  const isCancelled = order.status === 'cancelled';
-  const isInProgress = !isFinalStatus(order.status);
+  const path = buildConfirmationPath(order.id);
+  const date = formatBusinessDate(order.businessDate, locale);
+  const time = order.requestedTime && formatTimeOfDay(order.requestedTime, locale);
+  const isSettled = isFinalStatus(order.status) && order.amountOutstanding === 0 && order.refundDue === 0;
+  const rememberedOrder: RememberedOrder = {
+    storeId: store.id,
+    path,
+    label: `#${order.number} · ${date}`,
+    businessDate: order.businessDate,
+    itemNames: order.lines.map((line) => line.nameSnapshot),
+    isCancelled: order.status === 'cancelled',
+  };
+
   return (
-    <Document title={`${store.name} · ${text.confirmation.itemsHeading}`}>
-      <PageHeader storeName={store.name} />
-      <main className="space-y-3 p-4">
-        <section className="card flex flex-col items-center gap-3 pt-6 text-center">
-          <div
-            className={`rounded-full p-3 ${isCancelled ? 'bg-danger-tint text-danger' : 'bg-success-tint text-success'}`}
-          >
-            <Icon name={isCancelled ? 'closed' : 'check'} size={28} />
-          </div>
-          <h1 className="text-balance text-title font-extrabold">{text.confirmation.titles[order.status]}</h1>
-          <div>
-            <p className="text-label text-text-muted">{text.confirmation.orderNumber}</p>
-            <p className="text-display font-extrabold">#{order.number}</p>
-            <p className="text-text-muted">
-              {formatBusinessDate(order.businessDate, locale)} · {text.form.fulfilments[order.fulfilment]}
+    <Document store={store} title={`${store.name} · ${text.confirmation.itemsHeading}`}>
+      <PageHeader store={store}>
+        {errorMessage && (
+          <p role="alert" className="icon-line rounded-xl bg-danger-tint p-3 font-bold text-danger">
+            <Icon name="alert" />
+            {errorMessage}
+          </p>
+        )}
+      </PageHeader>
+      <main
+        id="confirmation"
+        data-order={JSON.stringify(rememberedOrder)}
+        data-refresh-path={isSettled ? undefined : path}
+        className="flex-1 space-y-2"
+      >
+        <div className="panel space-y-4 pt-1">
+          <div className="space-y-1">
+            <h1 className="text-balance text-figure font-extrabold">{text.confirmation.titles[order.status]}</h1>
+            <p className="flex flex-wrap items-baseline gap-x-2 text-label text-text-muted">
+              <span className="text-title font-extrabold text-primary-dark">
+                <span className="sr-only">{text.confirmation.orderNumber} </span>#{order.number}
+              </span>
+              {[date, time, text.form.fulfilments[order.fulfilment]].filter(Boolean).join(' · ')}
             </p>
           </div>
+          <PaymentSection order={order} bankAccount={store.bankAccount} />
           <OrderProgress status={order.status} />
-          {isInProgress && (
-            <a
-              href={buildConfirmationPath(order.id, token)}
-              className="button -my-2 min-h-11 gap-1.5 text-label text-primary-dark"
-            >
-              <Icon name="refresh" size={16} />
-              {text.confirmation.refresh}
-            </a>
-          )}
-        </section>
+        </div>
         <OrderBill order={order} />
-        {!isCancelled && <PaymentSection bankAccount={store.bankAccount} />}
-        {isInProgress && <p className="px-1 text-center text-label text-text-muted">{text.confirmation.changeNote}</p>}
-        <CallButton phone={store.phone} />
-        {token && (
-          <a href={buildOrderPath({ token }, String(order.number))} className="button button-secondary">
-            {text.confirmation.orderMore}
-          </a>
-        )}
+        <OrderActions order={order} storePhone={store.phone} linkToken={linkToken} canChange={canChange} />
       </main>
     </Document>
   );

@@ -19,7 +19,7 @@ export function LinkPage({ token, store, menus, values }: LinkPageProps): ReactN
   if (store.areLinksPaused) {
     return <MessagePage icon="clock" store={store} reloadPath={reloadPath} {...messages.paused} />;
   }
-  if (menus.length > 1) return <MenuChoicePage token={token} nonce={nonce} storeName={store.name} menus={menus} />;
+  if (menus.length > 1) return <MenuChoicePage token={token} nonce={nonce} store={store} menus={menus} />;
 
   const [menu] = menus;
   const isStoreLink = token === store.linkToken;

@@ -1,17 +1,18 @@
 /** @jsxRuntime automatic */
-import type { Store } from '@chanjang/core';
 import type { ReactNode } from 'react';
+import type { PublicStore } from '../../modules/links/queries';
 import { CallButton } from '../components/CallButton';
 import { Document } from '../components/Document';
 import { Icon, type IconName } from '../components/Icon';
 import { PageHeader } from '../components/PageHeader';
+import { RecentOrders } from '../components/RecentOrders';
 import { usePage } from '../pageContext';
 
 type MessagePageProps = {
   icon: IconName;
   title: string;
   body: string;
-  store?: Pick<Store, 'name' | 'phone'>;
+  store?: PublicStore;
   menuTitle?: string;
   reloadPath?: string;
 };
@@ -21,9 +22,11 @@ export function MessagePage({ icon, title, body, store, menuTitle, reloadPath }:
   const { text } = usePage();
   const storeName = store?.name ?? text.productName;
   return (
-    <Document title={menuTitle ? `${storeName} · ${menuTitle}` : storeName}>
-      <PageHeader storeName={storeName} />
-      <main className="flex flex-1 flex-col gap-2 p-4">
+    <Document store={store} title={menuTitle ? `${storeName} · ${menuTitle}` : storeName}>
+      <PageHeader store={store ?? { name: storeName, logoPhotoId: null }}>
+        {store && <RecentOrders storeId={store.id} />}
+      </PageHeader>
+      <main className="flex flex-1 flex-col gap-2 bg-card p-4">
         <div className="flex flex-1 flex-col items-center justify-center gap-2 px-4 py-8 text-center">
           <div className="mb-2 rounded-3xl bg-primary-tint p-5 text-primary-dark">
             <Icon name={icon} size={36} />

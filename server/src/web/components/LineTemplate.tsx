@@ -1,0 +1,28 @@
+/** @jsxRuntime automatic */
+import type { ReactNode } from 'react';
+import { usePage } from '../pageContext';
+import { Icon } from './Icon';
+
+/** The script copies this row for each item of the basket and of "Ordered before", and prefixes its labels. */
+export function LineTemplate(): ReactNode {
+  const { text } = usePage();
+  return (
+    <template id="line-template">
+      <li className="flex items-center gap-2 py-2">
+        <div className="min-w-0 flex-1">
+          <p data-slot="name" className="font-bold" />
+          <p data-slot="amount" className="text-label text-text-muted" />
+        </div>
+        <div data-slot="stepper" className="stepper">
+          <button type="button" data-step="-1" aria-label={text.basket.decrease}>
+            <Icon name="minus" />
+          </button>
+          <span data-slot="qty" />
+          <button type="button" data-step="1" aria-label={text.basket.increase}>
+            <Icon name="plus" />
+          </button>
+        </div>
+      </li>
+    </template>
+  );
+}
