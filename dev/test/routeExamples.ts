@@ -111,6 +111,10 @@ export function buildRouteExamples(date, ids) {
     },
     'POST /menu-days/:id/copy': { parameter: menuDayId, body: { date: addCalendarDays(date, 1) } },
     'POST /menu-days/:id/replace-link': { parameter: menuDayId },
+    'PATCH /menus/:id/skipped-messages': {
+      parameter: menuDayId,
+      body: { messageKeys: [crypto.randomUUID()], isSkipped: true },
+    },
     'PATCH /menu-items/:id': { parameter: menuItemId, body: { soldOut: false } },
     'POST /menu-items/:id/production': { parameter: menuItemId, body: { delta: 1 } },
     'GET /dishes': {},

@@ -1,5 +1,6 @@
 import {
   applyMenuDayChanges,
+  applyMutation,
   buildCustomer,
   buildEmptyMenuDay,
   buildSenderIndex,
@@ -7,7 +8,7 @@ import {
   prepareThread,
 } from '@chanjang/core';
 
-import { correctDraft, createReview } from '@/lib/pasteOrders/pasteReview';
+import { buildSkipMutation, correctDraft, createReview } from '@/lib/pasteOrders/pasteReview';
 import { reviewThread } from '@/lib/pasteOrders/reviewThread';
 
 const DATE = '2027-03-10';
@@ -52,11 +53,18 @@ export function startReview(text: string, { customers = [], ...contextFields } =
     return { ...thread, messageDrafts: thread.messages.map((message) => parseThreadMessage(message, thread)) };
   }
 
+  function correctEntry({ draft }, changes) {
+    review = correctDraft(review, draft, changes);
+    const skipMutation = buildSkipMutation(context.menu.id, draft, changes);
+    if (skipMutation)
+      [context.menu] = applyMutation(skipMutation, { entities: { findMenu: () => context.menu } }).menus;
+  }
+
   return {
     context,
     getReview: () => review,
     updateReview: (fields) => (review = { ...review, ...fields }),
-    correctEntry: ({ draft }, changes) => (review = correctDraft(review, draft, changes)),
+    correctEntry,
     getThread,
     getGroups: () => reviewThread(getThread(), review, context),
   };

@@ -86,6 +86,7 @@ export function buildEmptyMenuDay(storeId: string, date: string, linkToken: stri
     notice: null,
     items: [],
     bundles: [],
+    skippedMessageKeys: [],
   };
 }
 
@@ -127,6 +128,7 @@ export function buildSale(
     notice: null,
     items: [],
     bundles: [],
+    skippedMessageKeys: [],
   };
   return applySaleChanges(emptySale, request);
 }

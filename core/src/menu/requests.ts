@@ -124,6 +124,12 @@ export type UpdateSaleRequest = z.infer<typeof updateSaleRequestSchema>;
 
 export const soldOutRequestSchema = z.object({ soldOut: z.boolean() });
 
+export const skippedMessagesRequestSchema = z.object({
+  messageKeys: z.array(idSchema).min(1).max(LIMITS.skippedMessagesPerMenu),
+  isSkipped: z.boolean(),
+});
+export type SkippedMessagesRequest = z.infer<typeof skippedMessagesRequestSchema>;
+
 export const productionRequestSchema = z.object({
   delta: z.number().min(-LIMITS.stockQty).max(LIMITS.stockQty).int(),
   date: businessDateSchema.optional().describe('For a sale without a fulfilmentDate. The default is the current date'),

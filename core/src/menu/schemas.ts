@@ -41,6 +41,7 @@ const menuFields = {
   notice: z.string().nullable(),
   items: z.array(menuItemSchema),
   bundles: z.array(bundleSchema),
+  skippedMessageKeys: z.array(z.string()).describe('The pasted messages that staff left out or marked as handled'),
 };
 
 export const menuDaySchema = z.object({

@@ -1,6 +1,7 @@
 export const LIMITS = {
   bodyBytes: 256 * 1024,
   itemsPerMenu: 300,
+  skippedMessagesPerMenu: 500,
   bundlesPerMenu: 20,
   bundleQty: 99,
   stockQty: 99_999,

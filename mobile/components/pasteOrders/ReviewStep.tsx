@@ -9,6 +9,7 @@ import { listContentStyle } from '@/constants/layout';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import {
+  buildSkipMutation,
   clearReview,
   correctDraft,
   type CorrectionChanges,
@@ -21,6 +22,7 @@ import { reviewThread } from '@/lib/pasteOrders/reviewThread';
 import { useReviewContext } from '@/lib/pasteOrders/useReviewContext';
 import type { SaveOrders } from '@/lib/pasteOrders/useSaveEntries';
 import type { StoreReview } from '@/lib/pasteOrders/useStoredReview';
+import { useDispatchMutation } from '@/lib/sync/hooks';
 
 import { ChangeActions } from './ChangeActions';
 import { DraftCard } from './DraftCard';
@@ -53,6 +55,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
   const [chosenGroup, setChosenGroup] = useState<ReviewGroup | null>(null);
   const [editedKey, setEditedKey] = useState<string | null>(null);
   const guardDoubleTap = useDoubleTapGuard();
+  const dispatchMutation = useDispatchMutation();
   const context = useReviewContext(menu, thread);
   const groups = useMemo(() => reviewThread(thread, review, context), [thread, review, context]);
 
@@ -66,6 +69,8 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
 
   function applyChanges(draft: OrderDraft, changes: CorrectionChanges): void {
     onUpdate((previousReview) => correctDraft(previousReview, draft, changes));
+    const skipMutation = buildSkipMutation(menu.id, draft, changes);
+    if (skipMutation) dispatchMutation(skipMutation);
   }
 
   /** A corrected card can leave the list, and a second tap must not reach the card that replaces it. */

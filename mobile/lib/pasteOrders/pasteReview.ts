@@ -1,4 +1,12 @@
-import type { Fulfilment, OrderDraft, OrderIssue, ParsedLine, ThreadDecisions } from '@chanjang/core';
+import type {
+  Fulfilment,
+  Menu,
+  MutationInput,
+  OrderDraft,
+  OrderIssue,
+  ParsedLine,
+  ThreadDecisions,
+} from '@chanjang/core';
 
 import { EMPTY_INPUT, mergeInputs, type CustomerChoice, type OrderInput } from '@/lib/orderForm/orderInput';
 
@@ -11,6 +19,7 @@ export type DraftCorrection = {
   textLength?: number;
   /** The message is an order, although it was skipped or read as a change. */
   isPromoted?: boolean;
+  /** Only release 1.0.0 stored `true` here. The menu's skippedMessageKeys hold the decision for every phone. */
   isExcluded?: boolean;
   isStockOverridden?: boolean;
   /** The sender's later messages whose changes are part of `input`. */
@@ -51,13 +60,9 @@ export function createReview(date: string, menuId: string): PasteReview {
   return { date, menuId, text: '', pastedAt: '', defaultFulfilment: 'pickup', corrections: {}, customerChoices: {} };
 }
 
-/** Drops the text and all personal data, and keeps the decisions that apply when the thread is pasted again. */
-export function clearReview({ date, menuId, pastedAt, sinceDate, corrections }: PasteReview): PasteReview {
-  const exclusions = Object.entries(corrections)
-    .filter(([, { isExcluded }]) => isExcluded)
-    .flatMap(([messageKey, { appliedChanges = [] }]) => [{ messageKey }, ...appliedChanges])
-    .map(({ messageKey }) => [messageKey, { ...EMPTY_CORRECTION, isExcluded: true }]);
-  return { ...createReview(date, menuId), pastedAt, sinceDate, corrections: Object.fromEntries(exclusions) };
+/** Drops the text and all personal data. */
+export function clearReview({ date, menuId, pastedAt, sinceDate }: PasteReview): PasteReview {
+  return { ...createReview(date, menuId), pastedAt, sinceDate };
 }
 
 /** A message without a sender shares its key with no other. */
@@ -76,12 +81,15 @@ export function listOpenIssues(issues: OrderIssue[], { closedKeys, input }: Draf
     .filter(({ reason }) => reason !== 'unclearFulfilment' || input.fulfilment === undefined);
 }
 
-export function collectDecisions({ corrections, customerChoices, sinceDate, savedKeys }: PasteReview): ThreadDecisions {
+export function collectDecisions(
+  { corrections, customerChoices, sinceDate, savedKeys }: PasteReview,
+  { skippedMessageKeys }: Menu,
+): ThreadDecisions {
   const listKeys = (flag: 'isPromoted' | 'isExcluded'): string[] =>
     Object.keys(corrections).filter((messageKey) => corrections[messageKey]?.[flag]);
   return {
     promotedKeys: new Set(listKeys('isPromoted')),
-    excludedKeys: new Set(listKeys('isExcluded')),
+    excludedKeys: new Set([...skippedMessageKeys, ...listKeys('isExcluded')]),
     savedKeys: new Set(savedKeys),
     sinceDate: sinceDate ?? null,
     findChosenCustomerId(draft) {
@@ -110,6 +118,7 @@ export function mergeCorrection(correction: DraftCorrection, changes: Correction
     rejectionMessage: undefined,
     isStockOverridden: correction.isStockOverridden && !hasQtyChanges,
     ...changes,
+    isExcluded: undefined,
     input: mergeInputs(correction.input, changes.input ?? {}),
     closedKeys: [...correction.closedKeys, ...(changes.closedKeys ?? [])],
     appliedChanges: [...(correction.appliedChanges ?? []), ...(changes.appliedChanges ?? [])],
@@ -129,4 +138,15 @@ export function correctDraft(review: PasteReview, draft: OrderDraft, changes: Co
     corrections: { ...corrections, [draft.messageKey]: { ...correction, textLength } },
     customerChoices: customer ? { ...customerChoices, [getSenderKey(draft)]: customer } : customerChoices,
   };
+}
+
+/** Returns the mutation that records changes.isExcluded in the menu, also for the message that cancelled `draft`. */
+export function buildSkipMutation(
+  menuId: string,
+  draft: OrderDraft,
+  { isExcluded, appliedChanges = [] }: CorrectionChanges,
+): MutationInput<'setMessagesSkipped'> | null {
+  if (isExcluded === undefined) return null;
+  const messageKeys = [draft, ...appliedChanges].map(({ messageKey }) => messageKey);
+  return { type: 'setMessagesSkipped', menuId, body: { messageKeys, isSkipped: isExcluded } };
 }

@@ -103,5 +103,6 @@ export function buildChangeCorrection(
   { kind, input }: ChangeProposal,
   { messageKey, text }: OrderDraft,
 ): CorrectionChanges {
-  return { input, isExcluded: kind === 'cancel', appliedChanges: [{ messageKey, text }] };
+  const changes = { input, appliedChanges: [{ messageKey, text }] };
+  return kind === 'cancel' ? { ...changes, isExcluded: true } : changes;
 }

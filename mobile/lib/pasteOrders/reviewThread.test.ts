@@ -2,7 +2,6 @@ import { deriveRepeatKey } from '@chanjang/core';
 
 import { buildTestCustomer, MENU, startReview, startReviewOfTwoOrders } from '@/test/pasteReview';
 
-import { clearReview } from './pasteReview';
 import { findEarlierOrders } from './reviewEntries';
 
 const SAME_NAME_CUSTOMERS = [
@@ -209,15 +208,24 @@ describe('turning a skipped message into an order', () => {
   });
 });
 
-it('keeps left-out and handled messages skipped when a cleared review gets the thread again', () => {
+it('keeps left-out and handled messages skipped in a new review of the same menu', () => {
   const text = '가은: 잡채 2\n나래: 취소할게요';
   const review = startReview(text);
   const { ready, changes } = review.getGroups();
   for (const entry of [...ready, ...changes]) review.correctEntry(entry, { isExcluded: true });
 
-  review.updateReview({ ...clearReview(review.getReview()), text });
+  const newReview = startReview(text, { menu: review.context.menu });
 
-  expect(review.getGroups().skipped).toMatchObject([{ reason: 'excluded' }, { reason: 'handled' }]);
+  expect(newReview.getGroups().skipped).toMatchObject([{ reason: 'excluded' }, { reason: 'handled' }]);
+});
+
+it('makes a left-out message ready again when it is restored', () => {
+  const review = startReview('가은: 잡채 2');
+  review.correctEntry(review.getGroups().ready[0], { isExcluded: true });
+
+  review.correctEntry(review.getGroups().skipped[0], { isExcluded: false });
+
+  expect(review.getGroups().ready).toHaveLength(1);
 });
 
 it('applies a correction that release 1.0.0 stored', () => {

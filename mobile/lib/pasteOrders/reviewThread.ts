@@ -87,7 +87,7 @@ function moveDraft(draft: OrderDraft, context: ReviewContext): OrderDraft {
   return { ...draft, parsedOrder: { ...parsedOrder, issues } };
 }
 
-function getMessageReason({ status }: OrderDraft, { isExcluded }: DraftCorrection, isApplied: boolean): MessageReason {
+function getMessageReason({ status }: OrderDraft, isExcluded: boolean, isApplied: boolean): MessageReason {
   if (isApplied) return 'applied';
   if (status === 'order') return 'excluded';
   return status === 'change' && isExcluded ? 'handled' : status;
@@ -98,14 +98,16 @@ export function reviewThread(thread: ParsedThread, review: PasteReview, context:
   const { menu, requestedMenus, orders, senderIndex } = context;
   const getCorrection = (draft: OrderDraft): DraftCorrection =>
     review.corrections[draft.messageKey] ?? EMPTY_CORRECTION;
-  const isOrder = (draft: OrderDraft): boolean => draft.status === 'order' && !getCorrection(draft).isExcluded;
+  const decisions = collectDecisions(review, menu);
+  const isExcluded = (draft: OrderDraft): boolean => decisions.excludedKeys.has(draft.messageKey);
+  const isOrder = (draft: OrderDraft): boolean => draft.status === 'order' && !isExcluded(draft);
   const appliedChanges = Object.values(review.corrections).flatMap((correction) => correction.appliedChanges ?? []);
   const appliedKeys = new Set(appliedChanges.map(({ messageKey }) => messageKey));
   const getReason = (draft: OrderDraft): MessageReason =>
-    getMessageReason(draft, getCorrection(draft), appliedKeys.has(draft.messageKey));
+    getMessageReason(draft, isExcluded(draft), appliedKeys.has(draft.messageKey));
 
-  const drafts = classifyDrafts(thread, { senderIndex, existingOrders: orders, ...collectDecisions(review) }).map(
-    (draft) => (getCorrection(draft).isMoved ? moveDraft(draft, context) : draft),
+  const drafts = classifyDrafts(thread, { senderIndex, existingOrders: orders, ...decisions }).map((draft) =>
+    getCorrection(draft).isMoved ? moveDraft(draft, context) : draft,
   );
   const orderDrafts = drafts.filter(isOrder);
   const changeDrafts = drafts.filter((draft) => getReason(draft) === 'change');

@@ -1,6 +1,7 @@
 import { formatOrderNumber, formatPhone, type Mutation, type OrderReference, type RefundMethod } from '@chanjang/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -118,6 +119,11 @@ export function describeMutation(mutation: Mutation, context: DescriptionContext
       return { icon: Soup, title: t('change.mergeDishes', { name: mutation.dishName, source: mutation.sourceName }) };
     case 'updateCategories':
       return { icon: Soup, title: t('change.updateCategories') };
+    case 'setMessagesSkipped':
+      return {
+        icon: ClipboardPaste,
+        title: t(mutation.body.isSkipped ? 'change.skipMessage' : 'change.includeMessage'),
+      };
     case 'setSoldOut':
       return {
         icon: Soup,

@@ -54,6 +54,8 @@ function getEntityRoute(mutation: Exclude<Mutation, { type: 'createOrder' }>): H
     case 'addProduction':
     case 'raiseProduction':
       return '/status';
+    case 'setMessagesSkipped':
+      return '/paste-orders';
     case 'createCustomer':
       return '/customers';
     case 'updateCustomer':

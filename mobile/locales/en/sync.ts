@@ -87,6 +87,8 @@ export const sync = {
     menuDay: 'Menu for {{date}}',
     createSale: 'New sale',
     updateSale: 'Edit to a sale',
+    skipMessage: 'Pasted message skipped',
+    includeMessage: 'Pasted message included again',
     soldOut: '{{name}}: sold out',
     available: '{{name}}: available again',
     madeAsOrdered: '{{date}}: made as ordered',

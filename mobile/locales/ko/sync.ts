@@ -87,6 +87,8 @@ export const sync: typeof en = {
     menuDay: '{{date}} 메뉴',
     createSale: '새 세일',
     updateSale: '세일 수정',
+    skipMessage: '붙여 넣은 메시지 건너뜀',
+    includeMessage: '건너뛴 메시지 되돌림',
     soldOut: '{{name}} 품절',
     available: '{{name}} 품절 해제',
     madeAsOrdered: '{{date}} 주문만큼 생산',

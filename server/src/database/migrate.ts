@@ -24,6 +24,7 @@ import { DISHES_SQL } from './migrations/020Dishes';
 import { ORDER_PAGE_SQL } from './migrations/021OrderPage';
 import { TAX_SQL } from './migrations/022Tax';
 import { DEPOSITS_SQL } from './migrations/023Deposits';
+import { SKIPPED_MESSAGES_SQL } from './migrations/024SkippedMessages';
 
 function toMigration(statements: string): Migration {
   return {
@@ -58,6 +59,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '021_order_page': toMigration(ORDER_PAGE_SQL),
   '022_tax': toMigration(TAX_SQL),
   '023_deposits': toMigration(DEPOSITS_SQL),
+  '024_skipped_messages': toMigration(SKIPPED_MESSAGES_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -70,7 +70,10 @@ type StoreTable = WithDefaults<
 >;
 
 /** Holds menu days and sales. linkToken is the token to display; `links` has all tokens that resolve. */
-export type MenuTable = Pick<Menu, 'id' | 'storeId' | 'kind' | 'status' | 'linkToken' | 'notice'> & {
+export type MenuTable = Pick<
+  Menu,
+  'id' | 'storeId' | 'kind' | 'status' | 'linkToken' | 'notice' | 'skippedMessageKeys'
+> & {
   date: string | null;
   cutoffAt: string | null;
   title: string | null;

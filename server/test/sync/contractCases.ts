@@ -131,6 +131,12 @@ export const CONTRACT_CASES = {
       return { body: { renamed: { from: 'Mains', to: 'Noodles' } } };
     },
   },
+  setMessagesSkipped: {
+    "beside another device's key": async ({ item, owner }) => {
+      await owner.patch(`/menus/${item.menuId}/skipped-messages`, { messageKeys: [randomUUID()], isSkipped: true });
+      return { menuId: item.menuId, body: { messageKeys: [randomUUID()], isSkipped: true } };
+    },
+  },
   setSoldOut: {
     'to true': ({ item }) => ({ menuItemId: item.id, body: { soldOut: true } }),
   },

@@ -14,6 +14,7 @@ export { recordPayment } from './recordPayment';
 export { raiseProduction } from './raiseProduction';
 export { resolveStockConflict } from './resolveStockConflict';
 export { saveMenuDay } from './saveMenuDay';
+export { setMessagesSkipped } from './setMessagesSkipped';
 export { setSoldOut } from './setSoldOut';
 export { updateCategories } from './updateCategories';
 export { updateCustomer } from './updateCustomer';

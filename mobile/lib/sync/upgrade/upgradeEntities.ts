@@ -27,7 +27,7 @@ function upgradeMenuItem(item: MenuItemV1): MenuItem {
 }
 
 export function upgradeMenu(menu: MenuV1): Menu {
-  return { ...menu, items: menu.items.map(upgradeMenuItem), bundles: [] };
+  return { ...menu, items: menu.items.map(upgradeMenuItem), bundles: [], skippedMessageKeys: [] };
 }
 
 function upgradeOrderLine(line: OrderLineV1): OrderLine {

@@ -9,7 +9,9 @@ import {
   menuItemSchema,
   pageLimitSchema,
   productionRequestSchema,
+  saleSchema,
   saveMenuDayRequestSchema,
+  skippedMessagesRequestSchema,
   soldOutRequestSchema,
 } from '@chanjang/core';
 import { z } from 'zod';
@@ -19,8 +21,9 @@ import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
 import { copyMenuDay } from './copyMenuDay';
 import { getMenuItem } from './itemQueries';
-import { getMenuDay, listMenuDays } from './queries';
+import { getMenu, getMenuDay, listMenuDays } from './queries';
 import { saveMenuDay } from './saveMenuDay';
+import { setMessagesSkipped } from './setMessagesSkipped';
 import { updateMenuItem } from './updateMenuItem';
 
 export function registerMenuRoutes(app: App): void {
@@ -76,6 +79,17 @@ export function registerMenuRoutes(app: App): void {
     },
     handler: (request) =>
       executeMutation(request, (context) => copyMenuDay(context, request.params.id, request.body), getMenuDay),
+  });
+
+  app.patch('/menus/:id/skipped-messages', {
+    schema: {
+      summary: 'Skip pasted messages on a menu day or sale, or include them again',
+      params: idParamsSchema,
+      body: skippedMessagesRequestSchema,
+      response: { 200: z.discriminatedUnion('kind', [menuDaySchema, saleSchema]) },
+    },
+    handler: (request) =>
+      executeMutation(request, (context) => setMessagesSkipped(context, request.params.id, request.body), getMenu),
   });
 
   app.patch('/menu-items/:id', {
