@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { formatPhone } from '../customer/phone';
+import { formatRegistrationNumber } from '../store/businessInfo';
 import { LIMITS } from '../validation/limits';
 import { calculatePaymentBalance } from './payment';
 import type { Order } from './schemas';
@@ -19,4 +21,9 @@ export function calculateCashReceiptDue(order: Order): number {
     .filter(({ method }) => method === 'cash' || method === 'transfer')
     .reduce((sum, { amount }) => sum + amount, 0);
   return Math.min(Math.max(0, cashAmount), calculatePaymentBalance(order).amountCollected) - order.cashReceiptAmount;
+}
+
+/** A business registration number never starts with 0. */
+export function formatCashReceiptNumber(digits: string): string {
+  return digits.startsWith('0') ? formatPhone(digits) : formatRegistrationNumber(digits);
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '../validation/limits';
 import { normalizeUnicode } from '../validation/normalizeText';
 
 /** Returns 10 digits, whatever their separators, as "123-45-67890". */
-function formatRegistrationNumber(text: string): string {
+export function formatRegistrationNumber(text: string): string {
   const characters = normalizeUnicode(text, 'NFKC').replace(/[^\p{L}\p{N}]/gu, '');
   return characters.replace(/^(\d{3})(\d{2})(\d{5})$/, '$1-$2-$3');
 }

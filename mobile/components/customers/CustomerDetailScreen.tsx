@@ -26,7 +26,7 @@ import { PrepaidCard } from './PrepaidCard';
 type CustomerDetailScreenProps = { customer: Customer };
 
 export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): ReactElement {
-  const { t } = useTranslation('customers');
+  const { t } = useTranslation(['customers', 'statement']);
   const { isOwner } = useMembership();
   const queryClient = useQueryClient();
   const ordersQuery = useCustomerOrders(customer.id);
@@ -64,7 +64,10 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
             <CustomerProfileCard customer={customer} hasContactButtons />
             <PrepaidCard customer={customer} />
             <MostOrderedCard customerId={customer.id} />
-            <SectionTitle title={t('history')} />
+            <SectionTitle
+              title={t('history')}
+              action={{ label: t('statement:title'), onPress: () => openCustomerPage(customer.id, 'statement') }}
+            />
           </View>
         }
         ListEmptyComponent={ordersQuery.isSuccess ? <Text color="textMuted">{t('noOrders')}</Text> : null}

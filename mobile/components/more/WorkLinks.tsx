@@ -3,11 +3,13 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui';
+import { useCashReceiptOrders } from '@/lib/cashReceipt/hooks';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
 
 import { LinkRow } from './LinkRow';
@@ -16,6 +18,7 @@ import { LinkRow } from './LinkRow';
 export function WorkLinks(): ReactElement {
   const { t } = useTranslation('more');
   const [date] = useSelectedDate();
+  const cashReceiptCount = useCashReceiptOrders().data?.length ?? 0;
 
   return (
     <>
@@ -33,6 +36,9 @@ export function WorkLinks(): ReactElement {
         <LinkRow name="customers" href="/customers" icon={BookUser} tone="info" />
         <LinkRow name="settlement" href="/settlement" icon={ChartColumn} tone="success" />
         <LinkRow name="unpaid" href="/unpaid" icon={HandCoins} tone="warning" />
+        {cashReceiptCount > 0 && (
+          <LinkRow name="cashReceipts" href="/cash-receipts" icon={ReceiptText} badgeCount={cashReceiptCount} />
+        )}
       </ListGroup>
     </>
   );

@@ -5,6 +5,7 @@ import PrinterCheck from 'lucide-react-native/icons/printer-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CashReceiptControls } from '@/components/cashReceipts/CashReceiptControls';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
 import { DetailRow, IconButton, LoadState, Screen, StatusBadge, Text, TitledCard } from '@/components/ui';
 import { useDateParam } from '@/lib/day/useDateParam';
@@ -26,7 +27,7 @@ import { StockConflictNotice } from './StockConflictNotice';
 import { UnsentOrderNotice } from './UnsentOrderNotice';
 
 export function OrderDetailScreen(): ReactElement {
-  const { t } = useTranslation(['orderDetail', 'common']);
+  const { t } = useTranslation(['orderDetail', 'cashReceipts', 'common']);
   const { formatBusinessDate } = useFormatters();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { order, day, isFetching, isNotFound, error, refetch } = useOrder(id, useDateParam());
@@ -71,6 +72,11 @@ export function OrderDetailScreen(): ReactElement {
       <OrderBillCard order={order} />
       {order.status !== 'cancelled' && <CopyConfirmationButton order={order} />}
       <OrderPaymentsCard order={order} />
+      {order.cashReceiptNumber !== null && (
+        <TitledCard title={t('cashReceipts:title')}>
+          <CashReceiptControls order={order} />
+        </TitledCard>
+      )}
       <OrderAgainButton order={order} />
       {order.rawMessage !== null && (
         <TitledCard title={t('field.rawMessage')}>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { PaymentSheet } from '@/components/payments/PaymentSheet';
 import { RefundSheet } from '@/components/payments/RefundSheet';
-import { AmountRow, Badge, Button, TitledCard } from '@/components/ui';
+import { ActionLink, AmountRow, Badge, Button, TitledCard } from '@/components/ui';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useMoneyEntries } from '@/lib/payment/useMoneyEntries';
@@ -13,18 +13,19 @@ import { useWaiveRest } from '@/lib/payment/useWaiveRest';
 import { useConfirm } from '@/lib/services/useConfirm';
 
 import { MoneyEntryRow } from './MoneyEntryRow';
+import { PayerSheet } from './PayerSheet';
 
 type OrderPaymentsCardProps = { order: Order };
 
 /** Renders nothing for an order that was cancelled before any payment. */
 export function OrderPaymentsCard({ order }: OrderPaymentsCardProps): ReactElement | null {
-  const { t } = useTranslation(['payments', 'common']);
+  const { t } = useTranslation(['payments', 'cashReceipts', 'common']);
   const { formatWon } = useFormatters();
   const entries = useMoneyEntries(order);
   const requestConfirmation = useConfirm();
   const guardDoubleTap = useDoubleTapGuard();
   const waiveRest = useWaiveRest();
-  const [openSheet, setOpenSheet] = useState<'payment' | 'refund' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'payment' | 'refund' | 'payer' | null>(null);
   if (order.status === 'cancelled' && entries.length === 0) return null;
 
   const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
@@ -75,6 +76,13 @@ export function OrderPaymentsCard({ order }: OrderPaymentsCardProps): ReactEleme
       {refundDue > 0 && (
         <Button label={t('refund')} variant="danger" size="small" onPress={() => setOpenSheet('refund')} />
       )}
+      {order.status === 'completed' && !order.isAnonymized && (
+        <ActionLink
+          action={{ label: t('cashReceipts:payer.title'), onPress: () => setOpenSheet('payer') }}
+          className="-my-2 self-start"
+        />
+      )}
+      {openSheet === 'payer' && <PayerSheet initialOrder={order} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'payment' && <PaymentSheet initialOrders={[order]} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'refund' && <RefundSheet initialOrder={order} onClose={() => setOpenSheet(null)} />}
     </TitledCard>

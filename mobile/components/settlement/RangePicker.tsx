@@ -1,4 +1,4 @@
-import { getPresetRange, RANGE_PRESETS, type DateRange } from '@chanjang/core';
+import { getPresetRange, RANGE_PRESETS, type DateRange, type RangePreset } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,17 +6,17 @@ import { View } from 'react-native';
 import { Chip, ChipRow, DateField } from '@/components/ui';
 import { useToday } from '@/lib/day/useToday';
 
-type RangePickerProps = { range: DateRange; onChange: (range: DateRange) => void };
+type RangePickerProps = { range: DateRange; onChange: (range: DateRange) => void; presets?: readonly RangePreset[] };
 
 /** Moving one end of the range past the other moves both. */
-export function RangePicker({ range, onChange }: RangePickerProps): ReactElement {
+export function RangePicker({ range, onChange, presets = RANGE_PRESETS }: RangePickerProps): ReactElement {
   const { t } = useTranslation('settlement');
   const today = useToday();
 
   return (
     <>
       <ChipRow isScrollable>
-        {RANGE_PRESETS.map((preset) => {
+        {presets.map((preset) => {
           const presetRange = getPresetRange(preset, today);
           return (
             <Chip

@@ -3,8 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadState, Notice, OutdatedNotice, Screen } from '@/components/ui';
+import { Button, LoadState, Notice, OutdatedNotice, Screen } from '@/components/ui';
 import { useCustomer } from '@/lib/customer/hooks';
+import { openCustomerPage } from '@/lib/customer/navigation';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useApplyBalance } from '@/lib/payment/useApplyBalance';
 import { useUnpaidOrders } from '@/lib/unpaid/hooks';
@@ -16,7 +17,7 @@ import { UnpaidList } from './UnpaidList';
 import { UnpaidOrderCard } from './UnpaidOrderCard';
 
 export function UnpaidOrdersScreen(): ReactElement {
-  const { t } = useTranslation(['unpaid', 'orderDetail']);
+  const { t } = useTranslation(['unpaid', 'orderDetail', 'statement']);
   const { formatWon } = useFormatters();
   const { customerId } = useLocalSearchParams<{ customerId?: string }>();
   // After a merge, the orders belong to the customer that customerId resolves to.
@@ -37,6 +38,16 @@ export function UnpaidOrdersScreen(): ReactElement {
     <Screen
       title={t('title')}
       subtitle={customerId ? customer?.name : t('noCustomer')}
+      actions={
+        customer?.status === 'active' && (
+          <Button
+            label={t('statement:title')}
+            variant="tinted"
+            size="small"
+            onPress={() => openCustomerPage(customer.id, 'statement')}
+          />
+        )
+      }
       isBusy={isFetching && orders !== undefined}
       isScrollable={false}
       footer={

@@ -8,6 +8,6 @@ export function openCustomer(id: string): void {
   router.navigate(getCustomerRoute(id));
 }
 
-export function openCustomerPage(id: string, page: 'edit' | 'ledger' | 'merge'): void {
+export function openCustomerPage(id: string, page: 'edit' | 'ledger' | 'merge' | 'statement'): void {
   router.navigate({ pathname: `/customers/[id]/${page}`, params: { id } });
 }

@@ -1,15 +1,17 @@
 import { buildUnpaidBalances, type Order, type UnpaidBalance } from '@chanjang/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApiClient } from '@/lib/api/useApiClient';
+import { fetchAllOrders } from '@/lib/order/fetchAllOrders';
+import { useReplicaBackedResult, type ReplicaBackedResult } from '@/lib/query/useReplicaBackedResult';
 import { useIsOnline, usePendingMutations } from '@/lib/sync/hooks';
 import { compareOrders, getPaymentState } from '@/lib/sync/replica/entityTables';
-import { useDisplayedOrders, useOfflineWindow, useReplica } from '@/lib/sync/replicaHooks';
+import { useDisplayedOrders, useReplica } from '@/lib/sync/replicaHooks';
 
-import { fetchUnpaidBalances, fetchUnpaidOrders } from './api';
+import { fetchUnpaidBalances } from './api';
 import { partitionByDueDate } from './partitionByDueDate';
 
 const unpaidKeys = {
@@ -17,20 +19,10 @@ const unpaidKeys = {
   orders: (customerId: string | undefined) => ['unpaid', 'orders', customerId ?? null] as const,
 };
 
-/** `data` is undefined until the device has any. `error` is null offline, where the replica answers. */
-type UnpaidResult<Data> = Pick<UseQueryResult, 'isFetching' | 'error' | 'refetch'> & { data: Data | undefined };
-
 type UnpaidBalances = { dueBalances: UnpaidBalance[]; futureBalances: UnpaidBalance[] };
 
-function useUnpaidResult<Data>(data: Data, query: UseQueryResult): UnpaidResult<Data> {
-  const hasReplica = useOfflineWindow() !== undefined;
-  const isOnline = useIsOnline();
-  const { isFetching, error, refetch } = query;
-  return { data: hasReplica ? data : undefined, isFetching, error: hasReplica && !isOnline ? null : error, refetch };
-}
-
 /** The replica holds a limited number of old orders, so the server's sums are used whenever they are current. */
-export function useUnpaidBalances(): UnpaidResult<UnpaidBalances> {
+export function useUnpaidBalances(): ReplicaBackedResult<UnpaidBalances> {
   const apiClient = useApiClient();
   const query = useQuery({
     queryKey: unpaidKeys.balances(),
@@ -50,7 +42,7 @@ export function useUnpaidBalances(): UnpaidResult<UnpaidBalances> {
     };
   }, [serverBalances, replicaOrders]);
 
-  return useUnpaidResult(balances, query);
+  return useReplicaBackedResult(balances, query);
 }
 
 function isUnpaidOrderOf(order: Order, customerId: string | undefined): boolean {
@@ -67,11 +59,11 @@ export function useReplicaUnpaidOrders(customerId: string | undefined): Order[] 
 }
 
 /** Returns the unpaid orders with the queue applied, oldest first. Without the server, those of the replica. */
-export function useUnpaidOrders(customerId: string | undefined): UnpaidResult<Order[]> {
+export function useUnpaidOrders(customerId: string | undefined): ReplicaBackedResult<Order[]> {
   const apiClient = useApiClient();
   const query = useQuery({
     queryKey: unpaidKeys.orders(customerId),
-    queryFn: () => fetchUnpaidOrders(apiClient, customerId),
+    queryFn: () => fetchAllOrders(apiClient, '/unpaid-orders', { customerId }),
     enabled: useIsFocused(),
     meta: { topics: ['orders'] },
   });
@@ -85,5 +77,5 @@ export function useUnpaidOrders(customerId: string | undefined): UnpaidResult<Or
     [serverOrders, replicaOrders, customerId],
   );
 
-  return useUnpaidResult(orders, query);
+  return useReplicaBackedResult(orders, query);
 }

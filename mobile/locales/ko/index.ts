@@ -1,5 +1,6 @@
 export { account } from './account';
 export { auth } from './auth';
+export { cashReceipts } from './cashReceipts';
 export { common } from './common';
 export { counter } from './counter';
 export { customers } from './customers';
@@ -22,6 +23,7 @@ export { settlement } from './settlement';
 export { share } from './share';
 export { slip } from './slip';
 export { staff } from './staff';
+export { statement } from './statement';
 export { status } from './status';
 export { sync } from './sync';
 export { today } from './today';

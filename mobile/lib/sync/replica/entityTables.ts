@@ -1,4 +1,5 @@
 import {
+  calculateCashReceiptDue,
   calculatePaymentBalance,
   listPhones,
   selectClearanceSales,
@@ -24,7 +25,7 @@ export type EntityTables = {
   /** In order of date or startsAt. */
   menus: Table<Menu, 'kind' | 'date' | 'itemId' | 'dishId'>;
   /** In order of business date and number, and then of entry on this device. */
-  orders: Table<Order, 'businessDate' | 'customerId' | 'saleId' | 'status' | 'paymentState'>;
+  orders: Table<Order, 'businessDate' | 'customerId' | 'saleId' | 'status' | 'paymentState' | 'cashReceiptState'>;
   customers: Table<Customer, 'status' | 'phone'>;
   /** In order of name. */
   dishes: Table<Dish, 'status'>;
@@ -69,6 +70,7 @@ export function createEntityTables(): EntityTables {
         saleId: (order) => [order.saleId],
         status: (order) => [order.status],
         paymentState: (order) => [getPaymentState(order)],
+        cashReceiptState: (order) => (calculateCashReceiptDue(order) === 0 ? [] : ['due']),
       },
       compareOrders,
     ),

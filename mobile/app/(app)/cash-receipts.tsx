@@ -1,0 +1,1 @@
+export { CashReceiptsScreen as default } from '@/components/cashReceipts/CashReceiptsScreen';

@@ -1,0 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useIsOnline } from '@/lib/sync/hooks';
+import { useOfflineWindow } from '@/lib/sync/replicaHooks';
+
+/** `data` is undefined until the device has any. `error` is null offline, where the replica answers. */
+export type ReplicaBackedResult<Data> = Pick<UseQueryResult, 'isFetching' | 'error' | 'refetch'> & {
+  data: Data | undefined;
+};
+
+/** For `data` that comes from the replica, and that `query` completes with what is too old for it. */
+export function useReplicaBackedResult<Data>(data: Data, query: UseQueryResult): ReplicaBackedResult<Data> {
+  const hasReplica = useOfflineWindow() !== undefined;
+  const isOnline = useIsOnline();
+  const { isFetching, error, refetch } = query;
+  return { data: hasReplica ? data : undefined, isFetching, error: hasReplica && !isOnline ? null : error, refetch };
+}

@@ -1,0 +1,26 @@
+export const cashReceipts = {
+  title: 'Cash receipts',
+  dueCount_one: '{{count}} left',
+  dueCount_other: '{{count}} left',
+  hint: 'Issue each receipt in Hometax or on your card terminal, then mark it here.',
+  empty: {
+    title: 'Nothing to issue',
+    message: 'An order with a cash receipt number appears here once it is paid in cash or by transfer.',
+  },
+  state: {
+    toIssue: 'Issue {{amount}}',
+    toCancel: 'Cancel {{amount}}',
+    issued: 'Issued for {{amount}}',
+    none: 'Nothing to issue',
+  },
+  markIssued: 'Issued',
+  markCancelled: 'Cancelled',
+  undo: 'Undo',
+  payer: {
+    title: 'Payer name, cash receipt',
+    name: 'Payer name',
+    number: 'Cash receipt number',
+    numberHint: 'A mobile or business registration number',
+  },
+  alreadyIssued: 'A receipt was already issued. For another number, cancel it in Hometax and issue it again.',
+};

@@ -1,0 +1,36 @@
+import type { statement as en } from '../en/statement';
+
+export const statement: typeof en = {
+  title: '거래명세서',
+  customer: '공급받는 자',
+  total_one: '주문 {{count}}건 합계',
+  total_other: '주문 {{count}}건 합계',
+  prepaidApplied: '선불금 사용',
+  amountCollected: '결제하신 금액',
+  earlierOutstanding: '이전 미수금',
+  amountToSend: '보내실 금액',
+  refundDue: '돌려드릴 금액',
+  markRangePaid: '이 기간만 결제',
+  shareText: '메시지로 보내기',
+  shareFile: '엑셀로 보내기',
+  empty: { title: '이 기간에는 주문이 없어요', message: '위에서 다른 달이나 기간을 골라 주세요.' },
+  column: {
+    date: '날짜',
+    number: '주문 번호',
+    item: '품목',
+    qty: '수량',
+    unitPrice: '단가',
+    amount: '금액',
+    total: '주문 합계',
+    outstanding: '미수금',
+  },
+  seller: {
+    bankAccount: '입금 계좌',
+    name: '공급자',
+    representativeName: '대표자',
+    registrationNumber: '사업자등록번호',
+    address: '주소',
+    phone: '전화',
+    email: '이메일',
+  },
+};
