@@ -27,6 +27,7 @@ export * from './deposit/payerNames';
 export * from './deposit/rankCandidates';
 export * from './deposit/schemas';
 export * from './deposit/splitDeposit';
+export * from './dish/addDishAliases';
 export * from './dish/allergens';
 export * from './dish/catalog';
 export * from './dish/chooseDishes';

@@ -47,8 +47,10 @@ export function PostReviewStep({ day, post, onEditText, onSaved }: PostReviewSte
   const selectedReviews = reviews.filter((review) => review.proposal.isSelected);
   const proposalError = findProposalError(selectedReviews, menuDay.items.length);
   const settings = resolvePostSettings(post, reviews, day.date);
+  // The post's cutoff takes precedence over the usual cutoff, which a menu has before its first save.
+  const savedMenuDay = day.menuDay ?? { ...menuDay, cutoffAt: null };
   const [settingNames, setSettingNames] = useState(() =>
-    listDefaultSettings(settings, menuDay, getCurrentTime().toISOString()),
+    listDefaultSettings(settings, savedMenuDay, getCurrentTime().toISOString()),
   );
 
   function updateProposal({ id }: ItemProposal, changes: Partial<ItemProposal>): void {

@@ -8,6 +8,7 @@ import { Badge, Card, Checkbox, Icon, Text } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import type { ProposalReview, ProposalStatus } from '@/lib/menu/itemProposals';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 const STATUS_TONES: Record<ProposalStatus, Tone> = {
   new: 'success',
@@ -27,6 +28,7 @@ export function ProposalRow({ review, onSelectedChange, onEdit }: ProposalRowPro
   const { t } = useTranslation(['menu', 'common']);
   const { formatWon } = useFormatters();
   const { proposal, dish, existingItem, status } = review;
+  const labels = joinDetails([proposal.category, proposal.origin]);
 
   function formatValues({ price, closingQty }: ItemValues): string {
     const limit =
@@ -54,6 +56,11 @@ export function ProposalRow({ review, onSelectedChange, onEdit }: ProposalRowPro
           {dish.description !== null && (
             <Text variant="caption" color="textMuted">
               {dish.description}
+            </Text>
+          )}
+          {labels !== '' && (
+            <Text variant="caption" color="textMuted">
+              {labels}
             </Text>
           )}
           {existingItem && status === 'changed' && (

@@ -1,18 +1,19 @@
-import { formatItemQty, type MenuItem, type OrderIssue, type OrderIssueReason, type ParsedLine } from '@chanjang/core';
+import type { MenuItem, OrderIssue, OrderIssueReason, ParsedLine } from '@chanjang/core';
 import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipRow, Text } from '@/components/ui';
 
+import { IssueChoices } from './IssueChoices';
+
 type ParseIssueListProps = {
   /** The text that was parsed. */
   text: string;
   /** The unresolved issues. */
   issues: OrderIssue[];
-  menuItems: Pick<MenuItem, 'id' | 'name'>[];
+  menuItems: MenuItem[];
   /** `line` is the chosen line, or null when `issues` are closed without adding one. */
   onResolve: (issues: OrderIssue[], line: ParsedLine | null) => void;
 };
@@ -37,23 +38,14 @@ export function ParseIssueList({ text, issues, menuItems, onResolve }: ParseIssu
   return (
     <View className="gap-2">
       {choiceIssues.map((issue) => (
-        <View key={`${issue.reason}:${issue.start}`} className="gap-0.5">
+        <View key={`${issue.reason}:${issue.start}:${text}`} className="gap-0.5">
           {renderReason(issue.reason, [issue])}
-          <ChipRow>
-            {issue.choices.map((line) => (
-              <Chip
-                key={`${line.menuItemId}:${line.qty}`}
-                icon={Plus}
-                label={formatItemQty(menuItems.find(({ id }) => id === line.menuItemId)?.name ?? '', line.qty)}
-                onPress={() => onResolve([issue], line)}
-              />
-            ))}
-            <Chip
-              label={t('issue.dismiss')}
-              accessibilityLabel={t('issue.dismissText', { text: getIssueText(issue) })}
-              onPress={() => onResolve([issue], null)}
-            />
-          </ChipRow>
+          <IssueChoices
+            issue={issue}
+            issueText={getIssueText(issue)}
+            menuItems={menuItems}
+            onResolve={(line) => onResolve([issue], line)}
+          />
         </View>
       ))}
       {wordingIssues.length > 0 && (

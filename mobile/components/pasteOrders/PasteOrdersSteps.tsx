@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { MenuChips } from '@/components/menu/MenuChips';
 import { getCurrentTime } from '@/lib/clock/serverClock';
-import { clearReview, type PasteReview } from '@/lib/pasteOrders/pasteReview';
+import { useDishAliases } from '@/lib/dish/hooks';
+import { clearReview, selectAliases, type PasteReview } from '@/lib/pasteOrders/pasteReview';
 import type { StoreReview } from '@/lib/pasteOrders/useStoredReview';
 
 import { MenuMissingStep } from './MenuMissingStep';
@@ -15,13 +16,20 @@ type PasteOrdersStepsProps = { menus: Menu[]; initialReview: PasteReview; storeR
 /** Holds the review, and shows the text box until it has a text. */
 export function PasteOrdersSteps({ menus, initialReview, storeReview }: PasteOrdersStepsProps): ReactElement {
   const [review, setReview] = useState(initialReview);
+  const currentAliases = useDishAliases();
   const menu = menus.find(({ id }) => id === review.menuId);
   const menuChips = (
     <MenuChips menus={menus} menuId={review.menuId} onChange={(menuId) => setReview({ ...review, menuId })} />
   );
 
   function replaceText(text: string): void {
-    const pastedReview = { ...review, text, pastedAt: getCurrentTime().toISOString(), savedKeys: [] };
+    const pastedReview = {
+      ...review,
+      text,
+      pastedAt: getCurrentTime().toISOString(),
+      savedKeys: [],
+      aliasesByDishId: selectAliases(review, currentAliases),
+    };
     setReview(pastedReview);
     storeReview(pastedReview);
   }

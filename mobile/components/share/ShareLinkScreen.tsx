@@ -9,6 +9,7 @@ import { ChipGroup, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
+import { useDishCategories, useItemDishes } from '@/lib/dish/hooks';
 import { formatShareText, type ShareFormat } from '@/lib/link/shareText';
 import { useShareableSales } from '@/lib/sale/useShareableSales';
 
@@ -32,6 +33,8 @@ export function ShareLinkScreen(): ReactElement {
   const menuDayId = deriveMenuDayId(store.id, date);
   const selectedId = menuId ?? dayMenus.at(0)?.id ?? menuDayId;
   const menu = [...dayMenus, ...sales].find(({ id }) => id === selectedId);
+  const categories = useDishCategories();
+  const dishesByItemId = useItemDishes(menu?.items ?? []);
   const options = [
     { value: menuDayId, label: t('dayMenu') },
     ...numberEqualTitles(sales).map((sale) => ({ value: sale.id, label: sale.title })),
@@ -72,7 +75,14 @@ export function ShareLinkScreen(): ReactElement {
   }
 
   const url = buildOrderUrl(publicUrl, menu.linkToken);
-  const text = formatShareText(format, { menu, url, storeName: store.name, locale: store.locale });
+  const text = formatShareText(format, {
+    menu,
+    url,
+    storeName: store.name,
+    locale: store.locale,
+    categories,
+    dishesByItemId,
+  });
   return (
     <Screen {...screenProps} footer={<LinkActionBar text={text} />}>
       <MenuLink menu={menu} format={format} text={text} onFormatChange={setFormat} />

@@ -4,6 +4,7 @@ import {
   resolveDish,
   summarizeRecentSales,
   toSizeKey,
+  type AliasesByDishId,
   type DaySales,
   type Dish,
   type DishItem,
@@ -33,6 +34,15 @@ export function useItemDishes(items: MenuItem[]): Record<string, Dish | undefine
     useShallow(({ dishes }) =>
       Object.fromEntries(items.map(({ id, dishId }) => [id, resolveDish(dishes.find, dishId)])),
     ),
+  );
+}
+
+export function useDishAliases(): AliasesByDishId {
+  const dishes = useReplica((replica) => replica.dishes.listAll());
+  return useMemo(
+    () =>
+      Object.fromEntries(dishes.filter(({ aliases }) => aliases.length > 0).map(({ id, aliases }) => [id, aliases])),
+    [dishes],
   );
 }
 

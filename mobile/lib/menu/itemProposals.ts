@@ -6,6 +6,7 @@ import {
   type ItemValues,
   type MenuChanges,
   type MenuItem,
+  type ParsedMenuItem,
   type ParsedMenuPost,
   type WithItemIds,
 } from '@chanjang/core';
@@ -14,7 +15,8 @@ import { buildItemUpdate, findDuplicateItemIds } from './menuItems';
 
 /** An item read from a post. An undefined field leaves the value of the matching menu item as it is. */
 export type ItemProposal = Pick<ItemValues, 'name' | 'price'> &
-  Partial<ItemValues> & {
+  Partial<ItemValues> &
+  Pick<ParsedMenuItem, 'category' | 'origin'> & {
     id: string;
     isSelected: boolean;
     /** What the post says is left. It is the closing quantity of a new item only. */
@@ -35,11 +37,10 @@ export type ProposalReview = {
 /** Of several items with one name, only the first is selected. */
 export function proposeItems({ items, hasRemainingQtys }: ParsedMenuPost, generateId: () => string): ItemProposal[] {
   const nameKeys = items.map((item) => toComparisonKey(item.name));
-  return items.map(({ name, price, closingQty, description }, index) => ({
+  return items.map(({ name, closingQty, ...fields }, index) => ({
     id: generateId(),
     name,
-    price,
-    description,
+    ...fields,
     ...(hasRemainingQtys ? { remainingQty: closingQty } : { closingQty: closingQty ?? undefined }),
     isSelected: nameKeys.indexOf(toComparisonKey(name)) === index,
   }));
@@ -86,10 +87,18 @@ export function findProposalError(
   return menuItemCount + newItemCount > LIMITS.itemsPerMenu ? 'tooManyItems' : null;
 }
 
+function getDishLabels({ category, origin }: ItemProposal): Pick<ItemProposal, 'category' | 'origin'> {
+  return { category, origin };
+}
+
 /** An item that the menu already has is sent with only its changed fields. */
 export function toMenuChanges(reviews: ProposalReview[]): WithItemIds<MenuChanges> {
   return {
-    items: reviews.flatMap(({ proposal, existingItem, dish }) => (existingItem ? [] : { ...dish, id: proposal.id })),
-    itemUpdates: reviews.flatMap(({ existingItem, dish }) => (existingItem ? buildItemUpdate(dish, existingItem) : [])),
+    items: reviews.flatMap(({ proposal, existingItem, dish }) =>
+      existingItem ? [] : { ...dish, ...getDishLabels(proposal), id: proposal.id },
+    ),
+    itemUpdates: reviews.flatMap(({ proposal, existingItem, dish }) =>
+      existingItem ? { ...buildItemUpdate(dish, existingItem), ...getDishLabels(proposal) } : [],
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  addDishAliases,
   formatPhone,
   LIMITS,
   parseOrderMessage,
@@ -9,6 +10,8 @@ import {
   type ParsedOrder,
 } from '@chanjang/core';
 import { useMemo, useState } from 'react';
+
+import { useDishAliases } from '@/lib/dish/hooks';
 
 import { convertParsedOrderToInput, EMPTY_INPUT, type CustomerChoice, type OrderInput } from './orderInput';
 import { findCustomerByPhone } from './resolveOrderForm';
@@ -46,10 +49,12 @@ function convertMessageToInput(parsedOrder: ParsedOrder, customers: Customer[]):
 /** Parses `text` and tracks which of its issues the user has reviewed. Text past the length limit is not parsed. */
 export function useMessageReview(text: string, menuItems: MenuItem[], customers: Customer[]): MessageReview {
   const [answers, setAnswers] = useState<Answer[]>([]);
+  const aliasesByDishId = useDishAliases();
   const parsedOrder = useMemo(() => {
     const { length } = text.trim();
-    return length === 0 || length > LIMITS.rawMessageLength ? null : parseOrderMessage(text, menuItems);
-  }, [text, menuItems]);
+    if (length === 0 || length > LIMITS.rawMessageLength) return null;
+    return parseOrderMessage(text, addDishAliases(menuItems, aliasesByDishId));
+  }, [text, menuItems, aliasesByDishId]);
   const currentAnswers = useMemo(() => {
     const issueKeys = new Set(parsedOrder?.issues.map(getIssueKey));
     return answers.filter((answer) => answer.text === text && answer.issueKeys.every((key) => issueKeys.has(key)));

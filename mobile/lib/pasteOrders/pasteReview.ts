@@ -1,4 +1,5 @@
 import type {
+  AliasesByDishId,
   Fulfilment,
   Menu,
   MutationInput,
@@ -49,6 +50,8 @@ export type PasteReview = {
   sinceDate?: string;
   /** The messageKeys that were saved from this `text`. */
   savedKeys?: string[];
+  /** The aliases with which `text` is read. */
+  aliasesByDishId?: AliasesByDishId;
 };
 
 export type UpdateReview = (update: (review: PasteReview) => PasteReview) => void;
@@ -58,6 +61,12 @@ export const EMPTY_CORRECTION: DraftCorrection = { input: EMPTY_INPUT, closedKey
 /** Returns a review into which nothing has been pasted yet. */
 export function createReview(date: string, menuId: string): PasteReview {
   return { date, menuId, text: '', pastedAt: '', defaultFulfilment: 'pickup', corrections: {}, customerChoices: {} };
+}
+
+/** Returns the aliases for the next paste. A correction applies to one reading, so an unsaved one keeps the old aliases. */
+export function selectAliases(review: PasteReview, currentAliases: AliasesByDishId): AliasesByDishId | undefined {
+  const areCorrectionsSaved = Object.keys(review.corrections).every((messageKey) => review.savedKeys?.includes(messageKey));
+  return areCorrectionsSaved ? currentAliases : review.aliasesByDishId;
 }
 
 /** Drops the text and all personal data. */

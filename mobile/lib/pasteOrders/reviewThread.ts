@@ -1,4 +1,5 @@
 import {
+  addDishAliases,
   allocateStock,
   classifyDrafts,
   LIMITS,
@@ -79,10 +80,10 @@ function findRequestedMenu({ requestedDate }: OrderDraft, { requestedMenus }: Re
 }
 
 /** Reads the draft against the menu of the day that it asks for. */
-function moveDraft(draft: OrderDraft, context: ReviewContext): OrderDraft {
+function moveDraft(draft: OrderDraft, { aliasesByDishId }: PasteReview, context: ReviewContext): OrderDraft {
   const menu = findRequestedMenu(draft, context);
   if (!menu) return draft;
-  const parsedOrder = parseOrderMessage(draft.text, menu.items);
+  const parsedOrder = parseOrderMessage(draft.text, addDishAliases(menu.items, aliasesByDishId));
   const issues = parsedOrder.issues.filter(({ reason }) => reason !== 'otherDay');
   return { ...draft, parsedOrder: { ...parsedOrder, issues } };
 }
@@ -107,7 +108,7 @@ export function reviewThread(thread: ParsedThread, review: PasteReview, context:
     getMessageReason(draft, isExcluded(draft), appliedKeys.has(draft.messageKey));
 
   const drafts = classifyDrafts(thread, { senderIndex, existingOrders: orders, ...decisions }).map((draft) =>
-    getCorrection(draft).isMoved ? moveDraft(draft, context) : draft,
+    getCorrection(draft).isMoved ? moveDraft(draft, review, context) : draft,
   );
   const orderDrafts = drafts.filter(isOrder);
   const changeDrafts = drafts.filter((draft) => getReason(draft) === 'change');

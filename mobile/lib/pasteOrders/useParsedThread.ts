@@ -1,4 +1,4 @@
-import { parseThreadMessage, prepareThread, type Menu, type ParsedThread } from '@chanjang/core';
+import { addDishAliases, parseThreadMessage, prepareThread, type Menu, type ParsedThread } from '@chanjang/core';
 import { useEffect, useState } from 'react';
 
 import type { PasteReview } from './pasteReview';
@@ -24,12 +24,12 @@ function parseNextBatch(thread: ParsedThread): ParsedThread {
 
 /** Parses one batch after each render, so the screen can show `progress`. `thread` is null until all are parsed. */
 export function useParsedThread(
-  { text, date, pastedAt }: PasteReview,
+  { text, date, pastedAt, aliasesByDishId }: PasteReview,
   menu: Menu,
   storeName: string,
 ): { thread: ParsedThread | null; progress: Progress } {
   const [state, setState] = useState<ParseState | null>(null);
-  // pastedAt identifies the text. Stock and prices are left out, so a live update does not parse the text again.
+  // pastedAt identifies the text and aliases. Stock and prices are left out, so a live update does not parse again.
   const inputKey = JSON.stringify([pastedAt, storeName, menu.id, menu.items.map(({ id, name }) => [id, name])]);
   const thread = state?.inputKey === inputKey ? state.thread : null;
 
@@ -37,11 +37,15 @@ export function useParsedThread(
     if (thread && isComplete(thread)) return;
     const timer = setTimeout(() => {
       const now = new Date(pastedAt);
-      const startedThread = thread ?? { ...prepareThread({ text, menu, date, storeName, now }), messageDrafts: [] };
+      const items = addDishAliases(menu.items, aliasesByDishId);
+      const startedThread = thread ?? {
+        ...prepareThread({ text, menu: { ...menu, items }, date, storeName, now }),
+        messageDrafts: [],
+      };
       setState({ inputKey, thread: parseNextBatch(startedThread) });
     });
     return () => clearTimeout(timer);
-  }, [thread, inputKey, text, menu, date, storeName, pastedAt]);
+  }, [thread, inputKey, text, menu, date, storeName, pastedAt, aliasesByDishId]);
 
   return {
     thread: thread && isComplete(thread) ? thread : null,

@@ -6,6 +6,8 @@ import { formatMenuPost } from '../../index';
 const MENU_DAY = buildTestMenuDay('2027-03-10');
 const MENU = { ...MENU_DAY, items: [{ ...MENU_DAY.items[0], id: 'japchae', name: '잡채' }] };
 const POST = formatMenuPost({
+  categories: [],
+  dishesByItemId: {},
   menu: MENU,
   storeName: '소담찬방',
   url: `https://shop.example/order/${MENU.linkToken}`,

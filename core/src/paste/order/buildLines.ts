@@ -48,14 +48,18 @@ function resolveMention(mention: Mention, index: MenuIndex): ParsedLine | OrderI
   const qtys = quantity ? listLikelyQtys(quantity) : [1];
   if (dish.match === 'unknown') {
     const similarItems = dish.items.length > 0 ? dish.items : findSimilarItems(index, dish.text);
-    return createIssue('unknownItem', mention, listChoices(similarItems, qtys));
+    return { ...createIssue('unknownItem', mention, listChoices(similarItems, qtys)), aliasCandidate: dish.text };
   }
 
   const items = selectItems(mention, index);
   const [item] = items;
   if (!item) return createIssue('unclearQty', mention, listChoices(dish.items, qtys));
   const isOtherDish = dish.match === 'partial' && isDifferentDish(dish.text, item.baseName);
-  if (items.length > 1 || isOtherDish) return createIssue('ambiguousItem', mention, listChoices(items, qtys));
+  if (items.length > 1 || isOtherDish) {
+    const issue = createIssue('ambiguousItem', mention, listChoices(items, qtys));
+    const isOnlySizeUnclear = !isOtherDish && items.every(({ baseName }) => baseName === item.baseName);
+    return dish.match === 'exact' || isOnlySizeUnclear ? issue : { ...issue, aliasCandidate: dish.text };
+  }
   if (!quantity) return { menuItemId: item.id, qty: 1 };
 
   const packCount = estimatePackCount(quantity, item);

@@ -13,7 +13,8 @@ export type MenuIndex = {
   items: IndexedItem[];
   itemsByFullName: Map<string, IndexedItem[]>;
   itemsByBaseName: Map<string, IndexedItem[]>;
-  /** Names and all their abbreviations. */
+  itemsByAlias: Map<string, IndexedItem[]>;
+  /** Names, aliases and all abbreviations. */
   itemsByKey: Map<string, IndexedItem[]>;
   keyPrefixes: Set<string>;
   /** The targets of typo correction, under their first and under their last character. */
@@ -49,7 +50,7 @@ function addSpelling(index: MenuIndex, name: string): void {
   appendToGroup(index.spellingsByCharacter, key.slice(-1), spelling);
 }
 
-function addItem(index: MenuIndex, { id, name }: NamedItem): void {
+function addItem(index: MenuIndex, { id, name, aliases = [] }: NamedItem): void {
   const { text } = normalizeWithOffsets(name);
   const words = splitName(text);
   // A leading option stays in the base name: "진미채" is no closer to "매운 진미채" than to "간장 진미채".
@@ -70,7 +71,9 @@ function addItem(index: MenuIndex, { id, name }: NamedItem): void {
   const abbreviations = addSynonyms([baseName, ...listAbbreviations(baseName, dishWords)], fullName);
   appendToGroup(index.itemsByFullName, toKey(fullName), item);
   for (const synonym of baseNames) appendToGroup(index.itemsByBaseName, toKey(synonym), item);
-  for (const key of [fullName, ...baseNames, ...abbreviations].map(toKey)) {
+  const aliasNames = aliases.map((alias) => splitName(normalizeWithOffsets(alias).text).join(''));
+  for (const aliasName of aliasNames) appendToGroup(index.itemsByAlias, toKey(aliasName), item);
+  for (const key of [fullName, ...baseNames, ...aliasNames, ...abbreviations].map(toKey)) {
     appendToGroup(index.itemsByKey, key, item);
     for (let length = 1; length <= key.length; length++) index.keyPrefixes.add(key.slice(0, length));
   }
@@ -97,6 +100,7 @@ export function buildMenuIndex(menuItems: NamedItem[]): MenuIndex {
     items: [],
     itemsByFullName: new Map(),
     itemsByBaseName: new Map(),
+    itemsByAlias: new Map(),
     itemsByKey: new Map(),
     keyPrefixes: new Set(),
     spellingsByCharacter: new Map(),

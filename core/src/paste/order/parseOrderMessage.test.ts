@@ -53,6 +53,7 @@ describe('issues', () => {
     expect(parseMessage('잡채 1 찌개 2개요').issues).toEqual([
       {
         reason: 'ambiguousItem',
+        aliasCandidate: '찌개',
         start: 5,
         end: 10,
         choices: [
@@ -200,5 +201,32 @@ describe('details', () => {
     expect(parseMessage('안녕하세요~ 잡채 2개 덜 달게 해주세요\n6시 배달\n공동현관 #2580\n감사합니다').memo).toBe(
       '덜 달게 해주세요 / 6시 배달 / 공동현관 #2580',
     );
+  });
+});
+
+describe('aliases', () => {
+  const items = [
+    { id: 'stirFry', name: '제육볶음', aliases: ['제육', '빨간 고기', '잡채'] },
+    { id: 'riceBowl', name: '제육덮밥' },
+    { id: 'japchae', name: '잡채' },
+  ];
+
+  it.each(['제육 2개', '빨간고기 두 개 주세요'])('reads "%s" without a question', (text) => {
+    expect(parseOrderMessage(text, items)).toMatchObject({ lines: [{ menuItemId: 'stirFry', qty: 2 }], issues: [] });
+  });
+
+  it.each([
+    ['잡채 1개', 'japchae'],
+    ['제육 덮밥 1개', 'riceBowl'],
+  ])('prefers the name of an item to an alias in "%s"', (text, menuItemId) => {
+    expect(parseOrderMessage(text, items).lines).toEqual([{ menuItemId, qty: 1 }]);
+  });
+
+  it('proposes an ambiguous name as an alias', () => {
+    expect(parseMessage('제육 2개', ['제육볶음', '제육덮밥']).issues[0].aliasCandidate).toBe('제육');
+  });
+
+  it('proposes no alias when only the size is unclear', () => {
+    expect(parseMessage('제육 2개').issues[0]).not.toHaveProperty('aliasCandidate');
   });
 });

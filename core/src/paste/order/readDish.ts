@@ -38,7 +38,7 @@ function listKeyMatches({ foldedText, index }: Scan, start: number): KeyMatch[] 
 }
 
 function getNamedItems(index: MenuIndex, key: string): IndexedItem[] | undefined {
-  return index.itemsByFullName.get(key) ?? index.itemsByBaseName.get(key);
+  return index.itemsByFullName.get(key) ?? index.itemsByBaseName.get(key) ?? index.itemsByAlias.get(key);
 }
 
 export function findItemEnd(scan: Scan, start: number): number {

@@ -3,7 +3,7 @@ import type { Span } from '../text/patterns';
 import type { DetailType } from '../vocabulary/details';
 import type { PhraseType } from '../vocabulary/phrases';
 
-export type NamedItem = { id: string; name: string };
+export type NamedItem = { id: string; name: string; aliases?: string[] };
 export type ParsedLine = { menuItemId: string; qty: number };
 
 export type OrderIssueReason =
@@ -22,6 +22,8 @@ export type OrderIssue = Span & {
   reason: OrderIssueReason;
   /** The lines that the text may mean, best first, none of which is in `lines`. Without choices, `lines` has the likely reading. */
   choices: ParsedLine[];
+  /** The name in the text, when making it an alias of the chosen dish would answer this issue. */
+  aliasCandidate?: string;
 };
 
 export type MessageContext = {

@@ -18,7 +18,14 @@ function buildPostInput(items, menuFields = {}, locale = 'ko') {
     items: items.map((item) => ({ ...menuDay.items[0], closingQty: null, ...item })),
     ...menuFields,
   };
-  return { menu, storeName: '소담찬방', url: 'https://shop.example/order/abc', locale };
+  return {
+    menu,
+    storeName: '소담찬방',
+    url: 'https://shop.example/order/abc',
+    locale,
+    categories: [],
+    dishesByItemId: {},
+  };
 }
 
 describe('formatMenuPost', () => {
@@ -137,4 +144,38 @@ it.each([formatMenuPost, formatAvailabilityPost])('does not read the result of %
   const input = buildPostInput([{ name: '잡채', closingQty: 2 }], { notice: '"잡채 2개 주세요"처럼 적어 주세요' });
 
   expect(parseOrderMessage(formatPost(input), input.menu.items).kind).toBe('other');
+});
+
+describe('a menu with categories', () => {
+  const input = {
+    ...buildPostInput(['미역국', '제육볶음', '잡채'].map((name) => ({ id: name, name, price: 7000 }))),
+    categories: ['메인', '김치', '국'],
+    dishesByItemId: { 미역국: { category: '국' }, 제육볶음: { category: '메인', origin: '돼지고기: 국내산' } },
+  };
+
+  it('is grouped under headings, with the items without a category first', () => {
+    expect(formatMenuPost(input).match(/^(?:■|\d\.) \S+/gm)).toEqual([
+      '3. 잡채',
+      '■ 메인',
+      '2. 제육볶음',
+      '■ 국',
+      '1. 미역국',
+    ]);
+  });
+
+  it('has the item numbers that the order parser reads', () => {
+    const [, number] = /(\d)\. 제육볶음/.exec(formatMenuPost(input));
+
+    expect(parseOrderMessage(`${number}번 1개`, input.menu.items).lines).toEqual([{ menuItemId: '제육볶음', qty: 1 }]);
+  });
+
+  it('is read back with its categories and origins', () => {
+    const { items } = parseMenuPost(formatMenuPost(input));
+
+    expect(items.map(({ category, origin }) => ({ category, origin }))).toEqual([
+      {},
+      { category: '메인', origin: '돼지고기: 국내산' },
+      { category: '국' },
+    ]);
+  });
 });

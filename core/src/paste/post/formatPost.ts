@@ -1,4 +1,6 @@
 import { formatBusinessDate, formatDateTime } from '../../date/formatDate';
+import { groupByCategory } from '../../dish/groupByCategory';
+import type { Dish } from '../../dish/schemas';
 import { formatNumber, formatWon, type Locale } from '../../locale/locale';
 import { formatBundleOffer } from '../../menu/bundleOffer';
 import { removeBundleItems } from '../../menu/bundles';
@@ -6,9 +8,17 @@ import { getClosingTime } from '../../menu/schedule';
 import type { Menu, MenuItem } from '../../menu/schemas';
 import { calculateAvailableQty, getEffectiveClosingQty, isSoldOut } from '../../menu/stock';
 import { getUnitPrice } from '../../order/pricing';
-import { AVAILABILITY_HEADLINES, LINE_MARKERS, LINK_LABELS, PRICE_SEPARATOR } from './postFormat';
+import { AVAILABILITY_HEADLINES, LINE_MARKERS, LINK_LABELS, ORIGIN_LABELS, PRICE_SEPARATOR } from './postFormat';
 
-export type PostInput = { menu: Menu; storeName: string; url: string; locale: Locale };
+export type PostInput = {
+  menu: Menu;
+  storeName: string;
+  url: string;
+  locale: Locale;
+  /** In the order of the store. */
+  categories: string[];
+  dishesByItemId: Record<string, Pick<Dish, 'category' | 'origin'> | undefined>;
+};
 
 const POST_TEXTS = {
   en: {
@@ -80,23 +90,44 @@ function joinSections(sections: string[][]): string {
     .join('\n\n');
 }
 
+/**
+ * Returns a section for each category. An item keeps its index in the menu, which is the number that customers order by.
+ * Items without a category come first, where no heading applies to them.
+ */
+function formatItemSections(
+  { menu, categories, dishesByItemId }: PostInput,
+  formatLines: (item: MenuItem, itemIndex: number) => string[],
+): string[][] {
+  const entries = menu.items
+    .map((item, itemIndex) => ({ lines: formatLines(item, itemIndex), category: dishesByItemId[item.id]?.category }))
+    .filter(({ lines }) => lines.length > 0);
+  return groupByCategory(entries, categories, ({ category }) => category)
+    .sort((first, second) => Number(first.category !== null) - Number(second.category !== null))
+    .map((group) => [
+      ...markLines(LINE_MARKERS.category, group.category),
+      ...group.entries.flatMap(({ lines }) => lines),
+    ]);
+}
+
 /** parseMenuPost reads the result back to the same items, bundles, notice and cutoff. */
 export function formatMenuPost(input: PostInput): string {
   const { menu, locale } = input;
   const texts = POST_TEXTS[locale];
-  const itemLines = menu.items.flatMap((item, itemIndex) => {
+  const itemSections = formatItemSections(input, (item, itemIndex) => {
     if (item.hiddenReason) return [];
     const closingQty = getEffectiveClosingQty(item);
     const limit = closingQty === null ? '' : ` (${texts.formatLimit(formatNumber(closingQty))})`;
     const soldOutMark = isSoldOut(item) ? ` [${texts.soldOut}]` : '';
+    const origin = input.dishesByItemId[item.id]?.origin ?? null;
     return [
       formatItem(item, itemIndex, locale) + limit + soldOutMark,
       ...markLines(LINE_MARKERS.description, item.description),
+      ...markLines(LINE_MARKERS.origin, origin && `${ORIGIN_LABELS[locale]}: ${origin}`),
     ];
   });
   return joinSections([
     [formatTitle(input)],
-    itemLines,
+    ...itemSections,
     formatBundles(input, (item) => item.hiddenReason !== null),
     markLines(LINE_MARKERS.notice, menu.notice),
     formatFooter(input),
@@ -105,15 +136,15 @@ export function formatMenuPost(input: PostInput): string {
 
 /** Omits sold-out and hidden items. The others keep their numbers from the menu post, so "3번" still means the same item. */
 export function formatAvailabilityPost(input: PostInput): string {
-  const { menu, locale } = input;
+  const { locale } = input;
   const texts = POST_TEXTS[locale];
-  const itemLines = menu.items.flatMap((item, itemIndex) => {
+  const itemSections = formatItemSections(input, (item, itemIndex) => {
     const availableQty = calculateAvailableQty(item);
     if (item.hiddenReason || availableQty === 0) return [];
     const remaining = availableQty === null ? '' : ` (${texts.formatRemaining(formatNumber(availableQty))})`;
-    return formatItem(item, itemIndex, locale) + remaining;
+    return [formatItem(item, itemIndex, locale) + remaining];
   });
-  const headline = `${LINE_MARKERS.notice} ${itemLines.length > 0 ? AVAILABILITY_HEADLINES[locale] : texts.allSoldOut}`;
+  const headline = `${LINE_MARKERS.notice} ${itemSections.length > 0 ? AVAILABILITY_HEADLINES[locale] : texts.allSoldOut}`;
   const bundleLines = formatBundles(input, (item) => item.hiddenReason !== null || calculateAvailableQty(item) === 0);
-  return joinSections([[formatTitle(input), headline], itemLines, bundleLines, formatFooter(input)]);
+  return joinSections([[formatTitle(input), headline], ...itemSections, bundleLines, formatFooter(input)]);
 }

@@ -79,3 +79,39 @@ it('lists every line that it did not use', () => {
 
   expect(unusedLines).toEqual(['안녕하세요', '갈비찜 시가', '호박죽']);
 });
+
+it.each([
+  '[국]\n미역국 5,000원\n\n[밑반찬]\n무생채 3,000원\n콩자반 3,000원',
+  '🍲 오늘의 국\n미역국 5,000원\n■ 밑반찬\n-----\n무생채 3,000원\n콩자반 3,000원',
+  '<국>\n미역국\n5,000원\n밑반찬 3,000원\n무생채\n콩자반',
+])('reads the headings of %j as categories', (text) => {
+  expect(parseMenuPost(text).items.map(({ category }) => category)).toEqual(['국', '밑반찬', '밑반찬']);
+});
+
+it.each(['[행복반찬]', '오늘의 반찬', '★ 수요일 메뉴 ★', '4,000원 반찬'])('reads no category from "%s"', (heading) => {
+  expect(parseMenuPost(`${heading}\n잡채 4,000원`).items).toEqual([{ name: '잡채', price: 4000, closingQty: null }]);
+});
+
+it.each([
+  '제육볶음(돼지고기: 국내산) 9,000원\n잡채 6,000원',
+  '제육볶음 9,000원\n원산지: 돼지고기: 국내산\n잡채 6,000원',
+  '제육볶음 9,000원\n잡채 6,000원\n원산지: 제육볶음(돼지고기: 국내산), 쌀(국내산)',
+  '제육볶음 9,000원\n잡채 6,000원\n\n[원산지]\n- 제육볶음 - 돼지고기: 국내산',
+])('reads the origin in %j', (text) => {
+  expect(parseMenuPost(text).items).toEqual([
+    { name: '제육볶음', price: 9000, closingQty: null, origin: '돼지고기: 국내산' },
+    { name: '잡채', price: 6000, closingQty: null },
+  ]);
+});
+
+it('keeps an origin note for the whole post as the notice', () => {
+  expect(parseMenuPost('잡채 6,000원\n원산지: 쌀(국내산)\n고춧가루(중국산)').notice).toBe(
+    '원산지: 쌀(국내산)\n고춧가루(중국산)',
+  );
+});
+
+it('does not extend a heading with a price to a dish at another price', () => {
+  const { items } = parseMenuPost('국 6,000원\n우거지국, 토란탕\n\n안동찜닭 22,000원');
+
+  expect(items.map(({ category }) => category)).toEqual(['국', '국', undefined]);
+});

@@ -3,6 +3,7 @@ import { normalizeSingleLine, normalizeText } from '../../validation/normalizeTe
 import { NOTICE_LINE, REMAINING_STOCK } from '../vocabulary/post';
 import { findPrices } from './findPrices';
 import { readBundleOffer, resolveBundle, type BundleOffer } from './postBundles';
+import { applyCategories } from './postCategories';
 import { readCutoff } from './postCutoff';
 import {
   hasLineMarker,
@@ -14,6 +15,7 @@ import {
   type ParsedBundle,
   type ParsedMenuPost,
 } from './postFormat';
+import { applyOrigins, listOriginNoteIndexes } from './postOrigins';
 import { readPostItems, type PostItems } from './readPostItems';
 
 /** Returns the indexes of the items on the line at lineIndex, or else of those in its paragraph. */
@@ -67,10 +69,17 @@ export function parseMenuPost(text: string): ParsedMenuPost {
   const lines = normalizedText.split('\n').map(normalizeSingleLine);
   const [title = ''] = lines;
   const offers = lines.map((line): BundleOffer | null => (isOwnFormat ? null : readBundleOffer(line)));
-  const postItems = readPostItems(
-    lines.map((line, lineIndex) => offers[lineIndex]?.remainingText ?? line),
-    isOwnFormat,
+  const originNoteIndexes = listOriginNoteIndexes(isOwnFormat ? [] : lines);
+  const itemLines = lines.map((line, lineIndex) =>
+    originNoteIndexes.has(lineIndex) ? '' : (offers[lineIndex]?.remainingText ?? line),
   );
+  const postItems = readPostItems(itemLines, isOwnFormat);
+  applyCategories(postItems, itemLines, isOwnFormat);
+  if (!isOwnFormat)
+    applyOrigins(
+      postItems.items,
+      lines.filter((_, lineIndex) => originNoteIndexes.has(lineIndex)),
+    );
   const isAvailability = isOwnFormat && isAvailabilityPost(normalizedText);
   const post: ParsedMenuPost = {
     items: postItems.items.map((item) => (isAvailability ? { ...item, closingQty: null } : item)),
@@ -85,6 +94,7 @@ export function parseMenuPost(text: string): ParsedMenuPost {
   const triedOffers = new Set(offers.filter(Boolean).slice(0, LIMITS.bundlesPerMenu));
 
   function applyLine(line: string, lineIndex: number): boolean {
+    if (originNoteIndexes.has(lineIndex)) return addNotice(post, line);
     const offer = offers[lineIndex];
     if (offer) {
       if (!triedOffers.has(offer)) return false;

@@ -1,6 +1,13 @@
 /** The layout of the posts that the app writes, shared by the code that writes them and the code that reads them. */
 
-export type ParsedMenuItem = { name: string; price: number; closingQty: number | null; description?: string };
+export type ParsedMenuItem = {
+  name: string;
+  price: number;
+  closingQty: number | null;
+  description?: string;
+  category?: string;
+  origin?: string;
+};
 /** itemIndexes refer to the post's `items`. */
 export type ParsedBundle = { qty: number; price: number; itemIndexes: number[] };
 /** timeOfDay is HH:mm, daysBefore days before the menu's date. */
@@ -18,8 +25,18 @@ export type ParsedMenuPost = {
 };
 
 /** Every line that is not an item starts with a marker, so a notice such as "잡채 500원 할인" is never read as one. */
-export const LINE_MARKERS = { title: '🍱', description: '└', bundle: '🎁', notice: '📢', schedule: '⏰', link: '👉' };
+export const LINE_MARKERS = {
+  title: '🍱',
+  category: '■',
+  description: '└',
+  origin: '🌾',
+  bundle: '🎁',
+  notice: '📢',
+  schedule: '⏰',
+  link: '👉',
+};
 export const PRICE_SEPARATOR = ' — ';
+export const ORIGIN_LABELS = { en: 'Origin', ko: '원산지' };
 export const LINK_LABELS = { en: 'Order here', ko: '주문하기' };
 export const AVAILABILITY_HEADLINES = { en: 'Still available', ko: '아직 주문할 수 있어요' };
 

@@ -6,6 +6,7 @@ import {
   DESCRIPTION_MARKER,
   MARKET_PRICE,
   NOTICE_LINE,
+  ORIGIN_LABEL,
   SENTENCE,
   SHARED_PRICE,
   SIZE_ONLY,
@@ -203,6 +204,9 @@ function applyOwnLine(state: PostState, text: string, lineIndex: number): boolea
     addItems(state, { names: [item.name], closingQty: item.closingQty, lineIndexes: [] }, item.price, lineIndex);
   }
   if (description) updateLastDish(state, lineIndex, { description });
+  const origin = readMarkedText(text, LINE_MARKERS.origin)?.replace(ORIGIN_LABEL, '');
+  const lastItem = state.items.at(-1);
+  if (origin && lastItem) lastItem.origin = origin.slice(0, LIMITS.descriptionLength);
   return item !== null || hasLineMarker(text);
 }
 

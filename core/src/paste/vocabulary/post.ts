@@ -73,9 +73,15 @@ export const BUNDLE_COUNT =
   /(?<!\d)([2-9]|[1-9]\d) ?(?:팩|개|가지|통|봉|for)(?:에| ?(?:구매|주문) ?시| ?묶음| ?골라서?)?[ :=]{0,3}$/;
 export const PACK_SIZE_LABEL = /(?<![\d,])(?:[2-9]|\d\d) ?(?:팩|개|통|봉)(?! ?한정)/;
 
+export const ORIGIN_LABEL = /^[^가-힣a-z\d]{0,6}(?:원산지(?: ?(?:표[시기]|안내))?|origin)[\])>】 :-]{0,4}/i;
+export const ORIGIN_COUNTRY =
+  /(?:국내?|수입|외국|원양|중국|미국|호주|러시아|일본|베트남|태국|브라질|칠레|페루|캐나다|멕시코|스페인|독일|노르웨이|뉴질랜드|제주)산(?![가-힣])/;
+
 /** An allergen, an origin or a warning. */
-export const DESCRIPTION =
-  /포함|함유|들어[가갑있]|알[레러]르?[기지]|원산지|(?:국내?|중국|미국|호주|러시아|수입)산\)?$|매워요|맵지|contains/i;
+export const DESCRIPTION = new RegExp(
+  `포함|함유|들어[가갑있]|알[레러]르?[기지]|원산지|${ORIGIN_COUNTRY.source}\\)?$|매워요|맵지|contains`,
+  'i',
+);
 export const DESCRIPTION_MARKER = /^[ㄴ└→:*-]/;
 
 /** Information for customers, as opposed to a greeting or a heading. */
@@ -84,3 +90,9 @@ export const NOTICE_LINE =
 export const CUTOFF_PHRASE =
   /마감(?! ?(?:세일|할인|특가))|주문[^,]{0,20}까지|까지[^,]{0,10}주문|\borders? (?:close|by)\b/i;
 export const REMAINING_STOCK = /남[음았은]|잔여|재고|\d left\b/i;
+
+/** Brackets or symbols on both sides of a label: "[볶음]", "=== 김치 ===". */
+export const FRAMED_LABEL = /^[^가-힣a-z\d (].*[^가-힣a-z\d .,!?~^)]$/i;
+/** A heading that names the post or a price instead of a kind of dish. */
+export const NON_CATEGORY_HEADING =
+  /^(?:(?:오늘|내일|금일|이번 ?주)의? ?(?:반찬|메뉴)|(?:today's )?menu|메뉴|각)$|\b(?:all|each)\b|요일|\d|모두|전부|균일|품목|아무|골라|짜리|[개팩]당|아래/i;
