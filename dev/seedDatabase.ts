@@ -1,6 +1,7 @@
 import { addCalendarDays, deriveMenuDayId, toBusinessDate, toTimestamp, type MenuDay } from '@chanjang/core';
 import type { Database } from '@chanjang/server/src/database/connection';
 import { findMenuDay, getMenuDay } from '@chanjang/server/src/modules/menus/queries';
+import { seedCatalog } from './seed/seedCatalog';
 import { seedDay, type DayKind } from './seed/seedDay';
 import { runSeedMutation } from './seed/seedMutation';
 import { seedSale } from './seed/seedSale';
@@ -26,5 +27,6 @@ export async function seedDatabase(database: Database, now: Date): Promise<MenuD
     await runSeedMutation(database, owner, lastOrderTime, (context) => seedDay(context, date, kind));
   }
   await runSeedMutation(database, owner, now, seedSale);
+  await runSeedMutation(database, owner, now, seedCatalog);
   return getMenuDay(database, owner.storeId, deriveMenuDayId(owner.storeId, today));
 }

@@ -33,6 +33,7 @@ export * from './dish/catalog';
 export * from './dish/chooseDishes';
 export * from './dish/editDish';
 export * from './dish/groupByCategory';
+export * from './dish/groupSizes';
 export * from './dish/recentSales';
 export * from './dish/requests';
 export * from './dish/schemas';

@@ -101,7 +101,7 @@ function drawDish(name: string): string {
     (index) => `<ellipse rx="1" ry=".5" fill="#fff3d6" transform="rotate(${getRandomByte(index)})"/>`,
   );
   return `
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="-50 -50 100 100" width="800" height="800">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="-50 -50 100 100" width="480" height="480">
       <rect x="-50" y="-50" width="100" height="100" fill="${TABLE_COLORS[getRandomByte(0) % TABLE_COLORS.length]}"/>
       <circle cx="1.5" cy="2.5" r="44" fill="#0002"/>
       <circle r="44" fill="#fdfcf9"/>
@@ -112,8 +112,15 @@ function drawDish(name: string): string {
   `.trim();
 }
 
-export function drawDishPhoto(name: string): Promise<Buffer> {
-  return sharp(Buffer.from(drawDish(name)))
-    .jpeg()
-    .toBuffer();
+/** The server blocks sharp's SVG decoder for its whole process, so it is unblocked only for this drawing. */
+export async function drawDishPhoto(name: string): Promise<Buffer> {
+  const svgDecoder = { operation: ['VipsForeignLoadSvgBuffer'] };
+  sharp.unblock(svgDecoder);
+  try {
+    return await sharp(Buffer.from(drawDish(name)))
+      .jpeg()
+      .toBuffer();
+  } finally {
+    sharp.block(svgDecoder);
+  }
 }

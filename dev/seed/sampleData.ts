@@ -6,8 +6,8 @@ export const REGIONS = ['중동', '상동', '심곡동', '송내동'];
 
 export const DISHES: MenuItemInput[] = [
   { name: '진미채볶음', price: 5000, closingQty: 30 },
-  { name: '멸치볶음', price: 4500, description: '남해 멸치 · 호두, 아몬드 함유' },
-  { name: '잡채', price: 7000, closingQty: 25, description: '300g · 국내산 돼지고기' },
+  { name: '멸치볶음', price: 4500, description: '남해 멸치와 견과류' },
+  { name: '잡채', price: 7000, closingQty: 25, description: '300g' },
   { name: '한우장조림', price: 12_000, closingQty: 12, description: '200g · 메추리알 포함' },
   { name: '무생채', price: 3500 },
   { name: '두부조림', price: 4000, closingQty: 20 },
@@ -30,7 +30,8 @@ export const ALL_DISHES: MenuItemInput[] = [
   ...DISHES,
   { name: '꽈리고추 돼지고기 메추리알 장조림', price: 8500, closingQty: 20 },
   { name: '콩나물무침', price: 3500 },
-  { name: '소불고기', price: 14_000, closingQty: 18, description: '500g · 호주산' },
+  { name: '소불고기(소)', price: 9000, closingQty: 18 },
+  { name: '소불고기(대)', price: 14_000, closingQty: 18 },
   { name: '어묵볶음', price: 4000 },
   { name: '육개장', price: 8000, closingQty: 24 },
   { name: '코다리조림', price: 9000, closingQty: 15 },
@@ -38,7 +39,6 @@ export const ALL_DISHES: MenuItemInput[] = [
   { name: '수제 등심 돈가스와 양배추 샐러드 세트', price: 11_000, closingQty: 20 },
   { name: '열무김치 1kg', price: 11_000 },
   { name: '오징어볶음', price: 10_000, closingQty: 20 },
-  { name: '가지나물', price: 4000 },
   { name: '모둠전', price: 15_000, closingQty: 10, description: '동태전, 호박전, 동그랑땡' },
   { name: '닭볶음탕', price: 13_000, closingQty: 25 },
   { name: '단호박 샐러드', price: 5000 },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RecentSalesTable } from '@/components/dishes/RecentSalesTable';
 import { SoldOutSwitch } from '@/components/menu/SoldOutSwitch';
 import { Button, Stepper } from '@/components/ui';
 import { buildProductionMutation } from '@/lib/menu/menuMutations';
@@ -38,6 +39,7 @@ export function StatusRowControls({ item, date, onEnterBatch }: StatusRowControl
           />
         </View>
       </View>
+      <RecentSalesTable subject={item} beforeDate={date} />
     </View>
   );
 }

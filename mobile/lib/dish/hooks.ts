@@ -68,12 +68,12 @@ export function useServings(dishId: string | null, beforeDate: string): Serving[
   );
 }
 
-/** Without sizeLabel, all sizes are added up. */
-export type SalesSubject = { dishId: string | null; sizeLabel?: string | null };
+/** One size of a dish. */
+export type SalesSubject = Pick<MenuItem, 'dishId' | 'sizeLabel'>;
 
 export function useRecentSales({ dishId, sizeLabel }: SalesSubject, beforeDate: string): DaySales[] {
   const servings = useServings(dishId, beforeDate).filter(
-    (serving) => sizeLabel === undefined || toSizeKey(serving.sizeLabel) === toSizeKey(sizeLabel),
+    (serving) => toSizeKey(serving.sizeLabel) === toSizeKey(sizeLabel),
   );
   return summarizeRecentSales(servings, getToday());
 }

@@ -65,7 +65,9 @@ export function createReview(date: string, menuId: string): PasteReview {
 
 /** Returns the aliases for the next paste. A correction applies to one reading, so an unsaved one keeps the old aliases. */
 export function selectAliases(review: PasteReview, currentAliases: AliasesByDishId): AliasesByDishId | undefined {
-  const areCorrectionsSaved = Object.keys(review.corrections).every((messageKey) => review.savedKeys?.includes(messageKey));
+  const areCorrectionsSaved = Object.keys(review.corrections).every((messageKey) =>
+    review.savedKeys?.includes(messageKey),
+  );
   return areCorrectionsSaved ? currentAliases : review.aliasesByDishId;
 }
 

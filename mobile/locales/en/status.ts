@@ -7,6 +7,7 @@ export const status = {
   toProduce: 'To produce',
   surplus: 'Surplus {{qty}}',
   moved: '{{qty}} moved to a sale',
+  sizeTotal: '{{name}} total',
   remaining: 'Remaining',
   noLimit: 'No limit',
   progress: '{{name}} production progress',

@@ -9,6 +9,7 @@ export const status: typeof en = {
   toProduce: '만들 수량',
   surplus: '여유분 {{qty}}개',
   moved: '세일로 {{qty}}개 옮김',
+  sizeTotal: '{{name}} 합계',
   remaining: '남은 수량',
   noLimit: '제한 없음',
   progress: '{{name}} 생산 진행률',
