@@ -20,6 +20,22 @@ it("groups stops in the order of the store's regions, with no region last", () =
   expect(groups.map((group) => group.region)).toEqual(['중동', '상동', null]);
 });
 
+it('sorts by requestedTime before region, with no time last', () => {
+  const { groups } = buildList([
+    { region: '중동' },
+    { region: '상동', requestedTime: '18:00' },
+    { region: '중동', requestedTime: '18:00' },
+    { region: '상동', requestedTime: '11:30' },
+  ]);
+
+  expect(groups.map(({ requestedTime, region }) => [requestedTime, region])).toEqual([
+    ['11:30', '상동'],
+    ['18:00', '중동'],
+    ['18:00', '상동'],
+    [null, '중동'],
+  ]);
+});
+
 it('sorts the numbers in an address by value, whatever the spacing', () => {
   expect(sortAddresses(['102동 101호', '101동1001호', '101동 902호', '９동 301호'])).toEqual([
     '９동 301호',

@@ -1,24 +1,16 @@
-import { getOrderCustomerName } from '../order/orderFields';
 import { calculatePaymentBalance } from '../order/payment';
 import type { Order } from '../order/schemas';
-import { isFinalStatus } from '../order/status';
 import { toComparisonKey } from '../validation/normalizeText';
+import { listBags, type Bag } from './bags';
 
 const PADDED_NUMBER_LENGTH = 10;
 
-/** The undelivered orders of one customer under one name at one address. Several people can share a phone number. */
-export type DeliveryStop = {
-  key: string;
-  region: string | null;
-  address: string;
-  customerName: string | null;
-  customerPhone: string | null;
-  orders: Order[];
-  amountToCollect: number;
-};
+export type DeliveryStop = Bag & { address: string; amountToCollect: number };
+
+export type DeliveryGroup = { requestedTime: string | null; region: string | null; stops: DeliveryStop[] };
 
 export type DeliveryList = {
-  groups: { region: string | null; stops: DeliveryStop[] }[];
+  groups: DeliveryGroup[];
   stopCount: number;
   amountToCollect: number;
   completedOrderCount: number;
@@ -40,39 +32,31 @@ function sortByAddress(stops: DeliveryStop[]): DeliveryStop[] {
     .map(({ stop }) => stop);
 }
 
-function groupIntoStops(orders: Order[]): DeliveryStop[] {
-  const stopsByKey = new Map<string, DeliveryStop>();
-  for (const order of orders) {
-    const address = order.address ?? '';
-    const customerName = getOrderCustomerName(order);
-    const key = toComparisonKey([order.customerId ?? order.id, customerName, address].join('/'));
-    const stop = stopsByKey.get(key) ?? {
-      key,
-      region: order.region,
-      address,
-      customerName,
-      customerPhone: order.customerPhone,
-      orders: [],
-      amountToCollect: 0,
-    };
-    stop.orders.push(order);
-    stop.amountToCollect += calculatePaymentBalance(order).amountOutstanding;
-    stopsByKey.set(key, stop);
-  }
-  return [...stopsByKey.values()];
+function toStop(bag: Bag): DeliveryStop {
+  const amountToCollect = bag.orders.reduce((sum, order) => sum + calculatePaymentBalance(order).amountOutstanding, 0);
+  return { ...bag, address: bag.address ?? '', amountToCollect };
 }
 
-/** Lists what is left to deliver, in the order of `regions` and then by address. Stops without a region come last. */
-export function buildDeliveryList(orders: Order[], regions: string[]): DeliveryList {
-  const deliveryOrders = orders.filter((order) => order.fulfilment === 'delivery');
-  const openOrders = deliveryOrders.filter((order) => !isFinalStatus(order.status));
-  const stops = sortByAddress(groupIntoStops(openOrders));
+/** `stops` is in requestedTime order. */
+function groupStops(stops: DeliveryStop[], regions: string[]): DeliveryGroup[] {
+  const requestedTimes = new Set(stops.map((stop) => stop.requestedTime));
   const namedRegions = new Set([...regions, ...stops.flatMap((stop) => stop.region ?? [])]);
 
+  return [...requestedTimes].flatMap((requestedTime) => {
+    const stopsAtTime = sortByAddress(stops.filter((stop) => stop.requestedTime === requestedTime));
+    return [...namedRegions, null]
+      .map((region) => ({ requestedTime, region, stops: stopsAtTime.filter((stop) => stop.region === region) }))
+      .filter((group) => group.stops.length > 0);
+  });
+}
+
+/** Lists what is left to deliver by requestedTime, then in the order of `regions`, then by address. Null sorts last. */
+export function buildDeliveryList(orders: Order[], regions: string[]): DeliveryList {
+  const deliveryOrders = orders.filter((order) => order.fulfilment === 'delivery');
+  const stops = listBags(deliveryOrders).map(toStop);
+
   return {
-    groups: [...namedRegions, null]
-      .map((region) => ({ region, stops: stops.filter((stop) => stop.region === region) }))
-      .filter((group) => group.stops.length > 0),
+    groups: groupStops(stops, regions),
     stopCount: stops.length,
     amountToCollect: stops.reduce((sum, stop) => sum + stop.amountToCollect, 0),
     completedOrderCount: deliveryOrders.filter((order) => order.status === 'completed').length,

@@ -30,6 +30,12 @@ it("lists the order, the amount to pay and the bank account in the store's langu
   ]);
 });
 
+it('states the requestedTime', () => {
+  const message = formatConfirmationMessage(buildTestOrder({ requestedTime: '17:30' }), STORE);
+
+  expect(message.split('\n')[1]).toBe('#1 · 3월 10일 (수) · 포장 오후 5:30');
+});
+
 it('omits the bank account when nothing is outstanding', () => {
   const message = formatConfirmationMessage(buildTestOrder({ amountPaid: 12_000 }), { ...STORE, locale: 'en' });
 

@@ -2,6 +2,7 @@ import { formatBusinessDate } from '../date/formatDate';
 import { formatWon } from '../locale/locale';
 import type { Store } from '../store/schemas';
 import { formatLineOptions, listDeductions } from './bill';
+import { formatFulfilment } from './formatFulfilment';
 import { formatItemQty } from './lines';
 import { formatOrderNumber, getOrderCustomerName } from './orderFields';
 import { calculatePaymentBalance } from './payment';
@@ -12,8 +13,6 @@ const TEXTS = {
   en: {
     formatGreeting: (name: string | null) =>
       name ? `Thank you for your order, ${name}.` : 'Thank you for your order.',
-    pickup: 'Pickup',
-    delivery: 'Delivery',
     deliveryFee: 'Delivery fee',
     total: 'Total',
     prepaid: 'From prepaid balance',
@@ -24,8 +23,6 @@ const TEXTS = {
   },
   ko: {
     formatGreeting: (name: string | null) => `${name?.replace(/\s*님$/, '') ?? '고객'}님, 주문 감사합니다.`,
-    pickup: '포장',
-    delivery: '배달',
     deliveryFee: '배달비',
     total: '합계',
     prepaid: '선불금 사용',
@@ -54,7 +51,7 @@ export function formatConfirmationMessage(order: Order, store: Pick<Store, 'name
 
   const lines = [
     `[${store.name}] ${texts.formatGreeting(getOrderCustomerName(order))}`,
-    `${formatOrderNumber(order)} · ${formatBusinessDate(order.businessDate, locale)} · ${texts[order.fulfilment]}`,
+    `${formatOrderNumber(order)} · ${formatBusinessDate(order.businessDate, locale)} · ${formatFulfilment(order, locale)}`,
     order.fulfilment === 'delivery' ? order.address : null,
     '',
     ...order.lines.map(formatOrderLine),

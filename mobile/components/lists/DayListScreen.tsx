@@ -20,11 +20,13 @@ type DayListScreenProps = {
   date: string;
   dayResult: ReturnType<typeof useDay>;
   isEmpty: boolean;
+  /** Controls under the date. */
+  toolbar?: ReactNode;
   children: ReactNode;
 };
 
 /** The frame that the packing and delivery lists share: the date, the load states, Share and Print. */
-export function DayListScreen({ type, title, date, dayResult, isEmpty, children }: DayListScreenProps): ReactElement {
+export function DayListScreen({ type, title, date, dayResult, isEmpty, toolbar, children }: DayListScreenProps): ReactElement {
   const { t } = useTranslation(['lists', 'common']);
   const { store } = useMembership();
   const { shareText } = useTextActions();
@@ -55,7 +57,7 @@ export function DayListScreen({ type, title, date, dayResult, isEmpty, children 
       title={title}
       isScrollable={false}
       isBusy={isFetching && day !== undefined}
-      toolbar={<DateSwitcher value={date} onChange={(nextDate) => router.setParams({ date: nextDate })} />}
+      toolbar={<><DateSwitcher value={date} onChange={(nextDate) => router.setParams({ date: nextDate })} />{toolbar}</>}
       footer={footer}
     >
       {day && !isDayComplete && <Notice tone="warning" message={t('incomplete')} className="mx-4 mt-4" />}

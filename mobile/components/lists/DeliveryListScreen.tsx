@@ -1,4 +1,4 @@
-import { buildDeliveryList, formatNumber, type DeliveryList, type DeliveryStop } from '@chanjang/core';
+import { buildDeliveryList, formatNumber, type DeliveryGroup, type DeliveryStop } from '@chanjang/core';
 import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Truck from 'lucide-react-native/icons/truck';
@@ -6,30 +6,30 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CompleteOrdersSheet } from '@/components/payments/CompleteOrdersSheet';
-import { AmountRow, Card, EmptyState, ListGap, SectionTitle, usePullToRefresh } from '@/components/ui';
-import { listContentStyle } from '@/constants/layout';
+import { AmountRow, Card, Divider, EmptyState, SectionTitle, usePullToRefresh } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
+import { useLocale } from '@/lib/i18n/useLocale';
 import { openNewOrder } from '@/lib/order/navigation';
+import { formatDeliveryGroup } from '@/lib/slip/buildListSlips';
 
 import { DayListScreen } from './DayListScreen';
-import { DeliveryStopCard } from './DeliveryStopCard';
+import { DeliveryStopRow } from './DeliveryStopRow';
 
-type Row =
-  | { type: 'region'; key: string; region: string | null; stopCount: number }
-  | { type: 'stop'; key: string; stop: DeliveryStop };
+type Row = { type: 'group'; key: string; group: DeliveryGroup } | { type: 'stop'; key: string; stop: DeliveryStop };
 
-function buildRows({ groups }: DeliveryList): Row[] {
-  return groups.flatMap(({ region, stops }): Row[] => [
-    { type: 'region', key: `region/${region ?? ''}`, region, stopCount: stops.length },
-    ...stops.map((stop): Row => ({ type: 'stop', key: stop.key, stop })),
+function buildRows(groups: DeliveryGroup[]): Row[] {
+  return groups.flatMap((group): Row[] => [
+    { type: 'group', key: `${group.requestedTime}/${group.region}`, group },
+    ...group.stops.map((stop): Row => ({ type: 'stop', key: stop.key, stop })),
   ]);
 }
 
 export function DeliveryListScreen(): ReactElement {
   const { t } = useTranslation('lists');
   const { regions } = useMembership().store;
+  const locale = useLocale();
   const date = useDateParam();
   const dayResult = useDay(date);
   const orders = dayResult.day?.orders;
@@ -41,7 +41,7 @@ export function DeliveryListScreen(): ReactElement {
   const completingOrders = orders?.filter((order) => completingIds.includes(order.id)) ?? [];
 
   const summary = (
-    <Card className="mb-2 gap-2">
+    <Card className="mx-4 mb-1 mt-3 gap-2">
       <AmountRow label={t('delivery.stopCount')} value={formatNumber(list.stopCount)} />
       <AmountRow variant="total" label={t('delivery.totalToCollect')} value={list.amountToCollect} />
     </Card>
@@ -68,18 +68,17 @@ export function DeliveryListScreen(): ReactElement {
       <FlashList
         key={date}
         {...refreshProps}
-        data={buildRows(list)}
+        data={buildRows(list.groups)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        contentContainerStyle={listContentStyle}
-        ItemSeparatorComponent={ListGap}
+        ItemSeparatorComponent={Divider}
         ListHeaderComponent={isEmpty ? null : summary}
         ListEmptyComponent={emptyState}
         renderItem={({ item: row }) =>
-          row.type === 'region' ? (
-            <SectionTitle title={row.region ?? t('delivery.noRegion')} count={row.stopCount} />
+          row.type === 'group' ? (
+            <SectionTitle title={formatDeliveryGroup(row.group, locale)} count={row.group.stops.length} className="px-4 pb-2" />
           ) : (
-            <DeliveryStopCard
+            <DeliveryStopRow
               stop={row.stop}
               onComplete={(stop) => setCompletingIds(stop.orders.map(({ id }) => id))}
             />

@@ -1,9 +1,10 @@
-import { getOrderRegion, type Order } from '@chanjang/core';
+import { formatFulfilment, getOrderRegion, type Order } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, DetailRow, Divider } from '@/components/ui';
+import { useLocale } from '@/lib/i18n/useLocale';
 import { joinDetails } from '@/lib/text/joinDetails';
 
 import { OrderCustomerRow } from './OrderCustomerRow';
@@ -12,12 +13,15 @@ type OrderCustomerCardProps = { order: Order; saleTitle: string | undefined };
 
 export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps): ReactElement {
   const { t } = useTranslation(['orderDetail', 'common']);
+  const locale = useLocale();
   const region = getOrderRegion(order);
   const fields = [
     { name: 'submittedName', value: order.submittedName === order.customerName ? null : order.submittedName },
-    { name: 'fulfilment', value: joinDetails([t(`common:fulfilment.${order.fulfilment}`), region]) },
+    { name: 'fulfilment', value: joinDetails([formatFulfilment(order, locale), region]) },
     { name: 'address', value: order.fulfilment === 'delivery' ? order.address : null },
     { name: 'memo', value: order.memo },
+    { name: 'payerName', value: order.payerName },
+    { name: 'cashReceiptNumber', value: order.cashReceiptNumber },
     { name: 'source', value: joinDetails([t(`common:source.${order.source}`), saleTitle]) },
   ] as const;
 

@@ -3,13 +3,19 @@ import {
   buildDeliveryList,
   buildPackingList,
   formatBusinessDate,
+  formatFulfilment,
   formatNumber,
   formatOrderNumber,
   formatPhone,
+  formatTimeOfDay,
   formatWon,
   FULFILMENTS,
+  isBagReady,
+  listBags,
   sumLineQty,
+  type Bag,
   type DaySnapshot,
+  type DeliveryGroup,
   type DeliveryStop,
   type Locale,
   type Order,
@@ -63,18 +69,47 @@ function buildPackingListSlip(day: DaySnapshot, store: ListStore): Slip {
   ];
 }
 
+function buildOrderContents(order: Order, locale: Locale): SlipBlock[] {
+  const blocks: SlipBlock[] = [{ type: 'text', text: `${formatOrderNumber(order)} ${formatCompactLines(order)}` }];
+  if (order.memo) blocks.push({ type: 'text', text: `${resources[locale].slip.memo}: ${order.memo}` });
+  return blocks;
+}
+
+function buildBag(bag: Bag, locale: Locale): SlipBlock[] {
+  const name = bag.customerName ?? resources[locale].orders.unnamedCustomer;
+  const checkbox = isBagReady(bag) ? '[V]' : '[ ]';
+  return [
+    { type: 'text', text: `${checkbox} ${name} · ${formatFulfilment(bag, locale)}`, style: 'bold' },
+    ...bag.orders.flatMap((order) => buildOrderContents(order, locale)),
+    { type: 'rule' },
+  ];
+}
+
+function buildBagListSlip(day: DaySnapshot, store: ListStore): Slip {
+  const labels = resources[store.locale].lists.bags;
+  const bags = listBags(day.orders);
+  return [
+    ...buildHeader(labels.title, day.date, store),
+    ...bags.flatMap((bag) => buildBag(bag, store.locale)),
+    { type: 'row', label: labels.bagCount, value: formatNumber(bags.length), style: 'bold' },
+  ];
+}
+
+/** Returns "5:30 PM 중동", or the region alone when requestedTime is null. */
+export function formatDeliveryGroup({ requestedTime, region }: DeliveryGroup, locale: Locale): string {
+  const regionLabel = region ?? resources[locale].lists.delivery.noRegion;
+  return requestedTime === null ? regionLabel : `${formatTimeOfDay(requestedTime, locale)} ${regionLabel}`;
+}
+
 function buildStop(stop: DeliveryStop, locale: Locale): SlipBlock[] {
-  const { common, lists, slip } = resources[locale];
+  const { common, lists } = resources[locale];
   const amountText = stop.amountToCollect > 0 ? formatWon(stop.amountToCollect, locale) : common.paymentStatus.paid;
   const blocks: SlipBlock[] = [{ type: 'text', text: stop.address, style: 'bold' }];
 
   if (stop.customerName) {
     blocks.push({ type: 'row', label: stop.customerName, value: formatPhone(stop.customerPhone ?? '') });
   }
-  for (const order of stop.orders) {
-    blocks.push({ type: 'text', text: `${formatOrderNumber(order)} ${formatCompactLines(order)}` });
-    if (order.memo) blocks.push({ type: 'text', text: `${slip.memo}: ${order.memo}` });
-  }
+  blocks.push(...stop.orders.flatMap((order) => buildOrderContents(order, locale)));
   blocks.push({ type: 'row', label: lists.delivery.toCollect, value: amountText, style: 'bold' }, { type: 'rule' });
   return blocks;
 }
@@ -84,18 +119,24 @@ function buildDeliveryListSlip(day: DaySnapshot, store: ListStore): Slip {
   const { groups, stopCount, amountToCollect } = buildDeliveryList(day.orders, store.regions);
   return [
     ...buildHeader(delivery.title, day.date, store),
-    ...groups.flatMap(({ region, stops }): SlipBlock[] => [
-      { type: 'text', text: `[${region ?? delivery.noRegion}]`, style: 'large' },
-      ...stops.flatMap((stop) => buildStop(stop, store.locale)),
+    ...groups.flatMap((group): SlipBlock[] => [
+      { type: 'text', text: `[${formatDeliveryGroup(group, store.locale)}]`, style: 'large' },
+      ...group.stops.flatMap((stop) => buildStop(stop, store.locale)),
     ]),
     { type: 'row', label: delivery.stopCount, value: formatNumber(stopCount) },
     { type: 'row', label: delivery.totalToCollect, value: formatWon(amountToCollect, store.locale), style: 'bold' },
   ];
 }
 
-export const LIST_TYPES = ['packingList', 'deliveryList'] as const;
+export const LIST_TYPES = ['packingList', 'bagList', 'deliveryList'] as const;
 export type ListType = (typeof LIST_TYPES)[number];
 
+const SLIP_BUILDERS: Record<ListType, (day: DaySnapshot, store: ListStore) => Slip> = {
+  packingList: buildPackingListSlip,
+  bagList: buildBagListSlip,
+  deliveryList: buildDeliveryListSlip,
+};
+
 export function buildListSlip(type: ListType, day: DaySnapshot, store: ListStore): Slip {
-  return type === 'packingList' ? buildPackingListSlip(day, store) : buildDeliveryListSlip(day, store);
+  return SLIP_BUILDERS[type](day, store);
 }

@@ -82,3 +82,7 @@ it('prints the options of a line and each deduction', () => {
     'Total                      9,000',
   ]);
 });
+
+it('prints the requestedTime under the fulfilment', () => {
+  expect(layOutOrder({ requestedTime: '17:30' }).slice(2, 4)).toEqual(['#1        Pickup', '         5:30 PM']);
+});

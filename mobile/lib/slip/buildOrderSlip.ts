@@ -6,6 +6,7 @@ import {
   formatNumber,
   formatOrderNumber,
   formatPhone,
+  formatTimeOfDay,
   formatWon,
   getOrderCustomerName,
   isOrderPrinted,
@@ -36,6 +37,9 @@ function buildHeader(order: Order, { name, locale }: SlipStore): SlipBlock[] {
   ];
   if (mark) blocks.push({ type: 'text', text: `** ${mark} **`, style: 'bold', isCentered: true });
   blocks.push({ type: 'row', label: formatOrderNumber(order), value: fulfilment[order.fulfilment], style: 'large' });
+  if (order.requestedTime !== null) {
+    blocks.push({ type: 'row', label: '', value: formatTimeOfDay(order.requestedTime, locale), style: 'large' });
+  }
   return blocks;
 }
 

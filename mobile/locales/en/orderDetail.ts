@@ -15,6 +15,8 @@ export const orderDetail = {
     submittedName: 'Ordered as',
     temporaryNumber: 'Temp. no.',
     memo: 'Memo',
+    payerName: 'Payer name',
+    cashReceiptNumber: 'Cash receipt',
     rawMessage: 'Original message',
   },
   items: 'Items',

@@ -17,6 +17,8 @@ export const orderDetail: typeof en = {
     submittedName: '주문자',
     temporaryNumber: '임시 번호',
     memo: '메모',
+    payerName: '입금자명',
+    cashReceiptNumber: '현금영수증',
     rawMessage: '주문 원문',
   },
   items: '주문 내역',

@@ -205,6 +205,19 @@ describe('lists', () => {
     expect((await waitForSlips(printer, 1))[0]).toContain('똠얌꿍                         3');
   });
 
+  it('marks every order of a ticked bag ready', async () => {
+    const { shop, menuDay } = await renderShop({ url: '/packing-list' });
+    const fields = { name: 'Lee', phone: '01055556666' };
+    await shop.submitLinkOrder(menuDay, { ...fields, qty: 1 });
+    await shop.submitLinkOrder(menuDay, { ...fields, qty: 2 });
+    await pressControl('radio', 'Bags');
+    await screen.findByText('#4');
+
+    await pressControl('checkbox', 'Bag of Lee is ready');
+
+    await waitForOrders(shop, [{ status: 'new' }, { status: 'new' }, { status: 'ready' }, { status: 'ready' }]);
+  });
+
   it('shares the delivery list as text, in address order', async () => {
     const { shop, menuDay, app } = await renderShop({ url: '/delivery-list' });
     await shop.submitLinkOrder(menuDay, { phone: '01055556666', fulfilment: 'delivery', address: '중동 101동 902호' });
