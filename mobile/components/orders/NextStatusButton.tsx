@@ -7,20 +7,20 @@ import { Button } from '@/components/ui';
 import { DOUBLE_TAP_MS } from '@/lib/form/useDoubleTapGuard';
 import type { ChangeOrderStatus } from '@/lib/order/hooks';
 
-const CARD_VARIANTS = { confirmed: 'primary', ready: 'tinted', completed: 'secondary' } as const;
+const ROW_VARIANTS = { confirmed: 'primary', ready: 'tinted', completed: 'secondary' } as const;
 
 type NextStatusButtonProps = {
   order: Order;
   onChangeStatus: ChangeOrderStatus;
-  /** 'small' is for a card, 'large' for an action bar. */
-  size?: 'small' | 'large';
+  /** 'compact' is for a row, 'large' for an action bar. */
+  size?: 'compact' | 'large';
 };
 
 /** Renders nothing for a completed or cancelled order. In a recycled row it needs `key={order.id}`. */
 export function NextStatusButton({
   order,
   onChangeStatus,
-  size = 'small',
+  size = 'compact',
 }: NextStatusButtonProps): ReactElement | null {
   const { t } = useTranslation('orders');
   const [isCompleting, setIsCompleting] = useState(false);
@@ -43,9 +43,9 @@ export function NextStatusButton({
       <Button
         label={label}
         accessibilityLabel={`${label} ${formatOrderNumber(order)}`}
-        variant={size === 'small' ? CARD_VARIANTS[nextStatus] : 'primary'}
+        variant={size === 'compact' ? ROW_VARIANTS[nextStatus] : 'primary'}
         size={size}
-        className={size === 'small' ? 'min-w-32' : 'flex-1'}
+        className={size === 'compact' ? 'min-w-[88px]' : 'flex-1'}
         disabled={enabledStatus !== order.status}
         onPress={() => (needsPayment ? setIsCompleting(true) : onChangeStatus(order, nextStatus))}
       />

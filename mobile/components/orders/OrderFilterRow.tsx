@@ -1,9 +1,9 @@
-import { FULFILMENTS, ORDER_SOURCES, type OrderFilters } from '@chanjang/core';
+import { FULFILMENTS, ORDER_SORTS, ORDER_SOURCES, type OrderFilters } from '@chanjang/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Chip, ChipRow, Select } from '@/components/ui';
+import { usePreferencesStore } from '@/store/preferencesStore';
 
 type OrderFilterRowProps = { filters: OrderFilters; regions: string[]; onChange: (filters: OrderFilters) => void };
 
@@ -13,11 +13,18 @@ export const OrderFilterRow = memo(function OrderFilterRow({
   onChange,
 }: OrderFilterRowProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
+  const { orderSort, setOrderSort } = usePreferencesStore();
   const allOption = { value: null, label: t('common:all') };
 
   return (
-    <View className="-mt-2 pb-2">
       <ChipRow isScrollable>
+        <Select
+          variant="chip"
+          label={t('sort.label')}
+          options={ORDER_SORTS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+          value={orderSort}
+          onChange={setOrderSort}
+        />
         <Chip
           role="checkbox"
           label={t('common:paymentStatus.unpaid')}
@@ -48,6 +55,5 @@ export const OrderFilterRow = memo(function OrderFilterRow({
           onChange={(source) => onChange({ ...filters, source })}
         />
       </ChipRow>
-    </View>
   );
 });

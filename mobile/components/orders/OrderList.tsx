@@ -2,26 +2,24 @@ import type { Order } from '@chanjang/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { ListGap, usePullToRefresh } from '@/components/ui';
-import { listContentStyle } from '@/constants/layout';
+import { Divider, usePullToRefresh } from '@/components/ui';
 import type { ChangeOrderStatus } from '@/lib/order/hooks';
 import type { OrderSelection } from '@/lib/order/useOrderSelection';
 
-import { OrderCard } from './OrderCard';
+import { OrderRow } from './OrderRow';
 
 type OrderListProps = {
   orders: Order[];
-  header?: ReactElement;
   emptyState: ReactElement;
-  selection?: OrderSelection;
+  selection: OrderSelection;
   /** The list scrolls to its top when this value changes. */
-  scrollResetKey?: string;
+  scrollResetKey: string;
   onChangeStatus: ChangeOrderStatus;
   onRefresh: () => Promise<unknown>;
 };
 
 export function OrderList(props: OrderListProps): ReactElement {
-  const { orders, header, emptyState, selection, scrollResetKey, onChangeStatus, onRefresh } = props;
+  const { orders, emptyState, selection, scrollResetKey, onChangeStatus, onRefresh } = props;
   const refreshProps = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<Order>>(null);
 
@@ -35,20 +33,18 @@ export function OrderList(props: OrderListProps): ReactElement {
       ref={listRef}
       data={orders}
       keyExtractor={(order) => order.id}
-      contentContainerStyle={listContentStyle}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // By default a new first order is inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={ListGap}
-      ListHeaderComponent={header}
+      ItemSeparatorComponent={Divider}
       ListEmptyComponent={emptyState}
       renderItem={({ item: order }) => (
-        <OrderCard
+        <OrderRow
           order={order}
-          isSelected={selection?.selectedIds?.has(order.id)}
+          isSelected={selection.selectedIds?.has(order.id)}
           onChangeStatus={onChangeStatus}
-          onToggleSelection={selection?.toggleOrder}
+          onToggleSelection={selection.toggleOrder}
         />
       )}
     />

@@ -1,34 +1,32 @@
-import { EMPTY_ORDER_FILTERS, filterOrders } from '@chanjang/core';
+import { EMPTY_ORDER_FILTERS, filterOrders, listMenus, sortOrders } from '@chanjang/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { BackToTodayButton } from '@/components/day/BackToTodayButton';
-import { ListsButton } from '@/components/lists/ListsButton';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
-import { Button, DateSwitcher, LoadState, Screen, SearchField } from '@/components/ui';
-import { useMembership } from '@/lib/auth/hooks';
+import { Button, DateSwitcher, LoadState, Screen, useIsNarrowScreen } from '@/components/ui';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useChangeOrderStatus } from '@/lib/order/hooks';
-import { listOrdersByStatus } from '@/lib/order/orderList';
+import { filterOrdersByStatus } from '@/lib/order/orderList';
 import { useOrderSelection } from '@/lib/order/useOrderSelection';
 import { useStatusFilter } from '@/lib/order/useStatusFilter';
 import { joinDetails } from '@/lib/text/joinDetails';
+import { usePreferencesStore } from '@/store/preferencesStore';
 
-import { NewOrderButton } from './NewOrderButton';
 import { NoOrdersState } from './NoOrdersState';
-import { OrderFilterRow } from './OrderFilterRow';
 import { OrderList } from './OrderList';
+import { OrdersHeaderActions } from './OrdersHeaderActions';
 import { OrderStatusTabs } from './OrderStatusTabs';
+import { OrdersToolbar } from './OrdersToolbar';
 import { SelectionBar } from './SelectionBar';
 
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const { formatBusinessDate } = useFormatters();
-  const { regions } = useMembership().store;
+  const isNarrowScreen = useIsNarrowScreen();
+  const orderSort = usePreferencesStore((state) => state.orderSort);
   const [date, setDate] = useSelectedDate();
   const [statusFilter, setStatusFilter] = useStatusFilter();
   const [filters, setFilters] = useState(EMPTY_ORDER_FILTERS);
@@ -41,12 +39,13 @@ export function OrdersScreen(): ReactElement {
     [day, filters, findCustomer],
   );
   const listedOrders = useMemo(
-    () => listOrdersByStatus(matchingOrders ?? [], statusFilter),
-    [matchingOrders, statusFilter],
+    () => sortOrders(filterOrdersByStatus(matchingOrders ?? [], statusFilter), orderSort),
+    [matchingOrders, statusFilter, orderSort],
   );
   const selection = useOrderSelection(day?.orders ?? [], listedOrders);
   const isSelecting = selection.selectedIds !== null;
   const hiddenLabel = selection.hiddenCount > 0 && t('selection.hidden', { count: selection.hiddenCount });
+  const dateSwitcher = !isSelecting && <DateSwitcher value={date} onChange={setDate} isCompact={!isNarrowScreen} />;
 
   function clearFilters(): void {
     setFilters(EMPTY_ORDER_FILTERS);
@@ -57,6 +56,7 @@ export function OrdersScreen(): ReactElement {
     <Screen
       title={isSelecting ? t('selection.title', { count: selection.selectedOrders.length }) : t('common:tab.orders')}
       subtitle={isSelecting ? joinDetails([formatBusinessDate(date), hiddenLabel]) : undefined}
+      titleControl={!isNarrowScreen && dateSwitcher}
       isScrollable={false}
       isBusy={isFetching && day !== undefined}
       actions={
@@ -69,49 +69,38 @@ export function OrdersScreen(): ReactElement {
             onPress={selection.endSelection}
           />
         ) : (
-          <>
-            <BackToTodayButton />
-            <ListsButton date={date} />
-            {day && <NewOrderButton day={day} />}
-          </>
+          <OrdersHeaderActions hasMenu={day !== undefined && listMenus(day).length > 0} />
         )
       }
       toolbar={
         <>
-          {!isSelecting && <DateSwitcher value={date} onChange={setDate} />}
-          <View className="flex-row gap-2">
-            <SearchField
-              label={t('search.label')}
-              placeholder={t('search.placeholder')}
-              className="flex-1"
-              value={filters.query}
-              onChangeText={(query) => setFilters({ ...filters, query })}
-            />
-            {!isSelecting && (
-              <Button
-                label={t('common:action.select')}
-                accessibilityLabel={t('selection.start')}
-                variant="secondary"
-                size="small"
-                disabled={listedOrders.length === 0}
-                onPress={() => selection.selectOrders([])}
-              />
-            )}
-          </View>
-          <OrderStatusTabs orders={matchingOrders} value={statusFilter} onChange={setStatusFilter} />
+          {isNarrowScreen && dateSwitcher}
+          <OrdersToolbar
+            statusTabs={<OrderStatusTabs orders={matchingOrders} value={statusFilter} onChange={setStatusFilter} />}
+            selectButton={
+              !isSelecting && (
+                <Button
+                  label={t('common:action.select')}
+                  accessibilityLabel={t('selection.start')}
+                  variant="text"
+                  size="compact"
+                  className="min-w-11"
+                  disabled={listedOrders.length === 0}
+                  onPress={() => selection.selectOrders([])}
+                />
+              )
+            }
+            filters={filters}
+            onChange={setFilters}
+          />
         </>
       }
       footer={isSelecting && <SelectionBar listedOrders={listedOrders} selection={selection} />}
     >
       {day ? (
         <OrderList
-          scrollResetKey={`${date}/${statusFilter}/${filters.query}`}
+          scrollResetKey={`${date}/${statusFilter}/${orderSort}/${Object.values(filters).join('/')}`}
           orders={listedOrders}
-          header={
-            day.orders.length > 0 ? (
-              <OrderFilterRow filters={filters} regions={regions} onChange={setFilters} />
-            ) : undefined
-          }
           emptyState={<NoOrdersState day={day} onShowAll={clearFilters} />}
           selection={selection}
           onChangeStatus={changeOrderStatus}

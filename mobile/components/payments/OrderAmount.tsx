@@ -7,10 +7,15 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 
-type OrderAmountProps = { order: Order; className?: string };
+type OrderAmountProps = {
+  order: Order;
+  /** Puts the total above the figure instead of before it. */
+  isStacked?: boolean;
+  className?: string;
+};
 
 /** The prominent figure of an order in a list: what is left to collect or refund, or else its total. */
-export function OrderAmount({ order, className }: OrderAmountProps): ReactElement {
+export function OrderAmount({ order, isStacked, className }: OrderAmountProps): ReactElement {
   const { t } = useTranslation('payments');
   const { formatWon } = useFormatters();
   const { amountOutstanding, refundDue } = calculatePaymentBalance(order);
@@ -19,7 +24,7 @@ export function OrderAmount({ order, className }: OrderAmountProps): ReactElemen
   const textColor = isCancelledTotal ? 'textMuted' : 'text';
 
   return (
-    <View className={clsx('flex-row items-baseline gap-1.5', className)}>
+    <View className={clsx(isStacked ? 'items-end' : 'flex-row items-baseline gap-1.5', className)}>
       {amount !== order.total && (
         <Text variant="caption" color="textMuted">
           {t('orderTotal', { amount: formatWon(order.total) })}

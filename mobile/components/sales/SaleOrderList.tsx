@@ -3,10 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { OrderCard } from '@/components/orders/OrderCard';
-import { EmptyState, ListGap, LoadingState, Text, usePullToRefresh } from '@/components/ui';
-import { listContentStyle } from '@/constants/layout';
+import { OrderRow } from '@/components/orders/OrderRow';
+import { Divider, EmptyState, LoadingState, Text, usePullToRefresh } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useChangeOrderStatus } from '@/lib/order/hooks';
 
@@ -34,15 +34,14 @@ export function SaleOrderList({ orders, isLoading, isPartial, onRefresh }: SaleO
       {...refreshProps}
       data={latestOrders}
       keyExtractor={(order) => order.id}
-      contentContainerStyle={listContentStyle}
       // By default a new first order is inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={ListGap}
+      ItemSeparatorComponent={Divider}
       ListHeaderComponent={
-        <>
+        <View className="px-4 pt-4">
           {isPartial && <PartialDataNotice onRetry={onRefresh} />}
           {orders.length > 0 && <SaleStatsCard orders={orders} />}
-        </>
+        </View>
       }
       ListEmptyComponent={
         isLoading ? (
@@ -54,11 +53,11 @@ export function SaleOrderList({ orders, isLoading, isPartial, onRefresh }: SaleO
       renderItem={({ item: order, index }) => (
         <>
           {order.businessDate !== latestOrders[index - 1]?.businessDate && (
-            <Text role="heading" variant="label" color="textMuted" className="px-1 pb-2">
+            <Text role="heading" variant="label" color="textMuted" className="px-4 py-2">
               {formatBusinessDate(order.businessDate)}
             </Text>
           )}
-          <OrderCard order={order} onChangeStatus={changeOrderStatus} />
+          <OrderRow order={order} onChangeStatus={changeOrderStatus} />
         </>
       )}
     />

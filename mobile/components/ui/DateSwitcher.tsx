@@ -1,4 +1,5 @@
 import { addCalendarDays } from '@chanjang/core';
+import { clsx } from 'clsx';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -18,6 +19,8 @@ type DateSwitcherProps = {
   /** A business date, 'YYYY-MM-DD'. */
   value: string;
   onChange: (businessDate: string) => void;
+  /** For a header row: has no calendar icon, and puts "Today" under the date. */
+  isCompact?: boolean;
 };
 
 function getRelativeDay(businessDate: string): 'yesterday' | 'today' | 'tomorrow' | null {
@@ -28,7 +31,7 @@ function getRelativeDay(businessDate: string): 'yesterday' | 'today' | 'tomorrow
   return null;
 }
 
-export function DateSwitcher({ value, onChange }: DateSwitcherProps): ReactElement {
+export function DateSwitcher({ value, onChange, isCompact }: DateSwitcherProps): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
   const { formatBusinessDate } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -47,9 +50,9 @@ export function DateSwitcher({ value, onChange }: DateSwitcherProps): ReactEleme
         aria-label={t('date.choose')}
         aria-valuetext={formatBusinessDate(value)}
         onPress={() => setIsPickerOpen(true)}
-        className="min-h-11 flex-1 flex-row items-center justify-center gap-1.5 active:opacity-50"
+        className={clsx('min-h-11 flex-1 items-center justify-center active:opacity-50', !isCompact && 'flex-row gap-1.5')}
       >
-        <Icon icon={Calendar} size={16} />
+        {!isCompact && <Icon icon={Calendar} size={16} />}
         <Text variant="bodyStrong" className="shrink">
           {formatBusinessDate(value)}
         </Text>

@@ -9,6 +9,8 @@ import { useDelayedFlag } from './useDelayedFlag';
 export type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
+  /** Displayed instead of `title` and `subtitle`. */
+  titleControl?: ReactNode;
   /** Replaces the back button. */
   leading?: ReactNode;
   /** IconButtons, small Buttons or a badge, at the right. */
@@ -20,6 +22,7 @@ export type ScreenHeaderProps = {
 export function ScreenHeader({
   title,
   subtitle,
+  titleControl,
   leading,
   actions,
   isBusy = false,
@@ -35,6 +38,7 @@ export function ScreenHeader({
         <View className="min-w-4 pl-1">{hasBackButton && <BackButton />}</View>
       )}
       <View className="flex-1 pr-2">
+        {titleControl || (<>
         <Text role="heading" variant="title" numberOfLines={1}>
           {title}
         </Text>
@@ -43,6 +47,7 @@ export function ScreenHeader({
             {subtitle}
           </Text>
         ) : null}
+</>)}
       </View>
       {hasSpinner && (
         <View className="px-2">

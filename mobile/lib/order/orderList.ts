@@ -2,9 +2,8 @@ import type { MutationInput, Order, OrderStatus } from '@chanjang/core';
 
 export type StatusFilter = OrderStatus | 'all';
 
-/** Returns the matching orders, latest first. `orders` is in number order, as in a DaySnapshot. */
-export function listOrdersByStatus(orders: Order[], statusFilter: StatusFilter): Order[] {
-  return orders.filter((order) => statusFilter === 'all' || order.status === statusFilter).reverse();
+export function filterOrdersByStatus(orders: Order[], statusFilter: StatusFilter): Order[] {
+  return orders.filter((order) => statusFilter === 'all' || order.status === statusFilter);
 }
 
 export function getMutationOrderId(mutation: MutationInput): string | null {

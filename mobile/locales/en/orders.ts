@@ -1,5 +1,6 @@
 export const orders = {
   newOrder: 'New order',
+  backToToday: 'Today',
   statusTabs: 'Order status',
   moreLines: '+{{count}} more',
   unnamedCustomer: 'Guest',
@@ -9,8 +10,9 @@ export const orders = {
     ready: 'Mark ready',
     completed: 'Complete',
   },
-  search: { label: 'Search orders', placeholder: 'Number, name, phone, memo' },
-  filter: { fulfilment: 'Fulfilment', region: 'Region', source: 'Source' },
+  search: { open: 'Search', close: 'Close search', label: 'Search orders', placeholder: 'Number, name, phone, memo' },
+  sort: { label: 'Sort', newest: 'Newest first', requestedTime: 'By requested time' },
+  filter: { open: 'Filter and sort', close: 'Clear filters', fulfilment: 'Fulfilment', region: 'Region', source: 'Source' },
   selection: {
     cancel: 'Cancel',
     cancelLabel: 'Cancel the selected orders',

@@ -2,6 +2,7 @@ import type { orders as en } from '../en/orders';
 
 export const orders: typeof en = {
   newOrder: '주문 입력',
+  backToToday: '오늘로',
   statusTabs: '주문 상태',
   moreLines: '외 {{count}}가지',
   unnamedCustomer: '손님',
@@ -11,8 +12,9 @@ export const orders: typeof en = {
     ready: '준비 완료',
     completed: '완료 처리',
   },
-  search: { label: '주문 검색', placeholder: '번호, 이름, 전화, 금액, 메모' },
-  filter: { fulfilment: '포장·배달', region: '지역', source: '경로' },
+  search: { open: '검색', close: '검색 닫기', label: '주문 검색', placeholder: '번호, 이름, 전화, 금액, 메모' },
+  sort: { label: '정렬', newest: '최신순', requestedTime: '받을 시간순' },
+  filter: { open: '필터와 정렬', close: '필터 해제', fulfilment: '포장·배달', region: '지역', source: '경로' },
   selection: {
     cancel: '주문 취소',
     cancelLabel: '선택한 주문 취소',

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { OrderCardSummary } from '@/components/orders/OrderCardSummary';
+import { OrderRowSummary } from '@/components/orders/OrderRowSummary';
 
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
@@ -9,8 +9,8 @@ import { selectOption } from '../pickers';
 import { waitForOrders } from '../serverState';
 
 // Records each render of a row.
-jest.mock('@/components/orders/OrderCardSummary', () => ({
-  OrderCardSummary: jest.fn(jest.requireActual('@/components/orders/OrderCardSummary').OrderCardSummary),
+jest.mock('@/components/orders/OrderRowSummary', () => ({
+  OrderRowSummary: jest.fn(jest.requireActual('@/components/orders/OrderRowSummary').OrderRowSummary),
 }));
 
 /** Each order is for 6,000 won unless its fields say otherwise. */
@@ -98,6 +98,7 @@ it.each([
 it('acts on a selection that was made over several searches', async () => {
   const { shop } = await renderOrders([{}, {}, {}]);
   await pressButton('Select orders');
+  await pressButton('Search');
   await fillField('Search orders', '1');
   await pressControl('checkbox', 'Select all');
   await fillField('Search orders', '3');
@@ -108,7 +109,7 @@ it('acts on a selection that was made over several searches', async () => {
   await waitForOrders(shop, [{ status: 'confirmed' }, { status: 'new' }, { status: 'confirmed' }]);
 });
 
-it('ignores a second tap that lands on the next card', async () => {
+it('ignores a second tap that lands on the next row', async () => {
   await renderOrders([{}, {}]);
   const buttons = await screen.findAllByRole('button', { name: /^Confirm #/ });
 
@@ -124,6 +125,7 @@ it.each([
   { filter: 'Source', option: 'Comment' },
 ])('lists and counts only the orders whose $filter is $option', async ({ filter, option }) => {
   await renderOrders([{}, { fulfilment: 'delivery', address: '상동 12', source: 'comment' }]);
+  await pressButton('Filter and sort');
 
   await selectOption(filter, option);
 
@@ -134,6 +136,7 @@ it.each([
 it('hides paid orders under the Unpaid filter', async () => {
   const { shop, orders } = await renderOrders([{}, {}]);
   await shop.owner.post(`/orders/${orders[0].id}/payments`, { amount: 6000, method: 'card' });
+  await pressButton('Filter and sort');
 
   await pressControl('checkbox', 'Unpaid');
 
@@ -142,13 +145,35 @@ it('hides paid orders under the Unpaid filter', async () => {
 
 it('finds a synced order by its temporary number', async () => {
   await renderOrders([{ temporaryNumber: 'P-7KQ2M' }, {}]);
+  await pressButton('Search');
 
   await fillField('Search orders', 'p-7kq');
 
   await waitFor(() => expect(listShownNumbers()).toEqual(['#1']));
 });
 
-describe('with 1,000 orders', () => {
+it('lists every order again when the search field is closed', async () => {
+  await renderOrders([{}, {}]);
+  await pressButton('Search');
+  await fillField('Search orders', '1');
+  await screen.findByLabelText('All 1');
+
+  await pressButton('Close search');
+
+  expect(await screen.findByLabelText('All 2')).toBeOnTheScreen();
+});
+
+it('sorts by requested time', async () => {
+  await renderOrders([{ requestedTime: '17:30' }, { requestedTime: '11:00' }, {}]);
+  await pressButton('Filter and sort');
+
+  await selectOption('Sort', 'By requested time');
+
+  // FlashList positions recycled rows absolutely, so the tree is not in display order.
+  expect(screen.UNSAFE_getByType(FlashList.type).props.data).toMatchObject([{ number: 2 }, { number: 1 }, { number: 3 }]);
+});
+
+describe('with 1,500 orders', () => {
   // The tests share one shop because it takes seconds to fill. Neither depends on an order's status.
   let shop;
   let latestOrder;
@@ -156,32 +181,32 @@ describe('with 1,000 orders', () => {
   beforeAll(async () => {
     shop = await createShop();
     const menuDay = await shop.openMenuDay();
-    for (let index = 0; index < 1000; index += 1) latestOrder = await shop.createOrder(menuDay);
+    for (let index = 0; index < 1500; index += 1) latestOrder = await shop.createOrder(menuDay);
   });
 
   it('counts every order and scrolls to the first', async () => {
     await renderApp({ user: shop.owner, url: '/orders' });
-    await screen.findByLabelText('All 1000');
-    await screen.findByText('#1000');
+    await screen.findByLabelText('All 1500');
+    await screen.findByText('#1500');
 
     const { data, ref } = screen.UNSAFE_getByType(FlashList.type).props;
-    const contentOffset = { x: 0, y: ref.current.getLayout(999).y };
-    fireEvent.scroll(screen.getByText('#1000'), { nativeEvent: { contentOffset } });
+    const contentOffset = { x: 0, y: ref.current.getLayout(1499).y };
+    fireEvent.scroll(screen.getByText('#1500'), { nativeEvent: { contentOffset } });
 
-    expect(data).toHaveLength(1000);
+    expect(data).toHaveLength(1500);
     expect(await screen.findByText('#1')).toBeOnTheScreen();
   });
 
   it('renders only the row of a changed order', async () => {
     await renderApp({ user: shop.owner, url: '/orders' });
-    await screen.findByText('#990');
+    await screen.findByText('#1490');
     const shownNumbers = listShownNumbers();
-    jest.mocked(OrderCardSummary).mockClear();
+    jest.mocked(OrderRowSummary).mockClear();
 
     await shop.owner.patch(`/orders/${latestOrder.id}/status`, { status: 'confirmed' });
 
-    await screen.findByLabelText('Mark ready #1000');
-    const renderedNumbers = jest.mocked(OrderCardSummary).mock.calls.map(([{ order }]) => `#${order.number}`);
-    expect(renderedNumbers.filter((number) => shownNumbers.includes(number))).toEqual(['#1000']);
+    await screen.findByLabelText('Mark ready #1500');
+    const renderedNumbers = jest.mocked(OrderRowSummary).mock.calls.map(([{ order }]) => `#${order.number}`);
+    expect(renderedNumbers.filter((number) => shownNumbers.includes(number))).toEqual(['#1500']);
   });
 });

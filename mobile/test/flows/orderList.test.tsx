@@ -17,7 +17,7 @@ it('acceptance check 3: a link order appears in Orders within 5 s, and the Statu
   expect(screen.getByLabelText('Remaining 7')).toBeOnTheScreen();
 });
 
-it('moves an order to each next status from its card', async () => {
+it('moves an order to each next status from its row', async () => {
   const shop = await createShop();
   await shop.submitLinkOrder(await shop.openMenuDay());
   await renderApp({ user: shop.owner, url: '/orders' });
