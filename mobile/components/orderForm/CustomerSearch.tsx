@@ -1,6 +1,6 @@
 import { formatNumber, searchCustomers, type Customer } from '@chanjang/core';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -20,6 +20,9 @@ type CustomerSearchProps = {
   initialQuery?: string;
   excludedCustomerId?: string;
   autoFocus?: boolean;
+  placeholder?: string;
+  /** A button beside the field. */
+  trailing?: ReactNode;
 };
 
 /** A search field with the best matches under it. It holds its own query, so it also works in a Sheet. */
@@ -29,6 +32,8 @@ export function CustomerSearch({
   initialQuery = '',
   excludedCustomerId,
   autoFocus,
+  placeholder,
+  trailing,
 }: CustomerSearchProps): ReactElement {
   const { t } = useTranslation(['orderForm', 'common']);
   const { customers, isLoading, error, refetch } = useCustomerDirectory();
@@ -47,13 +52,14 @@ export function CustomerSearch({
 
   return (
     <View className="gap-2">
-      <SearchField
+      <View className="flex-row items-center gap-2"><SearchField
         label={t('customer.search')}
-        placeholder={t('customer.searchPlaceholder')}
+        placeholder={placeholder ?? t('customer.searchPlaceholder')}
+ className="flex-1"
         value={text}
         onChangeText={setText}
         autoFocus={autoFocus}
-      />
+      />{trailing}</View>
       {error && customers.length === 0 && (
         <Notice
           tone="warning"

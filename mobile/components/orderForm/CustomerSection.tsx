@@ -1,5 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,22 +60,13 @@ export function CustomerSection({ form, errors, initialQuery, onChange, onClear 
   }
 
   return (
-    <>
-      <SectionTitle
-        title={t('field.customer')}
-        action={{ label: t('customer.new'), icon: Plus, onPress: () => startNewCustomer('') }}
-      />
-      <CustomerSearch
-        key={initialQuery}
-        initialQuery={initialQuery}
-        onSelect={({ id }) => onChange({ kind: 'existing', id })}
-        onCreate={startNewCustomer}
-      />
-      {values.source === 'instore' && (
-        <Text variant="caption" color="textMuted">
-          {t('customer.optional')}
-        </Text>
-      )}
-    </>
+    <CustomerSearch
+      key={initialQuery}
+      initialQuery={initialQuery}
+      placeholder={values.source === 'instore' ? t('customer.optional') : undefined}
+      trailing={<IconButton icon={UserPlus} tone="primary" label={t('customer.new')} onPress={() => startNewCustomer('')} />}
+      onSelect={({ id }) => onChange({ kind: 'existing', id })}
+      onCreate={startNewCustomer}
+    />
   );
 }

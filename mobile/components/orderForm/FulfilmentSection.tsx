@@ -1,11 +1,14 @@
 import { FULFILMENTS } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { MoneyField, SectionTitle, SegmentedControl, TextField } from '@/components/ui';
+import { MoneyField, SegmentedControl, Text, TextField } from '@/components/ui';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import type { ChangeInput } from '@/lib/orderForm/useOrderForm';
 import type { FieldErrors } from '@/lib/orderForm/validateOrderForm';
+
+import { RequestedTimeField } from './RequestedTimeField';
 
 type FulfilmentSectionProps = { form: ResolvedOrderForm; errors: FieldErrors; onChange: ChangeInput };
 
@@ -15,7 +18,12 @@ export function FulfilmentSection({ form, errors, onChange }: FulfilmentSectionP
 
   return (
     <>
-      <SectionTitle title={t('field.fulfilment')} />
+      <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="heading">
+          {t('field.fulfilment')}
+        </Text>
+        <RequestedTimeField value={values.requestedTime} onChange={(requestedTime) => onChange({ requestedTime })} />
+      </View>
       <SegmentedControl
         label={t('field.fulfilment')}
         options={FULFILMENTS.map((value) => ({ value, label: t(`common:fulfilment.${value}`) }))}

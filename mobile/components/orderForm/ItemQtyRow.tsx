@@ -46,12 +46,12 @@ export const ItemQtyRow = memo(function ItemQtyRow({
   const options = line ? formatLineOptions(line, locale) : null;
 
   return (
-    <View className="flex-row items-center gap-2 pr-2.5">
+    <View className="flex-row items-center gap-1 pr-1.5">
       <Pressable
         role="button"
         accessibilityHint={t('line.options')}
         onPress={() => setSheetMode('options')}
-        className="flex-1 py-2 pl-4 active:opacity-50"
+        className="flex-1 py-1 pl-4 active:opacity-50"
       >
         <View className="flex-row items-center gap-1.5">
           <Text variant="bodyStrong" color={qty > 0 ? 'primaryDark' : 'text'} className="shrink">

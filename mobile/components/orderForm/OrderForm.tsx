@@ -16,6 +16,7 @@ import { buildAdditionInput, type OrderInput } from '@/lib/orderForm/orderInput'
 import { useOrderForm } from '@/lib/orderForm/useOrderForm';
 import { useSaveOrder } from '@/lib/orderForm/useSaveOrder';
 import { joinDetails } from '@/lib/text/joinDetails';
+import { usePreferencesStore } from '@/store/preferencesStore';
 
 import { BillSection } from './BillSection';
 import { ChangeRequestNotice } from './ChangeRequestNotice';
@@ -26,6 +27,7 @@ import { ItemSection, type MenuChoice } from './ItemSection';
 import { MessageConflictNotice } from './MessageConflictNotice';
 import { MessageSection } from './MessageSection';
 import { PasteButton } from './PasteButton';
+import { PayerSection } from './PayerSection';
 import { SaveBar } from './SaveBar';
 
 /** Height in dp of two results under the customer or item search, which the keyboard must not cover. */
@@ -63,12 +65,14 @@ export function OrderForm({
   const controls = useOrderForm({ menu, order, initialInput, rejectedOrder });
   const { review, changeInput, changeMessage } = controls;
   const { skipPrompt } = useDiscardPrompt(controls.isDirty);
+  const setLastOrderSource = usePreferencesStore((state) => state.setLastOrderSource);
   const hasOpenIssues = review.openIssues.length > 0;
   const saving = useSaveOrder({
     form: controls.form,
     hasOpenIssues,
     rejectedMutation,
     onSaved: (savedOrder) => {
+      if (!order) setLastOrderSource(controls.form.values.source);
       skipPrompt();
       onSaved(savedOrder);
     },
@@ -147,6 +151,7 @@ export function OrderForm({
         isOptional
         multiline
       />
+      <PayerSection values={values} errors={fieldErrors} onChange={changeInput} />
       <BillSection form={form} onChange={changeInput} />
     </Screen>
   );

@@ -1,10 +1,11 @@
-import { calculatePaymentBalance, formatBundleHint, isSoldOut, sumLineQty } from '@chanjang/core';
+import { calculatePaymentBalance, formatBundleHint, formatOrderLines, isSoldOut, sumLineQty } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Notice, Text } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { useToday } from '@/lib/day/useToday';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { formatShortages } from '@/lib/order/formatShortages';
@@ -13,13 +14,15 @@ import type { OrderSaving } from '@/lib/orderForm/useSaveOrder';
 
 /** More would push the form off a small screen. Each item's row shows its own shortage. */
 const MAX_LISTED_SHORTAGE_COUNT = 3;
+const BASKET_LINE_COUNT = 2;
 
 type SaveBarProps = { form: ResolvedOrderForm; saving: OrderSaving };
 
-export function SaveBar({ form: { preview, menu }, saving }: SaveBarProps): ReactElement {
+export function SaveBar({ form: { preview, menu, order }, saving }: SaveBarProps): ReactElement {
   const { t } = useTranslation(['orderForm', 'common', 'pricing']);
   const { isOwner } = useMembership();
-  const { formatWon } = useFormatters();
+  const { formatWon, formatBusinessDate } = useFormatters();
+  const today = useToday();
   const locale = useLocale();
   const { errorMessage, shortages, saveOrder } = saving;
   const shortageText = formatShortages(shortages.slice(0, MAX_LISTED_SHORTAGE_COUNT), locale);
@@ -44,6 +47,14 @@ export function SaveBar({ form: { preview, menu }, saving }: SaveBarProps): Reac
         ) : (
           <Notice tone="warning" title={shortageText} message={t('stock.askOwner')} />
         ))}
+      {!order && preview.businessDate < today && (
+        <Notice tone="warning" message={t('pastDate', { date: formatBusinessDate(preview.businessDate) })} />
+      )}
+      {preview.lines.length > 0 && (
+        <Text variant="label" color="primaryDark" numberOfLines={BASKET_LINE_COUNT}>
+          {t('basket', { lines: formatOrderLines(preview.lines) })}
+        </Text>
+      )}
       {bundleHint !== null && (
         <Text aria-live="polite" variant="label" color="success">
           {bundleHint}

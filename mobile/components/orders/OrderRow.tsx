@@ -1,4 +1,4 @@
-import type { Order } from '@chanjang/core';
+import { isFinalStatus, type Order } from '@chanjang/core';
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -23,6 +23,7 @@ type OrderRowProps = {
 export const OrderRow = memo(function OrderRow(props: OrderRowProps): ReactElement {
   const { order, onChangeStatus, isSelected, onToggleSelection } = props;
   const isSelecting = isSelected !== undefined;
+  const hasAction = !isSelecting && !isFinalStatus(order.status);
   const toggleSelection = onToggleSelection && (() => onToggleSelection(order.id));
   const amount = <OrderAmount order={order} isStacked />;
 
@@ -37,9 +38,9 @@ export const OrderRow = memo(function OrderRow(props: OrderRowProps): ReactEleme
       >
         {isSelecting && <CheckMark isChecked={isSelected} />}
         <OrderRowSummary order={order} />
-        {isSelecting && amount}
+        {!hasAction && amount}
       </Pressable>
-      {!isSelecting && (
+      {hasAction && (
         <View className="items-end pb-1.5 pl-2 pt-0.5">
           {amount}
           <NextStatusButton key={order.id} order={order} onChangeStatus={onChangeStatus} />

@@ -1,10 +1,18 @@
 import { toComparisonKey, type MenuItem, type Order, type OrderLine } from '@chanjang/core';
 
+import type { OrderInput } from './orderInput';
+
 export function findLastOrder(orders: Order[], customerId: string): Order | undefined {
   return orders
     .filter((order) => order.customerId === customerId && order.status !== 'cancelled')
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .at(0);
+}
+
+/** Omits the address of an order with hasCustomerMismatch, which another person may have placed. */
+export function getDeliveryInput({ fulfilment, address, hasCustomerMismatch }: Order): Partial<OrderInput> {
+  if (fulfilment === 'pickup') return {};
+  return hasCustomerMismatch || address === null ? { fulfilment } : { fulfilment, address };
 }
 
 export function omitFreeUnits(lines: OrderLine[]): OrderLine[] {

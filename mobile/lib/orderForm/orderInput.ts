@@ -29,10 +29,13 @@ export type OrderInput = {
   discount?: DiscountInput;
   fulfilment?: Fulfilment;
   address?: string;
+  requestedTime?: string | null;
   /** Undefined until staff type a fee, and null while the field is blank. */
   deliveryFee?: number | null;
   memo?: string;
   rawMessage?: string;
+  payerName?: string;
+  cashReceiptNumber?: string;
 };
 
 export const EMPTY_INPUT: OrderInput = { quantities: {} };
@@ -43,9 +46,12 @@ const FIELD_NAMES = [
   'discount',
   'fulfilment',
   'address',
+  'requestedTime',
   'deliveryFee',
   'memo',
   'rawMessage',
+  'payerName',
+  'cashReceiptNumber',
 ] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
 
@@ -107,9 +113,12 @@ export function convertOrderToInput(order: Order): OrderInput {
     discount: { unit: 'won', value: order.manualDiscount },
     fulfilment: order.fulfilment,
     address: order.address ?? undefined,
+    requestedTime: order.requestedTime,
     deliveryFee: order.isDeliveryFeeManual ? order.deliveryFee : undefined,
     memo: order.memo ?? '',
     rawMessage: order.rawMessage ?? '',
+    payerName: order.payerName ?? '',
+    cashReceiptNumber: order.cashReceiptNumber ?? '',
   };
 }
 
@@ -123,9 +132,12 @@ export function convertRequestToInput(request: UpdateOrderRequest): OrderInput {
     discount: request.manualDiscount === undefined ? undefined : { unit: 'won', value: request.manualDiscount },
     fulfilment: request.fulfilment,
     address: toFieldText(request.address),
+    requestedTime: request.requestedTime,
     deliveryFee: request.isDeliveryFeeManual === false ? undefined : request.deliveryFee,
     memo: toFieldText(request.memo),
     rawMessage: toFieldText(request.rawMessage),
+    payerName: toFieldText(request.payerName),
+    cashReceiptNumber: toFieldText(request.cashReceiptNumber),
   };
 }
 
@@ -163,9 +175,12 @@ export function buildAdditionInput(order: Order, input: OrderInput, preview: Ord
     discount: { unit: 'won', value: order.manualDiscount + preview.manualDiscount },
     fulfilment: input.fulfilment,
     address: input.address,
+    requestedTime: input.requestedTime ?? undefined,
     deliveryFee: input.deliveryFee,
     memo: input.memo ? appendLine(order.memo, input.memo) : undefined,
     rawMessage: input.rawMessage ? appendLine(order.rawMessage, input.rawMessage) : undefined,
+    payerName: input.payerName || undefined,
+    cashReceiptNumber: input.cashReceiptNumber || undefined,
   };
   return diffInputs(addition, convertOrderToInput(order));
 }

@@ -114,8 +114,11 @@ function resolveInput(input: OrderInput, context: OrderFormContext): ResolvedInp
     discount: NO_DISCOUNT,
     fulfilment: 'pickup',
     address: customer?.address ?? '',
+    requestedTime: null,
     memo: '',
     rawMessage: '',
+    payerName: '',
+    cashReceiptNumber: '',
   };
   const values = mergeDefined(defaults, input);
   return {
@@ -133,6 +136,19 @@ function toFeeFields({ deliveryFee }: OrderInput): Pick<UpdateOrderRequest, 'del
   return deliveryFee === undefined ? {} : { deliveryFee: deliveryFee || 0, isDeliveryFeeManual: true };
 }
 
+function toDetailFields(
+  input: OrderInput,
+): Pick<UpdateOrderRequest, 'requestedTime' | 'memo' | 'rawMessage' | 'payerName' | 'cashReceiptNumber'> {
+  const { requestedTime, memo, rawMessage, payerName, cashReceiptNumber } = input;
+  return {
+    requestedTime,
+    memo: toRequestText(memo),
+    rawMessage: toRequestText(rawMessage),
+    payerName: toRequestText(payerName),
+    cashReceiptNumber: toRequestText(cashReceiptNumber && normalizePhone(cashReceiptNumber)),
+  };
+}
+
 export function toCreateOptions(
   form: OrderFormContext & ResolvedInput,
   now: string,
@@ -147,8 +163,7 @@ export function toCreateOptions(
     fulfilment: values.fulfilment,
     address: values.fulfilment === 'delivery' ? toRequestText(values.address) : null,
     ...toFeeFields(values),
-    memo: toRequestText(values.memo),
-    rawMessage: toRequestText(values.rawMessage),
+    ...toDetailFields(values),
   };
   return { request, menu, customer, store, authorship: { by: userId, at: now } };
 }
@@ -167,8 +182,7 @@ export function toEditOptions(order: Order, form: OrderFormContext & ResolvedInp
     fulfilment: changes.fulfilment,
     address: isDelivery ? toRequestText(changes.customer ? values.address : changes.address) : undefined,
     ...(isDelivery && toFeeFields(changes)),
-    memo: toRequestText(changes.memo),
-    rawMessage: toRequestText(changes.rawMessage),
+    ...toDetailFields(changes),
   };
   return { request, menuItems: menu.items, customer, store, editedAt: now };
 }

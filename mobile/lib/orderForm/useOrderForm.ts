@@ -5,6 +5,7 @@ import { useMembership } from '@/lib/auth/hooks';
 import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { createTemporaryNumber, generateId } from '@/lib/id/generateIds';
+import { usePreferencesStore } from '@/store/preferencesStore';
 
 import {
   convertOrderToInput,
@@ -57,6 +58,7 @@ export function useOrderForm({ menu, order, initialInput, rejectedOrder }: Order
   const { store, user } = useMembership();
   const { customers, findCustomer } = useCustomerDirectory();
   const [userInput, setUserInput] = useState(initialInput);
+  const [defaultSource] = useState(() => usePreferencesStore.getState().lastOrderSource);
   const [inputBeforeMessage, setInputBeforeMessage] = useState(EMPTY_INPUT);
   const [ids, setIds] = useState<OrderFormIds>(() => ({
     orderId: rejectedOrder?.id ?? generateId(),
@@ -71,7 +73,8 @@ export function useOrderForm({ menu, order, initialInput, rejectedOrder }: Order
     () => order !== undefined && isCustomerAddress(order.address, findCustomer(order.customerId)),
     [order, findCustomer],
   );
-  const input = mergeInputs(order ? getSavedInput(order, hasCustomerAddress, userInput) : review.input, userInput);
+  const baseInput = order ? getSavedInput(order, hasCustomerAddress, userInput) : { ...review.input, source: defaultSource };
+  const input = mergeInputs(baseInput, userInput);
   const context = { menu, order, store, userId: user.id, ids, customers, findCustomer };
   const conflicts = diffInputs(intersectInputs(review.input, inputBeforeMessage), inputBeforeMessage);
 
@@ -87,7 +90,8 @@ export function useOrderForm({ menu, order, initialInput, rejectedOrder }: Order
 
   function changeMessage(rawMessage: string): void {
     setInputBeforeMessage(userInput);
-    changeInput({ rawMessage, source: order ? undefined : (userInput.source ?? 'text') });
+    const messageSource = defaultSource === 'comment' ? 'comment' : 'text';
+    changeInput({ rawMessage, source: order ? undefined : (userInput.source ?? messageSource) });
   }
 
   function acceptConflicts(): void {

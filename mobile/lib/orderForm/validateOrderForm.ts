@@ -18,11 +18,13 @@ export const VALIDATED_FIELDS = [
   'address',
   'deliveryFee',
   'memo',
+  'payerName',
+  'cashReceiptNumber',
 ] as const;
 export type FieldErrors = Partial<Record<(typeof VALIDATED_FIELDS)[number], string>>;
 
 const fieldsSchema = updateOrderRequestSchema
-  .pick({ rawMessage: true, address: true, deliveryFee: true, memo: true })
+  .pick({ rawMessage: true, address: true, deliveryFee: true, memo: true, payerName: true, cashReceiptNumber: true })
   .extend({ customerName: nameSchema.optional(), customerPhone: optionalPhoneSchema, isAddressRequired: z.boolean() })
   .refine((fields) => !fields.isAddressRequired || Boolean(fields.address), withReason('addressRequired', 'address'));
 
@@ -31,6 +33,8 @@ export function findFieldErrors({ values, customer, isNewCustomer }: ResolvedOrd
   const fields = {
     rawMessage: values.rawMessage,
     memo: values.memo,
+    payerName: values.payerName,
+    cashReceiptNumber: values.cashReceiptNumber,
     isAddressRequired: isDelivery && customer?.status !== 'anonymized',
     ...(isDelivery && { address: values.address, deliveryFee: values.deliveryFee ?? 0 }),
     ...(isNewCustomer && { customerName: customer?.name, customerPhone: customer?.phone }),

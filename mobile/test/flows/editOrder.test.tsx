@@ -14,6 +14,16 @@ async function openEditForm(shop, order) {
   return app;
 }
 
+it('lists the items of the order first', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay({ items: [{}, { name: 'Kimchi' }] });
+  const order = await shop.createOrder(menuDay, { lines: [{ menuItemId: menuDay.items[1].id, qty: 1 }] });
+
+  await openEditForm(shop, order);
+
+  expect(screen.getAllByRole('button', { name: /^Increase/ })[0]).toHaveAccessibleName('Increase Kimchi');
+});
+
 it('leaves the fields that another device changed while this one was offline', async () => {
   const shop = await createShop();
   const menuDay = await shop.openMenuDay({ items: [{}, { name: 'Kimchi' }] });

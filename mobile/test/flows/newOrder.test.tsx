@@ -1,8 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addCalendarDays } from '@chanjang/core';
+import { router } from 'expo-router';
 
 import { createShop, renderApp } from '../flow';
 import { doubleTapButton, fillField, pressButton, pressControl } from '../interactions';
+import { pickDateOrTime } from '../pickers';
 import { listCustomers, waitForSavedOrders } from '../serverState';
 
 function getNewOrderUrl(customer) {
@@ -29,6 +31,55 @@ describe('entering an order', () => {
 
     await waitForSavedOrders(shop, [{ subtotal: 12_000, deliveryFee: 3000, amountDue: 5000, address: '중동 12' }]);
     expect(await shop.owner.get(`/customers/${customer.id}`)).toMatchObject({ prepaidBalance: 0 });
+  });
+
+  it('saves the requested time', async () => {
+    const shop = await createShop();
+    await shop.openMenuDay();
+    await renderApp({ user: shop.owner, url: getNewOrderUrl(await shop.createCustomer()) });
+    await pressButton('Increase Japchae');
+
+    await pickDateOrTime('Requested time', '17:30');
+    await pressButton('Save');
+
+    await waitForSavedOrders(shop, [{ requestedTime: '17:30' }]);
+  });
+
+  it('saves the payer name and the cash receipt number', async () => {
+    const shop = await createShop();
+    await shop.openMenuDay();
+    await renderApp({ user: shop.owner, url: getNewOrderUrl(await shop.createCustomer()) });
+    await pressButton('Increase Japchae');
+
+    await pressButton('Payer name, cash receipt');
+    await fillField('Payer name', '김철수');
+    await fillField('Cash receipt number', '123-45-67890');
+    await pressButton('Save');
+
+    await waitForSavedOrders(shop, [{ payerName: '김철수', cashReceiptNumber: '1234567890' }]);
+  });
+
+  it('starts with the source of the previous order', async () => {
+    const shop = await createShop();
+    await shop.openMenuDay();
+    await renderApp({ user: shop.owner, url: '/orders/new' });
+    await pressControl('radio', 'In-store');
+    await pressButton('Increase Japchae');
+    await pressButton('Save');
+    await waitForSavedOrders(shop, [{ source: 'instore' }]);
+
+    act(() => router.navigate('/orders/new'));
+
+    expect(await screen.findByRole('radio', { name: 'In-store' })).toBeChecked();
+  });
+
+  it('warns that the date is in the past', async () => {
+    const shop = await createShop();
+    const { date } = await shop.openMenuDay({ date: addCalendarDays(shop.today, -1) });
+
+    await renderApp({ user: shop.owner, url: `/orders/new?date=${date}` });
+
+    expect(await screen.findByText('This order will be saved for Tue, Jan 5, a past date.')).toBeOnTheScreen();
   });
 
   it('acceptance check 10: a manual order sends a chat message in the stated format', async () => {
@@ -205,12 +256,12 @@ describe('the customer', () => {
 });
 
 describe('Same as last time', () => {
-  async function createShopWithEarlierOrder() {
+  async function createShopWithEarlierOrder(orderFields = {}) {
     const shop = await createShop();
     const customer = await shop.createCustomer();
     const earlierDay = await shop.openMenuDay({ date: addCalendarDays(shop.today, -1), items: [{}, { name: 'Tofu' }] });
     const lines = earlierDay.items.map(({ id }) => ({ menuItemId: id, qty: 2 }));
-    await shop.createOrder(earlierDay, { customerId: customer.id, lines });
+    await shop.createOrder(earlierDay, { customerId: customer.id, lines, ...orderFields });
     await shop.openMenuDay({ items: [{ name: 'Kimchi' }, {}] });
     return { shop, customer };
   }
@@ -223,6 +274,17 @@ describe('Same as last time', () => {
     await pressButton('Save');
 
     await waitForSavedOrders(shop, [{ lines: [{ nameSnapshot: 'Japchae', qty: 2 }] }]);
+  });
+
+  it('restores delivery and its address', async () => {
+    const delivery = { fulfilment: 'delivery', address: '상동 12' };
+    const { shop, customer } = await createShopWithEarlierOrder(delivery);
+    await renderApp({ user: shop.owner, url: getNewOrderUrl(customer) });
+
+    await pressButton('Same as last time');
+    await pressButton('Save');
+
+    await waitForSavedOrders(shop, [delivery]);
   });
 
   it('uses a cached day while offline', async () => {

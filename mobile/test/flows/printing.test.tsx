@@ -9,6 +9,7 @@ import { createFakePrinterTransport, FAKE_PRINTER } from '../../../dev/fakePrint
 import { decodeRasterSlip, decodeTextSlip } from '../decodeEscPos';
 import { createShop, renderApp } from '../flow';
 import { pressButton, pressControl } from '../interactions';
+import { waitForOrders } from '../serverState';
 
 /** Opens the app of a shop with a pickup order, #1, and a delivery order, #2. */
 async function renderShop({ url = '/orders', isPaired = true } = {}) {
