@@ -23,7 +23,12 @@ function getDeliveryAddress({ fulfilment, address }: Order): string | null {
 
 /** Includes the name, because several people can share a phone number and so a customerId. */
 function getRecipientKey(order: Order): string {
-  const fields = [order.customerId ?? order.id, getOrderCustomerName(order), order.fulfilment, getDeliveryAddress(order)];
+  const fields = [
+    order.customerId ?? order.id,
+    getOrderCustomerName(order),
+    order.fulfilment,
+    getDeliveryAddress(order),
+  ];
   return toComparisonKey(fields.join('/'));
 }
 

@@ -26,7 +26,15 @@ type DayListScreenProps = {
 };
 
 /** The frame that the packing and delivery lists share: the date, the load states, Share and Print. */
-export function DayListScreen({ type, title, date, dayResult, isEmpty, toolbar, children }: DayListScreenProps): ReactElement {
+export function DayListScreen({
+  type,
+  title,
+  date,
+  dayResult,
+  isEmpty,
+  toolbar,
+  children,
+}: DayListScreenProps): ReactElement {
   const { t } = useTranslation(['lists', 'common']);
   const { store } = useMembership();
   const { shareText } = useTextActions();
@@ -57,7 +65,12 @@ export function DayListScreen({ type, title, date, dayResult, isEmpty, toolbar, 
       title={title}
       isScrollable={false}
       isBusy={isFetching && day !== undefined}
-      toolbar={<><DateSwitcher value={date} onChange={(nextDate) => router.setParams({ date: nextDate })} />{toolbar}</>}
+      toolbar={
+        <>
+          <DateSwitcher value={date} onChange={(nextDate) => router.setParams({ date: nextDate })} />
+          {toolbar}
+        </>
+      }
       footer={footer}
     >
       {day && !isDayComplete && <Notice tone="warning" message={t('incomplete')} className="mx-4 mt-4" />}

@@ -76,12 +76,13 @@ export function DeliveryListScreen(): ReactElement {
         ListEmptyComponent={emptyState}
         renderItem={({ item: row }) =>
           row.type === 'group' ? (
-            <SectionTitle title={formatDeliveryGroup(row.group, locale)} count={row.group.stops.length} className="px-4 pb-2" />
-          ) : (
-            <DeliveryStopRow
-              stop={row.stop}
-              onComplete={(stop) => setCompletingIds(stop.orders.map(({ id }) => id))}
+            <SectionTitle
+              title={formatDeliveryGroup(row.group, locale)}
+              count={row.group.stops.length}
+              className="px-4 pb-2"
             />
+          ) : (
+            <DeliveryStopRow stop={row.stop} onComplete={(stop) => setCompletingIds(stop.orders.map(({ id }) => id))} />
           )
         }
       />

@@ -52,14 +52,17 @@ export function CustomerSearch({
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-2"><SearchField
-        label={t('customer.search')}
-        placeholder={placeholder ?? t('customer.searchPlaceholder')}
- className="flex-1"
-        value={text}
-        onChangeText={setText}
-        autoFocus={autoFocus}
-      />{trailing}</View>
+      <View className="flex-row items-center gap-2">
+        <SearchField
+          label={t('customer.search')}
+          placeholder={placeholder ?? t('customer.searchPlaceholder')}
+          className="flex-1"
+          value={text}
+          onChangeText={setText}
+          autoFocus={autoFocus}
+        />
+        {trailing}
+      </View>
       {error && customers.length === 0 && (
         <Notice
           tone="warning"

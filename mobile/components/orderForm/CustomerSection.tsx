@@ -64,7 +64,9 @@ export function CustomerSection({ form, errors, initialQuery, onChange, onClear 
       key={initialQuery}
       initialQuery={initialQuery}
       placeholder={values.source === 'instore' ? t('customer.optional') : undefined}
-      trailing={<IconButton icon={UserPlus} tone="primary" label={t('customer.new')} onPress={() => startNewCustomer('')} />}
+      trailing={
+        <IconButton icon={UserPlus} tone="primary" label={t('customer.new')} onPress={() => startNewCustomer('')} />
+      }
       onSelect={({ id }) => onChange({ kind: 'existing', id })}
       onCreate={startNewCustomer}
     />

@@ -31,7 +31,9 @@ export function ItemSection({ form, menuChoice, onChange }: ItemSectionProps): R
   const { menu, order, customer, preview } = form;
   const { quantities } = form.values;
   const pattern = buildSearchPattern(filter);
-  const matchingItems = menu.items.filter(({ name }) => pattern.test(name)).sort((left, right) => Number(initialItemIds.has(right.id)) - Number(initialItemIds.has(left.id)));
+  const matchingItems = menu.items
+    .filter(({ name }) => pattern.test(name))
+    .sort((left, right) => Number(initialItemIds.has(right.id)) - Number(initialItemIds.has(left.id)));
   const visibleItems = matchingItems.filter(
     ({ id }, index) => isExpanded || index < INITIAL_ROW_COUNT || id in quantities,
   );

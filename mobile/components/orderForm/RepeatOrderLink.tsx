@@ -28,10 +28,17 @@ export function RepeatOrderLink({ customer, form, onChange }: RepeatOrderLinkPro
     const deliveryInput = getDeliveryInput(lastOrder);
     onChange({ ...deliveryInput, quantities: { ...toQuantities(matchedLines), ...toQuantities(form.preview.lines) } });
 
-    const summary = t('lastOrder.summary', { lines: joinDetails([formatOrderLines(lastOrder.lines), deliveryInput.address]) });
+    const summary = t('lastOrder.summary', {
+      lines: joinDetails([formatOrderLines(lastOrder.lines), deliveryInput.address]),
+    });
     if (missingNames.length === 0) showToast(summary);
     else showToast(t('lastOrder.missing', { names: missingNames.join(', ') }), { tone: 'warning', detail: summary });
   }
 
-  return <ActionLink action={{ label: t('lastOrder.repeat'), icon: RotateCcw, onPress: repeatLastOrder }} className="max-w-[45%]" />;
+  return (
+    <ActionLink
+      action={{ label: t('lastOrder.repeat'), icon: RotateCcw, onPress: repeatLastOrder }}
+      className="max-w-[45%]"
+    />
+  );
 }

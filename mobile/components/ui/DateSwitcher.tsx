@@ -50,7 +50,10 @@ export function DateSwitcher({ value, onChange, isCompact }: DateSwitcherProps):
         aria-label={t('date.choose')}
         aria-valuetext={formatBusinessDate(value)}
         onPress={() => setIsPickerOpen(true)}
-        className={clsx('min-h-11 flex-1 items-center justify-center active:opacity-50', !isCompact && 'flex-row gap-1.5')}
+        className={clsx(
+          'min-h-11 flex-1 items-center justify-center active:opacity-50',
+          !isCompact && 'flex-row gap-1.5',
+        )}
       >
         {!isCompact && <Icon icon={Calendar} size={16} />}
         <Text variant="bodyStrong" className="shrink">

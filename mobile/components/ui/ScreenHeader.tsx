@@ -38,16 +38,18 @@ export function ScreenHeader({
         <View className="min-w-4 pl-1">{hasBackButton && <BackButton />}</View>
       )}
       <View className="flex-1 pr-2">
-        {titleControl || (<>
-        <Text role="heading" variant="title" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-</>)}
+        {titleControl || (
+          <>
+            <Text role="heading" variant="title" numberOfLines={1}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </>
+        )}
       </View>
       {hasSpinner && (
         <View className="px-2">

@@ -73,7 +73,9 @@ export function useOrderForm({ menu, order, initialInput, rejectedOrder }: Order
     () => order !== undefined && isCustomerAddress(order.address, findCustomer(order.customerId)),
     [order, findCustomer],
   );
-  const baseInput = order ? getSavedInput(order, hasCustomerAddress, userInput) : { ...review.input, source: defaultSource };
+  const baseInput = order
+    ? getSavedInput(order, hasCustomerAddress, userInput)
+    : { ...review.input, source: defaultSource };
   const input = mergeInputs(baseInput, userInput);
   const context = { menu, order, store, userId: user.id, ids, customers, findCustomer };
   const conflicts = diffInputs(intersectInputs(review.input, inputBeforeMessage), inputBeforeMessage);

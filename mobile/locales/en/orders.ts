@@ -12,7 +12,13 @@ export const orders = {
   },
   search: { open: 'Search', close: 'Close search', label: 'Search orders', placeholder: 'Number, name, phone, memo' },
   sort: { label: 'Sort', newest: 'Newest first', requestedTime: 'By requested time' },
-  filter: { open: 'Filter and sort', close: 'Clear filters', fulfilment: 'Fulfilment', region: 'Region', source: 'Source' },
+  filter: {
+    open: 'Filter and sort',
+    close: 'Clear filters',
+    fulfilment: 'Fulfilment',
+    region: 'Region',
+    source: 'Source',
+  },
   selection: {
     cancel: 'Cancel',
     cancelLabel: 'Cancel the selected orders',

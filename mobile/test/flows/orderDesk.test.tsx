@@ -170,7 +170,11 @@ it('sorts by requested time', async () => {
   await selectOption('Sort', 'By requested time');
 
   // FlashList positions recycled rows absolutely, so the tree is not in display order.
-  expect(screen.UNSAFE_getByType(FlashList.type).props.data).toMatchObject([{ number: 2 }, { number: 1 }, { number: 3 }]);
+  expect(screen.UNSAFE_getByType(FlashList.type).props.data).toMatchObject([
+    { number: 2 },
+    { number: 1 },
+    { number: 3 },
+  ]);
 });
 
 describe('with 1,500 orders', () => {
