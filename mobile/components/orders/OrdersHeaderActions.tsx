@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,13 +16,15 @@ type OrdersHeaderActionsProps = {
 };
 
 export function OrdersHeaderActions({ hasMenu }: OrdersHeaderActionsProps): ReactElement {
-  const { t } = useTranslation(['orders', 'today']);
+  const { t } = useTranslation(['orders', 'today', 'counter']);
   const today = useToday();
   const [date, setDate] = useSelectedDate();
 
   return (
     <>
-      {date !== today && (
+      {date === today ? (
+        <IconButton icon={ShoppingBasket} label={t('counter:title')} onPress={() => router.navigate('/counter')} />
+      ) : (
         <Button
           label={t('backToToday')}
           accessibilityLabel={t('today:backToToday')}

@@ -8,7 +8,7 @@ export const lists = {
     totals: 'Totals',
     orderCount: 'Orders',
     dishCount: 'Dishes',
-    totalQty: 'Total items',
+    totalQty: 'Quantity',
     emptyTitle: 'Nothing to pack',
     emptyMessage: 'Once this day has orders, their items add up here.',
   },

@@ -29,7 +29,7 @@ export const orderForm = {
   memoPlaceholder: 'For example, no cutlery',
   customer: {
     search: 'Search customers',
-    searchPlaceholder: 'Customer name or last 4 digits',
+    searchPlaceholder: 'Name or phone',
     noMatch: 'No customer matches.',
     moreMatches: '{{qty}} more. Keep typing to narrow them down.',
     loading: 'Loading customers…',
@@ -40,7 +40,7 @@ export const orderForm = {
     change: 'Change customer',
     noPhone: 'No phone number',
     removed: 'Deleted customer',
-    optional: 'Customer (optional)',
+    optional: 'Name (optional)',
     knownPhone: 'This is the number of {{name}}. The order goes to that customer.',
     balance: 'Prepaid {{amount}}',
   },

@@ -2,7 +2,7 @@ export const orders = {
   newOrder: 'New order',
   backToToday: 'Today',
   statusTabs: 'Order status',
-  moreLines: '+{{count}} more',
+  moreLines: '+{{count}}\u00A0more',
   unnamedCustomer: 'Guest',
   removedCustomer: 'Deleted customer',
   statusAction: {
@@ -10,7 +10,7 @@ export const orders = {
     ready: 'Mark ready',
     completed: 'Complete',
   },
-  search: { open: 'Search', close: 'Close search', label: 'Search orders', placeholder: 'Number, name, phone, memo' },
+  search: { open: 'Search', close: 'Close search', label: 'Search orders', placeholder: 'Name, number, memo' },
   sort: { label: 'Sort', newest: 'Newest first', requestedTime: 'By requested time' },
   filter: {
     open: 'Filter and sort',

@@ -31,7 +31,7 @@ export const orderForm: typeof en = {
   memoPlaceholder: '예: 수저 빼고, 문 앞에',
   customer: {
     search: '고객 검색',
-    searchPlaceholder: '고객 이름, 초성, 번호 뒤 4자리',
+    searchPlaceholder: '고객 이름, 뒷번호',
     noMatch: '일치하는 고객이 없어요.',
     moreMatches: '{{qty}}명 더 있어요. 더 입력하면 좁혀져요.',
     loading: '고객을 불러오고 있어요…',

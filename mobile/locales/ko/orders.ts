@@ -4,7 +4,7 @@ export const orders: typeof en = {
   newOrder: '주문 입력',
   backToToday: '오늘로',
   statusTabs: '주문 상태',
-  moreLines: '외 {{count}}가지',
+  moreLines: '외\u00A0{{count}}가지',
   unnamedCustomer: '손님',
   removedCustomer: '삭제된 고객',
   statusAction: {

@@ -37,8 +37,8 @@ it('completes all 30 selected orders with one payment method', async () => {
   await screen.findByLabelText('To collect: 180,000 won');
   await pressButton('Cash');
 
-  // The oldest order is the last in the list, and so in the queue.
-  await waitFor(async () => expect((await shop.owner.get(`/orders/${orders[0].id}`)).status).toBe('completed'), {
+  // The latest order is the last in the queue.
+  await waitFor(async () => expect((await shop.owner.get(`/orders/${orders.at(-1).id}`)).status).toBe('completed'), {
     interval: 500,
   });
   expect(await shop.listOrders()).toMatchObject(
