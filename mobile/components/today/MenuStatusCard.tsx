@@ -68,7 +68,7 @@ export function MenuStatusCard({ menuDay, onPress }: MenuStatusCardProps): React
           )}
         </View>
       </Pressable>
-      {isOwner && !isPastDate && (
+      {isOwner && !isPastDate && !isPaused && (
         <Switch
           label={t('ordering.switch')}
           value={orderingState === 'open'}

@@ -31,3 +31,14 @@ it('resumes paused links from the notice on Today', async () => {
 
   expect((await shop.owner.get('/me')).store.areLinksPaused).toBe(false);
 });
+
+it('hides the ordering switch on Today while the links are paused', async () => {
+  const shop = await createShop();
+  await shop.openMenuDay();
+  await shop.updateStore({ areLinksPaused: true });
+
+  await renderApp({ user: shop.owner });
+
+  await screen.findByText('Links paused');
+  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+});
