@@ -87,8 +87,8 @@ export async function saveNewOrders(
   const notifiedOrderIds = orders.filter((order) => !isCounterSale(order)).map((order) => order.id);
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
-  const taxFlags = await insertOrderLines(transaction, orders);
   await insertOrderRows(context, orders, linkToken ?? null);
+  const taxFlags = await insertOrderLines(transaction, orders);
   await insertStatusEvents(transaction, statusEvents);
   await saveOrderEffects(context, changes, { before: new Map(), after: taxFlags }, authorship);
   await enqueueOrderNotifications(context, notifiedOrderIds);
