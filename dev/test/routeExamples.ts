@@ -10,7 +10,7 @@ export function buildRouteExamples(date, ids) {
   const { storeId, memberId, inviteCode, passkeyId, menuDayId, menuItemId, saleId, saleItemId } = ids;
   const { customerId, duplicateCustomerId, orderId, alertOrderId, linkToken } = ids;
   const { completedOrderId, paymentId, correctionId, prepaidEntryId, depositId } = ids;
-  const { dishId, duplicateDishId } = ids;
+  const { standingOrderId, dishId, duplicateDishId } = ids;
   const lines = [{ menuItemId, qty: 1, unitPrice: 6000 }];
   const delivery = { fulfilment: 'delivery', address: '중동 푸른마을 101동 902호', memo: '문 앞에 놓아 주세요' };
   const orderFields = { ...delivery, customerId, source: 'text', deliveryFee: 3000, rawMessage: '잡채 하나', lines };
@@ -39,6 +39,15 @@ export function buildRouteExamples(date, ids) {
     allergens: ['pork'],
     aliases: ['당면'],
     sizes: [{ label: '대', price: 9000 }],
+  };
+  const standingFields = {
+    ...delivery,
+    weekdays: [1, 3, 5],
+    startsOn: addCalendarDays(date, 7),
+    endsOn: addCalendarDays(date, 90),
+    skippedDates: [addCalendarDays(date, 14)],
+    requestedTime: '11:30',
+    lines: [{ dishId, qty: 10, customUnitPrice: 5500 }],
   };
   const credential = { id: 'AAAA', rawId: 'AAAA', type: 'public-key' };
 
@@ -125,6 +134,14 @@ export function buildRouteExamples(date, ids) {
     'PUT /dishes/:id/photo': { parameter: dishId },
     'DELETE /dishes/:id/photo': { parameter: dishId },
     'PATCH /dish-categories': { body: { renamed: { from: '볶음', to: '메인' }, sortedNames: ['메인'] } },
+    'GET /standing-orders': {},
+    'GET /standing-orders/:id': { parameter: standingOrderId },
+    'POST /standing-orders': { body: { ...standingFields, customerId } },
+    'PATCH /standing-orders/:id': {
+      parameter: standingOrderId,
+      body: { ...standingFields, updatesOrders: true, keptDates: [date] },
+    },
+    'POST /menu-days/:date/due-orders': { parameter: addCalendarDays(date, 7), body: {} },
     'GET /sales': { query: { limit: 50 } },
     'GET /sales/:id': { parameter: saleId },
     'POST /sales': { body: { ...saleFields, status: 'open', items: [{ ...item, salePrice: 4000 }] } },

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { addDaysToTimestamp, toBusinessDate } from '@chanjang/core';
+import { addCalendarDays, addDaysToTimestamp, toBusinessDate } from '@chanjang/core';
 import { createApiClient } from './apiClient';
 
 export function generateEmail() {
@@ -98,6 +98,12 @@ export async function createShopFixture(transport, storeFields = {}) {
         amount: prepaidBalance,
         method: 'cash',
       });
+    },
+
+    /** One of dishId every day, starting in a week. */
+    createFutureStandingOrder(customerId, dishId) {
+      const schedule = { weekdays: [1, 2, 3, 4, 5, 6, 7], startsOn: addCalendarDays(today, 7), fulfilment: 'pickup' };
+      return owner.post('/standing-orders', { ...schedule, customerId, lines: [{ dishId, qty: 1 }] });
     },
 
     createOrder: (menu, fields?, headers?) => owner.post('/orders', buildOrderRequest(menu, fields), headers),

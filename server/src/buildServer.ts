@@ -31,6 +31,7 @@ import { registerPasskeyRoutes, registerPublicPasskeyRoutes } from './modules/pa
 import { registerPhotoRoutes } from './modules/photos/routes';
 import { registerSaleRoutes } from './modules/sales/routes';
 import { registerSettlementRoutes } from './modules/settlement/routes';
+import { registerStandingOrderRoutes } from './modules/standingOrders/routes';
 import { registerStoreRoutes } from './modules/stores/routes';
 import { requireSession } from './plugins/authentication';
 import { registerErrorHandlers, sendUrlError } from './plugins/errorHandling';
@@ -69,6 +70,7 @@ async function registerSessionScope(app: App): Promise<void> {
   registerMemberRoutes(app);
   registerNotificationRoutes(app);
   registerDishRoutes(app);
+  registerStandingOrderRoutes(app);
   registerMenuRoutes(app);
   registerSaleRoutes(app);
   registerLinkReplacementRoutes(app);

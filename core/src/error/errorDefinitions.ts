@@ -162,6 +162,23 @@ export const ERROR_DEFINITIONS = {
     en: `A photo can have at most ${LIMITS.photoFileBytes / BYTES_PER_MEGABYTE} MB and ${LIMITS.photoPixels / 1_000_000} megapixels`,
     ko: `${LIMITS.photoFileBytes / BYTES_PER_MEGABYTE}MB, ${LIMITS.photoPixels / 10_000}만 화소 이하의 사진만 올릴 수 있어요`,
   }),
+  dish_size_not_found: defineError(400, ({ name }) => ({
+    en: `${name} does not have that size`,
+    ko: `${name}: 그런 크기가 없어요`,
+  })),
+  dish_has_standing_orders: defineError(409, ({ name }) => ({
+    en: `${name} is in a standing order. Change or end that first, under More › Standing orders`,
+    ko: `${name}: 정기 주문에 들어 있어요. 더보기 › 정기 주문에서 먼저 바꾸거나 종료해 주세요`,
+  })),
+  conflicting_standing_lines: defineError(409, ({ name }) => ({
+    en: `A standing order would have ${name} twice, in lines that cannot be combined. Remove one of them`,
+    ko: `${name}: 한 정기 주문에 두 번 들어가는데 합칠 수 없어요. 하나를 빼 주세요`,
+  })),
+  too_many_standing_orders: defineError(409, {
+    en: `A store can have at most ${LIMITS.standingOrdersPerStore} standing orders. End one first`,
+    ko: `정기 주문은 ${LIMITS.standingOrdersPerStore}개까지 등록할 수 있어요. 쓰지 않는 것을 종료해 주세요`,
+  }),
+  invalid_standing_period: defineError(400, getReasonText('rangeReversed')),
   invalid_sale_period: defineError(400, getReasonText('endBeforeStart')),
   invalid_sale_price: defineError(400, getReasonText('salePriceAbovePrice')),
   invalid_bundle_item: defineError(400, {

@@ -15,6 +15,14 @@ export function deriveCopiedItemId(targetMenuDayId: string, sourceItemId: string
   return deriveId(targetMenuDayId, sourceItemId);
 }
 
+export function deriveDueOrderId(standingOrderId: string, date: string): string {
+  return deriveId(standingOrderId, 'order', date);
+}
+
+export function deriveStandingItemId(menuDayId: string, dishKey: string): string {
+  return deriveId(menuDayId, 'standing', dishKey);
+}
+
 export function deriveRefundId(correctionId: string): string {
   return deriveId(correctionId, 'refund');
 }

@@ -3,8 +3,11 @@ import { z } from 'zod';
 export const MENU_STATUSES = ['draft', 'open', 'closed'] as const;
 export type MenuStatus = (typeof MENU_STATUSES)[number];
 
-/** 'unreviewed': the item was added to a draft that another device had opened in the meantime. */
-export const HIDDEN_REASONS = ['unreviewed', 'staff_only'] as const;
+/**
+ * 'unreviewed': the item was added to a draft that another device had opened in the meantime.
+ * 'standing_order': the item was added because a standing order needed its dish.
+ */
+export const HIDDEN_REASONS = ['unreviewed', 'staff_only', 'standing_order'] as const;
 
 export const menuItemSchema = z.object({
   id: z.string(),

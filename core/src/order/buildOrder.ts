@@ -25,6 +25,7 @@ export type NewOrderRequest = Omit<CreateOrderRequest, 'source'> & {
   source: OrderSource;
   /** The name that a customer typed. Such an order spends a balance only if it passes the identity check. */
   submittedName?: string;
+  standingOrderId?: string;
 };
 
 export type OrderStore = DeliveryFeePolicy & Pick<Store, 'regions'>;
@@ -71,6 +72,7 @@ export function buildOrder({ request, menu, customer, store, authorship }: Build
     temporaryNumber: request.temporaryNumber ?? null,
     businessDate: getOrderBusinessDate(menu, authorship.at),
     ...getMenuIdFields(menu),
+    standingOrderId: request.standingOrderId ?? null,
     ...getCustomerFields(customer),
     submittedName,
     source: request.source,

@@ -87,6 +87,7 @@ export const orderSchema = z.object({
   businessDate: z.string(),
   menuDayId: z.string().nullable(),
   saleId: z.string().nullable(),
+  standingOrderId: z.string().nullable().describe('The standing order that created it'),
   customerId: z.string().nullable(),
   customerName: z.string().nullable().describe('Current name of the customer; empty once anonymized'),
   customerPhone: z.string().nullable(),

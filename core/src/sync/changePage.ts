@@ -3,6 +3,7 @@ import { customerSchema } from '../customer/schemas';
 import { dishSchema } from '../dish/schemas';
 import { menuDaySchema, menuItemSchema, saleSchema } from '../menu/schemas';
 import { orderSchema } from '../order/schemas';
+import { standingOrderSchema } from '../standingOrder/schemas';
 import { storeSchema } from '../store/schemas';
 import { offlineWindowSchema } from './offlineWindow';
 
@@ -20,6 +21,7 @@ const changedRowsSchema = z.object({
   orders: z.array(orderSchema),
   customers: z.array(customerSchema).describe('Includes those that are no longer active'),
   dishes: z.array(dishSchema).describe('Includes archived dishes and merged records'),
+  standingOrders: z.array(standingOrderSchema).describe('Includes those that have ended'),
 });
 /** The rows of each type that devices replicate. */
 export type ChangedRows = z.infer<typeof changedRowsSchema>;

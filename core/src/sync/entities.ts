@@ -3,9 +3,10 @@ import type { Customer } from '../customer/schemas';
 import type { CatalogReader } from '../dish/catalog';
 import type { Dish } from '../dish/schemas';
 import { DomainError } from '../error/domainError';
-import type { Menu, Sale } from '../menu/schemas';
+import type { Menu, MenuDay, Sale } from '../menu/schemas';
 import type { Order } from '../order/schemas';
 import { selectClearanceSales } from '../sale/clearanceStock';
+import type { StandingOrder } from '../standingOrder/schemas';
 import type { Store } from '../store/schemas';
 
 /** The lookups that a rule may make. The phone answers from its replica, and the server from the rows that it loaded. */
@@ -15,6 +16,10 @@ export type EntityReader = CatalogReader & {
   findMenuByItemId: (menuItemId: string) => Menu | undefined;
   listClearanceSales: (sourceItemId: string) => Sale[];
   listMenusWithDish: (dishId: string) => Menu[];
+  /** In order of date. */
+  listMenuDays: (fromDate: string) => MenuDay[];
+  findStandingOrder: (standingOrderId: string) => StandingOrder | undefined;
+  listStandingOrders: () => StandingOrder[];
   findOrder: (orderId: string) => Order | undefined;
   /** Also returns a merged, deleted or anonymized record. */
   findCustomer: (customerId: string) => Customer | undefined;
@@ -26,13 +31,18 @@ export type EntityLists = {
   orders?: Order[];
   customers?: Customer[];
   dishes?: Dish[];
+  standingOrders?: StandingOrder[];
   stores?: Store[];
 };
+
+export function selectMenuDaysFrom(menus: Menu[], fromDate: string): MenuDay[] {
+  return menus.filter((menu) => menu.kind === 'day').filter(({ date }) => date >= fromDate);
+}
 
 /** Each lookup scans a list, so pass only the entities that one mutation needs. */
 export function createEntityReader(
   store: Store,
-  { menus = [], orders = [], customers = [], dishes = [] }: EntityLists,
+  { menus = [], orders = [], customers = [], dishes = [], standingOrders = [] }: EntityLists,
 ): EntityReader {
   return {
     store,
@@ -42,6 +52,9 @@ export function createEntityReader(
     listMenusWithDish: (dishId) => menus.filter(({ items }) => items.some((item) => item.dishId === dishId)),
     findDish: (dishId) => dishes.find(({ id }) => id === dishId),
     listDishes: () => dishes,
+    listMenuDays: (fromDate) => selectMenuDaysFrom(menus, fromDate),
+    findStandingOrder: (standingOrderId) => standingOrders.find(({ id }) => id === standingOrderId),
+    listStandingOrders: () => standingOrders,
     findOrder: (orderId) => orders.find(({ id }) => id === orderId),
     findCustomer: (customerId) => customers.find(({ id }) => id === customerId),
     findCustomerByPhone: (phone) => customers.find((customer) => listPhones(customer).includes(phone)),
@@ -59,6 +72,7 @@ export function mergeEntities(entities: EntityLists, changes: EntityLists): Requ
     orders: mergeById(entities.orders, changes.orders),
     customers: mergeById(entities.customers, changes.customers),
     dishes: mergeById(entities.dishes, changes.dishes),
+    standingOrders: mergeById(entities.standingOrders, changes.standingOrders),
     stores: mergeById(entities.stores, changes.stores),
   };
 }

@@ -7,7 +7,7 @@ export const SYNC_HEADERS = {
   savedOffline: 'x-saved-offline',
 } as const;
 
-export const CHANGE_TOPICS = ['orders', 'menus', 'customers', 'dishes', 'deposits', 'store'] as const;
+export const CHANGE_TOPICS = ['orders', 'menus', 'customers', 'dishes', 'standingOrders', 'deposits', 'store'] as const;
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 
 /**

@@ -34,6 +34,8 @@ export const LIMITS = {
   /** The longer side of a stored photo, in pixels. */
   photoSide: 1200,
   thumbnailBytes: 20_000,
+  standingOrdersPerStore: 500,
+  skippedDatesPerStandingOrder: 366,
   pageSize: 500,
   pastedThreadLength: 200_000,
   importFileBytes: 5 * 1024 * 1024,

@@ -2,6 +2,7 @@ import { formatOrderNumber, formatPhone, type Mutation, type OrderReference, typ
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -150,6 +151,18 @@ export function describeMutation(mutation: Mutation, context: DescriptionContext
       const title = t('change.updateCustomer', { name: mutation.body.name ?? getCustomerName(mutation.customerId) });
       return { icon: UserRound, title, detail: describeCustomerFields(mutation.body, context) };
     }
+    case 'createStandingOrder':
+      return {
+        icon: CalendarSync,
+        title: t('change.createStandingOrder', { name: getCustomerName(mutation.body.customerId) }),
+      };
+    case 'updateStandingOrder':
+      return {
+        icon: CalendarSync,
+        title: t('change.updateStandingOrder', { name: getCustomerName(mutation.customerId) }),
+      };
+    case 'createDueOrders':
+      return { icon: CalendarSync, title: t('change.createDueOrders', { date: formatBusinessDate(mutation.date) }) };
     case 'addPrepaidEntry':
       return describePrepaidEntry(mutation, context);
     case 'voidPrepaidEntry': {

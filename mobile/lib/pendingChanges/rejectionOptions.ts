@@ -6,6 +6,7 @@ import { getDishRoute } from '@/lib/dish/navigation';
 import { getMenuEditorRoute } from '@/lib/menu/navigation';
 import { getOrderDetailRoute } from '@/lib/order/navigation';
 import { getSaleRoute } from '@/lib/sale/navigation';
+import { getStandingOrderRoute } from '@/lib/standingOrder/navigation';
 import type { RejectedMutation } from '@/store/mutationQueueStore';
 
 export type RejectionOptions = {
@@ -26,6 +27,10 @@ const FIXABLE_CODES: ErrorCode[] = [
   'too_many_dishes',
   'too_many_categories',
   'dish_name_in_use',
+  'dish_size_not_found',
+  'dish_has_standing_orders',
+  'conflicting_standing_lines',
+  'too_many_standing_orders',
 ];
 
 function getRetryOption(code: string): RejectionOptions['retry'] {
@@ -36,6 +41,7 @@ function getRetryOption(code: string): RejectionOptions['retry'] {
 function getEntityRoute(mutation: Exclude<Mutation, { type: 'createOrder' }>): Href {
   switch (mutation.type) {
     case 'saveMenuDay':
+    case 'createDueOrders':
       return getMenuEditorRoute(mutation.date);
     case 'copyMenuDay':
       return getMenuEditorRoute(mutation.body.date);
@@ -56,6 +62,10 @@ function getEntityRoute(mutation: Exclude<Mutation, { type: 'createOrder' }>): H
       return '/status';
     case 'setMessagesSkipped':
       return '/paste-orders';
+    case 'createStandingOrder':
+      return '/standing-orders';
+    case 'updateStandingOrder':
+      return getStandingOrderRoute(mutation.standingOrderId);
     case 'createCustomer':
       return '/customers';
     case 'updateCustomer':

@@ -49,7 +49,7 @@ export const menu = {
     differentDish: 'Different dish',
   },
   hidden: {
-    badge: { unreviewed: 'Needs review', staff_only: 'Staff only' },
+    badge: { unreviewed: 'Needs review', staff_only: 'Staff only', standing_order: 'For standing orders' },
     message: 'Customers do not see this item on the link.',
     show: 'Show on the link',
   },

@@ -51,7 +51,7 @@ export const menu: typeof en = {
     differentDish: '다른 반찬',
   },
   hidden: {
-    badge: { unreviewed: '확인 필요', staff_only: '직원 전용' },
+    badge: { unreviewed: '확인 필요', staff_only: '직원 전용', standing_order: '정기 주문용' },
     message: '링크에서는 고객에게 보이지 않는 메뉴예요.',
     show: '링크에 올리기',
   },

@@ -25,6 +25,7 @@ import { ORDER_PAGE_SQL } from './migrations/021OrderPage';
 import { TAX_SQL } from './migrations/022Tax';
 import { DEPOSITS_SQL } from './migrations/023Deposits';
 import { SKIPPED_MESSAGES_SQL } from './migrations/024SkippedMessages';
+import { STANDING_ORDERS_SQL } from './migrations/025StandingOrders';
 
 function toMigration(statements: string): Migration {
   return {
@@ -60,6 +61,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '022_tax': toMigration(TAX_SQL),
   '023_deposits': toMigration(DEPOSITS_SQL),
   '024_skipped_messages': toMigration(SKIPPED_MESSAGES_SQL),
+  '025_standing_orders': toMigration(STANDING_ORDERS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -15,6 +15,7 @@ const REVISION_COLUMNS: Record<string, string> = {
   orders: 'revision',
   customers: 'revision',
   dishes: 'revision',
+  standing_orders: 'revision',
 };
 
 function listRevisionUpdates(table: OperationNode | undefined, revision: number): ColumnUpdateNode[] {

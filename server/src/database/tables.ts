@@ -18,6 +18,8 @@ import type {
   Payment,
   PhotoUrls,
   PrepaidEntry,
+  StandingLine,
+  StandingOrder,
   StatusEvent,
   RevocationCause,
   Store,
@@ -151,6 +153,8 @@ export type Tables = {
   menuItems: MenuItem & Replicated & { storeId: string; isDeleted: Generated<boolean> };
   dishes: Omit<Dish, keyof PhotoUrls | 'olderServings' | 'sizes'> &
     Replicated & { storeId: string; sizes: JSONColumnType<DishSize[]> };
+  standingOrders: Omit<StandingOrder, 'lines'> &
+    Replicated & { storeId: string; lines: JSONColumnType<StandingLine[]> };
   photos: { id: string; storeId: string; large: Buffer; thumbnail: Buffer };
   /** menuId is null for a store link. A revoked token keeps its row, so that a late write cannot add it again. */
   links: { token: string; storeId: string; menuId: string | null; isRevoked: Generated<boolean> };

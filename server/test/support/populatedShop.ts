@@ -37,6 +37,7 @@ export async function createPopulatedShop() {
     linkToken: menuDay.linkToken,
     dishId: menuDay.items[0].dishId,
     duplicateDishId: sale.items[0].dishId,
+    standingOrderId: (await shop.createFutureStandingOrder(customerId, menuDay.items[0].dishId)).id,
     saleId: sale.id,
     saleItemId: sale.items[0].id,
     customerId,

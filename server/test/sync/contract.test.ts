@@ -26,7 +26,7 @@ function omitTombstones(rows) {
 }
 
 async function readEntities(shop) {
-  const { menus, menuItems, orders, customers, dishes, stores } = await pullChanges(shop.owner);
+  const { menus, menuItems, orders, customers, dishes, standingOrders, stores } = await pullChanges(shop.owner);
   const items = omitTombstones(menuItems).sort((first, second) => first.sort - second.sort);
   const listItems = (menu) => items.filter((item) => item.menuId === menu.id);
   return {
@@ -34,6 +34,7 @@ async function readEntities(shop) {
     orders,
     customers,
     dishes,
+    standingOrders,
     stores,
   };
 }

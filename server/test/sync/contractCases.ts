@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { generateLinkToken } from '@chanjang/core';
 import { buildOrderRequest } from '@chanjang/dev/test/shopFixture';
 import { MONEY_CONTRACT_CASES } from './moneyContractCases';
+import { buildStandingOrderBody, STANDING_CONTRACT_CASES } from './standingContractCases';
 
 const EARLIER_TIME = '2027-03-10T00:30:00.000Z';
 
@@ -21,6 +22,7 @@ function buildClearanceRequest(item) {
  * with `item` (10 portions, 8 produced) and `otherItem`, a `customer` with a balance, and the customer's `order` of `item`.
  */
 export const CONTRACT_CASES = {
+  ...STANDING_CONTRACT_CASES,
   createOrder: {
     'with stock and a prepaid balance': ({ menuDay, customer }) => ({
       body: buildOrderRequest(menuDay, { id: randomUUID(), customerId: customer.id, qty: 2, createdAt: EARLIER_TIME }),
@@ -86,6 +88,10 @@ export const CONTRACT_CASES = {
         })),
       },
     }),
+    'that opens a day with a standing order': async (shop) => {
+      await shop.owner.post('/standing-orders', buildStandingOrderBody(shop));
+      return { date: '2027-03-11', body: { linkToken: generateLinkToken(randomBytes), status: 'open' } };
+    },
     'of an existing date': ({ menuDay, otherItem }) => ({
       date: menuDay.date,
       body: { linkToken: menuDay.linkToken, notice: 'Closing early', deletedItemIds: [otherItem.id] },

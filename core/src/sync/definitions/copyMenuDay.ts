@@ -5,6 +5,7 @@ import { copyMenuItems, hasItemsFromOtherSource } from '../../menu/copyMenuDay';
 import { assertValidMenu } from '../../menu/editMenu';
 import { copyMenuDayRequestSchema, type CopyMenuDayRequest } from '../../menu/requests';
 import type { MenuDay } from '../../menu/schemas';
+import { replaceStandingItems } from '../../standingOrder/standingItems';
 import { findOrBuildMenuDay, listItemIds } from '../menuRules';
 import type { MutationDefinition } from '../mutationDefinition';
 
@@ -33,6 +34,6 @@ export const copyMenuDay: MutationDefinition<Request> = {
     const menuDay = copyMenuItems(source, target, deletedItemIds);
     assertValidMenu(menuDay);
     const { menu, ...catalogChanges } = linkDishes(menuDay, menuDay.items, { entities, isSavedOffline });
-    return { menus: [menu], ...catalogChanges };
+    return { menus: [replaceStandingItems(target, { ...menuDay, items: menu.items })], ...catalogChanges };
   },
 };

@@ -2,6 +2,8 @@ import { linkDishes } from '../../dish/linkDishes';
 import { deriveMenuDayId } from '../../id/derivedIds';
 import { applyMenuDayChanges, assertValidMenu, listItemInputs } from '../../menu/editMenu';
 import { saveMenuDayRequestSchema, type SaveMenuDayRequest, type WithItemIds } from '../../menu/requests';
+import { replaceStandingItems } from '../../standingOrder/standingItems';
+import { applyDueOrders } from '../dueOrderRules';
 import { findOrBuildMenuDay, listItemIds } from '../menuRules';
 import type { MutationDefinition } from '../mutationDefinition';
 
@@ -14,7 +16,8 @@ export const saveMenuDay: MutationDefinition<Request> = {
   listCreatedIds: ({ date, body }, storeId) => [deriveMenuDayId(storeId, date), ...listItemIds(body)],
   listReferencedIds: () => [],
 
-  applyMutation({ date, body }, { entities, isSavedOffline }) {
+  applyMutation({ date, body }, context) {
+    const { entities, isSavedOffline } = context;
     const before = findOrBuildMenuDay(entities, date, body.linkToken);
     // A device that displayed another token had created the day itself, as a draft.
     const isOwnDraft = isSavedOffline && body.linkToken !== before.linkToken && body.status !== 'open';
@@ -22,6 +25,8 @@ export const saveMenuDay: MutationDefinition<Request> = {
     const menuDay = applyMenuDayChanges(before, { ...body, displayedStatus });
     assertValidMenu(menuDay);
     const { menu, ...catalogChanges } = linkDishes(menuDay, listItemInputs(body), { entities, isSavedOffline });
-    return { menus: [menu], ...catalogChanges };
+    const after = replaceStandingItems(before, { ...menuDay, items: menu.items });
+    const isOpened = before.status !== 'open' && after.status === 'open';
+    return { ...(isOpened ? applyDueOrders(after, context).changes : { menus: [after] }), ...catalogChanges };
   },
 };

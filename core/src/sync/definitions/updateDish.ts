@@ -1,6 +1,6 @@
 import { openCatalog } from '../../dish/catalog';
 import { updateDishRequestSchema, type UpdateDishRequest } from '../../dish/requests';
-import { applyCatalogEdit } from '../dishRules';
+import { applyCatalogEdit, assertStandingOrdersServed } from '../dishRules';
 import { requireEntity } from '../entities';
 import type { MutationDefinition } from '../mutationDefinition';
 
@@ -11,8 +11,10 @@ export const updateDish: MutationDefinition<{ dishId: string; body: UpdateDishRe
   listCreatedIds: () => [],
   listReferencedIds: ({ dishId }) => [dishId],
 
-  applyMutation({ dishId, body }, { entities }) {
+  applyMutation({ dishId, body }, { entities, now }) {
     const catalog = openCatalog(entities);
-    return applyCatalogEdit(catalog, requireEntity(catalog.findById(dishId)), body);
+    const changes = applyCatalogEdit(catalog, requireEntity(catalog.findById(dishId)), body);
+    if (body.status || body.sizes) assertStandingOrdersServed(requireEntity(catalog.findById(dishId)), entities, now);
+    return changes;
   },
 };

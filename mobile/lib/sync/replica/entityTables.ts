@@ -3,6 +3,7 @@ import {
   calculatePaymentBalance,
   listPhones,
   selectClearanceSales,
+  selectMenuDaysFrom,
   type ChangedRows,
   type Customer,
   type Dish,
@@ -10,6 +11,7 @@ import {
   type Menu,
   type Order,
   type RowType,
+  type StandingOrder,
   type Store,
 } from '@chanjang/core';
 
@@ -25,10 +27,14 @@ export type EntityTables = {
   /** In order of date or startsAt. */
   menus: Table<Menu, 'kind' | 'date' | 'itemId' | 'dishId'>;
   /** In order of business date and number, and then of entry on this device. */
-  orders: Table<Order, 'businessDate' | 'customerId' | 'saleId' | 'status' | 'paymentState' | 'cashReceiptState'>;
+  orders: Table<
+    Order,
+    'businessDate' | 'customerId' | 'saleId' | 'standingOrderId' | 'status' | 'paymentState' | 'cashReceiptState'
+  >;
   customers: Table<Customer, 'status' | 'phone'>;
   /** In order of name. */
   dishes: Table<Dish, 'status'>;
+  standingOrders: Table<StandingOrder, 'customerId'>;
 };
 
 export function getPaymentState(order: Order): 'outstanding' | 'refundDue' | 'settled' {
@@ -69,6 +75,7 @@ export function createEntityTables(): EntityTables {
         customerId: (order) => [order.customerId],
         saleId: (order) => [order.saleId],
         status: (order) => [order.status],
+        standingOrderId: (order) => [order.standingOrderId],
         paymentState: (order) => [getPaymentState(order)],
         cashReceiptState: (order) => (calculateCashReceiptDue(order) === 0 ? [] : ['due']),
       },
@@ -76,10 +83,12 @@ export function createEntityTables(): EntityTables {
     ),
     customers: createTable({ status: (customer) => [customer.status], phone: (customer) => listPhones(customer) }),
     dishes: createTable({ status: (dish) => [dish.status] }, (first, second) => compareTexts(first.name, second.name)),
+    standingOrders: createTable({ customerId: (standingOrder) => [standingOrder.customerId] }),
   };
 }
 
-export function createTableReader({ menus, orders, customers, dishes }: EntityTables, store: Store): EntityReader {
+export function createTableReader(tables: EntityTables, store: Store): EntityReader {
+  const { menus, orders, customers, dishes, standingOrders } = tables;
   return {
     store,
     findMenu: menus.find,
@@ -88,6 +97,9 @@ export function createTableReader({ menus, orders, customers, dishes }: EntityTa
     listMenusWithDish: (dishId) => menus.listBy('dishId', dishId),
     findDish: dishes.find,
     listDishes: dishes.listAll,
+    listMenuDays: (fromDate) => selectMenuDaysFrom(menus.listBy('kind', 'day'), fromDate),
+    findStandingOrder: standingOrders.find,
+    listStandingOrders: standingOrders.listAll,
     findOrder: orders.find,
     findCustomer: customers.find,
     findCustomerByPhone: (phone) => customers.listBy('phone', phone)[0],

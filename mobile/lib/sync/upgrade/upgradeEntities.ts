@@ -52,6 +52,7 @@ export function upgradeOrder(order: OrderV1): Order {
     cashReceiptAmount: 0,
     bundles: [],
     manualDiscount: 0,
+    standingOrderId: null,
     discount: 0,
     correctionAmount: 0,
     corrections: [],

@@ -5,6 +5,7 @@ import { selectCustomers } from '../customers/queries';
 import { listDishesWithServings } from '../dishes/queries';
 import { MENU_ITEM_COLUMNS, selectMenusWithTombstones, toMenu } from '../menus/queries';
 import { selectOrders } from '../orders/queries';
+import { listStandingOrders } from '../standingOrders/queries';
 import { getStore } from '../stores/queries';
 import type { Pull } from './changeCursor';
 
@@ -124,5 +125,10 @@ export const ROW_SOURCES: { [Type in RowType]: RowSource<Type> } = {
     getChangeCondition: getUndatedCondition,
     listAddedConditions: listAddedDishConditions,
     loadRows: (executor, { window }, ids) => listDishesWithServings(executor, ids, window.fromDate),
+  },
+  standingOrders: {
+    relation: sql`standing_orders`,
+    getChangeCondition: getUndatedCondition,
+    loadRows: (executor, { storeId }, ids) => listStandingOrders(executor, storeId, { ids }),
   },
 };

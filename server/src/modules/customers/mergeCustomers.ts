@@ -1,4 +1,5 @@
 import { buildMergedCustomer, DomainError, getAuthorship, LIMITS, toMergedRecord, type Customer } from '@chanjang/core';
+import { moveStandingOrders } from '../standingOrders/customerChanges';
 import type { MutationContext } from '../sync/executeMutation';
 import { clearCustomerEdits } from './editHistory';
 import { addPrepaidEntries } from './prepaidLedger';
@@ -34,6 +35,7 @@ export async function mergeCustomers(context: MutationContext, targetId: string,
   await clearCustomerEdits(transaction, source.id);
   await transferBalance(context, source, target);
   await reassignCustomerRows(context, source.id, target.id);
+  await moveStandingOrders(context, source, mergedCustomer);
   context.publishChange({ topic: 'orders' });
   return target.id;
 }

@@ -1,6 +1,7 @@
 import { calculatePaymentBalance, DomainError } from '@chanjang/core';
 import { anonymizeDeposits } from '../deposits/anonymizeDeposits';
-import type { StoreContext } from '../stores/storeTransaction';
+import { endStandingOrders } from '../standingOrders/customerChanges';
+import type { MutationContext } from '../sync/executeMutation';
 import { anonymizeEditHistory } from './editHistory';
 import { getCustomer, updateCustomerRow } from './queries';
 import { anonymizeCustomerRows, listOrderAmounts } from './removalQueries';
@@ -11,7 +12,7 @@ const EMPTY_PROFILE = { name: '', phone: null, otherPhones: [], aliases: [], reg
  * Deletes a customer who has no orders, and anonymizes any other. The row remains without personal data in both cases,
  * so that devices learn of the removal and a late offline write still resolves.
  */
-export async function removeCustomer(context: StoreContext, customerId: string): Promise<string> {
+export async function removeCustomer(context: MutationContext, customerId: string): Promise<string> {
   const { transaction, store } = context;
   const customer = await getCustomer(transaction, store.id, customerId);
   if (customer.status !== 'active') return customer.id;
@@ -21,6 +22,7 @@ export async function removeCustomer(context: StoreContext, customerId: string):
   const refundDue = orders.reduce((sum, order) => sum + calculatePaymentBalance(order).refundDue, 0);
   if (refundDue > 0) throw new DomainError('customer_has_refund_due', { amount: refundDue });
 
+  await endStandingOrders(context, customer.id);
   const status = orders.length === 0 ? 'deleted' : 'anonymized';
   await updateCustomerRow(context, { ...customer, ...EMPTY_PROFILE, status });
   await anonymizeCustomerRows(transaction, customer.id);

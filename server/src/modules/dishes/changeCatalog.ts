@@ -7,6 +7,7 @@ import {
 } from '@chanjang/core';
 import type { EncodedPhoto } from '../photos/encodePhoto';
 import { deletePhoto, insertPhoto } from '../photos/queries';
+import { listStandingOrders, upsertStandingOrder } from '../standingOrders/queries';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { applyTaxFlag } from './applyTaxFlag';
@@ -26,7 +27,8 @@ export async function updateCatalog(
   request: MutationRequest<'updateDish' | 'updateCategories'>,
 ): Promise<string> {
   const dishes = await listDishes(context.transaction, context.store.id);
-  await saveCatalog(context, applyRule(context, request, { dishes }));
+  const standingOrders = await listStandingOrders(context.transaction, context.store.id);
+  await saveCatalog(context, applyRule(context, request, { dishes, standingOrders }));
   return request.type === 'updateDish' ? request.dishId : context.store.id;
 }
 
@@ -45,7 +47,13 @@ export async function mergeDishes(context: MutationContext, targetId: string, so
   if (source.id === target.id) return target.id;
 
   const request = { type: 'mergeDishes', dishId: target.id, body: { sourceId: source.id } } as const;
-  await saveCatalog(context, applyRule(context, request, { dishes: [target, source] }));
+  const rows = {
+    dishes: await listDishes(transaction, store.id),
+    standingOrders: await listStandingOrders(transaction, store.id),
+  };
+  const changes = applyRule(context, request, rows);
+  await saveCatalog(context, changes);
+  for (const standingOrder of changes.standingOrders) await upsertStandingOrder(context, standingOrder);
   await moveMenuItems(transaction, source.id, target.id);
   if (target.photoId) await deletePhoto(transaction, source.photoId);
   context.publishChange({ topic: 'menus' });

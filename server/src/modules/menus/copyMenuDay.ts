@@ -1,5 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { deriveCopiedItemId, deriveMenuDayId, generateLinkToken, type CopyMenuDayRequest } from '@chanjang/core';
+import {
+  copyMenuItems,
+  deriveCopiedItemId,
+  deriveMenuDayId,
+  generateLinkToken,
+  type CopyMenuDayRequest,
+} from '@chanjang/core';
+import { saveReplacedItemIds } from '../standingOrders/replacedItems';
 import type { MutationContext } from '../sync/executeMutation';
 import { applyMenuRule } from './applyMenuRule';
 import { insertDeletedItems, listDeletedItemIds, listDeletedItems } from './itemQueries';
@@ -27,6 +34,8 @@ export async function copyMenuDay(
   const body = { ...request, linkToken: request.linkToken ?? generateLinkToken(randomBytes) };
   const menus = await applyMenuRule(context, { type: 'copyMenuDay', source, body, deletedItemIds }, before && [before]);
   for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
+  const copiedSource = { ...source, ...request.displayedSource };
+  await saveReplacedItemIds(context, before, (emptyMenuDay) => copyMenuItems(copiedSource, emptyMenuDay));
   if (context.isSavedOffline && !request.displayedSource) await copyDeletedItems(context, sourceId, targetId);
   return targetId;
 }

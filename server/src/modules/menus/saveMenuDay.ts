@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { deriveMenuDayId, generateLinkToken, type SaveMenuDayRequest } from '@chanjang/core';
+import { applyMenuDayChanges, deriveMenuDayId, generateLinkToken, type SaveMenuDayRequest } from '@chanjang/core';
+import { fillOpenedMenuDay } from '../standingOrders/createDueOrders';
+import { saveReplacedItemIds } from '../standingOrders/replacedItems';
 import type { MutationContext } from '../sync/executeMutation';
 import { applyMenuRule } from './applyMenuRule';
 import { findMenuDay } from './queries';
@@ -19,5 +21,7 @@ export async function saveMenuDay(
   const body = { ...assignItemIds(changes), linkToken };
   const menus = await applyMenuRule(context, { type: 'saveMenuDay', date, body }, before && [before]);
   for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
+  await saveReplacedItemIds(context, before, (emptyMenuDay) => applyMenuDayChanges(emptyMenuDay, body));
+  if (before?.status !== 'open' && request.status === 'open') await fillOpenedMenuDay(context, date);
   return menuDayId;
 }

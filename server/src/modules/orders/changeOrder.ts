@@ -7,10 +7,11 @@ import {
   type UpdateOrderRequest,
 } from '@chanjang/core';
 import { loadCustomers, saveCustomerStatuses } from '../customers/ruleRows';
+import { createDisplayedOrder } from '../standingOrders/createDueOrders';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { loadOrderMenu } from './loadOrderMenu';
-import { getOrder } from './queries';
+import { findOrder, getOrder, type NumberedOrder } from './queries';
 import { saveChangedOrder } from './saveOrders';
 
 type ChangeOrderOptions = {
@@ -20,13 +21,21 @@ type ChangeOrderOptions = {
   deviceTime?: string;
 };
 
+async function loadOrder(context: MutationContext, orderId: string): Promise<NumberedOrder> {
+  const { transaction, store, isSavedOffline } = context;
+  const order = await findOrder(transaction, store.id, orderId);
+  if (order) return order;
+  if (isSavedOffline) await createDisplayedOrder(context, orderId);
+  return getOrder(transaction, store.id, orderId);
+}
+
 /** The use case of every mutation of an existing order. */
 export async function changeOrder(
   context: MutationContext,
   request: Extract<MutationRequest, { order: { id: string } }>,
   { loadRows, deviceTime }: ChangeOrderOptions = {},
 ): Promise<string> {
-  const before = await getOrder(context.transaction, context.store.id, request.order.id);
+  const before = await loadOrder(context, request.order.id);
   const rows = await loadRows?.(before);
 
   const changes = applyRule(context, request, { ...rows, orders: [before] });

@@ -1,0 +1,73 @@
+import type { FindDish } from '../dish/catalog';
+import { deriveStandingItemId } from '../id/derivedIds';
+import { applyMenuDayChanges, assertValidMenu } from '../menu/editMenu';
+import type { MenuDay, MenuItem } from '../menu/schemas';
+import type { LineInput } from '../order/lines';
+import type { StandingLine } from './schemas';
+import { requireDishItem, toDishKey } from './standingLines';
+
+/** Whether `item` is on its menu only because a standing order needed it. */
+export function isStandingItem({ hiddenReason }: Partial<Pick<MenuItem, 'hiddenReason'>>): boolean {
+  return hiddenReason === 'standing_order';
+}
+
+/**
+ * Returns the item from which `line` takes its stock, preferring one that the link also sells. A standing item that was
+ * renamed has another dish, and is found by its id.
+ */
+export function findLineItem(menu: MenuDay, line: Pick<StandingLine, 'dishId' | 'sizeLabel'>): MenuItem | undefined {
+  const dishKey = toDishKey(line);
+  const items = menu.items.filter((item) => item.dishId === line.dishId && toDishKey(item) === dishKey);
+  if (items.length > 0) return items.find((item) => item.hiddenReason === null) ?? items[0];
+  const standingItemId = deriveStandingItemId(menu.id, dishKey);
+  return menu.items.find(({ id }) => id === standingItemId);
+}
+
+/** Returns standingLines as the lines of an order, and menuDay with a standing item for each dish that it lacked. */
+export function resolveLineItems(
+  menuDay: MenuDay,
+  standingLines: StandingLine[],
+  findDish: FindDish,
+): { menu: MenuDay; lines: LineInput[] } {
+  let menu = menuDay;
+  const lines: LineInput[] = [];
+  for (const line of standingLines) {
+    const item = findLineItem(menu, line);
+    const menuItemId = item?.id ?? deriveStandingItemId(menu.id, toDishKey(line));
+    if (!item) {
+      const { closingQty, ...values } = requireDishItem(findDish, line);
+      menu = applyMenuDayChanges(menu, { items: [{ ...values, id: menuItemId, hiddenReason: 'standing_order' }] });
+      assertValidMenu(menu);
+    }
+    lines.push({ menuItemId, qty: line.qty, customUnitPrice: line.customUnitPrice, note: line.note });
+  }
+  return { menu, lines };
+}
+
+/**
+ * An item that `after` adds replaces the standing item of the same dish and size, and takes its id and quantities. The
+ * link and the standing orders then share one stock.
+ */
+export function replaceStandingItems(before: MenuDay, after: MenuDay): MenuDay {
+  if (!before.items.some(isStandingItem)) return after;
+  const previousIds = new Set(before.items.map((item) => item.id));
+  const addedItems = after.items.filter((item) => !previousIds.has(item.id));
+  const standingItemsByAddedId = new Map<string, MenuItem>();
+  for (const standingItem of after.items.filter((item) => previousIds.has(item.id) && isStandingItem(item))) {
+    const addedItem = addedItems.find((item) => toDishKey(item) === toDishKey(standingItem));
+    if (addedItem) standingItemsByAddedId.set(addedItem.id, standingItem);
+  }
+
+  const replacedItems = new Set(standingItemsByAddedId.values());
+  const items = after.items
+    .filter((item) => !replacedItems.has(item))
+    .map((item, sort) => {
+      const { id, orderedQty, producedQty, movedQty } = standingItemsByAddedId.get(item.id) ?? item;
+      return { ...item, id, orderedQty, producedQty, movedQty, sort };
+    });
+  const bundles = after.bundles.map((bundle) => ({
+    ...bundle,
+    menuItemIds: bundle.menuItemIds.map((itemId) => standingItemsByAddedId.get(itemId)?.id ?? itemId),
+  }));
+  return { ...after, items, bundles };
+}
