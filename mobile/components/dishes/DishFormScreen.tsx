@@ -20,6 +20,7 @@ import { CategoryField } from './CategoryField';
 import { DishActions } from './DishActions';
 import { DishCheckbox } from './DishCheckbox';
 import { DishPricesCard } from './DishPricesCard';
+import { TaxChangeDateField } from './TaxChangeDateField';
 
 /** Without `dish`, the form creates one, which starts with the route's `name`. */
 type DishFormScreenProps = { dish?: Dish };
@@ -127,6 +128,7 @@ export function DishFormScreen({ dish }: DishFormScreenProps): ReactElement {
           isOptional
         />
         <DishCheckbox control={control} name="isTaxExempt" />
+        {initialDish && <TaxChangeDateField control={control} initialDish={initialDish} />}
       </Card>
       {dish && <DishActions dish={dish} />}
     </Screen>

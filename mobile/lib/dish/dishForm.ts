@@ -1,7 +1,9 @@
 import {
+  businessDateSchema,
   dishFieldsSchema,
   formatAliasList,
   parseAliasList,
+  toBusinessDate,
   type Dish,
   type SizeInput,
   type UpdateDishRequest,
@@ -9,11 +11,13 @@ import {
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import { getCurrentTime } from '@/lib/clock/serverClock';
 import { createListFieldSchema } from '@/lib/form/createListFieldSchema';
 import { omitUnchanged } from '@/lib/form/omitUnchanged';
 
 const fieldsSchema = dishFieldsSchema.extend({
   aliases: createListFieldSchema(dishFieldsSchema.shape.aliases, parseAliasList),
+  taxChangeFrom: businessDateSchema.optional(),
 });
 
 /** An empty price field holds null. */
@@ -46,6 +50,7 @@ export function getDefaultValues(dish: Dish | undefined, newName = ''): DishForm
     origin: dish?.origin ?? '',
     allergens: dish?.allergens ?? [],
     isTaxExempt: dish?.isTaxExempt ?? false,
+    taxChangeFrom: dish && toBusinessDate(getCurrentTime()),
     aliases: formatAliasList(dish?.aliases ?? []),
     sizes: dish ? listSizeInputs(dish) : [],
     isSoldWithoutSize: dish?.isSoldWithoutSize ?? false,
@@ -55,6 +60,9 @@ export function getDefaultValues(dish: Dish | undefined, newName = ''): DishForm
 /** Returns the fields in which `values` differs from `dish`, the dish as the form opened it. */
 export function buildUpdateRequest(dish: Dish, values: DishFormValues): UpdateDishRequest {
   const initialValues = { ...dish, sizes: listSizeInputs(dish) };
-  const fields = fieldsSchema.keyof().options;
-  return Object.fromEntries(fields.map((field) => [field, omitUnchanged(values[field], initialValues[field])]));
+  const fields = dishFieldsSchema.keyof().options;
+  return {
+    ...Object.fromEntries(fields.map((field) => [field, omitUnchanged(values[field], initialValues[field])])),
+    taxChangeFrom: values.isTaxExempt === dish.isTaxExempt ? undefined : values.taxChangeFrom,
+  };
 }

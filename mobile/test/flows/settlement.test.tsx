@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@chanjang/core';
+import { addCalendarDays, describeError } from '@chanjang/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { readSheet } from 'read-excel-file/node';
 
@@ -36,6 +36,30 @@ describe('Settlement', () => {
     await waitFor(() => expect(app.services.shareFile).toHaveBeenCalled());
     const [{ content }] = app.services.shareFile.mock.calls[0];
     expect(await readSheet(Buffer.from(content))).toContainEqual(['Revenue', 6000, 15_000, 21_000]);
+  });
+
+  it("shows the server's error when the export fails", async () => {
+    const { app } = await renderTwoPastDays();
+    app.failRequests('/settlement/export');
+
+    await pressButton('Export');
+
+    await screen.findByText('Nothing was exported');
+    expect(screen.getByText(describeError({ code: 'internal_error', details: {} }, 'en'))).toBeOnTheScreen();
+  });
+
+  it('counts a dish as VAT-exempt from the date that its form asks for', async () => {
+    const shop = await createShop();
+    const menuDay = await shop.openMenuDay({ date: '2026-12-01' });
+    await shop.createOrder(menuDay);
+    await renderApp({ user: shop.owner, url: `/dishes/${menuDay.items[0].dishId}` });
+
+    await pressControl('checkbox', 'VAT-exempt');
+    await pickDateOrTime('From which date?', '2026-12-01');
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect((await shop.owner.get('/settlement?from=2026-12-01&to=2026-12-01')).overall.taxExemptAmount).toBe(6000);
   });
 
   it('names the limit for a range of more than 366 days', async () => {
