@@ -8,7 +8,7 @@ export const statementSchema = z.object({
   prepaidApplied: z.int(),
   amountCollected: z.int(),
   amountOutstanding: z.int(),
-  refundDue: z.int().describe('Overpaid on these orders. It offsets no debt'),
+  refundDue: z.int().describe('Overpaid in the range, also on cancelled orders. It offsets no debt'),
   earlierOutstanding: z.int().describe('Outstanding on every order before the range'),
   amountToSend: z.int().describe('amountOutstanding + earlierOutstanding'),
 });
@@ -27,7 +27,7 @@ export function buildStatement(ordersInRange: Order[], earlierOutstanding: numbe
     prepaidApplied: sumOrders((order) => order.prepaidApplied),
     amountCollected: sumOrders((order) => calculatePaymentBalance(order).amountCollected),
     amountOutstanding,
-    refundDue: sumOrders((order) => calculatePaymentBalance(order).refundDue),
+    refundDue: ordersInRange.reduce((sum, order) => sum + calculatePaymentBalance(order).refundDue, 0),
     earlierOutstanding,
     amountToSend: amountOutstanding + earlierOutstanding,
   };

@@ -14,5 +14,7 @@ export function TaxChangeDateField({ control, initialDish }: TaxChangeDateFieldP
   const isTaxExempt = useWatch({ control, name: 'isTaxExempt' });
   if (isTaxExempt === initialDish.isTaxExempt) return null;
 
-  return <FormDateField control={control} name="taxChangeFrom" label={t('tax.changeFrom')} hint={t('tax.changeFromHint')} />;
+  return (
+    <FormDateField control={control} name="taxChangeFrom" label={t('tax.changeFrom')} hint={t('tax.changeFromHint')} />
+  );
 }

@@ -19,7 +19,7 @@ type OrderPaymentsCardProps = { order: Order };
 
 /** Renders nothing for an order that was cancelled before any payment. */
 export function OrderPaymentsCard({ order }: OrderPaymentsCardProps): ReactElement | null {
-  const { t } = useTranslation(['payments', 'cashReceipts', 'common']);
+  const { t } = useTranslation(['payments', 'orderForm', 'common']);
   const { formatWon } = useFormatters();
   const entries = useMoneyEntries(order);
   const requestConfirmation = useConfirm();
@@ -78,7 +78,7 @@ export function OrderPaymentsCard({ order }: OrderPaymentsCardProps): ReactEleme
       )}
       {order.status === 'completed' && !order.isAnonymized && (
         <ActionLink
-          action={{ label: t('cashReceipts:payer.title'), onPress: () => setOpenSheet('payer') }}
+          action={{ label: t('orderForm:payer.expand'), onPress: () => setOpenSheet('payer') }}
           className="-my-2 self-start"
         />
       )}

@@ -17,7 +17,7 @@ type PayerSheetProps = { initialOrder: Order; onClose: () => void };
 
 /** Edits the payer name and the cash receipt number, which a completed order also accepts. */
 export function PayerSheet({ initialOrder, onClose }: PayerSheetProps): ReactElement {
-  const { t } = useTranslation(['cashReceipts', 'common']);
+  const { t } = useTranslation(['orderForm', 'cashReceipts', 'common']);
   const { store } = useMembership();
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const [order] = useState(initialOrder);
@@ -40,17 +40,17 @@ export function PayerSheet({ initialOrder, onClose }: PayerSheetProps): ReactEle
   }
 
   return (
-    <Sheet title={t('payer.title')} isDirty={formState.isDirty} onClose={onClose}>
-      <FormTextField control={control} name="payerName" label={t('payer.name')} autoCorrect={false} isOptional />
+    <Sheet title={t('payer.expand')} isDirty={formState.isDirty} onClose={onClose}>
+      <FormTextField control={control} name="payerName" label={t('field.payerName')} autoCorrect={false} isOptional />
       <FormTextField
         control={control}
         name="cashReceiptNumber"
-        label={t('payer.number')}
-        hint={t('payer.numberHint')}
+        label={t('field.cashReceiptNumber')}
+        hint={t('payer.cashReceiptHint')}
         keyboardType="phone-pad"
         isOptional
       />
-      {order.cashReceiptAmount > 0 && <Notice tone="warning" message={t('alreadyIssued')} />}
+      {order.cashReceiptAmount > 0 && <Notice tone="warning" message={t('cashReceipts:alreadyIssued')} />}
       <ErrorNotice error={submitError} />
       <Button label={t('common:action.save')} isLoading={isSubmitting} onPress={handleSubmit(savePayer)} />
     </Sheet>

@@ -16,11 +16,5 @@ export const cashReceipts = {
   markIssued: 'Issued',
   markCancelled: 'Cancelled',
   undo: 'Undo',
-  payer: {
-    title: 'Payer name, cash receipt',
-    name: 'Payer name',
-    number: 'Cash receipt number',
-    numberHint: 'A mobile or business registration number',
-  },
   alreadyIssued: 'A receipt was already issued. For another number, cancel it in Hometax and issue it again.',
 };

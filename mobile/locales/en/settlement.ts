@@ -42,7 +42,9 @@ export const settlement = {
   items: { title: 'Top items' },
   tax: {
     title: 'For the VAT return',
-    hint: 'Taxable sales include VAT and delivery fees. Mark exempt dishes in Dishes.', changeFrom: 'From which date?', changeFromHint: 'Today or earlier. Orders before it keep their VAT setting.',
+    hint: 'Taxable sales include VAT and delivery fees. Mark exempt dishes in Dishes.',
+    changeFrom: 'From which date?',
+    changeFromHint: 'Today or earlier. Orders before it keep their VAT setting.',
   },
   export: { preparing: 'Preparing the file (1/2)', downloading: 'Downloading (2/2)', failed: 'Nothing was exported' },
 };

@@ -18,11 +18,5 @@ export const cashReceipts: typeof en = {
   markIssued: '발급함',
   markCancelled: '취소함',
   undo: '되돌리기',
-  payer: {
-    title: '입금자명, 현금영수증',
-    name: '입금자명',
-    number: '현금영수증 번호',
-    numberHint: '휴대폰 번호나 사업자등록번호',
-  },
   alreadyIssued: '이미 발급한 주문이에요. 번호를 바꾸면 홈택스에서 취소하고 다시 발급해 주세요.',
 };

@@ -36,7 +36,12 @@ export const settlement: typeof en = {
   },
   sources: { title: '주문 경로' },
   items: { title: '매출이 높은 메뉴' },
-  tax: { title: '부가세 신고 자료', hint: '과세 매출은 부가세와 배달비를 포함해요. 면세는 반찬 목록에서 정해요.', changeFrom: '언제 주문부터 바꿀까요?', changeFromHint: '오늘이나 그 전 날짜를 골라요. 더 이전 주문은 그대로예요.' },
+  tax: {
+    title: '부가세 신고 자료',
+    hint: '과세 매출은 부가세와 배달비를 포함해요. 면세는 반찬 목록에서 정해요.',
+    changeFrom: '언제 주문부터 바꿀까요?',
+    changeFromHint: '오늘이나 그 전 날짜를 골라요. 더 이전 주문은 그대로예요.',
+  },
   export: {
     preparing: '파일을 만들고 있어요 (1/2)',
     downloading: '내려받고 있어요 (2/2)',

@@ -49,6 +49,14 @@ it('leaves out cancelled orders', async () => {
   expect(await getStatement(shop)).toMatchObject({ orders: [], total: 0, amountToSend: 0 });
 });
 
+it('lists what was paid for a cancelled order as a refund due', async () => {
+  const shop = await createShopWithOrders(['2027-02-01', '2027-02-02']);
+  await shop.owner.post(`/orders/${shop.orders[0].id}/payments`, { amount: 6000, method: 'cash' });
+  await shop.owner.patch(`/orders/${shop.orders[0].id}/status`, { status: 'cancelled' });
+
+  expect(await getStatement(shop)).toMatchObject({ refundDue: 6000, amountToSend: 6000 });
+});
+
 it("leaves out another customer's orders", async () => {
   const shop = await createShopWithOrders(['2027-01-31', '2027-02-01']);
   const customer = await shop.createCustomer();
