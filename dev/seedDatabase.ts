@@ -3,6 +3,7 @@ import type { Database } from '@chanjang/server/src/database/connection';
 import { findMenuDay, getMenuDay } from '@chanjang/server/src/modules/menus/queries';
 import { seedCatalog } from './seed/seedCatalog';
 import { seedDay, type DayKind } from './seed/seedDay';
+import { seedDeposits } from './seed/seedDeposits';
 import { runSeedMutation } from './seed/seedMutation';
 import { seedSale } from './seed/seedSale';
 import { seedShop } from './seed/seedShop';
@@ -25,6 +26,7 @@ export async function seedDatabase(database: Database, now: Date): Promise<MenuD
     const kind = getDayKind(date, today);
     const lastOrderTime = kind === 'past' ? new Date(toTimestamp(date, '13:00')) : now;
     await runSeedMutation(database, owner, lastOrderTime, (context) => seedDay(context, date, kind));
+    if (kind === 'today') await runSeedMutation(database, owner, now, seedDeposits);
   }
   await runSeedMutation(database, owner, now, seedSale);
   await runSeedMutation(database, owner, now, seedCatalog);

@@ -72,7 +72,14 @@ export function listFixedCandidates(debtor: Debtor): Candidate[] {
   ];
 }
 
-/** Returns the oldest consecutive orders that add up to `amount`, such as last month's orders of an office. */
+/** Returns the orders of the oldest month that add up to `amount`, as those of a monthly statement do. */
+function findMonthOrders(orders: OpenOrder[], amount: number): OpenOrder[] | undefined {
+  const ordersByMonth = new Map<string, OpenOrder[]>();
+  for (const order of orders) appendToGroup(ordersByMonth, order.businessDate.slice(0, 'YYYY-MM'.length), order);
+  return [...ordersByMonth.values()].find((monthOrders) => sumOutstanding(monthOrders) === amount);
+}
+
+/** Returns the oldest consecutive orders that add up to `amount`. */
 function findOrderRange(orders: OpenOrder[], amount: number): OpenOrder[] | null {
   const startIndexesBySum = new Map([[0, 0]]);
   let sum = 0;
@@ -97,7 +104,7 @@ function selectPartlyPaidOrders(orders: OpenOrder[], amount: number): OpenOrder[
 /** Returns the best use of an `amount` that no fixed candidate has. Null if an excess cannot become a top-up. */
 export function findFallbackCandidate(debtor: Debtor, amount: number): Candidate | null {
   const { orders, customer } = debtor;
-  const orderRange = findOrderRange(orders, amount);
+  const orderRange = findMonthOrders(orders, amount) ?? findOrderRange(orders, amount);
   if (orderRange) return buildCandidate(debtor, 'some_orders', orderRange, amount);
 
   const excess = amount - sumOutstanding(orders);

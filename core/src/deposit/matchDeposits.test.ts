@@ -175,6 +175,13 @@ describe('an uncertain match', () => {
     expect(listReasons(buildDeposit('한솔비'), { orders })).toEqual(['some_orders 2 3']);
   });
 
+  it('pays a whole month before other orders that add up to the amount', () => {
+    const dates = ['2027-01-29', '2027-02-01', '2027-02-26', '2027-03-02'];
+    const orders = dates.map((businessDate, index) => buildOrder(index + 1, 6000, { businessDate }));
+
+    expect(listReasons(buildDeposit('한솔비'), { orders })).toEqual(['some_orders 2 3']);
+  });
+
   it('puts a short payment on the order that it nearly covers', () => {
     const orders = [buildOrder(1, 5000), buildOrder(2, 12_500)];
 

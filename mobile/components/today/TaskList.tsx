@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow, useIsNarrowScreen } from '@/components/ui';
 import { joinDetails } from '@/lib/text/joinDetails';
+import { useDepositTasks } from '@/lib/today/useDepositTasks';
 import { useNewOrderTasks } from '@/lib/today/useNewOrderTasks';
 import { usePrintTasks } from '@/lib/today/usePrintTasks';
 import { useSaleTasks } from '@/lib/today/useSaleTasks';
@@ -13,7 +14,13 @@ type TaskListProps = { day: DaySnapshot };
 /** What needs action, most urgent first. Renders nothing when there is none. */
 export function TaskList({ day }: TaskListProps): ReactElement | null {
   const isNarrow = useIsNarrowScreen();
-  const tasks = [...useNewOrderTasks(), ...usePrintTasks(day.orders), ...useUnpaidTasks(), ...useSaleTasks(day.date)];
+  const tasks = [
+    ...useNewOrderTasks(),
+    ...usePrintTasks(day.orders),
+    ...useDepositTasks(),
+    ...useUnpaidTasks(),
+    ...useSaleTasks(day.date),
+  ];
 
   if (tasks.length === 0) return null;
   return (

@@ -1,9 +1,11 @@
 import { searchCustomers, type UnpaidBalance } from '@chanjang/core';
+import { router } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountRow, LoadState, OutdatedNotice, Screen, SearchField, Text } from '@/components/ui';
+import { AmountRow, Button, LoadState, OutdatedNotice, Screen, SearchField, Text } from '@/components/ui';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useUnpaidBalances } from '@/lib/unpaid/hooks';
 
@@ -12,7 +14,7 @@ import { UnpaidBalanceCard } from './UnpaidBalanceCard';
 import { UnpaidList } from './UnpaidList';
 
 export function UnpaidScreen(): ReactElement {
-  const { t } = useTranslation('unpaid');
+  const { t } = useTranslation(['unpaid', 'deposits']);
   const { data, isFetching, error, refetch } = useUnpaidBalances();
   const { customers } = useCustomerDirectory();
   const [searchText, setSearchText] = useState('');
@@ -35,6 +37,15 @@ export function UnpaidScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
+      actions={
+        <Button
+          label={t('deposits:title')}
+          icon={Landmark}
+          variant="text"
+          size="small"
+          onPress={() => router.navigate('/deposits')}
+        />
+      }
       isBusy={isFetching}
       isScrollable={false}
       toolbar={<SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />}

@@ -4,7 +4,7 @@ import type { AxiosInstance } from 'axios';
 import type { PickedFile } from '@/lib/services/types';
 
 /** Covers 5 MB on a slow mobile connection, and saving 50,000 rows. */
-const UPLOAD_TIMEOUT_MS = 180_000;
+export const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** A retry after a lost response repeats idempotencyKey, and so receives the counts of the first attempt. */
 export type CustomerUpload = { file: PickedFile; options: ImportOptions; idempotencyKey: string };

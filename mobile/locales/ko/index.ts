@@ -4,6 +4,7 @@ export { cashReceipts } from './cashReceipts';
 export { common } from './common';
 export { counter } from './counter';
 export { customers } from './customers';
+export { deposits } from './deposits';
 export { dishes } from './dishes';
 export { lists } from './lists';
 export { menu } from './menu';

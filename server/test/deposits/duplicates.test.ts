@@ -1,4 +1,4 @@
-import { buildAlert } from '@chanjang/dev/test/deposits';
+import { buildAlert } from '@chanjang/dev/seed/buildAlert';
 import { expect, it } from 'vitest';
 import { database } from '../support/testServer';
 import { buildBankCsv, createDepositShop, DEPOSIT_TIME } from './depositShop';

@@ -1,5 +1,5 @@
 import { toTimestamp } from '@chanjang/core';
-import { buildAlert } from '@chanjang/dev/test/deposits';
+import { buildAlert } from '@chanjang/dev/seed/buildAlert';
 import { beforeAll, expect, it } from 'vitest';
 import { setTime } from '../support/serverClock';
 import { createShop } from '../support/testServer';

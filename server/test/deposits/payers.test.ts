@@ -1,4 +1,4 @@
-import { buildAlert } from '@chanjang/dev/test/deposits';
+import { buildAlert } from '@chanjang/dev/seed/buildAlert';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { database } from '../support/testServer';

@@ -40,7 +40,7 @@ function compareTimes(record: BankRecord, stored: BankRecord): Verdict {
   return minuteCount === 0 ? 'same' : 'unsure';
 }
 
-function listNameKeys({ payerName, holderName }: BankRecord): string[] {
+export function listNameKeys({ payerName, holderName }: BankRecord): string[] {
   return [payerName ?? '', ...(holderName ? [holderName] : [])].map(toPayerKey);
 }
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { appendToGroup } from '@chanjang/core';
+import { appendToGroup, toBusinessDate } from '@chanjang/core';
 import type { BankRecord } from './bankRecord';
-import { compareRecords, getEpochMinute, type Verdict } from './compareRecords';
+import { compareRecords, getEpochMinute, listNameKeys, type Verdict } from './compareRecords';
+
+const NAME_START_LENGTH = 2;
 
 export type StoredRecord = BankRecord & { id: string };
 
@@ -12,14 +14,10 @@ export type RecordPair = { record: BankRecord; stored: StoredRecord };
 
 export type RecordSource = 'file' | 'alerts';
 
-export type ImportPlan = { newRecords: NewRecord[]; pairs: RecordPair[] };
+type ImportPlan = { newRecords: NewRecord[]; pairs: RecordPair[] };
 
 function getIdentity({ depositedAt, timePrecision, amount, payerName, fingerprint }: BankRecord): string {
   return [depositedAt, timePrecision, amount, fingerprint, payerName].join();
-}
-
-function hasTimeOfDay({ timePrecision }: BankRecord): boolean {
-  return timePrecision === 'minute' || timePrecision === 'second';
 }
 
 /** Omits a record that repeats the time and the balance of an earlier one. A date alone does not show a repeat. */
@@ -32,18 +30,30 @@ function omitRepeats(records: BankRecord[]): BankRecord[] {
   });
 }
 
-/** Returns a function that lists the stored records of the same amount whose time can be that of a record. */
+/** Combines each of timeKeys with the start of each name, which truncation leaves intact. */
+function listNamedKeys(record: BankRecord, timeKeys: string[]): string[] {
+  const nameStarts = listNameKeys(record).map((nameKey) => nameKey.slice(0, NAME_START_LENGTH));
+  return timeKeys.flatMap((timeKey) => nameStarts.map((nameStart) => `${timeKey}/${nameStart}`));
+}
+
+function listIndexKeys(stored: BankRecord): (string | number)[] {
+  const dateKey = stored.timePrecision === 'none' ? 'undated' : toBusinessDate(stored.depositedAt);
+  return [getEpochMinute(stored), stored.fingerprint ?? [], listNamedKeys(stored, [dateKey, 'any'])].flat();
+}
+
+function listLookupKeys(record: BankRecord): (string | number)[] {
+  const minute = getEpochMinute(record);
+  const dateKeys = record.timePrecision === 'none' ? ['any'] : [toBusinessDate(record.depositedAt), 'undated'];
+  return [record.fingerprint ?? [], minute, minute + 1, minute - 1, listNamedKeys(record, dateKeys)].flat();
+}
+
+/** Returns a function that lists the stored records of a record's amount that are worth comparing with it. */
 function createNeighbourFinder(storedRecords: StoredRecord[]): (record: BankRecord) => StoredRecord[] {
   const groups = new Map<string, StoredRecord[]>();
   for (const stored of storedRecords) {
-    appendToGroup(groups, `${stored.amount}/all`, stored);
-    appendToGroup(groups, `${stored.amount}/${hasTimeOfDay(stored) ? getEpochMinute(stored) : 'untimed'}`, stored);
+    for (const key of listIndexKeys(stored)) appendToGroup(groups, `${stored.amount}/${key}`, stored);
   }
-  return (record) => {
-    const minute = getEpochMinute(record);
-    const timeKeys = hasTimeOfDay(record) ? [minute, minute + 1, minute - 1, 'untimed'] : ['all'];
-    return timeKeys.flatMap((timeKey) => groups.get(`${record.amount}/${timeKey}`) ?? []);
-  };
+  return (record) => listLookupKeys(record).flatMap((key) => groups.get(`${record.amount}/${key}`) ?? []);
 }
 
 /** Pairs each stored record with at most one of `records`, the surest pairs first. */
@@ -56,6 +66,7 @@ function pairWithStored(
 
   function pairRemaining(verdict: Verdict, findStored: (record: BankRecord) => StoredRecord | undefined): void {
     for (const record of records) {
+      if (unpairedRecords.size === 0) return;
       const stored = pairs.has(record) ? undefined : findStored(record);
       if (!stored) continue;
       pairs.set(record, { stored, verdict });

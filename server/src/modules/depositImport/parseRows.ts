@@ -6,7 +6,7 @@ import { readTime } from './readTime';
 import { findKnownColumns } from './recognizeColumns';
 
 const TOTAL_LABEL = /[합총소누] ?계|^계$|^총 ?(\d|입금|출금|건수|액|$)|^(sub|grand )?total/i;
-const WITHDRAWAL_LABEL = /^(?!.*(입금|입출금|취소)).*(출금|지급)|^withdrawal|^debit/i;
+const WITHDRAWAL_LABEL = /^(?!.*(입금|입출금|취소)).*출금|^(지급|withdrawal|debit)$/i;
 
 function normalizeCell(cell = ''): string {
   return unwrapDigits(normalizeSingleLine(cell));
@@ -41,7 +41,8 @@ function parseRow(row: TableRow, columns: BankColumns, fingerprintKey: string): 
   if (amount < 0) return hasWithdrawalColumn ? toUnreadText('reversed_deposit', description, rowNumber) : null;
   if (amount === 0) {
     const hasAllAmounts = hasWithdrawalColumn || columns.direction !== undefined;
-    const lacksAmount = hasAllAmounts && /^\d{4}/.test(dateText) && !getCell('amount') && !getCell('withdrawal');
+    const isTransaction = time !== null || cells.some((cell) => /\d:\d\d/.test(cell));
+    const lacksAmount = hasAllAmounts && isTransaction && !getCell('amount') && !getCell('withdrawal');
     return lacksAmount ? toUnreadText('invalid_amount', description, rowNumber) : null;
   }
   if (!time) return toUnreadText('invalid_time', description, rowNumber);

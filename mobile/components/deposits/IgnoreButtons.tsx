@@ -1,0 +1,50 @@
+import type { Deposit } from '@chanjang/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui';
+import { useMembership } from '@/lib/auth/hooks';
+import type { DepositActions } from '@/lib/deposit/useDepositActions';
+import { useConfirm } from '@/lib/services/useConfirm';
+
+type IgnoreButtonsProps = { deposit: Deposit; actions: DepositActions };
+
+export function IgnoreButtons({ deposit, actions }: IgnoreButtonsProps): ReactElement {
+  const { t } = useTranslation('deposits', { keyPrefix: 'ignore' });
+  const { isOwner } = useMembership();
+  const confirm = useConfirm();
+  const scopes = deposit.payerName ? (['deposit', 'payer'] as const) : (['deposit'] as const);
+
+  async function ignoreEarlierDeposits(): Promise<void> {
+    const isConfirmed = await confirm({ title: t('earlier'), message: t('earlierHint'), confirmLabel: t('deposit') });
+    if (isConfirmed) actions.ignoreDeposit(deposit.id, 'earlier');
+  }
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row gap-2">
+        {scopes.map((scope) => (
+          <Button
+            key={scope}
+            label={t(scope)}
+            variant="secondary"
+            size="compact"
+            className="flex-1"
+            disabled={actions.isDisabled}
+            onPress={() => actions.ignoreDeposit(deposit.id, scope)}
+          />
+        ))}
+      </View>
+      {isOwner && (
+        <Button
+          label={t('earlier')}
+          variant="text"
+          size="small"
+          disabled={actions.isDisabled}
+          onPress={ignoreEarlierDeposits}
+        />
+      )}
+    </View>
+  );
+}
