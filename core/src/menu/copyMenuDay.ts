@@ -1,8 +1,7 @@
 import { addDaysToTimestamp, countDaysBetween } from '../date/businessDate';
 import { deriveCopiedItemId, deriveStandingItemId } from '../id/derivedIds';
-import { isStandingItem } from '../standingOrder/standingItems';
+import { isStandingItem, omitStandingItems } from '../standingOrder/standingItems';
 import { toDishKey } from '../standingOrder/standingLines';
-import { removeBundleItems } from './bundles';
 import { applyMenuDayChanges } from './editMenu';
 import type { CopySource } from './requests';
 import type { MenuDay } from './schemas';
@@ -31,9 +30,8 @@ export function copyMenuItems(
   deletedItemIds: string[] = [],
 ): MenuDay {
   const existingItemIds = new Set(target.items.map((item) => item.id));
-  const standingItemIds = source.items.filter(isStandingItem).map((item) => item.id);
-  const items = source.items
-    .filter((item) => !isStandingItem(item))
+  const copiedSource = omitStandingItems(source);
+  const items = copiedSource.items
     .map(({ id, dishId, sizeLabel, name, description, price, closingQty, hiddenReason }) => ({
       id: deriveCopiedItemId(target.id, id),
       dishId,
@@ -45,7 +43,7 @@ export function copyMenuItems(
       hiddenReason: hiddenReason ?? undefined,
     }))
     .filter((item) => !existingItemIds.has(item.id));
-  const copiedBundles = removeBundleItems(source.bundles, standingItemIds)
+  const copiedBundles = copiedSource.bundles
     .map((bundle) => ({ ...bundle, menuItemIds: bundle.menuItemIds.map((id) => deriveCopiedItemId(target.id, id)) }))
     .filter((bundle) => bundle.menuItemIds.every((id) => !existingItemIds.has(id)));
   const bundles = [...target.bundles, ...copiedBundles];

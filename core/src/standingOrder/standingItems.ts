@@ -1,6 +1,8 @@
 import type { FindDish } from '../dish/catalog';
 import { deriveStandingItemId } from '../id/derivedIds';
+import { removeBundleItems } from '../menu/bundles';
 import { applyMenuDayChanges, assertValidMenu } from '../menu/editMenu';
+import type { CopySource } from '../menu/requests';
 import type { MenuDay, MenuItem } from '../menu/schemas';
 import type { LineInput } from '../order/lines';
 import type { StandingLine } from './schemas';
@@ -9,6 +11,18 @@ import { requireDishItem, toDishKey } from './standingLines';
 /** Whether `item` is on its menu only because a standing order needed it. */
 export function isStandingItem({ hiddenReason }: Partial<Pick<MenuItem, 'hiddenReason'>>): boolean {
   return hiddenReason === 'standing_order';
+}
+
+/** Returns `menu` as its owner has made it. */
+export function omitStandingItems<Source extends Pick<CopySource, 'items' | 'bundles'>>(menu: Source): Source {
+  const standingItemIds = menu.items.filter(isStandingItem).map((item) => item.id);
+  if (standingItemIds.length === 0) return menu;
+  const items = menu.items.filter((item) => !isStandingItem(item));
+  return { ...menu, items, bundles: removeBundleItems(menu.bundles, standingItemIds) };
+}
+
+export function hasOnlyStandingItems({ items }: MenuDay): boolean {
+  return items.length > 0 && items.every(isStandingItem);
 }
 
 /**

@@ -2,6 +2,7 @@ import type { Customer } from '@chanjang/core';
 import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,12 +10,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CustomerStandingOrders } from '@/components/standingOrders/CustomerStandingOrders';
 import { Button, IconButton, ListGap, Screen, SectionTitle, Text, usePullToRefresh } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerOrders } from '@/lib/customer/historyHooks';
 import { openCustomerPage } from '@/lib/customer/navigation';
 import { useLoadNextPage } from '@/lib/query/useLoadNextPage';
+import { openNewStandingOrder } from '@/lib/standingOrder/navigation';
 
 import { CustomerOrderCard } from './CustomerOrderCard';
 import { CustomerProfileCard } from './CustomerProfileCard';
@@ -26,7 +29,7 @@ import { PrepaidCard } from './PrepaidCard';
 type CustomerDetailScreenProps = { customer: Customer };
 
 export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): ReactElement {
-  const { t } = useTranslation(['customers', 'statement']);
+  const { t } = useTranslation(['customers', 'standingOrders', 'statement']);
   const { isOwner } = useMembership();
   const queryClient = useQueryClient();
   const ordersQuery = useCustomerOrders(customer.id);
@@ -40,6 +43,11 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
       isScrollable={false}
       actions={
         <>
+          <IconButton
+            icon={CalendarSync}
+            label={t('standingOrders:new')}
+            onPress={() => openNewStandingOrder(customer.id)}
+          />
           <IconButton icon={Pencil} label={t('edit')} onPress={() => openCustomerPage(customer.id, 'edit')} />
           {isOwner && <IconButton icon={Ellipsis} label={t('manage')} onPress={() => setIsManaging(true)} />}
         </>
@@ -63,6 +71,7 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
           <View className="gap-3 pb-3">
             <CustomerProfileCard customer={customer} hasContactButtons />
             <PrepaidCard customer={customer} />
+            <CustomerStandingOrders customerId={customer.id} />
             <MostOrderedCard customerId={customer.id} />
             <SectionTitle
               title={t('history')}

@@ -1,4 +1,4 @@
-import { buildChoiceChanges, type DaySnapshot, type DishChoices } from '@chanjang/core';
+import { buildChoiceChanges, omitStandingItems, type DaySnapshot, type DishChoices } from '@chanjang/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
@@ -24,14 +24,16 @@ type DishChooserProps = { day: DaySnapshot };
 /** A cancelled order counts too, because the server keeps its items. */
 function findOrderedDishIds({ menuDay, orders }: DaySnapshot): Set<string | null> {
   const orderedItemIds = new Set(orders.flatMap(({ lines }) => lines.map((line) => line.menuItemId)));
-  return new Set(menuDay?.items.filter(({ id }) => orderedItemIds.has(id)).map(({ dishId }) => dishId));
+  const items = menuDay ? omitStandingItems(menuDay).items : [];
+  return new Set(items.filter(({ id }) => orderedItemIds.has(id)).map(({ dishId }) => dishId));
 }
 
 /** The ticks are saved together, so a wrong tap changes nothing that customers see. */
 export function DishChooser({ day }: DishChooserProps): ReactElement {
   const { t } = useTranslation(['dishes', 'common']);
   const { formatBusinessDate } = useFormatters();
-  const menuDay = useEditableMenuDay(day);
+  const editableMenuDay = useEditableMenuDay(day);
+  const menuDay = useMemo(() => omitStandingItems(editableMenuDay), [editableMenuDay]);
   const activeDishes = useDishes();
   const archivedDishes = useDishes('archived');
   const categories = useDishCategories();

@@ -1,4 +1,4 @@
-import type { DaySnapshot, MenuDay } from '@chanjang/core';
+import { omitStandingItems, type DaySnapshot, type MenuDay } from '@chanjang/core';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,8 @@ export function CopyMenuSheet({ day, onClose, onCopied }: CopyMenuSheetProps): R
   const target = useEditableMenuDay(day);
   const { data: menuDays, isFetching, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useMenuDays();
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
-  const sources = menuDays?.filter((menuDay) => menuDay.date < day.date && menuDay.items.length > 0) ?? [];
+  const sources =
+    menuDays?.map(omitStandingItems).filter((menuDay) => menuDay.date < day.date && menuDay.items.length > 0) ?? [];
 
   function finishCopy(): void {
     onClose();

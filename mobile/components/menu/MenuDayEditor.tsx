@@ -1,9 +1,10 @@
-import type { DaySnapshot } from '@chanjang/core';
+import { hasOnlyStandingItems, type DaySnapshot } from '@chanjang/core';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ui';
+import { DueOrdersNotice } from '@/components/standingOrders/DueOrdersNotice';
+import { ListGroup, ListRow } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDishes } from '@/lib/dish/hooks';
 import { useEditableMenuDay } from '@/lib/menu/useEditableMenuDay';
@@ -23,20 +24,25 @@ export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElem
   const menuDay = useEditableMenuDay(day);
   const hasDishes = useDishes().length > 0;
   const [isCopying, setIsCopying] = useState(false);
+  const copyAction = { label: t('copy.action'), icon: Copy, onPress: (): void => setIsCopying(true) };
 
   return (
     <>
       <MenuItemList
         menu={menuDay}
         header={
-          <ListGroup>
-            {isOwner && hasDishes && <ChooseDishesRow date={day.date} />}
-            <CutoffRow menuDay={menuDay} />
-            <MenuNoticeRow menu={menuDay} />
-            {isOwner && <PastePostRow date={day.date} />}
-          </ListGroup>
+          <>
+            <DueOrdersNotice date={day.date} />
+            <ListGroup>
+              {isOwner && hasDishes && <ChooseDishesRow date={day.date} />}
+              <CutoffRow menuDay={menuDay} />
+              <MenuNoticeRow menu={menuDay} />
+              {isOwner && <PastePostRow date={day.date} />}
+              {isOwner && hasOnlyStandingItems(menuDay) && <ListRow {...copyAction} />}
+            </ListGroup>
+          </>
         }
-        emptyStateAction={{ label: t('copy.action'), icon: Copy, onPress: () => setIsCopying(true) }}
+        emptyStateAction={copyAction}
         onRefresh={onRefresh}
       />
       {isCopying && <CopyMenuSheet day={day} onClose={() => setIsCopying(false)} />}

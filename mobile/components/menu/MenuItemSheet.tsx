@@ -1,4 +1,5 @@
 import {
+  omitStandingItems,
   saleItemInputSchema,
   toComparisonKey,
   type Menu,
@@ -71,7 +72,7 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
   const { isDirty } = form.formState;
   const [isConfirmingRename, setIsConfirmingRename] = useState(false);
   const currentItem = menu.items.find(({ id }) => id === item?.id);
-  const otherItems = menu.items.filter(({ id }) => id !== item?.id);
+  const otherItems = omitStandingItems(menu).items.filter(({ id }) => id !== item?.id);
   const typedName = useWatch({ control: form.control, name: 'name' }).trim();
   const namedDishItem = dishItems.find(({ name }) => name === typedName);
   const salesSubject = item ?? namedDishItem;

@@ -1,5 +1,6 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import BookUser from 'lucide-react-native/icons/book-user';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -34,6 +35,7 @@ export function WorkLinks(): ReactElement {
       </ListGroup>
       <ListGroup title={t('group.business')}>
         <LinkRow name="customers" href="/customers" icon={BookUser} tone="info" />
+        <LinkRow name="standingOrders" href="/standing-orders" icon={CalendarSync} />
         <LinkRow name="settlement" href="/settlement" icon={ChartColumn} tone="success" />
         <LinkRow name="unpaid" href="/unpaid" icon={HandCoins} tone="warning" />
         {cashReceiptCount > 0 && (

@@ -12,7 +12,7 @@ import { OrderCustomerRow } from './OrderCustomerRow';
 type OrderCustomerCardProps = { order: Order; saleTitle: string | undefined };
 
 export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps): ReactElement {
-  const { t } = useTranslation(['orderDetail', 'common']);
+  const { t } = useTranslation(['orderDetail', 'standingOrders', 'common']);
   const locale = useLocale();
   const region = getOrderRegion(order);
   const fields = [
@@ -22,7 +22,14 @@ export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps):
     { name: 'memo', value: order.memo },
     { name: 'payerName', value: order.payerName },
     { name: 'cashReceiptNumber', value: order.cashReceiptNumber },
-    { name: 'source', value: joinDetails([t(`common:source.${order.source}`), saleTitle]) },
+    {
+      name: 'source',
+      value: joinDetails([
+        t(`common:source.${order.source}`),
+        saleTitle,
+        order.standingOrderId && t('standingOrders:one'),
+      ]),
+    },
   ] as const;
 
   return (

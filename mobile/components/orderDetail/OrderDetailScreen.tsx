@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CashReceiptControls } from '@/components/cashReceipts/CashReceiptControls';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
+import { RepeatButton } from '@/components/standingOrders/RepeatButton';
 import { DetailRow, IconButton, LoadState, Screen, StatusBadge, Text, TitledCard } from '@/components/ui';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -78,6 +79,7 @@ export function OrderDetailScreen(): ReactElement {
         </TitledCard>
       )}
       <OrderAgainButton order={order} />
+      <RepeatButton order={order} />
       {order.rawMessage !== null && (
         <TitledCard title={t('field.rawMessage')}>
           <Text selectable>{order.rawMessage}</Text>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { ClearanceSheet } from '@/components/sales/ClearanceSheet';
+import { DueOrdersNotice } from '@/components/standingOrders/DueOrdersNotice';
 import { Button, DateSwitcher, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { getCurrentTime } from '@/lib/clock/serverClock';
@@ -17,6 +18,9 @@ import { useReplicaSales } from '@/lib/sale/useReplicaSales';
 import { KeepAwake } from './KeepAwake';
 import { MadeAsOrderedButton } from './MadeAsOrderedButton';
 import { StatusBoardList } from './StatusBoardList';
+
+/** The notice does not scroll, so it must leave room for the table. */
+const MAX_DUE_DISH_COUNT = 10;
 
 export function StatusBoardScreen(): ReactElement {
   const { t } = useTranslation(['status', 'sales']);
@@ -56,6 +60,7 @@ export function StatusBoardScreen(): ReactElement {
       }
     >
       {isFocused && <KeepAwake />}
+      <DueOrdersNotice date={date} maxDishCount={MAX_DUE_DISH_COUNT} className="mx-4 my-3" />
       {day ? (
         <StatusBoardList key={date} day={day} onRefresh={refetch} />
       ) : (

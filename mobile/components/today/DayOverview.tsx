@@ -1,4 +1,4 @@
-import { listMenus, type DaySnapshot } from '@chanjang/core';
+import { hasOnlyStandingItems, listMenus, type DaySnapshot } from '@chanjang/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -25,7 +25,7 @@ export function DayOverview({ day }: DayOverviewProps): ReactElement {
   return (
     <>
       <TaskList day={day} />
-      {day.menuDay ? (
+      {day.menuDay && !(day.menuDay.status === 'draft' && hasOnlyStandingItems(day.menuDay)) ? (
         <MenuStatusCard menuDay={day.menuDay} onPress={openMenuEditor} />
       ) : (
         <NoMenuState

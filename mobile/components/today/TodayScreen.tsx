@@ -1,21 +1,26 @@
-import { listMenus } from '@chanjang/core';
+import { addCalendarDays, listMenus } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
 import { LinksPausedNotice } from '@/components/share/LinksPausedNotice';
+import { DueOrdersNotice } from '@/components/standingOrders/DueOrdersNotice';
 import { DateSwitcher, InitialTile, LoadState, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
+import { useToday } from '@/lib/day/useToday';
 
 import { DayOverview } from './DayOverview';
 import { TodayActionBar } from './TodayActionBar';
 
+const MAX_DUE_DISH_COUNT = 3;
+
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { store, member } = useMembership();
+  const today = useToday();
   const [date, setDate] = useSelectedDate();
   const { day, isFetching, error, refetch } = useDay(date);
 
@@ -32,6 +37,8 @@ export function TodayScreen(): ReactElement {
     >
       <LinksPausedNotice />
       <PrintQueueNotice />
+      <DueOrdersNotice date={today} maxDishCount={MAX_DUE_DISH_COUNT} />
+      <DueOrdersNotice date={addCalendarDays(today, 1)} maxDishCount={MAX_DUE_DISH_COUNT} />
       {day ? <DayOverview day={day} /> : <LoadState error={error} onRetry={refetch} />}
     </Screen>
   );

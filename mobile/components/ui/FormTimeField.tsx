@@ -6,8 +6,9 @@ import type { FormBinding } from '@/lib/form/types';
 import { TimeField, type TimeFieldProps } from './TimeField';
 
 type FormTimeFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &
-  Omit<TimeFieldProps, 'value' | 'onChange' | 'error'>;
+  Omit<TimeFieldProps, 'value' | 'onChange' | 'onClear' | 'error'>;
 
+/** With `isOptional`, the field can be cleared to null. */
 export function FormTimeField<Values extends FieldValues, Output>({
   control,
   name,
@@ -20,6 +21,7 @@ export function FormTimeField<Values extends FieldValues, Output>({
       {...fieldProps}
       value={field.value ?? null}
       onChange={field.onChange}
+      onClear={fieldProps.isOptional ? () => field.onChange(null) : undefined}
       error={fieldState.error?.message}
     />
   );

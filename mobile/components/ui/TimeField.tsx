@@ -14,9 +14,11 @@ export type TimeFieldProps = FieldProps & {
   /** A time of day in Korea, 'HH:mm'. */
   value: string | null;
   onChange: (timeOfDay: string) => void;
+  /** Adds a button that clears the field. */
+  onClear?: () => void;
 };
 
-export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
+export function TimeField({ value, onChange, onClear, ...fieldProps }: TimeFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const { formatTime } = useFormatters();
   const { DateTimePicker } = useServices();
@@ -32,6 +34,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
         icon={Clock}
         hasError={Boolean(fieldProps.error)}
         onPress={() => setIsPickerOpen(true)}
+        onClear={onClear}
       />
       {isPickerOpen && (
         <DateTimePicker

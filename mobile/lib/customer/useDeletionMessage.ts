@@ -1,6 +1,7 @@
-import { calculatePaymentBalance, formatOrderNumber, isFinalStatus, type Order } from '@chanjang/core';
+import { calculatePaymentBalance, formatOrderNumber, isFinalStatus, omitEnded, type Order } from '@chanjang/core';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '@/lib/day/useToday';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useReplica } from '@/lib/sync/replicaHooks';
 
@@ -11,6 +12,8 @@ export function useDeletionMessage(customerId: string): string {
   const { t } = useTranslation(['customers', 'common']);
   const { formatBusinessDate, formatWon } = useFormatters();
   const orders = useReplica((replica) => replica.orders.listBy('customerId', customerId));
+  const standingOrders = useReplica((replica) => replica.standingOrders.listBy('customerId', customerId));
+  const hasStandingOrders = omitEnded(standingOrders, useToday()).length > 0;
   const openOrders = orders.filter(({ status }) => !isFinalStatus(status));
   const unlistedCount = openOrders.length - MAX_LISTED_ORDER_COUNT;
   const amountOutstanding = orders.reduce((sum, order) => sum + calculatePaymentBalance(order).amountOutstanding, 0);
@@ -23,6 +26,7 @@ export function useDeletionMessage(customerId: string): string {
   const paragraphs = [
     openOrders.length > 0 && orderLines.join('\n'),
     amountOutstanding > 0 && t('remove.unpaid', { amount: formatWon(amountOutstanding) }),
+    hasStandingOrders && t('remove.standingOrders'),
     t('remove.confirmMessage'),
   ];
   return paragraphs.filter(Boolean).join('\n\n');

@@ -1,4 +1,5 @@
 import {
+  isStandingItem,
   LIMITS,
   menuItemInputSchema,
   mergeDefined,
@@ -55,7 +56,9 @@ function getProposalStatus(dish: ItemValues, existingItem: MenuItem | undefined)
 }
 
 export function reviewProposals(proposals: ItemProposal[], menuItems: MenuItem[]): ProposalReview[] {
-  const itemsByNameKey = new Map(menuItems.map((item) => [toComparisonKey(item.name), item]));
+  // A standing item reaches the link only if its dish is added as a new item.
+  const ownItems = menuItems.filter((item) => !isStandingItem(item));
+  const itemsByNameKey = new Map(ownItems.map((item) => [toComparisonKey(item.name), item]));
   const allDuplicateIds = findDuplicateItemIds(proposals);
   const selectedDuplicateIds = findDuplicateItemIds(proposals.filter((proposal) => proposal.isSelected));
 

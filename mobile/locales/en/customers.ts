@@ -100,6 +100,7 @@ export const customers = {
     confirmTitle: 'Delete {{name}}?',
     openOrders: 'These open orders lose their name, address and memo:',
     moreOrders: 'and {{qty}} more',
+    standingOrders: 'Their standing orders end. Upcoming orders that are unconfirmed and unpaid are cancelled.',
     unpaid: 'Unpaid: {{amount}}. You will no longer see who owes it.',
     confirmMessage:
       'The name, phone number, address and notes are erased for good, also from any orders. Order amounts, unpaid ones included, stay without a name.',

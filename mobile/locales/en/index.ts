@@ -24,6 +24,7 @@ export { settlement } from './settlement';
 export { share } from './share';
 export { slip } from './slip';
 export { staff } from './staff';
+export { standingOrders } from './standingOrders';
 export { statement } from './statement';
 export { status } from './status';
 export { sync } from './sync';

@@ -8,6 +8,7 @@ export const more = {
     sales: { label: 'Sales', hint: 'Clearance and special offers' },
     customers: { label: 'Customers', hint: 'Order history and prepaid balances' },
     cashReceipts: { label: 'Cash receipts', hint: 'To issue or cancel' },
+    standingOrders: { label: 'Standing orders', hint: 'Orders that repeat every week' },
     settlement: { label: 'Settlement', hint: 'Revenue and money received' },
     unpaid: { label: 'Unpaid', hint: 'Money still to collect' },
     storeSettings: { label: 'Store settings', hint: 'Details, delivery and notifications' },

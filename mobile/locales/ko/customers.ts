@@ -106,6 +106,7 @@ export const customers: typeof en = {
     confirmTitle: '{{name}} 고객을 삭제할까요?',
     openOrders: '진행 중인 주문의 이름, 주소, 메모도 지워져요.',
     moreOrders: '외 {{qty}}건',
+    standingOrders: '정기 주문이 종료되고, 접수도 결제도 안 된 내일 이후의 정기 주문은 취소돼요.',
     unpaid: '미수금 {{amount}}이 있어요. 삭제하면 누구에게 받을 돈인지 알 수 없어요.',
     confirmMessage:
       '이름, 전화번호, 주소, 메모가 주문에서도 영구히 지워져요. 미수금을 포함한 주문 금액은 이름 없이 남아요.',

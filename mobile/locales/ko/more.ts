@@ -10,6 +10,7 @@ export const more: typeof en = {
     sales: { label: '세일', hint: '떨이와 특가 판매' },
     customers: { label: '고객', hint: '주문 내역과 선불금' },
     cashReceipts: { label: '현금영수증', hint: '발급하거나 취소할 주문' },
+    standingOrders: { label: '정기 주문', hint: '요일마다 반복되는 주문' },
     settlement: { label: '정산', hint: '기간별 매출과 들어온 돈' },
     unpaid: { label: '미수금', hint: '아직 받지 못한 돈' },
     storeSettings: { label: '가게 설정', hint: '가게 정보, 배달, 채팅 알림' },

@@ -1,0 +1,1 @@
+export { NewStandingOrderScreen as default } from '@/components/standingOrders/NewStandingOrderScreen';
