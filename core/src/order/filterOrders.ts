@@ -54,9 +54,9 @@ function createAmountPredicate(query: string): OrderPredicate {
 
 function createNamePredicate(query: string, findCustomer: FindCustomer): OrderPredicate {
   const pattern = buildSearchPattern(query);
-  return ({ customerId, customerName, submittedName }) => {
+  return ({ customerId, customerName, submittedName, payerName }) => {
     const aliases = findCustomer(customerId)?.aliases ?? [];
-    return [customerName, submittedName, ...aliases].some((name) => name && pattern.test(name));
+    return [customerName, submittedName, payerName, ...aliases].some((name) => name && pattern.test(name));
   };
 }
 

@@ -12,8 +12,8 @@ import { getMutationOrderId } from './orderList';
 export type ChangeOrderStatus = (order: Order, status: OrderStatus) => void;
 
 /**
- * The returned function has a stable identity, so memoized cards can receive it. It ignores the second tap of a double
- * tap, which lands on the next card when the first has left a filtered list.
+ * The returned function has a stable identity, so memoized rows can receive it. It ignores the second tap of a double
+ * tap, which lands on the next row when the first has left a filtered list.
  */
 export function useChangeOrderStatus(): ChangeOrderStatus {
   const dispatchMutation = useDispatchMutation();
