@@ -28,6 +28,7 @@ export const SAMPLE_CATALOG: Record<string, Record<string, UpdateDishRequest>> =
   },
   '국·찌개': {
     소고기미역국: KOREAN_BEEF,
+    '한우 사골곰탕': { ...KOREAN_BEEF, allergens: ['beef'] },
     육개장: AUSTRALIAN_BEEF,
     된장찌개: TOFU,
     김치찌개: { ...PORK, origin: '돼지고기: 국내산, 배추김치(배추·고춧가루: 국내산)' },
@@ -57,6 +58,8 @@ export const SAMPLE_CATALOG: Record<string, Record<string, UpdateDishRequest>> =
   김치: {
     배추김치: { ...KIMCHI, origin: '배추·고춧가루: 국내산' },
     열무김치: KIMCHI,
+    총각김치: KIMCHI,
+    포기김치: { ...KIMCHI, origin: '배추·고춧가루: 국내산' },
     오이소박이: KIMCHI,
     깍두기: { ...KIMCHI, price: 7000 },
   },

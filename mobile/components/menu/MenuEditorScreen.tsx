@@ -1,7 +1,7 @@
 import { addCalendarDays, DAYS_PER_WEEK } from '@chanjang/core';
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,12 +35,12 @@ export function MenuEditorScreen(): ReactElement {
       actions={
         <>
           <IconButton
-            icon={ChevronLeft}
+            icon={ChevronsLeft}
             label={t('week.previous')}
             onPress={() => selectDate(addCalendarDays(date, -DAYS_PER_WEEK))}
           />
           <IconButton
-            icon={ChevronRight}
+            icon={ChevronsRight}
             label={t('week.next')}
             onPress={() => selectDate(addCalendarDays(date, DAYS_PER_WEEK))}
           />

@@ -11,7 +11,7 @@ import { listStandingOrders, upsertStandingOrder } from '../standingOrders/queri
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { applyTaxFlag } from './applyTaxFlag';
-import { getDish, listDishes, moveMenuItems, saveCatalog } from './queries';
+import { getDish, listDishes, listDishesForRule, moveMenuItems, saveCatalog } from './queries';
 
 export async function createDish(context: MutationContext, request: CreateDishRequest): Promise<string> {
   const dishes = await listDishes(context.transaction, context.store.id);
@@ -26,8 +26,13 @@ export async function updateCatalog(
   context: MutationContext,
   request: MutationRequest<'updateDish' | 'updateCategories'>,
 ): Promise<string> {
-  const dishes = await listDishes(context.transaction, context.store.id);
-  const standingOrders = await listStandingOrders(context.transaction, context.store.id);
+  const { transaction, store } = context;
+  // A new name must be unique, and restoring a dish counts the active ones.
+  const isSingleDish = request.type === 'updateDish' && !request.body.name && request.body.status !== 'active';
+  const dishes = await (isSingleDish
+    ? listDishesForRule(transaction, store.id, [request.dishId])
+    : listDishes(transaction, store.id));
+  const standingOrders = await listStandingOrders(transaction, store.id);
   await saveCatalog(context, applyRule(context, request, { dishes, standingOrders }));
   return request.type === 'updateDish' ? request.dishId : context.store.id;
 }

@@ -30,6 +30,14 @@ export async function listDishes(executor: Executor, storeId: string): Promise<D
   return (await query.orderBy('name').execute()).map(addPhotoUrls);
 }
 
+/** Returns the dishes with dishIds, or the whole catalog if one is merged or missing and a rule must look further. */
+export async function listDishesForRule(executor: Executor, storeId: string, dishIds: string[]): Promise<Dish[]> {
+  if (dishIds.length === 0) return [];
+  const query = executor.selectFrom('dishes').select(DISH_COLUMNS).where('storeId', '=', storeId);
+  const rows = await query.where('id', 'in', dishIds).where('status', '<>', 'merged').execute();
+  return rows.length === new Set(dishIds).size ? rows.map(addPhotoUrls) : listDishes(executor, storeId);
+}
+
 /** For a merged record, returns the dish that it was merged into. */
 export async function getDish(executor: Executor, storeId: string, dishId: string): Promise<Dish> {
   const query = executor.selectFrom('dishes').select(DISH_COLUMNS).where('storeId', '=', storeId);
