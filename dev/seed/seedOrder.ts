@@ -55,7 +55,9 @@ async function placeOrder(context: MutationContext, menuDay: MenuDay, plan: Orde
 
   if (source === 'link') {
     const link = { token: menuDay.linkToken, storeId: store.id, menuId: menuDay.id };
-    const [result] = await placeLinkOrders({ ...context, recordNewPhone: () => 0 }, link, [
+    // The store's time lists would reject a requestedTime that has passed when the seed runs.
+    const storeWithoutTimes = { ...store, pickupTimes: [], deliveryTimes: [] };
+    const [result] = await placeLinkOrders({ ...context, store: storeWithoutTimes, recordNewPhone: () => 0 }, link, [
       { request: { ...fields, name, phone }, idempotencyKey: null, clientAddress: '127.0.0.1' },
     ]);
     if (!result || result instanceof DomainError) throw new Error('placeLinkOrders failed', { cause: result });

@@ -16,6 +16,14 @@ async function seedStoreData(context: MutationContext): Promise<void> {
     phone: '0320000000',
     bankAccount: '농협 000-0000-0000-00 남소담',
     freeDeliveryThreshold: 30_000,
+    pickupTimes: ['12:00', '15:00', '17:00', '18:00', '19:00', '20:00'],
+    deliveryTimes: ['11:30', '17:30'],
+    businessInfo: {
+      representativeName: '남소담',
+      address: '경기도 부천시 원미구 소담로 1',
+      email: OWNER_EMAIL,
+      registrationNumber: '000-00-00000',
+    },
   });
 
   const user = { id: await upsertUser(transaction, STAFF_EMAIL, now), email: STAFF_EMAIL };

@@ -5,6 +5,12 @@ export function countCustomerChanges({ editEvents }: Pick<Order, 'editEvents'>):
   return new Set(editEvents.filter(({ by }) => by === CUSTOMER_AUTHOR).map(({ mutationId }) => mutationId)).size;
 }
 
-export function isCancelledByCustomer({ statusEvents }: Pick<Order, 'statusEvents'>): boolean {
+function isCancelledByCustomer({ statusEvents }: Pick<Order, 'statusEvents'>): boolean {
   return statusEvents.some(({ to, by }) => to === 'cancelled' && by === CUSTOMER_AUTHOR);
+}
+
+/** Whether the customer has cancelled the order since `before`, or has made a change that awaits confirmation. */
+export function hasNewCustomerAction(before: Order, after: Order): boolean {
+  if (after.status === 'new') return countCustomerChanges(after) > countCustomerChanges(before);
+  return isCancelledByCustomer(after) && !isCancelledByCustomer(before);
 }

@@ -35,6 +35,8 @@ export default function AppLayout(): ReactElement {
           <Stack.Protected guard={isOwner}>
             <Stack.Screen name="store-settings" />
             <Stack.Screen name="regions" />
+            <Stack.Screen name="seller-details" />
+            <Stack.Screen name="policy" />
             <Stack.Screen name="choose-dishes" />
             <Stack.Screen name="dishes/index" />
             <Stack.Screen name="dishes/new" />

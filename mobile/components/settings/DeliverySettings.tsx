@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import Gift from 'lucide-react-native/icons/gift';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
@@ -13,6 +14,7 @@ import { useFormatters } from '@/lib/i18n/useFormatters';
 
 import { StoreFieldRow } from './StoreFieldRow';
 import { StoreSwitchRow } from './StoreSwitchRow';
+import { TimeListRow } from './TimeListRow';
 
 export function DeliverySettings(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -53,6 +55,16 @@ export function DeliverySettings(): ReactElement {
         value={regions.length === 0 ? t('common:none') : t('regions.count', { regionCount: regions.length })}
         onPress={() => router.navigate('/regions')}
       />
+      {regions.length > 0 && (
+        <StoreSwitchRow
+          field="isDeliveryRestricted"
+          icon={MapPinCheck}
+          tone="info"
+          label={t('restriction.label')}
+          hint={store.isDeliveryRestricted ? t('restriction.enabledHint') : t('restriction.disabledHint')}
+        />
+      )}
+      <TimeListRow field="deliveryTimes" tone="info" />
     </ListGroup>
   );
 }

@@ -10,6 +10,7 @@ import { useFormatters } from '@/lib/i18n/useFormatters';
 
 import { StoreFieldRow } from './StoreFieldRow';
 import { StoreSwitchRow } from './StoreSwitchRow';
+import { TimeListRow } from './TimeListRow';
 import { UsualCutoffRow } from './UsualCutoffRow';
 
 export function LinkSettings(): ReactElement {
@@ -33,6 +34,7 @@ export function LinkSettings(): ReactElement {
         tone="success"
         value={formatWon(getMaxLinkOrderTotal(store))}
       />
+      <TimeListRow field="pickupTimes" tone="success" />
     </ListGroup>
   );
 }

@@ -19,6 +19,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { ConnectionRequiredNotice } from './ConnectionRequiredNotice';
 import { DeliverySettings } from './DeliverySettings';
 import { LinkSettings } from './LinkSettings';
+import { PageSettings } from './PageSettings';
 import { StoreFieldRow } from './StoreFieldRow';
 
 export function StoreSettingsScreen(): ReactElement {
@@ -48,6 +49,7 @@ export function StoreSettingsScreen(): ReactElement {
       </ListGroup>
       <LinkSettings />
       <DeliverySettings />
+      <PageSettings />
       <ListGroup title={t('group.notifications')}>
         <ListRow
           icon={Bell}

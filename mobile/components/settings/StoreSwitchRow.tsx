@@ -8,7 +8,7 @@ import { useUpdateStore } from '@/lib/settings/hooks';
 import { useIsOnline } from '@/lib/sync/hooks';
 
 type StoreSwitchRowProps = {
-  field: 'isDeliveryEnabled' | 'areLinksPaused';
+  field: 'isDeliveryEnabled' | 'isDeliveryRestricted' | 'areLinksPaused';
   icon: LucideIcon;
   tone: Tone;
   label: string;

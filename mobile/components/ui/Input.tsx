@@ -13,10 +13,12 @@ export type InputHandle = Pick<TextInput, 'focus' | 'blur'>;
 /** `maxLength` is left out because iOS applies it in the middle of a Hangul syllable. Validate the length instead. */
 export type InputProps = Omit<TextInputProps, 'style' | 'className' | 'maxLength' | 'defaultValue'> & {
   ref?: Ref<InputHandle>;
+  /** With `multiline`, for a text of several paragraphs. */
+  isTall?: boolean;
 };
 
 /** The borderless input inside TextField and SearchField. In a Sheet it makes the sheet follow the keyboard. */
-export function Input({ ref, value = '', onChangeText, onBlur, ...inputProps }: InputProps): ReactElement {
+export function Input({ ref, value = '', isTall, onChangeText, onBlur, ...inputProps }: InputProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<InputHandle>(null);
   // In a Sheet, `value` arrives one render after the keystroke.
@@ -50,7 +52,7 @@ export function Input({ ref, value = '', onChangeText, onBlur, ...inputProps }: 
       cursorColor={colors.primaryDark}
       // iOS number pads have no return key. This adds a button, whose default label is always English.
       inputAccessoryViewButtonLabel={hasNumberPad ? t('action.done') : undefined}
-      style={[styles.input, inputProps.multiline && styles.multiline]}
+      style={[styles.input, inputProps.multiline && styles.multiline, isTall && styles.tall]}
       {...inputProps}
     />
   );
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   multiline: { minHeight: 96, maxHeight: 200, paddingVertical: 12, textAlignVertical: 'top' },
+  tall: { minHeight: 320, maxHeight: 320 },
 });

@@ -1,4 +1,4 @@
-import { formatBusinessDate, formatOrderNotification, sumLineQty, type Order } from '@chanjang/core';
+import { formatBusinessDate, formatOrderNotification, formatOrderNumber, isOrderPrinted, sumLineQty, type NotificationKind, type Order } from '@chanjang/core';
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,39 +23,52 @@ async function playChime(player: AudioPlayer): Promise<void> {
   player.play();
 }
 
-/** Returns a function that announces new orders with a toast, a chime and a vibration. */
-export function useAnnounceOrders(): (orders: Order[]) => void {
-  const { t } = useTranslation('orders');
+type OrderAnnouncers = Record<'announceNewOrders' | 'announceCustomerUpdates', (orders: Order[]) => void>;
+
+/** Returns the functions that announce orders with a toast, a chime and a vibration. */
+export function useAnnounceOrders(): OrderAnnouncers {
+  const { t } = useTranslation(['orders', 'printer']);
   const locale = useLocale();
   const today = useToday();
   const player = useAudioPlayer(chimeAsset);
   const burstRef = useRef({ endsAt: 0, orderCount: 0 });
 
-  function startBurst(): void {
+  function startBurstUnlessActive(): void {
+    if (performance.now() < burstRef.current.endsAt) return;
     burstRef.current = { endsAt: performance.now() + BURST_DURATION_MS, orderCount: 0 };
     Vibration.vibrate();
     if (!usePreferencesStore.getState().isOrderSoundEnabled) return;
     playChime(player).catch((error: unknown) => console.warn('Failed to play the new-order chime.', error));
   }
 
-  return (orders) => {
+  function showOrderToast(order: Order, kind: NotificationKind, details: (string | false)[]): void {
+    const date = order.businessDate !== today && formatBusinessDate(order.businessDate, locale);
+    showToast(formatOrderNotification({ ...order, totalQty: sumLineQty(order.lines), kind, locale }), {
+      tone: kind === 'created' ? 'info' : 'warning',
+      detail: joinDetails([date, ...details]),
+      onPress: () => openOrderDetail(order),
+    });
+  }
+
+  function announceNewOrders(orders: Order[]): void {
     const latestOrder = orders.at(-1);
     if (!latestOrder) return;
-    if (performance.now() >= burstRef.current.endsAt) startBurst();
+    startBurstUnlessActive();
     burstRef.current.orderCount += orders.length;
-
     const { orderCount } = burstRef.current;
-    const details = [
-      latestOrder.businessDate !== today && formatBusinessDate(latestOrder.businessDate, locale),
-      orderCount > 1 && t('alert.burst', { count: orderCount }),
-    ];
-    showToast(
-      formatOrderNotification({ ...latestOrder, totalQty: sumLineQty(latestOrder.lines), kind: 'created', locale }),
-      {
-        tone: 'info',
-        detail: joinDetails(details),
-        onPress: () => openOrderDetail(latestOrder),
-      },
-    );
-  };
+    showOrderToast(latestOrder, 'created', [orderCount > 1 && t('alert.burst', { count: orderCount })]);
+  }
+
+  function announceCustomerUpdates([order, ...otherOrders]: Order[]): void {
+    if (!order) return;
+    startBurstUnlessActive();
+    const kind = order.status === 'cancelled' ? 'cancelled' : 'changed';
+    const hasInvalidSlip = order.printedHash !== null && (kind === 'cancelled' || !isOrderPrinted(order));
+    showOrderToast(order, kind, [
+      hasInvalidSlip && t(`printer:invalidSlip.${kind}`),
+      otherOrders.length > 0 && `+ ${otherOrders.map(formatOrderNumber).join(', ')}`,
+    ]);
+  }
+
+  return { announceNewOrders, announceCustomerUpdates };
 }

@@ -5,15 +5,19 @@ import { useSyncEngine } from '@/lib/sync/contexts';
 
 import { useAnnounceOrders } from './useAnnounceOrders';
 
-/** Announces the orders that customers and other devices create while the calling component is mounted. */
+/** Announces new orders, and customers' changes and cancellations, while the calling component is mounted. */
 export function useNewOrderAlerts(): void {
   const { store } = useSyncEngine().puller;
-  const announceOrders = useEffectEvent(useAnnounceOrders());
+  const { announceNewOrders, announceCustomerUpdates } = useAnnounceOrders();
+  const onNewOrders = useEffectEvent(announceNewOrders);
+  const onCustomerUpdates = useEffectEvent(announceCustomerUpdates);
 
   useEffect(
     () =>
-      store.subscribe(({ newOrders }, previousState) => {
-        if (newOrders !== previousState.newOrders) announceOrders(newOrders.filter((order) => !isCounterSale(order)));
+      store.subscribe(({ newOrders, customerUpdatedOrders }, previousState) => {
+        if (newOrders !== previousState.newOrders) onNewOrders(newOrders);
+        // This toast comes last and so stays, because a cancelled order is easier to miss than a new one.
+        if (customerUpdatedOrders !== previousState.customerUpdatedOrders) onCustomerUpdates(customerUpdatedOrders);
       }),
     [store],
   );

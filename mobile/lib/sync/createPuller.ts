@@ -1,4 +1,4 @@
-import { buildMissingOrderConflict, isDateInWindow, type ChangePage, type Mutation, type Order } from '@chanjang/core';
+import { buildMissingOrderConflict, hasNewCustomerAction, isDateInWindow, type ChangePage, type Mutation, type Order } from '@chanjang/core';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -30,6 +30,8 @@ type PullState = {
   error: Error | null;
   /** The orders of any date that the last pull added, except this device's. The first pull after a start has none. */
   newOrders: Order[];
+  /** The orders on this device that the last pull found changed or cancelled by their customers. */
+  customerUpdatedOrders: Order[];
 };
 
 export type Puller = {
@@ -49,7 +51,7 @@ function isRemoval(row: ServerRow): boolean {
 
 /** Returns the only writer of the replica's server rows. */
 export function createPuller({ fetchChanges, clock, queue, replica, storage }: PullerOptions): Puller {
-  const store = createStore<PullState>(() => ({ isSlow: false, error: null, newOrders: [] }));
+  const store = createStore<PullState>(() => ({ isSlow: false, error: null, newOrders: [], customerUpdatedOrders: [] }));
   const runSerially = pLimit(1);
   const requestedDates = new Set<string>();
   let nextPull: Promise<void> | null = null;
@@ -93,8 +95,13 @@ export function createPuller({ fetchChanges, clock, queue, replica, storage }: P
     return replica.hasDate(businessDate) || createdAt > previousPullTime;
   }
 
-  function listNewOrders(): Order[] {
-    const orders = pages.flatMap((page) => page.orders).filter(isNewOrder);
+  function isCustomerUpdate(order: Order): boolean {
+    const displayedOrder = replica.orders.find(order.id);
+    return displayedOrder !== undefined && hasNewCustomerAction(displayedOrder, order);
+  }
+
+  function listPulledOrders(isIncluded: (order: Order) => boolean): Order[] {
+    const orders = pages.flatMap((page) => page.orders).filter(isIncluded);
     return [...new Map(orders.map((order) => [order.id, order])).values()].sort(compareOrders);
   }
 
@@ -108,11 +115,12 @@ export function createPuller({ fetchChanges, clock, queue, replica, storage }: P
 
     const { cursor, window, lastAppliedSequence, serverTime } = lastPage;
     const pull = { checkpoint: { cursor, window, lastAppliedSequence }, rows: listPageRows(pages) };
-    const newOrders = listNewOrders();
+    const newOrders = listPulledOrders(isNewOrder);
+    const customerUpdatedOrders = listPulledOrders(isCustomerUpdate);
     const { removedRowCount } = replica.applyPull({ ...pull, isSnapshot: isSnapshot() });
     pages = [];
     previousPullTime = serverTime;
-    store.setState({ isSlow: false, error: null, newOrders });
+    store.setState({ isSlow: false, error: null, newOrders, customerUpdatedOrders });
 
     const saveOptions = {
       serverRows: replica.serverRows,

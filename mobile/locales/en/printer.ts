@@ -9,6 +9,7 @@ export const printer = {
   sharingHint: 'This phone connects only while it prints, so the other phones in the shop can use the same printer.',
   selectUnprinted: 'Select unprinted',
   noUnprinted: 'Every open order in this list is printed',
+  invalidSlip: { changed: 'Print its slip again', cancelled: 'Discard its printed slip' },
   badge: { printed: 'Printed', outdated: 'Needs reprint' },
   outputMode: {
     label: 'Print as',

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Store settings',
   notSet: 'Not set',
   connectionRequired: 'Changes here need an internet connection.',
-  group: { store: 'Store', links: 'Link orders', notifications: 'Notifications' },
+  group: { store: 'Store', links: 'Link orders', page: 'Order page', notifications: 'Notifications' },
   field: {
     name: { label: 'Store name', hint: 'Customers see this on your order page.', placeholder: 'Store name' },
     phone: {
@@ -50,6 +50,37 @@ export const settings = {
     enabledHint: 'Links offer pickup and delivery',
     threshold: '{{amount}}+',
     disabledHint: 'Links offer pickup only',
+  },
+  restriction: {
+    label: 'Only in these regions',
+    enabledHint: 'Customers choose one of your regions',
+    disabledHint: 'Links accept any address',
+  },
+  times: {
+    pickupTimes: 'Pickup times',
+    deliveryTimes: 'Delivery times',
+    none: 'Customers are not asked',
+    hint: 'Customers can choose one of these. Times that have passed are not offered.',
+    add: 'Add another time',
+  },
+  logo: { label: 'Logo', hint: 'Shown as a square at the top of your order page, in place of your initial.' },
+  seller: {
+    title: 'Seller details',
+    explanation: 'Korean law asks online sellers to show these. They appear at the bottom of your order pages, with your store name and phone number.',
+    representativeName: 'Representative',
+    registrationNumber: 'Business registration number',
+    address: 'Business address',
+    email: 'E-mail',
+    mailOrderNumber: 'Mail-order number',
+    remove: 'Remove seller details',
+    removeTitle: 'Remove these details from your order pages?',
+  },
+  policy: {
+    default: 'Default text',
+    custom: 'Your own text',
+    explanation: 'Every order page links to this text. The default is a starting point, not legal advice, so adapt it to how you work.',
+    restore: 'Use the default text',
+    restoreTitle: 'Replace your text with the default?',
   },
   regions: {
     title: 'Regions',

@@ -11,6 +11,7 @@ export const printer: typeof en = {
   sharingHint: '인쇄할 때만 연결하니까 가게의 다른 휴대폰도 같은 프린터를 쓸 수 있어요.',
   selectUnprinted: '미인쇄 선택',
   noUnprinted: '새로 인쇄할 주문이 없어요',
+  invalidSlip: { changed: '주문서를 다시 인쇄해 주세요', cancelled: '인쇄한 주문서는 버려 주세요' },
   badge: { printed: '인쇄됨', outdated: '재인쇄 필요' },
   outputMode: {
     label: '인쇄 방식',

@@ -4,7 +4,7 @@ export const settings: typeof en = {
   title: '가게 설정',
   notSet: '입력 안 함',
   connectionRequired: '인터넷에 연결되어야 바꿀 수 있어요.',
-  group: { store: '가게 정보', links: '링크 주문', notifications: '알림' },
+  group: { store: '가게 정보', links: '링크 주문', page: '주문 페이지', notifications: '알림' },
   field: {
     name: { label: '가게 이름', hint: '고객이 보는 주문 페이지에 표시돼요.', placeholder: '가게 이름' },
     phone: {
@@ -52,6 +52,37 @@ export const settings: typeof en = {
     enabledHint: '링크로 포장과 배달을 받아요',
     threshold: '{{amount}} 이상',
     disabledHint: '링크로 포장만 받아요',
+  },
+  restriction: {
+    label: '이 지역에만 배달',
+    enabledHint: '고객이 지역을 골라야 주문돼요',
+    disabledHint: '어느 주소든 주문받아요',
+  },
+  times: {
+    pickupTimes: '포장 시간',
+    deliveryTimes: '배달 시간',
+    none: '고객에게 묻지 않아요',
+    hint: '고객이 이 중에서 고를 수 있어요. 이미 지난 시간은 보이지 않아요.',
+    add: '다른 시간 추가',
+  },
+  logo: { label: '로고', hint: '주문 페이지 맨 위에 가게 이름 첫 글자 대신 정사각형으로 표시돼요.' },
+  seller: {
+    title: '사업자 정보',
+    explanation: '온라인으로 판매할 때 법에 따라 표시하는 정보예요. 가게 이름, 전화번호와 함께 주문 페이지 아래에 표시돼요.',
+    representativeName: '대표자',
+    registrationNumber: '사업자등록번호',
+    address: '사업장 주소',
+    email: '이메일',
+    mailOrderNumber: '통신판매업 신고번호',
+    remove: '사업자 정보 지우기',
+    removeTitle: '주문 페이지에서 사업자 정보를 지울까요?',
+  },
+  policy: {
+    default: '기본 문구',
+    custom: '직접 쓴 문구',
+    explanation: '모든 주문 페이지에서 이 글을 볼 수 있어요. 기본 문구는 법률 자문이 아닌 예시이니 가게 사정에 맞게 고쳐 주세요.',
+    restore: '기본 문구로 바꾸기',
+    restoreTitle: '쓴 글을 지우고 기본 문구로 바꿀까요?',
   },
   regions: {
     title: '배달 지역',

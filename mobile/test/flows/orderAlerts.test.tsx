@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@chanjang/core';
+import { addCalendarDays, calculateSlipHash } from '@chanjang/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
@@ -102,4 +102,17 @@ it("does not announce another device's counter sale", async () => {
 
   await screen.findByLabelText('Ordered 1');
   expect(Vibration.vibrate).not.toHaveBeenCalled();
+});
+
+it("announces a customer's cancellation of a printed order", async () => {
+  const shop = await createShop();
+  const { confirmationPath } = (await shop.submitLinkOrder(await shop.openMenuDay())).body;
+  const [order] = await shop.listOrders();
+  await shop.owner.put(`/orders/${order.id}/printed`, { printedHash: calculateSlipHash(order) });
+  await renderListeningApp(shop);
+
+  await shop.guest.post(`${confirmationPath}/cancel`, '');
+
+  expect(await screen.findByText(/^Customer cancelled order #1 · Kim/)).toBeOnTheScreen();
+  expect(screen.getByText('Discard its printed slip')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
+import { pickDateOrTime } from '../pickers';
 
 async function fetchStore(shop) {
   return (await shop.owner.get('/me')).store;
@@ -140,5 +141,45 @@ describe('regions', () => {
     await pressButton('Remove');
 
     await waitFor(async () => expect((await fetchStore(shop)).regions).toEqual(['상동']));
+  });
+});
+
+describe('the order page', () => {
+  it('saves the seller details', async () => {
+    const shop = await createShop();
+    await renderApp({ user: shop.owner, url: '/seller-details' });
+
+    await fillField('Representative', '남소담');
+    await fillField('Business registration number', '1234567890');
+    await fillField('Business address', '부천시 중동 1');
+    await fillField('E-mail', 'sodam@example.com ');
+    await pressButton('Save');
+    await screen.findByText('Saved');
+
+    expect((await fetchStore(shop)).businessInfo).toMatchObject({ registrationNumber: '123-45-67890' });
+  });
+
+  it('saves a suggested and a picked pickup time', async () => {
+    const shop = await createShop();
+    await renderApp({ user: shop.owner, url: '/store-settings' });
+
+    await pressButton('Pickup times');
+    await pressControl('checkbox', '5:00 PM');
+    await pickDateOrTime('Add another time', '09:30');
+    await pressButton('Save');
+    await screen.findByText('Saved');
+
+    expect((await fetchStore(shop)).pickupTimes).toEqual(['09:30', '17:00']);
+  });
+
+  it('saves an edited policy', async () => {
+    const shop = await createShop();
+    await renderApp({ user: shop.owner, url: '/policy?field=refundPolicy' });
+
+    await fillField('Refund policy', 'No refunds after 6 pm.');
+    await pressButton('Save');
+    await screen.findByText('Saved');
+
+    expect(await fetchStore(shop)).toMatchObject({ refundPolicy: 'No refunds after 6 pm.', terms: null });
   });
 });

@@ -129,9 +129,8 @@ function selectMenu({ displayedMenu }: PostedForm, currentMenu: CurrentMenu): Me
   }
 }
 
-function describeClosure(currentMenu: CurrentMenu, error: ErrorResponse, locale: Locale): string {
+function describeClosure(currentMenu: CurrentMenu, locale: Locale): string {
   if (currentMenu.status === 'link_revoked') return PAGE_TEXTS[locale].rejection.linkRevoked;
-  if (error.code === 'ordering_paused') return error.message;
   return describeError({ code: 'ordering_closed', details: {} }, locale);
 }
 
@@ -144,10 +143,11 @@ export function buildRejectedForm(
 ): OrderFormState {
   const { values } = form;
   const menu = selectMenu(form, currentMenu);
-  const formMenu = appendRemovedItems(menu, form);
-  if (!menu.isOpen) {
+  // A pause ends, so its form can be submitted again.
+  const formMenu = { ...appendRemovedItems(menu, form), isOpen: menu.isOpen || error.code === 'ordering_paused' };
+  if (!formMenu.isOpen) {
     // The form cannot be submitted again, so no field is marked.
-    const rejection = { message: describeClosure(currentMenu, error, locale), fieldErrors: {}, isRepeatedOrder: false };
+    const rejection = { message: describeClosure(currentMenu, locale), fieldErrors: {}, isRepeatedOrder: false };
     return { menu: formMenu, values, rejection };
   }
 

@@ -1,0 +1,1 @@
+export { SellerDetailsScreen as default } from '@/components/settings/SellerDetailsScreen';
