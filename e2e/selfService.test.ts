@@ -74,3 +74,16 @@ test('the link leads back to the confirmation after ordering has closed', async 
 
   await expect(orderPage.title).toHaveText('Order received');
 });
+
+test('a change keeps the remembered details', async ({ page, shop, orderPage }) => {
+  const menuDay = await shop.openMenuDay();
+  await orderPage.fillOrder(menuDay);
+  await orderPage.submitOrder();
+  await page.getByRole('link', { name: 'Change order' }).tap();
+  await orderPage.addItem();
+  await orderPage.submitOrder('Save changes');
+
+  await orderPage.openLink(menuDay);
+
+  await expect(orderPage.getField('Name')).toHaveValue('Kim');
+});

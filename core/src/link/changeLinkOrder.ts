@@ -1,5 +1,6 @@
 import type { Customer } from '../customer/schemas';
 import { toBusinessDate } from '../date/businessDate';
+import { listFieldEdits } from '../edit/fieldEdits';
 import { DomainError } from '../error/domainError';
 import { getOrderingState } from '../menu/schedule';
 import type { Menu } from '../menu/schemas';
@@ -64,23 +65,32 @@ function recheckPrepaid(before: Order, after: Order, customer: Customer | null):
   return { ...after, hasCustomerMismatch, prepaidApplied, amountDue: after.total - prepaidApplied };
 }
 
-/** Checks only what differs from state.order, which the store may have accepted under other settings. Returns the region. */
-function checkLinkRules(
-  { store, menu, order: before }: LinkOrderState,
-  after: Order,
-  { request, now }: ChangeOptions,
-): Pick<Order, 'region'> {
+function hasNewDestination(before: Order, after: Order): boolean {
+  return after.fulfilment !== before.fulfilment || after.address !== before.address;
+}
+
+function buildChangedOrder({ store, menu, order }: LinkOrderState, { request, customer, now }: ChangeOptions): Order {
+  const editedOrder = applyOrderEdit(order, {
+    request: toEditRequest(order, request),
+    menuItems: menu.items,
+    customer,
+    store,
+    editedAt: now.toISOString(),
+  });
+  if (!request.region && !hasNewDestination(order, editedOrder)) return editedOrder;
+  return { ...editedOrder, region: requireDeliveryRegion(editedOrder, request.region ?? null, store) };
+}
+
+/** Checks only what differs from state.order, which the store may have accepted under other settings. */
+function assertLinkRules({ store, menu, order: before }: LinkOrderState, after: Order, now: Date): void {
   const stockChanges = calculateStockChanges([{ before, after }]);
   const increasedLines = after.lines.filter(({ menuItemId }) => (stockChanges.get(menuItemId) ?? 0) > 0);
   const hasNewFulfilment = after.fulfilment !== before.fulfilment;
-  const hasNewDestination = hasNewFulfilment || after.address !== before.address;
 
   assertItemsVisible(menu, increasedLines);
   if (after.total > before.total) assertLinkOrderTotal(after, store);
-  if (hasNewDestination || after.subtotal < before.subtotal) assertDeliveryAllowed(after, store);
+  if (hasNewDestination(before, after) || after.subtotal < before.subtotal) assertDeliveryAllowed(after, store);
   if (hasNewFulfilment || after.requestedTime !== before.requestedTime) assertTimeOffered(after, store, now);
-  assertOrderAsDisplayed(after, request);
-  return { region: hasNewDestination ? requireDeliveryRegion(after, request.region ?? null, store) : after.region };
 }
 
 /** Returns the order after its customer's change. A request that changes nothing, such as a repeat, returns state.order. */
@@ -89,25 +99,20 @@ export function applyCustomerChange(state: LinkOrderState, options: ChangeOption
   const { request, customer, changeId, now } = options;
   if (!canCustomerChangeOrder(state, now)) throw new DomainError('customer_change_closed');
 
-  const after = applyOrderEdit(before, {
-    request: toEditRequest(before, request),
-    menuItems: menu.items,
-    customer,
-    store,
-    editedAt: now.toISOString(),
-  });
-  const edits = listOrderEdits(before, after);
+  const after = buildChangedOrder(state, options);
+  const edits = [...listOrderEdits(before, after), ...listFieldEdits(['region'], before, after)];
   if (edits.length === 0) return before;
   if (request.expectedEditCount !== before.editEvents.length) throw new DomainError('order_outdated');
   if (countCustomerChanges(before) >= LIMITS.customerChangesPerOrder) throw new DomainError('customer_change_limit');
 
   assertValidOrder(after);
+  assertLinkRules(state, after, now);
+  assertOrderAsDisplayed(after, request);
   const entities = createEntityReader(store, { menus: [menu] });
   const context = { ...CUSTOMER_CONTEXT, mutationId: changeId, entities, now };
   return {
     ...recheckPrepaid(before, after, customer),
     ...checkStock({ before, after }, {}, context),
-    ...checkLinkRules(state, after, options),
     editEvents: [...before.editEvents, ...buildEditEvents(edits, context)],
   };
 }

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -20,6 +21,7 @@ export function OrderFlagLabel({ flag }: OrderFlagLabelProps): ReactElement {
     refundDue: { text: t('common:paymentStatus.refundDue'), color: 'danger' },
     stockConflict: { text: t('flag.stockConflict'), color: 'danger', icon: TriangleAlert },
     customerMismatch: { text: t('flag.customerMismatch'), color: 'warning', icon: TriangleAlert },
+    changedByCustomer: { text: t('flag.changedByCustomer'), color: 'warning', icon: Pencil },
     printed: { text: t('printer:badge.printed'), color: 'textMuted' },
     slipOutdated: { text: t('printer:badge.outdated'), color: 'warning', icon: Printer },
     pending: { text: t('flag.pending'), color: 'warning', icon: CloudUpload },

@@ -35,7 +35,11 @@ export function SellerDetailsScreen(): ReactElement {
   }
 
   async function removeDetails(): Promise<void> {
-    const confirmation = { title: t('seller.removeTitle'), confirmLabel: t('common:action.delete'), isDestructive: true };
+    const confirmation = {
+      title: t('seller.removeTitle'),
+      confirmLabel: t('common:action.delete'),
+      isDestructive: true,
+    };
     if (await requestConfirmation(confirmation)) saveDetails(null);
   }
 
@@ -54,7 +58,12 @@ export function SellerDetailsScreen(): ReactElement {
         {t('seller.explanation')}
       </Text>
       <Card className="gap-4">
-        <FormTextField control={control} name="representativeName" label={t('seller.representativeName')} autoComplete="name" />
+        <FormTextField
+          control={control}
+          name="representativeName"
+          label={t('seller.representativeName')}
+          autoComplete="name"
+        />
         <FormTextField
           control={control}
           name="registrationNumber"

@@ -1,7 +1,21 @@
-import { calculatePaymentBalance, isFinalStatus, isOrderPrinted, type Order } from '@chanjang/core';
+import {
+  calculatePaymentBalance,
+  countCustomerChanges,
+  isFinalStatus,
+  isOrderPrinted,
+  type Order,
+} from '@chanjang/core';
 
 export type OrderFlag =
-  'paid' | 'unpaid' | 'refundDue' | 'stockConflict' | 'customerMismatch' | 'printed' | 'slipOutdated' | 'pending';
+  | 'paid'
+  | 'unpaid'
+  | 'refundDue'
+  | 'stockConflict'
+  | 'customerMismatch'
+  | 'changedByCustomer'
+  | 'printed'
+  | 'slipOutdated'
+  | 'pending';
 
 /** Returns what staff need to know about `order` besides its status. 'paid' matters only until it is handed over. */
 export function listOrderFlags(order: Order, isPending: boolean): OrderFlag[] {
@@ -14,6 +28,7 @@ export function listOrderFlags(order: Order, isPending: boolean): OrderFlag[] {
 
   if (order.hasStockConflict) flags.push('stockConflict');
   if (order.hasCustomerMismatch && !isFinalStatus(order.status)) flags.push('customerMismatch');
+  if (order.status === 'new' && countCustomerChanges(order) > 0) flags.push('changedByCustomer');
   if (order.printedHash && !isFinalStatus(order.status)) flags.push(isOrderPrinted(order) ? 'printed' : 'slipOutdated');
   if (isPending) flags.push('pending');
   return flags;

@@ -1,4 +1,12 @@
-import { formatBusinessDate, formatOrderNotification, formatOrderNumber, isOrderPrinted, sumLineQty, type NotificationKind, type Order } from '@chanjang/core';
+import {
+  formatBusinessDate,
+  formatOrderNotification,
+  formatOrderNumber,
+  isOrderPrinted,
+  sumLineQty,
+  type NotificationKind,
+  type Order,
+} from '@chanjang/core';
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -15,7 +15,7 @@ export function useNewOrderAlerts(): void {
   useEffect(
     () =>
       store.subscribe(({ newOrders, customerUpdatedOrders }, previousState) => {
-        if (newOrders !== previousState.newOrders) onNewOrders(newOrders);
+        if (newOrders !== previousState.newOrders) onNewOrders(newOrders.filter((order) => !isCounterSale(order)));
         // This toast comes last and so stays, because a cancelled order is easier to miss than a new one.
         if (customerUpdatedOrders !== previousState.customerUpdatedOrders) onCustomerUpdates(customerUpdatedOrders);
       }),

@@ -1,4 +1,11 @@
-import { buildMissingOrderConflict, hasNewCustomerAction, isDateInWindow, type ChangePage, type Mutation, type Order } from '@chanjang/core';
+import {
+  buildMissingOrderConflict,
+  hasNewCustomerAction,
+  isDateInWindow,
+  type ChangePage,
+  type Mutation,
+  type Order,
+} from '@chanjang/core';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -51,7 +58,12 @@ function isRemoval(row: ServerRow): boolean {
 
 /** Returns the only writer of the replica's server rows. */
 export function createPuller({ fetchChanges, clock, queue, replica, storage }: PullerOptions): Puller {
-  const store = createStore<PullState>(() => ({ isSlow: false, error: null, newOrders: [], customerUpdatedOrders: [] }));
+  const store = createStore<PullState>(() => ({
+    isSlow: false,
+    error: null,
+    newOrders: [],
+    customerUpdatedOrders: [],
+  }));
   const runSerially = pLimit(1);
   const requestedDates = new Set<string>();
   let nextPull: Promise<void> | null = null;

@@ -36,6 +36,7 @@ export const orders = {
   },
   alert: { burst: '{{count}} new orders' },
   flag: {
+    changedByCustomer: 'Changed by customer',
     customerMismatch: 'Check customer',
     pending: 'Pending sync',
     stockConflict: 'Stock conflict',

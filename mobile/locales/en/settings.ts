@@ -66,7 +66,8 @@ export const settings = {
   logo: { label: 'Logo', hint: 'Shown as a square at the top of your order page, in place of your initial.' },
   seller: {
     title: 'Seller details',
-    explanation: 'Korean law asks online sellers to show these. They appear at the bottom of your order pages, with your store name and phone number.',
+    explanation:
+      'Korean law asks online sellers to show these. They appear at the bottom of your order pages, with your store name and phone number.',
     representativeName: 'Representative',
     registrationNumber: 'Business registration number',
     address: 'Business address',
@@ -78,7 +79,8 @@ export const settings = {
   policy: {
     default: 'Default text',
     custom: 'Your own text',
-    explanation: 'Every order page links to this text. The default is a starting point, not legal advice, so adapt it to how you work.',
+    explanation:
+      'Every order page links to this text. The default is a starting point, not legal advice, so adapt it to how you work.',
     restore: 'Use the default text',
     restoreTitle: 'Replace your text with the default?',
   },

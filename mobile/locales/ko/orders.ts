@@ -32,6 +32,7 @@ export const orders: typeof en = {
   },
   alert: { burst: '새 주문 {{count}}건' },
   flag: {
+    changedByCustomer: '고객이 변경',
     customerMismatch: '고객 확인',
     pending: '전송 대기',
     stockConflict: '재고 부족',

@@ -68,7 +68,8 @@ export const settings: typeof en = {
   logo: { label: '로고', hint: '주문 페이지 맨 위에 가게 이름 첫 글자 대신 정사각형으로 표시돼요.' },
   seller: {
     title: '사업자 정보',
-    explanation: '온라인으로 판매할 때 법에 따라 표시하는 정보예요. 가게 이름, 전화번호와 함께 주문 페이지 아래에 표시돼요.',
+    explanation:
+      '온라인으로 판매할 때 법에 따라 표시하는 정보예요. 가게 이름, 전화번호와 함께 주문 페이지 아래에 표시돼요.',
     representativeName: '대표자',
     registrationNumber: '사업자등록번호',
     address: '사업장 주소',
@@ -80,7 +81,8 @@ export const settings: typeof en = {
   policy: {
     default: '기본 문구',
     custom: '직접 쓴 문구',
-    explanation: '모든 주문 페이지에서 이 글을 볼 수 있어요. 기본 문구는 법률 자문이 아닌 예시이니 가게 사정에 맞게 고쳐 주세요.',
+    explanation:
+      '모든 주문 페이지에서 이 글을 볼 수 있어요. 기본 문구는 법률 자문이 아닌 예시이니 가게 사정에 맞게 고쳐 주세요.',
     restore: '기본 문구로 바꾸기',
     restoreTitle: '쓴 글을 지우고 기본 문구로 바꿀까요?',
   },

@@ -13,7 +13,8 @@ async function startPhoneWithLinkOrder() {
     shop,
     getDisplayedOrder,
     changeQty: async (qty) => readOrderForm(await shop.guest.get(`${confirmationPath}/change`))({ qty }),
-    confirmOrder: () => phone.saveMutation(buildStatusMutations(getDisplayedOrder(), 'confirmed', shop.store.createdAt)),
+    confirmOrder: () =>
+      phone.saveMutation(buildStatusMutations(getDisplayedOrder(), 'confirmed', shop.store.createdAt)),
   };
 }
 

@@ -93,12 +93,12 @@ describe('the stored replica', () => {
   });
 
   it("loses a menu when the server's date is 15 days later", async () => {
-    const { phone } = await startShopPhone();
+    const { phone, item } = await startShopPhone();
 
     setVirtualTime('2027-03-25T01:00:00Z');
     await phone.pullChanges();
 
-    expect(readStoredText(phone)).not.toContain('Japchae');
+    expect(readStoredText(phone)).not.toContain(item.id);
   });
 
   it('is downloaded again when a segment is unreadable', async () => {

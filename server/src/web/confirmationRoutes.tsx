@@ -105,6 +105,12 @@ export function registerConfirmationRoutes(app: App, { limitOrderRate }: LinkRou
     },
   });
 
+  // A browser that restores the tab of a rejected cancellation requests its URL again.
+  app.get('/confirmation/:id/cancel', {
+    schema,
+    handler: (request, reply) => reply.redirect(buildConfirmationPath(readPublicId(request)), 303),
+  });
+
   app.post('/confirmation/:id/cancel', {
     schema,
     preHandler: limitOrderRate,

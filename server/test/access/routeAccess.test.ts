@@ -26,6 +26,7 @@ const PUBLIC_PAGE_ROUTES = [
   'GET /confirmation/:id',
   'GET /confirmation/:id/change',
   'POST /confirmation/:id/change',
+  'GET /confirmation/:id/cancel',
   'POST /confirmation/:id/cancel',
   'GET /policies/:id',
   'GET /photos/:id/large.jpg',

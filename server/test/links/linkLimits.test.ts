@@ -169,6 +169,14 @@ describe('areLinksPaused', () => {
     expect((await submitForm({ name: 'Park' })).body).toMatch(/value="Park".*The shop has paused online orders/);
   });
 
+  it('keeps the submit button of a rejected form, for when the pause has ended', async () => {
+    const { menuDay, updateStore } = await createShopWithPhone();
+    const submitForm = await loadOrderForm(menuDay);
+    await updateStore({ areLinksPaused: true });
+
+    expect((await submitForm()).body).toContain('Place order');
+  });
+
   it('accepts a staff order', async () => {
     const { createOrder, menuDay } = await createPausedShop();
 

@@ -136,6 +136,15 @@ describe('POST /confirmation/:id/change', () => {
     expect(await shop.getOrder()).toMatchObject({ ...order, subtotal: 18_000 });
   });
 
+  it('corrects only the region of a restricted delivery', async () => {
+    const order = { fulfilment: 'delivery', address: '은하마을 512호', region: '중동' };
+    const shop = await createShopWithOrder({ store: { isDeliveryRestricted: true }, order });
+
+    await shop.submitChange({ qty: '2', fulfilment: 'delivery', region: '상동' });
+
+    expect((await shop.getOrder()).region).toBe('상동');
+  });
+
   it('returns the prepaid amount when the new address fails the identity check', async () => {
     const shop = await createShopWithOrder({ customer: { prepaidBalance: 5000, address: '중동 12' } });
 

@@ -32,9 +32,12 @@ function createItemLine({ item, input }: ItemField, locale: Locale): HTMLElement
   return line;
 }
 
-export function renderOrderedBefore(menu: DisplayedMenu): void {
-  const section = requireElement('#ordered-before');
-  const lines = listItemFields(listItemsOrderedBefore(menu)).map((field) => createItemLine(field, menu.locale));
+/** Lists above the menu the items of the order that is being changed, or else those of earlier orders. */
+export function renderOrderedItems(menu: DisplayedMenu): void {
+  const section = requireElement('#ordered-items');
+  const itemIds = menu.changedOrder?.lines.map((line) => line.menuItemId);
+  const items = itemIds ? menu.items.filter((item) => itemIds.includes(item.id)) : listItemsOrderedBefore(menu);
+  const lines = listItemFields(items).map((field) => createItemLine(field, menu.locale));
   requireElement('ul', section).append(...lines);
   section.hidden = lines.length === 0;
 }
@@ -45,8 +48,13 @@ export function enableBasket({ items, locale }: DisplayedMenu): void {
   list.replaceChildren();
   for (const field of listItemFields(items)) {
     const line = createItemLine(field, locale);
+    // A row that is emptied here stays, struck through. Otherwise a second tap would hit the next row.
+    let hasBeenTapped = false;
+    line.addEventListener('click', () => (hasBeenTapped = true), { capture: true });
     observeQty(field.input, () => {
-      if (readQty(field.input) === 0) line.remove();
+      const isEmpty = readQty(field.input) === 0;
+      line.toggleAttribute('data-removed', isEmpty);
+      if (isEmpty && !hasBeenTapped) line.remove();
       else if (!line.isConnected) list.append(line);
     });
   }

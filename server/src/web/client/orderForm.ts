@@ -1,7 +1,7 @@
 import { getErrorId } from '../orderForm/fieldNames';
 import type { DisplayedMenu } from '../orderForm/displayedMenu';
 import { requireElement } from './dom';
-import { enableBasket, renderOrderedBefore } from './itemLines';
+import { enableBasket, renderOrderedItems } from './itemLines';
 import { restoreDetails, saveDetails } from './rememberedDetails';
 import { renderRunningTotal } from './runningTotal';
 import { enableStepper } from './stepper';
@@ -29,10 +29,8 @@ export function enhanceOrderForm(form: HTMLFormElement): void {
 
   for (const stepper of form.querySelectorAll('.stepper')) enableStepper(stepper, requireElement('input', stepper));
   enableBasket(menu);
-  if (form.dataset.blank) {
-    restoreDetails(form);
-    renderOrderedBefore(menu);
-  }
+  renderOrderedItems(menu);
+  if (form.dataset.blank) restoreDetails(form);
   renderRunningTotal(form, menu);
 
   form.addEventListener('input', (event) => {
@@ -47,7 +45,7 @@ export function enhanceOrderForm(form: HTMLFormElement): void {
       document.getElementById('fulfilment-heading')?.scrollIntoView({ behavior: 'smooth' });
       return;
     }
-    saveDetails(form);
+    if (!menu.changedOrder) saveDetails(form);
     submitButton?.setAttribute('aria-busy', 'true');
   });
 

@@ -29,7 +29,7 @@ export function DishRow({ items, menu, values, errors }: DishRowProps): ReactNod
           {!hasSizes && <ItemPrice item={firstItem} bundles={menu.bundles} />}
           {photoId && <DishDetails items={items} />}
         </div>
-        <div className="flex flex-col items-end -space-y-7">
+        <div className="flex flex-col items-end -space-y-6">
           {photoId && <DishPhoto photoId={photoId} name={name} isSoldOut={isSoldOut} />}
           {!hasSizes && <QtyStepper item={firstItem} values={values} errors={errors} />}
         </div>

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { usePage } from '../pageContext';
 import { Icon } from './Icon';
 
-/** The script copies this row for each item of the basket and of "Ordered before", and prefixes its labels. */
+/** The script copies this row for each item of the basket and above the menu, and prefixes its labels. */
 export function LineTemplate(): ReactNode {
   const { text } = usePage();
   return (
     <template id="line-template">
       <li className="flex items-center gap-2 py-2">
-        <div className="min-w-0 flex-1">
+        <div className="min-w-0 flex-1 [[data-removed]>&]:text-text-muted [[data-removed]>&]:line-through">
           <p data-slot="name" className="font-bold" />
           <p data-slot="amount" className="text-label text-text-muted" />
         </div>

@@ -75,8 +75,10 @@ export function OrderForm({ action, menu, values, rejection }: OrderFormProps): 
           ))}
           <FieldError fieldName="lines" errors={errors} />
         </div>
-        <section id="ordered-before" hidden className="panel pb-2">
-          <h2 className="panel-title">{text.menu.orderedBefore}</h2>
+        <section id="ordered-items" hidden className="panel pb-2">
+          <h2 className="panel-title">
+            {menu.changedOrder ? text.confirmation.itemsHeading : text.menu.orderedBefore}
+          </h2>
           <ul className="mt-1" />
         </section>
         <MenuSections menu={menu} values={values} errors={errors} />
