@@ -21,7 +21,6 @@ export function OrderCustomerCard({ order, saleTitle }: OrderCustomerCardProps):
     { name: 'address', value: order.fulfilment === 'delivery' ? order.address : null },
     { name: 'memo', value: order.memo },
     { name: 'payerName', value: order.payerName },
-    { name: 'cashReceiptNumber', value: order.cashReceiptNumber },
     {
       name: 'source',
       value: joinDetails([

@@ -5,7 +5,6 @@ import PrinterCheck from 'lucide-react-native/icons/printer-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CashReceiptControls } from '@/components/cashReceipts/CashReceiptControls';
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
 import { RepeatButton } from '@/components/standingOrders/RepeatButton';
 import { DetailRow, IconButton, LoadState, Screen, StatusBadge, Text, TitledCard } from '@/components/ui';
@@ -19,6 +18,7 @@ import { CorrectOrderButton } from './CorrectOrderButton';
 import { OrderActionBar } from './OrderActionBar';
 import { OrderAgainButton } from './OrderAgainButton';
 import { OrderBillCard } from './OrderBillCard';
+import { OrderCashReceiptCard } from './OrderCashReceiptCard';
 import { OrderCustomerCard } from './OrderCustomerCard';
 import { OrderHistory } from './OrderHistory';
 import { OrderNotFoundState } from './OrderNotFoundState';
@@ -28,7 +28,7 @@ import { StockConflictNotice } from './StockConflictNotice';
 import { UnsentOrderNotice } from './UnsentOrderNotice';
 
 export function OrderDetailScreen(): ReactElement {
-  const { t } = useTranslation(['orderDetail', 'cashReceipts', 'common']);
+  const { t } = useTranslation(['orderDetail', 'common']);
   const { formatBusinessDate } = useFormatters();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { order, day, isFetching, isNotFound, error, refetch } = useOrder(id, useDateParam());
@@ -73,11 +73,7 @@ export function OrderDetailScreen(): ReactElement {
       <OrderBillCard order={order} />
       {order.status !== 'cancelled' && <CopyConfirmationButton order={order} />}
       <OrderPaymentsCard order={order} />
-      {order.cashReceiptNumber !== null && (
-        <TitledCard title={t('cashReceipts:title')}>
-          <CashReceiptControls order={order} />
-        </TitledCard>
-      )}
+      {order.cashReceiptNumber !== null && <OrderCashReceiptCard order={order} />}
       <OrderAgainButton order={order} />
       <RepeatButton order={order} />
       {order.rawMessage !== null && (
