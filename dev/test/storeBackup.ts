@@ -6,10 +6,12 @@ async function listStoreTables(database, storeId) {
     store_id: sql`store_id = ${storeId}`,
     order_id: sql`order_id in (select id from orders where store_id = ${storeId})`,
     customer_id: sql`customer_id in (select id from customers where store_id = ${storeId})`,
+    deposit_id: sql`deposit_id in (select id from deposits where store_id = ${storeId})`,
   };
   const { rows } = await sql`
-    select table_name::text as name, json_agg(column_name) as columns from information_schema.columns
-    where table_schema = 'public' and is_generated = 'NEVER' group by table_name
+    select table_name::text as name, json_agg(column_name) as columns
+    from information_schema.columns join information_schema.tables using (table_schema, table_name)
+    where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER' group by table_name
   `.execute(database);
   return rows.flatMap(({ name, columns }) => {
     const ownerColumn = Object.keys(conditions).find((column) => columns.includes(column));

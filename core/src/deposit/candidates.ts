@@ -25,10 +25,11 @@ function getLatestDate(timestamps: string[]): string | null {
 
 /** Pays `orders` with `amount`, and keeps any excess as a top-up. */
 function buildCandidate(debtor: Debtor, fit: Candidate['fit'], orders: OpenOrder[], amount: number): Candidate {
-  const { excess, ...split } = splitDeposit(amount, orders);
+  const { orders: shares, shortfall, excess } = splitDeposit(amount, orders);
   const { customer } = debtor;
   const topUp = customer && excess > 0 ? { customerId: customer.id, amount: excess, isRecorded: false } : undefined;
-  return { ...split, topUp, debtor, fit, amount, entryDate: getLatestDate(orders.map((order) => order.createdAt)) };
+  const entryDate = getLatestDate(orders.map((order) => order.createdAt));
+  return { debtor, fit, orders: shares, topUp, shortfall, amount, entryDate };
 }
 
 /** Links `transfers`, of which at most one is a top-up, and pays openOrders. */

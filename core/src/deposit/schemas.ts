@@ -7,7 +7,6 @@ export type DepositStatus = (typeof DEPOSIT_STATUSES)[number];
 
 /** From the least to the most precise. */
 export const TIME_PRECISIONS = ['none', 'day', 'minute', 'second'] as const;
-export type TimePrecision = (typeof TIME_PRECISIONS)[number];
 
 const SUGGESTION_REASONS = [
   'exact',
