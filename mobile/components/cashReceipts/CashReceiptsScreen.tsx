@@ -1,11 +1,19 @@
 import type { Order } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, ListGap, LoadState, OutdatedNotice, Screen, Text, usePullToRefresh } from '@/components/ui';
+import {
+  EmptyState,
+  ListGap,
+  LoadState,
+  OutdatedNotice,
+  Screen,
+  Text,
+  usePullToRefresh,
+  VirtualList,
+} from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useCashReceiptOrders } from '@/lib/cashReceipt/hooks';
 import { compareOrders } from '@/lib/sync/replica/entityTables';
@@ -40,7 +48,7 @@ export function CashReceiptsScreen(): ReactElement {
       isBusy={isFetching}
       isScrollable={false}
     >
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={rows}
         keyExtractor={({ order }) => order.id}

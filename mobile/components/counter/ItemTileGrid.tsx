@@ -1,9 +1,8 @@
 import type { Menu, MenuItem } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { SectionTitle } from '@/components/ui';
+import { SectionTitle, VirtualList } from '@/components/ui';
 
 import { ItemTile } from './ItemTile';
 
@@ -27,7 +26,7 @@ export function ItemTileGrid({ menus, qtyByItemId, onAdd }: ItemTileGridProps): 
   const columnCount = Math.max(2, Math.floor(width / fontScale / MIN_TILE_WIDTH));
 
   return (
-    <FlashList
+    <VirtualList
       data={menus.flatMap((menu) => buildRows(menu, columnCount))}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

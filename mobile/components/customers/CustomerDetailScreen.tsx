@@ -1,5 +1,4 @@
 import type { Customer } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
@@ -11,7 +10,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CustomerStandingOrders } from '@/components/standingOrders/CustomerStandingOrders';
-import { Button, IconButton, ListGap, Screen, SectionTitle, Text, usePullToRefresh } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  ListGap,
+  Screen,
+  SectionTitle,
+  Text,
+  usePullToRefresh,
+  VirtualList,
+} from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerOrders } from '@/lib/customer/historyHooks';
@@ -60,7 +68,7 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
         />
       }
     >
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={ordersQuery.data ?? []}
         keyExtractor={(order) => order.id}

@@ -1,11 +1,11 @@
 import type { Customer } from '@chanjang/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, ListGap, LoadState, Screen, usePullToRefresh } from '@/components/ui';
+import { Button, IconButton, ListGap, LoadState, Screen, usePullToRefresh, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerDirectory } from '@/lib/customer/hooks';
@@ -67,7 +67,7 @@ export function CustomersScreen(): ReactElement {
       {isLoading || (error && customers.length === 0) ? (
         <LoadState error={error} onRetry={refetch} />
       ) : (
-        <FlashList
+        <VirtualList
           // FlashList moves rows without reordering their views, so another sort order needs a new list.
           key={filter.sort}
           ref={listRef}

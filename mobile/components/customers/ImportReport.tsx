@@ -1,10 +1,9 @@
 import { formatNumber, type ImportQuestion, type ImportResult } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListGap, SectionTitle, Text } from '@/components/ui';
+import { ListGap, SectionTitle, Text, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import type { CustomerImport } from '@/lib/customerImport/useCustomerImport';
 
@@ -73,7 +72,7 @@ export function ImportReport({ customerImport }: ImportReportProps): ReactElemen
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       getItemType={(item) => item.type}
       contentContainerStyle={listContentStyle}

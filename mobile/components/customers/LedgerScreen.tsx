@@ -1,10 +1,9 @@
 import type { Customer } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, ListGap, Screen, usePullToRefresh } from '@/components/ui';
+import { Card, EmptyState, ListGap, Screen, usePullToRefresh, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useLedgerEntries } from '@/lib/customer/historyHooks';
 import { useDisplayedLedger } from '@/lib/customer/useDisplayedLedger';
@@ -27,7 +26,7 @@ export function LedgerScreen({ customer }: LedgerScreenProps): ReactElement {
 
   return (
     <Screen title={t('ledger.title')} subtitle={subtitle} isScrollable={false}>
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={entries}
         keyExtractor={(entry) => entry.id}

@@ -1,12 +1,11 @@
 import { toBusinessDate, type Deposit, type DepositStatus } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, Spinner, Text, usePullToRefresh } from '@/components/ui';
+import { EmptyState, Spinner, Text, usePullToRefresh, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import type { useDeposits } from '@/lib/deposit/hooks';
 import type { DepositActions } from '@/lib/deposit/useDepositActions';
@@ -70,7 +69,7 @@ export function DepositList({ status, query, header, actions }: DepositListProps
 
   return (
     <>
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={deposits}
         keyExtractor={(deposit) => deposit.id}

@@ -1,12 +1,12 @@
 import { searchDishes, type Dish } from '@chanjang/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, Text, type Action } from '@/components/ui';
+import { EmptyState, Text, VirtualList, type Action } from '@/components/ui';
 import { GUTTER } from '@/constants/layout';
 import { useDishCategories } from '@/lib/dish/hooks';
 
@@ -50,7 +50,7 @@ export function DishList({ dishes, query, renderDish, emptyStateAction }: DishLi
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.id}

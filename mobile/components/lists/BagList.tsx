@@ -1,10 +1,9 @@
 import { isBagReady, type Bag } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, Text, usePullToRefresh } from '@/components/ui';
+import { Divider, EmptyState, Text, usePullToRefresh, VirtualList } from '@/components/ui';
 import { useAdvanceOrders } from '@/lib/order/useAdvanceOrders';
 
 import { BagRow } from './BagRow';
@@ -25,7 +24,7 @@ export function BagList({ bags, onRefresh }: BagListProps): ReactElement {
     return <EmptyState icon={CircleCheck} tone="success" title={t('bags.doneTitle')} message={t('bags.doneMessage')} />;
   }
   return (
-    <FlashList
+    <VirtualList
       {...refreshProps}
       data={bags}
       keyExtractor={(bag) => bag.key}

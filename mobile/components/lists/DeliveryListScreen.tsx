@@ -1,12 +1,11 @@
 import { buildDeliveryList, formatNumber, type DeliveryGroup, type DeliveryStop } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Truck from 'lucide-react-native/icons/truck';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CompleteOrdersSheet } from '@/components/payments/CompleteOrdersSheet';
-import { AmountRow, Card, Divider, EmptyState, SectionTitle, usePullToRefresh } from '@/components/ui';
+import { AmountRow, Card, Divider, EmptyState, SectionTitle, usePullToRefresh, VirtualList } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useDateParam } from '@/lib/day/useDateParam';
@@ -65,7 +64,7 @@ export function DeliveryListScreen(): ReactElement {
 
   return (
     <DayListScreen type="deliveryList" title={t('delivery.title')} date={date} dayResult={dayResult} isEmpty={isEmpty}>
-      <FlashList
+      <VirtualList
         key={date}
         {...refreshProps}
         data={buildRows(list.groups)}

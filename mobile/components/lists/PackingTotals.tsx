@@ -1,10 +1,9 @@
 import { formatNumber, sumLineQty, type PackingItem, type PackingList } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Divider, Figure, Text, usePullToRefresh } from '@/components/ui';
+import { Badge, Card, Divider, Figure, Text, usePullToRefresh, VirtualList } from '@/components/ui';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { formatQtyByFulfilment } from '@/lib/slip/buildListSlips';
 
@@ -15,7 +14,7 @@ export function PackingTotals({ list: { items, orderCount }, onRefresh }: Packin
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
-    <FlashList
+    <VirtualList
       {...refreshProps}
       data={items}
       keyExtractor={(item) => item.menuItemId}

@@ -1,12 +1,11 @@
 import type { Menu, MenuItem } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Soup from 'lucide-react-native/icons/soup';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, ListGap, Notice, usePullToRefresh, type Action } from '@/components/ui';
+import { EmptyState, ListGap, Notice, usePullToRefresh, VirtualList, type Action } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { findDuplicateItemIds } from '@/lib/menu/menuItems';
@@ -41,7 +40,7 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
 
   return (
     <>
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={menu.items}
         keyExtractor={(item) => item.id}

@@ -1,10 +1,9 @@
 import { LIMITS, mergeDefined, type DaySnapshot, type ParsedMenuPost } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ErrorNotice, ListGap, Notice, Screen, Text } from '@/components/ui';
+import { Button, ErrorNotice, ListGap, Notice, Screen, Text, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useConfirmDiscard } from '@/lib/form/useConfirmDiscard';
@@ -90,7 +89,7 @@ export function PostReviewStep({ day, post, onEditText, onSaved }: PostReviewSte
         </>
       }
     >
-      <FlashList
+      <VirtualList
         data={reviews}
         keyExtractor={(review) => review.proposal.id}
         contentContainerStyle={listContentStyle}

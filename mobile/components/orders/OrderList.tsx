@@ -1,8 +1,8 @@
 import type { Order } from '@chanjang/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { Divider, usePullToRefresh } from '@/components/ui';
+import { Divider, usePullToRefresh, VirtualList } from '@/components/ui';
 import type { ChangeOrderStatus } from '@/lib/order/hooks';
 import type { OrderSelection } from '@/lib/order/useOrderSelection';
 
@@ -28,7 +28,7 @@ export function OrderList(props: OrderListProps): ReactElement {
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <VirtualList
       {...refreshProps}
       ref={listRef}
       data={orders}

@@ -99,7 +99,9 @@ export function OrdersScreen(): ReactElement {
     >
       {day ? (
         <OrderList
-          scrollResetKey={`${date}/${statusFilter}/${orderSort}/${Object.values(filters).join('/')}`}
+          // FlashList moves rows without reordering their views, which screen readers follow.
+          key={orderSort}
+          scrollResetKey={`${date}/${statusFilter}/${Object.values(filters).join('/')}`}
           orders={listedOrders}
           emptyState={<NoOrdersState day={day} onShowAll={clearFilters} />}
           selection={selection}

@@ -1,10 +1,9 @@
 import type { Menu, OrderDraft, ParsedThread } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListGap, Screen } from '@/components/ui';
+import { EmptyState, ListGap, Screen, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -131,7 +130,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
         />
       }
     >
-      <FlashList<ReviewEntry>
+      <VirtualList<ReviewEntry>
         key={group}
         data={groups[group]}
         keyExtractor={({ draft }) => draft.messageKey}

@@ -1,12 +1,11 @@
 import type { Order } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OrderRow } from '@/components/orders/OrderRow';
-import { Divider, EmptyState, LoadingState, Text, usePullToRefresh } from '@/components/ui';
+import { Divider, EmptyState, LoadingState, Text, usePullToRefresh, VirtualList } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useChangeOrderStatus } from '@/lib/order/hooks';
 
@@ -30,7 +29,7 @@ export function SaleOrderList({ orders, isLoading, isPartial, onRefresh }: SaleO
   const latestOrders = [...orders].reverse();
 
   return (
-    <FlashList
+    <VirtualList
       {...refreshProps}
       data={latestOrders}
       keyExtractor={(order) => order.id}

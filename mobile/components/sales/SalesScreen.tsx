@@ -1,12 +1,20 @@
 import { SALE_PHASES, type SalePhase } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ListGap, LoadingState, Screen, SegmentedControl, usePullToRefresh } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ListGap,
+  LoadingState,
+  Screen,
+  SegmentedControl,
+  usePullToRefresh,
+  VirtualList,
+} from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useSales } from '@/lib/sale/hooks';
@@ -39,7 +47,7 @@ export function SalesScreen(): ReactElement {
       toolbar={<SegmentedControl label={t('phaseChoice')} options={options} value={phase} onChange={setPhase} />}
       footer={isOwner && <Button label={t('create')} icon={Plus} onPress={() => router.navigate('/sales/new')} />}
     >
-      <FlashList
+      <VirtualList
         key={phase}
         {...refreshProps}
         data={salesByPhase[phase]}

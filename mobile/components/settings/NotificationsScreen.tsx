@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListGap, LoadState, Notice, Screen, usePullToRefresh } from '@/components/ui';
+import { ListGap, LoadState, Notice, Screen, usePullToRefresh, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useAlerts } from '@/lib/settings/hooks';
@@ -23,7 +22,7 @@ export function NotificationsScreen(): ReactElement {
 
   return (
     <Screen title={t('chat.title')} isScrollable={false} isBusy={actions.isPending}>
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={alerts}
         keyExtractor={(alert) => alert.orderId}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState, type ReactElement } from 'react';
@@ -14,6 +13,7 @@ import {
   SearchField,
   Text,
   usePullToRefresh,
+  VirtualList,
 } from '@/components/ui';
 import { openNewStandingOrder } from '@/lib/standingOrder/navigation';
 import { useStandingOrderList } from '@/lib/standingOrder/useStandingOrderList';
@@ -48,7 +48,7 @@ export function StandingOrdersScreen(): ReactElement {
       toolbar={<SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />}
       footer={<Button {...addAction} />}
     >
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={entries}
         keyExtractor={({ standingOrder }) => standingOrder.id}

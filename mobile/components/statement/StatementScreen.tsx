@@ -1,12 +1,20 @@
 import { dateRangeSchema, describeIssue, getPresetRange, type Customer } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RangePicker } from '@/components/settlement/RangePicker';
-import { EmptyState, ListGap, LoadState, Notice, OutdatedNotice, Screen, usePullToRefresh } from '@/components/ui';
+import {
+  EmptyState,
+  ListGap,
+  LoadState,
+  Notice,
+  OutdatedNotice,
+  Screen,
+  usePullToRefresh,
+  VirtualList,
+} from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { useToday } from '@/lib/day/useToday';
@@ -43,7 +51,7 @@ export function StatementScreen({ customer }: StatementScreenProps): ReactElemen
       {rangeIssue && <Notice tone="danger" className="m-4" message={describeIssue(rangeIssue, locale)} />}
       {!rangeIssue && !statement && <LoadState error={error} onRetry={refetch} />}
       {statement && (
-        <FlashList
+        <VirtualList
           {...refreshProps}
           data={statement.orders}
           keyExtractor={(order) => order.id}

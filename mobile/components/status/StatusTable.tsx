@@ -1,9 +1,8 @@
 import type { MenuItem } from '@chanjang/core';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SectionTitle, usePullToRefresh } from '@/components/ui';
+import { SectionTitle, usePullToRefresh, VirtualList } from '@/components/ui';
 
 import { BatchSheet } from './BatchSheet';
 import { SizeTotalRow } from './SizeTotalRow';
@@ -47,7 +46,7 @@ export function StatusTable({ rows, date, emptyState, onRefresh }: StatusTablePr
   return (
     <>
       {rows.length > 0 && <StatusTableHeader />}
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={rows}
         keyExtractor={(row) => row.key}

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Card, EmptyState, ListGap, Screen, SectionTitle } from '@/components/ui';
+import { Card, EmptyState, ListGap, Screen, SectionTitle, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { describeMutation } from '@/lib/pendingChanges/describeMutation';
@@ -76,7 +75,7 @@ export function PendingChangesScreen(): ReactElement {
           action={{ label: t('common:action.close'), onPress: router.back }}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={rows}
           keyExtractor={({ key }) => key}
           getItemType={({ kind }) => kind}

@@ -16,9 +16,9 @@ type ScreenProps = ScreenHeaderProps & {
   toolbar?: ReactNode;
   /** The fixed action bar. It stays above the keyboard. */
   footer?: ReactNode;
-  /** False gives `children` the whole area without padding, for a FlashList. */
+  /** False gives `children` the whole area without padding, for a VirtualList. */
   isScrollable?: boolean;
-  /** Enables pull-to-refresh on a scrollable screen. A FlashList takes `usePullToRefresh` instead. */
+  /** Enables pull-to-refresh on a scrollable screen. A VirtualList takes `usePullToRefresh` instead. */
   onRefresh?: () => Promise<unknown>;
   /** Space in dp that stays visible below the focused input's caret while the keyboard is open. */
   caretMargin?: number;

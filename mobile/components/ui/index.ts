@@ -53,6 +53,7 @@ export { Switch } from './Switch';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { TitledCard } from './TitledCard';
+export { VirtualList } from './VirtualList';
 export { ScreenBannerContext } from './ScreenBannerContext';
 export { useDelayedFlag } from './useDelayedFlag';
 export { useIsNarrowScreen } from './useIsNarrowScreen';

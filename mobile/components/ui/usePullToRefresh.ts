@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 type PullToRefreshProps = { refreshing: boolean; onRefresh: () => Promise<void> };
 
-/** Returns props for a FlashList or RefreshControl. The indicator follows the gesture only, not background refetches. */
+/** Returns props for a VirtualList or RefreshControl. The indicator follows the gesture only, not background refetches. */
 export function usePullToRefresh(refetch?: () => Promise<unknown>): PullToRefreshProps {
   const [isRefreshing, setIsRefreshing] = useState(false);
 

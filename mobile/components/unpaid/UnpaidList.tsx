@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGap, SectionTitle, usePullToRefresh } from '@/components/ui';
+import { ListGap, SectionTitle, usePullToRefresh, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 
 type UnpaidListProps<Item> = {
@@ -21,7 +20,7 @@ export function UnpaidList<Item>(props: UnpaidListProps<Item>): ReactElement {
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
-    <FlashList
+    <VirtualList
       {...refreshProps}
       data={[...dueItems, ...futureItems]}
       contentContainerStyle={listContentStyle}

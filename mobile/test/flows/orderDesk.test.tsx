@@ -169,12 +169,7 @@ it('sorts by requested time', async () => {
 
   await selectOption('Sort', 'By requested time');
 
-  // FlashList positions recycled rows absolutely, so the tree is not in display order.
-  expect(screen.UNSAFE_getByType(FlashList.type).props.data).toMatchObject([
-    { number: 2 },
-    { number: 1 },
-    { number: 3 },
-  ]);
+  await waitFor(() => expect(listShownNumbers()).toEqual(['#2', '#1', '#3']));
 });
 
 describe('with 1,500 orders', () => {
