@@ -7,6 +7,7 @@ import { seedDeposits } from './seed/seedDeposits';
 import { runSeedMutation } from './seed/seedMutation';
 import { seedSale } from './seed/seedSale';
 import { seedShop } from './seed/seedShop';
+import { seedStandingOrders } from './seed/seedStandingOrders';
 
 const HISTORY_DAY_COUNT = 14;
 
@@ -19,7 +20,9 @@ function getDayKind(date: string, today: string): DayKind {
 export async function seedDatabase(database: Database, now: Date): Promise<MenuDay> {
   const today = toBusinessDate(now);
   const firstDate = addCalendarDays(today, -HISTORY_DAY_COUNT);
-  const owner = await seedShop(database, new Date(toTimestamp(firstDate, '08:00')));
+  const createdAt = new Date(toTimestamp(firstDate, '08:00'));
+  const owner = await seedShop(database, createdAt);
+  await runSeedMutation(database, owner, createdAt, seedStandingOrders);
 
   for (let date = firstDate; date <= addCalendarDays(today, 1); date = addCalendarDays(date, 1)) {
     if (await findMenuDay(database, owner.storeId, deriveMenuDayId(owner.storeId, date))) continue;

@@ -5,6 +5,7 @@ import { updateMenuItem } from '@chanjang/server/src/modules/menus/updateMenuIte
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
 import { ALL_DISHES, getCyclicElement, REQUESTED_TIMES } from './sampleData';
 import { seedOrder } from './seedOrder';
+import { advanceDueOrders } from './seedStandingOrders';
 
 const MAX_BUNDLED_PRICE = 4500;
 const ORDER_INTERVAL_MS = 2 * 60_000;
@@ -60,6 +61,7 @@ export async function seedDay(context: MutationContext, date: string, kind: DayK
   const dayIndex = countDaysBetween('2020-01-01', date);
   const menuDayId = await seedMenuDay(context, date, dayIndex * 5, itemCount);
   const loadMenuDay = (): Promise<MenuDay> => getMenuDay(context.transaction, context.store.id, menuDayId);
+  await advanceDueOrders(context, date, kind === 'past' ? 'completed' : 'new');
 
   const orderCount = getOrderCount(dayIndex);
   for (let index = 0; index < orderCount; index++) {

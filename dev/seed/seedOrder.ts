@@ -27,7 +27,7 @@ import { CUSTOMERS, getCyclicElement, LINE_NOTES, MEMOS } from './sampleData';
 type OrderPlan = { variant: number; status: OrderStatus; requestedTime: string };
 
 function selectLines({ items }: MenuDay, variant: number): CreateOrderRequest['lines'] {
-  const availableItems = items.filter((item) => !isSoldOut(item));
+  const availableItems = items.filter((item) => !isSoldOut(item) && !item.hiddenReason);
   const selectedItems = Array.from({ length: 1 + ((variant % 11) % 4) }, (_, index) =>
     getCyclicElement(availableItems, variant * (index + 1) + index * 5),
   );
