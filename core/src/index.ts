@@ -101,6 +101,7 @@ export * from './paste/draft/allocateStock';
 export * from './paste/draft/classifyDrafts';
 export * from './paste/draft/matchSender';
 export { parseThreadMessage, prepareThread, type ParsedThread } from './paste/draft/parseThread';
+export { omitRequestedDay } from './paste/draft/requestedDate';
 export type { DraftStatus, OrderDraft } from './paste/draft/types';
 export { parseOrderMessage } from './paste/order/parseOrderMessage';
 export type { OrderIssue, OrderIssueReason, ParsedLine, ParsedOrder } from './paste/order/types';

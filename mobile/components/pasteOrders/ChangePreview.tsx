@@ -24,7 +24,7 @@ function PreviewRow({ label, className = '', children }: PreviewRowProps): React
 
 /** The order before and after a change. */
 export function ChangePreview({ proposal: { kind, before, form } }: ChangePreviewProps): ReactElement {
-  const { t } = useTranslation(['pasteOrders', 'common']);
+  const { t } = useTranslation(['pasteOrders', 'common', 'orderDetail']);
   const { formatWon } = useFormatters();
 
   function renderOrder(
@@ -49,6 +49,9 @@ export function ChangePreview({ proposal: { kind, before, form } }: ChangePrevie
           <Text variant="bodyStrong" color="danger">
             {t('change.cancelled')}
           </Text>
+          {before.amountPaid > 0 && (
+            <Text variant="caption">{t('orderDetail:cancel.refund', { amount: formatWon(before.amountPaid) })}</Text>
+          )}
         </PreviewRow>
       ) : (
         <PreviewRow label={t('change.after')} className="bg-success-tint">

@@ -4,6 +4,7 @@ import {
   classifyDrafts,
   LIMITS,
   normalizePhone,
+  omitRequestedDay,
   parseOrderMessage,
   type MenuDay,
   type OrderDraft,
@@ -84,8 +85,7 @@ function moveDraft(draft: OrderDraft, { aliasesByDishId }: PasteReview, context:
   const menu = findRequestedMenu(draft, context);
   if (!menu) return draft;
   const parsedOrder = parseOrderMessage(draft.text, addDishAliases(menu.items, aliasesByDishId));
-  const issues = parsedOrder.issues.filter(({ reason }) => reason !== 'otherDay');
-  return { ...draft, parsedOrder: { ...parsedOrder, issues } };
+  return { ...draft, parsedOrder: omitRequestedDay(parsedOrder) };
 }
 
 function getMessageReason({ status }: OrderDraft, isExcluded: boolean, isApplied: boolean): MessageReason {

@@ -39,5 +39,9 @@ export function useConflictToast(): void {
     showToast(title, { tone: 'warning', detail: overwriteText || detail, onPress });
   });
 
-  useEffect(() => queue.store.subscribe((lists, previousLists) => showAddedEntry(lists, previousLists)), [queue]);
+  // The timer puts this toast after the "Saved" of the form that caused it, which would otherwise replace it.
+  useEffect(
+    () => queue.store.subscribe((lists, previousLists) => setTimeout(() => showAddedEntry(lists, previousLists))),
+    [queue],
+  );
 }

@@ -56,3 +56,16 @@ describe('an edit that replaces what another open form saved', () => {
     await waitForOrders(shop, [{ memo: '땅콩, 새우 알레르기', lines: [{ qty: 5 }, { qty: 5 }] }]);
   });
 });
+
+it('shows the toast of an overwrite, and not the "Saved" of the form that caused it', async () => {
+  const shop = await createShop();
+  const customer = await shop.createCustomer();
+  await renderApp({ user: shop.owner, url: `/customers/${customer.id}/edit` });
+  await fillField('Note', 'Mild');
+  await shop.owner.patch(`/customers/${customer.id}`, { note: '땅콩 알레르기' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Kim: your edit replaced another change')).toBeOnTheScreen();
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
+});

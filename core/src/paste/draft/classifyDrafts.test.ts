@@ -96,6 +96,15 @@ describe('earlier days', () => {
   });
 
   it.each([
+    ['내일 잡채 1개요', null],
+    ['잡채 1개 내일 5시에 찾을게요', '5시에 찾을게요'],
+  ])('omits the day from the memo of last evening\'s "%s"', (text, expectedMemo) => {
+    const [draft] = buildDrafts([`2027. 3. 9. 20:00, 서윤 : ${text}`], { sinceDate: '2027-03-09' });
+
+    expect(draft.parsedOrder.memo).toBe(expectedMemo);
+  });
+
+  it.each([
     ['2027. 3. 9.', 'alreadySaved'],
     ['2027. 3. 10.', 'order'],
   ])("reads a message of %s with the text of March 9's order as %s", (date, expectedStatus) => {

@@ -5,7 +5,7 @@ import { buildMenuIndex, type MenuIndex } from '../order/menuIndex';
 import { createEmptyParsedOrder, parseIndexedMessage } from '../order/parseOrderMessage';
 import { splitIndexedThread } from '../thread/splitThread';
 import type { ThreadMessage } from '../thread/types';
-import { findRequestedDate } from './requestedDate';
+import { findRequestedDate, omitRequestedDay } from './requestedDate';
 import type { OrderDraft } from './types';
 
 type ThreadInput = {
@@ -71,11 +71,10 @@ export function parseDatedMessage(
   thread: PreparedThread,
 ): Pick<OrderDraft, 'parsedOrder' | 'requestedDate'> {
   const parsedOrder = parseIndexedMessage(text, thread.menuIndex);
-  const issues = parsedOrder.issues.filter(({ reason }) => reason !== 'otherDay');
-  if (issues.length === parsedOrder.issues.length) return { parsedOrder, requestedDate: null };
+  if (!parsedOrder.issues.some(({ reason }) => reason === 'otherDay')) return { parsedOrder, requestedDate: null };
   const requestedDate = findRequestedDate(text, date ?? thread.today);
   if (requestedDate !== thread.date) return { parsedOrder, requestedDate };
-  return { parsedOrder: { ...parsedOrder, issues, needsReview: issues.length > 0 }, requestedDate: null };
+  return { parsedOrder: omitRequestedDay(parsedOrder), requestedDate: null };
 }
 
 /** Most of an export is earlier weeks, written for other menus, so only the previous day is worth parsing. */

@@ -1,8 +1,10 @@
 import { addCalendarDays } from '../../date/businessDate';
 import { DAYS_PER_WEEK } from '../../date/weekDates';
+import type { ParsedOrder } from '../order/types';
 import { DAY } from '../vocabulary/details';
 
 const DAYS = new RegExp(DAY, 'g');
+const DAYS_IN_MEMO = new RegExp(`(?:${DAY.source})[은도에이요]{0,2}[ /]*`, 'gi');
 /** Monday first, as in 다음 주. */
 const WEEKDAYS = [
   /월[요욜]|mon/,
@@ -42,4 +44,11 @@ export function findRequestedDate(text: string, sentDate: string): string | null
   const phrases = new Set(text.toLowerCase().match(DAYS));
   const [date = null, ...otherDates] = new Set([...phrases].map((phrase) => resolveDayPhrase(phrase, sentDate)));
   return otherDates.length === 0 ? date : null;
+}
+
+/** Returns parsedOrder for the menu of the day that it names. On that day's slip, "내일" would mean the next one. */
+export function omitRequestedDay(parsedOrder: ParsedOrder): ParsedOrder {
+  const issues = parsedOrder.issues.filter(({ reason }) => reason !== 'otherDay');
+  const memo = parsedOrder.memo?.replace(DAYS_IN_MEMO, '').replace(/ \/ $/, '') || null;
+  return { ...parsedOrder, issues, needsReview: issues.length > 0, memo };
 }
