@@ -85,6 +85,17 @@ it('gives an alert without a time the time of its row', async () => {
   expect(await shop.listDeposits()).toMatchObject([{ depositedAt: '2027-03-10T00:03:22.000Z' }]);
 });
 
+it('restores an alert that was ignored as a duplicate when a file has both transfers', async () => {
+  const shop = await createDepositShop();
+  await shop.importText(`${TOSS_ALERT}\n${TOSS_ALERT}`);
+  const { id } = (await shop.listDeposits()).find((deposit) => deposit.duplicateOfTime);
+  await shop.owner.put(`/deposits/${id}/ignored`, {});
+
+  await shop.importFile(buildBankCsv(toRow('10 09:03:22'), toRow('10 09:40:10')));
+
+  expect(await shop.listDeposits('unmatched')).toMatchObject([{ duplicateOfTime: null }, { duplicateOfTime: null }]);
+});
+
 it('recognizes a deposit whose fingerprint was made with an earlier AUTH_SECRET', async () => {
   const shop = await createDepositShop();
   await shop.importText(toAlert(100_000));

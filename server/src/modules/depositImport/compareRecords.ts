@@ -40,8 +40,12 @@ function compareTimes(record: BankRecord, stored: BankRecord): Verdict {
   return minuteCount === 0 ? 'same' : 'unsure';
 }
 
-export function listNameKeys({ payerName, holderName }: BankRecord): string[] {
-  return [payerName ?? '', ...(holderName ? [holderName] : [])].map(toPayerKey);
+export function listNames({ payerName, holderName }: BankRecord): string[] {
+  return [payerName ?? '', ...(holderName ? [holderName] : [])];
+}
+
+function listNameKeys(record: BankRecord): string[] {
+  return listNames(record).map(toPayerKey);
 }
 
 /** An alert and a file cut a name at different lengths. A missing name agrees with any other. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { appendToGroup, toBusinessDate } from '@chanjang/core';
+import { appendToGroup, toBusinessDate, toComparisonKey } from '@chanjang/core';
 import type { BankRecord } from './bankRecord';
-import { compareRecords, getEpochMinute, listNameKeys, type Verdict } from './compareRecords';
+import { compareRecords, getEpochMinute, listNames, type Verdict } from './compareRecords';
 
-const NAME_START_LENGTH = 2;
+const NAME_START_LENGTH = 5;
 
 export type StoredRecord = BankRecord & { id: string };
 
@@ -32,7 +32,7 @@ function omitRepeats(records: BankRecord[]): BankRecord[] {
 
 /** Combines each of timeKeys with the start of each name, which truncation leaves intact. */
 function listNamedKeys(record: BankRecord, timeKeys: string[]): string[] {
-  const nameStarts = listNameKeys(record).map((nameKey) => nameKey.slice(0, NAME_START_LENGTH));
+  const nameStarts = listNames(record).map((name) => toComparisonKey(name).slice(0, NAME_START_LENGTH));
   return timeKeys.flatMap((timeKey) => nameStarts.map((nameStart) => `${timeKey}/${nameStart}`));
 }
 
@@ -41,19 +41,24 @@ function listIndexKeys(stored: BankRecord): (string | number)[] {
   return [getEpochMinute(stored), stored.fingerprint ?? [], listNamedKeys(stored, [dateKey, 'any'])].flat();
 }
 
-function listLookupKeys(record: BankRecord): (string | number)[] {
+function listLookupKeys(record: BankRecord, verdict: Verdict): (string | number)[] {
+  // Only its balance can show that an alert without a time is a repeat.
+  if (record.timePrecision === 'none' && verdict === 'same') return record.fingerprint ? [record.fingerprint] : [];
   const minute = getEpochMinute(record);
   const dateKeys = record.timePrecision === 'none' ? ['any'] : [toBusinessDate(record.depositedAt), 'undated'];
   return [record.fingerprint ?? [], minute, minute + 1, minute - 1, listNamedKeys(record, dateKeys)].flat();
 }
 
-/** Returns a function that lists the stored records of a record's amount that are worth comparing with it. */
-function createNeighbourFinder(storedRecords: StoredRecord[]): (record: BankRecord) => StoredRecord[] {
+/** Returns a function that lists the stored records of a record's amount whose comparison with it can give a verdict. */
+function createNeighbourFinder(
+  storedRecords: StoredRecord[],
+): (record: BankRecord, verdict: Verdict) => StoredRecord[] {
   const groups = new Map<string, StoredRecord[]>();
   for (const stored of storedRecords) {
     for (const key of listIndexKeys(stored)) appendToGroup(groups, `${stored.amount}/${key}`, stored);
   }
-  return (record) => listLookupKeys(record).flatMap((key) => groups.get(`${record.amount}/${key}`) ?? []);
+  return (record, verdict) =>
+    listLookupKeys(record, verdict).flatMap((key) => groups.get(`${record.amount}/${key}`) ?? []);
 }
 
 /** Pairs each stored record with at most one of `records`, the surest pairs first. */
@@ -83,7 +88,7 @@ function pairWithStored(
   const listNeighbours = createNeighbourFinder([...unpairedRecords]);
   for (const verdict of ['same', 'unsure'] as const) {
     pairRemaining(verdict, (record) =>
-      listNeighbours(record).find(
+      listNeighbours(record, verdict).find(
         (stored) => unpairedRecords.has(stored) && compareRecords(record, stored) === verdict,
       ),
     );

@@ -60,6 +60,18 @@ async function updateRecords({ transaction }: StoreContext, records: StoredRecor
   `.execute(transaction);
 }
 
+/** An alert is no duplicate if it and its supposed original each have a row in one file, even if staff have said so. */
+async function separateDuplicates({ transaction }: StoreContext, pairs: RecordPair[]): Promise<void> {
+  const pairedIds = pairs.map(({ stored }) => stored.id);
+  const alertIds = pairs.flatMap(({ stored }) => (stored.timePrecision === 'second' ? [] : stored.id));
+  await sql`
+    update deposits set
+      duplicate_of_id = null,
+      status = case when status = 'ignored' and not is_payer_ignored then 'unmatched' else status end
+    where id = any(${alertIds}) and duplicate_of_id = any(${pairedIds})
+  `.execute(transaction);
+}
+
 /** Returns the number of deposits whose payer is always ignored. */
 async function insertRecords(
   { transaction, store }: StoreContext,
@@ -93,6 +105,7 @@ export async function saveRecords(context: StoreContext, batch: RecordBatch): Pr
   const { newRecords, pairs } = pairRecords(batch.records, batch.source, await listNearbyRecords(context, batch));
 
   await updateRecords(context, pairs.flatMap(completeRecord), batch.fingerprintKeyId);
+  if (batch.source === 'file') await separateDuplicates(context, pairs);
   const ignoredCount = await insertRecords(context, newRecords, batch);
   context.publishChange({ topic: 'deposits' });
   return { createdCount: newRecords.length, duplicateCount: batch.records.length - newRecords.length, ignoredCount };
