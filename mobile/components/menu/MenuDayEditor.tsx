@@ -6,15 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { DueOrdersNotice } from '@/components/standingOrders/DueOrdersNotice';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
-import { useDishes } from '@/lib/dish/hooks';
 import { useEditableMenuDay } from '@/lib/menu/useEditableMenuDay';
 
-import { ChooseDishesRow } from './ChooseDishesRow';
 import { CopyMenuSheet } from './CopyMenuSheet';
 import { CutoffRow } from './CutoffRow';
+import { FillMenuButtons } from './FillMenuButtons';
 import { MenuItemList } from './MenuItemList';
 import { MenuNoticeRow } from './MenuNoticeRow';
-import { PastePostRow } from './PastePostRow';
 
 type MenuDayEditorProps = { day: DaySnapshot; onRefresh: () => Promise<unknown> };
 
@@ -22,7 +20,6 @@ export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElem
   const { t } = useTranslation('menu');
   const { isOwner } = useMembership();
   const menuDay = useEditableMenuDay(day);
-  const hasDishes = useDishes().length > 0;
   const [isCopying, setIsCopying] = useState(false);
   const copyAction = { label: t('copy.action'), icon: Copy, onPress: (): void => setIsCopying(true) };
 
@@ -33,11 +30,10 @@ export function MenuDayEditor({ day, onRefresh }: MenuDayEditorProps): ReactElem
         header={
           <>
             <DueOrdersNotice date={day.date} />
+            {isOwner && <FillMenuButtons date={day.date} />}
             <ListGroup>
-              {isOwner && hasDishes && <ChooseDishesRow date={day.date} />}
               <CutoffRow menuDay={menuDay} />
               <MenuNoticeRow menu={menuDay} />
-              {isOwner && <PastePostRow date={day.date} />}
               {isOwner && hasOnlyStandingItems(menuDay) && <ListRow {...copyAction} />}
             </ListGroup>
           </>

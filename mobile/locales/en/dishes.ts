@@ -58,7 +58,6 @@ export const dishes = {
   },
   choose: {
     title: 'Choose dishes',
-    hint: 'Tick what you are making',
     lastServed: 'Last {{date}}',
     neverServed: 'First time',
     hasOrders: 'Has orders',

@@ -97,7 +97,6 @@ export const menu = {
   },
   post: {
     action: 'Paste a post',
-    hint: 'Fill in the menu without retyping',
     explanation:
       'Copy the menu that you posted on your group board or chat. You check the items before they are saved.',
     label: 'Your menu post',

@@ -60,7 +60,6 @@ export const dishes: typeof en = {
   },
   choose: {
     title: '반찬 고르기',
-    hint: '이날 만들 반찬에 체크해요',
     lastServed: '최근 {{date}}',
     neverServed: '처음',
     hasOrders: '주문 있음',

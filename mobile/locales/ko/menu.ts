@@ -99,7 +99,6 @@ export const menu: typeof en = {
   },
   post: {
     action: '메뉴 글 붙여넣기',
-    hint: '올린 글 그대로 메뉴를 채워요',
     explanation: '밴드나 단톡방에 올린 메뉴 글을 복사해 오세요. 저장하기 전에 확인하고 고칠 수 있어요.',
     label: '메뉴 글',
     placeholder: '1. 잡채 6,000원 (10개 한정)\n2. 포기김치 9,000원',
