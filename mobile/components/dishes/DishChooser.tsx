@@ -1,10 +1,10 @@
-import { buildChoiceChanges, omitStandingItems, type DaySnapshot, type DishChoices } from '@chanjang/core';
+import { buildChoiceChanges, omitStandingItems, type DaySnapshot, type Dish, type DishChoices } from '@chanjang/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Screen, SearchField } from '@/components/ui';
+import { Button, ErrorNotice, Screen, SearchField, type Action } from '@/components/ui';
 import { useDishCategories, useDishes } from '@/lib/dish/hooks';
 import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
@@ -60,6 +60,27 @@ export function DishChooser({ day }: DishChooserProps): ReactElement {
     setChoices((previous) => ({ ...previous, [dishId]: isChecked }));
   }, []);
 
+  const renderDish = useCallback(
+    (dish: Dish) => (
+      <DishChoiceRow
+        dish={dish}
+        date={day.date}
+        isChecked={orderedDishIds.has(dish.id) || (choices[dish.id] ?? menuDishIds.has(dish.id))}
+        hasOrders={orderedDishIds.has(dish.id)}
+        onChange={setChoice}
+      />
+    ),
+    [day.date, orderedDishIds, choices, menuDishIds, setChoice],
+  );
+  const addAction = useMemo<Action>(
+    () => ({
+      label: t('add'),
+      icon: Plus,
+      onPress: () => router.navigate({ pathname: '/dishes/new', params: { name: deferredQuery } }),
+    }),
+    [t, deferredQuery],
+  );
+
   function returnToEditor(): void {
     skipPrompt();
     router.dismissTo(getMenuEditorRoute(day.date));
@@ -99,24 +120,7 @@ export function DishChooser({ day }: DishChooserProps): ReactElement {
         </>
       }
     >
-      <DishList
-        dishes={dishes}
-        query={deferredQuery}
-        emptyStateAction={{
-          label: t('add'),
-          icon: Plus,
-          onPress: () => router.navigate({ pathname: '/dishes/new', params: { name: query } }),
-        }}
-        renderDish={(dish) => (
-          <DishChoiceRow
-            dish={dish}
-            date={day.date}
-            isChecked={orderedDishIds.has(dish.id) || (choices[dish.id] ?? menuDishIds.has(dish.id))}
-            hasOrders={orderedDishIds.has(dish.id)}
-            onChange={setChoice}
-          />
-        )}
-      />
+      <DishList dishes={dishes} query={deferredQuery} emptyStateAction={addAction} renderDish={renderDish} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { searchDishes, type Dish } from '@chanjang/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Soup from 'lucide-react-native/icons/soup';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,8 +28,13 @@ function buildRows(dishes: Dish[], categories: string[], query: string): Row[] {
   });
 }
 
-/** The dishes that match `query`, under the headings of their categories. */
-export function DishList({ dishes, query, renderDish, emptyStateAction }: DishListProps): ReactElement {
+/** The dishes that match `query`, under the headings of their categories. Memoized for a deferred `query`. */
+export const DishList = memo(function DishList({
+  dishes,
+  query,
+  renderDish,
+  emptyStateAction,
+}: DishListProps): ReactElement {
   const { t } = useTranslation('dishes');
   const categories = useDishCategories();
   const rows = useMemo(() => buildRows(dishes, categories, query), [dishes, categories, query]);
@@ -70,4 +75,4 @@ export function DishList({ dishes, query, renderDish, emptyStateAction }: DishLi
       renderItem={({ item }) => renderRow(item)}
     />
   );
-}
+});

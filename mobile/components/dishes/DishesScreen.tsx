@@ -1,3 +1,4 @@
+import type { Dish } from '@chanjang/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState, type ReactElement } from 'react';
@@ -10,6 +11,10 @@ import { getDishRoute } from '@/lib/dish/navigation';
 
 import { DishList } from './DishList';
 import { DishRow } from './DishRow';
+
+function renderDish(dish: Dish): ReactElement {
+  return <DishRow dish={dish} onPress={() => router.navigate(getDishRoute(dish.id))} />;
+}
 
 export function DishesScreen(): ReactElement {
   const { t } = useTranslation('dishes');
@@ -53,11 +58,7 @@ export function DishesScreen(): ReactElement {
       }
       footer={<Button label={t('add')} icon={Plus} onPress={() => router.navigate('/dishes/new')} />}
     >
-      <DishList
-        dishes={dishes}
-        query={deferredQuery}
-        renderDish={(dish) => <DishRow dish={dish} onPress={() => router.navigate(getDishRoute(dish.id))} />}
-      />
+      <DishList dishes={dishes} query={deferredQuery} renderDish={renderDish} />
     </Screen>
   );
 }

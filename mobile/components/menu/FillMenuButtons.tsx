@@ -19,7 +19,14 @@ export function FillMenuButtons({ date }: FillMenuButtonsProps): ReactElement {
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {hasDishes && <Button {...BUTTON_PROPS} label={t('dishes:choose.title')} icon={ListChecks} onPress={() => openChooseDishes(date)} />}
+      {hasDishes && (
+        <Button
+          {...BUTTON_PROPS}
+          label={t('dishes:choose.title')}
+          icon={ListChecks}
+          onPress={() => openChooseDishes(date)}
+        />
+      )}
       <Button {...BUTTON_PROPS} label={t('post.action')} icon={ClipboardPaste} onPress={() => openPastePost(date)} />
     </View>
   );

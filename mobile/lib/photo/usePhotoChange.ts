@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { showErrorToast } from '@/lib/api/showErrorToast';
@@ -20,6 +21,7 @@ type PhotoChange = {
 /** `path` is the route that takes the photo with PUT and removes it with DELETE. */
 export function usePhotoChange(path: string): PhotoChange {
   const apiClient = useApiClient();
+  const navigation = useNavigation();
   const { refreshTopics } = useSyncEngine();
   const [progress, setProgress] = useState(0);
   const { mutate, variables, isPending, error } = useMutation({
@@ -29,8 +31,10 @@ export function usePhotoChange(path: string): PhotoChange {
         : deletePhoto(apiClient, path),
     onMutate: () => setProgress(0),
     onSuccess: () => refreshTopics(['dishes', 'store']),
-    // The user may have left the screen during the upload.
-    onError: (failure) => showErrorToast(failure),
+    onError(failure) {
+      // A user who left the screen during the upload does not see `error`.
+      if (!navigation.isFocused()) showErrorToast(failure);
+    },
   });
 
   return {

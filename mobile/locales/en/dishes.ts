@@ -58,7 +58,7 @@ export const dishes = {
   },
   choose: {
     title: 'Choose dishes',
-    lastServed: 'Last {{date}}',
+    lastServed: 'Served {{date}}',
     neverServed: 'First time',
     hasOrders: 'Has orders',
     added: '{{count}} added',
