@@ -1,5 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { writePrinter } from '@/lib/printer/printerStorage';
+
+import { createFakePrinterTransport, FAKE_PRINTER } from '../../../dev/fakePrinterTransport';
 import { createShop, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';
 
@@ -87,6 +91,20 @@ it('counts the unpaid orders of past dates, but not of future ones', async () =>
   await renderApp({ user: shop.owner });
 
   expect(await screen.findByRole('button', { name: '1 unpaid order' })).toHaveTextContent(/6,000 won/);
+});
+
+it('prints the unprinted slips, which exclude counter sales', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  await shop.createOrder(menuDay);
+  await shop.createOrder(menuDay, { source: 'instore', isCounterSale: true });
+  await writePrinter(AsyncStorage, { ...FAKE_PRINTER, paperWidth: 58, outputMode: 'text' });
+  const printerTransport = createFakePrinterTransport();
+  await renderApp({ user: shop.owner, services: { printerTransport } });
+
+  await pressButton('1 unprinted slip');
+
+  await waitFor(() => expect(printerTransport.getSlips()).toHaveLength(1));
 });
 
 describe('the setup list', () => {
