@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { BackToTodayButton } from '@/components/day/BackToTodayButton';
 import { ClearanceSheet } from '@/components/sales/ClearanceSheet';
 import { DueOrdersNotice } from '@/components/standingOrders/DueOrdersNotice';
-import { Button, DateSwitcher, LoadState, Screen } from '@/components/ui';
+import { Button, DateSwitcher, LoadState, Screen, useIsNarrowScreen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useDay } from '@/lib/day/hooks';
@@ -32,6 +32,8 @@ export function StatusBoardScreen(): ReactElement {
   const sales = useReplicaSales();
   const leftovers = day?.menuDay ? collectLeftovers(day.menuDay, sales, getCurrentTime()) : null;
   const hasSurplus = leftovers?.menuDay.items.some((item) => calculateSurplusQty(item) > 0);
+  const isNarrow = useIsNarrowScreen();
+  const dateSwitcher = <DateSwitcher value={date} onChange={setDate} isCompact={!isNarrow} />;
 
   return (
     <Screen
@@ -39,7 +41,8 @@ export function StatusBoardScreen(): ReactElement {
       isScrollable={false}
       isBusy={isFetching && day !== undefined}
       actions={<BackToTodayButton />}
-      toolbar={<DateSwitcher value={date} onChange={setDate} />}
+      titleControl={!isNarrow && dateSwitcher}
+      toolbar={isNarrow && dateSwitcher}
       footer={
         day &&
         listMenus(day).length > 0 && (

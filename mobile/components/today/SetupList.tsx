@@ -8,12 +8,11 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { StoreFieldSheet, type StoreField } from '@/components/settings/StoreFieldSheet';
 import { Card, IconButton, ListRow, ProgressBar, Text } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
-import { usePrintService } from '@/lib/printer/hooks';
+import { useHasPrinter } from '@/lib/printer/hooks';
 import { useReplica } from '@/lib/sync/replicaHooks';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
@@ -23,7 +22,7 @@ export function SetupList(): ReactElement | null {
   const { store, isOwner, hasNotifier } = useMembership();
   const { hiddenSetupStoreId, hideSetup } = usePreferencesStore();
   const hasMenu = useReplica(({ menus }) => menus.listAll().some((menu) => menu.items.length > 0));
-  const needsPrinter = useStore(usePrintService().store, ({ printer }) => printer === null);
+  const needsPrinter = useHasPrinter() === false;
   const needsChat = hasNotifier && store.notifyChatId === null;
   const [editedField, setEditedField] = useState<StoreField | null>(null);
 

@@ -1,9 +1,10 @@
 import type { Order } from '@chanjang/core';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { ListType } from '@/lib/slip/buildListSlips';
+import { logStorageError } from '@/lib/storage/keyValueStorage';
 import { showToast } from '@/lib/toast/showToast';
 
 import type { PrintService } from './createPrintService';
@@ -17,6 +18,13 @@ export function usePrintService(): PrintService {
   if (!printService)
     throw new Error('usePrintService must be called below PrintServiceProvider, outside the content of a Sheet.');
   return printService;
+}
+
+/** Undefined until the paired printer has been read from storage. */
+export function useHasPrinter(): boolean | undefined {
+  const { store, device } = usePrintService();
+  useEffect(() => void device.loadPrinter().catch(logStorageError), [device]);
+  return useStore(store, ({ printer }) => (printer === undefined ? undefined : printer !== null));
 }
 
 /** True while the queue has jobs or an error to show. */

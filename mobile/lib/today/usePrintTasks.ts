@@ -2,9 +2,8 @@ import { needsPrinting, type Order } from '@chanjang/core';
 import Printer from 'lucide-react-native/icons/printer';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { useHasPrintStatus, usePrintActions, usePrintService } from '@/lib/printer/hooks';
+import { useHasPrinter, useHasPrintStatus, usePrintActions } from '@/lib/printer/hooks';
 import { useConfirm } from '@/lib/services/useConfirm';
 
 import type { Task } from './task';
@@ -14,7 +13,7 @@ export function usePrintTasks(orders: Order[]): Task[] {
   const { t } = useTranslation(['today', 'common']);
   const { printOrders } = usePrintActions();
   const requestConfirmation = useConfirm();
-  const hasPrinter = useStore(usePrintService().store, ({ printer }) => Boolean(printer));
+  const hasPrinter = useHasPrinter();
   const canPrint = !useHasPrintStatus() && hasPrinter;
   const unprintedOrders = useMemo(() => (canPrint ? orders.filter(needsPrinting) : []), [canPrint, orders]);
   const count = unprintedOrders.length;
