@@ -17,6 +17,7 @@ import {
   Screen,
   SectionTitle,
   Text,
+  useIsNarrowScreen,
   usePullToRefresh,
   VirtualList,
 } from '@/components/ui';
@@ -39,6 +40,7 @@ type CustomerDetailScreenProps = { customer: Customer };
 export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): ReactElement {
   const { t } = useTranslation(['customers', 'standingOrders', 'statement']);
   const { isOwner } = useMembership();
+  const isNarrowScreen = useIsNarrowScreen();
   const queryClient = useQueryClient();
   const ordersQuery = useCustomerOrders(customer.id);
   const loadNextPage = useLoadNextPage(ordersQuery, ordersQuery.data?.length ?? 0);
@@ -51,11 +53,13 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
       isScrollable={false}
       actions={
         <>
-          <IconButton
-            icon={CalendarSync}
-            label={t('standingOrders:new')}
-            onPress={() => openNewStandingOrder(customer.id)}
-          />
+          {!isNarrowScreen && (
+            <IconButton
+              icon={CalendarSync}
+              label={t('standingOrders:new')}
+              onPress={() => openNewStandingOrder(customer.id)}
+            />
+          )}
           <IconButton icon={Pencil} label={t('edit')} onPress={() => openCustomerPage(customer.id, 'edit')} />
           {isOwner && <IconButton icon={Ellipsis} label={t('manage')} onPress={() => setIsManaging(true)} />}
         </>

@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Field, Text } from '@/components/ui';
+import { Field, Text, useIsNarrowScreen } from '@/components/ui';
 import type { StandingOrderValues } from '@/lib/standingOrder/standingOrderForm';
 import { WEEKDAYS } from '@/lib/standingOrder/useStandingOrderText';
 
@@ -13,6 +13,7 @@ type WeekdaysFieldProps = { control: Control<StandingOrderValues> };
 export function WeekdaysField({ control }: WeekdaysFieldProps): ReactElement {
   const { t } = useTranslation('standingOrders');
   const { field, fieldState } = useController({ control, name: 'weekdays' });
+  const isNarrowScreen = useIsNarrowScreen();
   const isSelected = (weekday: number): boolean => field.value.includes(weekday);
 
   function toggleWeekday(toggledWeekday: number): void {
@@ -23,14 +24,14 @@ export function WeekdaysField({ control }: WeekdaysFieldProps): ReactElement {
 
   return (
     <Field label={t('field.weekdays')} error={fieldState.error && t('weekdayRequired')}>
-      <View className="-mx-0.5 flex-row">
+      <View className="-mx-0.5 flex-row flex-wrap gap-y-1">
         {WEEKDAYS.map((weekday) => (
           <Pressable
             key={weekday}
             role="checkbox"
             aria-checked={isSelected(weekday)}
             onPress={() => toggleWeekday(weekday)}
-            className="flex-1 px-0.5 active:opacity-60"
+            className={clsx('px-0.5 active:opacity-60', isNarrowScreen ? 'w-1/4' : 'flex-1')}
           >
             <View
               className={clsx(
@@ -38,12 +39,7 @@ export function WeekdaysField({ control }: WeekdaysFieldProps): ReactElement {
                 isSelected(weekday) ? 'border-primary-dark bg-primary-dark' : 'border-border-strong bg-card',
               )}
             >
-              <Text
-                variant="label"
-                color={isSelected(weekday) ? 'white' : 'textMuted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <Text variant="label" color={isSelected(weekday) ? 'white' : 'textMuted'}>
                 {t(`weekday.${weekday}`)}
               </Text>
             </View>
