@@ -70,6 +70,16 @@ describe("a change of a dish's flag", () => {
     expect(await shop.getTaxSplit(yesterday)).toEqual({ taxableAmount: 4000, taxExemptAmount: 0 });
   });
 
+  it('adds nothing for a cancelled order', async () => {
+    const shop = await createTaxShop({ isTaxExempt: false });
+    await shop.changeStatus(await shop.createOrder(shop.menuDay), 'cancelled');
+
+    const { statusCode } = await shop.updateKimchi({ isTaxExempt: true, taxChangeFrom: shop.today });
+
+    expect(statusCode).toBe(200);
+    expect(await shop.getTaxSplit()).toEqual({ taxableAmount: 0, taxExemptAmount: 0 });
+  });
+
   it('is undone by the opposite change from the same date', async () => {
     const shop = await createTaxShop({ isTaxExempt: false });
     await shop.createOrder(shop.menuDay);

@@ -1,11 +1,11 @@
 import { DomainError, toBusinessDate, type Dish } from '@chanjang/core';
 import { sql } from 'kysely';
-import { updateDailyTotals } from '../orders/dailyTotals';
-import { selectOrders } from '../orders/queries';
-import { readTaxFlags } from '../orders/taxFlags';
+import { updateTaxExemptTotals } from '../orders/dailyTotals';
+import { readChargedOrders, selectOrders } from '../orders/queries';
+import { readTaxFlags, toTaxFlags, type TaxFlagRow } from '../orders/taxFlags';
 import type { StoreContext } from '../stores/storeTransaction';
 
-const ORDERS_PER_BATCH = 200;
+const ORDERS_PER_BATCH = 500;
 
 async function listOrderIdsToChange({ transaction }: StoreContext, dish: Dish, fromDate: string): Promise<string[]> {
   const rows = await transaction
@@ -24,15 +24,19 @@ async function listOrderIdsToChange({ transaction }: StoreContext, dish: Dish, f
 
 async function changeOrders({ transaction, store }: StoreContext, dish: Dish, orderIds: string[]): Promise<void> {
   const flagsBefore = await readTaxFlags(transaction, orderIds);
-  await sql`
+  const { rows } = await sql<TaxFlagRow>`
     update order_lines set is_tax_exempt = ${dish.isTaxExempt}
     where order_id = any(${orderIds}::uuid[]) and (select dish_id from menu_items where id = menu_item_id) = ${dish.id}
+    returning order_id, menu_item_id, is_tax_exempt
   `.execute(transaction);
-  const flagsAfter = await readTaxFlags(transaction, orderIds);
+  const flagsAfter = new Map([...flagsBefore, ...toTaxFlags(rows)]);
 
-  const orders = await selectOrders(transaction, store.id).where('orders.id', 'in', orderIds).execute();
-  const changes = orders.map((order) => ({ before: order, after: order }));
-  await updateDailyTotals(transaction, changes, { before: flagsBefore, after: flagsAfter });
+  const orders = await readChargedOrders(
+    selectOrders(transaction, store.id)
+      .where('orders.id', '=', sql<string>`any(${orderIds}::uuid[])`)
+      .where('status', '<>', 'cancelled'),
+  );
+  await updateTaxExemptTotals(transaction, orders, { before: flagsBefore, after: flagsAfter });
 }
 
 /** Gives the flag of `dish` to its existing lines in the orders of fromDate and later. */

@@ -1,6 +1,7 @@
 import {
   calculateOrderSums,
   calculateLineAmount,
+  calculateTaxExemptAmount,
   omitVoided,
   toBusinessDate,
   type Order,
@@ -9,6 +10,7 @@ import {
 } from '@chanjang/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
+import type { ChargedOrder } from './queries';
 
 /** `key` holds the primary key columns of a row, and `amounts` the values to add to its other columns. */
 type Addend = { key: Record<string, string>; amounts: Record<string, number> };
@@ -18,11 +20,14 @@ type TotalsTable = { name: string; listAddends: (order: Order, taxFlags: TaxFlag
 /** The flags of the lines of all changed orders. */
 export type TaxFlagChange = { before: TaxFlags; after: TaxFlags };
 
+function getOrderTotalsKey({ storeId, businessDate, fulfilment, source }: Order | ChargedOrder): Addend['key'] {
+  return { storeId, date: businessDate, fulfilment, source };
+}
+
 /** The column taxable_amount is generated. */
 function listOrderAddends(order: Order, taxFlags: TaxFlags): Addend[] {
-  const { storeId, businessDate, fulfilment, source } = order;
   const { taxableAmount, ...amounts } = calculateOrderSums(order, taxFlags);
-  return [{ key: { storeId, date: businessDate, fulfilment, source }, amounts }];
+  return [{ key: getOrderTotalsKey(order), amounts }];
 }
 
 /** A dish has a new item on each menu, so lines are keyed by name. */
@@ -81,7 +86,7 @@ function buildUpsert(tableName: string, addends: Addend[]): RawBuilder<unknown> 
   `;
 }
 
-/** The only writer of the tables that the settlement reads. It updates all of them in at most one statement. */
+/** Updates the tables that the settlement reads, in at most one statement. Only this module writes them. */
 export async function updateDailyTotals(
   executor: Executor,
   changes: OrderChange[],
@@ -93,4 +98,22 @@ export async function updateDailyTotals(
   if (upserts.length === 0) return;
   const subqueries = upserts.map((upsert, index) => sql`${sql.id(`upsert${index}`)} as (${upsert})`);
   await sql`with ${sql.join(subqueries)} select`.execute(executor);
+}
+
+/** For stored `orders` of which only the tax flags have changed. None of them may be cancelled. */
+export async function updateTaxExemptTotals(executor: Executor, orders: ChargedOrder[], taxFlags: TaxFlagChange): Promise<void> {
+  const differences = orders.map((order) => ({
+    ...getOrderTotalsKey(order),
+    amount: calculateTaxExemptAmount(order, taxFlags.after) - calculateTaxExemptAmount(order, taxFlags.before),
+  }));
+  await sql`
+    update daily_order_totals as totals set tax_exempt_amount = tax_exempt_amount + sums.amount
+    from (
+      select "storeId", date, fulfilment, source, sum(amount) as amount
+      from json_to_recordset(${JSON.stringify(differences)})
+        as differences ("storeId" uuid, date date, fulfilment text, source text, amount integer)
+      group by "storeId", date, fulfilment, source
+    ) as sums
+    where (store_id, totals.date, totals.fulfilment, totals.source) = ("storeId", sums.date, sums.fulfilment, sums.source)
+  `.execute(executor);
 }

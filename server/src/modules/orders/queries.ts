@@ -1,7 +1,7 @@
 import {
   orderSchema,
   type Order,
-  type OrderLine,
+  type OrderCharges, type OrderLine,
   type OrderList,
   type Payment,
   type StatusEvent,
@@ -29,7 +29,7 @@ function formatIsoTimestamp(column: string): RawBuilder<string> {
   return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-export const LINES = sql<OrderLine[]>`(
+const LINES = sql<OrderLine[]>`(
   select json_agg(json_build_object(
     'id', order_id || ':' || menu_item_id, 'orderId', order_id, 'menuItemId', menu_item_id,
     'nameSnapshot', name_snapshot, 'unitPrice', unit_price, 'qty', qty,
@@ -70,6 +70,18 @@ export function selectOrders(executor: Executor, storeId: string): OrderQuery {
     .selectAll('customer')
     .select([LINES.as('lines'), STATUS_EVENTS.as('statusEvents'), PAYMENTS.as('payments')])
     .where('orders.storeId', '=', storeId);
+}
+
+export type ChargedOrder = OrderCharges &
+  Pick<NumberedOrder, 'id' | 'storeId' | 'businessDate' | 'number' | 'customerName' | 'fulfilment' | 'source'>;
+
+/** Runs `query` for only the fields that the tax split and the export need, which is faster for many orders. */
+export function readChargedOrders(query: OrderQuery): Promise<ChargedOrder[]> {
+  return query
+    .clearSelect()
+    .select(['id', 'storeId', 'businessDate', 'number', 'customerName', 'fulfilment', 'source'])
+    .select([LINES.as('lines'), 'bundles', 'manualDiscount', 'deliveryFee', 'corrections'])
+    .execute();
 }
 
 /** Pages in id order, so a write between two requests cannot shift an order off both pages. */

@@ -3,31 +3,22 @@ import {
   getLineUnitPrice,
   isShareTaxExempt,
   listRevenueShares,
-  type Order,
-  type OrderCharges,
   type Settlement,
   type TaxFlags,
 } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
 import type { WorkbookRow, WorkbookSheet } from '../files/writeWorkbook';
-import { LINES, selectOrders } from '../orders/queries';
+import { readChargedOrders, selectOrders, type ChargedOrder } from '../orders/queries';
 import { readTaxFlags } from '../orders/taxFlags';
 import type { ExportTexts } from './exportTexts';
 
-type ExportedOrder = OrderCharges & Pick<Order, 'id' | 'businessDate' | 'number' | 'customerName'>;
-
-function listExportedOrders(executor: Executor, storeId: string, date: string): Promise<ExportedOrder[]> {
-  return selectOrders(executor, storeId)
-    .clearSelect()
-    .select(['id', 'businessDate', 'number', 'customerName'])
-    .select([LINES.as('lines'), 'bundles', 'manualDiscount', 'deliveryFee', 'corrections'])
-    .where('businessDate', '=', date)
-    .where('status', '<>', 'cancelled')
-    .orderBy('number')
-    .execute();
+function listExportedOrders(executor: Executor, storeId: string, date: string): Promise<ChargedOrder[]> {
+  return readChargedOrders(
+    selectOrders(executor, storeId).where('businessDate', '=', date).where('status', '<>', 'cancelled').orderBy('number'),
+  );
 }
 
-function buildOrderRows(order: ExportedOrder, taxFlags: TaxFlags, texts: ExportTexts): WorkbookRow[] {
+function buildOrderRows(order: ChargedOrder, taxFlags: TaxFlags, texts: ExportTexts): WorkbookRow[] {
   return listRevenueShares(order).map((share) => {
     const { line, discount, correctionAmount, total } = share;
     const itemCells = line
