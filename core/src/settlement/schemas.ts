@@ -71,4 +71,3 @@ export const unpaidBalanceListSchema = z.object({
 export type UnpaidBalanceList = z.infer<typeof unpaidBalanceListSchema>;
 
 export const unpaidOrderListSchema = orderListSchema.extend({ lastAppliedSequence: z.int() });
-export type UnpaidOrderList = z.infer<typeof unpaidOrderListSchema>;

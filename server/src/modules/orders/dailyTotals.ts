@@ -101,7 +101,11 @@ export async function updateDailyTotals(
 }
 
 /** For stored `orders` of which only the tax flags have changed. None of them may be cancelled. */
-export async function updateTaxExemptTotals(executor: Executor, orders: ChargedOrder[], taxFlags: TaxFlagChange): Promise<void> {
+export async function updateTaxExemptTotals(
+  executor: Executor,
+  orders: ChargedOrder[],
+  taxFlags: TaxFlagChange,
+): Promise<void> {
   const differences = orders.map((order) => ({
     ...getOrderTotalsKey(order),
     amount: calculateTaxExemptAmount(order, taxFlags.after) - calculateTaxExemptAmount(order, taxFlags.before),

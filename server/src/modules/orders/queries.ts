@@ -1,7 +1,8 @@
 import {
   orderSchema,
   type Order,
-  type OrderCharges, type OrderLine,
+  type OrderCharges,
+  type OrderLine,
   type OrderList,
   type Payment,
   type StatusEvent,

@@ -14,7 +14,10 @@ import type { ExportTexts } from './exportTexts';
 
 function listExportedOrders(executor: Executor, storeId: string, date: string): Promise<ChargedOrder[]> {
   return readChargedOrders(
-    selectOrders(executor, storeId).where('businessDate', '=', date).where('status', '<>', 'cancelled').orderBy('number'),
+    selectOrders(executor, storeId)
+      .where('businessDate', '=', date)
+      .where('status', '<>', 'cancelled')
+      .orderBy('number'),
   );
 }
 
