@@ -64,6 +64,12 @@ it('does not offer a sale that is fulfilled on a later date', () => {
   expect(listCounterMenus({ date: DATE, menuDay: null }, [sale, laterSale])).toEqual([sale]);
 });
 
+it('does not offer an item that only a standing order needs', () => {
+  const items = [{ ...menuDay.items[0], hiddenReason: 'standing_order' }];
+
+  expect(listCounterMenus({ date: DATE, menuDay: { ...menuDay, items } }, [])).toEqual([]);
+});
+
 describe('buildMethodChangeMutations', () => {
   const payment = { id: 'payment-1', amount: 12_000, method: 'cash', paidAt: AUTHORSHIP.at, voidedAt: null };
   const order = buildTestOrder({ payments: [payment] });

@@ -1,5 +1,6 @@
 import { listMenus, type DaySnapshot } from '../day/daySnapshot';
 import type { Menu, Sale } from '../menu/schemas';
+import { isStandingItem } from '../standingOrder/standingItems';
 import type { MutationInput } from '../sync/mutation';
 import { buildCreateOrderMutation } from '../sync/orderMutations';
 import { toOrderReference } from '../sync/orderRules';
@@ -18,7 +19,9 @@ type IdGenerators = { generateId: () => string; createTemporaryNumber: () => str
 /** Returns the menus whose items can be handed over on day.date. A sale for another date takes only advance orders. */
 export function listCounterMenus(day: Pick<DaySnapshot, 'date' | 'menuDay'>, runningSales: Sale[]): Menu[] {
   const sales = runningSales.filter((sale) => (sale.fulfilmentDate ?? day.date) === day.date);
-  return listMenus({ menuDay: day.menuDay, sales }).filter((menu) => menu.items.length > 0);
+  return listMenus({ menuDay: day.menuDay, sales })
+    .map((menu) => ({ ...menu, items: menu.items.filter((item) => !isStandingItem(item)) }))
+    .filter((menu) => menu.items.length > 0);
 }
 
 /** An order belongs to one menu. Each order can spend the prepaid balance that the earlier ones leave. */

@@ -233,7 +233,8 @@ describe('sale orders', () => {
 
   it("add to the menu day's revenue on Today", async () => {
     const shop = await createShop();
-    await shop.submitLinkOrder(await shop.openMenuDay());
+    const paidOrder = await shop.createOrder(await shop.openMenuDay());
+    await shop.owner.post(`/orders/${paidOrder.id}/payments`, { amount: 6000, method: 'cash' });
     await shop.submitLinkOrder(await shop.openSale());
 
     await renderApp({ user: shop.owner });
