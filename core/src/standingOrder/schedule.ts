@@ -3,7 +3,7 @@ import { isPublicHoliday } from '../date/holidays';
 import type { StandingOrder, StandingOrderStatus } from './schemas';
 
 /** Returns 1 for Monday to 7 for Sunday. */
-export function getWeekday(businessDate: string): number {
+function getWeekday(businessDate: string): number {
   return new Date(businessDate).getUTCDay() || 7;
 }
 
