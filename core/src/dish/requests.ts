@@ -48,7 +48,6 @@ export const dishFieldsSchema = z.object({
     .optional(),
   isSoldWithoutSize: z.boolean().optional(),
 });
-export type DishFields = z.infer<typeof dishFieldsSchema>;
 
 export const createDishRequestSchema = dishFieldsSchema.extend({ id: idSchema.optional() });
 export type CreateDishRequest = z.infer<typeof createDishRequestSchema>;
