@@ -1,4 +1,4 @@
-import { drawDishPhoto } from '../../dev/seed/drawDish';
+import { createNoisePhoto } from '../../dev/test/noisePhoto';
 
 const INGREDIENTS = ['소고기', '돼지고기', '오징어', '고등어', '두부', '감자', '버섯', '가지'];
 const CATEGORIES = ['볶음', '조림', '구이', '찌개', '튀김'];
@@ -36,7 +36,7 @@ export async function openFullMenu(shop) {
 }
 
 export async function addPhotos(shop, menu) {
-  const photo = new Blob([await drawDishPhoto('잡채')]);
+  const photo = new Blob([await createNoisePhoto()]);
   for (const { dishId } of menu.items) {
     const form = new FormData();
     form.set('file', photo, 'photo.jpg');

@@ -42,7 +42,7 @@ describe('the menu', () => {
 
     const { linkToken } = await shop.openMenuDay();
 
-    expect(await getPageText(`/order/${linkToken}`)).toContain('Japchae 6,000 won Origin: Beef: Korea Contains: Beef');
+    expect(await getPageText(`/order/${linkToken}`)).toContain('Japchae 6,000 won Origin · Beef: Korea Contains: Beef');
   });
 
   it('uses a dish photo for the link preview', async () => {

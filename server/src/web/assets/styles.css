@@ -93,6 +93,13 @@
     @apply size-[5.5rem] overflow-hidden rounded-xl bg-background active:opacity-75;
   }
 
+  /* No photo starts to load before deferOffscreenPhotos has run. */
+  @media (scripting: enabled) {
+    html:not([data-js]) .thumbnail > img {
+      display: none;
+    }
+  }
+
   /* Without the script, a stepper is only its text field. */
   .stepper {
     @apply relative flex shrink-0 items-center rounded-full bg-card font-bold text-text ring-1 ring-inset ring-border-strong;

@@ -14,4 +14,4 @@ enablePhotoDialog();
 // Reveals the controls that need this script. The calls that follow measure the resulting layout.
 document.documentElement.toggleAttribute('data-js', true);
 enableCategoryTabs();
-deferOffscreenPhotos();
+if (form) deferOffscreenPhotos();

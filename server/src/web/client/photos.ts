@@ -24,10 +24,15 @@ export function enablePhotoDialog(): void {
  * They do not load a hidden one, so the photos below the first screen stay hidden until the customer scrolls.
  */
 export function deferOffscreenPhotos(): void {
-  const images = [...document.querySelectorAll<HTMLElement>('img[loading="lazy"]')];
-  const offscreenImages = images.filter((image) => image.getBoundingClientRect().top > window.innerHeight);
-  const setHidden = (isHidden: boolean): void => offscreenImages.forEach((image) => (image.hidden = isHidden));
+  const thumbnails = [...document.querySelectorAll('.thumbnail')];
 
-  setHidden(true);
-  for (const type of ['scroll', 'resize']) window.addEventListener(type, () => setHidden(false), { once: true });
+  function hideOffscreenPhotos(): void {
+    const maxTop = window.scrollY === 0 ? requireElement('#submit-bar').getBoundingClientRect().top : Infinity;
+    const offscreenThumbnails = new Set(thumbnails.filter((element) => element.getBoundingClientRect().top > maxTop));
+    for (const thumbnail of thumbnails) requireElement('img', thumbnail).hidden = offscreenThumbnails.has(thumbnail);
+    if (offscreenThumbnails.size > 0) window.addEventListener('scroll', hideOffscreenPhotos, { once: true });
+  }
+
+  hideOffscreenPhotos();
+  window.addEventListener('resize', hideOffscreenPhotos);
 }

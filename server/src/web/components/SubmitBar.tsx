@@ -14,7 +14,10 @@ export function SubmitBar({ action, menu, values, rejection }: SubmitBarProps): 
   const alertTone = rejection?.isRepeatedOrder ? 'bg-info-tint text-info' : 'bg-danger-tint text-danger';
   const submitLabel = menu.changedOrder ? text.change.submit : text.form.submit;
   return (
-    <div className="sticky bottom-0 z-20 mt-auto flex flex-col gap-2 border-t border-border bg-card shadow-[0_-4px_16px_#0f172a0f] px-4 pb-[max(0.75rem,env(safe-area-inset-bottom))] pt-3">
+    <div
+      id="submit-bar"
+      className="sticky bottom-0 z-20 mt-auto flex flex-col gap-2 border-t border-border bg-card shadow-[0_-4px_16px_#0f172a0f] px-4 pb-[max(0.75rem,env(safe-area-inset-bottom))] pt-3"
+    >
       {rejection && (
         <p role="alert" className={`flex gap-1.5 rounded-xl p-2.5 text-label font-bold ${alertTone}`}>
           <Icon name="alert" />

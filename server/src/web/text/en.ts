@@ -22,7 +22,7 @@ export const ENGLISH_TEXT = {
     otherCategory: 'Other dishes',
     orderedBefore: 'You ordered before',
     regularSize: 'Regular',
-    getOrigin: (origin: string): string => `Origin: ${origin}`,
+    getOrigin: (origin: string): string => `Origin · ${origin}`,
     getAllergens: (allergens: string): string => `Contains: ${allergens}`,
     getPhotoLabel: (name: string): string => `Enlarge the photo of ${name}`,
     close: 'Close',

@@ -23,7 +23,7 @@ export const KOREAN_TEXT: PageText = {
     otherCategory: '그 밖의 메뉴',
     orderedBefore: '전에 주문한 메뉴',
     regularSize: '기본',
-    getOrigin: (origin) => `원산지: ${origin}`,
+    getOrigin: (origin) => `원산지 · ${origin}`,
     getAllergens: (allergens) => `${allergens} 함유`,
     getPhotoLabel: (name) => `${name} 사진 크게 보기`,
     close: '닫기',
