@@ -248,6 +248,10 @@ export const ERROR_DEFINITIONS = {
     en: 'Only a refund for a completed or cancelled order with a customer can be kept as prepaid credit',
     ko: '고객이 있는 완료·취소 주문의 환불만 선불금으로 적립할 수 있어요',
   }),
+  discount_exceeds_items: defineError(400, ({ amount = 0 }) => ({
+    en: `The discount can be at most ${formatWon(amount, 'en')}, which is what the items cost`,
+    ko: `할인은 메뉴 금액인 ${formatWon(amount, 'ko')}까지 할 수 있어요`,
+  })),
   order_not_completed: defineError(409, {
     en: 'Only a completed order can be corrected',
     ko: '완료된 주문만 정정할 수 있어요',

@@ -5,15 +5,13 @@ import type { Fulfilment, Order } from './schemas';
 type OrderFee = Pick<Order, 'deliveryFee' | 'isDeliveryFeeManual'>;
 type FeeRequest = Partial<OrderFee> & { fulfilment: Fulfilment };
 
-/**
- * Without isDeliveryFeeManual, a fee counts as typed only if it differs from the store's, because a client may send
- * deliveryFee with every order.
- */
+/** A requested deliveryFee counts as typed, unless isDeliveryFeeManual is false. */
 export function resolveOrderFee(request: FeeRequest, basket: Basket, policy: DeliveryFeePolicy): OrderFee {
   if (request.fulfilment === 'pickup') return { deliveryFee: 0, isDeliveryFeeManual: false };
-  const storeFee = calculateDeliveryFee(policy, priceBasket(basket).netSubtotal);
-  const deliveryFee = request.deliveryFee ?? storeFee;
-  return { deliveryFee, isDeliveryFeeManual: request.isDeliveryFeeManual ?? deliveryFee !== storeFee };
+  return {
+    deliveryFee: request.deliveryFee ?? calculateDeliveryFee(policy, priceBasket(basket).netSubtotal),
+    isDeliveryFeeManual: request.isDeliveryFeeManual ?? request.deliveryFee !== undefined,
+  };
 }
 
 function crossesThreshold(before: Basket, after: Basket, { freeDeliveryThreshold }: DeliveryFeePolicy): boolean {

@@ -4,7 +4,7 @@ import { getOrderMenuId } from '../order/orderFields';
 import { requireCustomerForWrite } from './customerRules';
 import { requireEntity } from './entities';
 import { buildEditEvents, getAuthorship, type RuleContext } from './mutationDefinition';
-import { applyOrderChange, checkStock, selectPrices, type OrderEntities } from './orderRules';
+import { applyOrderChange, assertDiscountApplied, checkStock, selectPrices, type OrderEntities } from './orderRules';
 
 /** Creates every order, whoever places it. The server assigns the number when it stores the order. */
 export function applyOrderCreation(request: NewOrderRequest, context: RuleContext): OrderEntities {
@@ -17,6 +17,7 @@ export function applyOrderCreation(request: NewOrderRequest, context: RuleContex
     authorship: getAuthorship(context, request.createdAt),
   });
   assertValidOrder(order);
+  assertDiscountApplied(order, request, context);
   const stockConflict = checkStock({ before: null, after: order }, request, context);
   const editEvents = buildEditEvents(listStaffPriceEdits(order), context, order.createdAt);
   return applyOrderChange({ before: null, after: { ...order, ...stockConflict, editEvents } }, context);

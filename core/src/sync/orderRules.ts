@@ -1,4 +1,5 @@
 import type { Customer } from '../customer/schemas';
+import { DomainError } from '../error/domainError';
 import type { Menu } from '../menu/schemas';
 import { applyStockChanges, assertNoShortages, findStockShortages } from '../menu/stock';
 import { anonymizeOrder } from '../order/anonymizeOrder';
@@ -36,6 +37,17 @@ export function requireOrder(request: { order: { id: string } }, { entities }: R
 /** Only a request that was saved offline keeps the prices that the device displayed. */
 export function selectPrices<Body extends PricedRequest>(body: Body, { isSavedOffline }: RuleContext): Body {
   return isSavedOffline ? body : omitDevicePrices(body);
+}
+
+/** Throws if the items of `order` cost less than the requested discount. An offline device may not have known that. */
+export function assertDiscountApplied(
+  order: Order,
+  { manualDiscount = 0 }: { manualDiscount?: number },
+  { isSavedOffline }: RuleContext,
+): void {
+  if (manualDiscount > order.manualDiscount && !isSavedOffline) {
+    throw new DomainError('discount_exceeds_items', { amount: order.manualDiscount });
+  }
 }
 
 /**

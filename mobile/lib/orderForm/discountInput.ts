@@ -7,8 +7,8 @@ export type DiscountInput = { unit: (typeof DISCOUNT_UNITS)[number]; value: numb
 
 export const NO_DISCOUNT: DiscountInput = { unit: 'won', value: 0 };
 
-/** A percentage is rounded as in a sale price. */
+/** A percentage is rounded as in a sale price. An amount is lowered when items are removed after it was entered. */
 export function calculateManualDiscount({ unit, value }: DiscountInput, netSubtotal: number): number {
-  if (unit === 'won' || value === 0) return value;
+  if (unit === 'won' || value === 0) return Math.min(value, netSubtotal);
   return Math.min(netSubtotal - calculateSalePrice(netSubtotal, value), LIMITS.amount);
 }

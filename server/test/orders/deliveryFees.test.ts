@@ -37,8 +37,8 @@ it.each([
 
 it.each([
   [{ deliveryFee: 5000 }, 5000],
-  [{ deliveryFee: 3000, isDeliveryFeeManual: true }, 3000],
-  [{ deliveryFee: 3000 }, 0],
+  [{ deliveryFee: 3000 }, 3000],
+  [{ deliveryFee: 3000, isDeliveryFeeManual: false }, 0],
 ])('gives an order created with %o a fee of %i when an edit reaches the threshold', async (fields, expectedFee) => {
   const shop = await createDeliveryShop();
   const order = await shop.createOrder(shop.menuDay, { ...DELIVERY, ...fields });

@@ -113,3 +113,33 @@ it("returns prepaid and lowers the customer's totalSpent when an edit adds a man
 
   expect(await shop.getCustomer(customer)).toMatchObject({ prepaidBalance: 5000, totalSpent: 5000 });
 });
+
+describe('a manualDiscount above what the items cost', () => {
+  it('is rejected in a new order, with the limit', async () => {
+    const { owner, menuDay } = await createOpenShop();
+
+    const response = await owner.send('POST', '/orders', buildOrderRequest(menuDay, { manualDiscount: 6001 }));
+
+    expect(response.body.message).toBe('The discount can be at most 6,000 won, which is what the items cost');
+  });
+
+  it('is rejected in an edit', async () => {
+    const shop = await createOpenShop();
+    const order = await shop.createOrder(shop.menuDay);
+
+    expect((await shop.editOrder(order, { manualDiscount: 6001 })).body.code).toBe('discount_exceeds_items');
+  });
+
+  it('is lowered in a request that was saved offline', async () => {
+    const shop = await createOpenShop();
+
+    expect((await shop.createOrder(shop.menuDay, { manualDiscount: 7000 }, SAVED_OFFLINE)).manualDiscount).toBe(6000);
+  });
+
+  it('is lowered by the edit that removes the items', async () => {
+    const shop = await createOpenShop();
+    const order = await shop.createOrder(shop.menuDay, { qty: 2, manualDiscount: 7000 });
+
+    expect((await shop.editOrder(order, { lines: shop.toLines(1) })).body.manualDiscount).toBe(6000);
+  });
+});

@@ -7,7 +7,7 @@ const orderArbitrary = fc.record({
   qty: fc.integer({ min: 1, max: 3 }),
   fulfilment: fc.constantFrom('pickup', 'delivery'),
   deliveryFee: fc.nat(4000),
-  manualDiscount: fc.nat(5000),
+  manualDiscount: fc.nat(4000),
   payment: fc.option(fc.integer({ min: 1, max: 25_000 })),
   isSaleOrder: fc.boolean(),
   hasCustomer: fc.boolean(),

@@ -14,6 +14,7 @@ import { buildEditEvents, type MutationDefinition, type RuleContext } from '../m
 import { findAmountDifference, findOverwrite, findStockDifference, listOrderConflicts } from '../orderConflicts';
 import {
   applyOrderChange,
+  assertDiscountApplied,
   checkStock,
   requireOrder,
   selectPrices,
@@ -89,6 +90,7 @@ export const updateOrder: MutationDefinition<OrderRequest<UpdateOrderRequest>, D
       editedAt: context.now.toISOString(),
     });
     assertValidOrder(editedOrder);
+    assertDiscountApplied(editedOrder, body, context);
     const stockConflict = checkStock({ before, after: editedOrder }, body, context);
     const editEvents = [...before.editEvents, ...buildEditEvents(listOrderEdits(before, editedOrder), context)];
     return applyOrderChange({ before, after: { ...editedOrder, ...stockConflict, editEvents } }, context);
