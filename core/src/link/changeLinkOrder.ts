@@ -38,7 +38,9 @@ type ChangeOptions = { request: LinkOrderChange; customer: Customer | null; chan
 
 export function canCustomerChangeOrder({ store, menu, order, linkToken }: LinkOrderState, now: Date): boolean {
   const isLinkOpen = linkToken !== null && !store.areLinksPaused && getOrderingState(menu, now) === 'open';
-  return isLinkOpen && order.status === 'new' && !order.isAnonymized && order.businessDate >= toBusinessDate(now);
+  // Staff waived an amount for the items that they saw.
+  const isUnhandled = order.status === 'new' && order.correctionAmount === 0;
+  return isLinkOpen && isUnhandled && !order.isAnonymized && order.businessDate >= toBusinessDate(now);
 }
 
 /** request.lines is the whole basket, and a staff edit lists differences. */

@@ -34,8 +34,11 @@ export function applyCorrection(
   request: CorrectionRequest & { id: string },
   authorship: Authorship,
 ): Order {
-  const { id, amount, reason, lines = [], refundMethod } = request;
-  if (order.status !== 'completed') throw new DomainError('order_not_completed');
+  const { id, reason, lines = [], refundMethod, isWaiver } = request;
+  // Another device may have waived or collected the same amount.
+  const amount = isWaiver ? splitCorrection(order, request.amount).outstandingReduction : request.amount;
+  if (amount === 0) return order;
+  if (order.status !== 'completed' && !isWaiver) throw new DomainError('order_not_completed');
   if (amount > order.total) throw new DomainError('correction_exceeds_total', { amount: order.total });
 
   const { prepaidReturned, refundAmount } = splitCorrection(order, amount);

@@ -1,8 +1,6 @@
+import type { Locale } from '../locale/locale';
 import type { MutationInput } from '../sync/mutation';
-import { buildUpdateOrderMutation } from '../sync/orderMutations';
 import { toOrderReference } from '../sync/orderRules';
-import type { Store } from '../store/schemas';
-import type { OrderCustomer } from './buildOrder';
 import { applyCorrection } from './correction';
 import { calculatePaymentBalance } from './payment';
 import type { CorrectionRequest } from './requests';
@@ -27,30 +25,12 @@ export function buildCorrectionMutation(
   };
 }
 
-type WaiverOptions = { customer: OrderCustomer | null; store: Store; authorship: Authorship };
-
-/** The rest of an open order becomes a discount, which cannot cover a delivery fee. */
-export function canWaiveRest(order: Order): boolean {
-  const { amountOutstanding } = calculatePaymentBalance(order);
-  return (
-    amountOutstanding > 0 && (order.status === 'completed' || amountOutstanding <= order.subtotal - order.discount)
-  );
-}
-
-/** Lowers the total by what is outstanding: with a correction if `order` is completed, and otherwise with a discount. */
+/** Lowers the total by what is outstanding. It is a correction, not a discount, so it can be voided in any status. */
 export function buildWaiverMutation(
   order: Order,
-  { customer, store, authorship }: WaiverOptions,
-  generateId: () => string,
-): MutationInput<'correctOrder' | 'updateOrder'> {
+  { id, locale }: { id: string; locale: Locale },
+  authorship: Authorship,
+): MutationInput<'correctOrder'> {
   const amount = calculatePaymentBalance(order).amountOutstanding;
-  if (order.status === 'completed') {
-    return buildCorrectionMutation(
-      order,
-      { id: generateId(), amount, reason: WAIVER_REASON[store.locale] },
-      authorship,
-    );
-  }
-  const request = { manualDiscount: order.manualDiscount + amount };
-  return buildUpdateOrderMutation(order, { request, menuItems: [], customer, store, editedAt: authorship.at });
+  return buildCorrectionMutation(order, { id, amount, reason: WAIVER_REASON[locale], isWaiver: true }, authorship);
 }

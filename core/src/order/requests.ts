@@ -85,9 +85,9 @@ const orderFieldsSchema = z.object({
     .boolean()
     .optional()
     .describe(
-      "By default, true for a deliveryFee other than the store's. With false, the store's fee applies unless the request is marked as saved offline",
+      "By default, true if deliveryFee is given. With false, the store's fee applies unless the request is marked as saved offline",
     ),
-  manualDiscount: amountSchema.optional().describe('Lowered to what the items cost after free units and bundles'),
+  manualDiscount: amountSchema.optional().describe('At most what the items cost after free units and bundles'),
   memo: memoSchema,
   rawMessage: toOptionalText(createTextSchema(LIMITS.rawMessageLength)),
   overrideStock: z.boolean().optional(),
@@ -157,6 +157,10 @@ export const correctionRequestSchema = z.object({
   reason: createLineSchema(LIMITS.memoLength).min(1),
   lines: createLinesSchema(staffLineSchema.pick({ menuItemId: true, qty: true }), LIMITS.lineQty).optional(),
   refundMethod: z.enum(REFUND_METHODS).optional().describe('Without it, money that was paid stays as a refund due'),
+  isWaiver: z
+    .boolean()
+    .optional()
+    .describe('Takes off no more than is outstanding. Unlike other corrections, an open order accepts it'),
   createdAt: timestampSchema.optional().describe(OFFLINE_ONLY),
 });
 export type CorrectionRequest = z.infer<typeof correctionRequestSchema>;

@@ -1,4 +1,4 @@
-import { calculatePaymentBalance, canWaiveRest, type Order } from '@chanjang/core';
+import { calculatePaymentBalance, type Order } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,7 +54,7 @@ export function OrderPaymentsCard({ order }: OrderPaymentsCardProps): ReactEleme
             valueColor="warning"
           />
           <View className="flex-row gap-2">
-            {amountOutstanding < order.total && canWaiveRest(order) && (
+            {amountOutstanding < order.total && (
               <Button
                 label={t('waive.action')}
                 variant="secondary"

@@ -2,7 +2,6 @@ import {
   allocatePayment,
   buildPaymentMutations,
   calculatePaymentBalance,
-  canWaiveRest,
   formatOrderNumber,
   LIMITS,
   summarizeOrders,
@@ -49,7 +48,7 @@ export function PaymentSheet({ initialOrders, onClose }: PaymentSheetProps): Rea
   const underpaidOrders = allocations
     .map(({ order, amount }) => ({ ...order, amountPaid: order.amountPaid + amount }))
     .filter((order) => calculatePaymentBalance(order).amountOutstanding > 0);
-  const canWaive = enteredAmount > 0 && restAmount > 0 && underpaidOrders.every(canWaiveRest);
+  const canWaive = enteredAmount > 0 && restAmount > 0;
 
   async function recordPayments(method: PaymentMethod): Promise<void> {
     const paidAt = getCurrentTime().toISOString();

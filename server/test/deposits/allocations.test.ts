@@ -144,16 +144,16 @@ describe('a transfer that was recorded by hand', () => {
 });
 
 describe.each([
-  ['an open order', async () => undefined, { manualDiscount: 500 }],
-  ['a completed order', ({ owner, order }) => completeOrder(owner, order), { correctionAmount: 500 }],
-])('the shortfall of %s', (_order, prepareOrder, expectedFields) => {
+  ['an open order', async () => undefined],
+  ['a completed order', ({ owner, order }) => completeOrder(owner, order)],
+])('the shortfall of %s', (_order, prepareOrder) => {
   it('can be waived', async () => {
     const shop = await createOwedShop({ amount: 11_500 });
     await prepareOrder(shop);
 
     await shop.payOrder({ waivedAmount: 500 });
 
-    expect(await shop.getOrder(shop.order)).toMatchObject({ total: 11_500, amountPaid: 11_500, ...expectedFields });
+    expect(await shop.getOrder(shop.order)).toMatchObject({ total: 11_500, amountPaid: 11_500, correctionAmount: 500 });
   });
 
   it('is owed again after an undo', async () => {
@@ -168,6 +168,16 @@ describe.each([
 });
 
 describe('undoing an allocation', () => {
+  it('takes back its waiver from an order that has since been completed', async () => {
+    const shop = await createOwedShop({ amount: 11_500 });
+    await shop.payOrder({ waivedAmount: 500 });
+    await completeOrder(shop.owner, shop.order);
+
+    await shop.sendUndo(shop.deposit);
+
+    expect(await shop.getOrder(shop.order)).toMatchObject({ total: 12_000, amountPaid: 0 });
+  });
+
   it('voids its payment and its top-up', async () => {
     const { deposit, order, customer, ...shop } = await createOwedShop({ amount: 20_000 });
     await shop.sendAllocation(deposit, deposit.suggestions[0]);

@@ -65,6 +65,11 @@ const OPERATIONS = {
         method: 'cash',
       }),
   },
+  waiveRest: {
+    listTargets: listOpenOrders,
+    sendRequest: (shop, { id }, { amount }) =>
+      shop.owner.send('POST', `/orders/${id}/corrections`, { amount, reason: 'Rest waived', isWaiver: true }),
+  },
   recordRefund: {
     listTargets: ({ orders }) => orders.filter(({ amountPaid }) => amountPaid > 0),
     sendRequest: (shop, { id }, { amount, refundMethod = 'card' }) =>

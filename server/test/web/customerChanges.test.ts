@@ -27,6 +27,8 @@ async function createShopWithOrder({ store = {}, item = {}, customer = {}, order
 
 const CLOSURES = Object.entries({
   'the shop has confirmed the order': (shop) => shop.changeStatus(shop.order, 'confirmed'),
+  'the shop has waived an amount': ({ owner, order }) =>
+    owner.post(`/orders/${order.id}/corrections`, { amount: 500, reason: 'Rest waived', isWaiver: true }),
   'the cutoff has passed': () => setTime('2027-03-10T05:00:00.000Z'),
   'the links are paused': (shop) => shop.updateStore({ areLinksPaused: true }),
   'the link has been replaced': (shop) => shop.owner.post(`/menu-days/${shop.menuDay.id}/replace-link`, {}),

@@ -36,7 +36,7 @@ export const correctOrder: MutationDefinition<Request, DeviceFields> = {
     if (before.corrections.some(({ id }) => id === body.id)) return {};
 
     const after = applyCorrection(before, body, getAuthorship(context, body.createdAt));
-    return applyOrderChange({ before, after }, context);
+    return after === before ? {} : applyOrderChange({ before, after }, context);
   },
 
   listConflicts: ({ id, body, expectedTotal, expectedBalance, expectedRefundAmount }, response) =>

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
   buildPaymentMutations,
+  buildWaiverMutation,
   calculatePaymentBalance,
   DomainError,
+  getAuthorship,
   limitToNow,
   sumAllocatedAmount,
   type AllocationRequest,
@@ -18,7 +20,6 @@ import { clearPayerNames } from './anonymizeDeposits';
 import { getDepositRow, selectDeposits, type DepositRow } from './queries';
 import { suggestMatches } from './readDeposits';
 import { getWindowStart, selectRecordedTransfers } from './receivables';
-import { waiveRest } from './waivers';
 
 type OrderRequest = AllocationRequest['orders'][number];
 type TopUpRequest = NonNullable<AllocationRequest['topUp']>;
@@ -57,14 +58,26 @@ async function payOrder(context: MutationContext, deposit: DepositRow, share: Or
   return payments.map(({ body }) => ({ paymentId: body.id, amount: body.amount, isRecorded: false }));
 }
 
+/** Returns the id of the correction. Throws unless waivedAmount is all that is outstanding on the order. */
+async function waiveRest(context: MutationContext, orderId: string, waivedAmount: number): Promise<string> {
+  const { transaction, store } = context;
+  const order = await getOrder(transaction, store.id, orderId);
+  if (calculatePaymentBalance(order).amountOutstanding !== waivedAmount) throw new DomainError('allocation_outdated');
+
+  const waiver = buildWaiverMutation(order, { id: randomUUID(), locale: store.locale }, getAuthorship(context));
+  await changeOrder(context, waiver);
+  return waiver.body.id;
+}
+
 async function allocateToOrder(
   context: MutationContext,
   deposit: DepositRow,
   share: OrderRequest,
 ): Promise<NewAllocation[]> {
   const allocations = await payOrder(context, deposit, share);
-  if (!share.waivedAmount) return allocations;
-  const waiver = await waiveRest(context, share.orderId, share.waivedAmount);
+  const { orderId, waivedAmount } = share;
+  if (!waivedAmount) return allocations;
+  const waiver = { waivedAmount, correctionId: await waiveRest(context, orderId, waivedAmount) };
   return allocations.map((allocation, index) => (index === 0 ? { ...allocation, ...waiver } : allocation));
 }
 

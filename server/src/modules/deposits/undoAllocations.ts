@@ -4,7 +4,6 @@ import { voidOrderEntry } from '../orders/moneyEntries';
 import type { MutationContext } from '../sync/executeMutation';
 import { deleteAllocations } from './allocationRows';
 import { getDepositRow } from './queries';
-import { undoWaiver } from './waivers';
 
 /** Voids the payments, top-up and waivers that the deposit created, and unlinks what staff had recorded by hand. */
 export async function undoAllocations(memberContext: MutationContext, depositId: string): Promise<string> {
@@ -19,8 +18,10 @@ export async function undoAllocations(memberContext: MutationContext, depositId:
   // The entries carry the time of the deposit, so the check above replaces their own check of the day.
   const context: MutationContext = { ...memberContext, member: { ...member, role: 'owner' } };
   for (const share of shares) {
-    const { orderId, paymentId, customerId, prepaidEntryId } = share;
-    if (orderId && share.waivedAmount > 0) await undoWaiver(context, orderId, share);
+    const { orderId, paymentId, correctionId, customerId, prepaidEntryId } = share;
+    if (orderId && correctionId) {
+      await voidOrderEntry(context, { type: 'voidCorrection', order: { id: orderId }, correctionId });
+    }
     if (share.isRecorded) continue;
     if (orderId && paymentId) await voidOrderEntry(context, { type: 'voidPayment', order: { id: orderId }, paymentId });
     if (customerId && prepaidEntryId) await voidPrepaidEntry(context, { customerId, entryId: prepaidEntryId });
