@@ -14,7 +14,7 @@ export function buildConfirmationPath(orderId: string): string {
 }
 
 /** Returns `menu` as its link offers it. */
-export function omitHiddenItems(menu: Menu): Menu {
+function omitHiddenItems(menu: Menu): Menu {
   const hiddenItemIds = menu.items.filter((item) => item.hiddenReason).map((item) => item.id);
   if (hiddenItemIds.length === 0) return menu;
   const items = menu.items.filter((item) => !item.hiddenReason);

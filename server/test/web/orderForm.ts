@@ -10,12 +10,8 @@ export function getPage({ linkToken }, headers?) {
   return guest.send('GET', `/order/${linkToken}`, undefined, headers);
 }
 
-export function toPageText(html) {
-  return html.replace(/(\s*<.*?>\s*)+/g, ' ');
-}
-
 export async function getPageText(path) {
-  return toPageText(await guest.get(path));
+  return (await guest.get(path)).replace(/(\s*<.*?>\s*)+/g, ' ');
 }
 
 /** Returns the href of the first link in `html` that contains `text`. */
