@@ -60,3 +60,9 @@ it('rejects two selected items with one name', () => {
 it('rejects a new item for a menu of 300 items', () => {
   expect(findProposalError(reviewProposals([buildProposal()], []), 300)).toBe('tooManyItems');
 });
+
+it('treats a dish as new when only a standing order has put it on the menu', () => {
+  const reviews = reviewProposals([buildProposal()], [buildMenuItem({ hiddenReason: 'standing_order' })]);
+
+  expect(reviews).toMatchObject([{ status: 'new' }]);
+});

@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  compareLines,
   findDishItem,
   isCustomerAddress,
   standingOrderFieldsSchema,
@@ -74,6 +75,10 @@ export function getChangedValues(
   values: StandingOrderValues,
   initialValues: StandingOrderValues,
 ): Partial<StandingOrderValues> {
-  const fields = fieldsSchema.keyof().options;
-  return Object.fromEntries(fields.map((field) => [field, omitUnchanged(values[field], initialValues[field])]));
+  const fields = fieldsSchema.keyof().exclude(['lines']).options;
+  const { changedLines, removedLines } = compareLines(initialValues.lines, values.lines);
+  return {
+    ...Object.fromEntries(fields.map((field) => [field, omitUnchanged(values[field], initialValues[field])])),
+    lines: changedLines.length > 0 || removedLines.length > 0 ? values.lines : undefined,
+  };
 }
