@@ -1,4 +1,4 @@
-import { createDish, setDishPhoto, updateCatalog } from '@chanjang/server/src/modules/dishes/changeCatalog';
+import { createDish, setDishPhoto, updateDish } from '@chanjang/server/src/modules/dishes/changeCatalog';
 import { listDishes } from '@chanjang/server/src/modules/dishes/queries';
 import { encodePhoto } from '@chanjang/server/src/modules/photos/encodePhoto';
 import { getStore } from '@chanjang/server/src/modules/stores/queries';
@@ -17,7 +17,7 @@ export async function seedCatalog(initialContext: MutationContext): Promise<void
       // Each dish can add a category to the store.
       const context = { ...initialContext, store: await getStore(transaction, store.id) };
       const dishId = dishIdsByName.get(name) ?? (await createDish(context, { name, price: fields.price ?? 0 }));
-      await updateCatalog(context, { type: 'updateDish', dishId, body: { ...fields, category } });
+      await updateDish(context, dishId, { ...fields, category });
       await setDishPhoto(context, dishId, await encodePhoto(await drawDishPhoto(name)));
     }
   }

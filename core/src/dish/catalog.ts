@@ -1,5 +1,4 @@
 import { deriveDishId } from '../id/derivedIds';
-import { appendToGroup } from '../paste/text/appendToGroup';
 import type { Store } from '../store/schemas';
 import { LIMITS } from '../validation/limits';
 import { toComparisonKey } from '../validation/normalizeText';
@@ -7,11 +6,17 @@ import type { Dish } from './schemas';
 
 export type FindDish = (dishId: string) => Dish | undefined;
 
+/** recordCount includes archived dishes and merged records. */
+export type DishCounts = { activeCount: number; recordCount: number };
+
 export type CatalogReader = {
   store: Store;
-  /** Also returns an archived dish or a merged record, as does listDishes. */
+  /** Also returns an archived dish or a merged record, as do the lists. */
   findDish: FindDish;
   listDishes: () => Dish[];
+  /** Returns the dishes that have nameKey among their listNameKeys. */
+  listDishesByName: (nameKey: string) => Dish[];
+  countDishes: () => DishCounts;
 };
 
 export type CatalogChanges = { dishes: Dish[]; stores: Store[] };
@@ -50,27 +55,24 @@ function listSizedNames({ name, sizes }: Dish): string[] {
   return sizes.map((size) => name + size.nameSuffix);
 }
 
-/** Returns the ids of `dishes` by the comparison key of each name and alias. */
-function indexNames(dishes: Dish[]): Map<string, string[]> {
-  const idsByKey = new Map<string, string[]>();
-  for (const dish of dishes) {
-    for (const name of [dish.name, ...listSizedNames(dish), ...dish.aliases]) {
-      appendToGroup(idsByKey, toComparisonKey(name), dish.id);
-    }
-  }
-  return idsByKey;
+/** Returns the comparison key of each name and alias that finds `dish`. */
+export function listNameKeys(dish: Dish): string[] {
+  return [dish.name, ...listSizedNames(dish), ...dish.aliases].map(toComparisonKey);
+}
+
+export function countDishes(dishes: Dish[]): DishCounts {
+  return { activeCount: dishes.filter((dish) => dish.status === 'active').length, recordCount: dishes.length };
 }
 
 export function openCatalog(reader: CatalogReader): Catalog {
   const changedDishes = new Map<string, Dish>();
   let { store } = reader;
-  let storedIdsByKey: Map<string, string[]> | undefined;
   const findDish: FindDish = (dishId) => changedDishes.get(dishId) ?? reader.findDish(dishId);
 
   function listMatches(name: string, listNames: (dish: Dish) => string[]): Dish[] {
     const key = toComparisonKey(name);
-    storedIdsByKey ??= indexNames(reader.listDishes());
-    return [...new Set([...(storedIdsByKey.get(key) ?? []), ...changedDishes.keys()])]
+    const storedIds = reader.listDishesByName(key).map(({ id }) => id);
+    return [...new Set([...storedIds, ...changedDishes.keys()])]
       .flatMap((dishId) => findDish(dishId) ?? [])
       .filter((dish) => dish.status !== 'merged' && listNames(dish).map(toComparisonKey).includes(key));
   }
@@ -82,9 +84,11 @@ export function openCatalog(reader: CatalogReader): Catalog {
   }
 
   function isFull(): boolean {
-    const dishes = [...reader.listDishes().filter(({ id }) => !changedDishes.has(id)), ...changedDishes.values()];
-    const activeCount = dishes.filter((dish) => dish.status === 'active').length;
-    return activeCount >= LIMITS.dishesPerStore || dishes.length >= LIMITS.dishRecordsPerStore;
+    const stored = reader.countDishes();
+    const replaced = countDishes([...changedDishes.keys()].flatMap((dishId) => reader.findDish(dishId) ?? []));
+    const changed = countDishes([...changedDishes.values()]);
+    const getCount = (field: keyof DishCounts): number => stored[field] - replaced[field] + changed[field];
+    return getCount('activeCount') >= LIMITS.dishesPerStore || getCount('recordCount') >= LIMITS.dishRecordsPerStore;
   }
 
   function addCategory(name: string): string | null {

@@ -1,6 +1,6 @@
 import { listPhones } from '../customer/phone';
 import type { Customer } from '../customer/schemas';
-import type { CatalogReader } from '../dish/catalog';
+import { countDishes, listNameKeys, type CatalogReader, type DishCounts } from '../dish/catalog';
 import type { Dish } from '../dish/schemas';
 import { DomainError } from '../error/domainError';
 import type { Menu, MenuDay, Sale } from '../menu/schemas';
@@ -35,6 +35,9 @@ export type EntityLists = {
   stores?: Store[];
 };
 
+/** dishCounts is that of the whole catalog, when `dishes` is a part of it. */
+export type LoadedEntities = EntityLists & { dishCounts?: DishCounts };
+
 export function selectMenuDaysFrom(menus: Menu[], fromDate: string): MenuDay[] {
   return menus.filter((menu) => menu.kind === 'day').filter(({ date }) => date >= fromDate);
 }
@@ -42,7 +45,7 @@ export function selectMenuDaysFrom(menus: Menu[], fromDate: string): MenuDay[] {
 /** Each lookup scans a list, so pass only the entities that one mutation needs. */
 export function createEntityReader(
   store: Store,
-  { menus = [], orders = [], customers = [], dishes = [], standingOrders = [] }: EntityLists,
+  { menus = [], orders = [], customers = [], dishes = [], dishCounts, standingOrders = [] }: LoadedEntities,
 ): EntityReader {
   return {
     store,
@@ -52,6 +55,8 @@ export function createEntityReader(
     listMenusWithDish: (dishId) => menus.filter(({ items }) => items.some((item) => item.dishId === dishId)),
     findDish: (dishId) => dishes.find(({ id }) => id === dishId),
     listDishes: () => dishes,
+    listDishesByName: (nameKey) => dishes.filter((dish) => listNameKeys(dish).includes(nameKey)),
+    countDishes: () => dishCounts ?? countDishes(dishes),
     listMenuDays: (fromDate) => selectMenuDaysFrom(menus, fromDate),
     findStandingOrder: (standingOrderId) => standingOrders.find(({ id }) => id === standingOrderId),
     listStandingOrders: () => standingOrders,

@@ -26,6 +26,7 @@ import { TAX_SQL } from './migrations/022Tax';
 import { DEPOSITS_SQL } from './migrations/023Deposits';
 import { SKIPPED_MESSAGES_SQL } from './migrations/024SkippedMessages';
 import { STANDING_ORDERS_SQL } from './migrations/025StandingOrders';
+import { DISH_NAMES_SQL } from './migrations/026DishNames';
 
 function toMigration(statements: string): Migration {
   return {
@@ -62,6 +63,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '023_deposits': toMigration(DEPOSITS_SQL),
   '024_skipped_messages': toMigration(SKIPPED_MESSAGES_SQL),
   '025_standing_orders': toMigration(STANDING_ORDERS_SQL),
+  '026_dish_names': toMigration(DISH_NAMES_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -1,6 +1,7 @@
 import {
   calculateCashReceiptDue,
   calculatePaymentBalance,
+  listNameKeys,
   listPhones,
   selectClearanceSales,
   selectMenuDaysFrom,
@@ -33,7 +34,7 @@ export type EntityTables = {
   >;
   customers: Table<Customer, 'status' | 'phone'>;
   /** In order of name. */
-  dishes: Table<Dish, 'status'>;
+  dishes: Table<Dish, 'status' | 'nameKey'>;
   standingOrders: Table<StandingOrder, 'customerId'>;
 };
 
@@ -82,7 +83,9 @@ export function createEntityTables(): EntityTables {
       compareOrders,
     ),
     customers: createTable({ status: (customer) => [customer.status], phone: (customer) => listPhones(customer) }),
-    dishes: createTable({ status: (dish) => [dish.status] }, (first, second) => compareTexts(first.name, second.name)),
+    dishes: createTable({ status: (dish) => [dish.status], nameKey: (dish) => listNameKeys(dish) }, (first, second) =>
+      compareTexts(first.name, second.name),
+    ),
     standingOrders: createTable({ customerId: (standingOrder) => [standingOrder.customerId] }),
   };
 }
@@ -97,6 +100,11 @@ export function createTableReader(tables: EntityTables, store: Store): EntityRea
     listMenusWithDish: (dishId) => menus.listBy('dishId', dishId),
     findDish: dishes.find,
     listDishes: dishes.listAll,
+    listDishesByName: (nameKey) => dishes.listBy('nameKey', nameKey),
+    countDishes: () => ({
+      activeCount: dishes.listBy('status', 'active').length,
+      recordCount: dishes.listAll().length,
+    }),
     listMenuDays: (fromDate) => selectMenuDaysFrom(menus.listBy('kind', 'day'), fromDate),
     findStandingOrder: standingOrders.find,
     listStandingOrders: standingOrders.listAll,

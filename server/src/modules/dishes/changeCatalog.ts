@@ -2,7 +2,7 @@ import {
   createEntityReader,
   openCatalog,
   type CreateDishRequest,
-  type MutationRequest,
+  type UpdateCategoriesRequest,
   type UpdateDishRequest,
 } from '@chanjang/core';
 import type { EncodedPhoto } from '../photos/encodePhoto';
@@ -11,34 +11,35 @@ import { listStandingOrders, upsertStandingOrder } from '../standingOrders/queri
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { applyTaxFlag } from './applyTaxFlag';
-import { getDish, listDishes, listDishesForRule, moveMenuItems, saveCatalog } from './queries';
+import { loadCatalogRows, loadDishes } from './loadCatalogRows';
+import { getDish, listDishes, moveMenuItems, saveCatalog } from './queries';
 
 export async function createDish(context: MutationContext, request: CreateDishRequest): Promise<string> {
-  const dishes = await listDishes(context.transaction, context.store.id);
-  const catalog = openCatalog(createEntityReader(context.store, { dishes }));
+  const rows = await loadCatalogRows(
+    context,
+    [request.name],
+    await loadDishes(context, request.id ? [request.id] : []),
+  );
+  const catalog = openCatalog(createEntityReader(context.store, rows));
   const id = request.id ?? catalog.findByName(request.name)?.id ?? catalog.getUnusedId(request.name);
-  await saveCatalog(context, applyRule(context, { type: 'createDish', body: { ...request, id } }, { dishes }));
+  await saveCatalog(context, applyRule(context, { type: 'createDish', body: { ...request, id } }, rows));
   return id;
 }
 
-/** Returns the id of the dish, or that of the store for its categories. */
-export async function updateCatalog(
-  context: MutationContext,
-  request: MutationRequest<'updateDish' | 'updateCategories'>,
-): Promise<string> {
-  const { transaction, store } = context;
-  // A new name must be unique, and restoring a dish counts the active ones.
-  const isSingleDish = request.type === 'updateDish' && !request.body.name && request.body.status !== 'active';
-  const dishes = await (isSingleDish
-    ? listDishesForRule(transaction, store.id, [request.dishId])
-    : listDishes(transaction, store.id));
-  const standingOrders = await listStandingOrders(transaction, store.id);
-  await saveCatalog(context, applyRule(context, request, { dishes, standingOrders }));
-  return request.type === 'updateDish' ? request.dishId : context.store.id;
+/** Returns the id of the store. */
+export async function updateCategories(context: MutationContext, body: UpdateCategoriesRequest): Promise<string> {
+  const dishes = await listDishes(context.transaction, context.store.id);
+  await saveCatalog(context, applyRule(context, { type: 'updateCategories', body }, { dishes }));
+  return context.store.id;
 }
 
 export async function updateDish(context: MutationContext, dishId: string, body: UpdateDishRequest): Promise<string> {
-  await updateCatalog(context, { type: 'updateDish', dishId, body });
+  const dishes = await loadDishes(context, [dishId]);
+  // A new name must be unique, and restoring a dish counts the active ones.
+  const isSingleDish = !body.name && body.status !== 'active';
+  const rows = isSingleDish ? { dishes } : await loadCatalogRows(context, body.name ? [body.name] : [], dishes);
+  const standingOrders = await listStandingOrders(context.transaction, context.store.id);
+  await saveCatalog(context, applyRule(context, { type: 'updateDish', dishId, body }, { ...rows, standingOrders }));
   if (body.taxChangeFrom) {
     await applyTaxFlag(context, await getDish(context.transaction, context.store.id, dishId), body.taxChangeFrom);
   }

@@ -6,6 +6,7 @@ import {
   servingSchema,
   type CatalogChanges,
   type Dish,
+  type DishCounts,
   type PhotoUrls,
 } from '@chanjang/core';
 import { sql } from 'kysely';
@@ -30,12 +31,29 @@ export async function listDishes(executor: Executor, storeId: string): Promise<D
   return (await query.orderBy('name').execute()).map(addPhotoUrls);
 }
 
-/** Returns the dishes with dishIds, or the whole catalog if one is merged or missing and a rule must look further. */
-export async function listDishesForRule(executor: Executor, storeId: string, dishIds: string[]): Promise<Dish[]> {
+export async function listDishesById(executor: Executor, storeId: string, dishIds: string[]): Promise<Dish[]> {
   if (dishIds.length === 0) return [];
   const query = executor.selectFrom('dishes').select(DISH_COLUMNS).where('storeId', '=', storeId);
-  const rows = await query.where('id', 'in', dishIds).where('status', '<>', 'merged').execute();
-  return rows.length === new Set(dishIds).size ? rows.map(addPhotoUrls) : listDishes(executor, storeId);
+  return (await query.where('id', 'in', dishIds).execute()).map(addPhotoUrls);
+}
+
+/** Returns at least the dishes whose name or alias has the comparison key of one of `names`. The keys contain storeId. */
+export async function listDishesByName(executor: Executor, storeId: string, names: string[]): Promise<Dish[]> {
+  const hasName = sql<boolean>`to_name_keys(store_id, name || aliases) && to_name_keys(${storeId}, ${names})`;
+  return (await executor.selectFrom('dishes').select(DISH_COLUMNS).where(hasName).orderBy('name').execute()).map(
+    addPhotoUrls,
+  );
+}
+
+export function countStoredDishes(executor: Executor, storeId: string): Promise<DishCounts> {
+  return executor
+    .selectFrom('dishes')
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('status', '=', 'active').as('activeCount'),
+      fn.countAll<number>().as('recordCount'),
+    ])
+    .where('storeId', '=', storeId)
+    .executeTakeFirstOrThrow();
 }
 
 /** For a merged record, returns the dish that it was merged into. */

@@ -14,7 +14,7 @@ import { getMember } from '../../plugins/authentication';
 import { receivePhoto } from '../photos/receivePhoto';
 import { getStore } from '../stores/queries';
 import { executeMutation } from '../sync/executeMutation';
-import { createDish, mergeDishes, setDishPhoto, updateCatalog, updateDish } from './changeCatalog';
+import { createDish, mergeDishes, setDishPhoto, updateCategories, updateDish } from './changeCatalog';
 import { getDish, listDishes } from './queries';
 
 const DISH_RESPONSE = { 200: dishSchema };
@@ -110,11 +110,6 @@ export function registerDishRoutes(app: App): void {
       body: updateCategoriesRequestSchema,
       response: { 200: storeSchema },
     },
-    handler: (request) =>
-      executeMutation(
-        request,
-        (context) => updateCatalog(context, { type: 'updateCategories', body: request.body }),
-        getStore,
-      ),
+    handler: (request) => executeMutation(request, (context) => updateCategories(context, request.body), getStore),
   });
 }

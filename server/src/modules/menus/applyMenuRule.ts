@@ -1,25 +1,24 @@
 import { listItemInputs, type Menu, type MenuItem, type MenuItemUpdate, type MutationRequest } from '@chanjang/core';
-import { listDishes, listDishesForRule, saveCatalog } from '../dishes/queries';
+import { loadCatalogRows, loadDishes } from '../dishes/loadCatalogRows';
+import { saveCatalog } from '../dishes/queries';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 
 type MenuRequest = MutationRequest<'saveMenuDay' | 'copyMenuDay' | 'createSale' | 'updateSale'>;
 
-/** Returns null when the rule takes the dish from the name of `input`, or from its source item. */
-function findDishId(input: MenuItemUpdate & { sourceItemId?: string | null }, storedItems: MenuItem[]): string | null {
-  if (input.sourceItemId) return null;
-  if (input.dishId !== undefined || input.name !== undefined) return input.dishId ?? null;
-  return storedItems.find(({ id }) => id === input.id)?.dishId ?? null;
+/** The rule finds a dish by dishId or, when that is absent or unknown, by name. */
+type DishReference = Pick<MenuItemUpdate, 'dishId' | 'name'>;
+
+function listStoredVersions(input: MenuItemUpdate & { sourceItemId?: string | null }, items: MenuItem[]): MenuItem[] {
+  return items.filter(({ id }) => id === input.id || id === input.sourceItemId);
 }
 
-/** Returns the dishes of the items that `request` adds or edits, or null if the rule needs the whole catalog. */
-function listDishIds(request: MenuRequest, menus: Menu[]): string[] | null {
+/** Returns the references of the items that `request` adds or edits. */
+function listDishReferences(request: MenuRequest, menus: Menu[]): DishReference[] {
   const storedItems = menus.flatMap((menu) => menu.items);
-  const dishIds =
-    request.type === 'copyMenuDay'
-      ? [...storedItems, ...(request.body.displayedSource ?? request.source).items].map(({ dishId }) => dishId ?? null)
-      : listItemInputs(request.body).map((input) => findDishId(input, storedItems));
-  return dishIds.every((dishId) => dishId !== null) ? dishIds : null;
+  return request.type === 'copyMenuDay'
+    ? [...storedItems, ...(request.body.displayedSource ?? request.source).items]
+    : listItemInputs(request.body).flatMap((input) => [input, ...listStoredVersions(input, storedItems)]);
 }
 
 /** Runs the definition of `request` on `menus` and the catalog. Stores the catalog, and returns the changed menus. */
@@ -28,12 +27,12 @@ export async function applyMenuRule(
   request: MenuRequest,
   menus: Menu[] = [],
 ): Promise<Menu[]> {
-  const { transaction, store } = context;
-  const dishIds = listDishIds(request, menus);
-  const dishes = await (dishIds
-    ? listDishesForRule(transaction, store.id, dishIds)
-    : listDishes(transaction, store.id));
-  const changes = applyRule(context, request, { menus, dishes });
+  const references = listDishReferences(request, menus);
+  const dishIds = references.flatMap(({ dishId }) => dishId ?? []);
+  const dishes = await loadDishes(context, dishIds);
+  const names = references.flatMap(({ dishId, name }) => (dishes.some(({ id }) => id === dishId) ? [] : (name ?? [])));
+  const catalogRows = names.length > 0 ? await loadCatalogRows(context, names, dishes) : { dishes };
+  const changes = applyRule(context, request, { menus, ...catalogRows });
   await saveCatalog(context, changes);
   return changes.menus;
 }

@@ -3,6 +3,7 @@ import {
   createEntityReader,
   mergeEntities,
   type EntityLists,
+  type LoadedEntities,
   type MutationRequest,
 } from '@chanjang/core';
 import type { MutationContext } from './executeMutation';
@@ -11,7 +12,7 @@ import type { MutationContext } from './executeMutation';
 export function applyRule(
   context: MutationContext,
   request: MutationRequest,
-  rows: EntityLists,
+  rows: LoadedEntities,
 ): Required<EntityLists> {
   const changes = applyMutation(request, { ...context, entities: createEntityReader(context.store, rows) });
   return mergeEntities({}, changes);
