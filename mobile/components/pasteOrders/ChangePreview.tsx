@@ -1,10 +1,11 @@
-import { formatOrderLines, type Order } from '@chanjang/core';
+import { formatFulfilment, formatOrderLines, type Order } from '@chanjang/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { useLocale } from '@/lib/i18n/useLocale';
 import type { ChangeProposal } from '@/lib/pasteOrders/proposeChanges';
 import { joinDetails } from '@/lib/text/joinDetails';
 
@@ -24,18 +25,17 @@ function PreviewRow({ label, className = '', children }: PreviewRowProps): React
 
 /** The order before and after a change. */
 export function ChangePreview({ proposal: { kind, before, form } }: ChangePreviewProps): ReactElement {
-  const { t } = useTranslation(['pasteOrders', 'common', 'orderDetail']);
+  const { t } = useTranslation(['pasteOrders', 'orderDetail']);
   const { formatWon } = useFormatters();
+  const locale = useLocale();
 
-  function renderOrder(
-    { lines, total, fulfilment, address, memo }: Order,
-    variant: 'body' | 'bodyStrong',
-  ): ReactElement {
+  function renderOrder(order: Order, variant: 'body' | 'bodyStrong'): ReactElement {
+    const { lines, total, address, memo } = order;
     return (
       <>
         <Text variant={variant}>{formatOrderLines(lines)}</Text>
         <Text variant="caption" color="textMuted">
-          {joinDetails([formatWon(total), t(`common:fulfilment.${fulfilment}`), address, memo])}
+          {joinDetails([formatWon(total), formatFulfilment(order, locale), address, memo])}
         </Text>
       </>
     );

@@ -1,20 +1,22 @@
-import { formatOrderLines, formatPhone } from '@chanjang/core';
+import { formatFulfilment, formatOrderLines, formatPhone } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
+import { useLocale } from '@/lib/i18n/useLocale';
 import type { OrderEntry } from '@/lib/pasteOrders/reviewEntries';
 
 type DraftSummaryProps = { entry: OrderEntry; isNewCustomer: boolean };
 
 /** The order as it will be saved. */
 export function DraftSummary({ entry, isNewCustomer }: DraftSummaryProps): ReactElement {
-  const { t } = useTranslation(['pasteOrders', 'common', 'orderForm']);
+  const { t } = useTranslation(['pasteOrders', 'orderForm']);
   const { formatWon } = useFormatters();
+  const locale = useLocale();
   const { customer, preview } = entry.form;
-  const fulfilment = t(`common:fulfilment.${preview.fulfilment}`);
+  const fulfilment = formatFulfilment(preview, locale);
   const details = [customer?.phone && formatPhone(customer.phone), preview.address, preview.memo].filter(Boolean);
 
   return (

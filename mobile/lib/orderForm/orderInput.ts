@@ -141,11 +141,18 @@ export function convertRequestToInput(request: UpdateOrderRequest): OrderInput {
   };
 }
 
-export function convertParsedOrderToInput({ lines, fulfilment, address, memo }: ParsedOrder): OrderInput {
+export function convertParsedOrderToInput({
+  lines,
+  fulfilment,
+  address,
+  requestedTime,
+  memo,
+}: ParsedOrder): OrderInput {
   return {
     quantities: toQuantities(lines),
     fulfilment: fulfilment ?? undefined,
     address: address ?? undefined,
+    requestedTime: requestedTime ?? undefined,
     memo: memo ?? undefined,
   };
 }

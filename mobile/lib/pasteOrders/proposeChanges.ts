@@ -38,13 +38,17 @@ export type ChangeProposal = {
   entry?: OrderEntry;
 };
 
-function convertEditToInput({ kind, lines, fulfilment, address, memo }: ProposedEdit, before: Order): OrderInput {
+function convertEditToInput(
+  { kind, lines, fulfilment, address, requestedTime, memo }: ProposedEdit,
+  before: Order,
+): OrderInput {
   if (kind === 'cancel') return { quantities: {} };
   const removedLines = before.lines.map(({ menuItemId }) => ({ menuItemId, qty: 0 }));
   const input = {
     quantities: toQuantities([...removedLines, ...lines]),
     fulfilment,
     address: address ?? undefined,
+    requestedTime,
     memo: memo ?? undefined,
   };
   return diffInputs(input, convertOrderToInput(before));

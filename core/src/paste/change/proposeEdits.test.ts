@@ -8,7 +8,11 @@ const menuIndex = buildMenuIndex(NAMES.map((name) => ({ id: name, name })));
 /** Each item's id is its name. */
 function listEdits(text, quantities = { 잡채: 2, 김치찌개: 1 }, isRewrite = false) {
   const lines = Object.entries(quantities).map(([menuItemId, qty]) => ({ menuItemId, qty }));
-  return proposeEdits(text, { lines, fulfilment: 'pickup', address: null, memo: null }, { menuIndex, isRewrite });
+  return proposeEdits(
+    text,
+    { lines, fulfilment: 'pickup', address: null, requestedTime: '18:00', memo: null },
+    { menuIndex, isRewrite },
+  );
 }
 
 function toQuantities({ lines }) {
@@ -92,4 +96,12 @@ it.each([false, true])('keeps the quantity of a dish that gets a note when isRew
   const [edit] = listEdits('잡채에 당근 빼주세요', { 잡채: 2 }, isRewrite);
 
   expect(edit).toMatchObject({ lines: [{ qty: 2 }], memo: '잡채에 당근 빼주세요' });
+});
+
+it.each([
+  ['5시에 찾으러 갈게요', '17:00'],
+  ['7시 이후에 갈게요', null],
+  ['잡채는 빼주세요', '18:00'],
+])('proposes the requestedTime of "%s" for an order at 18:00', (text, requestedTime) => {
+  expect(listEdits(text)[0]).toMatchObject({ requestedTime });
 });

@@ -4,6 +4,7 @@ import { readMessage } from '../order/clauses';
 import { findFulfilments } from '../order/fulfilment';
 import type { MenuIndex } from '../order/menuIndex';
 import { parseIndexedMessage } from '../order/parseOrderMessage';
+import { hasHandoverTime } from '../order/requestedTime';
 import { isLineToken, isQuantity } from '../order/tokens';
 import type { Message, ParsedLine, ParsedOrder } from '../order/types';
 import { normalizeWithOffsets } from '../text/normalizeWithOffsets';
@@ -17,6 +18,7 @@ export type EditableOrder = {
   lines: ParsedLine[];
   fulfilment: Fulfilment;
   address: string | null;
+  requestedTime: string | null;
   memo: string | null;
 };
 
@@ -82,8 +84,8 @@ function listLineEdits(
   return quantities ? [createLineEdit('update', quantities)] : [];
 }
 
-function getComparisonKey({ lines, fulfilment, address, memo }: EditableOrder): string {
-  return JSON.stringify([[...toQuantities(lines)].sort(), fulfilment, address, memo]);
+function getComparisonKey({ lines, fulfilment, address, requestedTime, memo }: EditableOrder): string {
+  return JSON.stringify([[...toQuantities(lines)].sort(), fulfilment, address, requestedTime, memo]);
 }
 
 /** Returns the distinct ways in which `text` may change `order`, likeliest first, or none when it is not understood. */
@@ -98,6 +100,7 @@ export function proposeEdits(text: string, order: EditableOrder, options: EditOp
   const details = {
     fulfilment: lastMention?.fulfilment ?? parsedOrder.fulfilment ?? order.fulfilment,
     address: parsedOrder.address ?? order.address,
+    requestedTime: hasHandoverTime(message) ? parsedOrder.requestedTime : order.requestedTime,
     memo:
       newMemo === null || order.memo?.includes(newMemo) ? order.memo : [order.memo, newMemo].filter(Boolean).join('\n'),
   };

@@ -10,6 +10,7 @@ import { readMentions } from './mentions';
 import { buildMenuIndex, type MenuIndex } from './menuIndex';
 import { findChange, isPlainCourtesy, isSmallTalk } from './messageKind';
 import { listFormIssues, selectLineClauses } from './orderForm';
+import { findRequestedTime } from './requestedTime';
 import { createIssue, getSpan } from './tokens';
 import type { Message, MessageContext, NamedItem, ParsedOrder } from './types';
 
@@ -19,7 +20,15 @@ const FIRST_MESSAGE: MessageContext = { hasExistingOrder: false };
 
 export function createEmptyParsedOrder(): ParsedOrder {
   const details = { phone: null, phoneSuffix: null, address: null, memo: null };
-  return { kind: 'other', lines: [], fulfilment: null, needsReview: false, issues: [], ...details };
+  return {
+    kind: 'other',
+    lines: [],
+    fulfilment: null,
+    requestedTime: null,
+    needsReview: false,
+    issues: [],
+    ...details,
+  };
 }
 
 function classifyMessage(message: Message, { hasExistingOrder }: MessageContext): Classification {
@@ -56,6 +65,7 @@ function parseMessage(
     kind,
     lines,
     fulfilment: fulfilmentMention && !contradiction ? fulfilmentMention.fulfilment : null,
+    requestedTime: findRequestedTime(message),
     needsReview: issues.length > 0,
     issues: issues
       .map((issue) => ({ ...issue, ...toOriginalSpan(source, issue) }))
