@@ -1,5 +1,6 @@
 import { calculatePaymentBalance, toBusinessDate, type Order } from '@chanjang/core';
 import { parseAlerts } from '@chanjang/server/src/modules/depositImport/parseAlerts';
+import { serializeRecords } from '@chanjang/server/src/modules/depositImport/planImport';
 import { saveRecords } from '@chanjang/server/src/modules/depositImport/saveRecords';
 import { listOrdersOnDate } from '@chanjang/server/src/modules/orders/queries';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
@@ -30,6 +31,6 @@ export async function seedDeposits(context: MutationContext): Promise<void> {
   const alerts = [...transfers, { payerName: '예금이자', amount: 312 }].map((transfer) =>
     buildAlert({ ...transfer, depositedAt }),
   );
-  const { records } = parseAlerts(alerts.join('\n'), depositedAt, FINGERPRINT_KEY);
-  await saveRecords(context, { records, source: 'alerts', fingerprintKeyId: FINGERPRINT_KEY });
+  const parsed = parseAlerts(alerts.join('\n'), depositedAt, FINGERPRINT_KEY);
+  await saveRecords(context, { ...serializeRecords(parsed, 'alerts'), fingerprintKeyId: FINGERPRINT_KEY });
 }

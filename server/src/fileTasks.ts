@@ -1,12 +1,13 @@
 import { DomainError } from '@chanjang/core';
 import { parseCustomerFile, planCustomerImport } from './modules/customerImport/tasks';
+import { planDepositImport } from './modules/depositImport/planImport';
 import { parseBankFile } from './modules/depositImport/tasks';
 
 /**
  * The functions that run in the file worker. Their input and result are copied between threads on the event loop, so
  * large data travels as JSON text, whose copy takes far less time than that of as many objects.
  */
-const FILE_TASKS = { parseBankFile, parseCustomerFile, planCustomerImport };
+const FILE_TASKS = { parseBankFile, parseCustomerFile, planCustomerImport, planDepositImport };
 
 export type FileTaskName = keyof typeof FILE_TASKS;
 type FileTaskInput<Name extends FileTaskName> = Parameters<(typeof FILE_TASKS)[Name]>[0];

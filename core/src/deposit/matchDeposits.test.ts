@@ -163,6 +163,12 @@ describe('an uncertain match', () => {
     expect(listReasons(buildDeposit('한솔비'), { transfers: [transfer] })).toEqual([expected, 'possibly_recorded 1']);
   });
 
+  it('warns before a top-up that may be a transfer recorded with another amount', () => {
+    const fields = { orders: [], transfers: [buildTransfer(9, 12_000)] };
+
+    expect(listReasons(buildDeposit('한솔비', 11_500), fields)).toEqual(['other_recorded_amount']);
+  });
+
   it('links transfers that were recorded together and add up to the amount', () => {
     const transfers = [buildTransfer(8, 5000), buildTransfer(9, 7000)];
 

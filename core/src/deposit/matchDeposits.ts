@@ -1,3 +1,4 @@
+import { countDaysBetween, toBusinessDate } from '../date/businessDate';
 import { appendToGroup } from '../paste/text/appendToGroup';
 import type { Candidate } from './candidates';
 import { createDebtorFinder, groupByDebtor, type Debtor, type Receivables } from './debtors';
@@ -12,6 +13,9 @@ import {
 import type { Deposit, DepositChoices, DepositSuggestion, SuggestionReason } from './schemas';
 
 const MAX_SUGGESTION_COUNT = 5;
+
+/** Staff record a transfer of what is owed when the customer promises it, and a different amount can then arrive. */
+const PROMISED_TRANSFER_DAYS = 3;
 
 export type UnmatchedDeposit = Pick<
   Deposit,
@@ -36,11 +40,21 @@ function listOrderClaims(matches: PayerMatch[]): Map<string, string[]> {
   return claims;
 }
 
+function hasRecentTransfer({ transfers }: Debtor, { depositedAt }: UnmatchedDeposit): boolean {
+  const date = toBusinessDate(depositedAt);
+  return transfers.some(({ at }) => Math.abs(countDaysBetween(toBusinessDate(at), date)) <= PROMISED_TRANSFER_DAYS);
+}
+
+function getFitReason(candidate: Candidate, deposit: UnmatchedDeposit): SuggestionReason {
+  const canBeRecorded = !fitsExactly(candidate) && hasRecentTransfer(candidate.debtor, deposit);
+  return canBeRecorded ? 'other_recorded_amount' : candidate.fit;
+}
+
 /** Returns 'exact' only for a certain match, and otherwise the first cause of doubt. */
 function getReason(ranked: RankedCandidate, match: PayerMatch, isClaimedByOther: boolean): SuggestionReason {
   const { candidate, evidence, dayCount } = ranked;
   if (evidence !== 'name') return evidence;
-  if (candidate.fit !== 'exact') return candidate.fit;
+  if (candidate.fit !== 'exact') return getFitReason(candidate, match.deposit);
   if (match.deposit.duplicateOfTime !== null) return 'possible_duplicate';
   if (dayCount < 0) return 'before_order';
   if (match.identified.filter(({ orders }) => orders.length > 0).length > 1) return 'several_customers';
@@ -95,7 +109,7 @@ export function listDepositChoices(deposit: UnmatchedDeposit, receivables: Recei
   return {
     suggestions: ranking
       .slice(0, MAX_SUGGESTION_COUNT)
-      .map(({ candidate }) => ({ ...toSuggestion(candidate, candidate.fit), isCertain: false })),
+      .map(({ candidate }) => ({ ...toSuggestion(candidate, getFitReason(candidate, deposit)), isCertain: false })),
     orders: debtors
       .flatMap((debtor) => debtor.orders)
       .map(({ orderId, number, businessDate, amountOutstanding }) => ({

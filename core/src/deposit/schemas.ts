@@ -17,6 +17,7 @@ const SUGGESTION_REASONS = [
   'several_orders',
   'competing_deposit',
   'possibly_recorded',
+  'other_recorded_amount',
   'similar_name',
   'some_orders',
   'part_payment',

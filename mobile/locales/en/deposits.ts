@@ -50,6 +50,7 @@ export const deposits = {
     several_orders: 'Several orders have this amount',
     competing_deposit: 'Another deposit also fits this order',
     possibly_recorded: 'A transfer of this amount is already recorded',
+    other_recorded_amount: 'A transfer of another amount is recorded. If this is it, void that first',
     similar_name: 'The name is similar',
     some_orders: 'These orders add up to the amount',
     part_payment: 'Part payment',

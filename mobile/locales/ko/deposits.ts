@@ -52,6 +52,7 @@ export const deposits: typeof en = {
     several_orders: '금액이 같은 주문이 더 있어요',
     competing_deposit: '이 주문에 맞는 입금이 더 있어요',
     possibly_recorded: '같은 금액의 이체가 이미 기록돼 있어요',
+    other_recorded_amount: '직접 기록한 이체와 금액이 달라요. 같은 돈이면 그 기록부터 취소하세요',
     similar_name: '이름이 비슷해요',
     some_orders: '이 주문들의 합계와 같아요',
     part_payment: '일부 입금',

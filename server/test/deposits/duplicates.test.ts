@@ -1,6 +1,6 @@
 import { buildAlert } from '@chanjang/dev/seed/buildAlert';
-import { expect, it } from 'vitest';
-import { database } from '../support/testServer';
+import { expect, it, vi } from 'vitest';
+import { app, database } from '../support/testServer';
 import { buildBankCsv, createDepositShop, DEPOSIT_TIME } from './depositShop';
 
 const TOSS_ALERT = '32,000원 입금\n한솔비 → 내 토스뱅크 통장';
@@ -34,6 +34,7 @@ it.each([
   ['a row and then its alert', [[toRow('10 09:03:22', 100_000)], toAlert(100_000)]],
   ['an alert without a balance and its row', [toAlert(null), [toRow('10 09:03:22', 100_000)]]],
   ['an alert of the minute after its row', [toAlert(100_000), [toRow('10 09:02:59', 100_000)]]],
+  ['an alert of the minute after its row without seconds', [toAlert(100_000), [toRow('10 09:02', 100_000)]]],
   [
     'an alert with a cut name and its row',
     [toAlert(null, '한빛건설총무팀'), [toRow('10 09:03:22', 1, '한빛건설총무팀김')]],
@@ -63,6 +64,8 @@ it.each([
   ['a row and then an alert without a time', [[toRow('10 09:03:22')], TOSS_ALERT]],
   ["an alert without a time and yesterday's row", [TOSS_ALERT, [toRow('09 09:03:22')]]],
   ['an alert without a balance and a row of the minute before', [toAlert(null), [toRow('10 09:02:59')]]],
+  ['an alert without a balance and a row without seconds of the minute before', [toAlert(null), [toRow('10 09:02')]]],
+  ['a row and an alert with its balance that is minutes late', [[toRow('10 08:55:10', 100_000)], toAlert(100_000)]],
 ])('asks after %s', async (_case, imports) => {
   expect(await runImports(imports)).toEqual({ depositCount: 2, questionCount: 1 });
 });
@@ -74,6 +77,24 @@ it('counts the new and the known rows of an overlapping file', async () => {
   const result = await shop.importFile(buildBankCsv(toRow('09 09:00:01'), toRow('10 09:00:01')));
 
   expect(result).toMatchObject({ createdCount: 1, duplicateCount: 1, errors: [] });
+});
+
+it('has one deposit when an alert is pasted while its file is being planned', async () => {
+  const shop = await createDepositShop();
+  const { processFile } = app.fileWorker;
+  vi.spyOn(app.fileWorker, 'processFile').mockImplementationOnce((content, process) =>
+    processFile(content, (runTask) =>
+      process(async (task) => {
+        const isFirstPlan = task.name === 'planDepositImport' && task.input.storedJson === '[]';
+        if (isFirstPlan) await shop.importText(toAlert(100_000));
+        return runTask(task);
+      }),
+    ),
+  );
+
+  const result = await shop.importFile(buildBankCsv(toRow('10 09:03:22', 100_000)));
+
+  expect(result).toMatchObject({ createdCount: 0, duplicateCount: 1 });
 });
 
 it('gives an alert without a time the time of its row', async () => {

@@ -4,9 +4,9 @@ import { sql, type Expression } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Executor } from '../../database/connection';
 import { selectCustomers } from '../customers/queries';
+import { BATCH_SIZE, type JsonBatches } from '../files/jsonBatches';
 import { getStore } from '../stores/queries';
 import type { StoreContext } from '../stores/storeTransaction';
-import { BATCH_SIZE, type JsonBatches } from './jsonBatches';
 import type { Snapshot } from './snapshot';
 
 /** Bounds the memory of a snapshot on the main thread. A customer is about 400 bytes of JSON. */

@@ -1,6 +1,6 @@
 import type { Customer, Store } from '@chanjang/core';
 import type { ImportRecord } from './importRow';
-import { parseJsonBatches, type JsonBatches } from './jsonBatches';
+import { parseJsonBatches, type JsonBatches } from '../files/jsonBatches';
 
 /** The data of a store from which an import is planned. */
 export type Snapshot = {

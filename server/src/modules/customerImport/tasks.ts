@@ -1,10 +1,10 @@
 import type { ImportAnswer, ImportCounts, ImportOptions, Locale } from '@chanjang/core';
 import type { NewPrepaidEntry } from '../customers/prepaidLedger';
+import { toJsonBatches, type JsonBatches } from '../files/jsonBatches';
 import { readTable, type TableFile } from '../files/readTable';
 import { assignColumns } from './assignColumns';
 import { buildReport, countChanges, type ParsedFile } from './buildReport';
 import { findHeader } from './findHeader';
-import { toJsonBatches, type JsonBatches } from './jsonBatches';
 import { parseRows } from './parseRows';
 import { planImport, type ImportPlan } from './planImport';
 import { rejectDuplicateRows } from './rejectDuplicateRows';

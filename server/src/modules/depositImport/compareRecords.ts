@@ -31,10 +31,8 @@ function compareTimes(record: BankRecord, stored: BankRecord): Verdict {
 
   const precisions = [record.timePrecision, stored.timePrecision];
   if (precisions.includes('day')) return isSameDate(record, stored) ? 'same' : 'different';
-  if (record.timePrecision === stored.timePrecision) {
-    return record.depositedAt === stored.depositedAt ? 'same' : 'different';
-  }
-  // An alert can be sent in the minute after its transfer.
+  if (!precisions.includes('minute')) return record.depositedAt === stored.depositedAt ? 'same' : 'different';
+  // An alert can be sent in the minute after its transfer, and a file can lack seconds too.
   const minuteCount = Math.abs(getEpochMinute(record) - getEpochMinute(stored));
   if (minuteCount > 1) return 'different';
   return minuteCount === 0 ? 'same' : 'unsure';
@@ -72,7 +70,9 @@ export function compareRecords(record: BankRecord, stored: BankRecord): Verdict 
   const timeVerdict = compareTimes(record, stored);
   const lacksTime = record.timePrecision === 'none' || stored.timePrecision === 'none';
   if (timeVerdict === 'different') {
-    return hasFingerprints && lacksTime && canBeSamePayer(record, stored) ? 'unsure' : 'different';
+    // A balance rarely recurs within a day, so a spreadsheet may have rounded the time, or an alert was late.
+    const isTimeDoubtful = lacksTime || isSameDate(record, stored);
+    return hasFingerprints && isTimeDoubtful && canBeSamePayer(record, stored) ? 'unsure' : 'different';
   }
 
   const payerVerdict = comparePayers(record, stored);

@@ -5,16 +5,14 @@ import { compareRecords, getEpochMinute, listNames, type Verdict } from './compa
 
 const NAME_START_LENGTH = 5;
 
-export type StoredRecord = BankRecord & { id: string };
-
 /** duplicateOfId names a deposit that may be the same transfer. Staff then decide. */
-export type NewRecord = StoredRecord & { duplicateOfId: string | null };
+export type StoredRecord = BankRecord & { id: string; duplicateOfId: string | null };
 
 export type RecordPair = { record: BankRecord; stored: StoredRecord };
 
 export type RecordSource = 'file' | 'alerts';
 
-type ImportPlan = { newRecords: NewRecord[]; pairs: RecordPair[] };
+type ImportPlan = { newRecords: StoredRecord[]; pairs: RecordPair[] };
 
 function getIdentity({ depositedAt, timePrecision, amount, payerName, fingerprint }: BankRecord): string {
   return [depositedAt, timePrecision, amount, fingerprint, payerName].join();

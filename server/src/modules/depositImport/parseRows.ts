@@ -2,7 +2,7 @@ import { LIMITS, normalizeSingleLine, type BankColumns, type BankField } from '@
 import { readAmount, unwrapDigits } from '../files/readAmount';
 import type { Table, TableRow } from '../files/table';
 import { toBankRecord, toUnreadText, type BankRecord, type ParsedRecords, type UnreadText } from './bankRecord';
-import { readTime } from './readTime';
+import { joinDateAndTime, readTime } from './readTime';
 import { findKnownColumns } from './recognizeColumns';
 
 const TOTAL_LABEL = /[합총소누] ?계|^계$|^총 ?(\d|입금|출금|건수|액|$)|^(sub|grand )?total/i;
@@ -25,8 +25,7 @@ function parseRow(row: TableRow, columns: BankColumns, fingerprintKey: string): 
   const { rowNumber, cells, mergedCells } = row;
   const getCell = (field: BankField): string => normalizeCell(cells[columns[field] ?? -1]);
   const dateText = getCell('date') || normalizeCell(mergedCells?.[columns.date]);
-  // A spreadsheet can add midnight to a date whose time is in another column.
-  const timeText = getCell('time') ? `${dateText.replace(/[ T]0?0:00(:00)?$/, '')} ${getCell('time')}` : dateText;
+  const timeText = joinDateAndTime(dateText, getCell('time'));
   const time = readTime(timeText);
   const amount = readAmount(getCell('amount'));
 
@@ -54,7 +53,7 @@ function parseRow(row: TableRow, columns: BankColumns, fingerprintKey: string): 
 /** The header of another known layout, in a sheet that joins two files, applies to the rows below it. */
 export function parseRows(table: Table, firstColumns: BankColumns, fingerprintKey: string): ParsedRecords {
   const records: BankRecord[] = [];
-  const unreadTexts = table.ignoredSheets.map((name) => toUnreadText('unread_sheet', name));
+  const unreadTexts: UnreadText[] = [];
   const isShifted = createShiftCheck(table);
   let columns = firstColumns;
 

@@ -1,4 +1,5 @@
 import { addDaysToTimestamp, toBusinessDate } from '@chanjang/core';
+import { millisecondsInSecond, secondsInDay } from 'date-fns/constants';
 import type { DepositTime } from './bankRecord';
 
 /** The year must come first, since 01/05/2027 has two readings. A weekday may follow. */
@@ -12,6 +13,25 @@ const SEPARATED_TIME = /^(\d\d?)[:시] ?(\d\d?)(?:[:분] ?(\d\d?)\.?\d*초?|분)
 const COMPACT_TIME = /^(\d\d?)(\d\d)(\d\d)$/;
 
 const DAY_PERIOD = /(?<morning>오전|am)|오후|pm/i;
+
+/** A date or time cell that has lost its format shows Excel's count of days. These are the years 2009 to 2064. */
+const SERIAL_DATE = /^[45]\d{4}(\.\d+)?$/;
+const SERIAL_TIME = /^0\.\d+$/;
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+
+/** Returns yyyy-MM-ddTHH:mm:ss. */
+function formatSerial(serial: string): string {
+  const elapsedMs = Math.round(Number(serial) * secondsInDay) * millisecondsInSecond;
+  return new Date(SERIAL_EPOCH_MS + elapsedMs).toISOString().slice(0, -'.000Z'.length);
+}
+
+/** Returns the text for readTime. timeCell is empty if the file has no column for the time. */
+export function joinDateAndTime(dateCell: string, timeCell: string): string {
+  const date = SERIAL_DATE.test(dateCell) ? formatSerial(dateCell) : dateCell;
+  const time = SERIAL_TIME.test(timeCell) ? formatSerial(timeCell).slice(-'HH:mm:ss'.length) : timeCell;
+  // A spreadsheet can add midnight to a date whose time is in another column.
+  return time ? `${date.replace(/[ T]0?0:00(:00)?$/, '')} ${time}` : date;
+}
 
 function padNumber(value: string | number = 0): string {
   return String(value).padStart(2, '0');

@@ -42,7 +42,9 @@ export async function registerDepositImportRoutes(app: App): Promise<void> {
       app.receiveUpload(request, TABLE_SIZE_LIMIT, ({ content, fields }) => {
         const { password, columns } = importFieldsSchema.parse(fields);
         const importRequest = toImportRequest(request, [hash('sha256', content), columns]);
-        return importBankFile(importRequest, app.fileWorker, { content, password, columns });
+        return app.fileWorker.processFile(content, (runTask) =>
+          importBankFile(importRequest, runTask, { content, password, columns }),
+        );
       }),
   });
 

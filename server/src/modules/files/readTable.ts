@@ -1,5 +1,5 @@
 import { DomainError, LIMITS } from '@chanjang/core';
-import { detectFileFormat } from './fileFormat';
+import { detectFileFormat, type FileFormat } from './fileFormat';
 import { readCsv } from './readCsv';
 import { HEADER_SEARCH_ROW_COUNT, type FindHeader, type Sheet, type Table, type TableRow } from './table';
 
@@ -30,18 +30,44 @@ async function readWorkbookSheets(content: Buffer, password: string | undefined)
   return readWorkbook(content, password);
 }
 
-/** Returns the cells of one sheet as text. It blocks its thread for seconds, so call it only from a file task. */
-export async function readTable(file: TableFile, findHeader: FindHeader): Promise<Table> {
+/** It blocks its thread for seconds, so call it only from a file task. */
+async function readSheets(file: TableFile, findHeader: FindHeader): Promise<{ format: FileFormat; sheets: Sheet[] }> {
   const content = Buffer.from(file.content);
   if (content.length === 0) throw new DomainError('import_file_empty');
   const format = detectFileFormat(content);
   const sheets = format === 'csv' ? [readCsv(content, findHeader)] : await readWorkbookSheets(content, file.password);
+  return { format, sheets };
+}
 
-  const { sheetIndex, rowIndex } = findHeader(sheets.map(({ rows }) => rows.slice(0, HEADER_SEARCH_ROW_COUNT)));
+function getPreview({ rows }: Sheet): string[][] {
+  return rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+}
+
+function toTable(format: FileFormat, sheet: Sheet, headerIndex: number): Table {
+  const headerCells = sheet.rows[headerIndex] ?? [];
+  return { format, headerCells, rows: listDataRows(sheet, headerIndex), sheetName: sheet.name };
+}
+
+/** Returns the cells of the one sheet that findHeader selects, as text. */
+export async function readTable(file: TableFile, findHeader: FindHeader): Promise<Table & { ignoredSheets: string[] }> {
+  const { format, sheets } = await readSheets(file, findHeader);
+  const { sheetIndex, rowIndex } = findHeader(sheets.map(getPreview));
   const sheet = sheets[sheetIndex];
-  const rows = sheet ? listDataRows(sheet, rowIndex) : [];
-  if (rows.length === 0) throw new DomainError('import_file_empty');
+  const table = sheet && toTable(format, sheet, rowIndex);
+  if (!table?.rows.length) throw new DomainError('import_file_empty');
 
   const ignoredSheets = sheets.filter((other) => other !== sheet && other.rows.some(hasValue)).map(({ name }) => name);
-  return { format, headerCells: sheet?.rows[rowIndex] ?? [], rows, ignoredSheets };
+  return { ...table, ignoredSheets };
+}
+
+/** Returns a table for each sheet that has rows below its own header. */
+export async function readAllTables(file: TableFile, findHeader: FindHeader): Promise<[Table, ...Table[]]> {
+  const { format, sheets } = await readSheets(file, findHeader);
+  const tables = sheets.map((sheet) => toTable(format, sheet, findHeader([getPreview(sheet)]).rowIndex));
+  const rowCount = tables.reduce((sum, { rows }) => sum + rows.length, 0);
+  if (rowCount > LIMITS.importRows) throw new DomainError('import_too_many_rows');
+
+  const [firstTable, ...otherTables] = tables.filter(({ rows }) => rows.length > 0);
+  if (!firstTable) throw new DomainError('import_file_empty');
+  return [firstTable, ...otherTables];
 }

@@ -20,4 +20,4 @@ export type TableRow = {
   mergedCells?: string[];
 };
 
-export type Table = { format: FileFormat; headerCells: string[]; rows: TableRow[]; ignoredSheets: string[] };
+export type Table = { format: FileFormat; headerCells: string[]; rows: TableRow[]; sheetName: string };
