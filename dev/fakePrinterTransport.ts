@@ -1,5 +1,5 @@
 import { PrinterError, type PrinterErrorCode } from '@/lib/printer/errors';
-import type { PrinterConnection, PrinterTransport } from '@/lib/printer/types';
+import type { PrinterConnection, PrinterTransport } from '@/lib/services/printerTransport';
 
 export const FAKE_PRINTER = { deviceId: 'fake-printer', name: 'Fake printer', isLikelyPrinter: true };
 const FAKE_SPEAKER = { deviceId: 'fake-speaker', name: 'Fake speaker', isLikelyPrinter: false };

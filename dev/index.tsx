@@ -5,7 +5,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
-import { createNativeServices } from '@/lib/services/createNativeServices';
+import { createNativeServices } from '@/native/createNativeServices';
 import type { Services } from '@/lib/services/types';
 
 import { browserServices } from './browser/browserServices';

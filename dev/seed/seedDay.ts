@@ -1,6 +1,6 @@
 import { countDaysBetween, toTimestamp, type MenuDay, type OrderStatus } from '@chanjang/core';
 import { getMenuDay } from '@chanjang/server/src/modules/menus/queries';
-import { saveMenuDay } from '@chanjang/server/src/modules/menus/saveMenuDay';
+import { saveMenuDay } from '@chanjang/server/src/modules/days/saveMenuDay';
 import { updateMenuItem } from '@chanjang/server/src/modules/menus/updateMenuItem';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
 import { ALL_DISHES, getCyclicElement, REQUESTED_TIMES } from './sampleData';

@@ -14,7 +14,7 @@ import {
   type Order,
   type OrderStatus,
 } from '@chanjang/core';
-import { createCustomer } from '@chanjang/server/src/modules/customers/createCustomer';
+import { createCustomer } from '@chanjang/server/src/modules/customerDirectory/createCustomer';
 import { listCustomersByPhone } from '@chanjang/server/src/modules/customers/queries';
 import { placeLinkOrders } from '@chanjang/server/src/modules/links/placeLinkOrders';
 import { createOrder } from '@chanjang/server/src/modules/orders/createOrder';

@@ -1,11 +1,11 @@
 import type { Member } from '@chanjang/core';
 import type { Database } from '@chanjang/server/src/database/connection';
 import { upsertUser } from '@chanjang/server/src/modules/auth/queries';
-import { changePrepaidBalance } from '@chanjang/server/src/modules/customers/changePrepaidBalance';
-import { createCustomer } from '@chanjang/server/src/modules/customers/createCustomer';
+import { changePrepaidBalance } from '@chanjang/server/src/modules/customerDirectory/changePrepaidBalance';
+import { createCustomer } from '@chanjang/server/src/modules/customerDirectory/createCustomer';
 import { addMember } from '@chanjang/server/src/modules/members/members';
-import { createStore } from '@chanjang/server/src/modules/stores/createStore';
-import { updateStore } from '@chanjang/server/src/modules/stores/updateStore';
+import { createStore } from '@chanjang/server/src/modules/storeSettings/createStore';
+import { updateStore } from '@chanjang/server/src/modules/storeSettings/updateStore';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';
 import { CUSTOMERS, OWNER_EMAIL, REGIONS, STAFF_EMAIL } from './sampleData';
 import { runSeedMutation } from './seedMutation';

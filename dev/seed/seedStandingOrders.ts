@@ -1,5 +1,5 @@
 import { listStatusSteps, toBusinessDate, type OrderStatus } from '@chanjang/core';
-import { createCustomer } from '@chanjang/server/src/modules/customers/createCustomer';
+import { createCustomer } from '@chanjang/server/src/modules/customerDirectory/createCustomer';
 import { createDish } from '@chanjang/server/src/modules/dishes/changeCatalog';
 import { changeOrder } from '@chanjang/server/src/modules/orders/changeOrder';
 import { listOrdersOnDate } from '@chanjang/server/src/modules/orders/queries';

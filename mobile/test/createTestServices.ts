@@ -1,4 +1,4 @@
-import { createNativeServices } from '@/lib/services/createNativeServices';
+import { createNativeServices } from '@/native/createNativeServices';
 import type { Services } from '@/lib/services/types';
 
 import { createMemorySecureStorage } from './createMemorySecureStorage';

@@ -3,7 +3,7 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { parsePickerValue } from '@/lib/services/pickerValue';
+import { parsePickerValue } from '@/native/pickerValue';
 
 function pressDone() {
   fireEvent.press(screen.getAllByRole('button', { name: /^(Done|완료)$/ }).at(-1));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice, Notice } from '@/components/ui';
-import { PasskeyError } from '@/lib/passkey/createAuthenticator';
+import { PasskeyError } from '@/lib/services/createAuthenticator';
 
 type PasskeyErrorNoticeProps = { error: unknown };
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { ListGroup, ListRow, Switch } from '@/components/ui';
-import { LANGUAGE_OPTIONS } from '@/lib/settings/languageOptions';
+import { LANGUAGE_OPTIONS } from '@/components/settings/languageOptions';
 import { useAttentionCount, usePendingMutations } from '@/lib/sync/hooks';
 import { usePreferencesStore } from '@/store/preferencesStore';
 

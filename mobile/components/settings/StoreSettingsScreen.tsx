@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { CountBadge, ListGroup, ListRow, Screen } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useUpdateStore } from '@/lib/settings/hooks';
-import { LANGUAGE_OPTIONS } from '@/lib/settings/languageOptions';
+import { LANGUAGE_OPTIONS } from './languageOptions';
 import { useIsOnline } from '@/lib/sync/hooks';
 
 import { AlertNotice } from './AlertNotice';

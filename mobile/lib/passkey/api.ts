@@ -1,7 +1,7 @@
 import type { Passkey, RegisterPasskeyRequest, SignInMethods } from '@chanjang/core';
 import type { AxiosInstance } from 'axios';
 
-import type { RegistrationOptions, SignInOptions } from './createAuthenticator';
+import type { RegistrationOptions, SignInOptions } from '@/lib/services/createAuthenticator';
 
 export async function fetchSignInMethods(apiClient: AxiosInstance): Promise<SignInMethods> {
   return (await apiClient.get<SignInMethods>('/auth/methods')).data;

@@ -7,10 +7,10 @@ import {
   STORAGE_BUDGET_BYTES,
   type KeyValueStorage,
 } from '@/lib/storage/keyValueStorage';
+import { STORE_DATA_KEYS } from '@/lib/storage/storeDataKeys';
 
 import type { PasteReview } from './pasteReview';
 
-export const PASTE_REVIEWS_KEY = 'paste-reviews';
 const FORMAT_VERSION = 1;
 const MAX_AGE_DAYS = 14;
 
@@ -22,7 +22,7 @@ const storedReviewsSchema = z.object({
 
 /** Returns the member's reviews whose paste or date is at most MAX_AGE_DAYS before `now`. */
 export async function readReviews(storage: KeyValueStorage, memberId: string, now: string): Promise<PasteReview[]> {
-  const storedValue = parseStoredValue(await storage.getItem(PASTE_REVIEWS_KEY), storedReviewsSchema);
+  const storedValue = parseStoredValue(await storage.getItem(STORE_DATA_KEYS.pasteReviews), storedReviewsSchema);
   if (storedValue?.memberId !== memberId) return [];
   const oldestTimestamp = addDaysToTimestamp(now, -MAX_AGE_DAYS);
   return storedValue.reviews.filter(
@@ -37,5 +37,7 @@ export async function writeReviews(
   candidates: PasteReview[],
 ): Promise<void> {
   const reviews = selectWithinBudget(candidates, STORAGE_BUDGET_BYTES.pasteReviews);
-  await storage.multiSet([[PASTE_REVIEWS_KEY, JSON.stringify({ version: FORMAT_VERSION, memberId, reviews })]]);
+  await storage.multiSet([
+    [STORE_DATA_KEYS.pasteReviews, JSON.stringify({ version: FORMAT_VERSION, memberId, reviews })],
+  ]);
 }

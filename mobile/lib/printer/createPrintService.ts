@@ -6,7 +6,7 @@ import { createPrinterStore, type PrinterStore } from '@/store/printerStore';
 import { createPrinterDevice, type PrinterDevice } from './createPrinterDevice';
 import { createPrintQueue, type PrintQueue } from './createPrintQueue';
 import { prepareJob } from './prepareJob';
-import type { PrinterTransport } from './types';
+import type { PrinterTransport } from '@/lib/services/printerTransport';
 
 export type PrintService = { store: PrinterStore; device: PrinterDevice; queue: PrintQueue };
 

@@ -7,7 +7,7 @@ import type { PrinterStore } from '@/store/printerStore';
 
 import { PrinterError } from './errors';
 import { readPrinter, writePrinter, type Printer } from './printerStorage';
-import type { DiscoveredDevice, PrinterConnection, PrinterTransport } from './types';
+import type { DiscoveredDevice, PrinterConnection, PrinterTransport } from '@/lib/services/printerTransport';
 
 export type PrintSlip = (slip: Slip, outputMode?: OutputMode) => Promise<void>;
 

@@ -9,11 +9,11 @@ import {
   throwStorageError,
   type KeyValueStorage,
 } from '@/lib/storage/keyValueStorage';
+import { STORE_DATA_KEYS } from '@/lib/storage/storeDataKeys';
 
 import { PrinterError } from './errors';
 
 const PRINTER_KEY = 'printer';
-export const PRINT_QUEUE_KEY = 'print-queue';
 const FORMAT_VERSION = 1;
 /** About 1,200 jobs. */
 const QUEUE_BUDGET_BYTES = 105_000;
@@ -51,15 +51,15 @@ export async function writePrinter(storage: KeyValueStorage, printer: Printer | 
 }
 
 export async function readJobs(storage: KeyValueStorage, storeId: string): Promise<PrintJob[]> {
-  const text = await storage.getItem(PRINT_QUEUE_KEY).catch(throwStorageError);
+  const text = await storage.getItem(STORE_DATA_KEYS.printQueue).catch(throwStorageError);
   if (text === null) return [];
   const queue = parseStoredValue(text, storedQueueSchema);
-  if (!queue) throw new StorageError(`${PRINT_QUEUE_KEY} is not in format version ${FORMAT_VERSION}.`);
+  if (!queue) throw new StorageError(`${STORE_DATA_KEYS.printQueue} is not in format version ${FORMAT_VERSION}.`);
   return queue.storeId === storeId ? queue.jobs : [];
 }
 
 export async function writeJobs(storage: KeyValueStorage, storeId: string, jobs: PrintJob[]): Promise<void> {
   const text = JSON.stringify({ version: FORMAT_VERSION, storeId, jobs });
   if (countBytes(text) > QUEUE_BUDGET_BYTES) throw new PrinterError('queueFull');
-  await storage.multiSet([[PRINT_QUEUE_KEY, text]]).catch(throwStorageError);
+  await storage.multiSet([[STORE_DATA_KEYS.printQueue, text]]).catch(throwStorageError);
 }

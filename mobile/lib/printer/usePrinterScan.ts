@@ -4,7 +4,7 @@ import { useServices } from '@/lib/services/ServicesProvider';
 
 import { getPrinterErrorCode, type PrinterErrorCode } from './errors';
 import { usePrintService } from './hooks';
-import type { DiscoveredDevice } from './types';
+import type { DiscoveredDevice } from '@/lib/services/printerTransport';
 
 type PrinterScan = {
   status: 'idle' | 'scanning' | 'finished';

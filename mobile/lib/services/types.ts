@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { Authenticator } from '@/lib/passkey/createAuthenticator';
-import type { PrinterTransport } from '@/lib/printer/types';
+import type { Authenticator } from './createAuthenticator';
+import type { PrinterTransport } from './printerTransport';
 
 type StreamingFetch = (
   url: string,

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AuthenticatorEmulator, PasskeysCredentialsMemoryRepository, WebAuthnEmulator } from 'nid-webauthn-emulator';
 
 import { TOKEN_KEY } from '@/lib/auth/sessionStorage';
-import { createAuthenticator } from '@/lib/passkey/createAuthenticator';
+import { createAuthenticator } from '@/lib/services/createAuthenticator';
 
 import { createShop, createUser, renderApp } from '../flow';
 import { fillField, pressButton, pressControl } from '../interactions';

@@ -2,7 +2,7 @@ import { ScanMode, type BleManager } from 'react-native-ble-plx';
 
 import { systemClock, type CancelTimer } from '@/lib/clock/clock';
 
-import type { DiscoveredDevice, PrinterTransport } from '../types';
+import type { DiscoveredDevice, PrinterTransport } from '@/lib/services/printerTransport';
 import { assertPoweredOn, requestAndroidPermissions } from './bluetoothAccess';
 import { isPrinterService } from './characteristics';
 import { openBleConnection } from './openBleConnection';

@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 import type { Characteristic } from 'react-native-ble-plx';
 
-import type { PrinterConnection } from '../types';
+import type { PrinterConnection } from '@/lib/services/printerTransport';
 import { waitInForeground } from './waitInForeground';
 
 const STATUS_TIMEOUT_MS = 500;

@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import { ConnectionPriority, type BleManager, type Characteristic } from 'react-native-ble-plx';
 
 import { PrinterError } from '../errors';
-import type { PrinterConnection } from '../types';
+import type { PrinterConnection } from '@/lib/services/printerTransport';
 import { selectCharacteristics, type PrinterCharacteristics } from './characteristics';
 import { monitorPaperStatus } from './monitorPaperStatus';
 import { toPrinterError } from './toPrinterError';

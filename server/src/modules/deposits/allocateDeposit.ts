@@ -10,7 +10,7 @@ import {
   type AllocationRequest,
 } from '@chanjang/core';
 import { sql, type RawBuilder } from 'kysely';
-import { changePrepaidBalance } from '../customers/changePrepaidBalance';
+import { changePrepaidBalance } from '../customerDirectory/changePrepaidBalance';
 import { getCustomer } from '../customers/queries';
 import { changeOrder } from '../orders/changeOrder';
 import { getOrder } from '../orders/queries';

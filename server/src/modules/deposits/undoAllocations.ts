@@ -1,5 +1,5 @@
 import { canVoidEntry, DomainError } from '@chanjang/core';
-import { voidPrepaidEntry } from '../customers/changePrepaidBalance';
+import { voidPrepaidEntry } from '../customerDirectory/changePrepaidBalance';
 import { voidOrderEntry } from '../orders/moneyEntries';
 import type { MutationContext } from '../sync/executeMutation';
 import { deleteAllocations } from './allocationRows';

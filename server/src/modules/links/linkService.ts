@@ -5,11 +5,12 @@ import { createDistinctValueLimit } from '../../distinctValueLimit';
 import { getMenu } from '../menus/queries';
 import { listOpenMenuIds } from '../menus/scheduleQueries';
 import type { NumberedOrder } from '../orders/queries';
+import { getLink, type OrderLink } from '../stores/linkQueries';
 import { getStore } from '../stores/queries';
 import { runStoreTransaction } from '../stores/storeTransaction';
 import { batchByKey } from './batchByKey';
 import { placeLinkOrders, type LinkSubmission } from './placeLinkOrders';
-import { getLink, listPublicDishes, type OrderLink, type PublicDish } from './queries';
+import { listPublicDishes, type PublicDish } from './queries';
 
 /** 50 orders of 100 lines stay below PostgreSQL's limit of 65,535 parameters in one statement. */
 const MAX_ORDERS_PER_TRANSACTION = 50;

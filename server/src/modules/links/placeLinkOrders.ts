@@ -21,9 +21,10 @@ import { insertCustomers, listCustomersByPhone } from '../customers/queries';
 import { getMenu } from '../menus/queries';
 import { getOrder, type NumberedOrder } from '../orders/queries';
 import { saveNewOrders } from '../orders/saveOrders';
+import type { MenuLink } from '../stores/linkQueries';
 import type { StoreContext } from '../stores/storeTransaction';
 import { openIdempotencyLog, type IdempotencyKey, type WriteResult } from '../sync/idempotency';
-import { countLinkOrders, type MenuLink } from './queries';
+import { countLinkOrders } from './queries';
 
 export type LinkSubmission = {
   request: LinkOrderRequest;

@@ -3,7 +3,7 @@ import { DomainError, generateLinkToken, type Menu } from '@chanjang/core';
 import { getMenu } from '../menus/queries';
 import { saveMenu } from '../menus/saveMenu';
 import type { StoreContext } from '../stores/storeTransaction';
-import { addLink, revokeLinks } from './queries';
+import { addLink, revokeLinks } from '../stores/linkQueries';
 
 export async function replaceStoreLink(
   { transaction, store, publishChange }: StoreContext,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DomainError, toBusinessDate, type Menu, type MenuChanges, type WithItemIds } from '@chanjang/core';
 import type { Executor } from '../../database/connection';
-import { addLink } from '../links/queries';
+import { addLink } from '../stores/linkQueries';
 import type { StoreContext } from '../stores/storeTransaction';
 import { findItemWithOrders, listDeletedItemIds, markItemsDeleted, upsertMenuItems } from './itemQueries';
 import { upsertMenuRow } from './queries';

@@ -12,7 +12,7 @@ import {
   type CreateDueOrdersRequest,
   type StandingOrder,
 } from '@chanjang/core';
-import { addLink } from '../links/queries';
+import { addLink } from '../stores/linkQueries';
 import { getMenuDay } from '../menus/queries';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';

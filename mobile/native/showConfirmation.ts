@@ -1,0 +1,19 @@
+import { Alert } from 'react-native';
+
+import type { Confirmation } from '@/lib/services/types';
+
+export function showConfirmation(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
+
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
