@@ -16,3 +16,13 @@ it.each([
 
   expect(paths[path].post.security).toEqual(expectedSecurity);
 });
+
+it('gives every route a summary', async () => {
+  const { paths } = await guest.get('/openapi.json');
+
+  const routes = Object.entries(paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([method, { summary }]) => ({ method, path, summary })),
+  );
+
+  expect(routes.filter(({ summary }) => !summary)).toEqual([]);
+});

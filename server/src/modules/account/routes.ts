@@ -66,13 +66,15 @@ export function registerAccountRoutes(app: App): void {
 
   app.get('/me', {
     config: { access: 'user' },
-    schema: { response: { 200: accountSchema } },
+    schema: {
+summary: "Get the signed-in user, their membership and their store", response: { 200: accountSchema } },
     handler: (request) => getAccount(dependencies, getSession(request)),
   });
 
   app.delete('/me', {
     config: { access: 'user' },
-    schema: { querystring: deleteAccountRequestSchema, response: { 200: z.object({}) } },
+    schema: {
+summary: "Delete the account, and the store if the user owns it", querystring: deleteAccountRequestSchema, response: { 200: z.object({}) } },
     async handler(request) {
       await deleteAccount(dependencies, getSession(request), request.query.storeName);
       return {};
@@ -81,7 +83,8 @@ export function registerAccountRoutes(app: App): void {
 
   app.delete('/auth/session', {
     config: { access: 'user' },
-    schema: { response: { 200: z.object({}) } },
+    schema: {
+summary: "Sign out", response: { 200: z.object({}) } },
     async handler(request) {
       await signOut(dependencies.database, getSession(request));
       return {};

@@ -35,12 +35,14 @@ export function registerCustomerRoutes(app: App): void {
   const response = { 200: customerSchema };
 
   app.get('/customers', {
-    schema: { querystring: customerListQuerySchema, response: { 200: customerListSchema } },
+    schema: {
+summary: "List or search customers", querystring: customerListQuerySchema, response: { 200: customerListSchema } },
     handler: (request) => listCustomers(database, getMember(request).storeId, request.query),
   });
 
   app.get('/customers/:id', {
-    schema: { params: idParamsSchema, response },
+    schema: {
+summary: "Get a customer", params: idParamsSchema, response },
     async handler(request) {
       const customer = await getCustomer(database, getMember(request).storeId, request.params.id);
       if (customer.status === 'deleted') throw new DomainError('not_found');
@@ -50,6 +52,7 @@ export function registerCustomerRoutes(app: App): void {
 
   app.get('/customers/:id/orders', {
     schema: {
+summary: "List the orders of a customer",
       params: idParamsSchema,
       querystring: z.object({ limit: pageLimitSchema, cursor: idSchema.optional() }),
       response: { 200: orderListSchema },
@@ -59,6 +62,7 @@ export function registerCustomerRoutes(app: App): void {
 
   app.get('/customers/:id/prepaid-entries', {
     schema: {
+summary: "List the prepaid ledger of a customer",
       params: idParamsSchema,
       querystring: z.object({ limit: pageLimitSchema, cursor: z.coerce.number().int().optional() }),
       response: { 200: ledgerPageSchema },
@@ -67,12 +71,14 @@ export function registerCustomerRoutes(app: App): void {
   });
 
   app.get('/customers/:id/most-ordered-items', {
-    schema: { params: idParamsSchema, response: { 200: mostOrderedItemsSchema } },
+    schema: {
+summary: "List the items that a customer has ordered most", params: idParamsSchema, response: { 200: mostOrderedItemsSchema } },
     handler: (request) => listMostOrderedItems(database, getMember(request).storeId, request.params.id),
   });
 
   app.post('/customers', {
-    schema: { body: createCustomerRequestSchema, response },
+    schema: {
+summary: "Create a customer", body: createCustomerRequestSchema, response },
     handler: (request) => executeMutation(request, (context) => createCustomer(context, request.body), getCustomer),
   });
 
@@ -93,14 +99,16 @@ export function registerCustomerRoutes(app: App): void {
 
   app.delete('/customers/:id', {
     config: { access: 'owner' },
-    schema: { params: idParamsSchema, response },
+    schema: {
+summary: "Delete a customer, or anonymize one who has orders", params: idParamsSchema, response },
     handler: (request) =>
       executeMutation(request, (context) => removeCustomer(context, request.params.id), getCustomer),
   });
 
   app.post('/customers/:id/merge', {
     config: { access: 'owner' },
-    schema: { params: idParamsSchema, body: z.object({ sourceId: idSchema }), response },
+    schema: {
+summary: "Merge the customer sourceId into this one", params: idParamsSchema, body: z.object({ sourceId: idSchema }), response },
     handler: (request) =>
       executeMutation(
         request,

@@ -21,13 +21,15 @@ export function registerPublicPasskeyRoutes(app: App): void {
   const { config } = app.dependencies;
 
   app.get('/auth/methods', {
-    schema: { response: { 200: signInMethodsSchema } },
+    schema: {
+summary: "List the available sign-in methods", response: { 200: signInMethodsSchema } },
     handler: async () => ({ passkeyPlatforms: listPasskeyPlatforms(config) }),
   });
 
   app.post('/auth/passkey-options', {
     config: { rateLimit: RATE_LIMITS.signInAttempt },
-    schema: { response: OPTIONS_RESPONSE },
+    schema: {
+summary: "Create a challenge for signing in with a passkey", response: OPTIONS_RESPONSE },
     handler: () => createSignInOptions(app.dependencies),
   });
 
@@ -58,26 +60,30 @@ export function registerPasskeyRoutes(app: App): void {
 
   app.get('/passkeys', {
     config: { access: 'user' },
-    schema: { response: { 200: passkeyListSchema } },
+    schema: {
+summary: "List the passkeys of the user", response: { 200: passkeyListSchema } },
     handler: async (request) =>
       passkeyListSchema.parse({ passkeys: await listPasskeys(dependencies.database, getSession(request).user.id) }),
   });
 
   app.post('/passkeys/options', {
     config: { access: 'user' },
-    schema: { response: OPTIONS_RESPONSE },
+    schema: {
+summary: "Create a challenge for registering a passkey", response: OPTIONS_RESPONSE },
     handler: (request) => createRegistrationOptions(dependencies, getSession(request)),
   });
 
   app.post('/passkeys', {
     config: { access: 'user' },
-    schema: { body: registerPasskeyRequestSchema, response: { 200: passkeySchema } },
+    schema: {
+summary: "Register a passkey", body: registerPasskeyRequestSchema, response: { 200: passkeySchema } },
     handler: (request) => registerPasskey(dependencies, getSession(request), request.body),
   });
 
   app.delete('/passkeys/:id', {
     config: { access: 'user' },
-    schema: { params: idParamsSchema, response: ID_RESPONSE },
+    schema: {
+summary: "Delete a passkey", params: idParamsSchema, response: ID_RESPONSE },
     handler: (request) => deletePasskey(dependencies.database, getSession(request).user.id, request.params.id),
   });
 }
