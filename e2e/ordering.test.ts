@@ -48,7 +48,7 @@ for (const javaScriptEnabled of [true, false]) {
       await expect(orderPage.getQtyField()).toHaveValue('1');
     });
 
-    test('refuses a page loaded before the cutoff and submitted after it', async ({ shop, orderPage }) => {
+    test('rejects a page loaded before the cutoff and submitted after it', async ({ shop, orderPage }) => {
       await orderPage.fillOrder(await shop.openMenuDay({ cutoffAt: '2999-01-01T00:00:00Z' }));
       await shop.openMenuDay({ items: [], cutoffAt: shop.store.createdAt });
 
@@ -75,7 +75,7 @@ for (const javaScriptEnabled of [true, false]) {
       expect(await shop.listOrders()).toMatchObject([{ total: 14_000 }]);
     });
 
-    test('refuses a delivery fee that changed while the form was open', async ({ shop, orderPage }) => {
+    test('rejects a delivery fee that changed while the form was open', async ({ shop, orderPage }) => {
       await orderPage.fillOrder(await shop.openMenuDay());
       await orderPage.chooseDelivery();
       await shop.updateStore({ defaultDeliveryFee: 3000 });

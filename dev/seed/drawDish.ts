@@ -10,9 +10,15 @@ const SHAPES = {
     '<ellipse rx="10" ry="8" fill="currentColor" stroke="#0002" stroke-width=".6"/><ellipse rx="5" ry="3.5" fill="#fff4"/>',
 };
 
-type Look = { pattern: RegExp; shape: keyof typeof SHAPES; pieceCount: number; sauce: string; colors: string[] };
+type DrawingStyle = {
+  pattern: RegExp;
+  shape: keyof typeof SHAPES;
+  pieceCount: number;
+  sauce: string;
+  colors: string[];
+};
 
-const DEFAULT_LOOK: Look = {
+const DEFAULT_STYLE: DrawingStyle = {
   pattern: /./,
   shape: 'strip',
   pieceCount: 90,
@@ -20,7 +26,7 @@ const DEFAULT_LOOK: Look = {
   colors: ['#b9854a', '#d2a566', '#a06c35', '#e8862e', '#5d9440'],
 };
 
-const LOOKS: Look[] = [
+const DRAWING_STYLES: DrawingStyle[] = [
   {
     pattern: /찌개|육개장|탕/,
     shape: 'cube',
@@ -87,7 +93,8 @@ function drawSpiral(count: number, radius: number, drawElement: (index: number) 
 
 /** Returns an SVG drawing of a bowl from above. The same name always gives the same drawing. */
 function drawDish(name: string): string {
-  const { shape, pieceCount, sauce, colors } = LOOKS.find(({ pattern }) => pattern.test(name)) ?? DEFAULT_LOOK;
+  const { shape, pieceCount, sauce, colors } =
+    DRAWING_STYLES.find(({ pattern }) => pattern.test(name)) ?? DEFAULT_STYLE;
   const getRandomByte = (index: number): number => hash('sha256', `${name}/${index}`, 'buffer').readUInt8();
   const pieces = drawSpiral(
     pieceCount,

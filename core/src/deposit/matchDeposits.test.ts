@@ -29,7 +29,7 @@ function buildTransfer(number, amount, at = TIME) {
   return { customerId: 'han', order: number && buildOrder(number, 0), amount, at };
 }
 
-const NAMESAKE = buildCustomer({ id: 'namesake', phone: '01000005678', address: null });
+const SAME_NAME_CUSTOMER = buildCustomer({ id: 'sameName', phone: '01000005678', address: null });
 
 /** Returns the suggestions for `deposit`. By default, 한솔비 owes 12,000 won on order 1. */
 function suggestMatches(deposit, { otherDeposits = [], ...fields } = {}) {
@@ -75,20 +75,22 @@ describe('a certain match', () => {
     expect(listReasons(buildDeposit('한솔비', amount), { orders })).toEqual([expected]);
   });
 
-  it('is not prevented by a namesake who owes nothing', () => {
-    expect(listReasons(buildDeposit('한솔비'), { customers: [buildCustomer(), NAMESAKE] })[0]).toBe('exact 1');
+  it('is not prevented by a same-name customer who owes nothing', () => {
+    expect(listReasons(buildDeposit('한솔비'), { customers: [buildCustomer(), SAME_NAME_CUSTOMER] })[0]).toBe(
+      'exact 1',
+    );
   });
 
-  it('tells namesakes apart by appended digits', () => {
-    const customers = [buildCustomer(), NAMESAKE];
-    const orders = [buildOrder(1, 12_000), buildOrder(2, 12_000, { customerId: 'namesake' })];
+  it('tells same-name customers apart by appended digits', () => {
+    const customers = [buildCustomer(), SAME_NAME_CUSTOMER];
+    const orders = [buildOrder(1, 12_000), buildOrder(2, 12_000, { customerId: 'sameName' })];
 
     expect(listReasons(buildDeposit('한솔비5678'), { customers, orders })[0]).toBe('exact 2');
   });
 
-  it("is not prevented by a namesake's deposit with other digits", () => {
-    const customers = [buildCustomer(), NAMESAKE];
-    const orders = [buildOrder(1, 12_000), buildOrder(2, 12_000, { customerId: 'namesake' })];
+  it('is not prevented by the deposit of a same-name customer with other digits', () => {
+    const customers = [buildCustomer(), SAME_NAME_CUSTOMER];
+    const orders = [buildOrder(1, 12_000), buildOrder(2, 12_000, { customerId: 'sameName' })];
     const otherDeposits = [buildDeposit('한솔비1234', 12_000, { id: 'second' })];
 
     expect(listReasons(buildDeposit('한솔비5678'), { customers, orders, otherDeposits })[0]).toBe('exact 2');
@@ -108,9 +110,9 @@ describe('a certain match', () => {
 });
 
 describe('an uncertain match', () => {
-  it('is made for namesakes who both owe money', () => {
-    const customers = [buildCustomer(), NAMESAKE];
-    const orders = [buildOrder(1, 12_000), buildOrder(2, 30_000, { customerId: 'namesake' })];
+  it('is made for same-name customers who both owe money', () => {
+    const customers = [buildCustomer(), SAME_NAME_CUSTOMER];
+    const orders = [buildOrder(1, 12_000), buildOrder(2, 30_000, { customerId: 'sameName' })];
 
     expect(listReasons(buildDeposit('한솔비'), { customers, orders })).toEqual([
       'several_customers 1',
@@ -144,8 +146,11 @@ describe('an uncertain match', () => {
   });
 
   it("is made for a whole name that can be another customer's truncated name", () => {
-    const customers = [buildCustomer({ name: '한빛건설총무팀' }), { ...NAMESAKE, name: '한빛건설총무팀2공장' }];
-    const orders = [buildOrder(1, 12_000), buildOrder(2, 12_000, { customerId: 'namesake' })];
+    const customers = [
+      buildCustomer({ name: '한빛건설총무팀' }),
+      { ...SAME_NAME_CUSTOMER, name: '한빛건설총무팀2공장' },
+    ];
+    const orders = [buildOrder(1, 12_000), buildOrder(2, 12_000, { customerId: 'sameName' })];
 
     expect(listReasons(buildDeposit('한빛건설총무팀'), { customers, orders })[0]).toBe('several_customers 1');
   });

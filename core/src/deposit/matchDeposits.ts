@@ -50,7 +50,7 @@ function getFitReason(candidate: Candidate, deposit: UnmatchedDeposit): Suggesti
   return canBeRecorded ? 'other_recorded_amount' : candidate.fit;
 }
 
-/** Returns 'exact' only for a certain match, and otherwise the first cause of doubt. */
+/** Returns 'exact' only for a certain match, and otherwise the first cause of uncertainty. */
 function getReason(ranked: RankedCandidate, match: PayerMatch, isClaimedByOther: boolean): SuggestionReason {
   const { candidate, evidence, dayCount } = ranked;
   if (evidence !== 'name') return evidence;

@@ -11,7 +11,7 @@ import { splitItemName, toSizeKey } from './sizes';
 type ItemInput = { id: string; category?: string | null; origin?: string | null };
 
 type LinkContext = { entities: CatalogReader; isSavedOffline: boolean };
-type Link = { dish: Dish; sizeLabel: string | null };
+type DishReference = { dish: Dish; sizeLabel: string | null };
 
 function addSize(dish: Dish, item: MenuItem, sizeLabel: string): Dish {
   if (findSize(dish, sizeLabel) || dish.sizes.length >= LIMITS.sizesPerDish) return dish;
@@ -49,7 +49,7 @@ function getSizeLabel(dish: Dish, item: MenuItem): string | null {
   return findSize(dish, sizeLabel)?.label ?? sizeLabel;
 }
 
-function findLink(catalog: Catalog, item: MenuItem, isSavedOffline: boolean): Link | undefined {
+function findDishReference(catalog: Catalog, item: MenuItem, isSavedOffline: boolean): DishReference | undefined {
   const namedDish = item.dishId === null ? undefined : catalog.findById(item.dishId);
   if (namedDish) return { dish: namedDish, sizeLabel: getSizeLabel(namedDish, item) };
   // An offline device may have created a dish whose name the server already had under another id.
@@ -62,7 +62,11 @@ function findLink(catalog: Catalog, item: MenuItem, isSavedOffline: boolean): Li
 }
 
 /** Returns `dish` itself unless a value changes, so that copying a menu rewrites no dish. */
-function followItem({ dish, sizeLabel }: Link, { price, closingQty, description }: MenuItem, date: string): Dish {
+function followItem(
+  { dish, sizeLabel }: DishReference,
+  { price, closingQty, description }: MenuItem,
+  date: string,
+): Dish {
   const usualValues = sizeLabel === null ? dish : findSize(dish, sizeLabel);
   if (!usualValues || !dish.followsMenus || date < (dish.followedDate ?? date)) return dish;
   const isEqual = usualValues.price === price && usualValues.closingQty === closingQty;
@@ -105,7 +109,7 @@ export function linkDishes(
   const items = menu.items.map((item) => {
     const input = inputsById.get(item.id);
     if (!input) return item;
-    const link = findLink(catalog, item, isSavedOffline);
+    const link = findDishReference(catalog, item, isSavedOffline);
     if (!link) return { ...item, dishId: null };
 
     const dish = menu.kind === 'day' ? followItem(link, item, menu.date) : link.dish;

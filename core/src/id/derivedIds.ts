@@ -42,7 +42,7 @@ export function deriveRepeatKey(messageKey: string): string {
   return deriveId(messageKey, 'repeat');
 }
 
-/** The id of a customer that a pasted thread creates. menuId keeps a later namesake from reusing it. */
+/** The id of a customer that a pasted thread creates. menuId keeps a later same-name customer from reusing it. */
 export function deriveSenderCustomerId(menuId: string, nameKey: string, phone: string): string {
   return deriveId(menuId, 'customer', phone, nameKey);
 }

@@ -9,7 +9,7 @@ import { useDepositLabels } from '@/lib/deposit/useDepositLabels';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { joinDetails } from '@/lib/text/joinDetails';
 
-/** The end of the phone number tells namesakes apart. */
+/** The end of the phone number tells same-name customers apart. */
 const PHONE_DIGIT_COUNT = 4;
 
 type SuggestionRowProps = {

@@ -19,7 +19,7 @@ export function DeleteItemButton({ menu, item, onDone }: DeleteItemButtonProps):
   const dispatchMutation = useDispatchMutation();
   const { submitMutation, submitError } = useSubmitMutation();
   const [isRequested, setIsRequested] = useState(false);
-  // orderedQty omits cancelled orders, for which the server also refuses.
+  // orderedQty omits cancelled orders, which also make the server reject a deletion.
   const hasOrders = item.orderedQty > 0 || (submitError instanceof ApiError && submitError.code === 'item_has_orders');
 
   async function deleteItem(): Promise<void> {

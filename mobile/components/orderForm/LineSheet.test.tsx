@@ -40,7 +40,7 @@ it('submits a typed 0', async () => {
   await waitFor(() => expect(onChange).toHaveBeenCalledWith(0, DEFAULT_LINE_OPTIONS));
 });
 
-it('refuses a quantity of 1.5 and points to the price and note', async () => {
+it('rejects a quantity of 1.5 and points to the price and note', async () => {
   const onChange = renderLineSheet();
 
   await fillField('Quantity', '1.5');
@@ -59,7 +59,7 @@ it('adds an item that was not ordered when it is given free', async () => {
   await waitFor(() => expect(onChange).toHaveBeenCalledWith(2, { ...DEFAULT_LINE_OPTIONS, freeQty: 2 }));
 });
 
-it('refuses more free units than the typed quantity', async () => {
+it('rejects more free units than the typed quantity', async () => {
   renderLineSheet({ isQtyFirst: false });
 
   await fillField('Quantity', '1');

@@ -11,7 +11,7 @@ export function listPriceGroups(items: MenuItem[]): PriceGroup[] {
     .filter(({ itemIds }) => itemIds.length > 1);
 }
 
-/** Also refuses a price at which no choice of `items` saves anything, which is usually a typing mistake. */
+/** Also rejects a price at which no choice of `items` saves anything, which is usually a typing mistake. */
 export function createBundleFormSchema(items: MenuItem[]): z.ZodType<Bundle, Bundle> {
   function hasSavings({ qty, price, menuItemIds }: Bundle): boolean {
     return (

@@ -22,7 +22,7 @@ export function buildOrderAgainInput(
 ): { input: OrderInput; missingNames: string[] } {
   const order = omitOneTimeFields(sourceOrder);
   const { matchedLines, missingNames } = matchLinesByName(order.lines, menuItems);
-  // A staff order spends the prepaid balance, so a customer whose identity is in doubt must be chosen again.
+  // A staff order spends the prepaid balance, so a customer whose identity is unverified must be chosen again.
   const customerId = order.hasCustomerMismatch ? null : order.customerId;
   return { input: convertOrderToInput({ ...order, customerId, lines: matchedLines }), missingNames };
 }

@@ -57,9 +57,9 @@ it('makes no wrong certain match', () => {
 });
 
 it('asks on the first day only where the rule cannot decide', () => {
-  expect(countQuestionsByHabit(firstDay)).toEqual({ relative: 7, nonCustomer: 4, short: 4, namesake: 3 });
+  expect(countQuestionsByHabit(firstDay)).toEqual({ relative: 7, nonCustomer: 4, short: 4, sameName: 3 });
 });
 
 it('asks on the second day about no relative or non-customer again', () => {
-  expect(countQuestionsByHabit(secondDay)).toEqual({ short: 4, namesake: 3 });
+  expect(countQuestionsByHabit(secondDay)).toEqual({ short: 4, sameName: 3 });
 });

@@ -15,8 +15,8 @@ const HABIT_COUNTS = {
   relative: 7,
   combined: 6,
   short: 4,
-  namesake: 3,
-  namesakeWithDigits: 3,
+  sameName: 3,
+  sameNameWithDigits: 3,
 };
 const HABITS = Object.entries(HABIT_COUNTS).flatMap(([habit, count]) => Array(count).fill(habit));
 
@@ -29,12 +29,12 @@ function buildName(givenNames, index) {
 export function generateCustomers() {
   return Array.from({ length: CUSTOMER_COUNT }, (_, index) => {
     const habit = HABITS[index] ?? 'cash';
-    // A namesake has the name of a customer who pays in cash.
-    const name = buildName(CUSTOMER_NAMES, habit.startsWith('namesake') ? index + HABITS.length : index);
+    // A same-name customer has the name of a customer who pays in cash.
+    const name = buildName(CUSTOMER_NAMES, habit.startsWith('sameName') ? index + HABITS.length : index);
     const phone = `0105000${7000 + index}`;
     const payerNames = {
       phoneDigits: name + phone.slice(-4),
-      namesakeWithDigits: `${name} ${phone.slice(-4)}`,
+      sameNameWithDigits: `${name} ${phone.slice(-4)}`,
       unitDigits: `${name}${101 + index}호`,
       relative: buildName(RELATIVE_NAMES, index),
       declaredRelative: buildName(RELATIVE_NAMES, index),

@@ -57,11 +57,11 @@ describe('anonymizing a customer', () => {
     expect(JSON.stringify(rows)).not.toMatch(/박철수|한솔비/);
   });
 
-  it('keeps the name on an unmatched deposit that a namesake may have sent', async () => {
+  it('keeps the name on an unmatched deposit that a same-name customer may have sent', async () => {
     const shop = await createOwedShop();
-    const namesake = await shop.createCustomer({ name: '한솔비' });
+    const sameNameCustomer = await shop.createCustomer({ name: '한솔비' });
 
-    await shop.owner.delete(`/customers/${namesake.id}`);
+    await shop.owner.delete(`/customers/${sameNameCustomer.id}`);
 
     expect((await shop.getDeposit(shop.deposit)).payerName).toBe('한솔비');
   });

@@ -27,7 +27,7 @@ it('replaces the list of bundles', async () => {
   expect((await saveMenuDay({ bundles })).body.bundles).toEqual(bundles);
 });
 
-it('refuses an item in two bundles', async () => {
+it('rejects an item in two bundles', async () => {
   const { saveMenuDay, bundle } = await createBundleShop();
 
   const response = await saveMenuDay({ bundles: [bundle, { ...bundle, qty: 2 }] });
@@ -35,7 +35,7 @@ it('refuses an item in two bundles', async () => {
   expect(response.body.message).toBe('bundles: An item can be in only one bundle');
 });
 
-it('refuses an item that is not on the menu', async () => {
+it('rejects an item that is not on the menu', async () => {
   const { saveMenuDay, bundle } = await createBundleShop();
 
   const response = await saveMenuDay({ bundles: [{ ...bundle, menuItemIds: [randomUUID()] }] });

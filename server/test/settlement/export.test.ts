@@ -78,10 +78,10 @@ const orderArbitrary = fc.record({
   fulfilment: fc.constantFrom('pickup', 'delivery'),
   manualDiscount: fc.nat(1000),
   amount: fc.integer({ min: 1, max: 2000 }),
-  outcome: fc.constantFrom('edited', 'cancelled', 'paymentVoided', 'corrected', 'lineCorrected'),
+  operation: fc.constantFrom('edited', 'cancelled', 'paymentVoided', 'corrected', 'lineCorrected'),
 });
 
-async function createRandomOrder(shop, menuDay, { quantities, firstLineOptions, amount, outcome, ...fields }) {
+async function createRandomOrder(shop, menuDay, { quantities, firstLineOptions, amount, operation, ...fields }) {
   const lines = quantities.map((qty, index) => ({ menuItemId: menuDay.items[index].id, qty }));
   const firstUnit = { ...lines[0], qty: 1 };
   const order = await shop.createOrder(menuDay, {
@@ -92,11 +92,11 @@ async function createRandomOrder(shop, menuDay, { quantities, firstLineOptions, 
   const path = `/orders/${order.id}`;
   const { payments } = await shop.owner.post(`${path}/payments`, { amount: order.total, method: 'transfer' });
 
-  if (outcome === 'edited') return shop.owner.patch(path, { lines: [firstUnit] });
-  if (outcome === 'cancelled') return shop.owner.patch(`${path}/status`, { status: 'cancelled' });
-  if (outcome === 'paymentVoided') return shop.owner.delete(`${path}/payments/${payments[0].id}`);
+  if (operation === 'edited') return shop.owner.patch(path, { lines: [firstUnit] });
+  if (operation === 'cancelled') return shop.owner.patch(`${path}/status`, { status: 'cancelled' });
+  if (operation === 'paymentVoided') return shop.owner.delete(`${path}/payments/${payments[0].id}`);
   await completeOrder(shop.owner, order);
-  const correctedLines = outcome === 'lineCorrected' ? [firstUnit] : [];
+  const correctedLines = operation === 'lineCorrected' ? [firstUnit] : [];
   return shop.owner.post(`${path}/corrections`, {
     amount,
     reason: 'Spoiled',

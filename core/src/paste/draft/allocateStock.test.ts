@@ -4,8 +4,8 @@ import { allocateStock } from './allocateStock';
 /** Allocates 5 remaining portions to one draft for each of `quantities`. */
 function listShortages(quantities) {
   const item = { id: 'japchae', name: '잡채', closingQty: 8, orderedQty: 3, movedQty: 0, soldOut: false };
-  const drafts = quantities.map((qty, position) => ({
-    messageKey: `message-${position + 1}`,
+  const drafts = quantities.map((qty, index) => ({
+    messageKey: `message-${index + 1}`,
     lines: [{ menuItemId: 'japchae', qty }],
   }));
   return Object.fromEntries(allocateStock(drafts, [item]));

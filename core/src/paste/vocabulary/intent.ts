@@ -34,7 +34,7 @@ export const INFORMATION_QUESTION =
 export const WISH =
   /(?<!알려 ?|끝내)(?:주[세셔]요|줘)|주이소|부탁|[할살을킬갈볼][게께래]|싶[어습은]|원[해합]|필요|(?:주문|신청|예약)(?:했[어습]|[할합해이요넣드])|추가|저[도두](?:요|(?![가-힣]| [가-힣]{2}))|(?:같이|함께|[^ ]도)요|깜[빡박]|빠[뜨트]|빼먹|\b(?:want|need)\b/;
 
-// The patterns in this section find words that put a well-formed order in doubt.
+// The patterns in this section find words that make a well-formed order ambiguous.
 
 /** Cancels or replaces an earlier order. */
 export const CHANGE = joinPatterns([

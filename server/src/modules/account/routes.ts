@@ -67,14 +67,19 @@ export function registerAccountRoutes(app: App): void {
   app.get('/me', {
     config: { access: 'user' },
     schema: {
-summary: "Get the signed-in user, their membership and their store", response: { 200: accountSchema } },
+      summary: 'Get the signed-in user, their membership and their store',
+      response: { 200: accountSchema },
+    },
     handler: (request) => getAccount(dependencies, getSession(request)),
   });
 
   app.delete('/me', {
     config: { access: 'user' },
     schema: {
-summary: "Delete the account, and the store if the user owns it", querystring: deleteAccountRequestSchema, response: { 200: z.object({}) } },
+      summary: 'Delete the account, and the store if the user owns it',
+      querystring: deleteAccountRequestSchema,
+      response: { 200: z.object({}) },
+    },
     async handler(request) {
       await deleteAccount(dependencies, getSession(request), request.query.storeName);
       return {};
@@ -84,7 +89,9 @@ summary: "Delete the account, and the store if the user owns it", querystring: d
   app.delete('/auth/session', {
     config: { access: 'user' },
     schema: {
-summary: "Sign out", response: { 200: z.object({}) } },
+      summary: 'Sign out',
+      response: { 200: z.object({}) },
+    },
     async handler(request) {
       await signOut(dependencies.database, getSession(request));
       return {};

@@ -36,13 +36,19 @@ export function registerCustomerRoutes(app: App): void {
 
   app.get('/customers', {
     schema: {
-summary: "List or search customers", querystring: customerListQuerySchema, response: { 200: customerListSchema } },
+      summary: 'List or search customers',
+      querystring: customerListQuerySchema,
+      response: { 200: customerListSchema },
+    },
     handler: (request) => listCustomers(database, getMember(request).storeId, request.query),
   });
 
   app.get('/customers/:id', {
     schema: {
-summary: "Get a customer", params: idParamsSchema, response },
+      summary: 'Get a customer',
+      params: idParamsSchema,
+      response,
+    },
     async handler(request) {
       const customer = await getCustomer(database, getMember(request).storeId, request.params.id);
       if (customer.status === 'deleted') throw new DomainError('not_found');
@@ -52,7 +58,7 @@ summary: "Get a customer", params: idParamsSchema, response },
 
   app.get('/customers/:id/orders', {
     schema: {
-summary: "List the orders of a customer",
+      summary: 'List the orders of a customer',
       params: idParamsSchema,
       querystring: z.object({ limit: pageLimitSchema, cursor: idSchema.optional() }),
       response: { 200: orderListSchema },
@@ -62,7 +68,7 @@ summary: "List the orders of a customer",
 
   app.get('/customers/:id/prepaid-entries', {
     schema: {
-summary: "List the prepaid ledger of a customer",
+      summary: 'List the prepaid ledger of a customer',
       params: idParamsSchema,
       querystring: z.object({ limit: pageLimitSchema, cursor: z.coerce.number().int().optional() }),
       response: { 200: ledgerPageSchema },
@@ -72,13 +78,19 @@ summary: "List the prepaid ledger of a customer",
 
   app.get('/customers/:id/most-ordered-items', {
     schema: {
-summary: "List the items that a customer has ordered most", params: idParamsSchema, response: { 200: mostOrderedItemsSchema } },
+      summary: 'List the items that a customer has ordered most',
+      params: idParamsSchema,
+      response: { 200: mostOrderedItemsSchema },
+    },
     handler: (request) => listMostOrderedItems(database, getMember(request).storeId, request.params.id),
   });
 
   app.post('/customers', {
     schema: {
-summary: "Create a customer", body: createCustomerRequestSchema, response },
+      summary: 'Create a customer',
+      body: createCustomerRequestSchema,
+      response,
+    },
     handler: (request) => executeMutation(request, (context) => createCustomer(context, request.body), getCustomer),
   });
 
@@ -100,7 +112,10 @@ summary: "Create a customer", body: createCustomerRequestSchema, response },
   app.delete('/customers/:id', {
     config: { access: 'owner' },
     schema: {
-summary: "Delete a customer, or anonymize one who has orders", params: idParamsSchema, response },
+      summary: 'Delete a customer, or anonymize one who has orders',
+      params: idParamsSchema,
+      response,
+    },
     handler: (request) =>
       executeMutation(request, (context) => removeCustomer(context, request.params.id), getCustomer),
   });
@@ -108,7 +123,11 @@ summary: "Delete a customer, or anonymize one who has orders", params: idParamsS
   app.post('/customers/:id/merge', {
     config: { access: 'owner' },
     schema: {
-summary: "Merge the customer sourceId into this one", params: idParamsSchema, body: z.object({ sourceId: idSchema }), response },
+      summary: 'Merge the customer sourceId into this one',
+      params: idParamsSchema,
+      body: z.object({ sourceId: idSchema }),
+      response,
+    },
     handler: (request) =>
       executeMutation(
         request,

@@ -9,13 +9,13 @@ export type ImportRow = RowValues & { rowNumber: number; prepaidBalance: number 
 /** Links a row of an earlier import to its customer. `values` is null once that customer has been deleted. */
 export type ImportRecord = { rowKey: string; customerId: string; values: RowValues | null };
 
-type Addressed = Pick<Customer, 'address'>;
+type AddressFields = Pick<Customer, 'address'>;
 
-export function getAddressKey({ address }: Addressed): string {
+export function getAddressKey({ address }: AddressFields): string {
   return toComparisonKey(address ?? '');
 }
 
-export function hasDifferentAddress(left: Addressed, right: Addressed): boolean {
+export function hasDifferentAddress(left: AddressFields, right: AddressFields): boolean {
   return left.address !== null && right.address !== null && getAddressKey(left) !== getAddressKey(right);
 }
 

@@ -5,7 +5,7 @@ import type { BankRecord } from './bankRecord';
 /** An alert without a time is taken to be pasted within this many days of its transfer. */
 export const MAX_ALERT_AGE_DAYS = 7;
 
-export type Verdict = 'same' | 'unsure' | 'different';
+export type RecordComparison = 'same' | 'ambiguous' | 'different';
 
 export function getEpochMinute({ depositedAt }: BankRecord): number {
   return Math.floor(Date.parse(depositedAt) / millisecondsInMinute);
@@ -21,12 +21,12 @@ function precedesAlert(record: BankRecord, alert: BankRecord): boolean {
   return ageMs >= -millisecondsInMinute && ageMs <= MAX_ALERT_AGE_DAYS * millisecondsInDay;
 }
 
-function compareTimes(record: BankRecord, stored: BankRecord): Verdict {
+function compareTimes(record: BankRecord, stored: BankRecord): RecordComparison {
   // A newly pasted alert can always be a new transfer.
-  if (record.timePrecision === 'none') return precedesAlert(stored, record) ? 'unsure' : 'different';
+  if (record.timePrecision === 'none') return precedesAlert(stored, record) ? 'ambiguous' : 'different';
   if (stored.timePrecision === 'none') {
     if (!precedesAlert(record, stored)) return 'different';
-    return isSameDate(record, stored) ? 'same' : 'unsure';
+    return isSameDate(record, stored) ? 'same' : 'ambiguous';
   }
 
   const precisions = [record.timePrecision, stored.timePrecision];
@@ -35,7 +35,7 @@ function compareTimes(record: BankRecord, stored: BankRecord): Verdict {
   // An alert can be sent in the minute after its transfer, and a file can lack seconds too.
   const minuteCount = Math.abs(getEpochMinute(record) - getEpochMinute(stored));
   if (minuteCount > 1) return 'different';
-  return minuteCount === 0 ? 'same' : 'unsure';
+  return minuteCount === 0 ? 'same' : 'ambiguous';
 }
 
 export function listNames({ payerName, holderName }: BankRecord): string[] {
@@ -54,28 +54,28 @@ function canBeSamePayer(left: BankRecord, right: BankRecord): boolean {
   );
 }
 
-function comparePayers(record: BankRecord, stored: BankRecord): Verdict {
+function comparePayers(record: BankRecord, stored: BankRecord): RecordComparison {
   if (!canBeSamePayer(record, stored)) return 'different';
   const storedKeys = listNameKeys(stored);
   if (listNameKeys(record).some((key) => storedKeys.includes(key))) return 'same';
   // The exact time identifies an anonymized deposit, whose name a repeated import must not bring back.
-  if (stored.payerName === null) return getEpochMinute(record) === getEpochMinute(stored) ? 'same' : 'unsure';
-  return [record, stored].every(({ payerName }) => canBeTruncated(payerName)) ? 'same' : 'unsure';
+  if (stored.payerName === null) return getEpochMinute(record) === getEpochMinute(stored) ? 'same' : 'ambiguous';
+  return [record, stored].every(({ payerName }) => canBeTruncated(payerName)) ? 'same' : 'ambiguous';
 }
 
 /** Returns whether two records of one amount report the same transfer. */
-export function compareRecords(record: BankRecord, stored: BankRecord): Verdict {
+export function compareRecords(record: BankRecord, stored: BankRecord): RecordComparison {
   const hasFingerprints = record.fingerprint !== null && stored.fingerprint !== null;
   if (hasFingerprints && record.fingerprint !== stored.fingerprint) return 'different';
-  const timeVerdict = compareTimes(record, stored);
+  const timeComparison = compareTimes(record, stored);
   const lacksTime = record.timePrecision === 'none' || stored.timePrecision === 'none';
-  if (timeVerdict === 'different') {
+  if (timeComparison === 'different') {
     // A balance rarely recurs within a day, so a spreadsheet may have rounded the time, or an alert was late.
-    const isTimeDoubtful = lacksTime || isSameDate(record, stored);
-    return hasFingerprints && isTimeDoubtful && canBeSamePayer(record, stored) ? 'unsure' : 'different';
+    const isTimeAmbiguous = lacksTime || isSameDate(record, stored);
+    return hasFingerprints && isTimeAmbiguous && canBeSamePayer(record, stored) ? 'ambiguous' : 'different';
   }
 
-  const payerVerdict = comparePayers(record, stored);
-  if (hasFingerprints) return payerVerdict === 'different' ? 'unsure' : 'same';
-  return payerVerdict === 'same' ? timeVerdict : payerVerdict;
+  const payerComparison = comparePayers(record, stored);
+  if (hasFingerprints) return payerComparison === 'different' ? 'ambiguous' : 'same';
+  return payerComparison === 'same' ? timeComparison : payerComparison;
 }

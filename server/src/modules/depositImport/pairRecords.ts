@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { appendToGroup, toBusinessDate, toComparisonKey } from '@chanjang/core';
 import type { BankRecord } from './bankRecord';
-import { compareRecords, getEpochMinute, listNames, type Verdict } from './compareRecords';
+import { compareRecords, getEpochMinute, listNames, type RecordComparison } from './compareRecords';
 
 const NAME_START_LENGTH = 5;
 
@@ -39,40 +39,43 @@ function listIndexKeys(stored: BankRecord): (string | number)[] {
   return [getEpochMinute(stored), stored.fingerprint ?? [], listNamedKeys(stored, [dateKey, 'any'])].flat();
 }
 
-function listLookupKeys(record: BankRecord, verdict: Verdict): (string | number)[] {
+function listLookupKeys(record: BankRecord, comparison: RecordComparison): (string | number)[] {
   // Only its balance can show that an alert without a time is a repeat.
-  if (record.timePrecision === 'none' && verdict === 'same') return record.fingerprint ? [record.fingerprint] : [];
+  if (record.timePrecision === 'none' && comparison === 'same') return record.fingerprint ? [record.fingerprint] : [];
   const minute = getEpochMinute(record);
   const dateKeys = record.timePrecision === 'none' ? ['any'] : [toBusinessDate(record.depositedAt), 'undated'];
   return [record.fingerprint ?? [], minute, minute + 1, minute - 1, listNamedKeys(record, dateKeys)].flat();
 }
 
-/** Returns a function that lists the stored records of a record's amount whose comparison with it can give a verdict. */
+/** Returns a function that lists the stored records of a record's amount for which compareRecords can return `comparison`. */
 function createNeighbourFinder(
   storedRecords: StoredRecord[],
-): (record: BankRecord, verdict: Verdict) => StoredRecord[] {
+): (record: BankRecord, comparison: RecordComparison) => StoredRecord[] {
   const groups = new Map<string, StoredRecord[]>();
   for (const stored of storedRecords) {
     for (const key of listIndexKeys(stored)) appendToGroup(groups, `${stored.amount}/${key}`, stored);
   }
-  return (record, verdict) =>
-    listLookupKeys(record, verdict).flatMap((key) => groups.get(`${record.amount}/${key}`) ?? []);
+  return (record, comparison) =>
+    listLookupKeys(record, comparison).flatMap((key) => groups.get(`${record.amount}/${key}`) ?? []);
 }
 
 /** Pairs each stored record with at most one of `records`, the surest pairs first. */
 function pairWithStored(
   records: BankRecord[],
   storedRecords: StoredRecord[],
-): Map<BankRecord, { stored: StoredRecord; verdict: Verdict }> {
-  const pairs = new Map<BankRecord, { stored: StoredRecord; verdict: Verdict }>();
+): Map<BankRecord, { stored: StoredRecord; comparison: RecordComparison }> {
+  const pairs = new Map<BankRecord, { stored: StoredRecord; comparison: RecordComparison }>();
   const unpairedRecords = new Set(storedRecords);
 
-  function pairRemaining(verdict: Verdict, findStored: (record: BankRecord) => StoredRecord | undefined): void {
+  function pairRemaining(
+    comparison: RecordComparison,
+    findStored: (record: BankRecord) => StoredRecord | undefined,
+  ): void {
     for (const record of records) {
       if (unpairedRecords.size === 0) return;
       const stored = pairs.has(record) ? undefined : findStored(record);
       if (!stored) continue;
-      pairs.set(record, { stored, verdict });
+      pairs.set(record, { stored, comparison });
       unpairedRecords.delete(stored);
     }
   }
@@ -84,10 +87,10 @@ function pairWithStored(
   pairRemaining('same', (record) => recordsByIdentity.get(getIdentity(record))?.pop());
 
   const listNeighbours = createNeighbourFinder([...unpairedRecords]);
-  for (const verdict of ['same', 'unsure'] as const) {
-    pairRemaining(verdict, (record) =>
-      listNeighbours(record, verdict).find(
-        (stored) => unpairedRecords.has(stored) && compareRecords(record, stored) === verdict,
+  for (const comparison of ['same', 'ambiguous'] as const) {
+    pairRemaining(comparison, (record) =>
+      listNeighbours(record, comparison).find(
+        (stored) => unpairedRecords.has(stored) && compareRecords(record, stored) === comparison,
       ),
     );
   }
@@ -103,9 +106,9 @@ export function pairRecords(allRecords: BankRecord[], source: RecordSource, stor
 
   for (const record of records) {
     const pair = pairs.get(record);
-    const id = pair?.verdict === 'same' ? pair.stored.id : randomUUID();
+    const id = pair?.comparison === 'same' ? pair.stored.id : randomUUID();
     const duplicateOfId = pair?.stored.id ?? idsByIdentity.get(getIdentity(record)) ?? null;
-    if (pair?.verdict === 'same') plan.pairs.push({ record, stored: pair.stored });
+    if (pair?.comparison === 'same') plan.pairs.push({ record, stored: pair.stored });
     else plan.newRecords.push({ ...record, id, duplicateOfId });
     // Equal rows of one minute are separate transfers, while an alert or a whole row can be copied twice.
     if (source === 'alerts' || record.timePrecision === 'second') idsByIdentity.set(getIdentity(record), id);

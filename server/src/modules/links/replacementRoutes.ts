@@ -10,14 +10,20 @@ export function registerLinkReplacementRoutes(app: App): void {
   app.post('/stores/:id/replace-link', {
     config: { access: 'owner' },
     schema: {
-summary: "Revoke the store link and create another", params: idParamsSchema, response: { 200: storeSchema } },
+      summary: 'Revoke the store link and create another',
+      params: idParamsSchema,
+      response: { 200: storeSchema },
+    },
     handler: (request) => executeMutation(request, (context) => replaceStoreLink(context, request.params.id), getStore),
   });
 
   app.post('/menu-days/:id/replace-link', {
     config: { access: 'owner' },
     schema: {
-summary: "Revoke the links of a menu day and create another", params: idParamsSchema, response: { 200: menuDaySchema } },
+      summary: 'Revoke the links of a menu day and create another',
+      params: idParamsSchema,
+      response: { 200: menuDaySchema },
+    },
     handler: (request) =>
       executeMutation(request, (context) => replaceMenuLink(context, 'day', request.params.id), getMenuDay),
   });
@@ -25,7 +31,10 @@ summary: "Revoke the links of a menu day and create another", params: idParamsSc
   app.post('/sales/:id/replace-link', {
     config: { access: 'owner' },
     schema: {
-summary: "Revoke the link of a sale and create another", params: idParamsSchema, response: { 200: saleSchema } },
+      summary: 'Revoke the link of a sale and create another',
+      params: idParamsSchema,
+      response: { 200: saleSchema },
+    },
     handler: (request) =>
       executeMutation(request, (context) => replaceMenuLink(context, 'sale', request.params.id), getSale),
   });

@@ -28,7 +28,7 @@ function addJob(storeId: RawBuilder<unknown>, runAt: RawBuilder<unknown>): RawBu
   return sql`graphile_worker.add_job(${NOTIFICATION_TASK}, json_build_object('storeId', ${storeId}), run_at => ${runAt})`;
 }
 
-/** An order can have several pending rows, so a row is identified by its position in the queue of its store. */
+/** An order can have several pending rows, so a row is identified by its index in the queue of its store. */
 function matchRows(notifications: PendingNotification[]): RawBuilder<boolean> {
   return sql`(store_id, sort) in (${sql.join(notifications.map(({ storeId, sort }) => sql`(${storeId}, ${sort})`))})`;
 }

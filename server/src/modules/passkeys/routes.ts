@@ -22,14 +22,18 @@ export function registerPublicPasskeyRoutes(app: App): void {
 
   app.get('/auth/methods', {
     schema: {
-summary: "List the available sign-in methods", response: { 200: signInMethodsSchema } },
+      summary: 'List the available sign-in methods',
+      response: { 200: signInMethodsSchema },
+    },
     handler: async () => ({ passkeyPlatforms: listPasskeyPlatforms(config) }),
   });
 
   app.post('/auth/passkey-options', {
     config: { rateLimit: RATE_LIMITS.signInAttempt },
     schema: {
-summary: "Create a challenge for signing in with a passkey", response: OPTIONS_RESPONSE },
+      summary: 'Create a challenge for signing in with a passkey',
+      response: OPTIONS_RESPONSE,
+    },
     handler: () => createSignInOptions(app.dependencies),
   });
 
@@ -61,7 +65,9 @@ export function registerPasskeyRoutes(app: App): void {
   app.get('/passkeys', {
     config: { access: 'user' },
     schema: {
-summary: "List the passkeys of the user", response: { 200: passkeyListSchema } },
+      summary: 'List the passkeys of the user',
+      response: { 200: passkeyListSchema },
+    },
     handler: async (request) =>
       passkeyListSchema.parse({ passkeys: await listPasskeys(dependencies.database, getSession(request).user.id) }),
   });
@@ -69,21 +75,29 @@ summary: "List the passkeys of the user", response: { 200: passkeyListSchema } }
   app.post('/passkeys/options', {
     config: { access: 'user' },
     schema: {
-summary: "Create a challenge for registering a passkey", response: OPTIONS_RESPONSE },
+      summary: 'Create a challenge for registering a passkey',
+      response: OPTIONS_RESPONSE,
+    },
     handler: (request) => createRegistrationOptions(dependencies, getSession(request)),
   });
 
   app.post('/passkeys', {
     config: { access: 'user' },
     schema: {
-summary: "Register a passkey", body: registerPasskeyRequestSchema, response: { 200: passkeySchema } },
+      summary: 'Register a passkey',
+      body: registerPasskeyRequestSchema,
+      response: { 200: passkeySchema },
+    },
     handler: (request) => registerPasskey(dependencies, getSession(request), request.body),
   });
 
   app.delete('/passkeys/:id', {
     config: { access: 'user' },
     schema: {
-summary: "Delete a passkey", params: idParamsSchema, response: ID_RESPONSE },
+      summary: 'Delete a passkey',
+      params: idParamsSchema,
+      response: ID_RESPONSE,
+    },
     handler: (request) => deletePasskey(dependencies.database, getSession(request).user.id, request.params.id),
   });
 }
