@@ -45,6 +45,7 @@ export const storeSchema = z.object({
   areLinksPaused: z.boolean().describe('No link accepts orders while this is true'),
   maxLinkOrderTotal: z.int().nullable().describe('null means the default of 1,000,000 won'),
   notifyChatId: z.string().nullable(),
+  notifiesCounterSales: z.boolean().describe('Counter sales send no chat message while this is false'),
   createdAt: z.string(),
 });
 export type Store = z.infer<typeof storeSchema>;
@@ -107,6 +108,7 @@ export const updateStoreRequestSchema = createStoreRequestSchema
       .describe('The customers and orders of each old name move to the new one'),
     usualCutoff: usualCutoffSchema,
     notifyChatId: toOptionalText(chatIdSchema),
+    notifiesCounterSales: z.boolean(),
     phone: toOptionalText(storePhoneSchema),
     bankAccount: toOptionalText(createLineSchema(LIMITS.descriptionLength)),
     areLinksPaused: z.boolean(),

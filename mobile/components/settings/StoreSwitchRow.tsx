@@ -8,7 +8,7 @@ import { useUpdateStore } from '@/lib/settings/hooks';
 import { useIsOnline } from '@/lib/sync/hooks';
 
 type StoreSwitchRowProps = {
-  field: 'isDeliveryEnabled' | 'isDeliveryRestricted' | 'areLinksPaused';
+  field: 'isDeliveryEnabled' | 'isDeliveryRestricted' | 'areLinksPaused' | 'notifiesCounterSales';
   icon: LucideIcon;
   tone: Tone;
   label: string;

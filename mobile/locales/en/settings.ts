@@ -119,6 +119,11 @@ export const settings = {
     noService: 'This server has no notification service',
     noServiceMessage: 'Ask the person who set up your Chanjang server to add one. New orders still appear in the app.',
   },
+  counterSales: {
+    label: 'Include counter sales',
+    enabledHint: 'Every order is sent to the chat',
+    disabledHint: 'Counter sales are not sent',
+  },
   alerts: {
     title: 'Not sent',
     explanation: 'These orders are saved. Only their chat messages failed.',

@@ -120,6 +120,11 @@ export const settings: typeof en = {
     noService: '이 서버에는 알림 서비스가 없어요',
     noServiceMessage: '찬장 서버를 설치해 준 분에게 설정을 요청해 주세요. 새 주문은 앱에서 그대로 볼 수 있어요.',
   },
+  counterSales: {
+    label: '매장 판매도 알림 받기',
+    enabledHint: '모든 주문을 알려 드려요',
+    disabledHint: '매장 판매는 빼고 알려 드려요',
+  },
   alerts: {
     title: '보내지 못한 알림',
     explanation: '주문은 잘 저장됐고, 알림만 가지 않았어요.',

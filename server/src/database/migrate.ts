@@ -27,6 +27,7 @@ import { DEPOSITS_SQL } from './migrations/023Deposits';
 import { SKIPPED_MESSAGES_SQL } from './migrations/024SkippedMessages';
 import { STANDING_ORDERS_SQL } from './migrations/025StandingOrders';
 import { DISH_NAMES_SQL } from './migrations/026DishNames';
+import { COUNTER_NOTIFICATIONS_SQL } from './migrations/027CounterNotifications';
 
 function toMigration(statements: string): Migration {
   return {
@@ -64,6 +65,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '024_skipped_messages': toMigration(SKIPPED_MESSAGES_SQL),
   '025_standing_orders': toMigration(STANDING_ORDERS_SQL),
   '026_dish_names': toMigration(DISH_NAMES_SQL),
+  '027_counter_notifications': toMigration(COUNTER_NOTIFICATIONS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

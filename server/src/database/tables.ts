@@ -61,6 +61,7 @@ type StoreTable = WithDefaults<
   Store & { revision: number },
   | 'locale'
   | 'areLinksPaused'
+  | 'notifiesCounterSales'
   | 'isDeliveryEnabled'
   | 'isDeliveryRestricted'
   | 'pickupTimes'

@@ -41,8 +41,28 @@ it('acceptance check 10: a new order sends a chat message in the stated format',
     .toContainEqual({ chatId: '1001', text: 'New order #12 · Kim · 3 items · 18,000 won · Delivery' });
 });
 
-it('sends no message for a counter sale', async () => {
+it('announces a counter sale by default', async () => {
   const shop = await createConnectedShop();
+
+  await shop.createOrder(shop.menuDay, { source: 'instore', isCounterSale: true });
+
+  await expect
+    .poll(() => shop.notifier.messages)
+    .toEqual([{ chatId: '1001', text: 'New order #1 · Guest · 1 item · 6,000 won · Pickup' }]);
+});
+
+it('announces other orders while notifiesCounterSales is false', async () => {
+  const shop = await createConnectedShop();
+  await shop.updateStore({ notifiesCounterSales: false });
+
+  await shop.createOrder(shop.menuDay, { source: 'instore' });
+
+  await expect.poll(() => shop.notifier.messages).toHaveLength(1);
+});
+
+it('sends no message for a counter sale while notifiesCounterSales is false', async () => {
+  const shop = await createConnectedShop();
+  await shop.updateStore({ notifiesCounterSales: false });
 
   await shop.createOrder(shop.menuDay, { source: 'instore', isCounterSale: true });
 

@@ -18,6 +18,7 @@ export function upgradeStore(store: StoreV1): Store {
     refundPolicy: null,
     privacyPolicy: null,
     logoPhotoId: null,
+    notifiesCounterSales: true,
   };
 }
 

@@ -82,9 +82,9 @@ export async function saveNewOrders(
   { linkToken, ...authorship }: Authorship & { linkToken?: string },
 ): Promise<NumberedOrder[]> {
   if (newOrders.length === 0) return [];
-  const { transaction } = context;
+  const { transaction, store } = context;
   const orders = await assignOrderNumbers(context, newOrders);
-  const notifiedOrderIds = orders.filter((order) => !isCounterSale(order)).map((order) => order.id);
+  const notifiedOrderIds = orders.filter((order) => store.notifiesCounterSales || !isCounterSale(order)).map((order) => order.id);
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
   await insertOrderRows(context, orders, linkToken ?? null);

@@ -1,0 +1,3 @@
+export const COUNTER_NOTIFICATIONS_SQL = `
+  alter table stores add column notifies_counter_sales boolean not null default true;
+`;
