@@ -12,6 +12,8 @@ export function prepareBrowser(): void {
     body { word-break: keep-all; }
     /* Unlike a phone, a browser scrolls hidden overflow to a focused input, which shifts an opening sheet. */
     div[style*='overflow: hidden'] { overflow: clip !important; }
+    /* On a phone a covered screen keeps its layout. Without one, FlashList measures its rows as 0 high and stays blank. */
+    div[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
     input, textarea { outline: none; }
     div:has(+ input[role='switch']) { background-color: white !important; }
   `;
