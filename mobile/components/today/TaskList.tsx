@@ -6,6 +6,7 @@ import { joinDetails } from '@/lib/text/joinDetails';
 import { useDepositTasks } from '@/lib/today/useDepositTasks';
 import { useNewOrderTasks } from '@/lib/today/useNewOrderTasks';
 import { usePrintTasks } from '@/lib/today/usePrintTasks';
+import { useRefundTasks } from '@/lib/today/useRefundTasks';
 import { useSaleTasks } from '@/lib/today/useSaleTasks';
 import { useUnpaidTasks } from '@/lib/today/useUnpaidTasks';
 
@@ -17,6 +18,7 @@ export function TaskList({ day }: TaskListProps): ReactElement | null {
   const tasks = [
     ...useNewOrderTasks(),
     ...usePrintTasks(day.orders),
+    ...useRefundTasks(),
     ...useDepositTasks(),
     ...useUnpaidTasks(),
     ...useSaleTasks(day.date),

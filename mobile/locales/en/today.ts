@@ -40,6 +40,8 @@ export const today = {
     unprinted_one: '{{count}} unprinted slip',
     unprinted_other: '{{count}} unprinted slips',
     printQuestion: 'Print now?',
+    refunds_one: '{{count}} order to refund',
+    refunds_other: '{{count}} orders to refund',
     unpaid_one: '{{count}} unpaid order',
     unpaid_other: '{{count}} unpaid orders',
   },

@@ -42,6 +42,8 @@ export const today: typeof en = {
     unprinted_one: '인쇄할 주문서 {{count}}장',
     unprinted_other: '인쇄할 주문서 {{count}}장',
     printQuestion: '지금 인쇄할까요?',
+    refunds_one: '환불할 주문 {{count}}건',
+    refunds_other: '환불할 주문 {{count}}건',
     unpaid_one: '미수금 {{count}}건',
     unpaid_other: '미수금 {{count}}건',
   },

@@ -22,6 +22,18 @@ it('leaves a cancelled order out of the revenue and the order count', async () =
   expect(screen.getByLabelText('Orders 2')).toBeOnTheScreen();
 });
 
+it('leads to an order of an earlier date that has a refund due', async () => {
+  const shop = await createShop();
+  const order = await shop.createOrder(await shop.openMenuDay({ date: '2025-03-04' }));
+  await shop.owner.post(`/orders/${order.id}/payments`, { amount: 6000, method: 'cash' });
+  await shop.owner.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
+  await renderApp({ user: shop.owner });
+
+  await pressButton('1 order to refund');
+
+  expect(await screen.findByRole('button', { name: 'Refund' })).toBeOnTheScreen();
+});
+
 it('copies an earlier menu as a draft', async () => {
   const shop = await createShop();
   await shop.openMenuDay({ date: '2025-03-04', items: [{ closingQty: 10 }] });
