@@ -1,5 +1,6 @@
 import { buildNewMenuDay } from '../menu/editMenu';
 import type { Menu, MenuDay, MenuItem } from '../menu/schemas';
+import { allocatePortions } from '../sale/clearanceStock';
 import { listSourceItemIds } from '../sale/editSale';
 import type { EntityReader } from './entities';
 
@@ -15,6 +16,18 @@ export function findMenuItem(entities: EntityReader, menuItemId: string): MenuIt
 
 export function findSourceItems(entities: EntityReader, saleItems: { sourceItemId?: string | null }[]): MenuItem[] {
   return listSourceItemIds(saleItems).flatMap((itemId) => findMenuItem(entities, itemId) ?? []);
+}
+
+/** Moves portions between `source`, whose counters have changed, and its clearance sales. Returns it and their items. */
+export function reallocatePortions(entities: EntityReader, source: MenuItem): MenuItem[] {
+  let sourceItems = [source];
+  const clearanceItems: MenuItem[] = [];
+  for (const sale of entities.listClearanceSales(source.id)) {
+    const allocation = allocatePortions(sale, sourceItems);
+    sourceItems = allocation.sourceItems;
+    clearanceItems.push(...allocation.sale.items.filter((item) => item.sourceItemId === source.id));
+  }
+  return [...sourceItems, ...clearanceItems];
 }
 
 /** Returns the menus of changedItems, each with those items in place of their earlier versions. */

@@ -153,6 +153,37 @@ describe.each(['sale', 'source'])('a recount on the %s item', (menuName) => {
   });
 });
 
+describe('a counter sale of the source item', () => {
+  const counterSale = { source: 'instore', isCounterSale: true };
+
+  it('lowers the quantity that the link sells', async () => {
+    const { shop, menus, getRemainingQty } = await createClearance();
+
+    await shop.createOrder(menus.source, counterSale, SAVED_OFFLINE);
+
+    expect(await getRemainingQty()).toBe(3);
+  });
+
+  it('leaves nothing to produce', async () => {
+    const { shop, menus, listBoardItems } = await createClearance();
+
+    await shop.createOrder(menus.source, counterSale, SAVED_OFFLINE);
+
+    expect(await listBoardItems()).toMatchObject([{ orderedQty: 7, toProduceQty: 0 }, { toProduceQty: 0 }]);
+  });
+
+  it.each([
+    [4, []],
+    [5, [{ qty: 1 }]],
+  ])('of %i portions, with 4 unsold, has the shortfalls %j', async (qty, expectedShortfalls) => {
+    const { shop, menus } = await createClearance();
+
+    const order = await shop.createOrder(menus.source, { ...counterSale, qty }, SAVED_OFFLINE);
+
+    expect(order.stockShortfalls).toMatchObject(expectedShortfalls);
+  });
+});
+
 describe('closing a clearance', () => {
   it('returns the unsold portions to the surplus of the source', async () => {
     const { shop, menus, setStatus, listBoardItems } = await createClearance();

@@ -2,9 +2,8 @@ import { toBusinessDate } from '../../date/businessDate';
 import { addProducedQty } from '../../menu/editMenu';
 import { productionRequestSchema, type ProductionRequest } from '../../menu/requests';
 import type { Menu, MenuItem } from '../../menu/schemas';
-import { allocatePortions } from '../../sale/clearanceStock';
 import { hasSeveralOrderDates } from '../../sale/dailyFigures';
-import { findMenuItem, findSourceItems, replaceMenuItems } from '../menuRules';
+import { findMenuItem, findSourceItems, reallocatePortions, replaceMenuItems } from '../menuRules';
 import type { MutationDefinition } from '../mutationDefinition';
 
 type Request = { menuItemId: string; body: ProductionRequest };
@@ -38,14 +37,6 @@ export const addProduction: MutationDefinition<Request, { itemName: string }> = 
       producedQty: addProducedQty(source.producedQty, addedQty),
       movedQty: addProducedQty(source.movedQty, addedQty),
     }));
-
-    let countedItems = [item];
-    const clearanceItems: MenuItem[] = [];
-    for (const sale of entities.listClearanceSales(menuItemId)) {
-      const allocation = allocatePortions(sale, countedItems);
-      countedItems = allocation.sourceItems;
-      clearanceItems.push(...allocation.sale.items);
-    }
-    return { menus: replaceMenuItems(entities, [...countedItems, ...sourceItems, ...clearanceItems]) };
+    return { menus: replaceMenuItems(entities, [...reallocatePortions(entities, item), ...sourceItems]) };
   },
 };
