@@ -26,6 +26,7 @@ import { useMembership } from '@/lib/auth/hooks';
 import { useCustomerOrders } from '@/lib/customer/historyHooks';
 import { openCustomerPage } from '@/lib/customer/navigation';
 import { useLoadNextPage } from '@/lib/query/useLoadNextPage';
+import { useReplica } from '@/lib/sync/replicaHooks';
 import { openNewStandingOrder } from '@/lib/standingOrder/navigation';
 
 import { CustomerOrderCard } from './CustomerOrderCard';
@@ -41,6 +42,7 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
   const { t } = useTranslation(['customers', 'standingOrders', 'statement']);
   const { isOwner } = useMembership();
   const isNarrowScreen = useIsNarrowScreen();
+  const usesStandingOrders = useReplica((replica) => replica.standingOrders.listAll().length > 0);
   const queryClient = useQueryClient();
   const ordersQuery = useCustomerOrders(customer.id);
   const loadNextPage = useLoadNextPage(ordersQuery, ordersQuery.data?.length ?? 0);
@@ -53,7 +55,7 @@ export function CustomerDetailScreen({ customer }: CustomerDetailScreenProps): R
       isScrollable={false}
       actions={
         <>
-          {!isNarrowScreen && (
+          {usesStandingOrders && !isNarrowScreen && (
             <IconButton
               icon={CalendarSync}
               label={t('standingOrders:new')}

@@ -10,6 +10,7 @@ import { listContentStyle } from '@/constants/layout';
 import { useMembership } from '@/lib/auth/hooks';
 import { findDuplicateItemIds } from '@/lib/menu/menuItems';
 
+import { AddBundleLink } from './AddBundleLink';
 import { BundleList } from './BundleList';
 import { MenuItemListToolbar } from './MenuItemListToolbar';
 import { MenuItemRow } from './MenuItemRow';
@@ -73,6 +74,7 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
             secondaryAction={isOwner ? emptyStateAction : undefined}
           />
         }
+        ListFooterComponent={isOwner ? <AddBundleLink menu={menu} /> : null}
         renderItem={({ item }) => (
           <MenuItemRow
             item={item}

@@ -1,16 +1,18 @@
 import { addCalendarDays, formatOrderLines, isFinalStatus, type Order } from '@chanjang/core';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChipGroup, DateField, Notice, Sheet } from '@/components/ui';
+import { ActionLink, Button, ChipGroup, DateField, Notice, Sheet } from '@/components/ui';
 import { useToday } from '@/lib/day/useToday';
 import { openOrderAgain } from '@/lib/order/navigation';
+import { openStandingOrderFrom } from '@/lib/standingOrder/navigation';
 
 type OrderAgainButtonProps = { order: Order };
 
 export function OrderAgainButton({ order }: OrderAgainButtonProps): ReactElement {
-  const { t } = useTranslation(['orderDetail', 'common']);
+  const { t } = useTranslation(['orderDetail', 'standingOrders', 'common']);
   const today = useToday();
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -23,6 +25,11 @@ export function OrderAgainButton({ order }: OrderAgainButtonProps): ReactElement
   function openForm(): void {
     setIsChoosingDate(false);
     openOrderAgain(order, date);
+  }
+
+  function openStandingOrderForm(): void {
+    setIsChoosingDate(false);
+    openStandingOrderFrom(order);
   }
 
   return (
@@ -47,6 +54,12 @@ export function OrderAgainButton({ order }: OrderAgainButtonProps): ReactElement
             <Notice tone="warning" message={t('again.paidOrder')} />
           )}
           <Button label={t('again.continue')} onPress={openForm} />
+          {!order.standingOrderId && (
+            <ActionLink
+              className="-my-2 self-center"
+              action={{ label: t('standingOrders:repeat'), icon: CalendarSync, onPress: openStandingOrderForm }}
+            />
+          )}
         </Sheet>
       )}
     </>

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PrintQueueNotice } from '@/components/printer/PrintQueueNotice';
-import { RepeatButton } from '@/components/standingOrders/RepeatButton';
+import { OpenStandingOrderButton } from '@/components/standingOrders/OpenStandingOrderButton';
 import { DetailRow, IconButton, LoadState, Screen, StatusBadge, Text, TitledCard } from '@/components/ui';
 import { useDateParam } from '@/lib/day/useDateParam';
 import { useFormatters } from '@/lib/i18n/useFormatters';
@@ -75,7 +75,7 @@ export function OrderDetailScreen(): ReactElement {
       <OrderPaymentsCard order={order} />
       {order.cashReceiptNumber !== null && <OrderCashReceiptCard order={order} />}
       <OrderAgainButton order={order} />
-      <RepeatButton order={order} />
+      {order.standingOrderId && <OpenStandingOrderButton standingOrderId={order.standingOrderId} />}
       {order.rawMessage !== null && (
         <TitledCard title={t('field.rawMessage')}>
           <Text selectable>{order.rawMessage}</Text>

@@ -38,7 +38,7 @@ export function SettlementReport({ settlement }: SettlementReportProps): ReactEl
       {refundDue > 0 && <RefundDays days={days} />}
       {hasOrders && days.length > 1 && <DailyRevenueCard settlement={settlement} />}
       {moneyReceived.length > 0 && <MoneyReceivedCard moneyReceived={moneyReceived} />}
-      {hasOrders && <TaxCard totals={overall} />}
+      {overall.taxExemptAmount > 0 && <TaxCard totals={overall} />}
       {hasOrders && <SourcesCard settlement={settlement} />}
       {hasOrders && <TopItemsCard topItems={topItems} />}
     </>

@@ -1,9 +1,8 @@
 export const pricing = {
   bundle: {
     add: 'Add a bundle',
-    example: 'For example, any 3 for 10,000 won',
     title: 'Bundle',
-    explanation: 'It applies by itself to new orders.',
+    explanation: 'Such as any 3 for 10,000 won. It applies by itself to new orders.',
     qty: 'How many',
     price: 'Bundle price',
     items: 'Items to choose from',

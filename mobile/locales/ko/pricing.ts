@@ -3,9 +3,8 @@ import type { pricing as en } from '../en/pricing';
 export const pricing: typeof en = {
   bundle: {
     add: '묶음 할인 추가',
-    example: '예: 골라 담아 3개 10,000원',
     title: '묶음 할인',
-    explanation: '새로 들어오는 주문에 자동으로 적용돼요.',
+    explanation: '‘골라 담아 3개 10,000원’처럼 팔아요. 새로 들어오는 주문에 자동으로 적용돼요.',
     qty: '개수',
     price: '묶음 가격',
     items: '고를 수 있는 메뉴',

@@ -24,6 +24,7 @@ it('starts a standing order from an order, on the day after it', async () => {
   const order = await shop.createOrder(await shop.openMenuDay(), { customerId: customer.id, qty: 4 });
   await renderApp({ user: shop.owner, url: `/orders/${order.id}?date=${shop.today}` });
 
+  await pressButton('Order again');
   await pressButton('Repeat…');
   await pressControl('checkbox', 'Mon');
   await pressButton('Save');

@@ -13,7 +13,9 @@ export async function createOrder(context: MutationContext, request: CreateOrder
   if (request.id && (await findOrder(context.transaction, context.store.id, request.id))) return request.id;
   const menu = await loadOrderMenu(context, getOrderMenuId(request), request.lines);
   const canChangeClearance = request.isCounterSale && menu.items.some((item) => item.movedQty > 0);
-  const menus = canChangeClearance ? await listMenusSharingStock(context.transaction, context.store.id, menu.items) : [menu];
+  const menus = canChangeClearance
+    ? await listMenusSharingStock(context.transaction, context.store.id, menu.items)
+    : [menu];
   const customers = await loadCustomers(context, [request.customerId]);
 
   const body = { ...request, id: request.id ?? randomUUID() };

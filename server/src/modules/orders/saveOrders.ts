@@ -84,7 +84,9 @@ export async function saveNewOrders(
   if (newOrders.length === 0) return [];
   const { transaction, store } = context;
   const orders = await assignOrderNumbers(context, newOrders);
-  const notifiedOrderIds = orders.filter((order) => store.notifiesCounterSales || !isCounterSale(order)).map((order) => order.id);
+  const notifiedOrderIds = orders
+    .filter((order) => store.notifiesCounterSales || !isCounterSale(order))
+    .map((order) => order.id);
   const statusEvents = orders.flatMap((order) => order.statusEvents);
   const changes = orders.map((order) => ({ before: null, after: order }));
   await insertOrderRows(context, orders, linkToken ?? null);
