@@ -1,7 +1,6 @@
 import { formatBundle, formatBundleItems, type Bundle, type Menu } from '@chanjang/core';
 import Boxes from 'lucide-react-native/icons/boxes';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
@@ -13,7 +12,6 @@ type BundleListProps = { menu: Menu };
 
 /** The bundles of a menu day or a sale. Only the owner edits them. */
 export function BundleList({ menu }: BundleListProps): ReactElement | null {
-  const { t } = useTranslation('pricing');
   const locale = useLocale();
   const { isOwner } = useMembership();
   const [editedBundle, setEditedBundle] = useState<Bundle | null>(null);
