@@ -27,6 +27,8 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/resetDevice.ts'],
+    // A global variable is slow to read in jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',

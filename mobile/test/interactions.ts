@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Waits until the control is on the screen and enabled, then presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
-  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  await screen.findByRole(role, { name, disabled: false });
   fireEvent.press(screen.getByRole(role, { name }));
 }
 

@@ -6,6 +6,9 @@ import { getLocales } from 'expo-localization';
 import { serverClock } from '@/lib/clock/serverClock';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
+// React records a stack trace for each element, which is slow at jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // The garbage collection timer of an unused query must not keep a jest worker running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
