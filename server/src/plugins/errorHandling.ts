@@ -14,7 +14,7 @@ import { negotiateLocale } from './locale';
 
 const MAX_REPORTED_ISSUES = 10;
 
-type RequestError = Error & { statusCode?: number };
+type RequestError = Error & { statusCode?: number; code?: string };
 
 function toDomainError(error: RequestError, locale: Locale): DomainError {
   if (error instanceof DomainError) return error;
@@ -35,11 +35,16 @@ function toDomainError(error: RequestError, locale: Locale): DomainError {
   return new DomainError(isDatabaseUnavailable(error) ? 'service_unavailable' : 'internal_error');
 }
 
+/** Fastify destroys a response stream whose client has disconnected, and reports the stream's close as an error. */
+function isClientDisconnect(error: RequestError, reply: FastifyReply): boolean {
+  return reply.raw.destroyed && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+}
+
 /** Sets the status code of `reply`, logs an unexpected error and returns the localized response body. */
 export function prepareErrorResponse(error: RequestError, reply: FastifyReply, locale: Locale): ErrorResponse {
   const { code, details } = toDomainError(error, locale);
   const { httpStatus } = ERROR_DEFINITIONS[code];
-  if (httpStatus >= 500) reply.log.error({ err: error }, 'request failed');
+  if (httpStatus >= 500 && !isClientDisconnect(error, reply)) reply.log.error({ err: error }, 'request failed');
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   reply.code(httpStatus);
   return { code, message: describeError({ code, details }, locale), details };
