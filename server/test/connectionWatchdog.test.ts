@@ -40,8 +40,8 @@ async function startStalledServer() {
   const proxy = await startDatabaseProxy();
   const database = await connectDatabase(proxy.databaseUrl);
   onTestFinished(() => database.destroy());
-  const { app, transport } = buildServerForTest({ database });
-  onTestFinished(startConnectionWatchdog(database.pool, app.log.child({}, { level: 'silent' }), PING_TIMEOUT_MS));
+  const { app, transport } = buildServerForTest({ database, config: { logLevel: 'silent' } });
+  onTestFinished(startConnectionWatchdog(database.pool, app.log, PING_TIMEOUT_MS));
   await proxy.waitForPing();
   const guest = createApiClient(transport);
   await guest.send('GET', '/health');

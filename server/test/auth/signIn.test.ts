@@ -1,6 +1,7 @@
 import { generateEmail, readSignInCode } from '@chanjang/dev/test/shopFixture';
 import { describe, expect, it, vi } from 'vitest';
-import { createShop, database, guest, mailer, setTime, signIn, transport } from '../support/testServer';
+import { muteLog } from '../support/serverLog';
+import { app, createShop, database, guest, mailer, setTime, signIn, transport } from '../support/testServer';
 
 async function requestCode(email = generateEmail()) {
   await guest.post('/auth/request-code', { email });
@@ -71,6 +72,7 @@ describe('sign-in codes', () => {
   });
 
   it('returns mail_failed when the mail cannot be sent', async () => {
+    muteLog(app);
     vi.spyOn(mailer, 'send').mockRejectedValueOnce(new Error('connection refused'));
 
     const response = await guest.send('POST', '/auth/request-code', { email: generateEmail() });

@@ -1,7 +1,8 @@
 import { generateClientAddress } from '@chanjang/dev/test/apiClient';
 import { generateEmail, readSignInCode } from '@chanjang/dev/test/shopFixture';
-import { describe, expect, it, vi } from 'vitest';
-import { guest, mailer, setTime, transport } from '../support/testServer';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { muteLog } from '../support/serverLog';
+import { app, guest, mailer, setTime, transport } from '../support/testServer';
 
 /** Returns the sign-in requests for `email` of a client with a fixed IP address. */
 function createClient(email, clientAddress = generateClientAddress()) {
@@ -94,6 +95,8 @@ describe('code requests', () => {
 });
 
 describe('mail outage', () => {
+  beforeEach(() => muteLog(app));
+
   it('does not count a mail that was not sent', async () => {
     const client = createClient(generateEmail());
     const sendMail = vi.spyOn(mailer, 'send').mockRejectedValue(new Error('connection refused'));

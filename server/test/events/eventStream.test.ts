@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { openEventStream } from '../support/eventStream';
 import { createOpenShop } from '../support/openShop';
-import { app } from '../support/testServer';
+import { getApiUrl } from '../support/testServer';
 
-const apiUrl = await app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await getApiUrl();
 
 it('names the date of a new link order', async () => {
   const shop = await createOpenShop();

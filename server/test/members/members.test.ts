@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { openEventStream } from '../support/eventStream';
 import { createOpenShop } from '../support/openShop';
-import { app, createShop, database, signIn } from '../support/testServer';
+import { createShop, database, getApiUrl, signIn } from '../support/testServer';
 
-const apiUrl = await app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await getApiUrl();
 
 async function createShopWithStaff() {
   const shop = await createOpenShop();

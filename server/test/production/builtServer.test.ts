@@ -3,9 +3,14 @@ import { readSignInCode } from '@chanjang/dev/test/shopFixture';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, it, onTestFinished } from 'vitest';
-import { buildUpload } from '../customers/importHelpers';
 import { buildXlsx } from '../files/workbooks';
 import { startShop } from './startShop';
+
+function buildFileForm(content) {
+  const form = new FormData();
+  form.append('file', new Blob([content]));
+  return form;
+}
 
 it('serves the order page with its stylesheet', async () => {
   const { shop, menuDay } = await startShop();
@@ -62,8 +67,7 @@ it('logs no code, token, phone number or address, even for a database error', as
 
 it('reads an uploaded workbook in its worker', async () => {
   const { shop } = await startShop();
-  const form = new FormData();
-  form.append('file', new Blob([buildXlsx({ List: [['name'], ['Kim']] })]), 'customers.xlsx');
+  const form = buildFileForm(buildXlsx({ List: [['name'], ['Kim']] }));
 
   expect((await shop.owner.post('/customers/import', form)).createdCount).toBe(1);
 });
@@ -74,7 +78,7 @@ it('encodes and serves a photo', async () => {
     .png()
     .toBuffer();
 
-  const dish = await shop.owner.put(`/dishes/${menuDay.items[0].dishId}/photo`, buildUpload(content));
+  const dish = await shop.owner.put(`/dishes/${menuDay.items[0].dishId}/photo`, buildFileForm(content));
 
   expect((await shop.guest.send('GET', dish.thumbnailUrl)).headers['content-type']).toBe('image/webp');
 });

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { openEventStream } from '../support/eventStream';
 import { createOpenShop } from '../support/openShop';
-import { app, createShop } from '../support/testServer';
+import { createShop, getApiUrl } from '../support/testServer';
 
-const apiUrl = await app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await getApiUrl();
 
 it('lets the former owner join another store with the same session', async () => {
   const { owner, store } = await createOpenShop();

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { expect, inject, it, onTestFinished, vi } from 'vitest';
 import { connectDatabase } from '../../src/database/connection';
 import { createOpenShop } from '../support/openShop';
-import { database } from '../support/testServer';
+import { muteLog } from '../support/serverLog';
+import { app, database } from '../support/testServer';
 
 /** More than the server's pool has connections. */
 const REQUEST_COUNT = 12;
@@ -53,6 +54,7 @@ it('completes the waiting writes when the lock is released', async () => {
 });
 
 it('returns 503 for writes that wait for the lock longer than the timeout', async () => {
+  muteLog(app);
   const shop = await createOpenShop();
   onTestFinished(await lockStores([shop]));
 

@@ -18,5 +18,10 @@ export const guest = createApiClient(transport);
 
 export const SAVED_OFFLINE = { 'x-saved-offline': 'true' };
 
+/** Returns the URL of `app`, which starts listening on the first call. */
+export async function getApiUrl() {
+  return app.server.listening ? app.listeningOrigin : app.listen({ host: '127.0.0.1', port: 0 });
+}
+
 export const signIn = (email?) => signInUser(transport, email);
 export const createShop = (storeFields?) => createShopFixture(transport, storeFields);
