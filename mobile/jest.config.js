@@ -56,4 +56,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/globalSetup.js',
   globalTeardown: '<rootDir>/test/globalTeardown.js',
   testTimeout: 60_000,
+  // A worker retains about 150 MB for each flow test file that it has run.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -2,10 +2,11 @@ import { randomInt } from 'node:crypto';
 import axios from 'axios';
 
 /** Returns a transport that sends requests to a running server. */
-export function createHttpTransport(baseURL = process.env.TEST_API_URL) {
+export function createHttpTransport(baseURL = process.env.TEST_API_URL, httpAgent?) {
   return async function sendOverHttp({ method, url, body, headers }) {
     const response = await axios.request({
       baseURL,
+      httpAgent,
       method,
       url,
       data: body,

@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import NetInfo from '@react-native-community/netinfo';
 import { act, configure, screen } from '@testing-library/react-native';
 
@@ -19,6 +21,8 @@ type RenderAppOptions = {
   isEventStreamBlocked?: boolean;
 };
 
+// Compiling a screen blocks the event loop, so a kept-alive socket could be reused after the server has closed it.
+const transport = createHttpTransport(process.env.TEST_API_URL, new Agent({ keepAlive: false }));
 const openNetworks = [];
 
 jest.setTimeout(180_000);
@@ -42,16 +46,16 @@ afterEach(() => {
 
 /** Creates a new owner and store on the test server. */
 export function createShop(storeFields = {}) {
-  return createShopFixture(createHttpTransport(), storeFields);
+  return createShopFixture(transport, storeFields);
 }
 
 /** Returns the API client of a signed-in user: by default a new one, who has no store. */
 export function createUser(email?: string) {
-  return signInUser(createHttpTransport(), email);
+  return signInUser(transport, email);
 }
 
 export function readCode(email: string) {
-  return readSignInCode(createHttpTransport(), email);
+  return readSignInCode(transport, email);
 }
 
 /** Renders the app's routes against the test server, and returns the controls of its phone. */

@@ -124,7 +124,8 @@ describe('account deletion', () => {
     const shop = await createShop({ name: 'Sodam', displayName: 'Kim' });
     await shop.submitLinkOrder(await shop.openMenuDay());
     const app = await renderApp({ user: shop.owner, url: '/status' });
-    await pressButton(/^Increase/);
+    await pressButton('Japchae');
+    await pressButton('Increase Japchae produced');
     await app.restart('/account');
 
     await deleteStore('Sodam');

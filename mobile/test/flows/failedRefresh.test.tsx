@@ -22,7 +22,7 @@ it.each([
 ])('%s says that its totals are outdated', async (url, pathPrefix) => {
   await renderOutdatedTotal(url, pathPrefix);
 
-  expect(await screen.findByText('Could not refresh', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('Could not refresh')).toBeOnTheScreen();
 });
 
 it('does not export an outdated settlement', async () => {
@@ -30,7 +30,7 @@ it('does not export an outdated settlement', async () => {
 
   await pressButton('Export');
 
-  await screen.findByText('Nothing was exported', {}, { timeout: 10_000 });
+  await screen.findByText('Nothing was exported');
   expect(app.services.shareFile).not.toHaveBeenCalled();
 });
 
@@ -63,5 +63,5 @@ it("loads the next page of a customer's history whose end is reached during a re
   await act(async () => void getListProps().onRefresh());
   await act(async () => getListProps().onEndReached());
 
-  await waitFor(() => expect(getListProps().data.length).toBe(21), { timeout: 10_000 });
+  await waitFor(() => expect(getListProps().data.length).toBe(21));
 });

@@ -61,6 +61,7 @@ it('counts a change in the offline banner, also after a restart', async () => {
   const shop = await createShop();
   await shop.openMenuDay();
   const app = await renderApp({ user: shop.owner, url: '/status' });
+  await pressButton('Japchae');
   const increaseButton = await screen.findByRole('button', { name: /^Increase/ });
   await app.goOffline();
   fireEvent.press(increaseButton);

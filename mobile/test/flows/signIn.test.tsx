@@ -70,13 +70,13 @@ describe('after the owner removes the member', () => {
   it('gives the reason on Sign-in', async () => {
     await renderRemovedMember();
 
-    expect(await screen.findByText('The owner removed you from the store', {}, { timeout: 10_000 })).toBeOnTheScreen();
+    expect(await screen.findByText('The owner removed you from the store')).toBeOnTheScreen();
   });
 
   it('deletes exported and imported files', async () => {
     const app = await renderRemovedMember();
 
-    await waitFor(() => expect(app.services.deleteCachedFiles).toHaveBeenCalled(), { timeout: 10_000 });
+    await waitFor(() => expect(app.services.deleteCachedFiles).toHaveBeenCalled());
   });
 });
 
@@ -87,5 +87,5 @@ it('tells a member when the stored data has been lost', async () => {
 
   await app.restart();
 
-  expect(await screen.findByText('The data on this phone was erased', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('The data on this phone was erased')).toBeOnTheScreen();
 });

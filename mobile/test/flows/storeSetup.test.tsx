@@ -21,7 +21,7 @@ it('opens the store that the user has created on another phone', async () => {
 
   await user.post('/stores', { name: 'Sodam', regions: [] });
 
-  expect(await screen.findByText('No menu for this day', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('No menu for this day')).toBeOnTheScreen();
 });
 
 it('returns to Store setup when the owner discards a store without orders', async () => {
