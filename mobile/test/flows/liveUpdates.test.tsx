@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createShop, renderApp } from '../flow';
+import { pressButton } from '../interactions';
 
 async function renderEmptyDay(options = {}) {
   const shop = await createShop();
