@@ -47,7 +47,7 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     name: 'Chanjang',
     slug: 'chanjang',
     scheme: 'chanjang',
-    version: '1.0.0',
+    version: '2.0.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'light',
@@ -65,14 +65,14 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     },
     ios: {
       bundleIdentifier: APPLICATION_ID,
-      buildNumber: '1',
+      buildNumber: '2',
       associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
     },
     android: {
       package: APPLICATION_ID,
-      versionCode: 1,
+      versionCode: 2,
       // A restored backup would copy the device id and its queued mutations to a second phone.
       allowBackup: false,
       // Expo's template requests these. Its WRITE_EXTERNAL_STORAGE stays, because the camera needs it up to Android 9.
