@@ -4,7 +4,7 @@ import { removeBundleItems } from '../menu/bundles';
 import { applyMenuDayChanges, assertValidMenu } from '../menu/editMenu';
 import type { CopySource } from '../menu/requests';
 import type { MenuDay, MenuItem } from '../menu/schemas';
-import type { LineInput } from '../order/lines';
+import type { LineChange, LineInput } from '../order/lines';
 import type { StandingLine } from './schemas';
 import { requireDishItem, toDishKey } from './standingLines';
 
@@ -56,6 +56,21 @@ export function resolveLineItems(
     lines.push({ menuItemId, qty: line.qty, customUnitPrice: line.customUnitPrice, note: line.note });
   }
   return { menu, lines };
+}
+
+/**
+ * An offline device adds a standing item for a dish that another device may have put on the menu meanwhile. Returns
+ * `request` with the id of that menu item in each line that names the standing item.
+ */
+export function resolveStandingItemIds<Request extends { lines?: LineChange[] }>(
+  request: Request,
+  menuItems: MenuItem[],
+): Request {
+  function resolveItemId(menuItemId: string): string {
+    if (menuItems.some(({ id }) => id === menuItemId)) return menuItemId;
+    return menuItems.find((item) => deriveStandingItemId(item.menuId, toDishKey(item)) === menuItemId)?.id ?? menuItemId;
+  }
+  return { ...request, lines: request.lines?.map((line) => ({ ...line, menuItemId: resolveItemId(line.menuItemId) })) };
 }
 
 /**

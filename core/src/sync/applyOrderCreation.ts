@@ -2,6 +2,7 @@ import { assertValidOrder, buildOrder, type NewOrderRequest } from '../order/bui
 import { listStaffPriceEdits } from '../order/orderEdits';
 import { getOrderMenuId } from '../order/orderFields';
 import { buildStockConflict } from '../order/stockConflict';
+import { resolveStandingItemIds } from '../standingOrder/standingItems';
 import { requireCustomerForWrite } from './customerRules';
 import { requireEntity, type EntityReader } from './entities';
 import { findMenuItem, reallocatePortions, replaceMenuItems } from './menuRules';
@@ -30,9 +31,10 @@ function reclaimClearancePortions(changes: OrderEntities, entities: EntityReader
 /** Creates every order, whoever places it. The server assigns the number when it stores the order. */
 export function applyOrderCreation(request: NewOrderRequest, context: RuleContext): OrderEntities {
   const { entities } = context;
+  const menu = requireEntity(entities.findMenu(getOrderMenuId(request)));
   const order = buildOrder({
-    request: selectPrices(request, context),
-    menu: requireEntity(entities.findMenu(getOrderMenuId(request))),
+    request: selectPrices(resolveStandingItemIds(request, menu.items), context),
+    menu,
     customer: request.customerId ? requireCustomerForWrite(context, request.customerId) : null,
     store: entities.store,
     authorship: getAuthorship(context, request.createdAt),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { completeOrder } from '@chanjang/dev/test/moneyEntries';
 import { describe, expect, it } from 'vitest';
 import { createMoneyShop } from '../support/moneyShop';
+import { SAVED_OFFLINE } from '../support/testServer';
 
 describe('a correction', () => {
   it('lowers revenue and money received, and leaves nothing owed', async () => {
@@ -23,6 +24,16 @@ describe('a correction', () => {
 
     expect(response.body).toMatchObject({ total: 6000, prepaidApplied: 0, payments: [{}, { amount: -1000 }] });
     expect(await shop.getBalance()).toBe(3000);
+  });
+
+  it('records the refund of a line that the order lacks if it was saved offline', async () => {
+    const { owner, orderPath } = await createMoneyShop({ cashAmount: 12_000 });
+    const lines = [{ menuItemId: randomUUID(), qty: 1 }];
+    const request = { amount: 6000, reason: 'Spoiled', refundMethod: 'cash', lines };
+
+    const order = await owner.post(`${orderPath}/corrections`, request, SAVED_OFFLINE);
+
+    expect(order).toMatchObject({ total: 6000, amountPaid: 6000 });
   });
 
   it('does not spend a balance that was topped up later', async () => {

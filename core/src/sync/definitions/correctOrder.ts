@@ -35,7 +35,11 @@ export const correctOrder: MutationDefinition<Request, DeviceFields> = {
     const before = requireOrder(request, context);
     if (before.corrections.some(({ id }) => id === body.id)) return {};
 
-    const after = applyCorrection(before, body, getAuthorship(context, body.createdAt));
+    // An offline device has already returned the money, also for a line that the stored order lacks.
+    const lines = body.lines?.filter(
+      ({ menuItemId }) => !context.isSavedOffline || before.lines.some((line) => line.menuItemId === menuItemId),
+    );
+    const after = applyCorrection(before, { ...body, lines }, getAuthorship(context, body.createdAt));
     return after === before ? {} : applyOrderChange({ before, after }, context);
   },
 

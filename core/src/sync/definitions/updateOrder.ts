@@ -9,6 +9,7 @@ import { getOrderMenuId } from '../../order/orderFields';
 import { updateOrderRequestSchema, type UpdateOrderRequest } from '../../order/requests';
 import type { Order } from '../../order/schemas';
 import { isFinalStatus } from '../../order/status';
+import { resolveStandingItemIds } from '../../standingOrder/standingItems';
 import { requireCustomer, requireCustomerForWrite } from '../customerRules';
 import { buildEditEvents, type MutationDefinition, type RuleContext } from '../mutationDefinition';
 import { findAmountDifference, findOverwrite, findStockDifference, listOrderConflicts } from '../orderConflicts';
@@ -77,14 +78,15 @@ export const updateOrder: MutationDefinition<OrderRequest<UpdateOrderRequest>, D
   ],
 
   applyMutation(request, context) {
-    const { body } = request;
     const before = requireOrder(request, context);
+    const menuItems = context.entities.findMenu(getOrderMenuId(before))?.items ?? [];
+    const body = resolveStandingItemIds(request.body, menuItems);
     if (!isEditAllowed(before, body, context)) throw new DomainError('order_not_editable');
 
     const customer = getCustomerAfterEdit(before, body, context);
     const editedOrder = applyOrderEdit(before, {
       request: { ...selectPrices(body, context), address: getAddressAfterEdit(before, body, customer, context) },
-      menuItems: context.entities.findMenu(getOrderMenuId(before))?.items ?? [],
+      menuItems,
       customer,
       store: context.entities.store,
       editedAt: context.now.toISOString(),
