@@ -1,11 +1,13 @@
 import {
   omitStandingItems,
   saleItemInputSchema,
+  splitItemName,
   toComparisonKey,
   type Menu,
   type MenuChanges,
   type MenuItem,
   type MenuItemInput,
+  type MutationInput,
   type WithItemIds,
 } from '@chanjang/core';
 import { useState, type ReactElement } from 'react';
@@ -49,13 +51,21 @@ function buildAddition(values: MenuItemInput): WithItemIds<MenuChanges> {
   return { items: [{ ...values, id: generateId() }] };
 }
 
-/** `item` keeps its orders. It also keeps its dish, with the photo and labels, unless another dish has the new name. */
-function buildRenaming(
+/**
+ * `item` keeps its orders. Unless another dish has the new name, it also keeps its dish, which gets that name as an
+ * alias so that a later menu finds it.
+ */
+function buildRenamingMutations(
+  menu: Menu,
   values: MenuItemInput,
   item: MenuItem,
   namedDishId: string | undefined,
-): WithItemIds<MenuChanges> {
-  return { itemUpdates: [{ ...buildItemUpdate(values, item), dishId: namedDishId ?? item.dishId }] };
+): MutationInput[] {
+  const dishId = namedDishId ?? item.dishId;
+  const renaming = buildMenuMutation(menu, { itemUpdates: [{ ...buildItemUpdate(values, item), dishId }] });
+  if (namedDishId || !dishId) return [renaming];
+  const addedAlias = splitItemName(values.name).dishName;
+  return [renaming, { type: 'updateDish', dishId, dishName: item.name, body: { addedAlias } }];
 }
 
 /** `item` keeps its name and its orders, and becomes sold out. */
@@ -127,7 +137,7 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
         <SameDishQuestion
           item={currentItem ?? item}
           disabled={isSubmitting}
-          onSameDish={form.handleSubmit((values) => saveAndClose(buildRenaming(values, item, namedDishItem?.dishId)))}
+          onSameDish={form.handleSubmit((values) => submitMutation(buildRenamingMutations(menu, values, item, namedDishItem?.dishId), { onSaved: onClose }))}
           onDifferentDish={form.handleSubmit((values) => saveAndClose(buildReplacement(values, item)))}
         />
       ) : (

@@ -123,6 +123,22 @@ it.each([
   await waitForMenuDay(shop, { items: expectedItems });
 });
 
+it('finds the dish of a renamed item by its new name on a later menu', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay({ items: [{ name: '도시락' }] });
+  await shop.submitLinkOrder(menuDay);
+  await renderApp({ user: shop.owner, url: '/menu' });
+  await pressButton('도시락');
+  await fillField('Name', '정식');
+  await pressButton('Save');
+  await pressButton('Same dish');
+  await waitFor(async () => expect((await shop.owner.get('/changes')).dishes).toMatchObject([{ aliases: ['정식'] }]));
+
+  const laterDay = await shop.openMenuDay({ date: '2027-02-01', items: [{ name: '정식' }] });
+
+  expect(laterDay.items[0].dishId).toBe(menuDay.items[0].dishId);
+});
+
 it('shows the items of an offline draft on the link once the owner has reviewed them', async () => {
   const shop = await createShop();
   const { linkToken } = await shop.openMenuDay();
