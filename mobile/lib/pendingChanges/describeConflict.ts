@@ -33,8 +33,9 @@ export function listOverwrittenFields(conflict: Conflict): FieldEdit[] {
 function describeOrderConflict(conflict: OrderConflict, context: DescriptionContext): ChangeDescription {
   const { t, formatWon, formatBusinessDate } = context;
   const number = formatOrderNumber(conflict.order);
-  // A slip that was printed offline shows only the temporary number.
-  const subject = joinDetails([conflict.customerName, conflict.order.temporaryNumber]);
+  // Order numbers restart on each date, and a slip that was printed offline shows only the temporary number.
+  const date = formatBusinessDate(conflict.order.businessDate);
+  const subject = joinDetails([conflict.customerName, date, conflict.order.temporaryNumber]);
 
   switch (conflict.kind) {
     case 'stock': {

@@ -63,11 +63,14 @@ export function formatFieldValue(field: string, value: EditValue, context: Descr
   return texts.join(', ') || context.t('common:none');
 }
 
-/** An edit whose values were cleared by anonymizing has only its label. */
+/** An edit that was cleared by anonymizing has only its label, and one that appends lines has only those. */
 export function formatEdit(edit: FieldEdit, context: DescriptionContext): string {
   const { field, from, to } = edit;
   const label = formatFieldLabel(edit, context);
   if (from === null && to === null) return label;
+  if (typeof from === 'string' && typeof to === 'string' && to.startsWith(`${from}\n`)) {
+    return `${label}: + ${to.slice(from.length).trim()}`;
+  }
   return `${label}: ${formatFieldValue(field, from, context)} → ${formatFieldValue(field, to, context)}`;
 }
 

@@ -22,6 +22,16 @@ async function saveOverOtherForm() {
   return shop;
 }
 
+it("shows only the appended lines of a message in the order's history", async () => {
+  const shop = await createShop();
+  const order = await shop.createOrder(await shop.openMenuDay(), { rawMessage: '잡채 1' });
+  await shop.owner.patch(`/orders/${order.id}`, { rawMessage: '잡채 1\n하나 추가요' });
+
+  await renderApp({ user: shop.owner, url: `/orders/${order.id}?date=${shop.today}` });
+
+  expect(await screen.findByText(/: \+ 하나 추가요$/)).toBeOnTheScreen();
+});
+
 describe('an edit that replaces what another open form saved', () => {
   it("is in the order's history, after the other edit", async () => {
     await saveOverOtherForm();
