@@ -68,7 +68,9 @@ export function resolveStandingItemIds<Request extends { lines?: LineChange[] }>
 ): Request {
   function resolveItemId(menuItemId: string): string {
     if (menuItems.some(({ id }) => id === menuItemId)) return menuItemId;
-    return menuItems.find((item) => deriveStandingItemId(item.menuId, toDishKey(item)) === menuItemId)?.id ?? menuItemId;
+    return (
+      menuItems.find((item) => deriveStandingItemId(item.menuId, toDishKey(item)) === menuItemId)?.id ?? menuItemId
+    );
   }
   return { ...request, lines: request.lines?.map((line) => ({ ...line, menuItemId: resolveItemId(line.menuItemId) })) };
 }

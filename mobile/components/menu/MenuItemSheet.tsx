@@ -137,7 +137,9 @@ export function MenuItemSheet({ menu, item, onClose }: MenuItemSheetProps): Reac
         <SameDishQuestion
           item={currentItem ?? item}
           disabled={isSubmitting}
-          onSameDish={form.handleSubmit((values) => submitMutation(buildRenamingMutations(menu, values, item, namedDishItem?.dishId), { onSaved: onClose }))}
+          onSameDish={form.handleSubmit((values) =>
+            submitMutation(buildRenamingMutations(menu, values, item, namedDishItem?.dishId), { onSaved: onClose }),
+          )}
           onDifferentDish={form.handleSubmit((values) => saveAndClose(buildReplacement(values, item)))}
         />
       ) : (
