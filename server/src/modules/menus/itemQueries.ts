@@ -1,4 +1,5 @@
 import { DomainError, type MenuItem } from '@chanjang/core';
+import { sql } from 'kysely';
 import type { Executor } from '../../database/connection';
 import { requireRow } from '../../database/rows';
 import type { StoreContext } from '../stores/storeTransaction';
@@ -48,8 +49,16 @@ export async function upsertMenuItems(
   if (savedRows.length < items.length) throw new DomainError('not_found');
 }
 
-export async function updateMenuItemRow(executor: Executor, itemId: string, fields: Partial<MenuItem>): Promise<void> {
-  await executor.updateTable('menuItems').set(fields).where('id', '=', itemId).execute();
+/** PostgreSQL assumes 100 rows for any JSON array, so without the list of ids it may scan the table for one item. */
+export async function updateItemStock({ transaction, revision }: StoreContext, items: MenuItem[]): Promise<void> {
+  await sql`
+    update menu_items set
+      sold_out = "soldOut", produced_qty = "producedQty", produced_qty_by_date = "producedQtyByDate",
+      moved_qty = "movedQty", revision = ${revision}
+    from json_to_recordset(${JSON.stringify(items)})
+      as items (id uuid, "soldOut" boolean, "producedQty" integer, "producedQtyByDate" jsonb, "movedQty" integer)
+    where menu_items.id = items.id and menu_items.id = any(${items.map(({ id }) => id)}::uuid[])
+  `.execute(transaction);
 }
 
 export function findItemWithOrders(
