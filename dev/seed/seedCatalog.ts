@@ -1,4 +1,4 @@
-import { createDish, setDishPhoto, updateDish } from '@chanjang/server/src/modules/dishes/changeCatalog';
+import { createDish, setDishPhoto, updateDish } from '@chanjang/server/src/modules/catalog/changeCatalog';
 import { listDishes } from '@chanjang/server/src/modules/dishes/queries';
 import { encodePhoto } from '@chanjang/server/src/modules/photos/encodePhoto';
 import { getStore } from '@chanjang/server/src/modules/stores/queries';

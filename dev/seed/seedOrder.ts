@@ -17,7 +17,7 @@ import {
 import { createCustomer } from '@chanjang/server/src/modules/customerDirectory/createCustomer';
 import { listCustomersByPhone } from '@chanjang/server/src/modules/customers/queries';
 import { placeLinkOrders } from '@chanjang/server/src/modules/links/placeLinkOrders';
-import { createOrder } from '@chanjang/server/src/modules/orders/createOrder';
+import { createOrder } from '@chanjang/server/src/modules/orderDesk/createOrder';
 import { getOrder, type NumberedOrder } from '@chanjang/server/src/modules/orders/queries';
 import { saveChangedOrder } from '@chanjang/server/src/modules/orders/saveOrders';
 import type { MutationContext } from '@chanjang/server/src/modules/sync/executeMutation';

@@ -1,7 +1,7 @@
 import { listStatusSteps, toBusinessDate, type OrderStatus } from '@chanjang/core';
 import { createCustomer } from '@chanjang/server/src/modules/customerDirectory/createCustomer';
-import { createDish } from '@chanjang/server/src/modules/dishes/changeCatalog';
-import { changeOrder } from '@chanjang/server/src/modules/orders/changeOrder';
+import { createDish } from '@chanjang/server/src/modules/catalog/changeCatalog';
+import { changeOrder } from '@chanjang/server/src/modules/orderDesk/changeOrder';
 import { listOrdersOnDate } from '@chanjang/server/src/modules/orders/queries';
 import { createStandingOrder } from '@chanjang/server/src/modules/standingOrders/changeStandingOrder';
 import { listStandingOrders } from '@chanjang/server/src/modules/standingOrders/queries';

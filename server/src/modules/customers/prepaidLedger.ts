@@ -9,7 +9,7 @@ import {
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Executor } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { releaseAllocation } from '../deposits/allocationRows';
+import { releaseAllocation } from '../depositAllocations/queries';
 import type { StoreContext } from '../stores/storeTransaction';
 import { selectRecordIds } from './queries';
 

@@ -12,10 +12,10 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import { changePrepaidBalance } from '../customerDirectory/changePrepaidBalance';
 import { getCustomer } from '../customers/queries';
-import { changeOrder } from '../orders/changeOrder';
+import { changeOrder } from '../orderDesk/changeOrder';
 import { getOrder } from '../orders/queries';
 import type { MutationContext } from '../sync/executeMutation';
-import { insertAllocations, type NewAllocation } from './allocationRows';
+import { insertAllocations, type NewAllocation } from '../depositAllocations/queries';
 import { clearPayerNames } from './anonymizeDeposits';
 import { getDepositRow, selectDeposits, type DepositRow } from './queries';
 import { suggestMatches } from './readDeposits';

@@ -1,8 +1,8 @@
 import { canVoidEntry, DomainError } from '@chanjang/core';
 import { voidPrepaidEntry } from '../customerDirectory/changePrepaidBalance';
-import { voidOrderEntry } from '../orders/moneyEntries';
+import { voidOrderEntry } from '../orderDesk/moneyEntries';
 import type { MutationContext } from '../sync/executeMutation';
-import { deleteAllocations } from './allocationRows';
+import { deleteAllocations } from '../depositAllocations/queries';
 import { getDepositRow } from './queries';
 
 /** Voids the payments, top-up and waivers that the deposit created, and unlinks what staff had recorded by hand. */

@@ -1,6 +1,6 @@
 import { omitVoided, toVoidFields, type Authorship, type Order, type Payment } from '@chanjang/core';
 import { addPrepaidEntries, reversePrepaidEntry } from '../customers/prepaidLedger';
-import { releaseAllocation } from '../deposits/allocationRows';
+import { releaseAllocation } from '../depositAllocations/queries';
 import type { StoreContext } from '../stores/storeTransaction';
 
 async function insertPayment(context: StoreContext, order: Order, payment: Payment): Promise<void> {

@@ -15,7 +15,7 @@ import { receivePhoto } from '../photos/receivePhoto';
 import { getStore } from '../stores/queries';
 import { executeMutation } from '../sync/executeMutation';
 import { createDish, mergeDishes, setDishPhoto, updateCategories, updateDish } from './changeCatalog';
-import { getDish, listDishes } from './queries';
+import { getDish, listDishes } from '../dishes/queries';
 
 const DISH_RESPONSE = { 200: dishSchema };
 

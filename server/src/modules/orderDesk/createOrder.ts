@@ -6,8 +6,8 @@ import { saveItemStock } from '../menus/updateMenuItem';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { loadOrderMenu } from './loadOrderMenu';
-import { findOrder } from './queries';
-import { saveNewOrders } from './saveOrders';
+import { findOrder } from '../orders/queries';
+import { saveNewOrders } from '../orders/saveOrders';
 
 export async function createOrder(context: MutationContext, request: CreateOrderRequest): Promise<string> {
   if (request.id && (await findOrder(context.transaction, context.store.id, request.id))) return request.id;

@@ -16,7 +16,7 @@ import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
 import { changeOrder, updateOrder } from './changeOrder';
 import { createOrder } from './createOrder';
-import { getOrder, listOrdersOnDate } from './queries';
+import { getOrder, listOrdersOnDate } from '../orders/queries';
 
 const orderListQuerySchema = dateParamsSchema.extend({
   limit: pageLimitSchema,

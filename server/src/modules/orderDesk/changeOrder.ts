@@ -11,8 +11,8 @@ import { createDisplayedOrder } from '../standingOrders/createDueOrders';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { loadOrderMenu } from './loadOrderMenu';
-import { findOrder, getOrder, type NumberedOrder } from './queries';
-import { saveChangedOrder } from './saveOrders';
+import { findOrder, getOrder, type NumberedOrder } from '../orders/queries';
+import { saveChangedOrder } from '../orders/saveOrders';
 
 type ChangeOrderOptions = {
   /** Loads the menus and customers that the rule reads. saveChangedOrder updates their counters without them. */

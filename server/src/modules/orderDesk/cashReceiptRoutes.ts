@@ -12,7 +12,7 @@ import type { App } from '../../app';
 import { getMember } from '../../plugins/authentication';
 import { executeMutation } from '../sync/executeMutation';
 import { changeOrder } from './changeOrder';
-import { getOrder, readOrderPage, selectOrders } from './queries';
+import { getOrder, readOrderPage, selectOrders } from '../orders/queries';
 
 /** The condition of the index orders_cash_receipt_due. Anonymizing clears only the number. */
 const IS_CASH_RECEIPT_DUE = sql<boolean>`orders.is_cash_receipt_due and orders.cash_receipt_number is not null`;

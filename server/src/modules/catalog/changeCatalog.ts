@@ -11,8 +11,8 @@ import { listStandingOrders, upsertStandingOrder } from '../standingOrders/queri
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { applyTaxFlag } from './applyTaxFlag';
-import { loadCatalogRows, loadDishes } from './loadCatalogRows';
-import { getDish, listDishes, moveMenuItems, saveCatalog } from './queries';
+import { loadCatalogRows, loadDishes } from '../dishes/loadCatalogRows';
+import { getDish, listDishes, moveMenuItems, saveCatalog } from '../dishes/queries';
 
 export async function createDish(context: MutationContext, request: CreateDishRequest): Promise<string> {
   const rows = await loadCatalogRows(

@@ -9,7 +9,7 @@ import {
 import type { App } from '../../app';
 import { executeMutation } from '../sync/executeMutation';
 import { correctOrder, recordPayment, voidOrderEntry } from './moneyEntries';
-import { getOrder } from './queries';
+import { getOrder } from '../orders/queries';
 
 export function registerOrderMoneyRoutes(app: App): void {
   const response = { 200: orderSchema };
