@@ -1,9 +1,11 @@
 /** @jsxRuntime automatic */
+import { randomUUID } from 'node:crypto';
 import { buildConfirmationPath, DomainError, idSchema, type Locale } from '@chanjang/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../app';
 import { addStorePhone } from '../modules/links/addStorePhone';
+import { batchByKey } from '../modules/links/batchByKey';
 import { linkParamsSchema, readLinkToken } from '../modules/links/linkRequest';
 import { requireSingleMenu, type LinkAddress } from '../modules/links/linkService';
 import { findLinkStore } from '../modules/links/queries';
@@ -17,7 +19,7 @@ import { placeFormOrder } from './orderForm/placeFormOrder';
 import { appendRemovedItems, buildRejectedForm, type CurrentMenu } from './orderForm/rejection';
 import { LinkPage } from './pages/LinkPage';
 import { OrderPage } from './pages/OrderPage';
-import { sendPage } from './sendPage';
+import { renderPage, sendHtml, sendPage } from './sendPage';
 
 /** A parameter that was damaged in copying is ignored. */
 const orderQuerySchema = z.object({
@@ -73,19 +75,25 @@ export function registerOrderPageRoutes(app: App, { linkService, limitOrderRate 
     );
   }
 
+  /** Concurrent requests for one page share its rendering. Each gets its own formId, which can replay an order. */
+  const renderLinkPage = batchByKey<FastifyRequest, string>(async (_pageKey, requests) => {
+    const [request] = requests;
+    if (!request) return [];
+    const address = readLinkAddress(request);
+    const { store, menus, dishes } = await linkService.getPageTarget(address);
+    const locale = negotiateLocale(request, store.locale);
+    const menuViews = menus.map((menu) => toMenuView({ store, menu, dishes }, clock.now(), locale));
+    const values = createFormValues(orderQuerySchema.parse(request.query).nonce);
+    const page = <LinkPage token={address.token} store={store} menus={menuViews} values={values} />;
+    const html = await renderPage(request, locale, page);
+    return requests.map(() => html.replace(values.formId, randomUUID()));
+  }, Infinity);
+
   app.get('/order/:token', {
     schema: { params: linkParamsSchema, querystring: orderQuerySchema },
     async handler(request, reply) {
-      const address = readLinkAddress(request);
-      const { store, menus, dishes } = await linkService.getPageTarget(address);
-      const locale = negotiateLocale(request, store.locale);
-      const menuViews = menus.map((menu) => toMenuView({ store, menu, dishes }, clock.now(), locale));
-      const values = createFormValues(request.query.nonce);
-      return sendPage(
-        reply,
-        locale,
-        <LinkPage token={address.token} store={store} menus={menuViews} values={values} />,
-      );
+      const pageKey = `${request.url} ${request.headers['accept-language']}`;
+      return sendHtml(reply, await renderLinkPage(pageKey, request));
     },
   });
 

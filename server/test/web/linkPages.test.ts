@@ -130,3 +130,21 @@ describe('response headers', () => {
     expect(response).toMatchObject({ statusCode: 200, headers: { 'cache-control': 'no-store' } });
   });
 });
+
+describe('simultaneous requests for one link', () => {
+  it('get different formIds', async () => {
+    const menuDay = await (await createShop()).openMenuDay();
+
+    const pages = await Promise.all(Array.from({ length: 5 }, () => getPage(menuDay)));
+
+    expect(new Set(pages.map(({ body }) => body.match(/name="formId" value="(.*?)"/)[1])).size).toBe(5);
+  });
+
+  it('get their own languages', async () => {
+    const menuDay = await (await createShop()).openMenuDay();
+
+    const pages = await Promise.all(['en', 'ko', 'en'].map((locale) => getPage(menuDay, { 'accept-language': locale })));
+
+    expect(pages.map(({ body }) => body.match(/<html lang="(.*?)"/)[1])).toEqual(['en', 'ko', 'en']);
+  });
+});

@@ -110,7 +110,17 @@
   }
 
   .stepper > button {
-    @apply hidden size-11 touch-manipulation items-center justify-center rounded-full text-primary-dark active:bg-primary-tint aria-disabled:text-border-strong js:flex;
+    @apply relative hidden size-11 touch-manipulation items-center justify-center rounded-full text-primary-dark active:bg-primary-tint aria-disabled:text-border-strong js:flex;
+  }
+
+  /* Draws the minus and plus signs, which as SVG would be a fifth of a menu's markup. */
+  .stepper > button::before,
+  .stepper > button:last-child::after {
+    @apply absolute inset-0 m-auto h-0 w-3 rounded-full border border-[currentColor] content-[''];
+  }
+
+  .stepper > button:last-child::after {
+    @apply h-3 w-0;
   }
 
   .stepper[data-selected] {
@@ -128,6 +138,15 @@
 
   [data-js] .stepper:not([data-selected]):not(:focus-within) > :last-child {
     @apply pointer-events-auto bg-card shadow-sm ring-1 ring-inset ring-border-strong;
+  }
+
+  /* The page's title already names a menu that is the only list on the page. */
+  #ordered-items[hidden] + * .panel:only-child {
+    @apply pt-0;
+  }
+
+  #ordered-items[hidden] + * .panel:only-child > h2 {
+    @apply sr-only;
   }
 
   #pickup:checked ~ .delivery-only,

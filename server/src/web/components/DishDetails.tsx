@@ -11,8 +11,9 @@ export function DishDetails({ items }: DishDetailsProps): ReactNode {
   const { locale, text } = usePage();
   const { origin, allergens = [] } = items[0].dish ?? {};
   const descriptions = new Set(items.flatMap((item) => item.description ?? []));
+  if (!origin && descriptions.size === 0 && allergens.length === 0) return null;
   return (
-    <div className="mt-1 space-y-1 text-text-muted empty:hidden">
+    <div className="mt-1 space-y-1 text-text-muted">
       {origin && <p className="text-price">{text.menu.getOrigin(origin)}</p>}
       {descriptions.size > 0 && <p className="text-label text-placeholder">{[...descriptions].join(' / ')}</p>}
       {allergens.length > 0 && (

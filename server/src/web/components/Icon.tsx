@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 const CIRCLE = 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18';
 
 const ICON_PATHS = {
-  plus: 'M12 6v12M6 12h12',
-  minus: 'M6 12h12',
   check: 'm5 12.5 5 5 9-10',
   chevron: 'm9 5 7 7-7 7',
   expand: 'm6 9 6 6 6-6',

@@ -1,7 +1,6 @@
 /** @jsxRuntime automatic */
 import type { ReactNode } from 'react';
 import { usePage } from '../pageContext';
-import { Icon } from './Icon';
 
 /** The script copies this row for each item of the basket and above the menu, and prefixes its labels. */
 export function LineTemplate(): ReactNode {
@@ -14,13 +13,9 @@ export function LineTemplate(): ReactNode {
           <p data-slot="amount" className="text-label text-text-muted" />
         </div>
         <div data-slot="stepper" className="stepper">
-          <button type="button" data-step="-1" aria-label={text.basket.decrease}>
-            <Icon name="minus" />
-          </button>
+          <button type="button" data-step="-1" aria-label={text.basket.decrease} />
           <span data-slot="qty" />
-          <button type="button" data-step="1" aria-label={text.basket.increase}>
-            <Icon name="plus" />
-          </button>
+          <button type="button" data-step="1" aria-label={text.basket.increase} />
         </div>
       </li>
     </template>

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { getQtyFieldName } from '../orderForm/fieldNames';
 import { usePage } from '../pageContext';
 import { getErrorAttributes } from './errorAttributes';
-import { Icon } from './Icon';
 import type { FormSectionProps } from './sectionProps';
 
 type QtyStepperProps = Omit<FormSectionProps, 'menu'> & { item: LinkItem };
@@ -19,9 +18,7 @@ export function QtyStepper({ item, values, errors }: QtyStepperProps): ReactNode
   const maxQty = item.soldOut ? 0 : Math.min(item.remainingQty ?? Infinity, LIMITS.linkLineQty);
   return (
     <div className="stepper">
-      <button type="button" data-step="-1" aria-label={text.menu.getDecreaseLabel(item.name)}>
-        <Icon name="minus" />
-      </button>
+      <button type="button" data-step="-1" aria-label={text.menu.getDecreaseLabel(item.name)} />
       <input
         id={fieldName}
         name={fieldName}
@@ -32,9 +29,7 @@ export function QtyStepper({ item, values, errors }: QtyStepperProps): ReactNode
         aria-label={text.menu.getQtyLabel(item.name)}
         {...getErrorAttributes(fieldName, errors)}
       />
-      <button type="button" data-step="1" aria-label={text.menu.getIncreaseLabel(item.name)}>
-        <Icon name="plus" />
-      </button>
+      <button type="button" data-step="1" aria-label={text.menu.getIncreaseLabel(item.name)} />
     </div>
   );
 }
