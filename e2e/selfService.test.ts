@@ -87,3 +87,14 @@ test('a change keeps the remembered details', async ({ page, shop, orderPage }) 
 
   await expect(orderPage.getField('Name')).toHaveValue('Kim');
 });
+
+test("a forwarded confirmation does not join the reader's own orders", async ({ page, shop, orderPage }) => {
+  const menuDay = await shop.openMenuDay();
+  await orderPage.fillOrder(menuDay);
+  await orderPage.submitOrder();
+
+  await page.goto((await shop.submitLinkOrder(menuDay)).body.confirmationPath);
+  await orderPage.openLink(menuDay);
+
+  await expect(page.getByRole('link', { name: 'Your order' })).toHaveText([/#1/]);
+});

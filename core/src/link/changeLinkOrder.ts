@@ -5,7 +5,7 @@ import { DomainError } from '../error/domainError';
 import { getOrderingState } from '../menu/schedule';
 import type { Menu } from '../menu/schemas';
 import { assertValidOrder } from '../order/buildOrder';
-import { countCustomerChanges } from '../order/customerChanges';
+import { countCustomerChanges, getSubmittedText } from '../order/customerChanges';
 import { isCustomerMismatch } from '../order/customerMismatch';
 import { applyOrderEdit } from '../order/editOrder';
 import { listOrderEdits } from '../order/orderEdits';
@@ -45,7 +45,10 @@ export function canCustomerChangeOrder({ store, menu, order, linkToken }: LinkOr
 
 /** request.lines is the whole basket, and a staff edit lists differences. */
 function toEditRequest(order: Order, request: LinkOrderChange): UpdateOrderRequest {
-  const { fulfilment, memo, requestedTime, payerName, cashReceiptNumber } = request;
+  const { fulfilment, requestedTime, cashReceiptNumber } = request;
+  // The form displays the customer's own text. Sending it back must not undo an edit by staff.
+  const memo = request.memo === getSubmittedText(order, 'memo') ? undefined : request.memo;
+  const payerName = request.payerName === getSubmittedText(order, 'payerName') ? undefined : request.payerName;
   const currentAddress = order.fulfilment === 'delivery' ? order.address : null;
   const address = fulfilment === 'delivery' ? (request.address ?? currentAddress) : undefined;
   // Lines for one item are summed, so an item that request.lines omits ends with qty 0.

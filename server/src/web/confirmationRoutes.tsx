@@ -1,5 +1,11 @@
 /** @jsxRuntime automatic */
-import { buildConfirmationPath, canCustomerChangeOrder, DomainError, type Locale } from '@chanjang/core';
+import {
+  buildConfirmationPath,
+  canCustomerChangeOrder,
+  DomainError,
+  getOrderingState,
+  type Locale,
+} from '@chanjang/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../app';
 import { addStorePhone } from '../modules/links/addStorePhone';
@@ -26,6 +32,11 @@ function isFormOutdated({ displayedMenu }: PostedForm, { order }: StoredLinkOrde
   return displayedMenu.changedOrder?.editCount !== order.editEvents.length;
 }
 
+/** Returns null for the link of a menu that has closed. A store link leads on to the next menu. */
+function getReorderToken({ store, menu, linkToken }: StoredLinkOrder, now: Date): string | null {
+  return linkToken === store.linkToken || getOrderingState(menu, now) === 'open' ? linkToken : null;
+}
+
 export function registerConfirmationRoutes(app: App, { limitOrderRate }: LinkRouteOptions): void {
   const { database, clock } = app.dependencies;
   const schema = { params: publicIdParamsSchema };
@@ -38,7 +49,7 @@ export function registerConfirmationRoutes(app: App, { limitOrderRate }: LinkRou
       <ConfirmationPage
         store={state.store}
         order={toPublicOrder(state.order)}
-        linkToken={state.linkToken}
+        linkToken={getReorderToken(state, clock.now())}
         canChange={canCustomerChangeOrder(state, clock.now())}
         errorMessage={error && prepareErrorResponse(error, reply, locale).message}
       />

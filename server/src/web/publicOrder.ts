@@ -1,5 +1,7 @@
 import {
   calculatePaymentBalance,
+  countCustomerChanges,
+  getSubmittedText,
   linkOrderReceiptSchema,
   orderSchema,
   type Order,
@@ -14,7 +16,6 @@ const publicFieldsSchema = orderSchema
     businessDate: true,
     fulfilment: true,
     requestedTime: true,
-    memo: true,
     lines: true,
     bundles: true,
     manualDiscount: true,
@@ -26,11 +27,12 @@ const publicFieldsSchema = orderSchema
 /** Until the store confirms the order, this is the same for known and unknown phone numbers. */
 export type PublicOrder = z.infer<typeof publicFieldsSchema> &
   PaymentBalance &
-  Pick<Order, 'prepaidApplied' | 'payerName'> & { maskedName: string | null };
+  Pick<Order, 'prepaidApplied' | 'memo' | 'payerName'> & { maskedName: string | null; isChanged: boolean };
 
-/** Returns "김*지" for "김민지" and "김*" for "김민". */
-function maskName(name: string): string {
-  const characters = [...name];
+/** Returns "김*지" for "김민지" or "김민지(중동)", "김*" for "김민", and null for a name without letters or digits. */
+function maskName(name: string): string | null {
+  const characters = name.replace(/\(.*?\)/g, '').match(/[\p{L}\p{N}]/gu);
+  if (!characters) return null;
   return `${characters[0]}*${characters.length > 2 ? characters.at(-1) : ''}`;
 }
 
@@ -41,7 +43,9 @@ export function toPublicOrder(order: Order): PublicOrder {
     ...publicFieldsSchema.parse(order),
     ...calculatePaymentBalance({ ...order, amountDue: order.total - prepaidApplied }),
     prepaidApplied,
-    payerName: order.payerName,
+    memo: getSubmittedText(order, 'memo'),
+    payerName: getSubmittedText(order, 'payerName'),
     maskedName: order.submittedName && maskName(order.submittedName),
+    isChanged: countCustomerChanges(order) > 0,
   };
 }

@@ -169,12 +169,25 @@ describe('areLinksPaused', () => {
     expect((await submitForm({ name: 'Park' })).body).toMatch(/value="Park".*The shop has paused online orders/);
   });
 
-  it('keeps the submit button of a rejected form, for when the pause has ended', async () => {
+  it.each([
+    ['a valid order', {}],
+    ['a mistyped phone number', { phone: '010' }],
+    ['a request for the total', { isQuoteRequest: 'true' }],
+  ])('keeps the submit button after %s, for when the pause has ended', async (_submission, fields) => {
     const { menuDay, updateStore } = await createShopWithPhone();
     const submitForm = await loadOrderForm(menuDay);
     await updateStore({ areLinksPaused: true });
 
-    expect((await submitForm()).body).toContain('Place order');
+    expect((await submitForm(fields)).body).toContain('Place order');
+  });
+
+  it('reports a menu that has closed during the pause as closed', async () => {
+    const { menuDay, openMenuDay, updateStore } = await createShopWithPhone();
+    const submitForm = await loadOrderForm(menuDay);
+    await updateStore({ areLinksPaused: true });
+    await openMenuDay({ status: 'closed', items: menuDay.items });
+
+    expect((await submitForm()).body).toContain('Ordering closed');
   });
 
   it('accepts a staff order', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createOpenShop } from '../support/openShop';
-import { getPageText } from '../web/orderForm';
+import { setTime } from '../support/testServer';
+import { getPageText, loadOrderForm } from '../web/orderForm';
 
 async function createConfiguredShop(settings, menuDayFields = {}) {
   const shop = await createOpenShop(menuDayFields);
@@ -37,10 +38,27 @@ describe('time lists', () => {
 
     expect((await shop.submitOrder({ requestedTime })).body.code).toBe('time_unavailable');
   });
+
+  it.each([
+    ['a valid order', {}],
+    ['a mistyped phone number', { phone: '010' }],
+    ['a request for the total', { isQuoteRequest: 'true' }],
+  ])('marks a chosen time that has passed after %s', async (_submission, fields) => {
+    const submitForm = await loadOrderForm((await createConfiguredShop(settings)).menuDay);
+    setTime('2027-03-10T17:01:00+09:00');
+
+    expect((await submitForm({ pickupTime: '17:00', ...fields })).body).toContain('id="pickupTime-error"');
+  });
 });
 
 describe('restricted delivery', () => {
   const settings = { isDeliveryRestricted: true };
+
+  it('names the regions above the menu', async () => {
+    const { menuDay } = await createConfiguredShop(settings);
+
+    expect(await getPageText(`/order/${menuDay.linkToken}`)).toMatch(/Delivers only to 중동, 상동 .*Japchae 6,000/);
+  });
 
   it.each([
     [{ address: '은하마을 512호', region: '상동' }, '상동'],

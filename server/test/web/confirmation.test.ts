@@ -18,6 +18,8 @@ async function createShopWithOrder({ prepaidBalance = 0, ...orderFields } = {}) 
   return {
     readPage: () => getPageText(receipt.confirmationPath),
     payOrder: (amount) => shop.owner.post(`/orders/${id}/payments`, { amount, method: 'transfer' }),
+    editOrder: (fields) => shop.owner.patch(`/orders/${id}`, fields),
+    createCustomer: shop.createCustomer,
     setStatus: (status) => shop.owner.patch(`/orders/${id}/status`, { status }),
   };
 }
@@ -61,6 +63,22 @@ describe('GET /confirmation/:id', () => {
 
     expect((await guest.send('GET', `/confirmation/${order.id}`)).statusCode).toBe(404);
   });
+
+  it.each([
+    ['its own link', ({ menuDay }) => menuDay, false],
+    ['the store link', ({ store }) => store, true],
+  ])(
+    'decides on "Order more" for a closed menu that was reached through %s',
+    async (_link, getLinkOwner, isOffered) => {
+      const shop = await createShop();
+      const menuDay = await shop.openMenuDay();
+      const path = await placeOrder(getLinkOwner({ menuDay, store: shop.store }));
+
+      await shop.openMenuDay({ status: 'closed', items: menuDay.items });
+
+      expect((await getPageText(path)).includes('Order more')).toBe(isOffered);
+    },
+  );
 
   it('outlives a replaced link without revealing the new token', async () => {
     const shop = await createShop();
@@ -107,6 +125,14 @@ describe('the payment section', () => {
     expect(await readPage()).not.toMatch(/[57],000/);
   });
 
+  it('tells the customer of a cancelled order what to do about a transfer that is not recorded', async () => {
+    const { setStatus, readPage } = await createShopWithOrder();
+
+    await setStatus('cancelled');
+
+    expect(await readPage()).toContain('If you have sent money');
+  });
+
   it('shows the refund that is due for a paid order that was cancelled', async () => {
     const { payOrder, setStatus, readPage } = await createShopWithOrder();
     await payOrder(12_000);
@@ -117,11 +143,20 @@ describe('the payment section', () => {
   });
 
   it.each([
-    [{ name: '김민지' }, 'Your name (김*지)'],
+    [{ name: '김민지' }, 'Use the name on the order (김*지)'],
+    [{ name: '(주)한빛상사' }, 'Use the name on the order (한*사)'],
     [{ name: '김민지', payerName: '박준호' }, '박준호'],
   ])('names the depositor of %j', async (orderFields, expectedName) => {
     const { readPage } = await createShopWithOrder(orderFields);
 
     expect(await readPage()).toContain(`Depositor name ${expectedName}`);
+  });
+
+  it('names no stored customer as the depositor after staff have changed the customer', async () => {
+    const { createCustomer, editOrder, readPage } = await createShopWithOrder();
+
+    await editOrder({ customerId: (await createCustomer({ name: 'Park' })).id });
+
+    expect(await readPage()).toContain('Depositor name Use the name on the order Copy account');
   });
 });

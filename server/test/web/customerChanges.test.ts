@@ -271,3 +271,39 @@ it("shows a customer's name, phone number, address and balance on no page", asyn
 
   expect(pages.join()).not.toMatch(/김민지|5555-?6666|은하마을|(87|75),000/);
 });
+
+describe.each(['memo', 'payerName'])('a %s that staff have edited', (field) => {
+  async function createShopWithEditedOrder() {
+    const shop = await createShopWithOrder({ store: { bankAccount: 'NH 000-00' }, order: { [field]: 'Typed' } });
+    await shop.owner.patch(`/orders/${shop.order.id}`, { [field]: 'Kim Minji, has 32,000 left' });
+    return shop;
+  }
+
+  it.each(['', '/change'])('appears as the customer typed it on /confirmation/:id%s', async (pathSuffix) => {
+    const { confirmationPath } = await createShopWithEditedOrder();
+
+    const html = await guest.get(confirmationPath + pathSuffix);
+
+    expect(html).toContain('Typed');
+    expect(html).not.toContain('Kim Minji');
+  });
+
+  it.each([
+    ['Typed', 'Kim Minji, has 32,000 left'],
+    ['Retyped', 'Retyped'],
+  ])('after a change that posts %j is %j', async (postedText, expectedText) => {
+    const shop = await createShopWithEditedOrder();
+
+    await shop.submitChange({ qty: '3', [field]: postedText });
+
+    expect(await shop.getOrder()).toMatchObject({ total: 18_000, [field]: expectedText });
+  });
+});
+
+it('says on the confirmation that a change was saved', async () => {
+  const shop = await createShopWithOrder();
+
+  await shop.submitChange({ qty: '3' });
+
+  expect(await getPageText(shop.confirmationPath)).toContain('Order changed');
+});

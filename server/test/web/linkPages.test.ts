@@ -143,7 +143,9 @@ describe('simultaneous requests for one link', () => {
   it('get their own languages', async () => {
     const menuDay = await (await createShop()).openMenuDay();
 
-    const pages = await Promise.all(['en', 'ko', 'en'].map((locale) => getPage(menuDay, { 'accept-language': locale })));
+    const pages = await Promise.all(
+      ['en', 'ko', 'en'].map((locale) => getPage(menuDay, { 'accept-language': locale })),
+    );
 
     expect(pages.map(({ body }) => body.match(/<html lang="(.*?)"/)[1])).toEqual(['en', 'ko', 'en']);
   });

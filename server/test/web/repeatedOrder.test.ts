@@ -20,6 +20,16 @@ it('asks before repeating an order of ten minutes ago', async () => {
   expect((await repeatOrder()).body).toContain(QUESTION);
 });
 
+it('does not lead whoever repeats an order to the first confirmation', async () => {
+  const { shop, repeatOrder } = await createSaleWithOrder();
+  const [order] = await shop.listOrders();
+
+  const question = await repeatOrder();
+  const repeat = await readOrderForm(question.body)();
+
+  expect(question.body + (await guest.get(repeat.headers.location))).not.toContain(order.id);
+});
+
 it("places a repeat of yesterday's order", async () => {
   const { shop, repeatOrder } = await createSaleWithOrder();
   setTime('2027-03-11T10:00:00+09:00');
@@ -35,6 +45,16 @@ it('places a repeat of a cancelled order', async () => {
   await shop.owner.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
 
   await repeatOrder();
+
+  expect(await shop.listOrders()).toMatchObject([{ status: 'cancelled' }, { status: 'new' }]);
+});
+
+it('places a cancelled order again from the page that Back has restored', async () => {
+  const shop = await createShop();
+  const submitForm = await loadOrderForm(await shop.openMenuDay());
+  await guest.send('POST', `${(await submitForm()).headers.location}/cancel`);
+
+  await submitForm();
 
   expect(await shop.listOrders()).toMatchObject([{ status: 'cancelled' }, { status: 'new' }]);
 });

@@ -37,11 +37,6 @@ export function requireSingleMenu<MenuOrId>([menu, ...otherMenus]: MenuOrId[]): 
   return menu;
 }
 
-/** Customers see an open menu of a paused store as closed. */
-function toPausedMenu(menu: Menu): Menu {
-  return menu.status === 'open' ? { ...menu, status: 'closed' } : menu;
-}
-
 /**
  * Customers open a link together, seconds after it is posted. Concurrent reads of one link share their queries, and
  * concurrent orders share a transaction. Nothing is cached: every result is read after its request arrived.
@@ -63,8 +58,7 @@ export function createLinkService(dependencies: Pick<Dependencies, 'database' | 
       getStore(database, link.storeId),
       ...menuIds.map((menuId) => getMenu(database, link.storeId, menuId)),
     ]);
-    const target = { store, menus: store.areLinksPaused ? menus.map(toPausedMenu) : menus };
-    return reads.map(() => target);
+    return reads.map(() => ({ store, menus }));
   }, Infinity);
 
   const readPageTarget = batchByKey<null, PageTarget>(async (addressJson, reads) => {

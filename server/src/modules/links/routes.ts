@@ -4,6 +4,7 @@ import {
   linkOrderReceiptSchema,
   linkOrderRequestSchema,
   toLinkMenu,
+  type Menu,
 } from '@chanjang/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../../app';
@@ -18,6 +19,11 @@ import { requireSingleMenu, type LinkService } from './linkService';
 /** The JSON route and the order form share both, so they count against one rate limit. */
 export type LinkRouteOptions = { linkService: LinkService; limitOrderRate: ReturnType<App['rateLimit']> };
 
+/** LinkMenu has no paused state, so it reports an open menu of a paused store as closed. */
+function toPausedMenu(menu: Menu): Menu {
+  return menu.status === 'open' ? { ...menu, status: 'closed' } : menu;
+}
+
 async function sendLinkError(error: Error, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
   const store = await findRequestedStore(request);
   const locale = negotiateLocale(request, store?.locale ?? 'en');
@@ -30,7 +36,8 @@ export function registerLinkRoutes(app: App, { linkService, limitOrderRate }: Li
     errorHandler: sendLinkError,
     async handler(request) {
       const { store, menus } = await linkService.getTarget({ token: readLinkToken(request) });
-      return toLinkMenu(store, requireSingleMenu(menus), app.dependencies.clock.now());
+      const menu = requireSingleMenu(menus);
+      return toLinkMenu(store, store.areLinksPaused ? toPausedMenu(menu) : menu, app.dependencies.clock.now());
     },
   });
 

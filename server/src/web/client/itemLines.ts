@@ -44,6 +44,7 @@ export function renderOrderedItems(menu: DisplayedMenu): void {
 
 /** Keeps a row in the basket for each item that has a quantity, in the order in which they were added. */
 export function enableBasket({ items, locale }: DisplayedMenu): void {
+  const section = requireElement('#basket');
   const list = requireElement('#basket-lines');
   list.replaceChildren();
   for (const field of listItemFields(items)) {
@@ -56,6 +57,7 @@ export function enableBasket({ items, locale }: DisplayedMenu): void {
       line.toggleAttribute('data-removed', isEmpty);
       if (isEmpty && !hasBeenTapped) line.remove();
       else if (!line.isConnected) list.append(line);
+      section.hidden = !list.hasChildNodes();
     });
   }
 }

@@ -24,5 +24,7 @@ export function saveDetails(form: HTMLFormElement): void {
   const customer = readStoredCustomer();
   const typedValues = Object.fromEntries([...formData].filter(([name]) => FIELD_NAMES.includes(name)));
   const values = { ...customer.values, ...typedValues };
-  writeStoredCustomer(formData.has('remember') ? { values, orders: customer.orders } : { isDeclined: true });
+  writeStoredCustomer(
+    formData.has('remember') ? { values, orders: customer.orders, isAwaitingConfirmation: true } : { isDeclined: true },
+  );
 }

@@ -11,12 +11,15 @@ function listStoreOrders(storeId: string | undefined): RememberedOrder[] {
   return (readStoredCustomer().orders ?? []).filter((order) => order.storeId === storeId && !order.isCancelled);
 }
 
-/** Stores nothing unless this browser has placed an order with "Remember my details". */
+/** Stores nothing unless this browser has placed `order` with "Remember my details". */
 export function rememberOrder(order: RememberedOrder): void {
-  const { values, orders = [] } = readStoredCustomer();
-  if (!values) return;
-  const otherOrders = orders.filter(({ path }) => path !== order.path);
-  writeStoredCustomer({ values, orders: [order, ...otherOrders].slice(0, MAX_STORED_ORDERS) });
+  const customer = readStoredCustomer();
+  const { values, orders = [] } = customer;
+  if (orders.some(({ path }) => path === order.path)) {
+    writeStoredCustomer({ ...customer, orders: orders.map((stored) => (stored.path === order.path ? order : stored)) });
+  } else if (customer.isAwaitingConfirmation) {
+    writeStoredCustomer({ values, orders: [order, ...orders].slice(0, MAX_STORED_ORDERS) });
+  }
 }
 
 /** Adds a link to the confirmation of each remembered order for today or later. */

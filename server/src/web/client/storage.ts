@@ -2,8 +2,16 @@ import type { RememberedOrder } from '../rememberedOrder';
 
 const STORAGE_KEY = 'chanjang.customer';
 
-/** `values` are by field name, and `orders` are newest first. isDeclined records that the customer cleared the checkbox. */
-type StoredCustomer = { values?: Record<string, unknown>; orders?: RememberedOrder[]; isDeclined?: boolean };
+type StoredCustomer = {
+  /** By field name. */
+  values?: Record<string, unknown>;
+  /** Newest first. */
+  orders?: RememberedOrder[];
+  /** The next unknown confirmation belongs to this browser's order. Any other was forwarded. */
+  isAwaitingConfirmation?: boolean;
+  /** The customer cleared "Remember my details". */
+  isDeclined?: boolean;
+};
 
 /** Access to localStorage throws where the browser blocks it. */
 export function readStoredCustomer(): StoredCustomer {

@@ -31,10 +31,7 @@ export function BasketSection({ menu, values }: Omit<FormSectionProps, 'errors'>
           </li>
         ))}
       </ul>
-      <p className="hidden pt-2 text-label text-text-muted peer-empty:block">
-        <span className="js:hidden">{text.basket.quoteHint}</span>
-        <span className="hidden js:inline">{text.basket.empty}</span>
-      </p>
+      <p className="hidden pt-2 text-label text-text-muted peer-empty:block">{text.basket.quoteHint}</p>
       <dl className="mt-2 flex flex-col gap-1 border-t border-border pt-3 text-text-muted peer-empty:hidden">
         {BILL_ROWS.map((row) => (
           <div key={row} data-bill-row={row} hidden={amounts[row] === null} className="flex justify-between">

@@ -10,7 +10,7 @@ type DeliveryTermsProps = { menu: MenuView };
 /** Stands above the menu, because a cost that is added to an order must appear with the first price. */
 export function DeliveryTerms({ menu }: DeliveryTermsProps): ReactNode {
   const { locale, text } = usePage();
-  const { isDeliveryEnabled, defaultDeliveryFee, minDeliverySubtotal, freeDeliveryThreshold } = menu;
+  const { isDeliveryEnabled, defaultDeliveryFee, minDeliverySubtotal, freeDeliveryThreshold, deliveryRegions } = menu;
   const hasFee = defaultDeliveryFee > 0;
   const terms = [
     hasFee ? text.form.getDeliveryFee(formatWon(defaultDeliveryFee, locale)) : text.form.freeDelivery,
@@ -23,6 +23,9 @@ export function DeliveryTerms({ menu }: DeliveryTermsProps): ReactNode {
         <p>{isDeliveryEnabled ? terms.filter(Boolean).join(' · ') : text.form.pickupOnly}</p>
         {isDeliveryEnabled && minDeliverySubtotal > 0 && (
           <p>{text.form.getMinimum(formatWon(minDeliverySubtotal, locale))}</p>
+        )}
+        {isDeliveryEnabled && deliveryRegions.length > 0 && (
+          <p className="line-clamp-2">{text.form.getRegions(deliveryRegions.join(', '))}</p>
         )}
       </div>
     </div>

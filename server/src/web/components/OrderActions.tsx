@@ -29,10 +29,13 @@ export function OrderActions({ order, storePhone, linkToken, canChange }: OrderA
             {text.change}
           </a>
           {/* Asks before it cancels, also without a script. */}
-          <details className="rounded-xl border border-border-strong open:border-danger">
-            <summary className="button text-danger">{text.cancel}</summary>
-            <form method="post" action={`${path}/cancel`} className="space-y-3 p-3 pt-0">
-              <p className="text-center text-label">{text.cancelQuestion}</p>
+          <details className="group">
+            <summary className="button button-secondary">
+              <span className="text-danger group-open:hidden">{text.cancel}</span>
+              <span className="hidden group-open:inline">{text.keepOrder}</span>
+            </summary>
+            <form method="post" action={`${path}/cancel`} className="mt-2 space-y-3 rounded-xl bg-danger-tint p-3">
+              <p className="text-center text-label font-bold">{text.cancelQuestion}</p>
               <button type="submit" className="button w-full bg-danger text-card">
                 {text.confirmCancellation}
               </button>

@@ -1,10 +1,11 @@
 /** @jsxRuntime automatic */
-import { formatBundleOffer } from '@chanjang/core';
+import { describeError, formatBundleOffer, type Locale } from '@chanjang/core';
 import type { ReactNode } from 'react';
 import { groupDishes } from '../groupDishes';
 import type { MenuView } from '../menuView';
 import { serializeDisplayedMenu } from '../orderForm/displayedMenu';
-import { getQtyFieldName } from '../orderForm/fieldNames';
+import { getQtyFieldName, getTimeFieldName } from '../orderForm/fieldNames';
+import type { FormValues } from '../orderForm/formValues';
 import type { FieldErrors, OrderFormState } from '../orderForm/rejection';
 import { usePage } from '../pageContext';
 import { BasketSection } from './BasketSection';
@@ -34,6 +35,14 @@ const DETAIL_FIELD_NAMES = [
 
 type OrderFormProps = OrderFormState & { action: string };
 
+/** The field cannot display a time that is no longer offered, and must not fall back to "Any time" unnoticed. */
+function getTimeErrors(menu: MenuView, values: FormValues, locale: Locale): FieldErrors {
+  const fieldName = getTimeFieldName(values.fulfilment);
+  const time = values[fieldName];
+  if (time === '' || menu.offeredTimes[values.fulfilment].includes(time)) return {};
+  return { [fieldName]: describeError({ code: 'time_unavailable', details: {} }, locale) };
+}
+
 function toFormErrors(menu: MenuView, fieldErrors: FieldErrors): FormErrors {
   const items = groupDishes(menu).flatMap((group) => group.entries.flat());
   const fieldNames = ['lines', ...items.map((item) => getQtyFieldName(item.id)), ...DETAIL_FIELD_NAMES];
@@ -43,7 +52,7 @@ function toFormErrors(menu: MenuView, fieldErrors: FieldErrors): FormErrors {
 /** Places an order or, with menu.changedOrder, changes one. */
 export function OrderForm({ action, menu, values, rejection }: OrderFormProps): ReactNode {
   const { locale, text } = usePage();
-  const errors = toFormErrors(menu, rejection?.fieldErrors ?? {});
+  const errors = toFormErrors(menu, { ...getTimeErrors(menu, values, locale), ...rejection?.fieldErrors });
   const isBlank = !rejection && !menu.changedOrder;
 
   return (

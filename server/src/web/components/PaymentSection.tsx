@@ -21,7 +21,9 @@ export function PaymentSection({ order, bankAccount }: PaymentSectionProps): Rea
       </section>
     );
   }
-  if (order.status === 'cancelled') return null;
+  if (order.status === 'cancelled') {
+    return bankAccount && <p className="text-text-muted">{text.payment.cancelledNote}</p>;
+  }
 
   if (order.amountOutstanding === 0) {
     return (

@@ -7,7 +7,6 @@ type TransferDetailsProps = { order: PublicOrder; bankAccount: string };
 
 export function TransferDetails({ order: { payerName, maskedName }, bankAccount }: TransferDetailsProps): ReactNode {
   const { text } = usePage();
-  const depositorName = payerName ?? (maskedName && text.payment.getOwnName(maskedName));
   return (
     <>
       <dl className="space-y-2 rounded-xl bg-card p-3">
@@ -17,12 +16,13 @@ export function TransferDetails({ order: { payerName, maskedName }, bankAccount 
             {bankAccount}
           </dd>
         </div>
-        {depositorName && (
-          <div>
-            <dt className="text-caption text-text-muted">{text.form.payerName}</dt>
-            <dd className="font-bold">{depositorName}</dd>
-          </div>
-        )}
+        <div>
+          <dt className="text-caption text-text-muted">{text.form.payerName}</dt>
+          <dd className="font-bold">
+            {payerName ?? text.payment.ownName}
+            {!payerName && maskedName && <span className="font-normal text-text-muted"> ({maskedName})</span>}
+          </dd>
+        </div>
       </dl>
       <button
         id="copy-bank-account"

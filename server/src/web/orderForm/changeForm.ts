@@ -1,4 +1,4 @@
-import { getLineUnitPrice, type Locale, type OrderLine } from '@chanjang/core';
+import { getLineUnitPrice, getSubmittedText, type Locale, type OrderLine } from '@chanjang/core';
 import type { StoredLinkOrder } from '../../modules/links/customerChanges';
 import type { PublicDish } from '../../modules/links/queries';
 import { toMenuView, type ItemView } from '../menuView';
@@ -28,7 +28,7 @@ export function buildChangeForm(
   now: Date,
   locale: Locale,
 ): OrderFormState {
-  const { lines, bundles, fulfilment, requestedTime, memo, payerName, editEvents } = source.order;
+  const { lines, bundles, fulfilment, requestedTime, editEvents } = source.order;
   const menu = toMenuView(source, now, locale);
   const itemsById = new Map(menu.items.map((item) => [item.id, item]));
   for (const line of lines) itemsById.set(line.menuItemId, toOrderedItem(line, itemsById.get(line.menuItemId)));
@@ -46,8 +46,8 @@ export function buildChangeForm(
       ...createFormValues(undefined),
       fulfilment,
       [getTimeFieldName(fulfilment)]: requestedTime ?? '',
-      memo: memo ?? '',
-      payerName: payerName ?? '',
+      memo: getSubmittedText(source.order, 'memo') ?? '',
+      payerName: getSubmittedText(source.order, 'payerName') ?? '',
       typedQtys: Object.fromEntries(lines.map((line) => [line.menuItemId, String(line.qty)])),
     },
   };

@@ -24,17 +24,17 @@ export async function placeFormOrder(
 ): Promise<Order> {
   const { database, clock, linkService } = services;
   const submission = { ...toLinkSubmission(form), clientAddress };
-  try {
-    return await linkService.placeOrder(address, submission);
-  } catch (error) {
-    if (!(error instanceof DomainError && error.code === 'idempotency_key_reused')) throw error;
-    const earlierOrder = await getRecordedLinkOrder(database, address.token, submission.idempotencyKey.key);
-    if (isRecentActiveOrder(earlierOrder, clock.now())) throw error;
-    return placeFormOrder(
-      services,
-      address,
-      { ...form, values: { ...form.values, nonce: earlierOrder.id } },
-      clientAddress,
-    );
-  }
+  const placeRepeat = ({ id }: Order): Promise<Order> =>
+    placeFormOrder(services, address, { ...form, values: { ...form.values, nonce: id } }, clientAddress);
+
+  return linkService.placeOrder(address, submission).then(
+    // Back can restore the page with its formId after the customer has cancelled its order.
+    (order) => (order.status === 'cancelled' ? placeRepeat(order) : order),
+    async (error: unknown) => {
+      if (!(error instanceof DomainError && error.code === 'idempotency_key_reused')) throw error;
+      const earlierOrder = await getRecordedLinkOrder(database, address.token, submission.idempotencyKey.key);
+      if (isRecentActiveOrder(earlierOrder, clock.now())) throw error;
+      return placeRepeat(earlierOrder);
+    },
+  );
 }

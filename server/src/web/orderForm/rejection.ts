@@ -143,8 +143,7 @@ export function buildRejectedForm(
 ): OrderFormState {
   const { values } = form;
   const menu = selectMenu(form, currentMenu);
-  // A pause ends, so its form can be submitted again.
-  const formMenu = { ...appendRemovedItems(menu, form), isOpen: menu.isOpen || error.code === 'ordering_paused' };
+  const formMenu = appendRemovedItems(menu, form);
   if (!formMenu.isOpen) {
     // The form cannot be submitted again, so no field is marked.
     const rejection = { message: describeClosure(currentMenu, locale), fieldErrors: {}, isRepeatedOrder: false };

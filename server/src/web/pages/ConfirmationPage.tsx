@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 import { buildConfirmationPath, formatBusinessDate, formatTimeOfDay, isFinalStatus, type Store } from '@chanjang/core';
 import type { ReactNode } from 'react';
+import { CallButton } from '../components/CallButton';
 import { Document } from '../components/Document';
 import { Icon } from '../components/Icon';
 import { OrderActions } from '../components/OrderActions';
@@ -15,7 +16,7 @@ import type { RememberedOrder } from '../rememberedOrder';
 type ConfirmationPageProps = {
   store: Store;
   order: PublicOrder;
-  /** The customer's own token, or null once it has been replaced. The page never reveals the replacement. */
+  /** The customer's own token, or null once it has closed or been replaced. The page never reveals the replacement. */
   linkToken: string | null;
   canChange: boolean;
   errorMessage: string | undefined;
@@ -32,6 +33,8 @@ export function ConfirmationPage({
   const path = buildConfirmationPath(order.id);
   const date = formatBusinessDate(order.businessDate, locale);
   const time = order.requestedTime && formatTimeOfDay(order.requestedTime, locale);
+  const { titles, changedTitle } = text.confirmation;
+  const title = order.status === 'new' && order.isChanged ? changedTitle : titles[order.status];
   const isSettled = isFinalStatus(order.status) && order.amountOutstanding === 0 && order.refundDue === 0;
   const rememberedOrder: RememberedOrder = {
     storeId: store.id,
@@ -51,6 +54,7 @@ export function ConfirmationPage({
             {errorMessage}
           </p>
         )}
+        {errorMessage && <CallButton phone={store.phone} />}
       </PageHeader>
       <main
         id="confirmation"
@@ -60,7 +64,7 @@ export function ConfirmationPage({
       >
         <div className="panel space-y-4 pt-1">
           <div className="space-y-1">
-            <h1 className="text-balance text-figure font-extrabold">{text.confirmation.titles[order.status]}</h1>
+            <h1 className="text-balance text-figure font-extrabold">{title}</h1>
             <p className="flex flex-wrap items-baseline gap-x-2 text-label text-text-muted">
               <span className="text-title font-extrabold text-primary-dark">
                 <span className="sr-only">{text.confirmation.orderNumber} </span>#{order.number}
