@@ -152,6 +152,13 @@ it.each([
   expect(await readLines([header, line])).toEqual([[SECOND_TIME, 32_000, '한솔비']]);
 });
 
+it('reads an HTML file whose title, header and rows are separate tables', async () => {
+  const lines = ['조회기간|2027.01.01|2027.01.05', HEADER, '2027-01-05 14:03|한솔비|0|32000|'];
+  const buildFile = (rows) => Buffer.from(toHtml(rows).replaceAll('</tr><tr>', '</tr></table><table><tr>'));
+
+  expect(await readLines(lines, buildFile)).toEqual([[MINUTE_TIME, 32_000, '한솔비']]);
+});
+
 describe('a workbook with several sheets', () => {
   const KB_ROWS = [HEADER.split('|'), ['2027-01-05 14:03', '한솔비', 0, 32_000]];
 

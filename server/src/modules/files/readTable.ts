@@ -60,10 +60,20 @@ export async function readTable(file: TableFile, findHeader: FindHeader): Promis
   return { ...table, ignoredSheets };
 }
 
+/** The tables of an HTML page are its title, header and rows, which Excel too shows as one sheet. */
+function joinSheets(sheets: Sheet[]): Sheet {
+  return {
+    name: 'HTML',
+    rows: sheets.flatMap(({ rows }) => rows),
+    mergedRows: sheets.flatMap(({ rows, mergedRows }) => rows.map((_, rowIndex) => mergedRows[rowIndex] ?? [])),
+  };
+}
+
 /** Returns a table for each sheet that has rows below its own header. */
 export async function readAllTables(file: TableFile, findHeader: FindHeader): Promise<[Table, ...Table[]]> {
   const { format, sheets } = await readSheets(file, findHeader);
-  const tables = sheets.map((sheet) => toTable(format, sheet, findHeader([getPreview(sheet)]).rowIndex));
+  const pages = format === 'markup' ? [joinSheets(sheets)] : sheets;
+  const tables = pages.map((sheet) => toTable(format, sheet, findHeader([getPreview(sheet)]).rowIndex));
   const rowCount = tables.reduce((sum, { rows }) => sum + rows.length, 0);
   if (rowCount > LIMITS.importRows) throw new DomainError('import_too_many_rows');
 
