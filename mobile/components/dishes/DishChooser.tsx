@@ -1,10 +1,10 @@
 import { buildChoiceChanges, omitStandingItems, type DaySnapshot, type Dish, type DishChoices } from '@chanjang/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Screen, SearchField, type Action } from '@/components/ui';
+import { Button, ErrorNotice, Screen, type Action } from '@/components/ui';
 import { useDishCategories, useDishes } from '@/lib/dish/hooks';
 import { useDiscardPrompt } from '@/lib/form/useDiscardPrompt';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
@@ -18,6 +18,7 @@ import { joinDetails } from '@/lib/text/joinDetails';
 
 import { DishChoiceRow } from './DishChoiceRow';
 import { DishList } from './DishList';
+import { DishSearchField } from './DishSearchField';
 
 type DishChooserProps = { day: DaySnapshot };
 
@@ -40,7 +41,6 @@ export function DishChooser({ day }: DishChooserProps): ReactElement {
   const findDish = useReplica((replica) => replica.dishes.find);
   const { submitMutation, isSubmitting, submitError } = useSubmitMutation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const [choices, setChoices] = useState<DishChoices>({});
 
   const menuDishIds = useMemo(() => new Set(menuDay.items.flatMap(({ dishId }) => dishId ?? [])), [menuDay]);
@@ -76,9 +76,9 @@ export function DishChooser({ day }: DishChooserProps): ReactElement {
     () => ({
       label: t('add'),
       icon: Plus,
-      onPress: () => router.navigate({ pathname: '/dishes/new', params: { name: deferredQuery } }),
+      onPress: () => router.navigate({ pathname: '/dishes/new', params: { name: query } }),
     }),
-    [t, deferredQuery],
+    [t, query],
   );
 
   function returnToEditor(): void {
@@ -104,7 +104,7 @@ export function DishChooser({ day }: DishChooserProps): ReactElement {
         t('count', { count: menuDishIds.size + addedCount - removedCount }),
       ])}
       isScrollable={false}
-      toolbar={<SearchField label={t('search')} value={query} onChangeText={setQuery} />}
+      toolbar={<DishSearchField onChangeQuery={setQuery} />}
       footer={
         <>
           <ErrorNotice error={submitError} />
@@ -120,7 +120,7 @@ export function DishChooser({ day }: DishChooserProps): ReactElement {
         </>
       }
     >
-      <DishList dishes={dishes} query={deferredQuery} emptyStateAction={addAction} renderDish={renderDish} />
+      <DishList dishes={dishes} query={query} emptyStateAction={addAction} renderDish={renderDish} />
     </Screen>
   );
 }

@@ -1,16 +1,17 @@
 import type { Dish } from '@chanjang/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Chip, Screen, SearchField } from '@/components/ui';
+import { Button, Chip, Screen } from '@/components/ui';
 import { useDishCategories, useDishes } from '@/lib/dish/hooks';
 import { getDishRoute } from '@/lib/dish/navigation';
 
 import { DishList } from './DishList';
 import { DishRow } from './DishRow';
+import { DishSearchField } from './DishSearchField';
 
 function renderDish(dish: Dish): ReactElement {
   return <DishRow dish={dish} onPress={() => router.navigate(getDishRoute(dish.id))} />;
@@ -22,7 +23,6 @@ export function DishesScreen(): ReactElement {
   const archivedDishes = useDishes('archived');
   const categories = useDishCategories();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
   if (isArchiveSelected && archivedDishes.length === 0) setIsArchiveSelected(false);
   const dishes = isArchiveSelected ? archivedDishes : activeDishes;
@@ -44,7 +44,7 @@ export function DishesScreen(): ReactElement {
       }
       toolbar={
         <View className="flex-row items-center gap-2">
-          <SearchField label={t('search')} value={query} onChangeText={setQuery} className="flex-1" />
+          <DishSearchField onChangeQuery={setQuery} className="flex-1" />
           {archivedDishes.length > 0 && (
             <Chip
               role="checkbox"
@@ -58,7 +58,7 @@ export function DishesScreen(): ReactElement {
       }
       footer={<Button label={t('add')} icon={Plus} onPress={() => router.navigate('/dishes/new')} />}
     >
-      <DishList dishes={dishes} query={deferredQuery} renderDish={renderDish} />
+      <DishList dishes={dishes} query={query} renderDish={renderDish} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice, Screen, SearchField } from '@/components/ui';
+import { ErrorNotice, Screen } from '@/components/ui';
 import { getDishRoute } from '@/lib/dish/navigation';
 import { useSubmitMutation } from '@/lib/form/useSubmitMutation';
 import { useConfirm } from '@/lib/services/useConfirm';
@@ -11,6 +11,7 @@ import { useReplica } from '@/lib/sync/replicaHooks';
 
 import { DishList } from './DishList';
 import { DishRow } from './DishRow';
+import { DishSearchField } from './DishSearchField';
 
 /** `dish` is the one that remains. */
 type MergeDishesScreenProps = { dish: Dish };
@@ -46,7 +47,7 @@ export function MergeDishesScreen({ dish }: MergeDishesScreenProps): ReactElemen
       title={t('merge.title')}
       subtitle={t('merge.subtitle', { dishName: dish.name })}
       isScrollable={false}
-      toolbar={<SearchField label={t('search')} value={query} onChangeText={setQuery} />}
+      toolbar={<DishSearchField onChangeQuery={setQuery} />}
       footer={submitError && <ErrorNotice error={submitError} />}
     >
       <DishList
