@@ -11,6 +11,7 @@ const seeds = Array.from({ length: lastSeed - firstSeed + 1 }, (_, index) => fir
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 const listIds = (entities) => entities.map(({ id }) => id).sort();
+const indexById = (entities) => new Map(entities.map((entity) => [entity.id, entity]));
 const listBodies = (mutations, type) => mutations.filter((mutation) => mutation.type === type).map(({ body }) => body);
 const sumDeltas = (mutations) => sumValues(listBodies(mutations, 'addProduction').map(({ delta }) => delta));
 const getProducedQty = (day, item) => day.menuDay.items.find(({ id }) => id === item.id).producedQty;
@@ -120,9 +121,21 @@ async function checkServerEffects({ shop, clients, initialOrder }, days) {
   }
 }
 
+/** However many cooks tapped Made as ordered, each item has the highest quantity that one of them saw. */
+function checkRaisedProduction({ clients, ownItemIds }, days) {
+  const minimums = listBodies(clients.flatMap(listAppliedMutations), 'raiseProduction').flatMap(({ items }) => items);
+  const items = days.flatMap(({ menuDay }) => menuDay?.items ?? []).filter(({ id }) => !ownItemIds.includes(id));
+
+  for (const { id, producedQty } of items) {
+    const quantities = minimums.filter(({ menuItemId }) => menuItemId === id).map((item) => item.minProducedQty);
+    expect(producedQty).toBe(Math.max(0, ...quantities));
+  }
+}
+
 /** Apart from its rejected orders, each phone equals the server. */
 async function checkConvergence({ shop, clients }, days) {
-  const { customers } = await shop.owner.get('/changes');
+  const { customers, dishes } = await shop.owner.get('/changes');
+  const { store } = await shop.owner.get('/me');
   for (const { phone } of clients) {
     const rejectedOrderIds = listIds(
       listBodies(
@@ -136,7 +149,9 @@ async function checkConvergence({ shop, clients }, days) {
         phone.getDay(date).orders.filter(({ id, number }) => number !== null || !rejectedOrderIds.includes(id)),
       ).toEqual(orders);
     }
-    expect(phone.getCustomersById()).toEqual(new Map(customers.map((customer) => [customer.id, customer])));
+    expect(phone.getCustomersById()).toEqual(indexById(customers));
+    expect(indexById(phone.getReplica().dishes.listAll())).toEqual(indexById(dishes));
+    expect(phone.getReplica().stores.find(store.id).dishCategories).toEqual(store.dishCategories);
   }
 }
 
@@ -149,6 +164,7 @@ it.each(seeds)('three phones lose and duplicate nothing under random faults (see
   clients.forEach(checkDiscardedMutations);
   clients.forEach(checkUndoneOrders);
   checkTimes(days);
+  checkRaisedProduction(simulation, days);
   await checkServerEffects(simulation, days);
   await checkConvergence(simulation, days);
   for (const { phone } of clients) {

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import {
+  buildCounterSaleMutations,
   buildCreateOrderMutation,
   buildUpdateOrderMutation,
   generateLinkToken,
@@ -27,6 +28,16 @@ export function buildNewOrder(phone, { menu = phone.getDay().menuDay, customerId
     customer: findCustomer(phone, customerId),
     store,
     authorship: { by: member.userId, at: phone.getCurrentTime() },
+  });
+}
+
+export function buildCounterSale(phone, { menu, qtyByItemId, customerId }) {
+  const { store, member } = phone.getSessionState().account;
+  const authorship = { by: member.userId, at: phone.getCurrentTime() };
+  const basket = { menus: [menu], qtyByItemId, customer: findCustomer(phone, customerId), store, authorship };
+  return buildCounterSaleMutations(basket, 'card', {
+    generateId: randomUUID,
+    createTemporaryNumber: () => generateTemporaryNumber(randomBytes),
   });
 }
 

@@ -39,9 +39,8 @@ async function deleteOrMergeCustomer(random, { shop, clients }) {
 }
 
 /** Spares the items whose production the phones count. The server rejects the deletion of an item with orders. */
-async function deleteMenuItem(random, { shop, clients, dates }) {
+async function deleteMenuItem(random, { shop, clients, dates, ownItemIds }) {
   const date = random.pickElement(dates);
-  const ownItemIds = clients.map(({ ownItem }) => ownItem.id);
   const item = clients[0].phone.getDay(date).menuDay?.items.findLast(({ id }) => !ownItemIds.includes(id));
   if (item) await shop.owner.send('PUT', `/menu-days/${date}`, { deletedItemIds: [item.id] });
 }

@@ -1,5 +1,6 @@
-import { buildStatusMutations, isFinalStatus } from '@chanjang/core';
+import { buildMadeAsOrderedRequests, buildStatusMutations, deriveMessageKey, isFinalStatus } from '@chanjang/core';
 import {
+  buildCounterSale,
   buildMenuChange,
   buildNewCustomer,
   buildNewMenuItem,
@@ -8,6 +9,7 @@ import {
   buildPayment,
   buildProduction,
 } from './mutationInputs';
+import { buildRandomDishInput, DISH_NAMES } from './randomDishInputs';
 import { buildRandomCorrection, buildRandomLedgerInput, listVoidBuilders } from './randomMoneyInputs';
 
 /** Few numbers, so that two phones often create the same customer. */
@@ -38,7 +40,26 @@ function listMenuBuilders(random, phone, menu, customerId) {
     () =>
       buildNewOrder(phone, { menu, lines, customerId, fulfilment: 'delivery', address: '중동 1', deliveryFee: 3000 }),
     () => buildMenuChange(menu.date, { items: [{ id, name, price: random.pickInteger(1, 9) * 1000 }] }),
+    () =>
+      buildCounterSale(phone, { menu, qtyByItemId: { [id]: 2 }, customerId: random.pickElement([customerId, null]) }),
+    () => ({
+      type: 'setMessagesSkipped',
+      menuId: menu.id,
+      body: {
+        messageKeys: [deriveMessageKey(menu.id, 'Hello', random.pickInteger(0, 1))],
+        isSkipped: random.pickBoolean(70),
+      },
+    }),
   ];
+}
+
+/** Leaves out the items whose production the phones count. */
+function listMadeAsOrderedBuilders(menuDay, ownItemIds) {
+  const items = menuDay.items.filter(({ id }) => !ownItemIds.includes(id));
+  return buildMadeAsOrderedRequests([{ ...menuDay, items }], menuDay.date).map((body) => () => ({
+    type: 'raiseProduction',
+    body,
+  }));
 }
 
 /** Sorted by phone number, since the order of the table depends on random ids. */
@@ -51,7 +72,8 @@ export function listActiveCustomers(phone) {
  * Returns a write based on what `phone` shows. The server rejects a staff member's menu changes, which gives rejected
  * mutations with dependents. Each phone counts the production of its own item, so that it knows the correct figure.
  */
-export function buildRandomInput(random, { phone, ownItem }, date) {
+export function buildRandomInput(random, { phone, ownItem }, date, ownItemIds) {
+  if (random.pickBoolean(20)) return buildRandomDishInput(random, phone, date);
   const { menuDay, orders } = phone.getDay(date);
   const customers = listActiveCustomers(phone);
   const customerId = customers.length > 0 ? random.pickElement(customers).id : undefined;
@@ -60,7 +82,8 @@ export function buildRandomInput(random, { phone, ownItem }, date) {
     () => buildProduction(ownItem, random.pickInteger(1, 9)),
     () => buildNewCustomer({ phone: random.pickElement(PHONE_NUMBERS) }),
     ...(customerId ? [() => buildRandomLedgerInput(random, phone, customerId)] : []),
-    () => buildNewMenuItem(date, 'Namul'),
+    () => buildNewMenuItem(date, random.pickElement(DISH_NAMES)),
+    ...(menuDay ? listMadeAsOrderedBuilders(menuDay, ownItemIds) : []),
     ...(menuDay?.items.length > 0 ? listMenuBuilders(random, phone, menuDay, customerId) : []),
     ...(orders.length > 0 ? listOrderBuilders(random, phone, random.pickElement(orders)) : []),
   ]);

@@ -8,15 +8,19 @@ import { buildRandomInput } from './randomInputs';
 import { startPhone } from './startPhone';
 import { advanceTime, advanceUntil } from './virtualClock';
 
-const STEP_COUNT = 40;
+const STEP_COUNT = 50;
+
+/** Enqueues a counter sale as Counter does, and a status change as an order's row does. */
+function enqueueAsScreen(queue, inputs) {
+  const [{ type, body }] = inputs;
+  if (type === 'changeOrderStatus') return queue.enqueueUndoable(inputs);
+  return queue.enqueueMutation(inputs, { waitsForServer: !body?.isCounterSale });
+}
 
 /** stepIndex is stored with each mutation, and links it to the result that the user saw. */
 function enqueueInput({ phone, resultsByStep }, input, stepIndex) {
   const inputs = [input].flat().map((fields) => ({ ...fields, stepIndex }));
-  void phone
-    .getQueue()
-    .enqueueMutation(inputs)
-    .then(({ status }) => resultsByStep.set(stepIndex, status));
+  void enqueueAsScreen(phone.getQueue(), inputs).then(({ status }) => resultsByStep.set(stepIndex, status));
 }
 
 function retryFirstRejection(phone) {
@@ -27,10 +31,11 @@ function retryFirstRejection(phone) {
 async function startShop() {
   const shop = await createShop();
   const menu = await shop.openMenuDay({
-    items: [{ closingQty: 4 }, { name: 'Kimchi', closingQty: 8 }, { name: 'Jeon' }],
+    items: [{ closingQty: 4 }, { name: 'Kimchi', closingQty: 8 }, { name: 'Jeon' }, { name: 'Bulgogi' }],
   });
   const customer = await shop.createCustomer({ phone: '01011110000', prepaidBalance: 20_000 });
-  const initialOrder = await shop.createOrder(menu, { customerId: customer.id });
+  const lines = [menu.items[0], menu.items[3]].map(({ id }) => ({ menuItemId: id, qty: 1 }));
+  const initialOrder = await shop.createOrder(menu, { customerId: customer.id, lines });
   const clients = [];
   for (const [index, user] of [shop.owner, shop.owner, await shop.addStaff()].entries()) {
     clients.push({
@@ -42,7 +47,15 @@ async function startShop() {
       discardedKeys: new Set(),
     });
   }
-  return { shop, initialOrder, clients, backup: null, dates: [shop.today, addCalendarDays(shop.today, 10)] };
+  const ownItemIds = clients.map(({ ownItem }) => ownItem.id);
+  return {
+    shop,
+    initialOrder,
+    clients,
+    ownItemIds,
+    backup: null,
+    dates: [shop.today, addCalendarDays(shop.today, 10)],
+  };
 }
 
 /** The queues drain in the background, where nothing polls. Then each app returns to the foreground. */
@@ -64,7 +77,7 @@ async function syncPhones(phones) {
 export async function runSimulation(seed, checkClient) {
   const random = createRandom(seed);
   const simulation = await startShop();
-  const { clients, dates } = simulation;
+  const { clients, dates, ownItemIds } = simulation;
   for (const { phone } of clients) injectFaults(random, phone);
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
@@ -72,7 +85,12 @@ export async function runSimulation(seed, checkClient) {
     const { phone } = client;
     if (random.pickBoolean(10)) phone.network.isOffline = !phone.network.isOffline;
     if (random.pickBoolean(15)) retryFirstRejection(phone);
-    else enqueueInput(client, buildRandomInput(random, client, dates[random.pickBoolean(75) ? 0 : 1]), stepIndex);
+    else
+      enqueueInput(
+        client,
+        buildRandomInput(random, client, dates[random.pickBoolean(75) ? 0 : 1], ownItemIds),
+        stepIndex,
+      );
 
     await advanceTime(random.pickInteger(1, random.pickElement([50, 400, 2000])));
     if (random.pickBoolean(25)) await runRandomEvent(random, simulation);
