@@ -9,7 +9,7 @@ export type RejectedMutation = { mutation: Mutation; error: ErrorBody };
 export type MutationLists = {
   /** Not yet answered by the server. */
   pending: Mutation[];
-  /** What the replica applies on top of server data: applied mutations that its stored rows may still lack, then `pending`. */
+  /** What the replica applies on top of server data: applied mutations that its stored rows may still lack, then unsent ones. */
   overlay: Mutation[];
   /** Rejected by the server after they were reported to the user as saved. */
   rejected: RejectedMutation[];
@@ -18,7 +18,10 @@ export type MutationLists = {
 };
 
 type MutationQueueState = MutationLists & {
-  /** Appends new mutations, or moves rejected ones to the end of the queue. */
+  /** The end of the overlay, which is stored but not sent while the user can undo it. */
+  undoable: Mutation[];
+  addUndoable: (mutations: Mutation[]) => void;
+  /** Appends new mutations, or moves undoable or rejected ones to the end of the queue. */
   addPending: (mutations: Mutation[]) => void;
   markApplied: (mutation: Mutation, conflicts: Conflict[]) => void;
   /** Makes applied mutations pending again, at their positions in the overlay. */
@@ -41,12 +44,13 @@ function mergeConflicts(conflicts: Conflict[], newConflicts: Conflict[]): Confli
 }
 
 function omitMutations(
-  { pending, overlay, rejected }: MutationLists,
+  { pending, undoable, overlay, rejected }: MutationQueueState,
   mutations: Mutation[],
-): Omit<MutationLists, 'conflicts'> {
+): Pick<MutationQueueState, 'pending' | 'undoable' | 'overlay' | 'rejected'> {
   const ids = new Set(mutations.map(({ id }) => id));
   return {
     pending: pending.filter(({ id }) => !ids.has(id)),
+    undoable: undoable.filter(({ id }) => !ids.has(id)),
     overlay: overlay.filter(({ id }) => !ids.has(id)),
     rejected: rejected.filter(({ mutation }) => !ids.has(mutation.id)),
   };
@@ -56,10 +60,12 @@ function omitMutations(
 export function createMutationQueueStore(initialLists: MutationLists): MutationQueueStore {
   return createStore<MutationQueueState>((set) => ({
     ...initialLists,
+    undoable: [],
+    addUndoable: (mutations) => set(({ overlay }) => ({ undoable: mutations, overlay: [...overlay, ...mutations] })),
     addPending: (mutations) =>
       set((state) => {
-        const { pending, overlay, rejected } = omitMutations(state, mutations);
-        return { pending: [...pending, ...mutations], overlay: [...overlay, ...mutations], rejected };
+        const { pending, overlay, ...otherLists } = omitMutations(state, mutations);
+        return { ...otherLists, pending: [...pending, ...mutations], overlay: [...overlay, ...mutations] };
       }),
     markApplied: (mutation, newConflicts) =>
       set(({ pending, conflicts }) => ({

@@ -1,4 +1,4 @@
-import { buildStatusMutations, type Order } from '@chanjang/core';
+import { buildStatusMutations, type Order, type OrderStatus } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { NextStatusButton } from '@/components/orders/NextStatusButton';
 import { Button } from '@/components/ui';
 import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
-import { useChangeOrderStatus } from '@/lib/order/hooks';
 import { useConfirmCancellation } from '@/lib/order/useConfirmCancellation';
 import { useDispatchMutation } from '@/lib/sync/hooks';
 
@@ -18,17 +17,24 @@ export function OrderActionBar({ order }: OrderActionBarProps): ReactElement {
   const confirmCancellation = useConfirmCancellation();
   const guardDoubleTap = useDoubleTapGuard();
   const dispatchMutation = useDispatchMutation();
-  const changeOrderStatus = useChangeOrderStatus();
+
+  function changeStatus(status: OrderStatus): void {
+    dispatchMutation(buildStatusMutations(order, status, getCurrentTime().toISOString()));
+  }
 
   async function cancelOrder(): Promise<void> {
     const isConfirmed = await confirmCancellation([order]);
-    if (isConfirmed) dispatchMutation(buildStatusMutations(order, 'cancelled', getCurrentTime().toISOString()));
+    if (isConfirmed) changeStatus('cancelled');
   }
 
   return (
     <View className="flex-row gap-2">
       <Button label={t('cancel.action')} variant="secondary" onPress={() => guardDoubleTap(cancelOrder)} />
-      <NextStatusButton order={order} size="large" onChangeStatus={changeOrderStatus} />
+      <NextStatusButton
+        order={order}
+        size="large"
+        onChangeStatus={(_orders, status) => guardDoubleTap(() => changeStatus(status))}
+      />
     </View>
   );
 }

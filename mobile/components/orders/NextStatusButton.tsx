@@ -47,7 +47,7 @@ export function NextStatusButton({
         size={size}
         className={size === 'compact' ? 'min-w-[88px]' : 'flex-1'}
         disabled={enabledStatus !== order.status}
-        onPress={() => (needsPayment ? setIsCompleting(true) : onChangeStatus(order, nextStatus))}
+        onPress={() => (needsPayment ? setIsCompleting(true) : onChangeStatus([order], nextStatus))}
       />
       {isCompleting && <CompleteOrdersSheet orders={[order]} onClose={() => setIsCompleting(false)} />}
     </>

@@ -5,6 +5,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Divider, usePullToRefresh, VirtualList } from '@/components/ui';
 import type { ChangeOrderStatus } from '@/lib/order/hooks';
 import type { OrderSelection } from '@/lib/order/useOrderSelection';
+import { useStationaryOrders } from '@/lib/order/useStationaryOrders';
 
 import { OrderRow } from './OrderRow';
 
@@ -20,6 +21,7 @@ type OrderListProps = {
 
 export function OrderList(props: OrderListProps): ReactElement {
   const { orders, emptyState, selection, scrollResetKey, onChangeStatus, onRefresh } = props;
+  const listedOrders = useStationaryOrders(orders, scrollResetKey);
   const refreshProps = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<Order>>(null);
 
@@ -31,7 +33,7 @@ export function OrderList(props: OrderListProps): ReactElement {
     <VirtualList
       {...refreshProps}
       ref={listRef}
-      data={orders}
+      data={listedOrders}
       keyExtractor={(order) => order.id}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

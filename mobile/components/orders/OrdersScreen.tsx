@@ -8,7 +8,7 @@ import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useDay } from '@/lib/day/hooks';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
 import { useFormatters } from '@/lib/i18n/useFormatters';
-import { useChangeOrderStatus } from '@/lib/order/hooks';
+import { useUndoableStatusChange } from '@/lib/order/hooks';
 import { filterOrdersByStatus } from '@/lib/order/orderList';
 import { useOrderSelection } from '@/lib/order/useOrderSelection';
 import { useStatusFilter } from '@/lib/order/useStatusFilter';
@@ -21,6 +21,7 @@ import { OrdersHeaderActions } from './OrdersHeaderActions';
 import { OrderStatusTabs } from './OrderStatusTabs';
 import { OrdersToolbar } from './OrdersToolbar';
 import { SelectionBar } from './SelectionBar';
+import { UndoBar } from './UndoBar';
 
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
@@ -32,7 +33,7 @@ export function OrdersScreen(): ReactElement {
   const [filters, setFilters] = useState(EMPTY_ORDER_FILTERS);
   const { day, isFetching, error, refetch } = useDay(date);
   const { findCustomer } = useCustomerDirectory();
-  const changeOrderStatus = useChangeOrderStatus();
+  const changeOrderStatus = useUndoableStatusChange();
 
   const matchingOrders = useMemo(
     () => day && filterOrders(day.orders, filters, findCustomer),
@@ -112,6 +113,7 @@ export function OrdersScreen(): ReactElement {
         <LoadState error={error} onRetry={refetch} />
       )}
       <PrintQueueNotice className="mx-4 my-2" />
+      <UndoBar />
     </Screen>
   );
 }

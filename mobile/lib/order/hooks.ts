@@ -4,24 +4,31 @@ import { useCallback } from 'react';
 import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useSyncEngine } from '@/lib/sync/contexts';
-import { useDispatchMutation } from '@/lib/sync/hooks';
 import { useStoreWhileFocused } from '@/lib/sync/useStoreWhileFocused';
+import { showErrorToast } from '@/lib/api/showErrorToast';
 
 import { getMutationOrderId } from './orderList';
 
-export type ChangeOrderStatus = (order: Order, status: OrderStatus) => void;
+export type ChangeOrderStatus = (orders: Order[], status: OrderStatus) => void;
 
 /**
- * The returned function has a stable identity, so memoized rows can receive it. It ignores the second tap of a double
- * tap, which lands on the next row when the first has left a filtered list.
+ * A status never moves back, so a tap in a list is sent only after an undo period, for which the list shows UndoBar. The
+ * returned function has a stable identity, so memoized rows can receive it.
  */
-export function useChangeOrderStatus(): ChangeOrderStatus {
-  const dispatchMutation = useDispatchMutation();
+export function useUndoableStatusChange(): ChangeOrderStatus {
+  const { queue } = useSyncEngine();
   const guardDoubleTap = useDoubleTapGuard();
   return useCallback(
-    (order, status) =>
-      guardDoubleTap(() => dispatchMutation(buildStatusMutations(order, status, getCurrentTime().toISOString()))),
-    [dispatchMutation, guardDoubleTap],
+    (orders, status) =>
+      guardDoubleTap(() => {
+        const at = getCurrentTime().toISOString();
+        void queue
+          .enqueueUndoable(orders.flatMap((order) => buildStatusMutations(order, status, at)))
+          .then((result) => {
+            if (result?.status === 'rejected') showErrorToast(result.error);
+          });
+      }),
+    [queue, guardDoubleTap],
   );
 }
 

@@ -46,6 +46,50 @@ async function createStorageWithPending(deltas) {
   return queue.storage;
 }
 
+describe('enqueueUndoable', () => {
+  async function openQueueWithUndoable() {
+    const queue = await openQueue();
+    void queue.enqueueUndoable([buildInput(1)]);
+    await jest.advanceTimersByTimeAsync(4999);
+    return queue;
+  }
+
+  it('sends after 5 s', async () => {
+    const queue = await openQueueWithUndoable();
+    expect(queue.listSent()).toEqual([]);
+
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(listDeltas(queue.listSent())).toEqual([1]);
+  });
+
+  it('sends before the next mutation', async () => {
+    const queue = await openQueueWithUndoable();
+
+    await queue.enqueueMutation(buildInput(2));
+
+    expect(listDeltas(queue.listSent())).toEqual([1, 2]);
+  });
+
+  it('is pending after a restart within the undo period', async () => {
+    const { storage } = await openQueueWithUndoable();
+
+    const { store } = await openQueue({ storage });
+
+    expect(listDeltas(store.getState().pending)).toEqual([1]);
+  });
+
+  it('never sends an undone mutation', async () => {
+    const queue = await openQueueWithUndoable();
+
+    await queue.undoMutations();
+    await jest.runAllTimersAsync();
+
+    expect(queue.listSent()).toEqual([]);
+    expect((await openQueue({ storage: queue.storage })).store.getState().pending).toEqual([]);
+  });
+});
+
 describe('enqueueMutation', () => {
   it("resolves to the server's response", async () => {
     const queue = await openQueue();

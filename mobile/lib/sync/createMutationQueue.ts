@@ -17,6 +17,7 @@ import { buildRejections, isBlockedByOrder, listBlockedMutations } from './rejec
 import type { MutationResult } from './types';
 
 const MAX_INTERNAL_ERROR_COUNT = 5;
+const UNDO_TIMEOUT_MS = 5000;
 
 type MutationQueueOptions = {
   log: MutationLog;
@@ -40,6 +41,14 @@ export type MutationQueue = {
    * Never rejects: invalid input and a storage failure are 'rejected' results.
    */
   enqueueMutation: (input: MutationInput | MutationInput[], options?: EnqueueOptions) => Promise<MutationResult>;
+  /**
+   * Like enqueueMutation, but sends only when the undo period ends: after UNDO_TIMEOUT_MS, or with the next mutation.
+   * Resolves to null if the input is undone.
+   */
+  enqueueUndoable: (input: MutationInput[]) => Promise<MutationResult | null>;
+  /** Deletes the undoable mutations. Rejects with a StorageError, after which they are sent at the next start. */
+  undoMutations: () => Promise<void>;
+  endUndoPeriod: () => void;
   /** Sends the pending mutations now, without waiting for the backoff. */
   sendPendingMutations: () => Promise<void>;
   /** Returns the mutations that the server has acknowledged and that are still in the overlay. */
@@ -63,6 +72,8 @@ export type MutationQueue = {
 /** An enqueueMutation call that has not resolved. A pending mutation without one was reported as saved. */
 type Caller = { mutations: Mutation[]; resolve: (result: MutationResult) => void };
 
+type UndoPeriod = { cancelTimer: CancelTimer; resolve: (result: Promise<MutationResult> | null) => void };
+
 /** Returns `input` with its body normalized as the server will normalize it. Throws a ZodError. */
 function validateInput(input: MutationInput): MutationInput {
   const body = MUTATION_DEFINITIONS[input.type].bodySchema.parse(input.body, { reportInput: true });
@@ -82,6 +93,7 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   let isClosed = false;
   let isSending = false;
   let cancelRetryTimer: CancelTimer | null = null;
+  let undoPeriod: UndoPeriod | null = null;
   // Both count attempts to send the first pending mutation.
   let failureCount = 0;
   let internalErrorCount = 0;
@@ -109,9 +121,9 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
   }
 
   function listAppliedMutations(): Mutation[] {
-    const { overlay, pending } = store.getState();
-    const pendingMutations = new Set(pending);
-    return overlay.filter((mutation) => !pendingMutations.has(mutation));
+    const { overlay, pending, undoable } = store.getState();
+    const unsentMutations = new Set([...pending, ...undoable]);
+    return overlay.filter((mutation) => !unsentMutations.has(mutation));
   }
 
   async function settleAppliedMutations(mutations: Mutation[], lastAppliedSequence: number): Promise<void> {
@@ -142,7 +154,9 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     if (mutations.length === 0) return;
     for (const { id } of mutations) requeueingIds.add(id);
     try {
-      store.getState().addPending(await log.requeueMutations(mutations));
+      const requeuedMutations = await log.requeueMutations(mutations);
+      endUndoPeriod();
+      store.getState().addPending(requeuedMutations);
     } finally {
       for (const { id } of mutations) requeueingIds.delete(id);
     }
@@ -227,10 +241,47 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     if (mutation) scheduleRetry();
   }
 
-  async function enqueueMutation(
-    input: MutationInput | MutationInput[],
+  async function submitMutations(
+    mutations: Mutation[],
     { waitsForServer = true }: EnqueueOptions = {},
   ): Promise<MutationResult> {
+    store.getState().addPending(mutations);
+    // After a failure the retry timer sends the queue, so new mutations do not defeat the backoff.
+    if (isClosed || (failureCount > 0 && !isSending)) return { status: 'pending' };
+    const serverResult = waitsForServer && isOnline() ? waitForResult(mutations) : null;
+    void sendPendingMutations();
+    return serverResult ?? { status: 'pending' };
+  }
+
+  function startUndoPeriod(mutations: Mutation[]): Promise<MutationResult | null> {
+    store.getState().addUndoable(mutations);
+    return new Promise((resolve) => {
+      undoPeriod = { cancelTimer: clock.startTimer(endUndoPeriod, UNDO_TIMEOUT_MS), resolve };
+    });
+  }
+
+  function endUndoPeriod(): void {
+    const { undoable } = store.getState();
+    if (undoable.length === 0) return;
+    undoPeriod?.cancelTimer();
+    undoPeriod?.resolve(submitMutations(undoable));
+  }
+
+  async function undoMutations(): Promise<void> {
+    const { undoable } = store.getState();
+    if (undoable.length === 0) return;
+    undoPeriod?.cancelTimer();
+    undoPeriod?.resolve(null);
+    // Before the storage operation, during which another mutation could end the undo period.
+    store.getState().removeMutations(undoable);
+    await log.removeMutations(undoable).catch(throwStorageError);
+  }
+
+  /** Validates and stores `input`, and passes its mutations to onStored. */
+  async function appendInput<Result>(
+    input: MutationInput | MutationInput[],
+    onStored: (mutations: Mutation[]) => Promise<Result>,
+  ): Promise<Result | MutationResult> {
     let mutations: Mutation[];
     try {
       if (isClosed) throw new Error('enqueueMutation was called on a closed queue.');
@@ -240,23 +291,25 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
     }
     if (mutations.length === 0) return { status: 'applied', response: undefined };
 
-    store.getState().addPending(mutations);
-    // After a failure the retry timer sends the queue, so new mutations do not defeat the backoff.
-    if (isClosed || (failureCount > 0 && !isSending)) return { status: 'pending' };
-    const serverResult = waitsForServer && isOnline() ? waitForResult(mutations) : null;
-    void sendPendingMutations();
-    return serverResult ?? { status: 'pending' };
+    // The undoable mutations have lower sequence numbers, so they are sent first.
+    endUndoPeriod();
+    return onStored(mutations);
   }
 
   function closeQueue(): void {
     isClosed = true;
+    endUndoPeriod();
     cancelRetryTimer?.();
     resolveCallersAsPending();
   }
 
   return {
     store,
-    enqueueMutation,
+    enqueueMutation: (input, enqueueOptions) =>
+      appendInput(input, (mutations) => submitMutations(mutations, enqueueOptions)),
+    enqueueUndoable: (input) => appendInput(input, startUndoPeriod),
+    undoMutations,
+    endUndoPeriod,
     sendPendingMutations,
     listAppliedMutations,
     settleAppliedMutations,

@@ -115,6 +115,12 @@ export async function openSyncEngine(device: Device, options: SyncEngineOptions)
     void queue.sendPendingMutations();
   }
 
+  function pauseEngine(): void {
+    stopLiveUpdates?.();
+    // Timers do not run in the background.
+    queue.endUndoPeriod();
+  }
+
   function closeEngine(): void {
     stopLiveUpdates?.();
     unsubscribeFromConnection();
@@ -130,7 +136,7 @@ export async function openSyncEngine(device: Device, options: SyncEngineOptions)
     puller,
     refreshTopics,
     resume: resumeEngine,
-    pause: () => stopLiveUpdates?.(),
+    pause: pauseEngine,
     close: closeEngine,
   };
 }

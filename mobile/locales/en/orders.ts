@@ -34,6 +34,7 @@ export const orders = {
     cancelled: '{{orders}} cancelled',
     rejected: 'Could not update {{numbers}}',
   },
+  undo: 'Undo',
   alert: { burst: '{{count}} new orders' },
   flag: {
     changedByCustomer: 'Changed by customer',

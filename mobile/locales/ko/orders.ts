@@ -30,6 +30,7 @@ export const orders: typeof en = {
     cancelled: '{{orders}} 취소했어요',
     rejected: '{{numbers}} 주문을 처리하지 못했어요',
   },
+  undo: '되돌리기',
   alert: { burst: '새 주문 {{count}}건' },
   flag: {
     changedByCustomer: '고객이 변경',

@@ -28,7 +28,9 @@ async function rejectStatusChange() {
   const app = await renderApp({ user: shop.owner, url: '/orders' });
   await screen.findByText('Japchae ×1');
   await app.goOffline();
-  await pressButton('Confirm #1');
+  await pressButton('Select orders');
+  await pressControl('checkbox', 'Select all');
+  await pressButton('Confirm');
   await screen.findByText('Offline – 1 change pending');
   await shop.owner.patch(`/orders/${order.id}/status`, { status: 'cancelled' });
   await app.goOnline();

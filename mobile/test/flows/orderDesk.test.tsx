@@ -109,6 +109,24 @@ it('acts on a selection that was made over several searches', async () => {
   await waitForOrders(shop, [{ status: 'confirmed' }, { status: 'new' }, { status: 'confirmed' }]);
 });
 
+it("undoes a row's action", async () => {
+  await renderOrders([{}]);
+  await pressButton('Confirm #1');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByLabelText('New 1')).toBeOnTheScreen();
+});
+
+it('keeps a confirmed order in its row of the New tab while it can be undone', async () => {
+  await renderOrders([{}, {}], { url: '/orders?status=new' });
+
+  await pressButton('Confirm #2');
+
+  await screen.findByLabelText('New 1');
+  expect(listShownNumbers()).toEqual(['#2', '#1']);
+});
+
 it('ignores a second tap that lands on the next row', async () => {
   await renderOrders([{}, {}]);
   const buttons = await screen.findAllByRole('button', { name: /^Confirm #/ });
