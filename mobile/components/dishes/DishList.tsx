@@ -6,9 +6,12 @@ import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, Text, VirtualList, type Action } from '@/components/ui';
+import { EmptyState, VirtualList, type Action } from '@/components/ui';
 import { GUTTER } from '@/constants/layout';
+import { buildCategoryRows, type CategoryRow } from '@/lib/dish/categoryRows';
 import { useDishCategories } from '@/lib/dish/hooks';
+
+import { CategoryHeading } from './CategoryHeading';
 
 type DishListProps = {
   dishes: Dish[];
@@ -16,17 +19,6 @@ type DishListProps = {
   renderDish: (dish: Dish) => ReactElement;
   emptyStateAction?: Action;
 };
-
-type Row = { type: 'heading'; id: string; category: string | null } | { type: 'dish'; id: string; dish: Dish };
-
-function buildRows(dishes: Dish[], categories: string[], query: string): Row[] {
-  return searchDishes(dishes, categories, query).flatMap(({ category, entries }): Row[] => {
-    const dishRows = entries.map((dish): Row => ({ type: 'dish', id: dish.id, dish }));
-    return categories.length === 0
-      ? dishRows
-      : [{ type: 'heading', id: `category/${category}`, category }, ...dishRows];
-  });
-}
 
 /** The dishes that match `query`, under the headings of their categories. Memoized for a deferred `query`. */
 export const DishList = memo(function DishList({
@@ -37,21 +29,17 @@ export const DishList = memo(function DishList({
 }: DishListProps): ReactElement {
   const { t } = useTranslation('dishes');
   const categories = useDishCategories();
-  const rows = useMemo(() => buildRows(dishes, categories, query), [dishes, categories, query]);
-  const listRef = useRef<FlashListRef<Row>>(null);
+  const rows = useMemo(() => buildCategoryRows(searchDishes(dishes, categories, query)), [dishes, categories, query]);
+  const listRef = useRef<FlashListRef<CategoryRow<Dish>>>(null);
   const emptyState = dishes.length === 0 ? 'empty' : 'noMatch';
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  function renderRow(row: Row): ReactElement {
-    if (row.type === 'dish') return <View className="border-b border-border bg-card">{renderDish(row.dish)}</View>;
-    return (
-      <Text role="heading" variant="label" color="textMuted" className="px-4 pb-2 pt-4">
-        {row.category ?? t('noCategory')}
-      </Text>
-    );
+  function renderRow(row: CategoryRow<Dish>): ReactElement {
+    if (row.type === 'heading') return <CategoryHeading category={row.category} />;
+    return <View className="border-b border-border bg-card">{renderDish(row.entry)}</View>;
   }
 
   return (

@@ -1,13 +1,15 @@
-import type { Menu, MenuItem } from '@chanjang/core';
+import { groupByCategory, type Menu, type MenuItem } from '@chanjang/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Soup from 'lucide-react-native/icons/soup';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, ListGap, Notice, usePullToRefresh, VirtualList, type Action } from '@/components/ui';
-import { listContentStyle } from '@/constants/layout';
+import { CategoryHeading } from '@/components/dishes/CategoryHeading';
+import { EmptyState, Notice, usePullToRefresh, VirtualList, type Action } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
+import { buildCategoryRows } from '@/lib/dish/categoryRows';
+import { useDishCategories, useItemDishes } from '@/lib/dish/hooks';
 import { findDuplicateItemIds } from '@/lib/menu/menuItems';
 
 import { AddBundleLink } from './AddBundleLink';
@@ -36,24 +38,38 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
   const [isAdding, setIsAdding] = useState(false);
   const [editedItem, setEditedItem] = useState<MenuItem | null>(null);
   const [isReordering, setIsReordering] = useState(false);
+  const categories = useDishCategories();
+  const dishesByItemId = useItemDishes(menu.items);
+  // Reordering shows the menu's own order, which gives the items their numbers in a post.
+  const groups = groupByCategory(menu.items, isReordering ? [] : categories, ({ id }) => dishesByItemId[id]?.category);
   const duplicateItemIds = findDuplicateItemIds(menu.items.filter((item) => !item.hiddenReason));
   const addAction = { label: t('item.add'), icon: Plus, onPress: (): void => setIsAdding(true) };
+
+  function renderMenuItem(item: MenuItem): ReactElement {
+    return (
+      <MenuItemRow
+        item={item}
+        date={menu.kind === 'day' ? menu.date : undefined}
+        isDuplicate={duplicateItemIds.has(item.id)}
+        trailing={isReordering ? <ReorderButtons menu={menu} item={item} /> : <SoldOutSwitch item={item} />}
+        onPress={isOwner ? () => setEditedItem(item) : undefined}
+      />
+    );
+  }
 
   return (
     <>
       <VirtualList
         {...refreshProps}
-        data={menu.items}
-        keyExtractor={(item) => item.id}
-        contentContainerStyle={listContentStyle}
+        data={buildCategoryRows(groups)}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.type}
         // By default the scroll position follows the first visible row when that row is moved.
         maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={ListGap}
         ListHeaderComponent={
-          <View className="gap-3 pb-3">
+          <View className="gap-3 px-4 pb-1 pt-4">
             <UnreviewedItemsNotice menu={menu} />
             {header}
-            <BundleList menu={menu} />
             {duplicateItemIds.size > 0 && <Notice tone="warning" message={t('duplicate.notice')} />}
             {menu.items.length > 0 && (
               <MenuItemListToolbar
@@ -65,6 +81,12 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
             )}
           </View>
         }
+        ListFooterComponent={
+          <View className="p-4">
+            <BundleList menu={menu} />
+            {isOwner && <AddBundleLink menu={menu} />}
+          </View>
+        }
         ListEmptyComponent={
           <EmptyState
             icon={Soup}
@@ -74,16 +96,9 @@ export function MenuItemList({ menu, header, emptyStateAction, onRefresh }: Menu
             secondaryAction={isOwner ? emptyStateAction : undefined}
           />
         }
-        ListFooterComponent={isOwner ? <AddBundleLink menu={menu} /> : null}
-        renderItem={({ item }) => (
-          <MenuItemRow
-            item={item}
-            date={menu.kind === 'day' ? menu.date : undefined}
-            isDuplicate={duplicateItemIds.has(item.id)}
-            trailing={isReordering ? <ReorderButtons menu={menu} item={item} /> : <SoldOutSwitch item={item} />}
-            onPress={isOwner ? () => setEditedItem(item) : undefined}
-          />
-        )}
+        renderItem={({ item: row }) =>
+          row.type === 'heading' ? <CategoryHeading category={row.category} /> : renderMenuItem(row.entry)
+        }
       />
       {isAdding && <MenuItemSheet menu={menu} onClose={() => setIsAdding(false)} />}
       {editedItem && <MenuItemSheet menu={menu} item={editedItem} onClose={() => setEditedItem(null)} />}

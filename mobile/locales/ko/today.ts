@@ -20,7 +20,7 @@ export const today: typeof en = {
   },
   stats: {
     revenue: '매출',
-    outstanding: '미수금 {{amount}}',
+    outstanding: '이 중 미수금 {{amount}}',
     orders: '전체 주문',
     new: '신규',
     inProgress: '진행 중',
