@@ -4,8 +4,8 @@ import { useCallback } from 'react';
 import { getCurrentTime } from '@/lib/clock/serverClock';
 import { useDoubleTapGuard } from '@/lib/form/useDoubleTapGuard';
 import { useSyncEngine } from '@/lib/sync/contexts';
+import { useDispatchUndoable } from '@/lib/sync/hooks';
 import { useStoreWhileFocused } from '@/lib/sync/useStoreWhileFocused';
-import { showErrorToast } from '@/lib/api/showErrorToast';
 
 import { getMutationOrderId } from './orderList';
 
@@ -16,19 +16,14 @@ export type ChangeOrderStatus = (orders: Order[], status: OrderStatus) => void;
  * returned function has a stable identity, so memoized rows can receive it.
  */
 export function useUndoableStatusChange(): ChangeOrderStatus {
-  const { queue } = useSyncEngine();
+  const dispatchUndoable = useDispatchUndoable();
   const guardDoubleTap = useDoubleTapGuard();
   return useCallback(
-    (orders, status) =>
-      guardDoubleTap(() => {
-        const at = getCurrentTime().toISOString();
-        void queue
-          .enqueueUndoable(orders.flatMap((order) => buildStatusMutations(order, status, at)))
-          .then((result) => {
-            if (result?.status === 'rejected') showErrorToast(result.error);
-          });
-      }),
-    [queue, guardDoubleTap],
+    (orders, status) => {
+      const at = getCurrentTime().toISOString();
+      void guardDoubleTap(() => dispatchUndoable(orders.flatMap((order) => buildStatusMutations(order, status, at))));
+    },
+    [dispatchUndoable, guardDoubleTap],
   );
 }
 

@@ -30,6 +30,28 @@ export function useDispatchMutation(): (input: MutationInput | MutationInput[]) 
   );
 }
 
+/** Like useDispatchMutation, with an undo period before the mutations are sent. */
+export function useDispatchUndoable(): (input: MutationInput[]) => void {
+  const { enqueueUndoable } = useSyncEngine().queue;
+  return useCallback(
+    (input) => {
+      void enqueueUndoable(input).then((result) => {
+        if (result?.status === 'rejected') showErrorToast(result.error);
+      });
+    },
+    [enqueueUndoable],
+  );
+}
+
+/** `mutations` is empty outside an undo period. */
+export function useUndoPeriod(): { mutations: Mutation[]; undoMutations: () => Promise<void> } {
+  const { queue } = useSyncEngine();
+  return {
+    mutations: useStoreWhileFocused(queue.store, (state) => state.undoable),
+    undoMutations: () => queue.undoMutations().catch(showErrorToast),
+  };
+}
+
 /** Returns the mutations that the server has not answered yet, in the order in which they are sent. */
 export function usePendingMutations(): Mutation[] {
   return useStoreWhileFocused(useSyncEngine().queue.store, (state) => state.pending);
