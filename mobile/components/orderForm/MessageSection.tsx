@@ -1,4 +1,4 @@
-import { formatOrderLines } from '@chanjang/core';
+import { formatFulfilment, formatOrderLines } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { ContactOffer } from '@/components/paste/ContactOffer';
 import { HighlightedMessage } from '@/components/paste/HighlightedMessage';
 import { ParseIssueList } from '@/components/paste/ParseIssueList';
 import { Card, Divider, Notice, TextField } from '@/components/ui';
+import { useLocale } from '@/lib/i18n/useLocale';
 import type { ResolvedOrderForm } from '@/lib/orderForm/resolveOrderForm';
 import type { MessageReview } from '@/lib/orderForm/useMessageReview';
 import { joinDetails } from '@/lib/text/joinDetails';
@@ -18,14 +19,16 @@ type MessageSectionProps = {
 };
 
 export function MessageSection({ form, review, error, onChange }: MessageSectionProps): ReactElement {
-  const { t } = useTranslation(['orderForm', 'common']);
+  const { t } = useTranslation('orderForm');
+  const locale = useLocale();
   const { parsedOrder, openIssues } = review;
   const { menu, values } = form;
   const parsedLines = menu.items.flatMap(({ id, name }) => {
     const qty = review.input.quantities[id];
     return qty ? { nameSnapshot: name, qty } : [];
   });
-  const fulfilmentLabel = parsedOrder?.fulfilment && t(`common:fulfilment.${parsedOrder.fulfilment}`);
+  const { fulfilment, requestedTime = null } = review.input;
+  const fulfilmentLabel = fulfilment && formatFulfilment({ fulfilment, requestedTime }, locale);
 
   return (
     <>
