@@ -1,4 +1,5 @@
 import { deriveDishId } from '../id/derivedIds';
+import { appendToGroup } from '../paste/text/appendToGroup';
 import type { Store } from '../store/schemas';
 import { LIMITS } from '../validation/limits';
 import { toComparisonKey } from '../validation/normalizeText';
@@ -66,13 +67,14 @@ export function countDishes(dishes: Dish[]): DishCounts {
 
 export function openCatalog(reader: CatalogReader): Catalog {
   const changedDishes = new Map<string, Dish>();
+  const changedIdsByNameKey = new Map<string, string[]>();
   let { store } = reader;
   const findDish: FindDish = (dishId) => changedDishes.get(dishId) ?? reader.findDish(dishId);
 
   function listMatches(name: string, listNames: (dish: Dish) => string[]): Dish[] {
     const key = toComparisonKey(name);
     const storedIds = reader.listDishesByName(key).map(({ id }) => id);
-    return [...new Set([...storedIds, ...changedDishes.keys()])]
+    return [...new Set([...storedIds, ...(changedIdsByNameKey.get(key) ?? [])])]
       .flatMap((dishId) => findDish(dishId) ?? [])
       .filter((dish) => dish.status !== 'merged' && listNames(dish).map(toComparisonKey).includes(key));
   }
@@ -111,7 +113,9 @@ export function openCatalog(reader: CatalogReader): Catalog {
     isFull,
     addCategory,
     setDish(dish) {
-      if (dish !== findDish(dish.id)) changedDishes.set(dish.id, dish);
+      if (dish === findDish(dish.id)) return;
+      changedDishes.set(dish.id, dish);
+      for (const nameKey of listNameKeys(dish)) appendToGroup(changedIdsByNameKey, nameKey, dish.id);
     },
     getChanges: () => ({ dishes: [...changedDishes.values()], stores: store === reader.store ? [] : [store] }),
   };
