@@ -1,11 +1,12 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { inputTextStyle, MAX_FONT_SCALE } from '@/constants/typography';
 
+import { SheetFocusContext } from './SheetFocusContext';
 import { useInputText } from './useInputText';
 
 export type InputHandle = Pick<TextInput, 'focus' | 'blur'>;
@@ -18,13 +19,13 @@ export type InputProps = Omit<TextInputProps, 'style' | 'className' | 'maxLength
 };
 
 /** The borderless input inside TextField and SearchField. In a Sheet it makes the sheet follow the keyboard. */
-export function Input({ ref, value = '', isTall, onChangeText, onBlur, ...inputProps }: InputProps): ReactElement {
+export function Input({ ref, value = '', isTall, onChangeText, onFocus, onBlur, ...inputProps }: InputProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<InputHandle>(null);
   // In a Sheet, `value` arrives one render after the keystroke.
   const [text, setText] = useInputText(value, { formatValue: String, parseText: String });
-  const isInSheet = useBottomSheetInternal(true) !== null;
-  const InputComponent = isInSheet ? BottomSheetTextInput : TextInput;
+  const setFocusedSheetField = use(SheetFocusContext);
+  const InputComponent = setFocusedSheetField ? BottomSheetTextInput : TextInput;
   const hasNumberPad = inputProps.inputMode === 'numeric' || inputProps.inputMode === 'tel';
 
   useImperativeHandle(
@@ -43,7 +44,12 @@ export function Input({ ref, value = '', isTall, onChangeText, onBlur, ...inputP
         setText(newText);
         onChangeText?.(newText);
       }}
+      onFocus={(event) => {
+        setFocusedSheetField?.(event.target);
+        onFocus?.(event);
+      }}
       onBlur={(event) => {
+        setFocusedSheetField?.(null);
         setText(value);
         onBlur?.(event);
       }}

@@ -4,6 +4,7 @@ import { BackHandler, ScrollView } from 'react-native';
 import { showToast } from '@/lib/toast/showToast';
 import { renderComponent } from '@/test/renderComponent';
 
+import { Input } from './Input';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -12,6 +13,7 @@ async function renderSheet({ isDirty = false, isDiscardConfirmed = true } = {}) 
   renderComponent(
     <Sheet title="Edit item" isDirty={isDirty} onClose={onClose}>
       <Text>Content</Text>
+      <Input aria-label="Name" />
     </Sheet>,
     { showConfirmation: async () => isDiscardConfirmed },
   );
@@ -92,7 +94,7 @@ describe('with a focused field at 500–548 dp', () => {
   const field = { measureLayout: (content, onSuccess) => onSuccess(0, 500, 300, 48) };
   const { scrollTo } = ScrollView.prototype;
 
-  const focusField = () => fireEventAsync(screen.getByText('Content'), 'focus', { target: field });
+  const focusField = () => fireEventAsync(screen.getByLabelText('Name'), 'focus', { target: field });
   const resizeViewport = (height) =>
     fireEventAsync(screen.getByText('Content'), 'layout', { nativeEvent: { layout: { height } } });
 
@@ -115,6 +117,15 @@ describe('with a focused field at 500–548 dp', () => {
     await focusField();
 
     expect(scrollTo.mock.calls).toEqual([[{ y: 204 }]]);
+  });
+
+  it('does not scroll to a focused control that is not a text input', async () => {
+    await renderSheet();
+    await resizeViewport(400);
+
+    await fireEventAsync(screen.getByText('Content'), 'focus', { target: field });
+
+    expect(scrollTo).not.toHaveBeenCalled();
   });
 
   it('does not scroll while the field is visible', async () => {

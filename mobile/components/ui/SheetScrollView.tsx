@@ -4,6 +4,8 @@ import { View, type HostInstance } from 'react-native';
 
 import { FOCUSED_FIELD_MARGIN } from '@/constants/layout';
 
+import { SheetFocusContext } from './SheetFocusContext';
+
 type SheetScrollViewProps = { children: ReactNode };
 
 /**
@@ -24,6 +26,11 @@ export function SheetScrollView({ children }: SheetScrollViewProps): ReactElemen
     });
   }
 
+  function setFocusedField(field: HostInstance | null): void {
+    focusedFieldRef.current = field;
+    scrollToFocusedField();
+  }
+
   return (
     <BottomSheetScrollView
       ref={scrollViewRef}
@@ -36,17 +43,8 @@ export function SheetScrollView({ children }: SheetScrollViewProps): ReactElemen
         scrollToFocusedField();
       }}
     >
-      <View
-        ref={contentRef}
-        onFocus={({ target }) => {
-          focusedFieldRef.current = target;
-          scrollToFocusedField();
-        }}
-        onBlur={() => {
-          focusedFieldRef.current = null;
-        }}
-      >
-        {children}
+      <View ref={contentRef}>
+        <SheetFocusContext value={setFocusedField}>{children}</SheetFocusContext>
       </View>
     </BottomSheetScrollView>
   );
