@@ -6,6 +6,8 @@ import { useOfflineWindow } from '@/lib/sync/replicaHooks';
 /** `data` is undefined until the device has any. `error` is null offline, where the replica answers. */
 export type ReplicaBackedResult<Data> = Pick<UseQueryResult, 'isFetching' | 'error' | 'refetch'> & {
   data: Data | undefined;
+  /** The server has answered, so `data` includes what is too old for the replica. */
+  isComplete: boolean;
 };
 
 /** For `data` that comes from the replica, and that `query` completes with what is too old for it. */
@@ -13,5 +15,5 @@ export function useReplicaBackedResult<Data>(data: Data, query: UseQueryResult):
   const hasReplica = useOfflineWindow() !== undefined;
   const isOnline = useIsOnline();
   const { isFetching, error, refetch } = query;
-  return { data: hasReplica ? data : undefined, isFetching, error: hasReplica && !isOnline ? null : error, refetch };
+  return { data: hasReplica ? data : undefined, isComplete: query.data !== undefined, isFetching, error: hasReplica && !isOnline ? null : error, refetch };
 }

@@ -42,9 +42,11 @@ export function useStatement(customerId: string, range: DateRange, isEnabled: bo
     )
     .sort(compareOrders);
   const earlierUnpaidOrders = (unpaidResult.data ?? []).filter((order) => order.businessDate < range.from);
+  // The replica alone can understate the earlier debt.
+  const isComplete = query.data !== undefined && unpaidResult.isComplete;
 
   return {
-    statement: query.data && buildStatement(orders, summarizeOrders(earlierUnpaidOrders).amountOutstanding),
+    statement: isComplete ? buildStatement(orders, summarizeOrders(earlierUnpaidOrders).amountOutstanding) : undefined,
     earlierUnpaidOrders,
     isFetching: query.isFetching || unpaidResult.isFetching,
     error: query.error ?? unpaidResult.error,

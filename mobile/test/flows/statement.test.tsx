@@ -51,6 +51,19 @@ it('shares a spreadsheet with a row for each line and discount', async () => {
   ]);
 });
 
+it('cannot be shared while the earlier debt has failed to load', async () => {
+  const shop = await createShop();
+  const { id: customerId } = await shop.createCustomer();
+  await shop.createOrder(await shop.openMenuDay(), { customerId });
+  const app = await renderApp({ user: shop.owner, url: '/more' });
+  app.failRequests('/unpaid-orders');
+
+  await app.restart(`/customers/${customerId}/statement`);
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.queryByRole('button', { name: 'Share text' })).not.toBeOnTheScreen();
+});
+
 it.each([
   ['Mark all paid', '0 won', 6000],
   ['These dates paid', '6,000 won', 12_000],
