@@ -1,12 +1,11 @@
-import type { Order } from '@chanjang/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  CardRow,
   EmptyState,
-  ListGap,
   LoadState,
   OutdatedNotice,
   Screen,
@@ -15,21 +14,20 @@ import {
   VirtualList,
 } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
-import { useCashReceiptOrders } from '@/lib/cashReceipt/hooks';
+import { useDueReceiptEntries } from '@/lib/cashReceipt/hooks';
+import { groupReceiptEntries, type ReceiptEntry } from '@/lib/cashReceipt/receiptEntries';
 import { compareOrders } from '@/lib/sync/replica/entityTables';
 
-import { CashReceiptCard } from './CashReceiptCard';
-
-type ReceiptRow = { order: Order; undoAmount: number };
+import { CashReceiptRow } from './CashReceiptRow';
 
 export function CashReceiptsScreen(): ReactElement {
   const { t } = useTranslation('cashReceipts');
-  const { data: dueOrders, isFetching, error, refetch } = useCashReceiptOrders();
+  const { data: dueEntries, isFetching, error, refetch } = useDueReceiptEntries();
   const refreshProps = usePullToRefresh(refetch);
   // A recorded receipt stays in the list until the screen closes, so that no row moves and it can be undone.
-  const [recordedRows, setRecordedRows] = useState<ReceiptRow[]>([]);
+  const [recordedEntries, setRecordedEntries] = useState<ReceiptEntry[]>([]);
 
-  if (!dueOrders) {
+  if (!dueEntries) {
     return (
       <Screen title={t('title')} isScrollable={false}>
         <LoadState error={error} onRetry={refetch} />
@@ -37,41 +35,35 @@ export function CashReceiptsScreen(): ReactElement {
     );
   }
 
-  const dueRows = dueOrders.map((order) => ({ order, undoAmount: order.cashReceiptAmount }));
-  const rowsByOrderId = new Map([...recordedRows, ...dueRows].map((row) => [row.order.id, row]));
-  const rows = [...rowsByOrderId.values()].sort((first, second) => compareOrders(first.order, second.order));
+  const entriesByOrderId = new Map([...recordedEntries, ...dueEntries].map((entry) => [entry.order.id, entry]));
+  const groups = groupReceiptEntries([...entriesByOrderId.values()].sort((first, second) => compareOrders(first.order, second.order)));
 
   return (
     <Screen
       title={t('title')}
-      subtitle={t('dueCount', { count: dueOrders.length })}
+      subtitle={t('dueCount', { count: groupReceiptEntries(dueEntries).length })}
       isBusy={isFetching}
       isScrollable={false}
     >
       <VirtualList
         {...refreshProps}
-        data={rows}
-        keyExtractor={({ order }) => order.id}
+        data={groups}
+        keyExtractor={({ key }) => key}
         contentContainerStyle={listContentStyle}
         maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={ListGap}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <OutdatedNotice error={error} onRetry={refetch} />
-            {rows.length > 0 && <Text color="textMuted">{t('hint')}</Text>}
+            {groups.length > 0 && <Text color="textMuted">{t('hint')}</Text>}
           </View>
         }
         ListEmptyComponent={
           <EmptyState icon={CircleCheck} tone="success" title={t('empty.title')} message={t('empty.message')} />
         }
-        renderItem={({ item: { order, undoAmount } }) => (
-          <CashReceiptCard
-            order={order}
-            undoAmount={undoAmount}
-            onRecord={(cashReceiptAmount) =>
-              setRecordedRows([...recordedRows, { order: { ...order, cashReceiptAmount }, undoAmount }])
-            }
-          />
+        renderItem={({ item, index }) => (
+          <CardRow isFirst={index === 0} isLast={index === groups.length - 1}>
+            <CashReceiptRow entries={item.entries} onRecord={(entries) => setRecordedEntries([...recordedEntries, ...entries])} />
+          </CardRow>
         )}
       />
     </Screen>

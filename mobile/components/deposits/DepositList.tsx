@@ -1,11 +1,9 @@
 import { toBusinessDate, type Deposit, type DepositStatus } from '@chanjang/core';
-import { clsx } from 'clsx';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { EmptyState, Spinner, Text, usePullToRefresh, VirtualList } from '@/components/ui';
+import { CardRow, EmptyState, Spinner, Text, usePullToRefresh, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 import type { useDeposits } from '@/lib/deposit/hooks';
 import type { DepositActions } from '@/lib/deposit/useDepositActions';
@@ -50,19 +48,13 @@ export function DepositList({ status, query, header, actions }: DepositListProps
             {formatBusinessDate(date)}
           </Text>
         )}
-        <View
-          className={clsx(
-            'overflow-hidden border-x border-b border-border bg-card',
-            isFirst && 'rounded-t-2xl border-t',
-            isLast && 'rounded-b-2xl',
-          )}
-        >
+        <CardRow isFirst={isFirst} isLast={isLast}>
           {deposit.status === 'unmatched' ? (
             <UnmatchedDepositRow deposit={deposit} actions={actions} onOpen={() => setOpenDepositId(deposit.id)} />
           ) : (
             <HandledDepositRow deposit={deposit} actions={actions} />
           )}
-        </View>
+        </CardRow>
       </>
     );
   }

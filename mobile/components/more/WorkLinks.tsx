@@ -10,7 +10,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui';
-import { useCashReceiptOrders } from '@/lib/cashReceipt/hooks';
+import { useDueReceiptEntries } from '@/lib/cashReceipt/hooks';
+import { groupReceiptEntries } from '@/lib/cashReceipt/receiptEntries';
 import { useSelectedDate } from '@/lib/day/useSelectedDate';
 
 import { LinkRow } from './LinkRow';
@@ -19,7 +20,7 @@ import { LinkRow } from './LinkRow';
 export function WorkLinks(): ReactElement {
   const { t } = useTranslation('more');
   const [date] = useSelectedDate();
-  const cashReceiptCount = useCashReceiptOrders().data?.length ?? 0;
+  const cashReceiptCount = groupReceiptEntries(useDueReceiptEntries().data ?? []).length;
 
   return (
     <>

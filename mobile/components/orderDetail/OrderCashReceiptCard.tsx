@@ -15,8 +15,7 @@ export function OrderCashReceiptCard({ order }: OrderCashReceiptCardProps): Reac
   return (
     <TitledCard title={t('field.cashReceiptNumber')}>
       <CashReceiptControls
-        order={order}
-        undoAmount={undoAmount}
+        entries={[{ order, undoAmount }]}
         onRecord={() => setUndoAmount(order.cashReceiptAmount)}
       />
     </TitledCard>

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { RangePicker } from '@/components/settlement/RangePicker';
 import {
+  CardRow,
   EmptyState,
-  ListGap,
   LoadState,
   Notice,
   OutdatedNotice,
@@ -22,7 +22,7 @@ import { useLocale } from '@/lib/i18n/useLocale';
 import { useStatement } from '@/lib/statement/hooks';
 
 import { ShareStatementBar } from './ShareStatementBar';
-import { StatementOrderCard } from './StatementOrderCard';
+import { StatementOrderRow } from './StatementOrderRow';
 import { StatementSummaryCard } from './StatementSummaryCard';
 
 const PRESETS = ['thisMonth', 'lastMonth', 'last7Days'] as const;
@@ -57,7 +57,6 @@ export function StatementScreen({ customer }: StatementScreenProps): ReactElemen
           keyExtractor={(order) => order.id}
           contentContainerStyle={listContentStyle}
           maintainVisibleContentPosition={{ disabled: true }}
-          ItemSeparatorComponent={ListGap}
           ListHeaderComponent={
             <View className="gap-3 pb-3">
               <OutdatedNotice error={error} onRetry={refetch} />
@@ -65,7 +64,7 @@ export function StatementScreen({ customer }: StatementScreenProps): ReactElemen
             </View>
           }
           ListEmptyComponent={<EmptyState icon={FileText} title={t('empty.title')} message={t('empty.message')} />}
-          renderItem={({ item }) => <StatementOrderCard order={item} />}
+          renderItem={({ item, index }) => (<CardRow isFirst={index === 0} isLast={index === statement.orders.length - 1}><StatementOrderRow order={item} /></CardRow>)}
         />
       )}
     </Screen>

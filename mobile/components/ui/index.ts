@@ -3,6 +3,7 @@ export { AmountRow } from './AmountRow';
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card } from './Card';
+export { CardRow } from './CardRow';
 export { CheckMark } from './CheckMark';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGap, SectionTitle, usePullToRefresh, VirtualList } from '@/components/ui';
+import { CardRow, SectionTitle, usePullToRefresh, VirtualList } from '@/components/ui';
 import { listContentStyle } from '@/constants/layout';
 
 type UnpaidListProps<Item> = {
@@ -18,22 +18,22 @@ export function UnpaidList<Item>(props: UnpaidListProps<Item>): ReactElement {
   const { dueItems, futureItems, header, emptyState, renderItem, onRefresh } = props;
   const { t } = useTranslation('unpaid');
   const refreshProps = usePullToRefresh(onRefresh);
+  const items = [...dueItems, ...futureItems];
 
   return (
     <VirtualList
       {...refreshProps}
-      data={[...dueItems, ...futureItems]}
+      data={items}
       contentContainerStyle={listContentStyle}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      ItemSeparatorComponent={ListGap}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       renderItem={({ item, index }) => (
         <>
           {index === dueItems.length && <SectionTitle title={t('future')} className="pb-3" />}
-          {renderItem(item, index < dueItems.length)}
+          <CardRow isFirst={index === 0 || index === dueItems.length} isLast={index === dueItems.length - 1 || index === items.length - 1}>{renderItem(item, index < dueItems.length)}</CardRow>
         </>
       )}
     />

@@ -14,7 +14,7 @@ import { partitionByDueDate } from '@/lib/unpaid/partitionByDueDate';
 import { NothingUnpaidState } from './NothingUnpaidState';
 import { UnpaidActionBar } from './UnpaidActionBar';
 import { UnpaidList } from './UnpaidList';
-import { UnpaidOrderCard } from './UnpaidOrderCard';
+import { UnpaidOrderRow } from './UnpaidOrderRow';
 
 export function UnpaidOrdersScreen(): ReactElement {
   const { t } = useTranslation(['unpaid', 'orderDetail', 'statement']);
@@ -82,7 +82,7 @@ export function UnpaidOrdersScreen(): ReactElement {
           }
           emptyState={<NothingUnpaidState />}
           renderItem={(order, isDue) => (
-            <UnpaidOrderCard
+            <UnpaidOrderRow
               order={order}
               isDue={isDue}
               isSelected={choicesById[order.id] ?? isDue}

@@ -10,7 +10,7 @@ import { useCustomerDirectory } from '@/lib/customer/hooks';
 import { useUnpaidBalances } from '@/lib/unpaid/hooks';
 
 import { NothingUnpaidState } from './NothingUnpaidState';
-import { UnpaidBalanceCard } from './UnpaidBalanceCard';
+import { UnpaidBalanceRow } from './UnpaidBalanceRow';
 import { UnpaidList } from './UnpaidList';
 
 export function UnpaidScreen(): ReactElement {
@@ -62,7 +62,7 @@ export function UnpaidScreen(): ReactElement {
           </View>
         }
         emptyState={matchingIds ? <Text color="textMuted">{t('noMatch')}</Text> : <NothingUnpaidState />}
-        renderItem={(balance, isDue) => <UnpaidBalanceCard balance={balance} isDue={isDue} />}
+        renderItem={(balance, isDue) => <UnpaidBalanceRow balance={balance} isDue={isDue} />}
         onRefresh={refetch}
       />
     </Screen>

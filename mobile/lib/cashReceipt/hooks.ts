@@ -1,4 +1,4 @@
-import { calculateCashReceiptDue, type Order } from '@chanjang/core';
+import { calculateCashReceiptDue } from '@chanjang/core';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
@@ -7,10 +7,12 @@ import { fetchAllOrders } from '@/lib/order/fetchAllOrders';
 import { useReplicaBackedResult, type ReplicaBackedResult } from '@/lib/query/useReplicaBackedResult';
 import { useDisplayedOrders, useReplica } from '@/lib/sync/replicaHooks';
 
+import type { ReceiptEntry } from './receiptEntries';
+
 const cashReceiptKeys = { dueOrders: () => ['cashReceipts'] as const };
 
 /** Returns the orders with a receipt to issue or cancel, with the queue applied. Without the server, those of the replica. */
-export function useCashReceiptOrders(): ReplicaBackedResult<Order[]> {
+export function useDueReceiptEntries(): ReplicaBackedResult<ReceiptEntry[]> {
   const apiClient = useApiClient();
   const query = useQuery({
     queryKey: cashReceiptKeys.dueOrders(),
@@ -20,6 +22,8 @@ export function useCashReceiptOrders(): ReplicaBackedResult<Order[]> {
   });
   const serverOrders = useDisplayedOrders(query.data).filter((order) => calculateCashReceiptDue(order) !== 0);
   const replicaOrders = useReplica(({ orders }) => orders.listBy('cashReceiptState', 'due'));
+  const orders = [...new Set([...serverOrders, ...replicaOrders])];
+  const entries = orders.map((order) => ({ order, undoAmount: order.cashReceiptAmount }));
 
-  return useReplicaBackedResult([...new Set([...serverOrders, ...replicaOrders])], query);
+  return useReplicaBackedResult(entries, query);
 }

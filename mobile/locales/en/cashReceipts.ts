@@ -3,6 +3,7 @@ export const cashReceipts = {
   dueCount_one: '{{count}} left',
   dueCount_other: '{{count}} left',
   hint: 'Issue each receipt in Hometax or on your card terminal, then mark it here.',
+  moreOrders: '{{order}} and {{qty}} more',
   empty: {
     title: 'Nothing to issue',
     message: 'An order with a cash receipt number appears here once it is paid in cash or by transfer.',

@@ -5,6 +5,7 @@ export const cashReceipts: typeof en = {
   dueCount_one: '{{count}}건 남음',
   dueCount_other: '{{count}}건 남음',
   hint: '홈택스나 카드 단말기에서 발급한 뒤 여기에 표시해 주세요.',
+  moreOrders: '{{order}} 외 {{qty}}건',
   empty: {
     title: '발급할 현금영수증이 없어요',
     message: '현금영수증 번호가 있는 주문을 현금이나 계좌이체로 받으면 여기에 모여요.',

@@ -42,6 +42,22 @@ it('marks a receipt as issued, also offline', async () => {
   await waitForOrders(shop, [{ cashReceiptAmount: 6000 }]);
 });
 
+it('marks the orders that a customer paid together with one tap', async () => {
+  const shop = await createShop();
+  const menuDay = await shop.openMenuDay();
+  const { id: customerId } = await shop.createCustomer();
+  for (const qty of [1, 2]) {
+    const order = await shop.createOrder(menuDay, { customerId, qty, cashReceiptNumber: '1234567890' });
+    await shop.owner.post(`/orders/${order.id}/payments`, { amount: order.total, method: 'transfer' });
+  }
+  await renderApp({ user: shop.owner, url: '/cash-receipts' });
+  await screen.findByText('Issue 18,000 won');
+
+  await pressButton('Issued');
+
+  await waitForOrders(shop, [{ cashReceiptAmount: 6000 }, { cashReceiptAmount: 12_000 }]);
+});
+
 it('undoes an issued receipt on Order detail', async () => {
   const { shop, orderPath } = await createShopWithPaidOrder({ cashReceiptNumber: '1234567890' });
   await shop.owner.put(`${orderPath}/cash-receipt`, { amount: 6000 });

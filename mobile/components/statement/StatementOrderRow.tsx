@@ -1,17 +1,17 @@
 import { calculatePaymentBalance, formatOrderNumber, type Order } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { AmountRow, Badge, Card, Text } from '@/components/ui';
+import { AmountRow, Badge, Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { useLocale } from '@/lib/i18n/useLocale';
 import { openOrderDetail } from '@/lib/order/navigation';
 import { formatRowLabel, listOrderRows } from '@/lib/statement/statementRows';
 
-type StatementOrderCardProps = { order: Order };
+type StatementOrderRowProps = { order: Order };
 
-export function StatementOrderCard({ order }: StatementOrderCardProps): ReactElement {
+export function StatementOrderRow({ order }: StatementOrderRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatBusinessDate, formatWon } = useFormatters();
   const locale = useLocale();
@@ -19,7 +19,7 @@ export function StatementOrderCard({ order }: StatementOrderCardProps): ReactEle
   const isPaid = amountOutstanding === 0;
 
   return (
-    <Card className="gap-1" onPress={() => openOrderDetail(order)}>
+    <Pressable role="button" className="gap-0.5 px-4 py-3 active:bg-background" onPress={() => openOrderDetail(order)}>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="bodyStrong">
           {formatBusinessDate(order.businessDate)} {formatOrderNumber(order)}
@@ -38,6 +38,6 @@ export function StatementOrderCard({ order }: StatementOrderCardProps): ReactEle
       {!isPaid && amountOutstanding < order.total && (
         <AmountRow label={t('amount.outstanding')} value={amountOutstanding} valueColor="warning" />
       )}
-    </Card>
+    </Pressable>
   );
 }

@@ -1,21 +1,21 @@
 import type { UnpaidBalance } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Card, InitialTile, Text } from '@/components/ui';
+import { InitialTile, Text } from '@/components/ui';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { openUnpaidOrders } from '@/lib/unpaid/navigation';
 
-type UnpaidBalanceCardProps = { balance: UnpaidBalance; isDue: boolean };
+type UnpaidBalanceRowProps = { balance: UnpaidBalance; isDue: boolean };
 
-export function UnpaidBalanceCard({ balance, isDue }: UnpaidBalanceCardProps): ReactElement {
+export function UnpaidBalanceRow({ balance, isDue }: UnpaidBalanceRowProps): ReactElement {
   const { t } = useTranslation('unpaid');
   const { formatBusinessDate, formatWon } = useFormatters();
   const { customerId, customerName, orderCount, oldestDate, amountOutstanding } = balance;
 
   return (
-    <Card className="flex-row items-center gap-3" onPress={() => openUnpaidOrders(customerId)}>
+    <Pressable role="button" className="flex-row items-center gap-3 px-4 py-2.5 active:bg-background" onPress={() => openUnpaidOrders(customerId)}>
       <InitialTile name={customerName ?? ''} tone={customerName ? 'primary' : 'neutral'} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
@@ -30,6 +30,6 @@ export function UnpaidBalanceCard({ balance, isDue }: UnpaidBalanceCardProps): R
           {t('since', { count: orderCount, date: formatBusinessDate(oldestDate) })}
         </Text>
       </View>
-    </Card>
+    </Pressable>
   );
 }
