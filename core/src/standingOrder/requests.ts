@@ -7,6 +7,7 @@ import {
   addressSchema,
   amountSchema,
   businessDateSchema,
+  cashReceiptNumberSchema,
   idSchema,
   linkTokenSchema,
   memoSchema,
@@ -40,6 +41,7 @@ export const standingOrderFieldsSchema = z.object({
   deliveryFee: amountSchema.nullish(),
   requestedTime: optionalTimeOfDaySchema,
   memo: memoSchema,
+  cashReceiptNumber: cashReceiptNumberSchema,
   lines: z
     .array(standingLineInputSchema)
     .max(LIMITS.linesPerOrder)

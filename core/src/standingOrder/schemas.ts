@@ -28,6 +28,7 @@ export const standingOrderSchema = z.object({
   deliveryFee: z.int().nullable().describe("The agreed fee. With null, the store's fee applies"),
   requestedTime: z.string().nullable(),
   memo: z.string().nullable(),
+  cashReceiptNumber: z.string().nullable(),
   lines: z.array(standingLineSchema),
 });
 /** A schedule from which one order is created for each date on which it is due. */

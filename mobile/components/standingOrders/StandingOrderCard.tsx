@@ -1,4 +1,4 @@
-import { formatItemQty, toDishKey } from '@chanjang/core';
+import { formatCashReceiptNumber, formatItemQty, toDishKey } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,10 +12,10 @@ import type { StandingOrderScreenProps } from './StandingOrderRoute';
 import { StandingStatusBadge } from './StandingStatusBadge';
 
 export function StandingOrderCard({ standingOrder, customer }: StandingOrderScreenProps): ReactElement {
-  const { t } = useTranslation('standingOrders');
+  const { t } = useTranslation(['standingOrders', 'orderDetail']);
   const { formatBusinessDate, formatWon } = useFormatters();
   const { formatDishName, formatSchedule } = useStandingOrderText();
-  const { lines, startsOn, endsOn, skipsHolidays, fulfilment, address, deliveryFee, memo } = standingOrder;
+  const { lines, startsOn, endsOn, skipsHolidays, fulfilment, address, deliveryFee, cashReceiptNumber, memo } = standingOrder;
 
   return (
     <TitledCard title={formatSchedule(standingOrder)} trailing={<StandingStatusBadge standingOrder={standingOrder} />}>
@@ -38,6 +38,7 @@ export function StandingOrderCard({ standingOrder, customer }: StandingOrderScre
             />
           </>
         )}
+        <DetailRow label={t('orderDetail:field.cashReceiptNumber')} value={cashReceiptNumber && formatCashReceiptNumber(cashReceiptNumber)} />
         <DetailRow label={t('field.memo')} value={memo} />
       </View>
     </TitledCard>

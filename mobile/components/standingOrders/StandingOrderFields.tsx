@@ -20,7 +20,7 @@ import { WeekdaysField } from './WeekdaysField';
 type StandingOrderFieldsProps = { control: Control<StandingOrderValues>; customer: Customer };
 
 export function StandingOrderFields({ control, customer }: StandingOrderFieldsProps): ReactElement {
-  const { t } = useTranslation(['standingOrders', 'common']);
+  const { t } = useTranslation(['standingOrders', 'orderForm', 'common']);
   const { field: fulfilment } = useController({ control, name: 'fulfilment' });
   const { field: skipsHolidays } = useController({ control, name: 'skipsHolidays' });
 
@@ -62,6 +62,7 @@ export function StandingOrderFields({ control, customer }: StandingOrderFieldsPr
           />
         </>
       )}
+      <FormTextField control={control} name="cashReceiptNumber" label={t('orderForm:field.cashReceiptNumber')} hint={t('orderForm:payer.cashReceiptHint')} keyboardType="phone-pad" isOptional />
       <FormTextField control={control} name="memo" label={t('field.memo')} multiline isOptional />
     </>
   );

@@ -42,6 +42,7 @@ export function getDefaultValues(customer: Customer, today: string): StandingOrd
     deliveryFee: null,
     requestedTime: null,
     memo: null,
+    cashReceiptNumber: null,
     lines: [],
   };
 }
@@ -53,7 +54,7 @@ export function getRepeatValues(
   order: Order,
   { customer, menuItems, findDish, today }: RepeatOptions,
 ): StandingOrderValues {
-  const { businessDate, source, fulfilment, address, requestedTime, memo } = order;
+  const { businessDate, source, fulfilment, address, requestedTime, memo, cashReceiptNumber } = order;
   const defaultValues = getDefaultValues(customer, businessDate > today ? businessDate : today);
   const lines = order.lines.flatMap(({ menuItemId, qty, customUnitPrice, note }) => {
     const dishItem = findDishItem(findDish, menuItems.find(({ id }) => id === menuItemId) ?? {});
@@ -67,6 +68,7 @@ export function getRepeatValues(
     deliveryFee: order.isDeliveryFeeManual ? order.deliveryFee : null,
     requestedTime,
     memo,
+    cashReceiptNumber,
     lines,
   };
 }

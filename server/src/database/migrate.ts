@@ -28,6 +28,7 @@ import { SKIPPED_MESSAGES_SQL } from './migrations/024SkippedMessages';
 import { STANDING_ORDERS_SQL } from './migrations/025StandingOrders';
 import { DISH_NAMES_SQL } from './migrations/026DishNames';
 import { COUNTER_NOTIFICATIONS_SQL } from './migrations/027CounterNotifications';
+import { STANDING_CASH_RECEIPTS_SQL } from './migrations/028StandingCashReceipts';
 
 function toMigration(statements: string): Migration {
   return {
@@ -66,6 +67,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '025_standing_orders': toMigration(STANDING_ORDERS_SQL),
   '026_dish_names': toMigration(DISH_NAMES_SQL),
   '027_counter_notifications': toMigration(COUNTER_NOTIFICATIONS_SQL),
+  '028_standing_cash_receipts': toMigration(STANDING_CASH_RECEIPTS_SQL),
 };
 
 /** Safe to run from several processes at once: the migrator takes an advisory lock. */

@@ -181,6 +181,7 @@ describe('deleting a customer', () => {
     const standingOrder = await shop.createStandingOrder({
       address: '중동 9',
       memo: 'Code 1234',
+      cashReceiptNumber: '010-1234-5678',
       line: { note: 'For Kim' },
     });
 
@@ -190,6 +191,7 @@ describe('deleting a customer', () => {
       status: 'ended',
       address: null,
       memo: null,
+      cashReceiptNumber: null,
       lines: [{ note: null }],
     });
   });

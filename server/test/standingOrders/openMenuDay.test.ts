@@ -21,6 +21,15 @@ describe('opening a menu day', () => {
     ]);
   });
 
+  it('gives the order the cash receipt number of its standing order', async () => {
+    const shop = await createStandingShop();
+    await shop.createStandingOrder({ cashReceiptNumber: '123-45-67890' });
+
+    await shop.openLunchboxDay();
+
+    expect(await shop.listOrders()).toMatchObject([{ cashReceiptNumber: '1234567890' }]);
+  });
+
   it("charges that day's price without an agreed one", async () => {
     const shop = await createStandingShop();
     await shop.createStandingOrder();
