@@ -25,8 +25,6 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
         aria-label={title}
         defaultValue={value}
         style={inputStyle}
-        // The sheet calls measureLayout on a focused field, which a DOM input lacks.
-        onFocus={(event) => event.stopPropagation()}
         onChange={({ target }) => setDraftValue(target.validity.valid ? target.value : value)}
       />
     </PickerSheet>
