@@ -1,4 +1,6 @@
+import { toBusinessDate } from '../date/businessDate';
 import { deriveDueOrderId } from '../id/derivedIds';
+import type { MenuDay } from '../menu/schemas';
 import { isDueOn } from './schedule';
 import type { StandingLine, StandingOrder } from './schemas';
 import { toDishKey } from './standingLines';
@@ -16,6 +18,11 @@ export function listDueOrders(standingOrders: StandingOrder[], date: string): Du
     .filter((standingOrder) => isDueOn(standingOrder, date))
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
     .map((standingOrder) => ({ standingOrder, orderId: deriveDueOrderId(standingOrder.id, date) }));
+}
+
+/** Reopening such a day creates no orders: the schedules may have been added, changed or resumed since its date. */
+export function isClosedPastDay({ status, date }: MenuDay, now: Date): boolean {
+  return status === 'closed' && date < toBusinessDate(now);
 }
 
 /** Returns the total for each dish and size, largest first. */

@@ -48,6 +48,17 @@ describe('opening a menu day', () => {
     expect(await shop.listOrders()).toEqual([]);
   });
 
+  it('creates no order when a past day is reopened', async () => {
+    const shop = await createStandingShop();
+    await shop.openLunchboxDay('2027-03-09');
+    await shop.setMenuStatus('closed', '2027-03-09');
+    await shop.createStandingOrder({ startsOn: '2027-03-01' });
+
+    await shop.setMenuStatus('open', '2027-03-09');
+
+    expect(await shop.listOrders('2027-03-09')).toEqual([]);
+  });
+
   it('takes the stock before the link can', async () => {
     const shop = await createStandingShop();
     await shop.createStandingOrder();

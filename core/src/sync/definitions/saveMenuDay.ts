@@ -2,6 +2,7 @@ import { linkDishes } from '../../dish/linkDishes';
 import { deriveMenuDayId } from '../../id/derivedIds';
 import { applyMenuDayChanges, assertValidMenu, listItemInputs } from '../../menu/editMenu';
 import { saveMenuDayRequestSchema, type SaveMenuDayRequest, type WithItemIds } from '../../menu/requests';
+import { isClosedPastDay } from '../../standingOrder/dueOrders';
 import { replaceStandingItems } from '../../standingOrder/standingItems';
 import { applyDueOrders } from '../dueOrderRules';
 import { findOrBuildMenuDay, listItemIds } from '../menuRules';
@@ -27,6 +28,7 @@ export const saveMenuDay: MutationDefinition<Request> = {
     const { menu, ...catalogChanges } = linkDishes(menuDay, listItemInputs(body), { entities, isSavedOffline });
     const after = replaceStandingItems(before, { ...menuDay, items: menu.items });
     const isOpened = before.status !== 'open' && after.status === 'open';
-    return { ...(isOpened ? applyDueOrders(after, context).changes : { menus: [after] }), ...catalogChanges };
+    const createsOrders = isOpened && !isClosedPastDay(before, context.now);
+    return { ...(createsOrders ? applyDueOrders(after, context).changes : { menus: [after] }), ...catalogChanges };
   },
 };

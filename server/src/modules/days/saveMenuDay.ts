@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { applyMenuDayChanges, deriveMenuDayId, generateLinkToken, type SaveMenuDayRequest } from '@chanjang/core';
+import { applyMenuDayChanges, deriveMenuDayId, generateLinkToken, isClosedPastDay, type SaveMenuDayRequest } from '@chanjang/core';
 import { fillOpenedMenuDay } from '../standingOrders/createDueOrders';
 import { saveReplacedItemIds } from '../standingOrders/replacedItems';
 import type { MutationContext } from '../sync/executeMutation';
@@ -22,6 +22,7 @@ export async function saveMenuDay(
   const menus = await applyMenuRule(context, { type: 'saveMenuDay', date, body }, before && [before]);
   for (const after of menus) await saveMenu(context, { before, after }, request.linkToken);
   await saveReplacedItemIds(context, before, (emptyMenuDay) => applyMenuDayChanges(emptyMenuDay, body));
-  if (before?.status !== 'open' && request.status === 'open') await fillOpenedMenuDay(context, date);
+  const isOpened = before?.status !== 'open' && request.status === 'open';
+  if (isOpened && !(before && isClosedPastDay(before, context.now))) await fillOpenedMenuDay(context, date);
   return menuDayId;
 }
