@@ -2,22 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ProgressBar, Spinner, Text } from '@/components/ui';
+import { Button, Spinner, Text } from '@/components/ui';
 
-type ExportProgressProps = { downloadProgress: number | null; onCancel: () => void };
+const BYTES_PER_MEGABYTE = 1_000_000;
 
-export function ExportProgress({ downloadProgress, onCancel }: ExportProgressProps): ReactElement {
+type ExportProgressProps = { receivedByteCount: number; onCancel: () => void };
+
+export function ExportProgress({ receivedByteCount, onCancel }: ExportProgressProps): ReactElement {
   const { t } = useTranslation(['settlement', 'common']);
-  const label = t(downloadProgress === null ? 'export.preparing' : 'export.downloading');
 
   return (
     <View className="flex-row items-center gap-3">
-      {downloadProgress === null && <Spinner />}
-      <View className="flex-1 gap-1.5">
+      <Spinner />
+      <View className="flex-1">
         <Text variant="label" aria-live="polite">
-          {label}
+          {t('export.running')}
         </Text>
-        {downloadProgress !== null && <ProgressBar label={label} value={downloadProgress} max={1} />}
+        <Text variant="caption" color="textMuted">
+          {t('export.received', { megabytes: (receivedByteCount / BYTES_PER_MEGABYTE).toFixed(1) })}
+        </Text>
       </View>
       <Button label={t('common:action.cancel')} variant="secondary" size="small" onPress={onCancel} />
     </View>

@@ -19,7 +19,7 @@ export function SettlementScreen(): ReactElement {
   const today = useToday();
   const [range, setRange] = useState(getPresetRange('today', today));
   const rangeIssue = dateRangeSchema.safeParse(range).error?.issues[0];
-  const { startExport, cancelExport, isExporting, downloadProgress } = useSettlementExport();
+  const { startExport, cancelExport, isExporting, receivedByteCount } = useSettlementExport();
   const isExportSlow = useDelayedFlag(isExporting);
   // The server runs one heavy read of a store at a time, so a refetch could time out behind the export.
   const { data: settlement, isFetching, error, refetch } = useSettlement(range, !rangeIssue && !isExporting);
@@ -40,7 +40,7 @@ export function SettlementScreen(): ReactElement {
         )
       }
       toolbar={<RangePicker range={range} onChange={setRange} />}
-      footer={isExportSlow && <ExportProgress downloadProgress={downloadProgress} onCancel={cancelExport} />}
+      footer={isExportSlow && <ExportProgress receivedByteCount={receivedByteCount} onCancel={cancelExport} />}
       isBusy={isFetching && settlement !== undefined}
       onRefresh={refetch}
     >

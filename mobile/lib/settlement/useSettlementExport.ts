@@ -15,8 +15,8 @@ type SettlementExport = {
   startExport: (range: DateRange) => void;
   cancelExport: () => void;
   isExporting: boolean;
-  /** From 0 to 1, or null while the server writes the file. */
-  downloadProgress: number | null;
+  /** The server sends the file while it writes it, so the total is unknown. */
+  receivedByteCount: number;
 };
 
 /** Downloads the workbook of a range and opens the share sheet with it. Unmounting cancels the download. */
@@ -26,14 +26,14 @@ export function useSettlementExport(): SettlementExport {
   const getErrorMessage = useErrorMessage();
   const { shareFile } = useServices();
   const abortControllerRef = useRef<AbortController>(null);
-  const [downloadProgress, setDownloadProgress] = useState<number | null>(null);
+  const [receivedByteCount, setReceivedByteCount] = useState(0);
 
   async function exportSettlement(range: DateRange): Promise<void> {
     abortControllerRef.current = new AbortController();
-    setDownloadProgress(null);
+    setReceivedByteCount(0);
     const content = await fetchSettlementExport(apiClient, range, {
       signal: abortControllerRef.current.signal,
-      onDownloadProgress: ({ progress = 0 }) => setDownloadProgress(progress),
+      onDownloadProgress: ({ loaded }) => setReceivedByteCount(loaded),
     });
     await shareFile({ name: `${t('title')}_${range.from}_${range.to}.xlsx`, mimeType: XLSX_MIME_TYPE, content });
   }
@@ -46,5 +46,5 @@ export function useSettlementExport(): SettlementExport {
   });
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  return { startExport, cancelExport: () => abortControllerRef.current?.abort(), isExporting, downloadProgress };
+  return { startExport, cancelExport: () => abortControllerRef.current?.abort(), isExporting, receivedByteCount };
 }

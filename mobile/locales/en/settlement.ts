@@ -46,5 +46,5 @@ export const settlement = {
     changeFrom: 'From which date?',
     changeFromHint: 'Today or earlier. Orders before it keep their VAT setting.',
   },
-  export: { preparing: 'Preparing the file (1/2)', downloading: 'Downloading (2/2)', failed: 'Nothing was exported' },
+  export: { running: 'Creating the file', received: '{{megabytes}} MB so far', failed: 'Nothing was exported' },
 };

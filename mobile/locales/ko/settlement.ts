@@ -43,8 +43,8 @@ export const settlement: typeof en = {
     changeFromHint: '오늘이나 그 전 날짜를 골라요. 더 이전 주문은 그대로예요.',
   },
   export: {
-    preparing: '파일을 만들고 있어요 (1/2)',
-    downloading: '내려받고 있어요 (2/2)',
+    running: '파일을 만들고 있어요',
+    received: '지금까지 {{megabytes}}MB',
     failed: '내보내지 못했어요',
   },
 };

@@ -58,6 +58,10 @@ it.each(['=1+1', '007', '<b>김&이</b> "🍱"', '_x0041_'])('keeps the name %j 
   expect((await readExport(shop))['Order lines'][0].Item).toBe(name);
 });
 
+it('has every sheet for a range without orders', async () => {
+  expect(Object.keys(await readExport(await createOpenShop()))).toHaveLength(6);
+});
+
 it('follows Accept-Language', async () => {
   expect(await readExport(await createOpenShop(), { language: 'ko' })).toHaveProperty('주문 내역');
 });

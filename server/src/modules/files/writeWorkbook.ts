@@ -67,7 +67,7 @@ async function* formatSheet({ header, rowBatches }: WorkbookSheet, strings: Shar
 }
 
 function formatSharedStrings(strings: SharedStrings): string {
-  const items = [...strings.keys()].map((text) => `<si><t>${escapeText(text)}</t></si>`);
+  const items = [...strings.keys()].map((text) => `<si><t xml:space="preserve">${escapeText(text)}</t></si>`);
   return `<sst xmlns="${SPREADSHEET_NAMESPACE}">${items.join('')}</sst>`;
 }
 
@@ -104,21 +104,24 @@ function formatContentTypes(parts: Part[]): string {
 }
 
 /**
- * Returns the bytes of an .xlsx file. Each batch of rows is compressed before the next is read. The xlsx package would
+ * Yields the bytes of an .xlsx file. Each batch of rows is compressed before the next is read. The xlsx package would
  * hold every cell in memory and block the event loop until the whole file is written.
  */
-export async function writeWorkbook(sheets: WorkbookSheet[]): Promise<Buffer> {
+export async function* writeWorkbook(sheets: WorkbookSheet[]): AsyncIterable<Uint8Array> {
   const zipChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     zipChunks.push(chunk);
   });
 
-  async function addFile(path: string, xmlChunks: string[] | AsyncIterable<string>): Promise<void> {
+  async function* addFile(path: string, xmlChunks: string[] | AsyncIterable<string>): AsyncIterable<Uint8Array> {
     const file = new ZipDeflate(path, { level: 3 });
     zip.add(file);
     file.push(strToU8(XML_DECLARATION));
-    for await (const xml of xmlChunks) file.push(strToU8(xml));
+    for await (const xml of xmlChunks) {
+      file.push(strToU8(xml));
+      yield* zipChunks.splice(0);
+    }
     file.push(new Uint8Array(), true);
   }
 
@@ -133,13 +136,13 @@ export async function writeWorkbook(sheets: WorkbookSheet[]): Promise<Buffer> {
     { path: 'sharedStrings.xml', type: 'sharedStrings' },
     { path: 'styles.xml', type: 'styles' },
   ];
-  await addFile('[Content_Types].xml', [formatContentTypes([...parts, { path: 'workbook.xml', type: 'sheet.main' }])]);
-  await addFile('_rels/.rels', [formatRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }])]);
-  await addFile('xl/_rels/workbook.xml.rels', [formatRelationships(parts)]);
-  await addFile('xl/workbook.xml', [formatSheetList(sheets)]);
-  await addFile('xl/styles.xml', [STYLES_XML]);
-  for (const { sheet, path } of sheetParts) await addFile(`xl/${path}`, formatSheet(sheet, strings));
-  await addFile('xl/sharedStrings.xml', [formatSharedStrings(strings)]);
+  yield* addFile('[Content_Types].xml', [formatContentTypes([...parts, { path: 'workbook.xml', type: 'sheet.main' }])]);
+  yield* addFile('_rels/.rels', [formatRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }])]);
+  yield* addFile('xl/_rels/workbook.xml.rels', [formatRelationships(parts)]);
+  yield* addFile('xl/workbook.xml', [formatSheetList(sheets)]);
+  yield* addFile('xl/styles.xml', [STYLES_XML]);
+  for (const { sheet, path } of sheetParts) yield* addFile(`xl/${path}`, formatSheet(sheet, strings));
+  yield* addFile('xl/sharedStrings.xml', [formatSharedStrings(strings)]);
   zip.end();
-  return Buffer.concat(zipChunks);
+  yield* zipChunks;
 }

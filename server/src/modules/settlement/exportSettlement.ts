@@ -7,13 +7,13 @@ import { buildLineSheet } from './lineSheet';
 import { buildPaymentSheet } from './paymentSheet';
 import { buildTotalSheets } from './totalSheets';
 
-/** Returns an .xlsx file. Call in a snapshot, so that the rows add up to the totals while orders arrive. */
+/** Returns the chunks of an .xlsx file. Call it and read them in one snapshot, so that the rows add up to the totals. */
 export async function exportSettlement(
   executor: Executor,
   storeId: string,
   range: DateRange,
   locale: Locale,
-): Promise<Buffer> {
+): Promise<AsyncIterable<Uint8Array>> {
   const settlement = await getSettlement(executor, storeId, range);
   if (settlement.overall.orderCount > LIMITS.exportOrders) throw new DomainError('export_too_large');
 

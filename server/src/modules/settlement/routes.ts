@@ -17,6 +17,7 @@ import { readSnapshot } from '../../database/readSnapshot';
 import { getMember } from '../../plugins/authentication';
 import { negotiateLocale } from '../../plugins/locale';
 import { getCustomer } from '../customers/queries';
+import { sendChunks } from '../files/sendChunks';
 import { getStore } from '../stores/queries';
 import { readWithSequence } from '../sync/readWithSequence';
 import { exportSettlement } from './exportSettlement';
@@ -48,11 +49,10 @@ export function registerSettlementRoutes(app: App): void {
     async handler(request, reply) {
       const store = await getStore(database, getMember(request).storeId);
       const locale = negotiateLocale(request, store.locale);
-      const file = await readSnapshot(database, (executor) =>
-        exportSettlement(executor, store.id, request.query, locale),
-      );
-      reply.type(XLSX_MIME_TYPE);
-      return file;
+      await readSnapshot(database, async (executor) => {
+        const chunks = await exportSettlement(executor, store.id, request.query, locale);
+        await sendChunks(reply.type(XLSX_MIME_TYPE), chunks);
+      });
     },
   });
 
