@@ -4,17 +4,16 @@ import {
   toBusinessDate,
   type CreateStandingOrderRequest,
   type MutationRequest,
-  type StandingOrder,
   type UpdateStandingOrderRequest,
 } from '@chanjang/core';
 import { applyRule } from '../sync/applyRule';
 import type { MutationContext } from '../sync/executeMutation';
 import { getStandingOrder, listStandingOrders } from './queries';
-import { loadRuleRows, saveRuleChanges } from './ruleRows';
+import { loadRuleRows, saveRuleChanges, type RuleTarget } from './ruleRows';
 
 async function changeStandingOrder(
   context: MutationContext,
-  target: Pick<StandingOrder, 'id' | 'customerId'>,
+  target: RuleTarget,
   request: MutationRequest<'createStandingOrder' | 'updateStandingOrder'>,
 ): Promise<string> {
   const today = toBusinessDate(getAuthorship(context, request.body.at).at);
@@ -35,5 +34,6 @@ export async function updateStandingOrder(
   body: UpdateStandingOrderRequest,
 ): Promise<string> {
   const standingOrder = await getStandingOrder(context.transaction, context.store.id, standingOrderId);
-  return changeStandingOrder(context, standingOrder, { type: 'updateStandingOrder', standingOrderId, body });
+  const target = { ...standingOrder, lines: [...standingOrder.lines, ...(body.lines ?? [])] };
+  return changeStandingOrder(context, target, { type: 'updateStandingOrder', standingOrderId, body });
 }

@@ -1,6 +1,6 @@
 import { getAuthorship, type EntityLists, type Menu, type StandingOrder } from '@chanjang/core';
 import { loadCustomers, saveCustomerStatuses } from '../customers/ruleRows';
-import { listDishes } from '../dishes/queries';
+import { loadDishes } from '../dishes/loadCatalogRows';
 import { selectMenus, toMenu } from '../menus/queries';
 import { saveMenu } from '../menus/saveMenu';
 import { selectOrders, type NumberedOrder } from '../orders/queries';
@@ -11,12 +11,15 @@ import { upsertStandingOrder } from './queries';
 /** Keeps the statement that inserts the lines below PostgreSQL's limit of 65,535 parameters. */
 const ORDER_BATCH_SIZE = 50;
 
+/** `lines` names every dish that the standing order has before or after the rule. */
+export type RuleTarget = Pick<StandingOrder, 'id' | 'customerId'> & { lines: { dishId: string }[] };
+
 type RuleRows = EntityLists & { orders: NumberedOrder[] };
 
 /** Returns what the rules read to create or change the orders of standingOrders between two dates, inclusive. */
 export async function loadRuleRows(
   context: MutationContext,
-  standingOrders: Pick<StandingOrder, 'id' | 'customerId'>[],
+  standingOrders: RuleTarget[],
   { from, to }: { from: string; to: string },
 ): Promise<RuleRows> {
   const { transaction, store } = context;
@@ -26,10 +29,11 @@ export async function loadRuleRows(
 
   const standingOrderIds = standingOrders.map(({ id }) => id);
   const customerIds = standingOrders.map(({ customerId }) => customerId);
+  const dishIds = new Set(standingOrders.flatMap(({ lines }) => lines.map(({ dishId }) => dishId)));
   return {
     menus,
     customers: await loadCustomers(context, customerIds),
-    dishes: await listDishes(transaction, store.id),
+    dishes: await loadDishes(context, [...dishIds]),
     orders: await selectOrders(transaction, store.id)
       .where((eb) => eb.between('orders.businessDate', from, to))
       .where('orders.standingOrderId', 'in', standingOrderIds)
