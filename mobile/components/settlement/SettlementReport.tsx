@@ -1,6 +1,6 @@
 import type { Settlement } from '@chanjang/core';
 import Calculator from 'lucide-react-native/icons/calculator';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui';
@@ -17,7 +17,8 @@ import { UnsyncedNotice } from './UnsyncedNotice';
 
 type SettlementReportProps = { settlement: Settlement };
 
-export function SettlementReport({ settlement }: SettlementReportProps): ReactElement {
+/** Memoized because its screen renders on each progress event of an export. */
+export const SettlementReport = memo(function SettlementReport({ settlement }: SettlementReportProps): ReactElement {
   const { t } = useTranslation('settlement');
   const { overall, refundDue, days, moneyReceived, topItems } = settlement;
   const hasOrders = overall.orderCount > 0;
@@ -43,4 +44,4 @@ export function SettlementReport({ settlement }: SettlementReportProps): ReactEl
       {hasOrders && <TopItemsCard topItems={topItems} />}
     </>
   );
-}
+});
