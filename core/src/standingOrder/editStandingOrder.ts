@@ -7,7 +7,15 @@ import type { StandingOrder } from './schemas';
 import { compareLines, normalizeLines } from './standingLines';
 
 /** The fields that an order takes from its standing order, besides the lines. */
-const ORDER_FIELDS = ['source', 'fulfilment', 'address', 'deliveryFee', 'requestedTime', 'memo', 'cashReceiptNumber'] as const;
+const ORDER_FIELDS = [
+  'source',
+  'fulfilment',
+  'address',
+  'deliveryFee',
+  'requestedTime',
+  'memo',
+  'cashReceiptNumber',
+] as const;
 
 export function buildEmptyStandingOrder(id: string, customerId: string, startsOn: string): StandingOrder {
   return {

@@ -21,7 +21,8 @@ function toPromisedContext(context: RuleContext, menu: MenuDay): RuleContext {
 }
 
 function getOrderFields(standingOrder: StandingOrder, entities: EntityReader): Omit<CreateOrderRequest, 'lines'> {
-  const { customerId, source, fulfilment, address, deliveryFee, requestedTime, memo, cashReceiptNumber } = standingOrder;
+  const { customerId, source, fulfilment, address, deliveryFee, requestedTime, memo, cashReceiptNumber } =
+    standingOrder;
   const fields = { customerId, source, fulfilment, requestedTime, memo, cashReceiptNumber };
   if (fulfilment === 'pickup') return { ...fields, address: null };
   return {

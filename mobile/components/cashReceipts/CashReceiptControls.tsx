@@ -38,7 +38,11 @@ export function CashReceiptControls({ entries, onRecord }: CashReceiptControlsPr
   function recordReceipt(getAmount: (entry: ReceiptEntry) => number): Promise<void> {
     return guardDoubleTap(() => {
       dispatchMutation(
-        entries.map((entry) => ({ type: 'recordCashReceipt', order: toOrderReference(entry.order), body: { amount: getAmount(entry) } })),
+        entries.map((entry) => ({
+          type: 'recordCashReceipt',
+          order: toOrderReference(entry.order),
+          body: { amount: getAmount(entry) },
+        })),
       );
       onRecord(entries.map((entry) => ({ ...entry, order: { ...entry.order, cashReceiptAmount: getAmount(entry) } })));
     });
@@ -73,7 +77,12 @@ export function CashReceiptControls({ entries, onRecord }: CashReceiptControlsPr
         </View>
       )}
       {dueAmount === 0 && canUndo && (
-        <Button label={t('undo')} variant="secondary" size="small" onPress={() => recordReceipt(({ undoAmount }) => undoAmount)} />
+        <Button
+          label={t('undo')}
+          variant="secondary"
+          size="small"
+          onPress={() => recordReceipt(({ undoAmount }) => undoAmount)}
+        />
       )}
     </View>
   );

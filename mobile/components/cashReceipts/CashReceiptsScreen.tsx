@@ -36,7 +36,9 @@ export function CashReceiptsScreen(): ReactElement {
   }
 
   const entriesByOrderId = new Map([...recordedEntries, ...dueEntries].map((entry) => [entry.order.id, entry]));
-  const groups = groupReceiptEntries([...entriesByOrderId.values()].sort((first, second) => compareOrders(first.order, second.order)));
+  const groups = groupReceiptEntries(
+    [...entriesByOrderId.values()].sort((first, second) => compareOrders(first.order, second.order)),
+  );
 
   return (
     <Screen
@@ -62,7 +64,10 @@ export function CashReceiptsScreen(): ReactElement {
         }
         renderItem={({ item, index }) => (
           <CardRow isFirst={index === 0} isLast={index === groups.length - 1}>
-            <CashReceiptRow entries={item.entries} onRecord={(entries) => setRecordedEntries([...recordedEntries, ...entries])} />
+            <CashReceiptRow
+              entries={item.entries}
+              onRecord={(entries) => setRecordedEntries([...recordedEntries, ...entries])}
+            />
           </CardRow>
         )}
       />

@@ -14,10 +14,7 @@ export function OrderCashReceiptCard({ order }: OrderCashReceiptCardProps): Reac
 
   return (
     <TitledCard title={t('field.cashReceiptNumber')}>
-      <CashReceiptControls
-        entries={[{ order, undoAmount }]}
-        onRecord={() => setUndoAmount(order.cashReceiptAmount)}
-      />
+      <CashReceiptControls entries={[{ order, undoAmount }]} onRecord={() => setUndoAmount(order.cashReceiptAmount)} />
     </TitledCard>
   );
 }

@@ -15,7 +15,8 @@ export function StandingOrderCard({ standingOrder, customer }: StandingOrderScre
   const { t } = useTranslation(['standingOrders', 'orderDetail']);
   const { formatBusinessDate, formatWon } = useFormatters();
   const { formatDishName, formatSchedule } = useStandingOrderText();
-  const { lines, startsOn, endsOn, skipsHolidays, fulfilment, address, deliveryFee, cashReceiptNumber, memo } = standingOrder;
+  const { lines, startsOn, endsOn, skipsHolidays, fulfilment, address, deliveryFee, cashReceiptNumber, memo } =
+    standingOrder;
 
   return (
     <TitledCard title={formatSchedule(standingOrder)} trailing={<StandingStatusBadge standingOrder={standingOrder} />}>
@@ -38,7 +39,10 @@ export function StandingOrderCard({ standingOrder, customer }: StandingOrderScre
             />
           </>
         )}
-        <DetailRow label={t('orderDetail:field.cashReceiptNumber')} value={cashReceiptNumber && formatCashReceiptNumber(cashReceiptNumber)} />
+        <DetailRow
+          label={t('orderDetail:field.cashReceiptNumber')}
+          value={cashReceiptNumber && formatCashReceiptNumber(cashReceiptNumber)}
+        />
         <DetailRow label={t('field.memo')} value={memo} />
       </View>
     </TitledCard>

@@ -62,7 +62,14 @@ export function StandingOrderFields({ control, customer }: StandingOrderFieldsPr
           />
         </>
       )}
-      <FormTextField control={control} name="cashReceiptNumber" label={t('orderForm:field.cashReceiptNumber')} hint={t('orderForm:payer.cashReceiptHint')} keyboardType="phone-pad" isOptional />
+      <FormTextField
+        control={control}
+        name="cashReceiptNumber"
+        label={t('orderForm:field.cashReceiptNumber')}
+        hint={t('orderForm:payer.cashReceiptHint')}
+        keyboardType="phone-pad"
+        isOptional
+      />
       <FormTextField control={control} name="memo" label={t('field.memo')} multiline isOptional />
     </>
   );

@@ -64,7 +64,11 @@ export function StatementScreen({ customer }: StatementScreenProps): ReactElemen
             </View>
           }
           ListEmptyComponent={<EmptyState icon={FileText} title={t('empty.title')} message={t('empty.message')} />}
-          renderItem={({ item, index }) => (<CardRow isFirst={index === 0} isLast={index === statement.orders.length - 1}><StatementOrderRow order={item} /></CardRow>)}
+          renderItem={({ item, index }) => (
+            <CardRow isFirst={index === 0} isLast={index === statement.orders.length - 1}>
+              <StatementOrderRow order={item} />
+            </CardRow>
+          )}
         />
       )}
     </Screen>

@@ -19,7 +19,15 @@ export type InputProps = Omit<TextInputProps, 'style' | 'className' | 'maxLength
 };
 
 /** The borderless input inside TextField and SearchField. In a Sheet it makes the sheet follow the keyboard. */
-export function Input({ ref, value = '', isTall, onChangeText, onFocus, onBlur, ...inputProps }: InputProps): ReactElement {
+export function Input({
+  ref,
+  value = '',
+  isTall,
+  onChangeText,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<InputHandle>(null);
   // In a Sheet, `value` arrives one render after the keystroke.

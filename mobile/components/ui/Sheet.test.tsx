@@ -94,7 +94,7 @@ describe('with a focused field at 500–548 dp', () => {
   const field = { measureLayout: (content, onSuccess) => onSuccess(0, 500, 300, 48) };
   const { scrollTo } = ScrollView.prototype;
 
-  const focusField = () => fireEventAsync(screen.getByLabelText('Name'), 'focus', { target: field });
+  const focusField = () => fireEventAsync(screen.getByLabelText('Name'), 'focus', { target: field, nativeEvent: {} });
   const resizeViewport = (height) =>
     fireEventAsync(screen.getByText('Content'), 'layout', { nativeEvent: { layout: { height } } });
 

@@ -15,7 +15,11 @@ export function UnpaidBalanceRow({ balance, isDue }: UnpaidBalanceRowProps): Rea
   const { customerId, customerName, orderCount, oldestDate, amountOutstanding } = balance;
 
   return (
-    <Pressable role="button" className="flex-row items-center gap-3 px-4 py-2.5 active:bg-background" onPress={() => openUnpaidOrders(customerId)}>
+    <Pressable
+      role="button"
+      className="flex-row items-center gap-3 px-4 py-2.5 active:bg-background"
+      onPress={() => openUnpaidOrders(customerId)}
+    >
       <InitialTile name={customerName ?? ''} tone={customerName ? 'primary' : 'neutral'} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">

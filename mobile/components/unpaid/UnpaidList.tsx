@@ -33,7 +33,12 @@ export function UnpaidList<Item>(props: UnpaidListProps<Item>): ReactElement {
       renderItem={({ item, index }) => (
         <>
           {index === dueItems.length && <SectionTitle title={t('future')} className="pb-3" />}
-          <CardRow isFirst={index === 0 || index === dueItems.length} isLast={index === dueItems.length - 1 || index === items.length - 1}>{renderItem(item, index < dueItems.length)}</CardRow>
+          <CardRow
+            isFirst={index === 0 || index === dueItems.length}
+            isLast={index === dueItems.length - 1 || index === items.length - 1}
+          >
+            {renderItem(item, index < dueItems.length)}
+          </CardRow>
         </>
       )}
     />

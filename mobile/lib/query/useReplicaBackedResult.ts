@@ -15,5 +15,11 @@ export function useReplicaBackedResult<Data>(data: Data, query: UseQueryResult):
   const hasReplica = useOfflineWindow() !== undefined;
   const isOnline = useIsOnline();
   const { isFetching, error, refetch } = query;
-  return { data: hasReplica ? data : undefined, isComplete: query.data !== undefined, isFetching, error: hasReplica && !isOnline ? null : error, refetch };
+  return {
+    data: hasReplica ? data : undefined,
+    isComplete: query.data !== undefined,
+    isFetching,
+    error: hasReplica && !isOnline ? null : error,
+    refetch,
+  };
 }

@@ -1,5 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { applyMenuDayChanges, deriveMenuDayId, generateLinkToken, isClosedPastDay, type SaveMenuDayRequest } from '@chanjang/core';
+import {
+  applyMenuDayChanges,
+  deriveMenuDayId,
+  generateLinkToken,
+  isClosedPastDay,
+  type SaveMenuDayRequest,
+} from '@chanjang/core';
 import { fillOpenedMenuDay } from '../standingOrders/createDueOrders';
 import { saveReplacedItemIds } from '../standingOrders/replacedItems';
 import type { MutationContext } from '../sync/executeMutation';

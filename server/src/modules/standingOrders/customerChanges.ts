@@ -33,6 +33,13 @@ export async function endStandingOrders(context: MutationContext, customerId: st
     await updateStandingOrder(context, standingOrder.id, { status: 'ended', updatesOrders: true, keptDates });
 
     const lines = standingOrder.lines.map((line) => ({ ...line, note: null }));
-    await upsertStandingOrder(context, { ...standingOrder, status: 'ended', address: null, memo: null, cashReceiptNumber: null, lines });
+    await upsertStandingOrder(context, {
+      ...standingOrder,
+      status: 'ended',
+      address: null,
+      memo: null,
+      cashReceiptNumber: null,
+      lines,
+    });
   }
 }
