@@ -5,6 +5,9 @@ import { renderRoutes } from '@/test/renderRoutes';
 
 import { TabNavigator } from './TabNavigator';
 
+// The navigator ends a transition with a timer, which must not update its state outside act().
+jest.useFakeTimers();
+
 function renderTabs({ ordersBadgeCount = 0, banner = null } = {}) {
   const tabRoutes = ['index', 'orders', 'status', 'more'].map((name) => [
     name,

@@ -3,6 +3,9 @@ import { Text } from 'react-native';
 
 import { VirtualList } from './VirtualList';
 
+// FlashList finishes loading in an animation frame, which must not update its state outside act().
+jest.useFakeTimers();
+
 function buildList(names) {
   return <VirtualList data={names} renderItem={({ item }) => <Text>{item}</Text>} />;
 }
