@@ -9,7 +9,7 @@ async function requestInterruptedStream(interruptResponse) {
   const { app } = buildServerForTest({ database });
   const logError = vi.fn();
   const onError = vi.fn(async () => {});
-  app.get('/stream', { onError }, (request, reply) => {
+  app.post('/stream', { onError }, (request, reply) => {
     const stream = new PassThrough();
     reply.log.error = logError;
     void once(reply.raw, 'pipe').then(() => interruptResponse({ socket: request.socket, stream }));
@@ -17,7 +17,7 @@ async function requestInterruptedStream(interruptResponse) {
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  await Promise.allSettled([fetch(`${url}/stream`)]);
+  await Promise.allSettled([fetch(`${url}/stream`, { method: 'POST', body: 'text' })]);
   await expect.poll(() => onError).toHaveBeenCalled();
   return logError;
 }
