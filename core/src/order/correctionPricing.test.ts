@@ -21,7 +21,8 @@ function refundOneKimchi(order) {
 it.each([
   ['its menu price', {}, 4000],
   ['its custom price', { line: { customUnitPrice: 3000 }, bundles }, 3000],
-  ['its share of a bundle', { bundles }, 3333],
+  ['its share of a bundle, to 10 won', { bundles }, 3330],
+  ['an odd price without a discount', { line: { customUnitPrice: 3333 } }, 3333],
   ['its share of a discount', { manualDiscount: 1200 }, 3600],
   ['its share of a bundle and a discount', { bundles, manualDiscount: 1000 }, 3000],
   ['the price of a paid unit when another is free', { line: { freeQty: 1 }, bundles }, 4000],
@@ -32,7 +33,7 @@ it.each([
 it('prices the units of a bundle so that they add up to the bundle', () => {
   const order = refundOneKimchi(refundOneKimchi(refundOneKimchi(buildCompletedOrder({ bundles }))));
 
-  expect(order.corrections.map(({ amount }) => amount)).toEqual([3333, 3334, 3333]);
+  expect(order.corrections.map(({ amount }) => amount)).toEqual([3330, 3340, 3330]);
 });
 
 it('never exceeds the total that an earlier correction left', () => {

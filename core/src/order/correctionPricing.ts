@@ -2,6 +2,8 @@ import { countCorrectedQty } from './correction';
 import { calculateBundleSavings, listBundleUnits, priceBasket } from './pricing';
 import type { Correction, Order, OrderLine } from './schemas';
 
+const SMALLEST_COIN = 10;
+
 /** Returns how many units of `line` were charged and have not been corrected. */
 export function countRefundableQty(order: Order, line: OrderLine): number {
   return Math.max(0, line.qty - line.freeQty - countCorrectedQty(order, line.menuItemId));
@@ -17,14 +19,20 @@ function calculateNetUnitPrice({ lines, bundles }: Order, line: OrderLine): numb
   return line.unitPrice * (1 - calculateBundleSavings(lines, bundle) / grossAmount);
 }
 
-/** Returns what getQty(line) units of each line cost, after their share of manualDiscount. */
+/**
+ * Returns what getQty(line) units of each line cost, after their share of the discounts. A share is rounded to
+ * SMALLEST_COIN, so that it can be refunded in cash.
+ */
 function priceUnits(order: Order, getQty: (line: OrderLine) => number): number {
-  const { netSubtotal } = priceBasket(order);
+  const { netSubtotal, bundleSavings } = priceBasket(order);
   if (netSubtotal === 0) return 0;
   const netAmount = order.lines
     .map((line) => calculateNetUnitPrice(order, line) * Math.min(getQty(line), line.qty - line.freeQty))
     .reduce((sum, amount) => sum + amount, 0);
-  return Math.round(netAmount * (1 - order.manualDiscount / netSubtotal));
+  const amount = Math.round(netAmount * (1 - order.manualDiscount / netSubtotal));
+  const allUnitsAmount = netSubtotal - order.manualDiscount;
+  if (amount === allUnitsAmount || bundleSavings + order.manualDiscount === 0) return amount;
+  return Math.min(Math.round(amount / SMALLEST_COIN) * SMALLEST_COIN, allUnitsAmount);
 }
 
 /**

@@ -1,9 +1,10 @@
 import { DEPOSIT_STATUSES, type DepositStatus } from '@chanjang/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, LoadState, Notice, OutdatedNotice, Screen, SegmentedControl } from '@/components/ui';
+import { Button, EmptyState, LoadState, Notice, OutdatedNotice, Screen, SegmentedControl } from '@/components/ui';
 import { useMembership } from '@/lib/auth/hooks';
 import { useDeposits, useDepositSummary } from '@/lib/deposit/hooks';
 import { useDepositActions } from '@/lib/deposit/useDepositActions';
@@ -41,6 +42,12 @@ export function DepositsScreen(): ReactElement {
     </View>
   );
 
+  function renderContent(): ReactElement {
+    if (data) return <DepositList key={status} status={status} query={depositsQuery} header={header} actions={actions} />;
+    if (isOnline) return <LoadState error={error} onRetry={refetch} />;
+    return <EmptyState icon={CloudOff} title={t('empty.offline.title')} message={t('empty.offline.message')} />;
+  }
+
   return (
     <Screen
       title={t('title')}
@@ -57,11 +64,7 @@ export function DepositsScreen(): ReactElement {
         )
       }
     >
-      {data ? (
-        <DepositList key={status} status={status} query={depositsQuery} header={header} actions={actions} />
-      ) : (
-        <LoadState error={error} onRetry={refetch} />
-      )}
+      {renderContent()}
       <ImportSheets depositImport={depositImport} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { Deposit } from '@chanjang/core';
+import type { Deposit, IgnoreScope } from '@chanjang/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,9 +16,17 @@ export function IgnoreButtons({ deposit, actions }: IgnoreButtonsProps): ReactEl
   const confirm = useConfirm();
   const scopes = deposit.payerName ? (['deposit', 'payer'] as const) : (['deposit'] as const);
 
-  async function ignoreEarlierDeposits(): Promise<void> {
-    const isConfirmed = await confirm({ title: t('earlier'), message: t('earlierHint'), confirmLabel: t('deposit') });
-    if (isConfirmed) actions.ignoreDeposit(deposit.id, 'earlier');
+  // A scope has a warning if the user cannot undo it in one step.
+  const warnings = {
+    deposit: null,
+    payer: isOwner ? null : t('payerHint', { payerName: deposit.payerName }),
+    earlier: t('earlierHint'),
+  };
+
+  async function ignoreDeposit(scope: IgnoreScope): Promise<void> {
+    const message = warnings[scope];
+    const isConfirmed = !message || (await confirm({ title: t(scope), message, confirmLabel: t('deposit') }));
+    if (isConfirmed) actions.ignoreDeposit(deposit.id, scope);
   }
 
   return (
@@ -32,7 +40,7 @@ export function IgnoreButtons({ deposit, actions }: IgnoreButtonsProps): ReactEl
             size="compact"
             className="flex-1"
             disabled={actions.isDisabled}
-            onPress={() => actions.ignoreDeposit(deposit.id, scope)}
+            onPress={() => ignoreDeposit(scope)}
           />
         ))}
       </View>
@@ -42,7 +50,7 @@ export function IgnoreButtons({ deposit, actions }: IgnoreButtonsProps): ReactEl
           variant="text"
           size="small"
           disabled={actions.isDisabled}
-          onPress={ignoreEarlierDeposits}
+          onPress={() => ignoreDeposit('earlier')}
         />
       )}
     </View>

@@ -44,6 +44,7 @@ export const ItemQtyRow = memo(function ItemQtyRow({
   const qty = line?.qty ?? 0;
   const menuPrice = savedLine ? { price: savedLine.unitPrice, salePrice: null } : item;
   const options = line ? formatLineOptions(line, locale) : null;
+  const hasCustomPrice = line !== undefined && line.customUnitPrice !== null;
 
   return (
     <View className="flex-row items-center gap-1 pr-1.5">
@@ -62,7 +63,7 @@ export const ItemQtyRow = memo(function ItemQtyRow({
         <View className="flex-row flex-wrap items-center gap-x-2">
           <ItemPrice item={{ price: menuPrice.price, salePrice: line?.customUnitPrice ?? menuPrice.salePrice }} />
           <ItemStockLabel item={item} addedQty={qty - (savedLine?.qty ?? 0)} />
-          {bundle && (
+          {bundle && !hasCustomPrice && (
             <Text variant="caption" color="success">
               {formatBundle(bundle, locale)}
             </Text>

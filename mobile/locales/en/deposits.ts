@@ -8,6 +8,7 @@ export const deposits = {
     unmatched_other: '{{count}} deposits to check',
   },
   empty: {
+    offline: { title: 'Deposits need a connection', message: 'They appear once you are online. Until then, you can record a transfer on its order.' },
     unmatched: {
       title: 'No deposits to check',
       message: "Copy your bank's deposit alerts and paste them here, or choose its transaction file.",
@@ -73,6 +74,7 @@ export const deposits = {
   ignore: {
     deposit: 'Ignore',
     payer: 'Always ignore',
+    payerHint: 'Future deposits from {{payerName}} are ignored too. Only the owner can undo this.',
     earlier: 'Ignore this and all earlier deposits',
     earlierHint: 'For deposits that you have already checked another way. They can only be restored one by one.',
   },

@@ -10,6 +10,7 @@ export const deposits: typeof en = {
     unmatched_other: '확인할 입금 {{count}}건',
   },
   empty: {
+    offline: { title: '인터넷 연결이 필요해요', message: '연결되면 입금 내역이 바로 나타나요. 급한 입금은 주문에서 계좌이체로 기록해 두세요.' },
     unmatched: {
       title: '확인할 입금이 없어요',
       message: '은행 입금 문자를 복사해 붙여넣거나 거래내역 파일을 골라 주세요.',
@@ -75,6 +76,7 @@ export const deposits: typeof en = {
   ignore: {
     deposit: '제외',
     payer: '항상 제외',
+    payerHint: '{{payerName}} 이름으로 앞으로 들어오는 입금도 제외돼요. 제외 취소는 사장님만 할 수 있어요.',
     earlier: '이 입금과 이전 입금 모두 제외',
     earlierHint: '다른 방법으로 이미 확인한 입금을 정리할 때 써요. 제외 취소는 한 건씩만 할 수 있어요.',
   },

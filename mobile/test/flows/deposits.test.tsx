@@ -57,3 +57,28 @@ it('imports a file with an unknown header once its columns are chosen', async ()
 
   expect(await screen.findByText('1 new deposit')).toBeOnTheScreen();
 });
+
+it('says offline that it needs a connection, and loads once there is one', async () => {
+  const { owner } = await createOwedShop();
+  const app = await renderApp({ user: owner, url: '/unpaid' });
+  await screen.findByText('Kim');
+  await app.goOffline();
+
+  await pressButton('Deposits');
+  await screen.findByText('Deposits need a connection');
+  await app.goOnline();
+
+  expect(await screen.findByText('No deposits to check')).toBeOnTheScreen();
+});
+
+it('asks staff before a payer is always ignored', async () => {
+  const { owner, depositedAt, addStaff } = await createOwedShop();
+  await createDeposit(owner, { depositedAt, payerName: 'Park', amount: 20_000 });
+  const showConfirmation = jest.fn().mockResolvedValue(false);
+  await renderApp({ user: await addStaff(), url: '/deposits', services: { showConfirmation } });
+
+  await pressButton('Find or ignore: Park');
+  await pressButton('Always ignore');
+
+  expect(showConfirmation.mock.lastCall[0].message).toMatch(/^Future deposits from Park/);
+});
