@@ -1,5 +1,4 @@
-import type { ImportAnswer, ImportCounts, ImportOptions, Locale } from '@chanjang/core';
-import type { NewPrepaidEntry } from '../customers/prepaidLedger';
+import type { Customer, ImportAnswer, ImportCounts, ImportOptions, Locale } from '@chanjang/core';
 import { toJsonBatches, type JsonBatches } from '../files/jsonBatches';
 import { readTable, type TableFile } from '../files/readTable';
 import { assignColumns } from './assignColumns';
@@ -30,28 +29,18 @@ type PlanInput = {
   recordedCounts?: ImportCounts;
 };
 
-export type ImportWrites = { customers: JsonBatches; prepaidEntries: JsonBatches; records: JsonBatches };
+export type ImportWrites = { customers: JsonBatches; records: JsonBatches };
 export type SerializedPlan = { counts: ImportCounts; writes: ImportWrites; reportJson: string };
 
+/** Several rows can change one customer. The last has its final values, and any of them its opening balance. */
 function serializeWrites({ changes, records }: ImportPlan): ImportWrites {
-  const profilesById = new Map(
-    changes.map(({ customer: { id, name, phone, otherPhones, aliases, region, address, note } }) => [
-      id,
-      { id, name, phone, otherPhones, aliases, region, address, note },
-    ]),
-  );
-  const entries = changes
-    .filter(({ openingBalance }) => openingBalance > 0)
-    .map<NewPrepaidEntry>(({ customer, openingBalance }) => ({
-      customerId: customer.id,
-      kind: 'import',
-      amount: openingBalance,
-    }));
-  return {
-    customers: toJsonBatches([...profilesById.values()]),
-    prepaidEntries: toJsonBatches(entries),
-    records: toJsonBatches(records),
-  };
+  const rowsById = new Map<string, Partial<Customer> & { openingBalance: number }>();
+  for (const change of changes) {
+    const { id, name, phone, otherPhones, aliases, region, address, note } = change.customer;
+    const openingBalance = (rowsById.get(id)?.openingBalance ?? 0) + change.openingBalance;
+    rowsById.set(id, { id, name, phone, otherPhones, aliases, region, address, note, openingBalance });
+  }
+  return { customers: toJsonBatches([...rowsById.values()]), records: toJsonBatches(records) };
 }
 
 export async function planCustomerImport(input: PlanInput): Promise<SerializedPlan> {

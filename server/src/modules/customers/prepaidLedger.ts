@@ -16,7 +16,7 @@ import { selectRecordIds } from './queries';
 export type NewPrepaidEntry = Pick<PrepaidEntry, 'customerId' | 'kind' | 'amount'> &
   Partial<Pick<PrepaidEntry, 'id' | 'method' | 'orderId' | 'parentId' | 'note'>>;
 
-/** The only writer of prepaidBalance, so a balance always equals the sum of its entries. */
+/** Apart from an import, the only writer of prepaidBalance, so a balance always equals the sum of its entries. */
 export async function addPrepaidEntries(
   { transaction, store, revision, publishChange }: StoreContext,
   entries: NewPrepaidEntry[],
