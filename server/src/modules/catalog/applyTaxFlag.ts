@@ -1,42 +1,39 @@
-import { DomainError, toBusinessDate, type Dish } from '@chanjang/core';
+import { DomainError, getOrderLineId, toBusinessDate, type Dish, type TaxFlags } from '@chanjang/core';
 import { sql } from 'kysely';
 import { updateTaxExemptTotals } from '../orders/dailyTotals';
 import { readChargedOrders, selectOrders } from '../orders/queries';
-import { readTaxFlags, toTaxFlags, type TaxFlagRow } from '../orders/taxFlags';
 import type { StoreContext } from '../stores/storeTransaction';
 
 const ORDERS_PER_BATCH = 500;
 
-async function listOrderIdsToChange({ transaction }: StoreContext, dish: Dish, fromDate: string): Promise<string[]> {
-  const rows = await transaction
-    .selectFrom('menuItems')
-    .innerJoin('orderLines', 'orderLines.menuItemId', 'menuItems.id')
-    .innerJoin('orders', 'orders.id', 'orderLines.orderId')
-    .select(['orders.businessDate', 'orders.id'])
-    .distinct()
-    .where('menuItems.dishId', '=', dish.id)
-    .where('orderLines.isTaxExempt', '<>', dish.isTaxExempt)
-    .where('orders.businessDate', '>=', fromDate)
-    .orderBy('orders.businessDate')
-    .execute();
-  return rows.map((row) => row.id);
+/** The lines of one order whose flag has changed. */
+type ChangedLines = { orderId: string; menuItemIds: string[] };
+
+async function updateLineFlags({ transaction }: StoreContext, dish: Dish, fromDate: string): Promise<ChangedLines[]> {
+  const { rows } = await sql<ChangedLines>`
+    with changed_lines as (
+      update order_lines set is_tax_exempt = ${dish.isTaxExempt}
+      from menu_items, orders
+      where menu_items.id = menu_item_id and dish_id = ${dish.id} and is_tax_exempt <> ${dish.isTaxExempt}
+        and orders.id = order_id and business_date >= ${fromDate}
+      returning business_date, order_id, menu_item_id
+    )
+    select order_id, json_agg(menu_item_id) as menu_item_ids from changed_lines
+    group by business_date, order_id order by business_date
+  `.execute(transaction);
+  return rows;
 }
 
-async function changeOrders({ transaction, store }: StoreContext, dish: Dish, orderIds: string[]): Promise<void> {
-  const flagsBefore = await readTaxFlags(transaction, orderIds);
-  const { rows } = await sql<TaxFlagRow>`
-    update order_lines set is_tax_exempt = ${dish.isTaxExempt}
-    where order_id = any(${orderIds}::uuid[]) and (select dish_id from menu_items where id = menu_item_id) = ${dish.id}
-    returning order_id, menu_item_id, is_tax_exempt
-  `.execute(transaction);
-  const flagsAfter = new Map([...flagsBefore, ...toTaxFlags(rows)]);
-
+async function updateTotals({ transaction, store }: StoreContext, dish: Dish, changes: ChangedLines[]): Promise<void> {
+  const lineIds = changes.flatMap(({ orderId, menuItemIds }) => menuItemIds.map((id) => getOrderLineId(orderId, id)));
+  const buildFlags = (isTaxExempt: boolean): TaxFlags => new Map(lineIds.map((lineId) => [lineId, isTaxExempt]));
   const orders = await readChargedOrders(
     selectOrders(transaction, store.id)
-      .where('orders.id', '=', sql<string>`any(${orderIds}::uuid[])`)
+      .where('orders.id', '=', sql<string>`any(${changes.map(({ orderId }) => orderId)}::uuid[])`)
       .where('status', '<>', 'cancelled'),
   );
-  await updateTaxExemptTotals(transaction, orders, { before: flagsBefore, after: flagsAfter });
+  const taxFlags = { before: buildFlags(!dish.isTaxExempt), after: buildFlags(dish.isTaxExempt) };
+  await updateTaxExemptTotals(transaction, orders, taxFlags);
 }
 
 /** Gives the flag of `dish` to its existing lines in the orders of fromDate and later. */
@@ -44,9 +41,9 @@ export async function applyTaxFlag(context: StoreContext, dish: Dish, fromDate: 
   // New lines get the flag at once, so a later date could not be kept.
   if (fromDate > toBusinessDate(context.now)) throw new DomainError('tax_date_in_future');
 
-  const orderIds = await listOrderIdsToChange(context, dish, fromDate);
-  for (let index = 0; index < orderIds.length; index += ORDERS_PER_BATCH) {
-    await changeOrders(context, dish, orderIds.slice(index, index + ORDERS_PER_BATCH));
+  const changes = await updateLineFlags(context, dish, fromDate);
+  for (let index = 0; index < changes.length; index += ORDERS_PER_BATCH) {
+    await updateTotals(context, dish, changes.slice(index, index + ORDERS_PER_BATCH));
   }
   context.publishChange({ topic: 'orders' });
 }
