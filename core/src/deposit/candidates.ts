@@ -54,22 +54,31 @@ function listTransferGroups(transfers: RecordedTransfer[]): RecordedTransfer[][]
   return [...groups.values()].filter((group) => group.filter(({ order }) => !order).length <= 1);
 }
 
-function listRecordedCandidates(debtor: Debtor): Candidate[] {
-  const singleCandidates = debtor.transfers.map((transfer) => buildRecordedCandidate(debtor, [transfer], []));
-  const groupCandidates = listTransferGroups(debtor.transfers)
-    .flatMap((group) => [[], debtor.orders].map((openOrders) => buildRecordedCandidate(debtor, group, openOrders)))
-    .filter(({ orders, topUp }) => orders.length > (topUp ? 0 : 1));
-  const distinctGroups = new Map(groupCandidates.map((group) => [`${group.entryDate}/${group.amount}`, group]));
+function listRecordedCandidates(debtor: Debtor, amounts: Set<number>): Candidate[] {
+  const singleCandidates = debtor.transfers
+    .filter(({ amount }) => amounts.has(amount))
+    .map((transfer) => buildRecordedCandidate(debtor, [transfer], []));
+  const distinctGroups = new Map<string, Candidate>();
+  for (const group of listTransferGroups(debtor.transfers)) {
+    const groupAmount = group.reduce((sum, { amount }) => sum + amount, 0);
+    for (const openOrders of [[], debtor.orders]) {
+      if (group.length + openOrders.length === 1 || !amounts.has(groupAmount + sumOutstanding(openOrders))) continue;
+      const candidate = buildRecordedCandidate(debtor, group, openOrders);
+      distinctGroups.set(`${candidate.entryDate}/${candidate.amount}`, candidate);
+    }
+  }
   return [...singleCandidates, ...distinctGroups.values()];
 }
 
-/** Returns the candidates whose amount does not depend on the deposit: recorded transfers, each order and all orders. */
-export function listFixedCandidates(debtor: Debtor): Candidate[] {
+/** Returns the candidates that have one of `amounts`, among recorded transfers, each order and all orders. */
+export function listFixedCandidates(debtor: Debtor, amounts: Set<number>): Candidate[] {
   const { orders } = debtor;
   const orderGroups = [...orders.map((order) => [order]), ...(orders.length > 1 ? [orders] : [])];
   return [
-    ...listRecordedCandidates(debtor),
-    ...orderGroups.map((group) => buildCandidate(debtor, 'exact', group, sumOutstanding(group))),
+    ...listRecordedCandidates(debtor, amounts),
+    ...orderGroups
+      .filter((group) => amounts.has(sumOutstanding(group)))
+      .map((group) => buildCandidate(debtor, 'exact', group, sumOutstanding(group))),
   ];
 }
 

@@ -77,7 +77,7 @@ export function matchDeposits(
 ): Map<string, DepositSuggestion[]> {
   const debtors = groupByDebtor(receivables);
   const findDebtors = createDebtorFinder(debtors);
-  const { rankByPayer, rankByAmount } = createCandidateRanker(debtors);
+  const { rankByPayer, rankByAmount } = createCandidateRanker(debtors, deposits);
   const matches = deposits
     .filter(({ payerName }) => !listPayerKeys([payerName]).some(isNonCustomer))
     .map((deposit): PayerMatch => {
@@ -105,7 +105,7 @@ export function matchDeposits(
 /** Returns what `deposit` can pay once staff have chosen the customer that `receivables` holds. */
 export function listDepositChoices(deposit: UnmatchedDeposit, receivables: Receivables): DepositChoices {
   const debtors = groupByDebtor(receivables);
-  const ranking = createCandidateRanker(debtors).rankByPayer(deposit, { identified: debtors, similar: [] });
+  const ranking = createCandidateRanker(debtors, [deposit]).rankByPayer(deposit, { identified: debtors, similar: [] });
   return {
     suggestions: ranking
       .slice(0, MAX_SUGGESTION_COUNT)

@@ -62,8 +62,10 @@ function addEvidence(
     .filter(({ candidate, dayCount }) => candidate.fit !== 'recorded' || dayCount <= MATCH_WINDOW_DAYS);
 }
 
-export function createCandidateRanker(debtors: Debtor[]): CandidateRanker {
-  const candidatesByDebtor = new Map(debtors.map((debtor) => [debtor, listFixedCandidates(debtor)]));
+/** The ranker accepts only `deposits`, since it builds no candidates for other amounts. */
+export function createCandidateRanker(debtors: Debtor[], deposits: DepositAmount[]): CandidateRanker {
+  const amounts = new Set(deposits.map((deposit) => deposit.remainingAmount));
+  const candidatesByDebtor = new Map(debtors.map((debtor) => [debtor, listFixedCandidates(debtor, amounts)]));
   const candidatesByAmount = new Map<string, Candidate[]>();
   for (const candidate of [...candidatesByDebtor.values()].flat()) {
     appendToGroup(candidatesByAmount, String(candidate.amount), candidate);
