@@ -264,6 +264,10 @@ export const ERROR_DEFINITIONS = {
     en: `An export holds at most ${formatNumber(LIMITS.exportOrders)} orders. Choose fewer days`,
     ko: `한 번에 주문 ${formatNumber(LIMITS.exportOrders)}건까지 내보낼 수 있어요. 기간을 줄여 주세요`,
   }),
+  order_fully_corrected: defineError(409, {
+    en: 'Nothing is left to take off this order. Check the earlier refunds',
+    ko: '더 뺄 금액이 없는 주문이에요. 이전 환불을 확인해 주세요',
+  }),
   correction_exceeds_total: defineError(409, ({ amount = 0 }) => ({
     en: `At most ${formatWon(amount, 'en')} can be taken off this order`,
     ko: `${formatWon(amount, 'ko')}까지 정정할 수 있어요`,

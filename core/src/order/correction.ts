@@ -39,6 +39,7 @@ export function applyCorrection(
   const amount = isWaiver ? splitCorrection(order, request.amount).outstandingReduction : request.amount;
   if (amount === 0) return order;
   if (order.status !== 'completed' && !isWaiver) throw new DomainError('order_not_completed');
+  if (order.total === 0) throw new DomainError('order_fully_corrected');
   if (amount > order.total) throw new DomainError('correction_exceeds_total', { amount: order.total });
 
   const { prepaidReturned, refundAmount } = splitCorrection(order, amount);

@@ -20,7 +20,7 @@ export function OrderCustomerRow({ order }: OrderCustomerRowProps): ReactElement
     return (
       <View className="flex-row items-center gap-2">
         <Text variant="heading" className="flex-1">
-          {t('orders:unnamedCustomer')}
+          {t(order.isAnonymized ? 'orders:removedCustomer' : 'orders:unnamedCustomer')}
         </Text>
         {!customerId && order.status === 'completed' && <SetCustomerButton order={order} />}
       </View>

@@ -1,4 +1,4 @@
-import { calculatePaymentBalance, formatOrderNumber, isFinalStatus, omitEnded, type Order } from '@chanjang/core';
+import { calculateCashReceiptDue, calculatePaymentBalance, formatOrderNumber, isFinalStatus, omitEnded, type Order } from '@chanjang/core';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/lib/day/useToday';
@@ -17,6 +17,7 @@ export function useDeletionMessage(customerId: string): string {
   const openOrders = orders.filter(({ status }) => !isFinalStatus(status));
   const unlistedCount = openOrders.length - MAX_LISTED_ORDER_COUNT;
   const amountOutstanding = orders.reduce((sum, order) => sum + calculatePaymentBalance(order).amountOutstanding, 0);
+  const hasCashReceiptsDue = orders.some((order) => calculateCashReceiptDue(order) !== 0);
 
   const describeOrder = (order: Order): string =>
     `${formatBusinessDate(order.businessDate)} ${formatOrderNumber(order)} ${t(`common:fulfilment.${order.fulfilment}`)}`;
@@ -26,6 +27,7 @@ export function useDeletionMessage(customerId: string): string {
   const paragraphs = [
     openOrders.length > 0 && orderLines.join('\n'),
     amountOutstanding > 0 && t('remove.unpaid', { amount: formatWon(amountOutstanding) }),
+    hasCashReceiptsDue && t('remove.cashReceipts'),
     hasStandingOrders && t('remove.standingOrders'),
     t('remove.confirmMessage'),
   ];

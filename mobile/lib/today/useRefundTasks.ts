@@ -20,7 +20,7 @@ export function useRefundTasks(): Task[] {
     {
       key: 'refunds',
       icon: Undo2,
-      tone: 'danger',
+      tone: 'warning',
       label: t('task.refunds', { count: overpaidOrders.length }),
       value: formatWon(overpaidOrders.reduce((sum, order) => sum + calculatePaymentBalance(order).refundDue, 0)),
       onPress: () => openOrderDetail(latestOrder),

@@ -100,6 +100,7 @@ export const customers = {
     confirmTitle: 'Delete {{name}}?',
     openOrders: 'These open orders lose their name, address and memo:',
     moreOrders: 'and {{qty}} more',
+    cashReceipts: 'A cash receipt is still to issue or cancel. Its number will be erased.',
     standingOrders: 'Their standing orders end. Upcoming orders that are unconfirmed and unpaid are cancelled.',
     unpaid: 'Unpaid: {{amount}}. You will no longer see who owes it.',
     confirmMessage:

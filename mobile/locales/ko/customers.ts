@@ -106,6 +106,7 @@ export const customers: typeof en = {
     confirmTitle: '{{name}} 고객을 삭제할까요?',
     openOrders: '진행 중인 주문의 이름, 주소, 메모도 지워져요.',
     moreOrders: '외 {{qty}}건',
+    cashReceipts: '발급하거나 취소할 현금영수증이 남아 있어요. 삭제하면 번호도 지워져요.',
     standingOrders: '정기 주문이 종료되고, 접수도 결제도 안 된 내일 이후의 정기 주문은 취소돼요.',
     unpaid: '미수금 {{amount}}이 있어요. 삭제하면 누구에게 받을 돈인지 알 수 없어요.',
     confirmMessage:

@@ -157,6 +157,19 @@ it('names the open orders and the debt of a customer before the deletion', async
   expect(services.showConfirmation.mock.lastCall[0].message).toMatch(/#1 Delivery.*Unpaid: 6,000 won/s);
 });
 
+it('warns of an unissued cash receipt before the deletion', async () => {
+  const shop = await createShop();
+  const { id } = await shop.createCustomer();
+  const order = await shop.createOrder(await shop.openMenuDay(), { customerId: id, cashReceiptNumber: '01011112222' });
+  await shop.owner.post(`/orders/${order.id}/payments`, { amount: 6000, method: 'cash' });
+  const { services } = await renderApp({ user: shop.owner, url: `/customers/${id}` });
+
+  await pressButton('Manage customer');
+  await pressButton('Delete customer');
+
+  expect(services.showConfirmation.mock.lastCall[0].message).toContain('A cash receipt is still to issue');
+});
+
 it('saves the region that the form shows after the address is edited', async () => {
   const shop = await createShop();
   const { id } = await shop.createCustomer({ address: '길주로 1', region: '중동' });

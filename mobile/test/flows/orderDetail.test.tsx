@@ -71,6 +71,17 @@ it('reports an unknown order id', async () => {
   expect(await screen.findByText('Order not found')).toBeOnTheScreen();
 });
 
+it('says that the customer of an anonymized order was deleted', async () => {
+  const shop = await createShop();
+  const customer = await shop.createCustomer();
+  const order = await shop.createOrder(await shop.openMenuDay(), { customerId: customer.id });
+  await shop.owner.delete(`/customers/${customer.id}`);
+
+  await renderDetail(shop.owner, order);
+
+  expect(await screen.findByText('Deleted customer')).toBeOnTheScreen();
+});
+
 it('shows the temporary number of a synced order', async () => {
   const { shop, order } = await createShopWithOrder({ temporaryNumber: 'P-7KQ2M' });
 

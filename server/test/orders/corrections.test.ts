@@ -82,6 +82,13 @@ describe('a correction', () => {
     expect((await shop.sendCorrection(correction)).body.total).toBe(11_000);
   });
 
+  it('is rejected with its own error after a full refund', async () => {
+    const shop = await createMoneyShop();
+    await shop.sendCorrection({ amount: 12_000 });
+
+    expect((await shop.sendCorrection({ amount: 12_000 })).body.code).toBe('order_fully_corrected');
+  });
+
   it('cannot exceed the total', async () => {
     const shop = await createMoneyShop();
 
