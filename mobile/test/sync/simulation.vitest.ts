@@ -1,3 +1,4 @@
+import { isDueOn } from '@chanjang/core';
 import { INITIAL_TIME } from '@chanjang/server/test/support/serverClock';
 import { database } from '@chanjang/server/test/support/testServer';
 import { beforeEach, expect, it, vi } from 'vitest';
@@ -103,6 +104,7 @@ async function checkServerEffects({ shop, clients, initialOrder }, days) {
   const mutations = clients.flatMap(listAppliedMutations);
   const orders = days.flatMap((day) => day.orders);
   const { customers } = await shop.owner.get('/changes');
+  const enteredOrders = orders.filter(({ standingOrderId }) => standingOrderId === null);
   const payments = orders.flatMap((order) => order.payments);
   const corrections = orders.flatMap((order) => order.corrections);
   const correctionRefunds = corrections.flatMap(({ refundPaymentId: id }) => (id ? { id } : []));
@@ -112,7 +114,7 @@ async function checkServerEffects({ shop, clients, initialOrder }, days) {
   const topUpTotal = 20_000 + sumPrepaidEntries(mutations) + creditTotal;
   const spentTotal = sumValues(orders.map((order) => (order.status === 'cancelled' ? 0 : order.prepaidApplied)));
 
-  expect(listIds(orders)).toEqual(listIds([initialOrder, ...listBodies(mutations, 'createOrder')]));
+  expect(listIds(enteredOrders)).toEqual(listIds([initialOrder, ...listBodies(mutations, 'createOrder')]));
   expect(listIds(payments)).toEqual(listIds([...listBodies(mutations, 'recordPayment'), ...correctionRefunds]));
   expect(listIds(corrections)).toEqual(listIds(listBodies(mutations, 'correctOrder')));
   expect(sumValues(customers.map(({ prepaidBalance }) => prepaidBalance))).toBe(topUpTotal - spentTotal);
@@ -132,9 +134,23 @@ function checkRaisedProduction({ clients, ownItemIds }, days) {
   }
 }
 
+/** A standing order has at most one order on a date, and exactly one on an open day on which it is due. */
+async function checkStandingOrders({ shop, clients, initialStandingOrder }, days) {
+  const { standingOrders } = await shop.owner.get('/standing-orders');
+  const createdStandingOrders = listBodies(clients.flatMap(listAppliedMutations), 'createStandingOrder');
+
+  expect(listIds(standingOrders)).toEqual(listIds([initialStandingOrder, ...createdStandingOrders]));
+  for (const { date, menuDay, orders } of days) {
+    const standingOrderIds = orders.flatMap(({ standingOrderId }) => standingOrderId ?? []);
+    const dueIds = listIds(standingOrders.filter((standingOrder) => isDueOn(standingOrder, date)));
+    expect(standingOrderIds).toEqual([...new Set(standingOrderIds)]);
+    if (menuDay?.status === 'open') expect(standingOrderIds).toEqual(expect.arrayContaining(dueIds));
+  }
+}
+
 /** Apart from its rejected orders, each phone equals the server. */
 async function checkConvergence({ shop, clients }, days) {
-  const { customers, dishes } = await shop.owner.get('/changes');
+  const { customers, dishes, standingOrders } = await shop.owner.get('/changes');
   const { store } = await shop.owner.get('/me');
   for (const { phone } of clients) {
     const rejectedOrderIds = listIds(
@@ -151,6 +167,7 @@ async function checkConvergence({ shop, clients }, days) {
     }
     expect(phone.getCustomersById()).toEqual(indexById(customers));
     expect(indexById(phone.getReplica().dishes.listAll())).toEqual(indexById(dishes));
+    expect(indexById(phone.getReplica().standingOrders.listAll())).toEqual(indexById(standingOrders));
     expect(phone.getReplica().stores.find(store.id).dishCategories).toEqual(store.dishCategories);
   }
 }
@@ -166,6 +183,7 @@ it.each(seeds)('three phones lose and duplicate nothing under random faults (see
   checkTimes(days);
   checkRaisedProduction(simulation, days);
   await checkServerEffects(simulation, days);
+  await checkStandingOrders(simulation, days);
   await checkConvergence(simulation, days);
   for (const { phone } of clients) {
     phone.goOffline();

@@ -11,6 +11,7 @@ import {
 } from './mutationInputs';
 import { buildRandomDishInput, DISH_NAMES } from './randomDishInputs';
 import { buildRandomCorrection, buildRandomLedgerInput, listVoidBuilders } from './randomMoneyInputs';
+import { buildRandomStandingInput } from './randomStandingInputs';
 
 /** Few numbers, so that two phones often create the same customer. */
 const PHONE_NUMBERS = ['01011110001', '01011110002'];
@@ -77,6 +78,7 @@ export function buildRandomInput(random, { phone, ownItem }, date, ownItemIds) {
   const { menuDay, orders } = phone.getDay(date);
   const customers = listActiveCustomers(phone);
   const customerId = customers.length > 0 ? random.pickElement(customers).id : undefined;
+  if (customerId && random.pickBoolean(25)) return buildRandomStandingInput(random, phone, date, customerId);
 
   const buildInput = random.pickElement([
     () => buildProduction(ownItem, random.pickInteger(1, 9)),

@@ -5,6 +5,7 @@ import { createRandom } from './createRandom';
 import { runRandomEvent } from './randomEvents';
 import { injectFaults, removeFaults } from './randomFaults';
 import { buildRandomInput } from './randomInputs';
+import { EVERY_WEEKDAY } from './randomStandingInputs';
 import { startPhone } from './startPhone';
 import { advanceTime, advanceUntil } from './virtualClock';
 
@@ -36,6 +37,13 @@ async function startShop() {
   const customer = await shop.createCustomer({ phone: '01011110000', prepaidBalance: 20_000 });
   const lines = [menu.items[0], menu.items[3]].map(({ id }) => ({ menuItemId: id, qty: 1 }));
   const initialOrder = await shop.createOrder(menu, { customerId: customer.id, lines });
+  const initialStandingOrder = await shop.owner.post('/standing-orders', {
+    customerId: customer.id,
+    weekdays: EVERY_WEEKDAY,
+    startsOn: addCalendarDays(shop.today, 1),
+    fulfilment: 'pickup',
+    lines: [{ dishId: menu.items[3].dishId, qty: 2 }],
+  });
   const clients = [];
   for (const [index, user] of [shop.owner, shop.owner, await shop.addStaff()].entries()) {
     clients.push({
@@ -51,6 +59,7 @@ async function startShop() {
   return {
     shop,
     initialOrder,
+    initialStandingOrder,
     clients,
     ownItemIds,
     backup: null,
