@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { expect, it } from 'vitest';
+import { LIMITS } from '@chanjang/core';
+import { describe, expect, it } from 'vitest';
 import { SIZED_NAMES, UNSIZED_NAMES } from '../../../core/test/itemNames';
 import { createIsolatedDatabase } from '../support/isolatedServer';
 
@@ -8,6 +9,8 @@ const RELEASE_DUMP = readFileSync(
 );
 
 const NAME_CASES = [...SIZED_NAMES, ...UNSIZED_NAMES.map((name) => [name, name, null])];
+
+const listNumbers = (count) => Array.from({ length: count }, (_, index) => index + 1);
 
 function buildMenuDaySql(date, names, { price = 5000, isDeleted = false } = {}) {
   return `
@@ -25,6 +28,7 @@ const { database } = await createIsolatedDatabase(
     buildMenuDaySql('2099-01-01', ['감자 조림'], { price: 3000 }),
     buildMenuDaySql('2099-01-02', ['감자조림', ...NAME_CASES.map(([name]) => name)]),
     buildMenuDaySql('2099-01-03', ['감자조림', '감쟈조림'], { price: 9, isDeleted: true }),
+    buildMenuDaySql('2099-01-04', listNumbers(LIMITS.sizesPerDish + 1).map((number) => `왕만두 ${number}개`)),
   ].join('\n'),
 );
 const dishes = await database.selectFrom('dishes').selectAll().execute();
@@ -54,4 +58,29 @@ it('collects the sizes of a dish in menu order', () => {
 
 it('archives a dish whose items were all deleted', () => {
   expect(findDish('감쟈조림').status).toBe('archived');
+});
+
+it('gives a dish no more sizes than its form can save', () => {
+  expect(findDish('왕만두 1개').sizes).toHaveLength(LIMITS.sizesPerDish);
+});
+
+describe('a store with more item names than a catalog holds', async () => {
+  const names = listNumbers(LIMITS.dishRecordsPerStore).map((number) => `도시락 ${number}호`);
+  const { database } = await createIsolatedDatabase(`
+    ${RELEASE_DUMP}
+    ${buildMenuDaySql('2000-01-01', names)}
+    ${buildMenuDaySql('2099-01-01', ['김장김치'])}
+    update public.menus set kind = 'sale', title = '김장', starts_at = date, ends_at = date + 1, date = null
+    where date = '2099-01-01';
+  `);
+  const catalog = await database.selectFrom('dishes').select(['name', 'status']).execute();
+
+  it('can still add a dish', () => {
+    expect(catalog.filter(({ status }) => status === 'active').length).toBeLessThan(LIMITS.dishesPerStore);
+    expect(catalog.length).toBeLessThan(LIMITS.dishRecordsPerStore);
+  });
+
+  it('keeps the dish of a recent sale active', () => {
+    expect(catalog.find(({ name }) => name === '김장김치').status).toBe('active');
+  });
 });

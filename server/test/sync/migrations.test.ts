@@ -38,10 +38,10 @@ it('computes the shortfalls of a stock conflict', async () => {
   expect(orders).toMatchObject([{ stockShortfalls: [{ qty: 1 }] }]);
 });
 
-it('turns a freeDeliveryThreshold of 0 into null', async () => {
-  const stores = await database.selectFrom('stores').select('freeDeliveryThreshold').execute();
+it('keeps every delivery free in a store that had a freeDeliveryThreshold of 0', async () => {
+  const stores = await database.selectFrom('stores').select(['defaultDeliveryFee', 'freeDeliveryThreshold']).execute();
 
-  expect(stores).toEqual([{ freeDeliveryThreshold: null }]);
+  expect(stores).toEqual([{ defaultDeliveryFee: 0, freeDeliveryThreshold: null }]);
 });
 
 it("numbers a staff member who has the owner's displayName", async () => {

@@ -6,10 +6,16 @@ export const ORDER_REGIONS_SQL = `
     select regexp_replace(lower(name), '[^[:alnum:]가-힣]', '', 'g')
   $$;
 
+  -- PostgreSQL caches 32 compiled patterns and a store can have 100 regions, so strpos selects the candidates first.
   create function pg_temp.find_region(address text, regions text[]) returns text language sql immutable as $$
-    select region
-    from unnest(regions) with ordinality as names (region), pg_temp.to_key(region) as key
-    where key <> '' and lower(address) ~ (
+    with candidates as materialized (
+      select region, ordinality, key
+      from pg_temp.to_key(address) as address_key,
+        unnest(regions) with ordinality as names (region), pg_temp.to_key(region) as key
+      where key <> '' and strpos(address_key, key) > 0
+    )
+    select region from candidates
+    where lower(address) ~ (
       '(?<![[:alnum:]가-힣])'
       || array_to_string(regexp_split_to_array(key, ''), '[^[:alnum:]가-힣]*')
       || case when key ~ '[0-9]$' then '(?![[:alnum:]가-힣])' else '(?![[:alpha:]가-힣]|[0-9]+(번?길|로))' end
@@ -26,15 +32,21 @@ export const ORDER_REGIONS_SQL = `
     and pg_temp.find_region(address, array[region]) is null;
 
   alter table orders add column region text;
+  with address_regions as materialized (
+    select store_id, address, pg_temp.find_region(address, regions) as region
+    from (select distinct store_id, address from orders where fulfilment = 'delivery') as addresses
+    join stores on stores.id = store_id
+  )
   update orders set region = coalesce(
-    pg_temp.find_region(address, stores.regions),
+    address_regions.region,
     (
       select region from customers
       where id = orders.customer_id and pg_temp.to_key(address) = pg_temp.to_key(orders.address)
     )
   )
-  from stores
-  where stores.id = store_id and fulfilment = 'delivery';
+  from address_regions
+  where (orders.store_id, orders.address) = (address_regions.store_id, address_regions.address)
+    and fulfilment = 'delivery';
 
   drop function pg_temp.find_region, pg_temp.to_key;
 `;

@@ -8,7 +8,8 @@ const SIZE_SUFFIX = `(?i)(?<=\\S)(?: ?[(（[] ?${SIZE} ?[)）\\]]|[ /_-]+${SIZE}
 
 /**
  * Builds each store's catalog from its menu items. A dish has the values and sizes of its latest menu day, or else of
- * its latest sale. It is archived if all its items were deleted, or if 2,000 other dishes were served later.
+ * its latest sale. It is archived if all its items were deleted, or if 1,000 other dishes were served later, and omitted
+ * if 5,000 were. That leaves half of each catalog limit for new dishes.
  */
 export const DISHES_SQL = `
   set constraints all immediate;
@@ -65,9 +66,12 @@ export const DISHES_SQL = `
   ) as split_names using (name);
 
   with latest_items as (
-    select distinct on (dish_id) named_items.*
+    select distinct on (dish_id)
+      named_items.*, max(coalesce(menus.date, ends_at::date)) over (partition by dish_id) as served_date
     from named_items join menus on menus.id = menu_id
     order by dish_id, named_items.is_deleted, menus.date desc nulls last, starts_at desc, size_label is not null, sort
+  ), ranked_items as (
+    select *, row_number() over (partition by store_id order by is_deleted, served_date desc) as rank from latest_items
   ), latest_sizes as (
     select distinct on (dish_id, lower(replace(named_items.size_label, ' ', ''))) named_items.*
     from named_items join latest_items using (dish_id, menu_id, is_deleted)
@@ -86,17 +90,15 @@ export const DISHES_SQL = `
   )
   select
     dish_id, store_id, 0,
-    case
-      when is_deleted or row_number() over (partition by store_id order by is_deleted, date desc nulls last) > 2000
-      then 'archived' else 'active'
-    end,
+    case when is_deleted or rank > 1000 then 'archived' else 'active' end,
     dish_name, description, price, case when date is not null and size_label is null then closing_qty end,
-    coalesce(sizes, '[]'), sizes is not null and size_label is null, date
-  from latest_items left join size_lists using (dish_id);
+    coalesce(jsonb_path_query_array(sizes, '$[0 to 9]'), '[]'), sizes is not null and size_label is null, date
+  from ranked_items left join size_lists using (dish_id)
+  where rank <= 5000;
 
   alter table menu_items add dish_id uuid, add size_label text;
   update menu_items set dish_id = named_items.dish_id, size_label = named_items.size_label
-  from named_items where named_items.id = menu_items.id;
+  from named_items join dishes on dishes.id = named_items.dish_id where named_items.id = menu_items.id;
   alter table menu_items add foreign key (dish_id) references dishes deferrable initially deferred;
   create index on menu_items (dish_id);
 
