@@ -43,7 +43,8 @@ export function DepositsScreen(): ReactElement {
   );
 
   function renderContent(): ReactElement {
-    if (data) return <DepositList key={status} status={status} query={depositsQuery} header={header} actions={actions} />;
+    if (data)
+      return <DepositList key={status} status={status} query={depositsQuery} header={header} actions={actions} />;
     if (isOnline) return <LoadState error={error} onRetry={refetch} />;
     return <EmptyState icon={CloudOff} title={t('empty.offline.title')} message={t('empty.offline.message')} />;
   }

@@ -1,4 +1,11 @@
-import { calculateCashReceiptDue, calculatePaymentBalance, formatOrderNumber, isFinalStatus, omitEnded, type Order } from '@chanjang/core';
+import {
+  calculateCashReceiptDue,
+  calculatePaymentBalance,
+  formatOrderNumber,
+  isFinalStatus,
+  omitEnded,
+  type Order,
+} from '@chanjang/core';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/lib/day/useToday';

@@ -8,7 +8,10 @@ export const deposits = {
     unmatched_other: '{{count}} deposits to check',
   },
   empty: {
-    offline: { title: 'Deposits need a connection', message: 'They appear once you are online. Until then, you can record a transfer on its order.' },
+    offline: {
+      title: 'Deposits need a connection',
+      message: 'They appear once you are online. Until then, you can record a transfer on its order.',
+    },
     unmatched: {
       title: 'No deposits to check',
       message: "Copy your bank's deposit alerts and paste them here, or choose its transaction file.",

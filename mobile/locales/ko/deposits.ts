@@ -10,7 +10,10 @@ export const deposits: typeof en = {
     unmatched_other: '확인할 입금 {{count}}건',
   },
   empty: {
-    offline: { title: '인터넷 연결이 필요해요', message: '연결되면 입금 내역이 바로 나타나요. 급한 입금은 주문에서 계좌이체로 기록해 두세요.' },
+    offline: {
+      title: '인터넷 연결이 필요해요',
+      message: '연결되면 입금 내역이 바로 나타나요. 급한 입금은 주문에서 계좌이체로 기록해 두세요.',
+    },
     unmatched: {
       title: '확인할 입금이 없어요',
       message: '은행 입금 문자를 복사해 붙여넣거나 거래내역 파일을 골라 주세요.',

@@ -23,7 +23,9 @@ describe.each(FIXTURE_NAMES)('the data of %s', (fixtureName) => {
 
   it('gives the responses that it gave in that release', async () => {
     const { owner } = await restoreServer(fixture);
-    const expected = Object.fromEntries(Object.entries(fixture.responses).filter(([path]) => !REMOVED_ROUTE.test(path)));
+    const expected = Object.fromEntries(
+      Object.entries(fixture.responses).filter(([path]) => !REMOVED_ROUTE.test(path)),
+    );
 
     expect(await readResponses(owner, Object.keys(expected))).toMatchObject(expected);
   });

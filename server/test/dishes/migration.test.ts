@@ -28,7 +28,10 @@ const { database } = await createIsolatedDatabase(
     buildMenuDaySql('2099-01-01', ['감자 조림'], { price: 3000 }),
     buildMenuDaySql('2099-01-02', ['감자조림', ...NAME_CASES.map(([name]) => name)]),
     buildMenuDaySql('2099-01-03', ['감자조림', '감쟈조림'], { price: 9, isDeleted: true }),
-    buildMenuDaySql('2099-01-04', listNumbers(LIMITS.sizesPerDish + 1).map((number) => `왕만두 ${number}개`)),
+    buildMenuDaySql(
+      '2099-01-04',
+      listNumbers(LIMITS.sizesPerDish + 1).map((number) => `왕만두 ${number}개`),
+    ),
   ].join('\n'),
 );
 const dishes = await database.selectFrom('dishes').selectAll().execute();

@@ -25,7 +25,9 @@ export function buildRandomStandingInput(random, phone, date, customerId) {
   const at = phone.getCurrentTime();
   // The memo gives the standing orders an order that does not depend on random ids.
   const memo = String(random.pickInteger(1, 1_000_000));
-  const standingOrders = replica.standingOrders.listAll().toSorted((first, second) => Number(first.memo) - Number(second.memo));
+  const standingOrders = replica.standingOrders
+    .listAll()
+    .toSorted((first, second) => Number(first.memo) - Number(second.memo));
   const schedule = { weekdays: EVERY_WEEKDAY, startsOn: date, skipsHolidays: false, fulfilment: 'pickup' };
   const linkToken = phone.getDay(date).menuDay?.linkToken ?? generateLinkToken(randomBytes);
 
