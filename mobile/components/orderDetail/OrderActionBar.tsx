@@ -15,7 +15,8 @@ type OrderActionBarProps = { order: Order };
 export function OrderActionBar({ order }: OrderActionBarProps): ReactElement {
   const { t } = useTranslation('orderDetail');
   const confirmCancellation = useConfirmCancellation();
-  const guardDoubleTap = useDoubleTapGuard();
+  const guardCancellation = useDoubleTapGuard();
+  const guardNextStatus = useDoubleTapGuard();
   const dispatchMutation = useDispatchMutation();
 
   function changeStatus(status: OrderStatus): void {
@@ -29,11 +30,11 @@ export function OrderActionBar({ order }: OrderActionBarProps): ReactElement {
 
   return (
     <View className="flex-row gap-2">
-      <Button label={t('cancel.action')} variant="secondary" onPress={() => guardDoubleTap(cancelOrder)} />
+      <Button label={t('cancel.action')} variant="secondary" onPress={() => guardCancellation(cancelOrder)} />
       <NextStatusButton
         order={order}
         size="large"
-        onChangeStatus={(_orders, status) => guardDoubleTap(() => changeStatus(status))}
+        onChangeStatus={(_orders, status) => guardNextStatus(() => changeStatus(status))}
       />
     </View>
   );
