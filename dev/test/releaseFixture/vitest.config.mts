@@ -1,13 +1,15 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+const resolveProjectPath = (relativePath) => fileURLToPath(new URL(`../../../${relativePath}`, import.meta.url));
+
 /** The recorder runs under Vitest, because it uses the virtual phone and clock of the sync tests. */
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('../../../mobile', import.meta.url)) } },
+  resolve: { alias: { '@': resolveProjectPath('mobile') } },
   test: {
     include: ['dev/test/releaseFixture/recordFixture.ts'],
-    setupFiles: 'mobile/test/sync/support/resetClock.ts',
-    globalSetup: 'server/test/support/globalSetup.ts',
+    setupFiles: resolveProjectPath('mobile/test/sync/support/resetClock.ts'),
+    globalSetup: resolveProjectPath('server/test/support/globalSetup.ts'),
     testTimeout: 120_000,
   },
 });
