@@ -15,7 +15,7 @@ export type FileTaskResult<Name extends FileTaskName> = Awaited<ReturnType<(type
 export type FileTask<Name extends FileTaskName> = { name: Name; input: FileTaskInput<Name> };
 
 /** A thrown DomainError would lose its class and fields between threads. */
-export type FileTaskOutcome<Name extends FileTaskName> =
+export type FileTaskResponse<Name extends FileTaskName> =
   { result: FileTaskResult<Name> } | { error: Pick<DomainError, 'code' | 'details'> };
 
 type FileTasks = { [Name in FileTaskName]: (input: FileTaskInput<Name>) => Promise<FileTaskResult<Name>> };
@@ -24,7 +24,7 @@ type FileTasks = { [Name in FileTaskName]: (input: FileTaskInput<Name>) => Promi
 export default async function runFileTask<Name extends FileTaskName>({
   name,
   input,
-}: FileTask<Name>): Promise<FileTaskOutcome<Name>> {
+}: FileTask<Name>): Promise<FileTaskResponse<Name>> {
   const tasks: FileTasks = FILE_TASKS;
   try {
     return { result: await tasks[name](input) };

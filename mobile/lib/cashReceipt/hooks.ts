@@ -4,8 +4,8 @@ import { useIsFocused } from 'expo-router';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 import { fetchAllOrders } from '@/lib/order/fetchAllOrders';
-import { useReplicaBackedResult, type ReplicaBackedResult } from '@/lib/query/useReplicaBackedResult';
 import { useDisplayedOrders, useReplica } from '@/lib/sync/replicaHooks';
+import { useReplicaBackedResult, type ReplicaBackedResult } from '@/lib/sync/useReplicaBackedResult';
 
 import type { ReceiptEntry } from './receiptEntries';
 

@@ -6,10 +6,10 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useApiClient } from '@/lib/api/useApiClient';
 import { fetchAllOrders } from '@/lib/order/fetchAllOrders';
-import { useReplicaBackedResult, type ReplicaBackedResult } from '@/lib/query/useReplicaBackedResult';
 import { useIsOnline, usePendingMutations } from '@/lib/sync/hooks';
 import { compareOrders, getPaymentState } from '@/lib/sync/replica/entityTables';
 import { useDisplayedOrders, useReplica } from '@/lib/sync/replicaHooks';
+import { useReplicaBackedResult, type ReplicaBackedResult } from '@/lib/sync/useReplicaBackedResult';
 
 import { fetchUnpaidBalances } from './api';
 import { partitionByDueDate } from './partitionByDueDate';

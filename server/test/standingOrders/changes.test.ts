@@ -233,7 +233,7 @@ describe('merging a dish', () => {
     expect(standingOrder.lines).toMatchObject([{ dishId: target.id, qty: 12 }]);
   });
 
-  it('is refused when a standing order has both dishes at different prices', async () => {
+  it('is rejected when a standing order has both dishes at different prices', async () => {
     const { response } = await mergeOrderedDishes({ qty: 2, customUnitPrice: 7000 });
 
     expect(response.body.code).toBe('conflicting_standing_lines');

@@ -1,9 +1,9 @@
 import { calculatePaymentBalance, DomainError } from '@chanjang/core';
-import { anonymizeDeposits } from '../deposits/anonymizeDeposits';
-import { endStandingOrders } from '../standingOrders/customerChanges';
-import type { MutationContext } from '../sync/executeMutation';
 import { anonymizeEditHistory } from '../customers/editHistory';
 import { getCustomer, updateCustomerRow } from '../customers/queries';
+import { endStandingOrders } from '../standingOrders/customerChanges';
+import type { MutationContext } from '../sync/executeMutation';
+import { anonymizeDeposits } from './anonymizeDeposits';
 import { anonymizeCustomerRows, listOrderAmounts } from './removalQueries';
 
 const EMPTY_PROFILE = { name: '', phone: null, otherPhones: [], aliases: [], region: null, address: null, note: null };

@@ -10,13 +10,13 @@ import {
   type AllocationRequest,
 } from '@chanjang/core';
 import { sql, type RawBuilder } from 'kysely';
+import { clearPayerNames } from '../customerDirectory/anonymizeDeposits';
 import { changePrepaidBalance } from '../customerDirectory/changePrepaidBalance';
 import { getCustomer } from '../customers/queries';
 import { changeOrder } from '../orderDesk/changeOrder';
 import { getOrder } from '../orders/queries';
 import type { MutationContext } from '../sync/executeMutation';
 import { insertAllocations, type NewAllocation } from '../depositAllocations/queries';
-import { clearPayerNames } from './anonymizeDeposits';
 import { getDepositRow, selectDeposits, type DepositRow } from './queries';
 import { suggestMatches } from './readDeposits';
 import { getWindowStart, selectRecordedTransfers } from './receivables';

@@ -1,7 +1,7 @@
 import { DomainError } from '@chanjang/core';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import type { FileTask, FileTaskName, FileTaskOutcome, FileTaskResult } from '../../fileTasks';
+import type { FileTask, FileTaskName, FileTaskResponse, FileTaskResult } from '../../fileTasks';
 import { detectFileFormat } from './fileFormat';
 
 const WORKER_LIMITS = { heapMegabytes: 384, taskTimeoutMs: 60_000, queueLength: 8 };
@@ -37,12 +37,12 @@ export function createFileWorker(tasksUrl: URL, limits = WORKER_LIMITS): FileWor
       execArgv: [],
     });
     const signal = AbortSignal.timeout(limits.taskTimeoutMs);
-    const outcome: FileTaskOutcome<Name> = await pool.run(task, { signal }).catch((error: NodeJS.ErrnoException) => {
+    const response: FileTaskResponse<Name> = await pool.run(task, { signal }).catch((error: NodeJS.ErrnoException) => {
       const isOverLimit = signal.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY';
       throw isOverLimit ? new DomainError('import_file_too_complex') : error;
     });
-    if ('error' in outcome) throw new DomainError(outcome.error.code, outcome.error.details);
-    return outcome.result;
+    if ('error' in response) throw new DomainError(response.error.code, response.error.details);
+    return response.result;
   }
 
   async function terminateThread(): Promise<void> {

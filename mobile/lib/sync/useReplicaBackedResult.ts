@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useIsOnline } from '@/lib/sync/hooks';
-import { useOfflineWindow } from '@/lib/sync/replicaHooks';
+import { useIsOnline } from './hooks';
+import { useOfflineWindow } from './replicaHooks';
 
-/** `data` is undefined until the device has any. `error` is null offline, where the replica answers. */
+/** `data` is undefined until the first pull. `error` is null offline, where the replica is the only source. */
 export type ReplicaBackedResult<Data> = Pick<UseQueryResult, 'isFetching' | 'error' | 'refetch'> & {
   data: Data | undefined;
-  /** The server has answered, so `data` includes what is too old for the replica. */
+  /** The server has responded, so `data` includes what is too old for the replica. */
   isComplete: boolean;
 };
 
