@@ -204,6 +204,15 @@ describe('deleting a customer', () => {
     expect((await getOrder()).status).toBe('cancelled');
   });
 
+  it("takes the cancelled order out of the customer's statistics", async () => {
+    const { shop } = await createShopWithOrder();
+
+    await shop.owner.delete(`/customers/${shop.office.id}`);
+
+    const { customers } = await shop.owner.get('/changes');
+    expect(customers).toMatchObject([{ orderCount: 0, totalSpent: 0, lastOrderAt: null }]);
+  });
+
   it('keeps a future order that has been paid', async () => {
     const { shop, order, getOrder } = await createShopWithOrder();
     await shop.owner.post(`/orders/${order.id}/payments`, { amount: 80_000, method: 'cash' });

@@ -1,9 +1,9 @@
 import { buildMergedCustomer, DomainError, getAuthorship, LIMITS, toMergedRecord, type Customer } from '@chanjang/core';
-import { moveStandingOrders } from '../standingOrders/customerChanges';
-import type { MutationContext } from '../sync/executeMutation';
 import { clearCustomerEdits } from '../customers/editHistory';
 import { addPrepaidEntries } from '../customers/prepaidLedger';
-import { getCustomer, updateCustomerRow } from '../customers/queries';
+import { addCustomerStatistics, getCustomer, updateCustomerRow } from '../customers/queries';
+import { moveStandingOrders } from '../standingOrders/customerChanges';
+import type { MutationContext } from '../sync/executeMutation';
 import { reassignCustomerRows } from './removalQueries';
 
 async function transferBalance(context: MutationContext, source: Customer, target: Customer): Promise<void> {
@@ -16,6 +16,15 @@ async function transferBalance(context: MutationContext, source: Customer, targe
     ],
     getAuthorship(context),
   );
+}
+
+/** Call it after the orders have moved, since lastOrderAt is read from them. */
+async function transferStatistics(context: MutationContext, source: Customer, target: Customer): Promise<void> {
+  const { orderCount, totalSpent } = source;
+  await addCustomerStatistics(context, [
+    { customerId: source.id, orderCount: -orderCount, totalSpent: -totalSpent },
+    { customerId: target.id, orderCount, totalSpent },
+  ]);
 }
 
 /** Moves everything of sourceId to targetId. sourceId then resolves to the target, so a repeat changes nothing. */
@@ -35,6 +44,7 @@ export async function mergeCustomers(context: MutationContext, targetId: string,
   await clearCustomerEdits(transaction, source.id);
   await transferBalance(context, source, target);
   await reassignCustomerRows(context, source.id, target.id);
+  await transferStatistics(context, source, target);
   await moveStandingOrders(context, source, mergedCustomer);
   context.publishChange({ topic: 'orders' });
   return target.id;

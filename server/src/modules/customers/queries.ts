@@ -54,9 +54,9 @@ export async function insertCustomers(context: StoreContext, customers: Customer
   context.publishChange({ topic: 'customers' });
 }
 
-/** Leaves prepaidBalance, which changes only through addPrepaidEntries. */
+/** Omits the counters, which change only through addPrepaidEntries and addCustomerStatistics. */
 export async function updateCustomerRow(context: StoreContext, customer: Customer): Promise<void> {
-  const { prepaidBalance, ...fields } = customer;
+  const { prepaidBalance, orderCount, totalSpent, lastOrderAt, ...fields } = customer;
   await context.transaction.updateTable('customers').set(fields).where('id', '=', customer.id).execute();
   context.publishChange({ topic: 'customers' });
 }
