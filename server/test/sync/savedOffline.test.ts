@@ -60,6 +60,18 @@ it('restores an ordered item that was deleted in the meantime, as sold out', asy
   expect(await shop.getItem()).toMatchObject({ name: 'Japchae', orderedQty: 1, soldOut: true });
 });
 
+it('puts a restored item last, so that the other items keep their numbers', async () => {
+  const shop = await createOpenShop();
+  const deletedItemIds = shop.menuDay.items.map(({ id }) => id);
+  const items = ['Kimchi', 'Namul'].map((name) => ({ name, price: 3000 }));
+  await shop.owner.put(`/menu-days/${shop.today}`, { deletedItemIds, items });
+
+  await shop.createOrder(shop.menuDay, {}, SAVED_OFFLINE);
+
+  const menuDay = await shop.owner.get(`/menu-days/${shop.today}`);
+  expect(menuDay.items.map(({ name }) => name)).toEqual(['Kimchi', 'Namul', 'Japchae']);
+});
+
 it('rejects an edit of a cancelled order', async () => {
   const shop = await createOpenShop();
   const order = await shop.createOrder(shop.menuDay);

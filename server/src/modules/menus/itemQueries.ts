@@ -103,7 +103,7 @@ export async function markItemsDeleted(executor: Executor, itemIds: string[]): P
   await executor.updateTable('menuItems').set({ isDeleted: true, producedQty: 0 }).where('id', 'in', itemIds).execute();
 }
 
-/** Restores those of itemIds that were deleted from the menu, as sold out. */
+/** Restores those of itemIds that were deleted from the menu, as sold out. They go last, so no item number changes. */
 export async function restoreDeletedItems(
   executor: Executor,
   storeId: string,
@@ -111,9 +111,10 @@ export async function restoreDeletedItems(
   itemIds: string[],
 ): Promise<void> {
   if (itemIds.length === 0) return;
+  const maxSort = sql`(select max(sort) from menu_items where menu_id = ${menuId})`;
   await executor
     .updateTable('menuItems')
-    .set({ isDeleted: false, soldOut: true })
+    .set({ isDeleted: false, soldOut: true, sort: sql`${maxSort} + array_position(${itemIds}::uuid[], id)` })
     .where('storeId', '=', storeId)
     .where('menuId', '=', menuId)
     .where('id', 'in', itemIds)
