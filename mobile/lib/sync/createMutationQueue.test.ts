@@ -145,6 +145,19 @@ describe('enqueueMutation', () => {
   });
 });
 
+describe('settleAppliedMutations', () => {
+  it('keeps a mutation for the next pull when its deletion fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const queue = await openQueue();
+    await queue.enqueueMutation(buildInput(1));
+    queue.storage.multiRemove.mockRejectedValueOnce(new Error('disk full'));
+
+    await queue.settleAppliedMutations(queue.listAppliedMutations(), 1);
+
+    expect(listDeltas(queue.listAppliedMutations())).toEqual([1]);
+  });
+});
+
 describe('sending', () => {
   it('has one request in flight at a time', async () => {
     const queue = await openQueue({ isOnline: false, send: stallRequest });

@@ -133,7 +133,11 @@ export function createMutationQueue(options: MutationQueueOptions): MutationQueu
       store.getState().markPending(undoneMutations);
       void sendPendingMutations();
     }
-    if (includedMutations.length > 0) await removeMutations(includedMutations);
+    if (includedMutations.length === 0) return;
+    // After a storage failure they stay in the overlay, so the next pull settles them again.
+    await log
+      .removeMutations(includedMutations)
+      .then(() => store.getState().removeMutations(includedMutations), logStorageError);
   }
 
   async function addConflicts(conflicts: Conflict[]): Promise<void> {
