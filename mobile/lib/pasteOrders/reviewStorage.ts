@@ -1,18 +1,15 @@
 import { addDaysToTimestamp, toBusinessDate } from '@chanjang/core';
 import { z } from 'zod';
 
-import {
-  parseStoredValue,
-  selectWithinBudget,
-  STORAGE_BUDGET_BYTES,
-  type KeyValueStorage,
-} from '@/lib/storage/keyValueStorage';
+import { countBytes, parseStoredValue, type KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import { STORE_DATA_KEYS } from '@/lib/storage/storeDataKeys';
 
 import type { PasteReview } from './pasteReview';
 
 const FORMAT_VERSION = 1;
 const MAX_AGE_DAYS = 14;
+/** Android holds about 2 MB in a row. One thread of the maximum length takes up to 600 KB. */
+const BUDGET_BYTES = 700_000;
 
 const storedReviewsSchema = z.object({
   version: z.literal(FORMAT_VERSION),
@@ -30,13 +27,25 @@ export async function readReviews(storage: KeyValueStorage, memberId: string, no
   );
 }
 
+function selectWithinBudget(reviews: PasteReview[]): PasteReview[] {
+  const selectedReviews: PasteReview[] = [];
+  let remainingBytes = BUDGET_BYTES - '[]'.length;
+  for (const review of reviews) {
+    const byteCount = countBytes(JSON.stringify(review)) + ','.length;
+    if (byteCount > remainingBytes) continue;
+    remainingBytes -= byteCount;
+    selectedReviews.push(review);
+  }
+  return selectedReviews;
+}
+
 /** Stores the `candidates`, given in order of priority, that fit the budget. */
 export async function writeReviews(
   storage: KeyValueStorage,
   memberId: string,
   candidates: PasteReview[],
 ): Promise<void> {
-  const reviews = selectWithinBudget(candidates, STORAGE_BUDGET_BYTES.pasteReviews);
+  const reviews = selectWithinBudget(candidates);
   await storage.multiSet([
     [STORE_DATA_KEYS.pasteReviews, JSON.stringify({ version: FORMAT_VERSION, memberId, reviews })],
   ]);

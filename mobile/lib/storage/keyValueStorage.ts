@@ -11,16 +11,6 @@ export type KeyValueStorage = {
 
 export type StorageRow = [key: string, value: string];
 
-/** Android holds 64 MB in total (app.config.ts) and about 2 MB in a row. What these budgets leave is for the queues. */
-export const STORAGE_BUDGET_BYTES = {
-  queryCache: 1_250_000,
-  /** The share of queryCache that one day can take. */
-  day: 1_100_000,
-  customerDirectory: 3_200_000,
-  /** One thread of the maximum length takes up to 600 KB. */
-  pasteReviews: 700_000,
-};
-
 export class StorageError extends Error {
   constructor(cause: unknown) {
     super('A device storage operation failed.', { cause });
@@ -59,17 +49,4 @@ export async function readStoredValues<Value>(
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   const rows = keys.length > 0 ? await storage.multiGet(keys) : [];
   return rows.map(([, text]) => parseStoredValue(text, schema)).filter((value) => value !== null);
-}
-
-/** Returns the `values`, given in order of priority, that fit in a JSON array of budgetBytes. */
-export function selectWithinBudget<Value>(values: Value[], budgetBytes: number): Value[] {
-  const selectedValues: Value[] = [];
-  let remainingBytes = budgetBytes - '[]'.length;
-  for (const value of values) {
-    const byteCount = countBytes(JSON.stringify(value)) + ','.length;
-    if (byteCount > remainingBytes) continue;
-    remainingBytes -= byteCount;
-    selectedValues.push(value);
-  }
-  return selectedValues;
 }
