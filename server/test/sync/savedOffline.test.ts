@@ -60,6 +60,17 @@ it('restores an ordered item that was deleted in the meantime, as sold out', asy
   expect(await shop.getItem()).toMatchObject({ name: 'Japchae', orderedQty: 1, soldOut: true });
 });
 
+it('keeps the production of a restored item', async () => {
+  const shop = await createOpenShop();
+  const menuItemId = shop.menuDay.items[0].id;
+  await shop.owner.post('/status-board/production', { date: shop.today, items: [{ menuItemId, minProducedQty: 2 }] });
+  await shop.owner.put(`/menu-days/${shop.today}`, { deletedItemIds: [menuItemId] });
+
+  await shop.createOrder(shop.menuDay, {}, SAVED_OFFLINE);
+
+  expect((await shop.getItem()).producedQty).toBe(2);
+});
+
 it('puts a restored item last, so that the other items keep their numbers', async () => {
   const shop = await createOpenShop();
   const deletedItemIds = shop.menuDay.items.map(({ id }) => id);

@@ -99,8 +99,10 @@ export async function insertDeletedItems(
     .execute();
 }
 
+/** The portions of a clearance item have returned to its source. Any other item keeps them, in case it is restored. */
 export async function markItemsDeleted(executor: Executor, itemIds: string[]): Promise<void> {
-  await executor.updateTable('menuItems').set({ isDeleted: true, producedQty: 0 }).where('id', 'in', itemIds).execute();
+  const producedQty = sql<number>`case when source_item_id is null then produced_qty else 0 end`;
+  await executor.updateTable('menuItems').set({ isDeleted: true, producedQty }).where('id', 'in', itemIds).execute();
 }
 
 /** Restores those of itemIds that were deleted from the menu, as sold out. They go last, so no item number changes. */
