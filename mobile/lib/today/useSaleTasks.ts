@@ -2,6 +2,7 @@ import { getClosingTime, numberEqualTitles, toBusinessDate, type Sale } from '@c
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useTranslation } from 'react-i18next';
 
+import { useMembership } from '@/lib/auth/hooks';
 import { useToday } from '@/lib/day/useToday';
 import { useFormatters } from '@/lib/i18n/useFormatters';
 import { openSale } from '@/lib/sale/navigation';
@@ -10,10 +11,11 @@ import { useSalesByPhase } from '@/lib/sale/useSalesByPhase';
 
 import type { Task } from './task';
 
-/** The sales whose links take orders: all of them on the current date, and on another date those fulfilled on it. */
+/** The running sales: all of them on the current date, and on another date those fulfilled on it. */
 export function useSaleTasks(date: string): Task[] {
   const { t } = useTranslation('today');
   const { formatTime, formatDateTime } = useFormatters();
+  const { areLinksPaused } = useMembership().store;
   const today = useToday();
   const { running } = useSalesByPhase(useReplicaSales());
   const sales = running.filter((sale) => date === today || sale.fulfilmentDate === date);
@@ -26,9 +28,9 @@ export function useSaleTasks(date: string): Task[] {
   return numberEqualTitles(sales).map((sale) => ({
     key: sale.id,
     icon: TicketPercent,
-    tone: 'success',
+    tone: areLinksPaused ? 'warning' : 'success',
     label: sale.title,
-    hint: t('ordering.runningSale', { time: formatClosingTime(sale) }),
+    hint: areLinksPaused ? t('ordering.paused') : t('ordering.runningSale', { time: formatClosingTime(sale) }),
     onPress: () => openSale(sale),
   }));
 }

@@ -42,3 +42,13 @@ it('hides the ordering switch on Today while the links are paused', async () => 
   await screen.findByText('Links paused');
   expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 });
+
+it('shows a running sale as paused on Today', async () => {
+  const shop = await createShop();
+  const sale = await shop.openSale();
+  await shop.updateStore({ areLinksPaused: true });
+
+  await renderApp({ user: shop.owner });
+
+  expect(await screen.findByRole('button', { name: sale.title })).toHaveTextContent(/Links paused/);
+});
