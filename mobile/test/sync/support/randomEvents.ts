@@ -39,10 +39,12 @@ async function deleteOrMergeCustomer(random, { shop, clients }) {
 }
 
 /** Spares the items whose production the phones count. The server rejects the deletion of an item with orders. */
-async function deleteMenuItem(random, { shop, clients, dates, ownItemIds }) {
+async function deleteMenuItem(random, { shop, clients, dates, ownItemIds, deletedItemIds }) {
   const date = random.pickElement(dates);
   const item = clients[0].phone.getDay(date).menuDay?.items.findLast(({ id }) => !ownItemIds.includes(id));
-  if (item) await shop.owner.send('PUT', `/menu-days/${date}`, { deletedItemIds: [item.id] });
+  if (!item) return;
+  const { statusCode } = await shop.owner.send('PUT', `/menu-days/${date}`, { deletedItemIds: [item.id] });
+  if (statusCode === 200) deletedItemIds.add(item.id);
 }
 
 /** Removes the staff member and invites them again. The mutations that they had not sent move to discardedKeys. */

@@ -62,6 +62,7 @@ async function startShop() {
     initialStandingOrder,
     clients,
     ownItemIds,
+    deletedItemIds: new Set(),
     backup: null,
     dates: [shop.today, addCalendarDays(shop.today, 10)],
   };
