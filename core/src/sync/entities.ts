@@ -66,7 +66,7 @@ export function createEntityReader(
   };
 }
 
-function mergeById<Entity extends { id: string }>(entities: Entity[] = [], changes: Entity[] = []): Entity[] {
+export function mergeById<Entity extends { id: string }>(entities: Entity[] = [], changes: Entity[] = []): Entity[] {
   return [...new Map([...entities, ...changes].map((entity) => [entity.id, entity])).values()];
 }
 

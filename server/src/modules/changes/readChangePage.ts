@@ -2,6 +2,7 @@ import {
   addOlderDate,
   advanceWindow,
   LIMITS,
+  mergeById,
   ROW_TYPES,
   type ChangedRows,
   type ChangePage,
@@ -29,10 +30,6 @@ function planPull({ cursor, date, now }: ChangeRequest, revision: number): { pul
   const addedDates = extendedWindow.olderDates.filter((olderDate) => [date, ...pull.addedDates].includes(olderDate));
   // The rows of `date` can precede lastKey.
   return { pull: { ...pull, addedDates, lastKey: undefined }, window: extendedWindow };
-}
-
-function mergeById<Row extends { id: string }>(rows: Row[], otherRows: Row[]): Row[] {
-  return [...new Map([...rows, ...otherRows].map((row) => [row.id, row])).values()];
 }
 
 async function loadRows(executor: Executor, scope: PullScope, keys: RowKey[]): Promise<ChangedRows> {
