@@ -201,8 +201,8 @@ describe('pages', () => {
 
     await shop.owner.patch(`/customers/${customers[0].id}`, { name: 'Lee' });
 
-    const { customers: laterCustomers } = await pullChanges(shop.owner, { cursor });
-    expect(laterCustomers).toContainEqual(expect.objectContaining({ id: customers[0].id, name: 'Lee' }));
+    const lastCustomer = (await pullChanges(shop.owner, { cursor })).customers.at(-1);
+    expect(lastCustomer).toMatchObject({ id: customers[0].id, name: 'Lee' });
   });
 });
 

@@ -32,11 +32,18 @@ function planPull({ cursor, date, now }: ChangeRequest, revision: number): { pul
   return { pull: { ...pull, addedDates, lastKey: undefined }, window: extendedWindow };
 }
 
+/** Returns `rows` in the order of `ids`, since the order in which they were loaded depends on the query plan. */
+function sortByIds(rows: { id: string }[], ids: string[]): { id: string }[] {
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => rowsById.get(id) ?? []);
+}
+
 async function loadRows(executor: Executor, scope: PullScope, keys: RowKey[]): Promise<ChangedRows> {
   const entries = [];
   for (const type of ROW_TYPES) {
     const ids = keys.filter((key) => key.type === type).map((key) => key.id);
-    entries.push([type, ids.length === 0 ? [] : await ROW_SOURCES[type].loadRows(executor, scope, ids)]);
+    const loadedRows = ids.length === 0 ? [] : await ROW_SOURCES[type].loadRows(executor, scope, ids);
+    entries.push([type, sortByIds(loadedRows, ids)]);
   }
   const rows: ChangedRows = Object.fromEntries(entries);
 
